@@ -1,0 +1,8 @@
+module.exports = {
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  testTimeout: 60_000,
+  transform: { '\\.(ts|tsx|js|mjs)$': '<rootDir>/test/support/jestTransform.js' },
+  // Several libraries ship as ES modules only.
+  transformIgnorePatterns: [],
+};
