@@ -1,0 +1,40 @@
+import type { Playlist } from '../../types/playlist';
+import { nameKey } from '../../utils/text';
+import { LIMITS } from '../limits';
+
+type Named = Pick<Playlist, 'id' | 'name'>;
+
+function takenNames(playlist: Named, all: Iterable<Playlist>): Set<string> {
+  const others = [...all].filter((other) => !other.archived && other.id !== playlist.id);
+  return new Set(others.map((other) => nameKey(other.name)));
+}
+
+const lettersOf = (name: string) => [...name.trim().normalize('NFC')];
+
+export function nameProblem(
+  playlist: Named & Pick<Playlist, 'archived'>,
+  all: Iterable<Playlist>,
+): string | null {
+  const { length } = lettersOf(playlist.name);
+  if (length === 0) return 'Give the playlist a name.';
+  if (length > LIMITS.playlistNameLength) {
+    return `A name can have ${LIMITS.playlistNameLength} characters. This one has ${length}.`;
+  }
+  const taken = !playlist.archived && takenNames(playlist, all).has(nameKey(playlist.name));
+  return taken ? 'Another playlist already has this name.' : null;
+}
+
+/** Shortens the name, never the suffix, to stay within the limit. */
+export function withSuffix(name: string, suffix: string): string {
+  const room = LIMITS.playlistNameLength - suffix.length;
+  return lettersOf(name).slice(0, room).join('').trimEnd() + suffix;
+}
+
+/** The playlist's name, with " (2)" or the next free number if an active playlist has it. */
+export function freeName(playlist: Named, all: Iterable<Playlist>): string {
+  const taken = takenNames(playlist, all);
+  for (let number = 1; ; number++) {
+    const name = withSuffix(playlist.name, number === 1 ? '' : ` (${number})`);
+    if (!taken.has(nameKey(name))) return name;
+  }
+}

@@ -1,0 +1,14 @@
+import type { ClassPorts } from './class';
+import type { CloudPorts } from './cloud';
+import type { CompanionPorts } from './companions';
+import type { LibraryPorts } from './library';
+import type { MediaPorts } from './media';
+import type { Preferences, RecordStore } from './records';
+import type { ReleasePorts } from './release';
+import type { SharePorts } from './share';
+
+export interface Ports
+  extends LibraryPorts, ClassPorts, MediaPorts, ReleasePorts, SharePorts, CloudPorts, CompanionPorts {
+  records: RecordStore;
+  preferences: Preferences;
+}

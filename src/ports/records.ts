@@ -1,0 +1,20 @@
+export interface RecordChange {
+  collection: string;
+  id: string;
+  /** Null removes the record. */
+  value: object | null;
+}
+
+export interface RecordStore {
+  read(collection: string): Promise<unknown[]>;
+  /** Stores all of the changes or none. */
+  write(changes: RecordChange[]): Promise<void>;
+  /** Reports what another browser tab has written. */
+  onForeignWrite?(listener: (changes: RecordChange[]) => void): void;
+}
+
+export interface Preferences {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,16 @@
+export interface ByteSource {
+  size: number;
+  /** Shorter than asked at the end of the file. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): void;
+}
+
+/** A file on its way into the app: picked, unpacked or downloaded. */
+export interface IncomingFile {
+  name: string;
+  /** Its folders inside what was picked, such as "PUMP 12/Music"; empty for a loose file. */
+  folder: string;
+  size: number;
+  /** A URI on a phone, the bytes in a browser. */
+  content: string | Blob;
+}

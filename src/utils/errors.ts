@@ -1,0 +1,4 @@
+/** A failure whose message is written for the user. */
+export class UserError extends Error {}
+
+export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));

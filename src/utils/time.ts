@@ -1,0 +1,19 @@
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+function clockFace(seconds: number): string {
+  const minutes = Math.floor(seconds / 60);
+  const front = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+  return `${front}:${twoDigits(seconds % 60)}`;
+}
+
+/** "3:35" or "1:02:10", to the nearest second. */
+export const lengthText = (ms: number): string => clockFace(Math.max(0, Math.round(ms / 1000)));
+
+export const elapsedText = (ms: number): string => clockFace(Math.max(0, Math.floor(ms / 1000)));
+
+/** Reads 0:00 only when nothing is left. */
+export const timeLeftText = (ms: number): string => clockFace(Math.max(0, Math.ceil(ms / 1000)));
+
+const TIME_OF_DAY = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+
+export const timeOfDayText = (epochMs: number): string => TIME_OF_DAY.format(epochMs);
