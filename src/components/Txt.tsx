@@ -1,0 +1,36 @@
+import { Text, type TextProps } from 'react-native';
+import { colors, type Color } from '../theme';
+
+const LOOKS = {
+  page: 'text-[28px] font-black tracking-tight',
+  heading: 'text-[20px] font-extrabold',
+  row: 'text-[16px] font-bold',
+  body: 'text-[15px] leading-[21px]',
+  detail: 'text-[13px] leading-[18px]',
+  label: 'text-[12px] font-extrabold uppercase tracking-[1.4px]',
+  /** Size and weight come from the caller. */
+  custom: '',
+};
+
+export interface TxtProps extends TextProps {
+  look?: keyof typeof LOOKS;
+  color?: Color;
+  /** Digits of equal width, so that a running clock stands still. */
+  figures?: boolean;
+}
+
+export function Txt({ look = 'body', color, figures, className = '', style, ...rest }: TxtProps) {
+  const quiet = look === 'detail' || look === 'label';
+  return (
+    <Text
+      className={`${LOOKS[look]} ${className}`}
+      style={[
+        { color: colors[color ?? (quiet ? 'muted' : 'ink')] },
+        figures && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      maxFontSizeMultiplier={look === 'page' || look === 'custom' ? 1.2 : 1.6}
+      {...rest}
+    />
+  );
+}
