@@ -1,0 +1,3 @@
+export function LockScreenPanel() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CompanionsPanel() {
+  return null;
+}

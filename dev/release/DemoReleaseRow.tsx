@@ -1,0 +1,3 @@
+export function DemoReleaseRow() {
+  return null;
+}

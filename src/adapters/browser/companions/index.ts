@@ -1,0 +1,3 @@
+import type { CompanionPorts } from '../../../ports/companions';
+
+export const createCompanionPorts = () => ({}) as CompanionPorts;

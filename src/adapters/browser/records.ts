@@ -1,0 +1,33 @@
+import { openDB, type IDBPDatabase } from 'idb';
+import type { RecordChange, RecordStore } from '../../ports/records';
+
+const STORE = 'records';
+
+export function createBrowserRecords(): RecordStore {
+  let opened: IDBPDatabase | undefined;
+  const open = async () =>
+    (opened ??= await openDB('eightahead', 1, {
+      upgrade: (db) => void db.createObjectStore(STORE),
+      terminated: () => (opened = undefined),
+    }));
+  const otherTabs = new BroadcastChannel('eightahead.records');
+
+  return {
+    // An array sorts after every string, so this range holds each id of the collection.
+    read: async (collection) =>
+      (await open()).getAll(STORE, IDBKeyRange.bound([collection], [collection, []])),
+
+    async write(changes) {
+      const { store, done } = (await open()).transaction(STORE, 'readwrite', { durability: 'strict' });
+      const requests = changes.map(({ collection, id, value }) =>
+        value ? store.put(value, [collection, id]) : store.delete([collection, id]),
+      );
+      await Promise.all([done, ...requests]);
+      otherTabs.postMessage(changes);
+    },
+
+    onForeignWrite(listener) {
+      otherTabs.onmessage = (event: MessageEvent<RecordChange[]>) => listener(event.data);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { SharePorts } from '../../../ports/share';
+
+export const createSharePorts = () => ({}) as SharePorts;

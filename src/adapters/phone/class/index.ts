@@ -1,0 +1,3 @@
+import type { ClassPorts } from '../../../ports/class';
+
+export const createClassPorts = () => ({}) as ClassPorts;

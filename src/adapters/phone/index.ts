@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { Ports } from '../../ports';
+import { createClassPorts } from './class';
+import { createCloudPorts } from './cloud';
+import { createCompanionPorts } from './companions';
+import { createLibraryPorts } from './library';
+import { createMediaPorts } from './media';
+import { createPhoneRecords } from './records';
+import { createReleasePorts } from './release';
+import { createSharePorts } from './share';
+
+export function createPorts(): Ports {
+  const library = createLibraryPorts();
+  return {
+    records: createPhoneRecords(openDatabaseAsync),
+    preferences: AsyncStorage,
+    ...library,
+    ...createClassPorts(),
+    ...createMediaPorts(library.files),
+    ...createReleasePorts(library.files),
+    ...createSharePorts(),
+    ...createCloudPorts(library.files),
+    ...createCompanionPorts(),
+  };
+}

@@ -1,0 +1,3 @@
+import type { LibraryPorts } from '../../../ports/library';
+
+export const createLibraryPorts = () => ({}) as LibraryPorts;

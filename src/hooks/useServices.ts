@@ -1,0 +1,19 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import type { Services } from '../services';
+import type { Collection, Tables } from '../types/records';
+import type { Settings } from '../types/settings';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesContext above it');
+  return services;
+}
+
+export const useTable = <C extends Collection>(collection: C): Tables[C] =>
+  useStore(useServices().db.tables, (tables) => tables[collection]);
+
+export const useSetting = <K extends keyof Settings>(key: K): Settings[K] =>
+  useStore(useServices().settings.store, (settings) => settings[key]);

@@ -1,0 +1,25 @@
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  Start: undefined;
+  Library: undefined;
+  Playlists: undefined;
+  /** Without an id, a new playlist. */
+  Editor: { playlistId?: string };
+  /** Without an id, the class that is running. */
+  Player: { playlistId?: string } | undefined;
+  Notes: undefined;
+  Share: { playlistId: string };
+  Receive: { link?: string } | undefined;
+  Learn: undefined;
+  /** With an id, adds files to that release. */
+  ReleaseImport: { releaseId?: string } | undefined;
+  Preparation: { releaseId: string };
+  Study: { releaseId: string };
+  CloudBrowser: { purpose: 'music' | 'release'; releaseId?: string };
+  Guide: { guide: 'import' | 'playlist' | 'learn' };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type Navigation = NativeStackNavigationProp<Routes>;

@@ -1,0 +1,3 @@
+export function GuideLink(_props: { guide: 'import' | 'playlist' | 'learn' }) {
+  return null;
+}

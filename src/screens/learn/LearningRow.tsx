@@ -1,0 +1,3 @@
+export function LearningRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ResumeCard() {
+  return null;
+}

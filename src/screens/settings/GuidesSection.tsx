@@ -1,0 +1,3 @@
+export function GuidesSection() {
+  return null;
+}

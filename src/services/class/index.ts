@@ -1,0 +1,3 @@
+export const createClassService = (_context: object) => ({});
+
+export type ClassService = ReturnType<typeof createClassService>;

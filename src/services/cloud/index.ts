@@ -1,0 +1,3 @@
+export const createCloudService = (_context: object) => ({});
+
+export type CloudService = ReturnType<typeof createCloudService>;

@@ -1,0 +1,3 @@
+export const createCompanionService = (_context: object) => ({});
+
+export type CompanionService = ReturnType<typeof createCompanionService>;

@@ -1,0 +1,46 @@
+import { openDatabase } from '../database';
+import type { Ports } from '../ports';
+import type { Notifier } from '../types/notice';
+import { createClassService } from './class';
+import { createCloudService } from './cloud';
+import { createCompanionService } from './companions';
+import { createDiagnostics } from './diagnostics';
+import { createLearningService } from './learning';
+import { createLibraryService } from './library';
+import { createPlaylistService } from './playlists';
+import { createPreparationService } from './preparation';
+import { createReleaseService } from './releases';
+import { openSettings } from './settings';
+import { createShareService } from './share';
+
+export async function startServices(ports: Ports, notify: Notifier, now = Date.now) {
+  const [db, settings] = await Promise.all([
+    openDatabase(ports.records, now),
+    openSettings(ports.preferences),
+  ]);
+  const context = { ...ports, db, settings, notify, now };
+  const diagnostics = createDiagnostics(context);
+  const playlists = createPlaylistService(context);
+  const library = createLibraryService({ ...context, diagnostics });
+  const liveClass = createClassService({ ...context, diagnostics, library });
+
+  const core = { ...context, diagnostics, library, liveClass };
+  const releases = createReleaseService(core);
+  return {
+    db,
+    settings,
+    notify,
+    diagnostics,
+    playlists,
+    library,
+    liveClass,
+    releases,
+    preparation: createPreparationService({ ...core, releases }),
+    learning: createLearningService(core),
+    share: createShareService(core),
+    cloud: createCloudService(core),
+    companions: createCompanionService(core),
+  };
+}
+
+export type Services = Awaited<ReturnType<typeof startServices>>;

@@ -1,0 +1,3 @@
+export const createLearningService = (_context: object) => ({});
+
+export type LearningService = ReturnType<typeof createLearningService>;

@@ -1,0 +1,3 @@
+export const createLibraryService = (_context: object) => ({});
+
+export type LibraryService = ReturnType<typeof createLibraryService>;

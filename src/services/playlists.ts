@@ -1,0 +1,1 @@
+export const createPlaylistService = (_context: object) => ({});

@@ -1,0 +1,3 @@
+export const createPreparationService = (_context: object) => ({});
+
+export type PreparationService = ReturnType<typeof createPreparationService>;

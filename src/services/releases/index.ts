@@ -1,0 +1,3 @@
+export const createReleaseService = (_context: object) => ({});
+
+export type ReleaseService = ReturnType<typeof createReleaseService>;

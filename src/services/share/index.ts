@@ -1,0 +1,3 @@
+export const createShareService = (_context: object) => ({});
+
+export type ShareService = ReturnType<typeof createShareService>;

@@ -1,0 +1,10 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import sirv from 'sirv';
+
+/** A plain static server. Resolves to the function that stops it. */
+export async function serveFolder(folder, port) {
+  const server = createServer(sirv(folder, { dev: true })).listen(port, 'localhost');
+  await once(server, 'listening');
+  return () => server.close().closeAllConnections();
+}
