@@ -10,11 +10,11 @@ for (const name of wanted) {
     [
       require.resolve('expo/bin/cli'),
       'export',
-      PROJECTS[name],
       '--platform',
       'web',
       '--output-dir',
       'dist/test',
+      PROJECTS[name],
     ],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
