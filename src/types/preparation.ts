@@ -1,0 +1,12 @@
+export type PreparationStage = 'splitting' | 'beat' | 'decoding' | 'placing' | 'counter';
+
+export interface PreparationProgress {
+  stage: PreparationStage;
+  /** Of the whole job, from 0 to 1. */
+  fraction: number;
+  /** Null until enough has been done to tell. */
+  secondsLeft: number | null;
+  waitingForClass: boolean;
+  /** Why the job stopped. Starting again goes on from the last finished step. */
+  error: string | null;
+}
