@@ -1,0 +1,155 @@
+// With no JIT, each array access and each operation costs about the same, so these loops spend few of both.
+
+function bitReversals(size: number): Uint32Array {
+  const order = new Uint32Array(size);
+  for (let index = 1; index < size; index++) {
+    order[index] = (order[index >> 1] >> 1) | (index & 1 ? size >> 1 : 0);
+  }
+  return order;
+}
+
+function joinPairs(values: Float32Array, size: number) {
+  for (let index = 0; index < size; index += 2) {
+    const even = values[index];
+    const odd = values[index + 1];
+    values[index] = even + odd;
+    values[index + 1] = even - odd;
+  }
+}
+
+/** Radix 4, for input in bit-reversed order. */
+function createButterflies(size: number) {
+  const cosines = new Float32Array(size);
+  const sines = new Float32Array(size);
+  for (let index = 0; index < size * 0.75; index++) {
+    cosines[index] = Math.cos((2 * Math.PI * index) / size);
+    sines[index] = -Math.sin((2 * Math.PI * index) / size);
+  }
+  const firstSpan = Math.round(Math.log2(size)) % 2 === 1 ? 2 : 1;
+
+  return (re: Float32Array, im: Float32Array) => {
+    if (firstSpan === 2) {
+      joinPairs(re, size);
+      joinPairs(im, size);
+    }
+    for (let span = firstSpan; span < size; span *= 4) {
+      const group = span * 4;
+      for (let offset = 0; offset < span; offset++) {
+        const turn = (offset * size) / group;
+        const cos1 = cosines[turn];
+        const sin1 = sines[turn];
+        const cos2 = cosines[2 * turn];
+        const sin2 = sines[2 * turn];
+        const cos3 = cosines[3 * turn];
+        const sin3 = sines[3 * turn];
+        for (let a = offset; a < size; a += group) {
+          const b = a + span;
+          const c = b + span;
+          const d = c + span;
+          const aRe = re[a];
+          const aIm = im[a];
+          let bRe = re[b];
+          let bIm = im[b];
+          let cRe = re[c];
+          let cIm = im[c];
+          let dRe = re[d];
+          let dIm = im[d];
+          if (offset > 0) {
+            let turned = bRe * cos2 - bIm * sin2;
+            bIm = bRe * sin2 + bIm * cos2;
+            bRe = turned;
+            turned = cRe * cos1 - cIm * sin1;
+            cIm = cRe * sin1 + cIm * cos1;
+            cRe = turned;
+            turned = dRe * cos3 - dIm * sin3;
+            dIm = dRe * sin3 + dIm * cos3;
+            dRe = turned;
+          }
+          const evenSumRe = aRe + bRe;
+          const evenSumIm = aIm + bIm;
+          const evenGapRe = aRe - bRe;
+          const evenGapIm = aIm - bIm;
+          const oddSumRe = cRe + dRe;
+          const oddSumIm = cIm + dIm;
+          const oddGapRe = cRe - dRe;
+          const oddGapIm = cIm - dIm;
+          re[a] = evenSumRe + oddSumRe;
+          im[a] = evenSumIm + oddSumIm;
+          re[b] = evenGapRe + oddGapIm;
+          im[b] = evenGapIm - oddGapRe;
+          re[c] = evenSumRe - oddSumRe;
+          im[c] = evenSumIm - oddSumIm;
+          re[d] = evenGapRe - oddGapIm;
+          im[d] = evenGapIm + oddGapRe;
+        }
+      }
+    }
+  };
+}
+
+/** In place, for a power of two. Swapping the arguments gives the inverse, times `size`. */
+export function createFft(size: number) {
+  const order = bitReversals(size);
+  const butterflies = createButterflies(size);
+  return (re: Float32Array, im: Float32Array) => {
+    for (let index = 1; index < size; index++) {
+      const other = order[index];
+      if (other <= index) continue;
+      const heldRe = re[index];
+      const heldIm = im[index];
+      re[index] = re[other];
+      im[index] = im[other];
+      re[other] = heldRe;
+      im[other] = heldIm;
+    }
+    butterflies(re, im);
+  };
+}
+
+/**
+ * The power in each of `size / 2` bins of the Hann window that begins at `start`; a full-scale tone gives 1.
+ * Bin 0 stays empty, and each call overwrites the last result.
+ */
+export function createPowerSpectrum(size: number) {
+  // Even and odd samples ride as the two parts of one transform of half the size.
+  const half = size / 2;
+  const order = bitReversals(half);
+  const butterflies = createButterflies(half);
+  const angleAt = (index: number) => (2 * Math.PI * index) / size;
+  const window = Float32Array.from({ length: size }, (_, index) => (1 - Math.cos(angleAt(index))) / size);
+  const cosines = Float32Array.from({ length: half }, (_, index) => Math.cos(angleAt(index)));
+  const sines = Float32Array.from({ length: half }, (_, index) => -Math.sin(angleAt(index)));
+  const re = new Float32Array(half);
+  const im = new Float32Array(half);
+  const power = new Float32Array(half);
+
+  return (samples: Float32Array, start: number): Float32Array => {
+    for (let index = 0; index < half; index++) {
+      const even = order[index] * 2;
+      re[index] = samples[start + even] * window[even];
+      im[index] = samples[start + even + 1] * window[even + 1];
+    }
+    butterflies(re, im);
+    for (let bin = 1, mirror = half - 1; bin <= mirror; bin++, mirror--) {
+      const binRe = re[bin];
+      const binIm = im[bin];
+      const mirrorRe = re[mirror];
+      const mirrorIm = im[mirror];
+      const cos = cosines[bin];
+      const sin = sines[bin];
+      const evenRe = binRe + mirrorRe;
+      const evenIm = binIm - mirrorIm;
+      const oddRe = binIm + mirrorIm;
+      const oddIm = mirrorRe - binRe;
+      const turnedRe = oddRe * cos - oddIm * sin;
+      const turnedIm = oddRe * sin + oddIm * cos;
+      const sumRe = evenRe + turnedRe;
+      const sumIm = evenIm + turnedIm;
+      const gapRe = evenRe - turnedRe;
+      const gapIm = evenIm - turnedIm;
+      power[bin] = sumRe * sumRe + sumIm * sumIm;
+      power[mirror] = gapRe * gapRe + gapIm * gapIm;
+    }
+    return power;
+  };
+}
