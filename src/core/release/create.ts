@@ -1,0 +1,50 @@
+import type { ChoreoLine, PrintedLine, ReleaseTrack } from '../../types/release';
+import { derivedId } from '../../utils/ids';
+import { compactKey } from './identity';
+
+export const NOT_PLACED = {
+  videoStartMs: null,
+  videoRate: 1,
+  videoSpans: [],
+  likelyStartMs: null,
+} satisfies Partial<ReleaseTrack>;
+
+/** Gives equal things different ids by counting them. */
+export function idMaker(ownerId: string) {
+  const seen = new Map<string, number>();
+  return (...parts: (string | number)[]): string => {
+    const key = parts.join('\n');
+    const before = seen.get(key) ?? 0;
+    seen.set(key, before + 1);
+    return derivedId(ownerId, ...parts, before);
+  };
+}
+
+export const newReleaseTrack = (
+  releaseId: string,
+  fields: Pick<ReleaseTrack, 'code' | 'title'> & Partial<ReleaseTrack>,
+): ReleaseTrack => ({
+  id: idMaker(releaseId)(fields.code, compactKey(fields.title)),
+  trackId: null,
+  slot: '',
+  artist: '',
+  durationMs: null,
+  weight: '',
+  focus: '',
+  extra: false,
+  cutFrom: null,
+  hasCoachVoice: false,
+  ...NOT_PLACED,
+  lines: [],
+  ...fields,
+});
+
+export function newLines(trackId: string, printed: readonly PrintedLine[]): ChoreoLine[] {
+  const idOf = idMaker(trackId);
+  return printed.map((line) => ({
+    startMs: line.printedMs,
+    resyncMs: null,
+    ...line,
+    id: idOf(line.printedMs, compactKey(line.text)),
+  }));
+}

@@ -1,0 +1,45 @@
+import type { Tables } from '../../types/records';
+import type { Release, ReleaseTrack } from '../../types/release';
+import { classPlaylistId } from './identity';
+
+export interface TrackInRelease {
+  release: Release;
+  track: ReleaseTrack;
+}
+
+// A table is replaced when it changes, so its index never goes stale.
+const indexes = new WeakMap<Tables['releases'], Map<string, TrackInRelease[]>>();
+
+function buildIndex(releases: Tables['releases']): Map<string, TrackInRelease[]> {
+  const index = new Map<string, TrackInRelease[]>();
+  const newestFirst = [...releases.values()].sort((a, b) => b.importedAt.localeCompare(a.importedAt));
+  for (const release of newestFirst) {
+    for (const track of release.tracks) {
+      if (track.trackId) index.set(track.trackId, [...(index.get(track.trackId) ?? []), { release, track }]);
+    }
+  }
+  indexes.set(releases, index);
+  return index;
+}
+
+/** Every release that holds a library track, newest first. */
+export const releasesHolding = (releases: Tables['releases'], trackId: string): TrackInRelease[] =>
+  (indexes.get(releases) ?? buildIndex(releases)).get(trackId) ?? [];
+
+/**
+ * The release track of a library track. A song can recur across releases, so pass the playlist that it
+ * plays in (for a format, the parent): that release's own choreography then wins.
+ */
+export function findReleaseTrack(
+  releases: Tables['releases'],
+  trackId: string,
+  playlistId?: string,
+): TrackInRelease | null {
+  const found = releasesHolding(releases, trackId);
+  if (found.length < 2) return found[0] ?? null;
+  return (
+    found.find(({ release }) => classPlaylistId(release.id) === playlistId) ??
+    found.find(({ track }) => track.lines.length > 0) ??
+    found[0]
+  );
+}

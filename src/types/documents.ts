@@ -1,0 +1,18 @@
+export interface ArchiveEntry {
+  /** As the archive spells it, which may be unsafe. */
+  path: string;
+  /** Unpacked, as the archive declares it. */
+  size: number;
+  encrypted: boolean;
+}
+
+/** A run of text, in points from the top left of the page to the start of its baseline. */
+export interface TextRun {
+  text: string;
+  x: number;
+  y: number;
+  width: number;
+  size: number;
+}
+
+export type PdfText = { pages: TextRun[][] } | { problem: 'locked' | 'damaged' | 'too-long' };
