@@ -1,0 +1,67 @@
+import { aPlaylist, aTrack } from '../../../../test/support/records';
+import { replaceTrack, withTracks } from '../entries';
+import { resolveEntries } from '../resolve';
+import { findPlaylists, indexPlaylists } from '../search';
+import { recentsOf } from '../shortlist';
+import { summarise } from '../summary';
+
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+test('a format’s length counts breaks, and leaves out missing tracks', () => {
+  const tracks = ['A', 'B', 'C', 'D'].map((title) => aTrack(title, { durationMs: 600_000 }));
+  const tables = { playlists: byId([]), tracks: byId(tracks.slice(0, 3)) };
+  const summaryOf = (fields) => {
+    const playlist = aPlaylist('Short', tracks, { formatMinutes: 30, ...fields });
+    return summarise(playlist, resolveEntries(playlist, tables));
+  };
+  expect(summaryOf({})).toEqual({ size: '4 tracks · 30:00', missingCount: 1, overrun: null });
+  expect(summaryOf({ betweenMode: 'break' }).overrun).toBe('0:30 over 30 minutes');
+});
+
+test('search matches names and song titles, whatever the accents, and keeps archived apart', () => {
+  const song = aTrack('Déjà Vu');
+  const playlists = [
+    aPlaylist('Pump 10', [song]),
+    aPlaylist('Pump 9', []),
+    aPlaylist('Old pump', [song], { archived: true }),
+  ];
+  const index = indexPlaylists({ playlists: byId(playlists), tracks: byId([song]) });
+  const found = (query, archived = false) =>
+    findPlaylists(index, query, archived).map((match) => [match.playlist.name, match.song]);
+  expect(found(' PUMP ')).toEqual([
+    ['Pump 9', undefined],
+    ['Pump 10', undefined],
+  ]);
+  expect(found('pump deja')).toEqual([['Pump 10', 'Déjà Vu']]);
+  expect(found('vu', true)).toEqual([['Old pump', 'Déjà Vu']]);
+  expect(found('.*')).toEqual([]);
+});
+
+test('a track brings its weight, but never overwrites typed equipment', () => {
+  const weightOf = (id) => ({ 'track-Squats': 'Heavy bar', 'track-Lunges': 'Light bar' })[id] ?? '';
+  const [entry] = withTracks([], [aTrack('Squats')], weightOf);
+  expect(entry.equipment).toBe('Heavy bar');
+  expect(replaceTrack(entry, aTrack('Lunges'), weightOf).equipment).toBe('Light bar');
+  expect(replaceTrack({ ...entry, equipment: 'Mat' }, aTrack('Lunges'), weightOf).equipment).toBe('Mat');
+});
+
+test('a format takes its parent’s tracks by reference, and others as its own', () => {
+  const parent = aPlaylist('Full', [aTrack('A')]);
+  const entries = withTracks([], [aTrack('A'), aTrack('B')], () => '', parent);
+  expect(entries.map((entry) => entry.parentEntryId)).toEqual([parent.entries[0].id, null]);
+});
+
+test('recents put taught before edited, without favourites or archived', () => {
+  const playlists = byId([
+    aPlaylist('Taught', [], { id: 'taught' }),
+    aPlaylist('Old', [], { updatedAt: '2026-01-01T00:00:00Z' }),
+    aPlaylist('New', [], { updatedAt: '2027-01-01T00:00:00Z' }),
+    aPlaylist('Star', [], { favourite: true }),
+    aPlaylist('Away', [], { archived: true }),
+  ]);
+  expect(recentsOf(playlists, ['deleted', 'taught']).map(({ name }) => name)).toEqual([
+    'Taught',
+    'New',
+    'Old',
+  ]);
+});

@@ -1,0 +1,36 @@
+import type { Playlist } from '../../types/playlist';
+import type { Tables } from '../../types/records';
+import { naturalOrder, searchKey, searchWords } from '../../utils/text';
+import { resolveEntries } from './resolve';
+
+interface Indexed {
+  playlist: Playlist;
+  key: string;
+  songs: { title: string; key: string }[];
+}
+
+export interface PlaylistMatch {
+  playlist: Playlist;
+  /** The song that matched, when the name alone did not. */
+  song?: string;
+}
+
+export const indexPlaylists = (tables: Pick<Tables, 'playlists' | 'tracks'>): Indexed[] =>
+  [...tables.playlists.values()]
+    .sort((a, b) => naturalOrder(a.name, b.name))
+    .map((playlist) => ({
+      playlist,
+      key: searchKey(playlist.name),
+      songs: resolveEntries(playlist, tables).map(({ title }) => ({ title, key: searchKey(title) })),
+    }));
+
+export function findPlaylists(index: readonly Indexed[], query: string, archived: boolean): PlaylistMatch[] {
+  const words = searchWords(query);
+  return index.flatMap(({ playlist, key, songs }): PlaylistMatch[] => {
+    if (playlist.archived !== archived) return [];
+    const rest = words.filter((word) => !key.includes(word));
+    if (rest.length === 0) return [{ playlist }];
+    const song = songs.find((each) => rest.every((word) => each.key.includes(word)));
+    return song ? [{ playlist, song: song.title }] : [];
+  });
+}

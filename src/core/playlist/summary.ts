@@ -1,0 +1,33 @@
+import type { Playlist, ResolvedEntry } from '../../types/playlist';
+import { counted } from '../../utils/text';
+import { lengthText, timeLeftText } from '../../utils/time';
+import { buildTimeline, gapAfter, lengthOf, type Gap, type GapRules } from '../class/timeline';
+
+export interface PlaylistSummary {
+  /** Such as "8 tracks · 42:10". Breaks count, missing tracks do not. */
+  size: string;
+  missingCount: number;
+  /** Set when a format is longer than its minutes. */
+  overrun: string | null;
+}
+
+export function summarise(
+  playlist: GapRules & Pick<Playlist, 'formatMinutes'>,
+  entries: readonly ResolvedEntry[],
+): PlaylistSummary {
+  const lengthMs = lengthOf(buildTimeline(entries, playlist));
+  const overMs = playlist.formatMinutes === null ? 0 : lengthMs - playlist.formatMinutes * 60_000;
+  return {
+    size: counted(entries.length, 'track') + (lengthMs > 0 ? ` · ${lengthText(lengthMs)}` : ''),
+    missingCount: entries.filter((entry) => entry.missing).length,
+    overrun: overMs > 0 ? `${timeLeftText(overMs)} over ${playlist.formatMinutes} minutes` : null,
+  };
+}
+
+export const usualGap = (rules: GapRules): Gap | null =>
+  gapAfter({ transition: null, breakOverrideSec: null }, rules);
+
+export function gapText(gap: Gap | null): string {
+  if (!gap) return 'No gap';
+  return gap.kind === 'stop' ? 'Stop' : `${gap.durationMs / 1000} s break`;
+}

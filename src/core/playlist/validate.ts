@@ -1,0 +1,36 @@
+import type { Playlist, PlaylistEntry } from '../../types/playlist';
+import { counted } from '../../utils/text';
+import { LIMITS } from '../limits';
+import { nameProblem } from './names';
+
+export function secondsProblem(seconds: number, { min, max }: { min: number; max: number }): string | null {
+  const valid = Number.isInteger(seconds) && seconds >= min && seconds <= max;
+  return valid ? null : `Enter whole seconds, from ${min} to ${max}.`;
+}
+
+export function noteProblem(text: string): string | null {
+  const over = text.length - LIMITS.noteLength;
+  return over > 0 ? `A note can have ${counted(LIMITS.noteLength, 'character')}. Remove ${over}.` : null;
+}
+
+export function entryCountProblem(count: number): string | null {
+  const over = count - LIMITS.playlistEntries;
+  return over > 0 ? `A playlist can hold ${LIMITS.playlistEntries} tracks. That is ${over} too many.` : null;
+}
+
+export const entryProblem = ({ equipment, note, breakOverrideSec }: PlaylistEntry): string | null =>
+  noteProblem(equipment) ??
+  noteProblem(note) ??
+  (breakOverrideSec === null ? null : secondsProblem(breakOverrideSec, LIMITS.breakSec));
+
+/** The first reason why this playlist cannot be saved. */
+export function playlistProblem(playlist: Playlist, all: Iterable<Playlist>): string | null {
+  const breakProblem = secondsProblem(playlist.breakSec, LIMITS.breakSec);
+  const badEntry = playlist.entries.find(entryProblem);
+  return (
+    nameProblem(playlist, all) ??
+    (breakProblem && `Break length: ${breakProblem}`) ??
+    (badEntry && `${badEntry.title}: ${entryProblem(badEntry)}`) ??
+    entryCountProblem(playlist.entries.length)
+  );
+}
