@@ -1,0 +1,37 @@
+import { UserError } from '../../utils/errors';
+
+const MESSAGES = {
+  unreachable: 'The service could not be reached. Check your connection.',
+  slow: 'The service took too long to answer.',
+  busy: 'The service is busy at the moment.',
+  refused: 'EightAhead no longer has access.',
+  full: 'The cloud storage is full.',
+  'not-found': 'The file is no longer there.',
+  damaged: 'The file is empty or cut short.',
+  unexpected: 'The service gave an answer that EightAhead does not understand.',
+};
+
+export type CloudFailure = keyof typeof MESSAGES;
+
+export class CloudError extends UserError {
+  readonly kind: CloudFailure;
+  /** How long the service asked to be left alone. */
+  readonly waitMs: number;
+
+  constructor(kind: CloudFailure, { message = MESSAGES[kind], waitMs = 0 } = {}) {
+    super(message);
+    this.kind = kind;
+    this.waitMs = waitMs;
+  }
+}
+
+export const failedAs = (error: unknown, kind: CloudFailure): boolean =>
+  error instanceof CloudError && error.kind === kind;
+
+/** For `catch`: one kind of failure gives `value`, and the rest are thrown on. */
+export const onFailure =
+  <T>(kind: CloudFailure, value: T) =>
+  (error: unknown): T => {
+    if (failedAs(error, kind)) return value;
+    throw error;
+  };
