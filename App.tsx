@@ -57,6 +57,7 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
               <Button label="Try again" kind="filled" onPress={launch} />
             </EmptyState>
           )}
+          {ports.PdfHost && <ports.PdfHost />}
           <PromptHost />
           <Toasts />
         </SafeAreaProvider>

@@ -38,7 +38,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     preparation: createPreparationService({ ...core, releases }),
     learning: createLearningService(core),
     share: createShareService(core),
-    cloud: createCloudService(core),
+    cloud: createCloudService({ ...core, releases }),
     companions: createCompanionService(core),
   };
 }
