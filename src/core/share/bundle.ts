@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { UserError } from '../../utils/errors';
+import { LIMITS } from '../limits';
+import { nameProblem } from '../playlist/names';
+
+export const BUNDLE_VERSION = 1;
+export const BUNDLE_BYTES = LIMITS.bundleBytes;
+
+export const TOO_BIG = `This playlist is too big to share. The limit is ${BUNDLE_BYTES / 1024} KB.`;
+export const DAMAGED = 'This shared playlist is damaged and cannot be read.';
+const NEWER = 'This playlist comes from a newer version of EightAhead. Update the app to open it.';
+
+const words = z.string().max(LIMITS.noteLength, `more than ${LIMITS.noteLength} characters`);
+const mode = z.enum(['continue', 'break', 'stop']);
+const breakSec = z.int().min(LIMITS.breakSec.min).max(LIMITS.breakSec.max);
+
+const entrySchema = z.object({
+  title: words,
+  artist: words,
+  durationMs: z.int().min(0).max(LIMITS.audioMs),
+  equipment: words.optional(),
+  transition: mode.optional(),
+  breakOverrideSec: breakSec.optional(),
+});
+
+const bundleSchema = z.object({
+  version: z.literal(BUNDLE_VERSION),
+  playlist: z.object({
+    name: z
+      .string()
+      .refine(
+        (name) => nameProblem({ id: '', name, archived: false }, []) === null,
+        `not 1 to ${LIMITS.playlistNameLength} characters`,
+      ),
+    // Counted first, so that a flood of bad entries is not examined one by one.
+    entries: z
+      .array(z.unknown())
+      .max(LIMITS.playlistEntries, `more than ${LIMITS.playlistEntries} tracks`)
+      .pipe(z.array(entrySchema)),
+    betweenMode: mode.optional(),
+    breakSec: breakSec.optional(),
+    beeps: z.boolean().optional(),
+    singlePlay: z.boolean().optional(),
+    singlePlayContinue: z.boolean().optional(),
+  }),
+  createdAt: z.iso.datetime({ offset: true }),
+});
+
+export type ShareBundle = z.infer<typeof bundleSchema>;
+
+export function refuseNewer(version: unknown): void {
+  if (typeof version === 'number' && version > BUNDLE_VERSION) throw new UserError(NEWER);
+}
+
+function parseJson(json: string): { version?: unknown } | null {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new UserError(DAMAGED);
+  }
+}
+
+/** The one door for bundles, in the app and the server. It drops every field that it does not know. */
+export function readBundle(json: string): ShareBundle {
+  if (json.length > BUNDLE_BYTES || new TextEncoder().encode(json).length > BUNDLE_BYTES) {
+    throw new UserError(TOO_BIG);
+  }
+  const value = parseJson(json);
+  refuseNewer(value?.version);
+  const { data, error } = bundleSchema.safeParse(value);
+  if (data) return data;
+  const [{ path, message }] = error.issues;
+  throw new UserError(`This playlist cannot be used (${path.join('.') || 'bundle'}: ${message}).`);
+}
