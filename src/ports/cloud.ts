@@ -23,6 +23,6 @@ export interface CloudAccount {
 export interface CloudPorts {
   /** Only those that this build and this device can use. */
   cloudAccounts: Partial<Record<CloudId, CloudAccount>>;
-  /** Reports each return to the app and each return of the network. */
+  /** Reports when the user leaves the app or comes back, and when the network returns. */
   onChanceToSync(listener: () => void): void;
 }

@@ -7,6 +7,7 @@ const MESSAGES = {
   refused: 'EightAhead no longer has access.',
   full: 'The cloud storage is full.',
   'not-found': 'The file is no longer there.',
+  outdated: 'The folder changed while it was being read.',
   damaged: 'The file is empty or cut short.',
   unexpected: 'The service gave an answer that EightAhead does not understand.',
 };

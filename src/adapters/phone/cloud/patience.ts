@@ -1,0 +1,28 @@
+import { CloudError } from '../../../core/cloud/errors';
+import type { Transfer } from '../../../ports/library';
+
+const CHECKS = 60;
+
+interface Watch extends Transfer {
+  /** While this grows, the wait goes on. */
+  bytesDone?: () => Promise<number>;
+}
+
+/** The system's file calls can hang and cannot be stopped, so this stops waiting for them. */
+export async function waitFor<T>(job: Promise<T>, patienceMs: number, watch: Watch = {}): Promise<T> {
+  const finished = job.then((value) => ({ value }));
+  for (let stillChecks = 0, bytes = 0; stillChecks < CHECKS; stillChecks++) {
+    const pause = new Promise<null>((resolve) => setTimeout(() => resolve(null), patienceMs / CHECKS));
+    const result = await Promise.race([finished, pause]);
+    if (result) return result.value;
+    if (watch.signal?.aborted) throw new Error('The download was cancelled.');
+
+    const bytesNow = (await watch.bytesDone?.()) ?? 0;
+    if (bytesNow > bytes) {
+      bytes = bytesNow;
+      stillChecks = 0;
+      watch.onProgress?.(bytes);
+    }
+  }
+  throw new CloudError('slow');
+}
