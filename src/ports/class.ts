@@ -1,1 +1,46 @@
-export type ClassPorts = object;
+import type { PlayerReport } from '../core/class/observations';
+import type { NowPlaying } from '../core/class/wording';
+import type { ClassCommand, InterruptionReason } from '../types/class';
+
+/** Plays a queue of files with no help from JavaScript. */
+export interface QueuePlayer {
+  /** Silences what was loaded, and loads these paused at `startMs` of the first. */
+  load(uris: string[], startMs: number): void;
+  /** Replaces the queue from an item after the current one. */
+  replaceFrom(item: number, uris: string[]): void;
+  play(): void;
+  pause(): void;
+  setVolume(volume: number): void;
+  /** Reports the position now. */
+  refresh(): void;
+  unload(): void;
+  /** Reports are always about what is loaded now. */
+  listen(listener: (report: PlayerReport) => void): void;
+}
+
+export type Refusal = 'call' | 'other-tab';
+
+export interface SessionListener {
+  onCommand(command: ClassCommand): void;
+  onInterruption(reason: InterruptionReason): void;
+  /** Now and then while nothing plays, where timers stop on a locked phone. */
+  onWaiting(): void;
+}
+
+/** The system's side of playing: the right to make sound, the lock screen and the headset. */
+export interface AudioSession {
+  /** Takes the sound before each start, or says why it cannot be had. */
+  claim(): Promise<Refusal | null>;
+  show(card: NowPlaying): void;
+  /** Clears the lock screen and gives the sound back. */
+  end(): void;
+  /** Waits while another browser tab has a class on. */
+  whenFree(): Promise<void>;
+  listen(listener: SessionListener): void;
+}
+
+export interface ClassPorts {
+  player: QueuePlayer;
+  audioSession: AudioSession;
+  vibrate(): void;
+}

@@ -1,11 +1,11 @@
+import type { ClassPlan, ClassTrack, Gap } from '../../types/class';
 import type { BetweenMode, Playlist, PlaylistEntry, ResolvedEntry } from '../../types/playlist';
 import type { Track } from '../../types/track';
 import { sumOf } from '../../utils/numbers';
 
+export type { Gap };
 export type PlayableEntry = ResolvedEntry & { track: Track };
-
-export type Gap = { kind: 'break'; durationMs: number; beeps: boolean } | { kind: 'stop'; durationMs: 0 };
-export type TimelineItem = { kind: 'track'; durationMs: number; entry: PlayableEntry } | Gap;
+export type TimelineItem<Entry = PlayableEntry> = { kind: 'track'; durationMs: number; entry: Entry } | Gap;
 
 export type GapRules = Pick<
   Playlist,
@@ -28,12 +28,37 @@ export function gapAfter(entry: Overrides, rules: GapRules): Gap | null {
 
 export const isPlayable = (entry: ResolvedEntry): entry is PlayableEntry => entry.track !== null;
 
-export function buildTimeline(entries: readonly ResolvedEntry[], rules: GapRules): TimelineItem[] {
-  return entries.filter(isPlayable).flatMap((entry, index, playable) => {
-    const track: TimelineItem = { kind: 'track', durationMs: entry.durationMs, entry };
-    const gap = index < playable.length - 1 ? gapAfter(entry, rules) : null;
+export function withGaps<Entry extends { durationMs: number }>(
+  entries: readonly Entry[],
+  gapOf: (entry: Entry) => Gap | null,
+): TimelineItem<Entry>[] {
+  return entries.flatMap((entry, index) => {
+    const track: TimelineItem<Entry> = { kind: 'track', durationMs: entry.durationMs, entry };
+    const gap = index < entries.length - 1 ? gapOf(entry) : null;
     return gap ? [track, gap] : [track];
   });
 }
 
-export const lengthOf = (items: readonly TimelineItem[]): number => sumOf(items, (item) => item.durationMs);
+export const buildTimeline = (entries: readonly ResolvedEntry[], rules: GapRules): TimelineItem[] =>
+  withGaps(entries.filter(isPlayable), (entry) => gapAfter(entry, rules));
+
+export const lengthOf = (items: readonly TimelineItem<unknown>[]): number =>
+  sumOf(items, (item) => item.durationMs);
+
+export function planClass(playlist: Playlist, entries: readonly ResolvedEntry[]): ClassPlan {
+  const order = entries.map(({ track, ...entry }): ClassTrack => ({
+    entryId: entry.id,
+    trackId: entry.trackId,
+    title: entry.title,
+    artist: entry.artist,
+    durationMs: entry.durationMs,
+    equipment: entry.equipment,
+    note: entry.note,
+    fileUri: track?.fileUri ?? '',
+    coverUri: track?.coverUri ?? null,
+    bpm: track?.bpm ?? null,
+    gap: gapAfter(entry, playlist),
+    skipped: track ? null : 'missing',
+  }));
+  return { playlistId: playlist.id, playlistName: playlist.name, order };
+}

@@ -1,0 +1,13 @@
+import type { AudioPlaylist, AudioPlaylistStatus } from 'expo-audio';
+
+/** Android adds `error`, which expo-audio's types leave out. */
+export type PlaylistStatus = AudioPlaylistStatus & { error?: unknown };
+
+/** Every platform has `currentStatus`, though expo-audio's types leave it out. */
+export type Playlist = AudioPlaylist & { readonly currentStatus: PlaylistStatus };
+
+/** Platforms differ in how a playlist is made safe and how it is freed. */
+export interface PlaylistHost {
+  open(options: { sources: string[]; updateInterval: number }): AudioPlaylist;
+  close(playlist: AudioPlaylist): void;
+}

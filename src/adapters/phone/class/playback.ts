@@ -1,0 +1,56 @@
+import type * as ExpoAudio from 'expo-audio';
+import type { ClassSession } from '../../../../native/class-session';
+import type { AudioSession, ClassPorts } from '../../../ports/class';
+import { createQueuePlayer } from '../../common/class/queuePlayer';
+
+export function createPhonePlayback(
+  audio: Pick<typeof ExpoAudio, 'createAudioPlaylist' | 'setAudioModeAsync'>,
+  session: ClassSession,
+  platform: string,
+): Omit<ClassPorts, 'vibrate'> {
+  const player = createQueuePlayer({
+    open(options) {
+      const playlist = audio.createAudioPlaylist(options);
+      // On a phone this only unregisters it, so that expo-audio cannot resume it after a call.
+      playlist.destroy();
+      session.attach(playlist);
+      return playlist;
+    },
+    close: (playlist) => playlist.release(),
+  });
+
+  let modeIsSet = false;
+  const audioSession: AudioSession = {
+    async claim() {
+      // Once for each class, since video changes the mode.
+      if (!modeIsSet) {
+        await audio.setAudioModeAsync({
+          playsInSilentMode: true,
+          shouldPlayInBackground: true,
+          allowsRecording: false,
+          // On Android the class session holds the audio focus, so expo-audio must take none.
+          interruptionMode: platform === 'ios' ? 'doNotMix' : 'mixWithOthers',
+        });
+      }
+      modeIsSet = session.claim();
+      return modeIsSet ? null : 'call';
+    },
+    show: (card) => session.show(card),
+    end() {
+      modeIsSet = false;
+      session.end();
+    },
+    whenFree: async () => {},
+    listen({ onCommand, onInterruption, onWaiting }) {
+      session.addListener('onCommand', onCommand);
+      session.addListener('onWaiting', onWaiting);
+      session.addListener('onItemFailed', ({ uri }) => player.fail(uri));
+      session.addListener('onInterruption', ({ reason }) => {
+        if (reason === 'reset') modeIsSet = false;
+        onInterruption(reason === 'reset' ? 'player-lost' : reason);
+      });
+    },
+  };
+
+  return { player, audioSession };
+}

@@ -1,0 +1,96 @@
+import type { ClassCommand } from '../../types/class';
+import { clamp } from '../../utils/numbers';
+import { SILENCE } from './gapAudio';
+import { hold, moveTo, placeAt, sound, trackStart, type Session } from './session';
+import { followOrder, marked } from './skipping';
+import { indexAfter, indexBefore, isSounding, positionAt } from './snapshot';
+
+export const SEEK_STEP_MS = 15_000;
+const RESTART_AFTER_MS = 3000;
+const SEEK_END_MARGIN_MS = 1000;
+
+function goToTrack(session: Session, index: number, now: number): Session {
+  return index < 0 ? session : moveTo(session, trackStart(session.order, index), now);
+}
+
+const next = (session: Session, now: number) =>
+  goToTrack(session, indexAfter(session.order, session.index), now);
+
+function previous(session: Session, now: number): Session {
+  const before = indexBefore(session.order, session.index);
+  const stays = session.part !== 'track' || positionAt(session, now) > RESTART_AFTER_MS || before < 0;
+  return goToTrack(session, stays && !session.order[session.index].skipped ? session.index : before, now);
+}
+
+function play(session: Session, now: number): Session {
+  if (isSounding(session)) return session;
+  return sound(session.part === 'stop' ? next(session, now) : session, now);
+}
+
+const pause = (session: Session, now: number) =>
+  isSounding(session) ? hold(session, 'paused', now) : session;
+
+function seek(session: Session, targetMs: number, now: number): Session {
+  if (session.part !== 'track' || !Number.isFinite(targetMs)) return session;
+  const place = placeAt(session, now);
+  const positionMs = clamp(targetMs, 0, Math.max(place.positionMs, place.durationMs - SEEK_END_MARGIN_MS));
+  return positionMs === place.positionMs ? session : moveTo(session, { ...place, positionMs }, now);
+}
+
+function extendBreak(session: Session, now: number): Session {
+  if (session.part !== 'break') return session;
+  return moveTo(
+    session,
+    { ...placeAt(session, now), durationMs: session.durationMs + SILENCE.durationMs },
+    now,
+  );
+}
+
+/** A track that failed or was left out gets another chance when it is asked for by name. */
+function jump(session: Session, index: number, now: number): Session {
+  const track = session.order[index];
+  if (!track || track.skipped === 'missing') return session;
+  return goToTrack(track.skipped ? marked(session, [index], null) : session, index, now);
+}
+
+/** Leaving out the only track that a break or stop is waiting for would end the class unasked. */
+export function canLeaveOut(
+  { order, index, part }: Pick<Session, 'order' | 'index' | 'part'>,
+  target: number,
+) {
+  if (target <= index || order[target]?.skipped !== null) return false;
+  return part === 'track' || order.some((track, at) => at > index && at !== target && !track.skipped);
+}
+
+export function obey(session: Session, command: ClassCommand, now: number): Session {
+  switch (command.type) {
+    case 'play':
+      return play(session, now);
+    case 'pause':
+      return pause(session, now);
+    case 'toggle':
+      return isSounding(session) ? pause(session, now) : play(session, now);
+    case 'next':
+      return next(session, now);
+    case 'previous':
+      return previous(session, now);
+    case 'seek':
+      return seek(session, command.positionMs, now);
+    case 'seek-by':
+      return seek(session, positionAt(session, now) + command.deltaMs, now);
+    case 'extend-break':
+      return extendBreak(session, now);
+    case 'jump':
+      return jump(session, command.index, now);
+    case 'leave-out':
+      if (!canLeaveOut(session, command.index)) return session;
+      return followOrder(marked(session, [command.index], 'left-out'), now);
+    case 'put-back':
+      if (session.order[command.index]?.skipped !== 'left-out') return session;
+      return followOrder(marked(session, [command.index], null), now);
+    case 'volume':
+      return Number.isFinite(command.volume) ? { ...session, volume: clamp(command.volume, 0, 1) } : session;
+    case 'end':
+      return hold(session, 'ended', now);
+  }
+}

@@ -1,0 +1,52 @@
+import type { ClassSnapshot, ClassTrack, Gap, InterruptionReason } from '../../types/class';
+import { timeOfDayText } from '../../utils/time';
+import { classEndAt, featuredTrack, isSounding, nextTrack, positionAt } from './snapshot';
+
+/** What a lock screen shows. */
+export interface NowPlaying {
+  title: string;
+  subtitle: string;
+  detail: string;
+  coverUri: string | null;
+  /** Zero in a stop, so that nothing counts. */
+  durationMs: number;
+  positionMs: number;
+  playing: boolean;
+}
+
+export const INTERRUPTION_TITLES: Record<InterruptionReason, string> = {
+  call: 'Paused for a call',
+  'other-audio': 'Paused by an alarm or another app',
+  'output-lost': 'Speaker disconnected',
+  'player-lost': 'The sound could not start',
+};
+
+export const gapText = (gap: Gap): string =>
+  gap.kind === 'stop' ? 'Stop' : `${gap.durationMs / 1000} s break`;
+
+const withEquipment = ({ title, equipment }: ClassTrack) => (equipment ? `${title} · ${equipment}` : title);
+
+export function titleText(snapshot: ClassSnapshot): string {
+  if (snapshot.part === 'track') return featuredTrack(snapshot).title;
+  return snapshot.part === 'break' ? 'Break' : 'Stopped';
+}
+
+export function nextText(snapshot: ClassSnapshot): string {
+  const next = nextTrack(snapshot);
+  return next ? `Next: ${withEquipment(next)}` : 'Last track';
+}
+
+export function nowPlaying(snapshot: ClassSnapshot, now: number): NowPlaying {
+  const { interruption, playlistName, durationMs } = snapshot;
+  const playing = isSounding(snapshot);
+  const waiting = interruption ? INTERRUPTION_TITLES[interruption] : playlistName;
+  return {
+    title: titleText(snapshot),
+    subtitle: nextText(snapshot),
+    detail: playing ? `Class ends ${timeOfDayText(classEndAt(snapshot, now))}` : waiting,
+    coverUri: featuredTrack(snapshot).coverUri,
+    durationMs,
+    positionMs: positionAt(snapshot, now),
+    playing,
+  };
+}

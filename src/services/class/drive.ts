@@ -1,0 +1,31 @@
+import type { QueueItem } from '../../core/class/queue';
+import type { Session } from '../../core/class/session';
+import { isSounding } from '../../core/class/snapshot';
+import type { QueuePlayer } from '../../ports/class';
+import type { ReadyPlan } from './media';
+
+/** As far as the first file that has no address. */
+function addressesOf(items: QueueItem[], uris: ReadyPlan['uris']): string[] {
+  const found = items.map(({ path }) => uris.get(path) ?? '');
+  return found.includes('') ? found.slice(0, found.indexOf('')) : found;
+}
+
+/** Makes the player do what `session` says, given that it was doing what `before` said. */
+export function drive(
+  player: QueuePlayer,
+  uris: ReadyPlan['uris'],
+  session: Session,
+  before: Session | null,
+) {
+  if (session.state === 'ended') return player.unload();
+
+  const reloaded = session.load !== before?.load;
+  if (reloaded) {
+    player.load(addressesOf(session.items, uris), session.positionMs - session.items[0].offsetMs);
+  } else if (session.items !== before.items) {
+    player.replaceFrom(session.at + 1, addressesOf(session.items, uris).slice(session.at + 1));
+  }
+  if (reloaded || session.volume !== before.volume) player.setVolume(session.volume);
+  if (isSounding(session)) player.play();
+  else if (isSounding(before)) player.pause();
+}

@@ -1,0 +1,77 @@
+import { createStore } from 'zustand/vanilla';
+import { SILENCE_LIMIT_MS } from '../../core/class/machine';
+import { placeAt } from '../../core/class/session';
+import { isRunning, isSounding } from '../../core/class/snapshot';
+import type { ClassPlace, ClassPlan, ClassSnapshot, ResumePoint } from '../../types/class';
+import { createSerialQueue } from '../../utils/serial';
+import type { Context } from '../context';
+import type { Runner, RunnerContext } from './runner';
+
+// Apart, because the plan is large and rarely changes while the place is written every few seconds.
+const PLAN_KEY = 'eightahead.class.plan';
+const PLACE_KEY = 'eightahead.class.place';
+const SAVE_EVERY_MS = 3000;
+
+export type ResumeContext = Pick<Context, 'preferences'> & RunnerContext;
+
+/** Keeps on disk where the running class is, and offers what the last run of the app left there. */
+export function keepResumePoint(context: ResumeContext, { store }: Runner) {
+  const { preferences, audioSession, now, diagnostics } = context;
+  const offer = createStore<ResumePoint | null>(() => null);
+  const inTurn = createSerialQueue();
+  const write = (job: () => Promise<void>) => inTurn(job).catch(diagnostics.report);
+  let savedAt = 0;
+
+  const read = () =>
+    inTurn(async (): Promise<ResumePoint | null> => {
+      const [plan, place] = await Promise.all([
+        preferences.getItem(PLAN_KEY),
+        preferences.getItem(PLACE_KEY),
+      ]);
+      if (!plan || !place) return null;
+      const saved = JSON.parse(place) as { place: ClassPlace; savedAt: number };
+      if (now() - saved.savedAt >= SILENCE_LIMIT_MS) return null;
+      return { plan: JSON.parse(plan) as ClassPlan, place: saved.place };
+    });
+
+  function savePlace(snapshot: ClassSnapshot) {
+    savedAt = now();
+    const json = JSON.stringify({ place: placeAt(snapshot, savedAt), savedAt });
+    void write(() => preferences.setItem(PLACE_KEY, json));
+  }
+
+  function forget() {
+    offer.setState(null, true);
+    return write(async () => {
+      await preferences.removeItem(PLACE_KEY);
+      await preferences.removeItem(PLAN_KEY);
+    });
+  }
+
+  store.subscribe((snapshot, before) => {
+    // Also at the start, so that a kill between two writes cannot pair this plan with another class's place.
+    if (isRunning(snapshot) !== isRunning(before)) void forget();
+    if (!snapshot || !isRunning(snapshot)) return;
+    const { playlistId, playlistName, order } = snapshot;
+    if (!isRunning(before) || order !== before?.order) {
+      void write(() => preferences.setItem(PLAN_KEY, JSON.stringify({ playlistId, playlistName, order })));
+    }
+    if (snapshot.volume === before?.volume) savePlace(snapshot);
+  });
+
+  audioSession
+    .whenFree()
+    .then(read)
+    .then((point) => isRunning(store.getState()) || offer.setState(point, true), diagnostics.report);
+
+  return {
+    offer,
+    read,
+    forget,
+    /** Called on the player's own reports, which go on while timers are stopped. */
+    saveIfDue() {
+      const snapshot = store.getState();
+      if (snapshot && isSounding(snapshot) && Math.abs(now() - savedAt) >= SAVE_EVERY_MS) savePlace(snapshot);
+    },
+  };
+}

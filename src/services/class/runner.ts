@@ -1,0 +1,98 @@
+import { createStore } from 'zustand/vanilla';
+import { SILENCE_LIMIT_MS, step, type ClassEvent } from '../../core/class/machine';
+import { cueSession, type Session } from '../../core/class/session';
+import { isRunning } from '../../core/class/snapshot';
+import { nowPlaying } from '../../core/class/wording';
+import type { ClassPlace, ClassSnapshot } from '../../types/class';
+import type { Context } from '../context';
+import type { Diagnostics } from '../diagnostics';
+import { drive } from './drive';
+import type { ReadyPlan } from './media';
+
+export type RunnerContext = Pick<Context, 'player' | 'audioSession' | 'settings' | 'now'> & {
+  diagnostics: Pick<Diagnostics, 'report'>;
+};
+
+/** Runs the state machine against the player. All of it is synchronous, so nothing comes between the two. */
+export function createRunner({ player, audioSession, settings, now, diagnostics }: RunnerContext) {
+  const store = createStore<ClassSnapshot | null>(() => null);
+  let session: Session | null = null;
+  let uris: ReadyPlan['uris'] = new Map();
+  let silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  const jobs: (() => void)[] = [];
+
+  // The player can report while it is being driven. That report waits until the change is complete.
+  function inOrder(job: () => void) {
+    if (jobs.push(job) > 1) return;
+    for (; jobs.length > 0; jobs.shift()) guarded(jobs[0]);
+  }
+
+  function guarded(job: () => void) {
+    try {
+      job();
+    } catch (error) {
+      diagnostics.report(error);
+    }
+  }
+
+  function tellSystem(next: Session, before: Session | null) {
+    if (isRunning(next)) {
+      const card = nowPlaying(next, now());
+      audioSession.show({ ...card, coverUri: uris.get(card.coverUri ?? '') ?? null });
+    } else if (isRunning(before)) {
+      audioSession.end();
+    }
+  }
+
+  function become(next: Session, before: Session | null) {
+    session = next;
+    guarded(() => drive(player, uris, next, before));
+    if (next.volume === before?.volume) guarded(() => tellSystem(next, before));
+    if (next.silentSince !== before?.silentSince || !isRunning(next)) {
+      clearTimeout(silenceTimer);
+      if (isRunning(next) && next.silentSince !== null)
+        silenceTimer = setTimeout(passTime, SILENCE_LIMIT_MS + 1000);
+    }
+    store.setState(next, true);
+  }
+
+  function dispatch(event: ClassEvent) {
+    const load = session?.load;
+    inOrder(() => {
+      const isAboutOldQueue = 'seen' in event && event.seen.type !== 'interruption' && load !== session?.load;
+      if (!session || isAboutOldQueue) return;
+      const next = step(session, event, {
+        now: now(),
+        headsUpMs: settings.store.getState().headsUpSec * 1000,
+      });
+      if (next !== session) become(next, session);
+    });
+  }
+
+  const passTime = () => dispatch({ seen: { type: 'time-passed' } });
+
+  return {
+    store,
+    dispatch,
+    /** For an event from outside the player, which must meet the position as it is now. */
+    dispatchNow(event: ClassEvent) {
+      guarded(player.refresh);
+      dispatch(event);
+    },
+    passTime,
+    /** Only while no class is running. */
+    cue(ready: ReadyPlan, place?: ClassPlace) {
+      inOrder(() => {
+        uris = ready.uris;
+        become(cueSession(ready.plan, place), null);
+      });
+    },
+    uncue() {
+      session = null;
+      player.unload();
+      store.setState(null, true);
+    },
+  };
+}
+
+export type Runner = ReturnType<typeof createRunner>;

@@ -1,0 +1,64 @@
+import type { Song } from './track';
+
+/** `idle` is a class that is cued and has not begun. */
+export type ClassState = 'idle' | 'playing' | 'paused' | 'break' | 'stopped' | 'ended' | 'interrupted';
+
+/** After `player-lost`, the player makes no sound until it is loaded again. */
+export type InterruptionReason = 'call' | 'other-audio' | 'output-lost' | 'player-lost';
+
+export type Gap = { kind: 'break'; durationMs: number; beeps: boolean } | { kind: 'stop'; durationMs: 0 };
+
+/** A copy of all that a class needs from an entry, so that no edit or sync can change it. */
+export interface ClassTrack extends Song {
+  entryId: string;
+  trackId: string | null;
+  /** Both relative to the file store. `fileUri` is empty for a track that was missing from the start. */
+  fileUri: string;
+  coverUri: string | null;
+  bpm: number | null;
+  equipment: string;
+  note: string;
+  /** What follows it, unless it turns out to be the last. */
+  gap: Gap | null;
+  skipped: 'missing' | 'failed' | 'left-out' | null;
+}
+
+export interface ClassPlan {
+  playlistId: string;
+  playlistName: string;
+  order: ClassTrack[];
+}
+
+export interface ClassPlace {
+  /** In `order`: the current track or, in a break or stop, the one just finished. */
+  index: number;
+  part: 'track' | 'break' | 'stop';
+  /** Of that part. A stop has no length. */
+  durationMs: number;
+  positionMs: number;
+}
+
+/** What every surface shows. It changes on events, never on ticks: read it with `core/class/snapshot`. */
+export interface ClassSnapshot extends ClassPlan, ClassPlace {
+  state: ClassState;
+  /** When `positionMs` was true. Null while the position stands still. */
+  anchoredAt: number | null;
+  /** The current track is within the heads-up time of its end. */
+  headsUp: boolean;
+  interruption: InterruptionReason | null;
+  /** From 0 to 1. */
+  volume: number;
+}
+
+export type ClassCommand =
+  | { type: 'play' | 'pause' | 'toggle' | 'next' | 'previous' | 'extend-break' | 'end' }
+  | { type: 'seek'; positionMs: number }
+  | { type: 'seek-by'; deltaMs: number }
+  | { type: 'volume'; volume: number }
+  | { type: 'jump' | 'leave-out' | 'put-back'; index: number };
+
+/** Where a class was when the app was last heard from. */
+export interface ResumePoint {
+  plan: ClassPlan;
+  place: ClassPlace;
+}
