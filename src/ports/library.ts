@@ -1,4 +1,6 @@
 import type { ByteSource, IncomingFile } from '../types/files';
+import type { AudioFormat } from '../types/library';
+import type { WithLock } from '../utils/locks';
 
 export interface FileWriter {
   /** Appends, or overwrites at `position`. */
@@ -13,7 +15,7 @@ export interface Transfer {
   onProgress?: (bytesDone: number) => void;
 }
 
-/** The app's own files, by relative path. A file appears whole or not at all. */
+/** The app's own files, by relative path. A file appears whole or not at all; a full disk is a `DiskFullError`. */
 export interface FileStore {
   copyIn(file: IncomingFile, path: string, transfer?: Transfer): Promise<void>;
   create(path: string): Promise<FileWriter>;
@@ -27,9 +29,12 @@ export interface FileStore {
   uriOf(path: string): Promise<string>;
   /** Names directly inside the folder; none if it is absent. */
   list(folder: string): Promise<string[]>;
+  /** Moves a file, replacing any that is there. */
   move(from: string, to: string): Promise<void>;
   /** Removes a file, or a folder with all it holds, if it is there. */
   remove(path: string): Promise<void>;
+  /** Named locks that hold for everything using this store, other browser tabs included. */
+  withLock: WithLock;
 }
 
 export interface FilePicker {
@@ -41,4 +46,6 @@ export interface FilePicker {
 export interface LibraryPorts {
   files: FileStore;
   picker: FilePicker;
+  sha256(bytes: Uint8Array): Promise<Uint8Array>;
+  canPlay(format: AudioFormat): boolean;
 }

@@ -1,0 +1,65 @@
+import { newId } from '../../../utils/ids';
+import { DiskFullError } from '../../../utils/transfer';
+import { fileAt, listFolder, placeOf, removeEntry } from './opfs';
+
+const FOLDER = 'drafts';
+const lockOf = (tab: string) => `eightahead.drafts.${tab}`;
+
+/** A draft is named after its tab, which holds a lock for as long as it lives. */
+async function removeAbandoned() {
+  for (const name of await listFolder(FOLDER)) {
+    await navigator.locks.request(
+      lockOf(name.split('.')[0]),
+      { ifAvailable: true },
+      (free) => free && removeEntry(`${FOLDER}/${name}`),
+    );
+  }
+}
+
+/** Writes each file as a draft, and moves it to its path once it is whole. */
+export function createDrafts() {
+  const tab = newId();
+  let count = 0;
+  let claimed: Promise<void> | undefined;
+  // What cannot be removed now is tried again at the next start.
+  removeAbandoned().catch(() => undefined);
+
+  function claim() {
+    // Without this a browser may empty the library when its disk runs low.
+    void navigator.storage.persist();
+    return new Promise<void>((held) => {
+      void navigator.locks.request(lockOf(tab), () => new Promise(() => held()));
+    });
+  }
+
+  return async function startDraft(path: string) {
+    const draftPath = `${FOLDER}/${tab}.${count++}`;
+    let stream: FileSystemWritableFileStream | undefined;
+    let end = 0;
+
+    async function abort() {
+      await stream?.abort().catch(() => undefined);
+      await removeEntry(draftPath).catch(() => undefined);
+    }
+    async function fail(error: unknown): Promise<never> {
+      await abort();
+      throw error instanceof DOMException && error.name === 'QuotaExceededError' ? new DiskFullError() : error;
+    }
+
+    await (claimed ??= claim());
+    const draft = await fileAt(draftPath, true).catch(fail);
+    const open = (stream = await draft.createWritable().catch(fail));
+    return {
+      abort,
+      write(data: Uint8Array | Blob, position = end) {
+        end = Math.max(end, position + (data instanceof Blob ? data.size : data.length));
+        return open.write({ type: 'write', position, data: data as BufferSource | Blob }).catch(fail);
+      },
+      close: () =>
+        open
+          .close()
+          .then(async () => draft.move(...(await placeOf(path, true))))
+          .catch(fail),
+    };
+  };
+}

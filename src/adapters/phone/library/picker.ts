@@ -1,0 +1,48 @@
+import type { getDocumentAsync } from 'expo-document-picker';
+import type { Directory } from 'expo-file-system';
+import type { FilePicker } from '../../../ports/library';
+import type { IncomingFile } from '../../../types/files';
+import { messageOf } from '../../../utils/errors';
+
+interface Pickers {
+  Directory: typeof Directory;
+  getDocumentAsync: typeof getDocumentAsync;
+}
+
+/** On Android the last part of the address is a document id, such as "primary:Music/Run.mp3". */
+function nameIn(uri: string): string {
+  const last = decodeURIComponent(uri.replace(/\/$/, '').replace(/.*\//, ''));
+  return uri.startsWith('content:') ? last.replace(/^[^/:]*:/, '').replace(/.*\//, '') : last;
+}
+
+export function createPhonePicker({ Directory, getDocumentAsync }: Pickers): FilePicker {
+  const filesUnder = (directory: Directory, folder: string): IncomingFile[] =>
+    directory.list().flatMap((entry) => {
+      const name = nameIn(entry.uri);
+      return entry instanceof Directory
+        ? filesUnder(entry, `${folder}/${name}`)
+        : { name, folder, size: entry.size, content: entry.uri };
+    });
+
+  return {
+    async pickFiles(kind) {
+      const { assets } = await getDocumentAsync({
+        type: kind === 'audio' ? ['audio/*', 'application/ogg'] : '*/*',
+        multiple: true,
+        // The picker's own copy shows no progress, cannot be cancelled and doubles the space needed.
+        copyToCacheDirectory: false,
+      });
+      return (assets ?? []).map(({ name, size = 0, uri }) => ({ name, folder: '', size, content: uri }));
+    },
+
+    async pickFolder() {
+      try {
+        const picked = await Directory.pickDirectoryAsync();
+        return filesUnder(picked, nameIn(picked.uri));
+      } catch (error) {
+        if (/cancel/i.test(messageOf(error))) return [];
+        throw error;
+      }
+    },
+  };
+}

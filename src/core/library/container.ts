@@ -1,0 +1,55 @@
+import type { ByteSource } from '../../types/files';
+import type { Container } from '../../types/library';
+
+const HEAD_BYTES = 4096;
+const MOST_LEADING_TAGS = 16;
+
+const SIGNATURES: [RegExp, Container | 'foreign'][] = [
+  [/^fLaC/, 'flac'],
+  [/^OggS/, 'ogg'],
+  [/^(RIFF|RF64)[^]{4}WAVE/, 'wav'],
+  [/^FORM[^]{4}AIF[FC]/, 'aiff'],
+  [/^[^]{4}ftyp(?!hei[cx]|mif1|avif)/, 'm4a'],
+  [/^\xff[\xf0\xf1\xf8\xf9]/, 'aac'],
+  [/^\xff[\xe2-\xe5\xf2-\xf5\xfa-\xfd]/, 'mp3'],
+  // Windows Media, Matroska, Monkey's Audio, WavPack, Musepack, DSD, Core Audio, AMR and MIDI.
+  [/^(0&\xb2u|.E\xdf\xa3|MAC |wvpk|MPCK|DSD |caff|#!AMR|MThd)/, 'foreign'],
+];
+
+export const latin1 = (bytes: Uint8Array): string => String.fromCharCode(...bytes);
+
+export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+export interface Opening {
+  /** `foreign` is sound in a container that the app does not play. */
+  container: Container | 'foreign' | null;
+  /** Where the container starts, after any ID3 tags. */
+  start: number;
+  head: Uint8Array;
+}
+
+/** Tells the container from the bytes, since names and the picker's media types are often wrong. */
+export async function readOpening(source: ByteSource): Promise<Opening> {
+  let start = 0;
+  let head = await source.read(0, HEAD_BYTES);
+  for (let tags = 0; tags < MOST_LEADING_TAGS && latin1(head.subarray(0, 3)) === 'ID3'; tags++) {
+    const footerBytes = head[5] & 0x10 ? 10 : 0;
+    start += 10 + footerBytes + head.subarray(6, 10).reduce((size, byte) => size * 128 + (byte & 0x7f), 0);
+    head = await source.read(start, HEAD_BYTES);
+  }
+  const signature = latin1(head.subarray(0, 12));
+  return { container: SIGNATURES.find(([pattern]) => pattern.test(signature))?.[1] ?? null, start, head };
+}
+
+/** An ID3v1 tag and part of a frame. */
+const TRAILING_BYTES = 512;
+const HAS_FRAMES_AND_BYTES = 0b11;
+
+/** Whether an MP3 opens with a length header that fits its size. A cut or joined file keeps a false one. */
+export function mp3LengthHeader({ head, start }: Opening, fileSize: number): 'true' | 'false' | 'absent' {
+  const at = latin1(head.subarray(0, 42)).search(/Xing|Info/);
+  if (at < 0 || head.length < at + 16) return 'absent';
+  const view = viewOf(head);
+  const complete = (view.getUint32(at + 4) & HAS_FRAMES_AND_BYTES) === HAS_FRAMES_AND_BYTES;
+  return complete && Math.abs(fileSize - start - view.getUint32(at + 12)) <= TRAILING_BYTES ? 'true' : 'false';
+}

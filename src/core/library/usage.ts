@@ -1,0 +1,19 @@
+import type { Tables } from '../../types/records';
+import { naturalOrder } from '../../utils/text';
+import { resolveEntries } from '../playlist/resolve';
+
+/** The names of the playlists and releases that hold any of these tracks. */
+export function usersOf(trackIds: readonly string[], tables: Pick<Tables, 'playlists' | 'tracks' | 'releases'>) {
+  const ids = new Set<string | null>(trackIds);
+  const holdsOne = (items: { trackId: string | null }[]) => items.some(({ trackId }) => ids.has(trackId));
+  return {
+    playlists: [...tables.playlists.values()]
+      .filter((playlist) => holdsOne(resolveEntries(playlist, tables)))
+      .map(({ name }) => name)
+      .sort(naturalOrder),
+    releases: [...tables.releases.values()]
+      .filter(({ tracks }) => holdsOne(tracks))
+      .map(({ program, number }) => `${program} ${number}`.trim())
+      .sort(naturalOrder),
+  };
+}

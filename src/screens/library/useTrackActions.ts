@@ -1,0 +1,75 @@
+import { useMemo } from 'react';
+import { usersOf } from '../../core/library/usage';
+import { useAttempt } from '../../hooks/useAttempt';
+import { usePrompts } from '../../hooks/usePrompts';
+import { useServices } from '../../hooks/useServices';
+import type { Track } from '../../types/track';
+import { UserError } from '../../utils/errors';
+import { counted, searchKey } from '../../utils/text';
+import { lengthText } from '../../utils/time';
+
+const MOST_NAMED = 8;
+const SAME_LENGTH_MS = 2000;
+
+function listed(noun: string, names: string[]): string[] {
+  if (names.length === 0) return [];
+  const more = names.length > MOST_NAMED ? ` and ${names.length - MOST_NAMED} more` : '';
+  return [`${counted(names.length, noun)}: ${names.slice(0, MOST_NAMED).join(', ')}${more}`];
+}
+
+function consequences({ playlists, releases }: ReturnType<typeof usersOf>): string {
+  const touched = [...listed('playlist', playlists), ...listed('release', releases)];
+  return [
+    ...touched.map((users) => `The music will be missing from ${users}.`),
+    'Only the copy in EightAhead is deleted, not what you imported it from.',
+  ].join('\n\n');
+}
+
+export function useTrackActions() {
+  const { library, db, notify } = useServices();
+  const { confirm } = usePrompts();
+  const attempt = useAttempt();
+
+  return useMemo(() => {
+    async function remove(tracks: Track[]) {
+      const ids = tracks.map(({ id }) => id);
+      const agreed = await confirm({
+        title: `Delete ${tracks.length === 1 ? `“${tracks[0].title}”` : counted(tracks.length, 'track')}?`,
+        message: consequences(usersOf(ids, db.tables.getState())),
+        action: { label: 'Delete', danger: true },
+      });
+      if (!agreed) return;
+      await library.removeTracks(ids);
+    }
+
+    async function relink(track: Track) {
+      const chosen = await library.pickMusic();
+      if (chosen.length === 0) return;
+      if (chosen.length > 1) {
+        throw new UserError('Choose one file. To relink many tracks at once, import their files again.');
+      }
+      const [file] = chosen;
+      const found = await library.inspect(file);
+      if (found.kind === 'refused') throw new UserError(`${file.name}: ${found.message}`);
+      const alike =
+        Math.abs(found.durationMs - track.durationMs) <= SAME_LENGTH_MS &&
+        (searchKey(found.title) === searchKey(track.title) || file.name === track.fileName);
+      const agreed =
+        alike ||
+        (await confirm({
+          title: 'Is this the same song?',
+          message: `You chose “${found.title}” (${lengthText(found.durationMs)}). It will play wherever a playlist has “${track.title}” (${lengthText(track.durationMs)}).`,
+          action: { label: 'Use this file' },
+        }));
+      if (!agreed) return;
+      const result = await library.relink(track.id, file);
+      if (result.kind === 'refused') throw new UserError(`${file.name}: ${result.message}`);
+      notify({ tone: 'success', title: 'Track relinked' });
+    }
+
+    return {
+      remove: (tracks: Track[]) => attempt('Nothing was deleted', () => remove(tracks)),
+      relink: (track: Track) => attempt('The track could not be relinked', () => relink(track)),
+    };
+  }, [attempt, confirm, db, library, notify]);
+}

@@ -1,0 +1,42 @@
+import { Unfit } from '../../core/library/refusals';
+import type { ByteSource } from '../../types/files';
+import type { Refusal } from '../../types/library';
+import { messageOf, UserError } from '../../utils/errors';
+import { DiskFullError, throwIfAborted } from '../../utils/transfer';
+
+class Unreadable extends UserError {}
+
+const nameOf = (error: unknown) => (error as Error | null)?.name;
+
+/** A browser fetches each parser when it first needs it. */
+const isOffline = (error: unknown) => nameOf(error) === 'AsyncRequireError';
+
+/** Whether a parser failed for a reason that says nothing about the file's content. */
+export const isOutsideFailure = (error: unknown): boolean =>
+  error instanceof Unreadable || nameOf(error) === 'AbortError' || isOffline(error);
+
+export function unreadable(cause: unknown): never {
+  if (cause instanceof UserError) throw cause;
+  throw new Unreadable('The file could not be read. Check that it is still there, and downloaded.', { cause });
+}
+
+/** A view of the source for parsers: it stops at a cancel, marks its own failures, and stays open. */
+export const lend = (source: ByteSource, signal?: AbortSignal): ByteSource => ({
+  size: source.size,
+  async read(offset, length) {
+    throwIfAborted(signal);
+    return source.read(offset, length).catch(unreadable);
+  },
+  close() {},
+});
+
+export function refusalFor(fileName: string, error: unknown): Refusal {
+  const refused = { kind: 'refused', fileName } as const;
+  if (error instanceof Unfit) return { ...refused, reason: error.reason, message: error.message };
+  // The last two are how IndexedDB and SQLite say it.
+  if (error instanceof DiskFullError || nameOf(error) === 'QuotaExceededError' || /disk is full/.test(messageOf(error))) {
+    return { ...refused, reason: 'disk-full', message: new DiskFullError().message };
+  }
+  const message = isOffline(error) ? 'Part of the app could not be loaded. Go online and try again.' : messageOf(error);
+  return { ...refused, reason: 'failed', message };
+}

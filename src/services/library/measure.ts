@@ -1,0 +1,101 @@
+import type { EncodedPacketSink, Input, InputAudioTrack } from 'mediabunny';
+import { findAiffSound } from '../../core/library/aiff';
+import { mp3LengthHeader, readOpening, type Opening } from '../../core/library/container';
+import { flacIsWhole } from '../../core/library/flac';
+import { Unfit } from '../../core/library/refusals';
+import type { ByteSource } from '../../types/files';
+import type { AudioFormat, Codec, Container } from '../../types/library';
+import { messageOf } from '../../utils/errors';
+import { openMedia } from '../../utils/media';
+import { isOutsideFailure } from './failures';
+import { aiffAsWav, repacked, type Rewrite } from './rewrite';
+
+export interface Sound {
+  /** Of the file as it came. */
+  container: Container;
+  /** Of the file as it will be stored. */
+  format: AudioFormat;
+  durationMs: number;
+  /** Present when a plain copy would not play, or not seek truly, everywhere. */
+  rewrite?: Rewrite;
+}
+
+const CODECS: Codec[] = ['mp3', 'aac', 'alac', 'flac', 'pcm', 'vorbis', 'opus'];
+/** FairPlay and Audible. */
+const PROTECTED_ENTRIES = ['drms', 'drmi', 'aavd', 'enca'];
+const SIZE_PROBES = 32;
+const ONLY_SIZES = { metadataOnly: true };
+
+async function audioTrackOf(input: Input): Promise<{ track: InputAudioTrack; codec: Codec }> {
+  // A chapter's pictures are also a video track, but of no video codec.
+  if (await (await input.getPrimaryVideoTrack())?.getCodec()) throw new Unfit('video');
+  const track = await input.getPrimaryAudioTrack();
+  if (!track) throw new Unfit('damaged');
+  const entry = String(await track.getInternalCodecId());
+  if (PROTECTED_ENTRIES.includes(entry)) throw new Unfit('protected');
+  const name = (await track.getCodec()) ?? entry;
+  const codec = CODECS.find((known) => name.startsWith(known));
+  if (!codec) throw new Unfit('unplayable');
+  return { track, codec };
+}
+
+/** With frames of one size, players work out length and position without a header. */
+async function hasConstantRate(track: InputAudioTrack, packets: EncodedPacketSink, seconds: number) {
+  const estimate = await track.getDurationFromMetadata();
+  if (estimate === null || Math.abs(estimate - seconds) > 0.05) return false;
+  const sizes: number[] = [];
+  for (let probe = 0; probe < SIZE_PROBES; probe++) {
+    sizes.push((await packets.getPacket((seconds * probe) / SIZE_PROBES, ONLY_SIZES))?.byteLength ?? 0);
+  }
+  return Math.max(...sizes) - Math.min(...sizes) <= 1;
+}
+
+async function measureInput(input: Input, source: ByteSource, opening: Opening, container: Container): Promise<Sound> {
+  const { EncodedPacketSink } = await import('mediabunny');
+  const { track, codec } = await audioTrackOf(input);
+  const packets = new EncodedPacketSink(track);
+  if (!(await packets.getFirstPacket())) throw new Unfit('damaged');
+
+  const header = container === 'mp3' ? mp3LengthHeader(opening, source.size) : null;
+  const statesLength = header === 'true' || (container === 'flac' && (await flacIsWhole(source, opening)));
+  const seconds = (statesLength ? await track.getDurationFromMetadata() : null) ?? (await track.computeDuration());
+  // An M4A's index may be whole while the sound that it points to is cut off.
+  if (container === 'm4a' && !(await packets.getPacket(Infinity))) throw new Unfit('damaged');
+
+  const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000) };
+  if (container === 'aac') return { ...sound, format: { container: 'm4a', codec }, rewrite: repacked(source, 'm4a') };
+  const misleads = header === 'false' || (header === 'absent' && !(await hasConstantRate(track, packets, seconds)));
+  return misleads ? { ...sound, rewrite: repacked(source, 'mp3') } : sound;
+}
+
+async function measureAiff(source: ByteSource, start: number): Promise<Sound> {
+  const sound = await findAiffSound(source, start);
+  return {
+    container: 'aiff',
+    format: { container: 'wav', codec: 'pcm' },
+    durationMs: Math.round((sound.frames / sound.sampleRate) * 1000),
+    rewrite: aiffAsWav(source, sound),
+  };
+}
+
+/** Finds what sound a file holds and how long it truly lasts. */
+export async function measure(source: ByteSource): Promise<Sound> {
+  const opening = await readOpening(source);
+  const { container, start } = opening;
+  if (container === 'foreign') throw new Unfit('unplayable');
+  if (container === 'aiff') return measureAiff(source, start);
+
+  const { MP3 } = await import('mediabunny');
+  const input = await openMedia(source);
+  try {
+    // Only an MP3 may have other bytes before its first frame.
+    if (!container && (await input.getFormat()) !== MP3) throw new Unfit('unplayable');
+    return await measureInput(input, source, opening, container ?? 'mp3');
+  } catch (error) {
+    if (error instanceof Unfit || isOutsideFailure(error)) throw error;
+    if (/encrypt/i.test(messageOf(error))) throw new Unfit('protected');
+    throw new Unfit(container || start > 0 ? 'damaged' : 'not-audio');
+  } finally {
+    input.dispose();
+  }
+}

@@ -1,0 +1,43 @@
+import type { ICommonTagsResult } from 'music-metadata';
+import { latin1 } from '../../core/library/container';
+import type { ByteSource } from '../../types/files';
+import type { Container, TrackTags } from '../../types/library';
+import { readMetadata } from '../../utils/media';
+import { isOutsideFailure } from './failures';
+
+const LONGEST_TAG = 300;
+const PICTURES = { jpg: /^\xff\xd8\xff/, png: /^\x89PNG/, webp: /^RIFF[^]{4}WEBP/, gif: /^GIF8/, bmp: /^BM/ };
+
+export interface Cover {
+  bytes: Uint8Array;
+  extension: string;
+}
+
+const tidy = (text = '') =>
+  [...text.slice(0, 2 * LONGEST_TAG).replace(/[\s\0-\x1f]+/g, ' ')].slice(0, LONGEST_TAG).join('').trim().normalize();
+
+function coverAmong(pictures: ICommonTagsResult['picture'] = []): Cover | null {
+  const bytes = (pictures.find(({ type }) => type === 'Cover (front)') ?? pictures[0])?.data;
+  if (!bytes) return null;
+  const signature = latin1(bytes.subarray(0, 12));
+  const [extension] = Object.entries(PICTURES).find(([, pattern]) => pattern.test(signature)) ?? [];
+  return extension ? { bytes, extension } : null;
+}
+
+/** Broken tags are no reason to refuse music that plays: what was read before the fault is kept. */
+export async function readTags(source: ByteSource, container: Container, fileName: string) {
+  let found: Partial<ICommonTagsResult> = {};
+  try {
+    const whole = await readMetadata(source, container, { observer: ({ metadata }) => (found = metadata.common) });
+    found = whole.common;
+  } catch (error) {
+    if (isOutsideFailure(error)) throw error;
+  }
+  const tags: TrackTags = {
+    title: tidy(found.title) || tidy(fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, '')) || 'Untitled',
+    artist: tidy(found.artist) || tidy(found.albumartist),
+    album: tidy(found.album),
+    trackNumber: found.track?.no || null,
+  };
+  return { tags, cover: coverAmong(found.picture) };
+}

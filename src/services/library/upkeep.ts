@@ -1,0 +1,58 @@
+import type { Track } from '../../types/track';
+import type { Context } from '../context';
+import { pathsOf, type Shelf } from './shelf';
+
+/** Keeps the records and the files in step. */
+export function createUpkeep({ db, files }: Pick<Context, 'db' | 'files'>, shelf: Shelf, report: (error: unknown) => void) {
+  /** Gives those of the tracks whose file is gone or empty, and brings each one's `missing` up to date. */
+  async function checkFiles(trackIds: readonly string[]): Promise<string[]> {
+    const { tracks } = db.tables.getState();
+    const checked = await Promise.all(
+      [...new Set(trackIds)]
+        .flatMap((id) => tracks.get(id) ?? [])
+        .map(async (track) => ({ track, missing: !(await files.sizeOf(track.fileUri)) })),
+    );
+    const changed = checked.filter(({ track, missing }) => track.missing !== missing);
+    if (changed.length > 0) {
+      // A class needs the answer even when the disk is too full to save it.
+      await db
+        .write((batch, latest) => {
+          for (const { track, missing } of changed) {
+            if (latest.tracks.get(track.id) === track) batch.put('tracks', { ...track, missing });
+          }
+        })
+        .catch(report);
+    }
+    return checked.filter(({ missing }) => missing).map(({ track }) => track.id);
+  }
+
+  async function compareWithFiles() {
+    const present = new Set(await shelf.list());
+    const tracks = [...db.tables.getState().tracks.values()];
+    const doubtful = tracks.filter(({ missing, fileUri }) => missing === present.has(fileUri));
+    await checkFiles(doubtful.map(({ id }) => id));
+    for (const path of tracks.flatMap(pathsOf)) present.delete(path);
+    if (present.size > 0) await shelf.removeUnused([...present]);
+  }
+
+  let tidying: Promise<void> | null = null;
+
+  return {
+    checkFiles,
+
+    /** Marks tracks whose files have gone, and removes the files that an interrupted import or delete left. */
+    tidyUp: (): Promise<void> =>
+      (tidying ??= compareWithFiles()
+        .catch(report)
+        .finally(() => (tidying = null))),
+
+    /** Playlists keep their entries, as missing, and have them back when the music is imported again. */
+    async removeTracks(trackIds: readonly string[]): Promise<void> {
+      const removed = await db.write((batch, { tracks }): Track[] => {
+        trackIds.forEach((id) => batch.remove('tracks', id));
+        return trackIds.flatMap((id) => tracks.get(id) ?? []);
+      });
+      await shelf.removeUnused(removed.flatMap(pathsOf)).catch(report);
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import type { Track } from './track';
+
+/** Also the file's extension. */
+export type Container = 'mp3' | 'aac' | 'm4a' | 'flac' | 'wav' | 'aiff' | 'ogg';
+export type Codec = 'mp3' | 'aac' | 'alac' | 'flac' | 'pcm' | 'vorbis' | 'opus';
+
+export interface AudioFormat {
+  container: Container;
+  codec: Codec;
+}
+
+export type TrackTags = Pick<Track, 'title' | 'artist' | 'album' | 'trackNumber'>;
+
+export type RefusalReason =
+  | 'empty'
+  | 'damaged'
+  | 'protected'
+  | 'not-audio'
+  | 'video'
+  | 'unplayable'
+  | 'too-large'
+  | 'too-long'
+  | 'disk-full'
+  | 'failed';
+
+export interface Refusal {
+  kind: 'refused';
+  fileName: string;
+  reason: RefusalReason;
+  /** For the user, without the file's name. */
+  message: string;
+}
+
+export interface Admission {
+  /** `known`: the library had it already. `restored`: it gave a track its file back. */
+  kind: 'added' | 'known' | 'restored';
+  track: Track;
+}
+
+export interface Inspection extends TrackTags {
+  kind: 'audio';
+  durationMs: number;
+}
+
+export interface ImportReport {
+  total: number;
+  /** Counts a file that is being copied by the share of it that is in. */
+  done: number;
+  added: number;
+  known: number;
+  restored: number;
+  refusals: Refusal[];
+  state: 'running' | 'finished' | 'cancelled';
+}

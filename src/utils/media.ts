@@ -1,0 +1,44 @@
+import type { Input, Target } from 'mediabunny';
+import type { IAudioMetadata, IOptions } from 'music-metadata';
+import type { ByteSource } from '../types/files';
+import type { Container } from '../types/library';
+
+const WRITE_BYTES = 1024 ** 2;
+
+/** Disposing of the input closes the source. */
+export async function openMedia(source: ByteSource): Promise<Input> {
+  const { ALL_FORMATS, CustomSource, HLS, Input } = await import('mediabunny');
+  return new Input({
+    formats: ALL_FORMATS.filter((format) => format !== HLS),
+    source: new CustomSource({
+      getSize: () => source.size,
+      read: (start, end) => source.read(start, end - start),
+      dispose: () => source.close(),
+      // Reads ahead in growing steps, since each read crosses to another process or to native code.
+      prefetchProfile: 'network',
+      // A failed read-ahead fails again, for its caller, when those bytes are needed.
+      handleUnhandledError: () => undefined,
+    }),
+  });
+}
+
+/** Close the writer after `output.finalize()`, or abort it on failure. */
+export async function mediaTarget(writer: {
+  write(bytes: Uint8Array, position: number): Promise<void>;
+}): Promise<Target> {
+  const { StreamTarget } = await import('mediabunny');
+  return new StreamTarget(new WritableStream({ write: ({ data, position }) => writer.write(data, position) }), {
+    chunked: true,
+    chunkSize: WRITE_BYTES,
+  });
+}
+
+/** music-metadata cannot tell the container itself under Metro, and finds no tags when given a wrong one. */
+export async function readMetadata(
+  source: ByteSource,
+  container: Container,
+  options?: IOptions,
+): Promise<IAudioMetadata> {
+  const { parseSource } = await import('./metadataParser');
+  return parseSource(source, `.${container}`, options);
+}
