@@ -28,21 +28,37 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const importButton = <Button label="Import music" icon="plus" kind="filled" onPress={importMusic} />;
   const empty = size === 0 && !importing && !refusals?.length;
   return (
-    <Page title="Library" onBack={navigation.goBack} fixed footer={importing ? <ImportProgress /> : !empty && importButton}>
+    <Page
+      title="Library"
+      onBack={navigation.goBack}
+      fixed
+      footer={importing ? <ImportProgress /> : !empty && importButton}
+    >
       {empty ? (
-        <EmptyState icon="music-box-multiple-outline" title="No music yet" text="Import your own audio files.">
+        <EmptyState
+          icon="music-box-multiple-outline"
+          title="No music yet"
+          text="Import your own audio files."
+        >
           {importButton}
           <GuideLink guide="import" />
         </EmptyState>
       ) : (
         <>
-          <SearchField label="Search library" placeholder="Title, artist or album" value={query} onChange={setQuery} />
+          <SearchField
+            label="Search library"
+            placeholder="Title, artist or album"
+            value={query}
+            onChange={setQuery}
+          />
           <View className="flex-1">
             <FlashList
               data={found}
               keyExtractor={(track) => track.id}
               renderItem={({ item }) => <LibraryRow track={item} />}
-              ListHeaderComponent={refusals?.length ? <Refusals refusals={refusals} onDismiss={library.dismissReport} /> : null}
+              ListHeaderComponent={
+                refusals?.length ? <Refusals refusals={refusals} onDismiss={library.dismissReport} /> : null
+              }
             />
           </View>
         </>

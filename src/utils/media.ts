@@ -27,10 +27,13 @@ export async function mediaTarget(writer: {
   write(bytes: Uint8Array, position: number): Promise<void>;
 }): Promise<Target> {
   const { StreamTarget } = await import('mediabunny');
-  return new StreamTarget(new WritableStream({ write: ({ data, position }) => writer.write(data, position) }), {
-    chunked: true,
-    chunkSize: WRITE_BYTES,
-  });
+  return new StreamTarget(
+    new WritableStream({ write: ({ data, position }) => writer.write(data, position) }),
+    {
+      chunked: true,
+      chunkSize: WRITE_BYTES,
+    },
+  );
 }
 
 /** music-metadata cannot tell the container itself under Metro, and finds no tags when given a wrong one. */

@@ -17,7 +17,10 @@ class SourceTokenizer extends AbstractRandomAccessTokenizer {
     this.fileInfo = { size: source.size, path };
   }
 
-  protected async readAt(target: Uint8Array, wanted: { position: number; length: number; mayBeLess?: boolean }) {
+  protected async readAt(
+    target: Uint8Array,
+    wanted: { position: number; length: number; mayBeLess?: boolean },
+  ) {
     const { position, mayBeLess } = wanted;
     const length = Math.max(0, Math.min(wanted.length, this.source.size - position));
     if (length < wanted.length && !mayBeLess) throw new EndOfStreamError();

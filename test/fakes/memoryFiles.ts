@@ -67,7 +67,11 @@ export function createMemoryFiles() {
 
     async open(file) {
       const bytes = await bytesOf(file);
-      return { size: bytes.length, read: async (offset, length) => bytes.slice(offset, offset + length), close() {} };
+      return {
+        size: bytes.length,
+        read: async (offset, length) => bytes.slice(offset, offset + length),
+        close() {},
+      };
     },
 
     asIncoming: async (path) => incomingFile(path.split('/').pop(), bytesAt(path)),

@@ -22,7 +22,8 @@ function readFormat(body: Uint8Array, compressed: boolean) {
   const sampleBytes = Math.ceil(view.getUint16(6) / 8);
   // An 80-bit float: a biased exponent, then a mantissa of which the top half is enough.
   const sampleRate = Math.round(view.getUint32(10) * 2 ** (view.getUint16(8) - 16383 - 31));
-  if (channels < 1 || channels > 8 || !(sampleRate >= 3000 && sampleRate <= 384_000)) throw new Unfit('damaged');
+  if (channels < 1 || channels > 8 || !(sampleRate >= 3000 && sampleRate <= 384_000))
+    throw new Unfit('damaged');
   if (littleEndian === undefined || sampleBytes < 2 || sampleBytes > 4) throw new Unfit('unplayable');
   return { channels, sampleRate, sampleBytes, littleEndian, frames: view.getUint32(2) };
 }

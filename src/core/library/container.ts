@@ -18,7 +18,8 @@ const SIGNATURES: [RegExp, Container | 'foreign'][] = [
 
 export const latin1 = (bytes: Uint8Array): string => String.fromCharCode(...bytes);
 
-export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+export const viewOf = (bytes: Uint8Array): DataView =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 export interface Opening {
   /** `foreign` is sound in a container that the app does not play. */
@@ -51,5 +52,7 @@ export function mp3LengthHeader({ head, start }: Opening, fileSize: number): 'tr
   if (at < 0 || head.length < at + 16) return 'absent';
   const view = viewOf(head);
   const complete = (view.getUint32(at + 4) & HAS_FRAMES_AND_BYTES) === HAS_FRAMES_AND_BYTES;
-  return complete && Math.abs(fileSize - start - view.getUint32(at + 12)) <= TRAILING_BYTES ? 'true' : 'false';
+  return complete && Math.abs(fileSize - start - view.getUint32(at + 12)) <= TRAILING_BYTES
+    ? 'true'
+    : 'false';
 }

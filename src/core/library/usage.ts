@@ -3,7 +3,10 @@ import { naturalOrder } from '../../utils/text';
 import { resolveEntries } from '../playlist/resolve';
 
 /** The names of the playlists and releases that hold any of these tracks. */
-export function usersOf(trackIds: readonly string[], tables: Pick<Tables, 'playlists' | 'tracks' | 'releases'>) {
+export function usersOf(
+  trackIds: readonly string[],
+  tables: Pick<Tables, 'playlists' | 'tracks' | 'releases'>,
+) {
   const ids = new Set<string | null>(trackIds);
   const holdsOne = (items: { trackId: string | null }[]) => items.some(({ trackId }) => ids.has(trackId));
   return {

@@ -24,10 +24,22 @@ export const LibraryRow = memo(function LibraryRow({ track }: { track: Track }) 
           <ActivityIndicator aria-label="Relinking" color={colors.accent} style={{ width: 44 }} />
         ) : (
           track.missing && (
-            <IconButton label={`Relink ${track.title}`} icon="link-variant" color="accent" size={44} onPress={startRelink} />
+            <IconButton
+              label={`Relink ${track.title}`}
+              icon="link-variant"
+              color="accent"
+              size={44}
+              onPress={startRelink}
+            />
           )
         )}
-        <IconButton label={`Delete ${track.title}`} icon="trash-can-outline" color="muted" size={44} onPress={() => remove([track])} />
+        <IconButton
+          label={`Delete ${track.title}`}
+          icon="trash-can-outline"
+          color="muted"
+          size={44}
+          onPress={() => remove([track])}
+        />
       </View>
     </TrackRow>
   );

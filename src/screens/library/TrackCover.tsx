@@ -38,7 +38,13 @@ export function TrackCover({ track, title, size }: { track: Track | null; title:
       className="items-center justify-center overflow-hidden bg-raised"
       style={{ width: size, height: size, borderRadius: size > 80 ? 12 : 8 }}
     >
-      <Txt look="custom" color="muted" className="font-black" allowFontScaling={false} style={{ fontSize: size * 0.34 }}>
+      <Txt
+        look="custom"
+        color="muted"
+        className="font-black"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.34 }}
+      >
         {initialsOf(title)}
       </Txt>
       {!!uri && <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />}

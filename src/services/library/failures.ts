@@ -17,7 +17,9 @@ export const isOutsideFailure = (error: unknown): boolean =>
 
 export function unreadable(cause: unknown): never {
   if (cause instanceof UserError) throw cause;
-  throw new Unreadable('The file could not be read. Check that it is still there, and downloaded.', { cause });
+  throw new Unreadable('The file could not be read. Check that it is still there, and downloaded.', {
+    cause,
+  });
 }
 
 /** A view of the source for parsers: it stops at a cancel, marks its own failures, and stays open. */
@@ -34,9 +36,15 @@ export function refusalFor(fileName: string, error: unknown): Refusal {
   const refused = { kind: 'refused', fileName } as const;
   if (error instanceof Unfit) return { ...refused, reason: error.reason, message: error.message };
   // The last two are how IndexedDB and SQLite say it.
-  if (error instanceof DiskFullError || nameOf(error) === 'QuotaExceededError' || /disk is full/.test(messageOf(error))) {
+  if (
+    error instanceof DiskFullError ||
+    nameOf(error) === 'QuotaExceededError' ||
+    /disk is full/.test(messageOf(error))
+  ) {
     return { ...refused, reason: 'disk-full', message: new DiskFullError().message };
   }
-  const message = isOffline(error) ? 'Part of the app could not be loaded. Go online and try again.' : messageOf(error);
+  const message = isOffline(error)
+    ? 'Part of the app could not be loaded. Go online and try again.'
+    : messageOf(error);
   return { ...refused, reason: 'failed', message };
 }

@@ -12,7 +12,15 @@ import type { Intake } from './intake';
 const LANES = 3;
 const SMALLEST_STEP = 0.01;
 
-const STARTED: ImportReport = { total: 0, done: 0, added: 0, known: 0, restored: 0, refusals: [], state: 'running' };
+const STARTED: ImportReport = {
+  total: 0,
+  done: 0,
+  added: 0,
+  known: 0,
+  restored: 0,
+  refusals: [],
+  state: 'running',
+};
 
 /** Imports that the Library shows. Files handed in while one runs join it. */
 export function createImportQueue(addFile: Intake['addFile'], onEnd: (report: ImportReport) => void) {
@@ -50,7 +58,9 @@ export function createImportQueue(addFile: Intake['addFile'], onEnd: (report: Im
     async importFiles(incoming: IncomingFile[], source: TrackSource): Promise<(Admission | Refusal)[]> {
       if (incoming.length === 0) return [];
       if (incoming.length > LIMITS.filesPerImport) {
-        throw new UserError(`One import takes at most ${counted(LIMITS.filesPerImport, 'file')}. Choose fewer.`);
+        throw new UserError(
+          `One import takes at most ${counted(LIMITS.filesPerImport, 'file')}. Choose fewer.`,
+        );
       }
       if (batches.size === 0) importReport.setState(STARTED, true);
       const batch = new AbortController();

@@ -53,7 +53,11 @@ export function createIntake(context: Pick<Context, 'db' | 'files' | 'sha256' | 
   return {
     /** Tags and true length. Stores nothing. */
     inspect: (file: IncomingFile): Promise<Inspection | Refusal> =>
-      examine(context, file, undefined, ({ tags, durationMs }): Inspection => ({ kind: 'audio', ...tags, durationMs })),
+      examine(context, file, undefined, ({ tags, durationMs }): Inspection => ({
+        kind: 'audio',
+        ...tags,
+        durationMs,
+      })),
 
     /** Shows nothing to the user, and rejects only when cancelled. */
     addFile: (file: IncomingFile, options: AddOptions): Promise<Admission | Refusal> =>
@@ -62,9 +66,14 @@ export function createIntake(context: Pick<Context, 'db' | 'files' | 'sha256' | 
         const track = tracks.get(id) ?? [...tracks.values()].find(({ fileUri }) => fileUri === audio.fileUri);
         if (!track) {
           const { source } = options;
-          return { kind: 'added', track: { id, ...tags, ...options.tags, ...audio, source, bpm: null, missing: false } };
+          return {
+            kind: 'added',
+            track: { id, ...tags, ...options.tags, ...audio, source, bpm: null, missing: false },
+          };
         }
-        return track.missing || track.fileUri !== audio.fileUri ? withAudio(track, audio) : { kind: 'known', track };
+        return track.missing || track.fileUri !== audio.fileUri
+          ? withAudio(track, audio)
+          : { kind: 'known', track };
       }),
 
     /** Gives a track this file's audio. It keeps its id and names, so playlists on every device still find it. */

@@ -50,7 +50,12 @@ async function hasConstantRate(track: InputAudioTrack, packets: EncodedPacketSin
   return Math.max(...sizes) - Math.min(...sizes) <= 1;
 }
 
-async function measureInput(input: Input, source: ByteSource, opening: Opening, container: Container): Promise<Sound> {
+async function measureInput(
+  input: Input,
+  source: ByteSource,
+  opening: Opening,
+  container: Container,
+): Promise<Sound> {
   const { EncodedPacketSink } = await import('mediabunny');
   const { track, codec } = await audioTrackOf(input);
   const packets = new EncodedPacketSink(track);
@@ -58,13 +63,16 @@ async function measureInput(input: Input, source: ByteSource, opening: Opening, 
 
   const header = container === 'mp3' ? mp3LengthHeader(opening, source.size) : null;
   const statesLength = header === 'true' || (container === 'flac' && (await flacIsWhole(source, opening)));
-  const seconds = (statesLength ? await track.getDurationFromMetadata() : null) ?? (await track.computeDuration());
+  const seconds =
+    (statesLength ? await track.getDurationFromMetadata() : null) ?? (await track.computeDuration());
   // An M4A's index may be whole while the sound that it points to is cut off.
   if (container === 'm4a' && !(await packets.getPacket(Infinity))) throw new Unfit('damaged');
 
   const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000) };
-  if (container === 'aac') return { ...sound, format: { container: 'm4a', codec }, rewrite: repacked(source, 'm4a') };
-  const misleads = header === 'false' || (header === 'absent' && !(await hasConstantRate(track, packets, seconds)));
+  if (container === 'aac')
+    return { ...sound, format: { container: 'm4a', codec }, rewrite: repacked(source, 'm4a') };
+  const misleads =
+    header === 'false' || (header === 'absent' && !(await hasConstantRate(track, packets, seconds)));
   return misleads ? { ...sound, rewrite: repacked(source, 'mp3') } : sound;
 }
 

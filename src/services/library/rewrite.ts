@@ -16,9 +16,15 @@ interface Stream {
 
 const FRAMES_AT_ONCE = 32_768;
 
-async function writeStream(writer: Pick<FileWriter, 'write'>, container: 'mp3' | 'm4a' | 'wav', stream: Stream) {
+async function writeStream(
+  writer: Pick<FileWriter, 'write'>,
+  container: 'mp3' | 'm4a' | 'wav',
+  stream: Stream,
+) {
   const media = await import('mediabunny');
-  const Format = { mp3: media.Mp3OutputFormat, m4a: media.Mp4OutputFormat, wav: media.WavOutputFormat }[container];
+  const Format = { mp3: media.Mp3OutputFormat, m4a: media.Mp4OutputFormat, wav: media.WavOutputFormat }[
+    container
+  ];
   const output = new media.Output({ format: new Format(), target: await mediaTarget(writer) });
   const track = new media.EncodedAudioPacketSource(stream.codec);
   output.addAudioTrack(track);
@@ -38,7 +44,11 @@ export const repacked =
       const codec = await track?.getCodec();
       const decoderConfig = await track?.getDecoderConfig();
       if (!track || !codec || !decoderConfig) throw new Unfit('damaged');
-      await writeStream(writer, container, { codec, decoderConfig, packets: new EncodedPacketSink(track).packets() });
+      await writeStream(writer, container, {
+        codec,
+        decoderConfig,
+        packets: new EncodedPacketSink(track).packets(),
+      });
     } finally {
       input.dispose();
     }
@@ -46,7 +56,10 @@ export const repacked =
 
 /** Of the three players only Apple's reads AIFF. */
 export const aiffAsWav =
-  (source: ByteSource, { channels, sampleRate, sampleBytes, littleEndian, start, frames }: AiffSound): Rewrite =>
+  (
+    source: ByteSource,
+    { channels, sampleRate, sampleBytes, littleEndian, start, frames }: AiffSound,
+  ): Rewrite =>
   async (writer) => {
     const { EncodedPacket } = await import('mediabunny');
     const frameBytes = channels * sampleBytes;

@@ -54,13 +54,21 @@ export function createShelf({ files, records, sha256 }: Pick<Context, 'files' | 
     },
 
     /** Stores the audio and its cover, then runs `record`. If any of that fails, the files go again. */
-    async keep<T>(examined: Examined, fileUri: string, transfer: Transfer, record: (stored: Stored) => Promise<T>) {
+    async keep<T>(
+      examined: Examined,
+      fileUri: string,
+      transfer: Transfer,
+      record: (stored: Stored) => Promise<T>,
+    ) {
       const { cover, rewrite, source } = examined;
       const coverUri = cover && `${COVERS}/${idFromHash(await sha256(cover.bytes))}.${cover.extension}`;
       try {
         return await files.withLock(LOCK, 'shared', async () => {
-          await storeOnce(fileUri, rewrite ? null : source.size, () => storeAudio(examined, fileUri, transfer));
-          if (coverUri) await storeOnce(coverUri, cover.bytes.length, () => files.write(coverUri, cover.bytes));
+          await storeOnce(fileUri, rewrite ? null : source.size, () =>
+            storeAudio(examined, fileUri, transfer),
+          );
+          if (coverUri)
+            await storeOnce(coverUri, cover.bytes.length, () => files.write(coverUri, cover.bytes));
           throwIfAborted(transfer.signal);
           return record({ fileUri, coverUri });
         });
@@ -73,6 +81,7 @@ export function createShelf({ files, records, sha256 }: Pick<Context, 'files' | 
   };
 }
 
-export const pathsOf = ({ fileUri, coverUri }: Stored): string[] => (coverUri ? [fileUri, coverUri] : [fileUri]);
+export const pathsOf = ({ fileUri, coverUri }: Stored): string[] =>
+  coverUri ? [fileUri, coverUri] : [fileUri];
 
 export type Shelf = ReturnType<typeof createShelf>;

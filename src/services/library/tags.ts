@@ -14,7 +14,11 @@ export interface Cover {
 }
 
 const tidy = (text = '') =>
-  [...text.slice(0, 2 * LONGEST_TAG).replace(/[\s\0-\x1f]+/g, ' ')].slice(0, LONGEST_TAG).join('').trim().normalize();
+  [...text.slice(0, 2 * LONGEST_TAG).replace(/[\s\0-\x1f]+/g, ' ')]
+    .slice(0, LONGEST_TAG)
+    .join('')
+    .trim()
+    .normalize();
 
 function coverAmong(pictures: ICommonTagsResult['picture'] = []): Cover | null {
   const bytes = (pictures.find(({ type }) => type === 'Cover (front)') ?? pictures[0])?.data;
@@ -28,7 +32,9 @@ function coverAmong(pictures: ICommonTagsResult['picture'] = []): Cover | null {
 export async function readTags(source: ByteSource, container: Container, fileName: string) {
   let found: Partial<ICommonTagsResult> = {};
   try {
-    const whole = await readMetadata(source, container, { observer: ({ metadata }) => (found = metadata.common) });
+    const whole = await readMetadata(source, container, {
+      observer: ({ metadata }) => (found = metadata.common),
+    });
     found = whole.common;
   } catch (error) {
     if (isOutsideFailure(error)) throw error;

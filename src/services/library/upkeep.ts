@@ -3,7 +3,11 @@ import type { Context } from '../context';
 import { pathsOf, type Shelf } from './shelf';
 
 /** Keeps the records and the files in step. */
-export function createUpkeep({ db, files }: Pick<Context, 'db' | 'files'>, shelf: Shelf, report: (error: unknown) => void) {
+export function createUpkeep(
+  { db, files }: Pick<Context, 'db' | 'files'>,
+  shelf: Shelf,
+  report: (error: unknown) => void,
+) {
   /** Gives those of the tracks whose file is gone or empty, and brings each one's `missing` up to date. */
   async function checkFiles(trackIds: readonly string[]): Promise<string[]> {
     const { tracks } = db.tables.getState();

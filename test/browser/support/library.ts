@@ -3,9 +3,11 @@ import { button, chooseFiles, expect, text } from './app';
 /** Imports through whichever "Import music" button is in view, and ends in the Library once all is in. */
 export async function importMusic(page, files) {
   await chooseFiles(page, 'Import music', files);
-  await expect(text(page, /\d (tracks?|files?) (imported|relinked|already in|left out)/).first()).toBeVisible({
-    timeout: 60_000,
-  });
+  await expect(text(page, /\d (tracks?|files?) (imported|relinked|already in|left out)/).first()).toBeVisible(
+    {
+      timeout: 60_000,
+    },
+  );
   await expect(button(page, 'Cancel import')).toBeHidden({ timeout: 60_000 });
 }
 
@@ -37,3 +39,14 @@ export const overwriteStoredFile = (page, path, content) =>
     },
     [path.split('/'), content],
   );
+
+/** The length that the browser's own player finds in a stored file; null if it cannot play it. */
+export const playerLengthMs = (page, path) =>
+  page.evaluate(async ([folderName, name]) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(folderName);
+    const audio = new Audio(URL.createObjectURL(await (await folder.getFileHandle(name)).getFile()));
+    return new Promise((resolve) => {
+      audio.oncanplay = () => resolve(audio.duration * 1000);
+      audio.onerror = () => resolve(null);
+    });
+  }, path.split('/'));

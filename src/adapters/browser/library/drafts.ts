@@ -43,7 +43,9 @@ export function createDrafts() {
     }
     async function fail(error: unknown): Promise<never> {
       await abort();
-      throw error instanceof DOMException && error.name === 'QuotaExceededError' ? new DiskFullError() : error;
+      throw error instanceof DOMException && error.name === 'QuotaExceededError'
+        ? new DiskFullError()
+        : error;
     }
 
     await (claimed ??= claim());

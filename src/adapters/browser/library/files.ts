@@ -39,7 +39,8 @@ export function createBrowserFiles(): FileStore {
       const blob = typeof file === 'string' ? await storedFile(file) : (file.content as Blob);
       return {
         size: blob.size,
-        read: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+        read: async (offset, length) =>
+          new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
         close() {},
       };
     },

@@ -33,7 +33,8 @@ export function createDrafts({ Directory, File, Paths }: FileSystem) {
   /** iOS words its errors in the user's language, so the free space is asked for too. */
   function named(error: unknown, bytesNeeded = 0): unknown {
     const full =
-      /ENOSPC|No space left/i.test(messageOf(error)) || Paths.availableDiskSpace < bytesNeeded + LAST_FREE_BYTES;
+      /ENOSPC|No space left/i.test(messageOf(error)) ||
+      Paths.availableDiskSpace < bytesNeeded + LAST_FREE_BYTES;
     return full ? new DiskFullError() : error;
   }
 

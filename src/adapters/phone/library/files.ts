@@ -65,7 +65,8 @@ export function createPhoneFiles(fileSystem: FileSystem): FileStore {
     };
   }
 
-  const read = (file: StoredFile, onClose?: () => void) => readerOf(() => file.open(FileMode.ReadOnly), onClose);
+  const read = (file: StoredFile, onClose?: () => void) =>
+    readerOf(() => file.open(FileMode.ReadOnly), onClose);
 
   async function openIncoming(file: IncomingFile): Promise<ByteSource> {
     try {
