@@ -5,6 +5,16 @@ import type { Container } from '../types/library';
 
 const WRITE_BYTES = 1024 ** 2;
 
+export const MEDIA_TYPES: Record<Container, string> = {
+  mp3: 'audio/mpeg',
+  aac: 'audio/aac',
+  m4a: 'audio/mp4',
+  flac: 'audio/flac',
+  wav: 'audio/wav',
+  aiff: 'audio/aiff',
+  ogg: 'audio/ogg',
+};
+
 /** Disposing of the input closes the source. */
 export async function openMedia(source: ByteSource): Promise<Input> {
   const { ALL_FORMATS, CustomSource, HLS, Input } = await import('mediabunny');
@@ -43,5 +53,5 @@ export async function readMetadata(
   options?: IOptions,
 ): Promise<IAudioMetadata> {
   const { parseSource } = await import('./metadataParser');
-  return parseSource(source, `.${container}`, options);
+  return parseSource(source, MEDIA_TYPES[container], options);
 }

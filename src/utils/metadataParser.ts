@@ -11,10 +11,10 @@ class SourceTokenizer extends AbstractRandomAccessTokenizer {
   private window: Uint8Array = new Uint8Array();
   private windowStart = 0;
 
-  constructor(source: ByteSource, path: string) {
+  constructor(source: ByteSource, mimeType: string) {
     super();
     this.source = source;
-    this.fileInfo = { size: source.size, path };
+    this.fileInfo = { size: source.size, mimeType };
   }
 
   protected async readAt(
@@ -34,5 +34,5 @@ class SourceTokenizer extends AbstractRandomAccessTokenizer {
   }
 }
 
-export const parseSource = (source: ByteSource, extension: string, options?: IOptions) =>
-  parseFromTokenizer(new SourceTokenizer(source, extension), { ...options });
+export const parseSource = (source: ByteSource, mimeType: string, options?: IOptions) =>
+  parseFromTokenizer(new SourceTokenizer(source, mimeType), { ...options });

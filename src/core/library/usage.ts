@@ -1,6 +1,7 @@
 import type { Tables } from '../../types/records';
 import { naturalOrder } from '../../utils/text';
 import { resolveEntries } from '../playlist/resolve';
+import { releaseTitle } from '../release/identity';
 
 /** The names of the playlists and releases that hold any of these tracks. */
 export function usersOf(
@@ -16,7 +17,7 @@ export function usersOf(
       .sort(naturalOrder),
     releases: [...tables.releases.values()]
       .filter(({ tracks }) => holdsOne(tracks))
-      .map(({ program, number }) => `${program} ${number}`.trim())
+      .map(releaseTitle)
       .sort(naturalOrder),
   };
 }

@@ -1,8 +1,8 @@
-import type { ICommonTagsResult } from 'music-metadata';
+import type { IAudioMetadata, ICommonTagsResult } from 'music-metadata';
 import { latin1 } from '../../core/library/container';
 import type { ByteSource } from '../../types/files';
 import type { Container, TrackTags } from '../../types/library';
-import { readMetadata } from '../../utils/media';
+import { openMedia, readMetadata } from '../../utils/media';
 import { isOutsideFailure } from './failures';
 
 const LONGEST_TAG = 300;
@@ -28,6 +28,18 @@ function coverAmong(pictures: ICommonTagsResult['picture'] = []): Cover | null {
   return extension ? { bytes, extension } : null;
 }
 
+/** music-metadata splits the artist of an older ID3 tag at each slash, though many bands have one in their name. */
+async function unsplitArtist({ common, native }: IAudioMetadata, source: ByteSource, container: Container) {
+  const parts = (native['ID3v2.3'] ?? native['ID3v2.2'] ?? []).filter(
+    ({ id }) => id === 'TPE1' || id === 'TP1',
+  );
+  if (parts.length < 2 || parts[0].value !== common.artist) return common.artist;
+  if (container === 'aiff') return parts.map(({ value }) => value).join('/');
+  const input = await openMedia(source);
+  const { artist } = await input.getMetadataTags().finally(() => input.dispose());
+  return artist ?? common.artist;
+}
+
 /** Broken tags are no reason to refuse music that plays: what was read before the fault is kept. */
 export async function readTags(source: ByteSource, container: Container, fileName: string) {
   let found: Partial<ICommonTagsResult> = {};
@@ -35,7 +47,7 @@ export async function readTags(source: ByteSource, container: Container, fileNam
     const whole = await readMetadata(source, container, {
       observer: ({ metadata }) => (found = metadata.common),
     });
-    found = whole.common;
+    found = { ...whole.common, artist: await unsplitArtist(whole, source, container) };
   } catch (error) {
     if (isOutsideFailure(error)) throw error;
   }

@@ -16,13 +16,17 @@ function nameIn(uri: string): string {
 }
 
 export function createPhonePicker({ Directory, getDocumentAsync }: Pickers): FilePicker {
-  const filesUnder = (directory: Directory, folder: string): IncomingFile[] =>
-    directory.list().flatMap((entry) => {
-      const name = nameIn(entry.uri);
+  function filesUnder(directory: Directory, folder: string): IncomingFile[] {
+    const names = directory.info().files ?? [];
+    return directory.list().flatMap((entry, index) => {
+      // A cloud app's ids hold no name. Its names come in the order of its files.
+      const guess = nameIn(entry.uri);
+      const name = entry.uri.startsWith('file:') || names.includes(guess) ? guess : (names[index] ?? guess);
       return entry instanceof Directory
         ? filesUnder(entry, `${folder}/${name}`)
         : { name, folder, size: entry.size, content: entry.uri };
     });
+  }
 
   return {
     async pickFiles(kind) {
