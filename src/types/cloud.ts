@@ -22,3 +22,26 @@ export interface CloudItem {
   /** Changes with the content. Null where the store cannot tell. */
   version: string | null;
 }
+
+/** `refused` lasts until the user reconnects. */
+export type SyncActivity = 'syncing' | 'retrying' | 'refused';
+
+/** What the user is browsing for. */
+export type CloudPurpose = 'music' | 'release' | 'folder';
+
+export interface CloudChoice {
+  source: CloudId;
+  /** The folder that the items were chosen in. */
+  folder: string;
+  items: CloudItem[];
+}
+
+export interface DownloadProgress {
+  /** The file on its way, which is `number` of `count`. */
+  name: string;
+  number: number;
+  count: number;
+  /** Of all the files. */
+  bytes: number;
+  totalBytes: number;
+}

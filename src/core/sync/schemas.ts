@@ -7,6 +7,15 @@ export type SyncState = Pick<Tables, SyncPart>;
 
 export const SYNC_PARTS: readonly SyncPart[] = [...SYNCED_COLLECTIONS, 'tombstones'];
 
+export const NO_RECORDS: SyncState = {
+  playlists: new Map(),
+  notes: new Map(),
+  learned: new Map(),
+  corrections: new Map(),
+  progress: new Map(),
+  tombstones: new Map(),
+};
+
 // Limits are in characters, and one character can take several UTF-16 units.
 const UNITS_PER_CHARACTER = 4;
 

@@ -1,3 +1,65 @@
-export const createCloudService = (_context: object) => ({});
+import { CLOUD_IDS, type CloudId, type CloudPurpose } from '../../types/cloud';
+import { UserError } from '../../utils/errors';
+import { contentsOf } from './contents';
+import { createImports, type ImportContext, type ImportJob } from './imports';
+import { createSync, type SyncContext } from './sync';
+
+export function createCloudService(context: SyncContext & ImportContext) {
+  const { db, settings, cloudAccounts } = context;
+  const { restart, ...sync } = createSync(context);
+  const imports = createImports(context);
+
+  function accountOf(id: CloudId) {
+    const account = cloudAccounts[id];
+    if (!account) throw new UserError('This service is not set up in this build.');
+    return account;
+  }
+
+  /** Also reconnects, keeping the folder. False when the user backs out. */
+  async function connect(id: CloudId): Promise<boolean> {
+    if (!(await accountOf(id).connect())) return false;
+    await db.write((batch, { connections }) => {
+      const { folderPath = '', lastSync = null } = connections.get(id) ?? {};
+      batch.put('connections', { id, connected: true, folderPath, lastSync, error: null });
+    });
+    restart(id);
+    return true;
+  }
+
+  async function disconnect(id: CloudId) {
+    await accountOf(id).disconnect();
+    await db.write((batch) => batch.remove('connections', id));
+  }
+
+  return {
+    ...sync,
+    /** Those that this build and this device can use. */
+    available: CLOUD_IDS.filter((id) => cloudAccounts[id]),
+    connect,
+    disconnect,
+
+    async switchPlatformSync(on: boolean) {
+      if (!on) await disconnect('platformDrive');
+      else if (!db.tables.getState().connections.has('platformDrive') && !(await connect('platformDrive')))
+        return;
+      await settings.change({ syncPlatformDrive: on });
+    },
+
+    async chooseFolder(id: CloudId, folderPath: string) {
+      await db.write((batch, { connections }) => {
+        const connection = connections.get(id);
+        if (!connection || connection.folderPath === folderPath) return;
+        batch.put('connections', { ...connection, folderPath, lastSync: null, error: null });
+      });
+      sync.syncNow(id);
+    },
+
+    list: (id: CloudId, folder: string, purpose: CloudPurpose) =>
+      contentsOf(accountOf(id).store, folder, purpose),
+    importMusic: (job: ImportJob) => imports.importMusic(accountOf(job.source).store, job),
+    fetchRelease: (job: ImportJob, releaseId?: string) =>
+      imports.fetchRelease(accountOf(job.source).store, job, releaseId),
+  };
+}
 
 export type CloudService = ReturnType<typeof createCloudService>;

@@ -1,0 +1,91 @@
+import { onFailure } from '../../core/cloud/errors';
+import { joinPath } from '../../core/cloud/paths';
+import {
+  isSyncFileName,
+  readSyncFile,
+  sentForm,
+  SYNC_FILE_MB,
+  SYNC_FOLDER,
+  syncFileName,
+  writeSyncFile,
+} from '../../core/sync/file';
+import { merge, newerIn } from '../../core/sync/merge';
+import { NO_RECORDS, type SyncState } from '../../core/sync/schemas';
+import type { Database } from '../../database';
+import type { CloudStore } from '../../ports/cloud';
+import type { CloudItem } from '../../types/cloud';
+
+const PROBLEMS = {
+  newer: 'Another device has a newer EightAhead. Update this one to get its changes.',
+  damaged: "Another device's sync file is incomplete. Open EightAhead there to mend it.",
+  'too-large': `A sync file is larger than the limit of ${SYNC_FILE_MB} MB and was left out.`,
+  unsent: 'A playlist or note is too long to sync, and stays on this device.',
+};
+
+interface ExchangeParts {
+  db: Database;
+  store: CloudStore;
+  folderPath: string;
+  /** Awaited before each step that costs time or changes records. */
+  whenAllowed(): Promise<void>;
+}
+
+/**
+ * One round of sync: take in every device's file, then write this device's if it is behind.
+ * The database is the queue, since whatever the file lacks is found again by comparing the two.
+ * A round gives what it had to leave out, in words, or null.
+ */
+export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeParts) {
+  const folder = joinPath(folderPath, SYNC_FOLDER);
+  const takenIn = new Map<string, { version: string | null; own: SyncState | null }>();
+
+  async function takeIn({ path, size, version }: CloudItem, isOwn: boolean) {
+    if (version !== null && takenIn.get(path)?.version === version) return null;
+    takenIn.delete(path);
+    if (size > SYNC_FILE_MB * 1024 ** 2) return 'too-large';
+
+    await whenAllowed();
+    const data = await store.getJson(path).catch(onFailure('damaged', null));
+    if (data === undefined) return null;
+    await whenAllowed();
+    const remote = readSyncFile(data);
+    if (typeof remote === 'string') return remote;
+
+    await db.write((batch, tables) => {
+      for (const { collection, id, record, updatedAt } of merge(tables, remote)) {
+        if (record) batch.put(collection, record, updatedAt);
+        else batch.remove(collection, id, updatedAt);
+      }
+    });
+    takenIn.set(path, { version, own: isOwn ? remote : null });
+    return null;
+  }
+
+  return async (deviceId: string): Promise<string | null> => {
+    const ownName = syncFileName(deviceId);
+    let problem: keyof typeof PROBLEMS | null = null;
+    let mayReplace = true;
+    // Google Drive can hold several files of one name.
+    const ownFiles = [NO_RECORDS];
+
+    for (const item of await store.list(folder)) {
+      if (item.isFolder || !isSyncFileName(item.name)) continue;
+      // Its own file too: a device restored from a backup has the same id as the one that was backed up.
+      const isOwn = item.name === ownName;
+      const fault = await takeIn(item, isOwn);
+      if (fault && !(isOwn && fault === 'damaged')) problem = fault;
+      if (isOwn && fault === 'newer') mayReplace = false;
+      const own = takenIn.get(item.path)?.own;
+      if (own) ownFiles.push(own);
+    }
+
+    await whenAllowed();
+    const local = db.tables.getState();
+    const [unsent] = ownFiles.map((own) => newerIn(local, own)).sort((a, b) => a.length - b.length);
+    const sendable = unsent.filter(({ collection, record }) => !record || sentForm(collection, record));
+    if (mayReplace && sendable.length > 0)
+      await store.putJson(joinPath(folder, ownName), writeSyncFile(local));
+    if (sendable.length < unsent.length) problem ??= 'unsent';
+    return problem && PROBLEMS[problem];
+  };
+}

@@ -1,0 +1,50 @@
+import { CloudError, failedAs } from '../../core/cloud/errors';
+
+const SETTLE_MS = 2000;
+const POLL_MS = 60_000;
+const FIRST_RETRY_MS = 5000;
+const LONGEST_RETRY_MS = 300_000;
+const LONGEST_HOLD_MS = 3_600_000;
+
+/** Decides when `round` runs: one at a time, soon after a change, each minute, and ever later after failures. */
+export function createSchedule(round: () => Promise<void>) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  /** `held`: the service asked for a pause. `stopped` is for good, and follows a refusal too. */
+  let state: 'resting' | 'running' | 'held' | 'stopped' = 'resting';
+  let changedMeanwhile = false;
+  let failures = 0;
+
+  function runIn(ms: number, next: typeof state = 'resting') {
+    if (state === 'stopped') return;
+    state = next;
+    clearTimeout(timer);
+    timer = setTimeout(run, ms);
+  }
+
+  function stop() {
+    state = 'stopped';
+    clearTimeout(timer);
+  }
+
+  async function run() {
+    state = 'running';
+    changedMeanwhile = false;
+    try {
+      await round();
+      failures = 0;
+      runIn(changedMeanwhile ? SETTLE_MS : POLL_MS);
+    } catch (error) {
+      if (failedAs(error, 'refused')) return stop();
+      const askedMs = error instanceof CloudError ? Math.min(error.waitMs, LONGEST_HOLD_MS) : 0;
+      const retryMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
+      runIn(Math.max(askedMs, retryMs), askedMs > 0 ? 'held' : 'resting');
+    }
+  }
+
+  function ask(ms: number) {
+    changedMeanwhile = true;
+    if (state === 'resting') runIn(ms);
+  }
+
+  return { now: () => ask(0), soon: () => ask(SETTLE_MS), stop };
+}
