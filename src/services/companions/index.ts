@@ -1,3 +1,41 @@
-export const createCompanionService = (_context: object) => ({});
+import { createStore } from 'zustand/vanilla';
+import { isRunning } from '../../core/class/snapshot';
+import { activityAt, staleAt } from '../../core/companions/activity';
+import { widgetPlaylists } from '../../core/companions/playlists';
+import type { HomeWidget, LiveActivity } from '../../ports/companions';
+import type { WatchStatus } from '../../types/companions';
+import { onMusicChange, type CompanionContext } from './context';
+import { createFeed } from './feed';
+import { serveWatch } from './watch';
 
-export type CompanionService = ReturnType<typeof createCompanionService>;
+function serveActivity({ liveClass, now, diagnostics }: CompanionContext, activity: LiveActivity) {
+  let trustedUntil = 0;
+  const update = createFeed(
+    () => {
+      const snapshot = liveClass.store.getState();
+      if (!snapshot || !isRunning(snapshot)) return null;
+      trustedUntil = staleAt(snapshot, now());
+      return activityAt(snapshot, now());
+    },
+    (content) => (content ? activity.show(content, trustedUntil) : activity.end()),
+    diagnostics.report,
+  );
+  liveClass.store.subscribe(update);
+  void update();
+}
+
+function serveWidget(context: CompanionContext, widget: HomeWidget) {
+  const { db, diagnostics } = context;
+  const update = createFeed(() => widgetPlaylists(db.tables.getState()), widget.show, diagnostics.report);
+  onMusicChange(context, update);
+  void update();
+}
+
+export function createCompanionService(context: CompanionContext) {
+  const { liveActivity, homeWidget, watch } = context;
+  const watchStatus = createStore<WatchStatus>(() => (watch ? 'unpaired' : 'unsupported'));
+  if (liveActivity) serveActivity(context, liveActivity);
+  if (homeWidget) serveWidget(context, homeWidget);
+  if (watch) serveWatch(context, watch, (status) => watchStatus.setState(status, true));
+  return { watchStatus, hasWidget: homeWidget !== null };
+}

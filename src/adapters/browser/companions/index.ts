@@ -1,3 +1,7 @@
 import type { CompanionPorts } from '../../../ports/companions';
 
-export const createCompanionPorts = () => ({}) as CompanionPorts;
+export const createCompanionPorts = (): CompanionPorts => ({
+  liveActivity: null,
+  homeWidget: null,
+  watch: null,
+});

@@ -1,0 +1,46 @@
+import { watchPlaylists } from '../../core/companions/playlists';
+import { startsLap, watchClassAt } from '../../core/companions/watch';
+import type { Watch, WatchListener } from '../../ports/companions';
+import type { WatchCommand, WatchRefusal, WatchState } from '../../types/companions';
+import { messageOf } from '../../utils/errors';
+import { onMusicChange, type CompanionContext } from './context';
+import { createFeed } from './feed';
+import { createWatchCommands } from './watchCommands';
+
+export function serveWatch(context: CompanionContext, watch: Watch, onStatus: WatchListener['onStatus']) {
+  const { liveClass, db, settings, now, diagnostics } = context;
+  const obey = createWatchCommands(context);
+  let refusal: WatchRefusal | null = null;
+  // A time, so that the ids of heads-ups differ from those that the watch had before a restart.
+  let lap = now();
+
+  function read(): WatchState {
+    const { headsUpSec, recentPlaylistIds } = settings.store.getState();
+    const current = watchClassAt(liveClass.store.getState(), {
+      now: now(),
+      headsUpMs: headsUpSec * 1000,
+      lap,
+    });
+    const playlists = current?.running ? [] : watchPlaylists(db.tables.getState(), recentPlaylistIds);
+    return { playlists, current, refusal };
+  }
+  const update = createFeed(read, watch.show, diagnostics.report);
+
+  function onCommand(command: WatchCommand) {
+    obey(command).catch((error) => {
+      refusal = { sentAt: command.sentAt, text: messageOf(error) };
+      return update();
+    });
+  }
+
+  liveClass.store.subscribe((snapshot, before) => {
+    if (startsLap(snapshot, before, now())) lap++;
+    void update();
+  });
+  settings.store.subscribe(update);
+  onMusicChange(context, update);
+  // In this order, so that there is an answer ready for the watch's first question.
+  update()
+    .then(() => watch.listen({ onCommand, onStatus }))
+    .catch(diagnostics.report);
+}

@@ -1,0 +1,47 @@
+import { isSounding } from '../../core/class/snapshot';
+import { placeOf } from '../../core/companions/watch';
+import type { WatchCommand } from '../../types/companions';
+import { UserError } from '../../utils/errors';
+import type { CompanionContext } from './context';
+
+/** By then the instructor has done something else about it. A watch takes its time from its phone. */
+const LATE_MS = 4000;
+
+/** Its function rejects with what the watch should say. */
+export function createWatchCommands({ liveClass, now }: CompanionContext) {
+  const snapshot = liveClass.store.getState;
+  let lastSentAt = -Infinity;
+
+  async function play() {
+    await liveClass.send({ type: 'play' });
+    const after = snapshot();
+    if (!after || after.state === 'ended') throw new UserError('That class is over.');
+    if (after.state === 'idle') throw new UserError('Open EightAhead on your iPhone to start the class.');
+    if (!isSounding(after))
+      throw new UserError('Your iPhone cannot play now. A call or another app has the sound.');
+  }
+
+  return async ({ action, sentAt, place, playlistId = '', volume = NaN }: WatchCommand): Promise<void> => {
+    // The second test lets commands through again after the clock has been set back.
+    if (sentAt <= lastSentAt && lastSentAt <= now() + LATE_MS) return;
+    if (Math.abs(now() - sentAt) > LATE_MS)
+      throw new UserError('That reached your iPhone too late. Try again.');
+    lastSentAt = sentAt;
+
+    const current = snapshot();
+    switch (action) {
+      case 'choose':
+        return liveClass.cue(playlistId);
+      case 'pause':
+        return liveClass.send({ type: 'pause' });
+      case 'volume':
+        return liveClass.send({ type: 'volume', volume });
+      case 'play':
+      case 'next':
+      case 'previous':
+        // Meant for another track, these would put the wrong one on.
+        if (current && place !== placeOf(current)) return;
+        return action === 'play' ? play() : liveClass.send({ type: action });
+    }
+  };
+}
