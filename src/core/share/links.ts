@@ -1,4 +1,6 @@
 export const APP_PREFIX = 'eightahead://';
+export const LINK_DAYS = 90;
+export const LINK_GONE = 'Link no longer valid';
 
 export type ShareLink = { kind: 'server'; id: string } | { kind: 'code'; payload: string };
 

@@ -1,3 +1,5 @@
+import type { PlaylistEntry } from '../../types/playlist';
+import type { Tables } from '../../types/records';
 import type { Song, Track } from '../../types/track';
 import { searchKey } from '../../utils/text';
 
@@ -26,4 +28,13 @@ export function findMatches(songs: readonly Song[], library: Iterable<Track>): T
   const namesakes = new Map<string, Track[]>(songs.map((song) => [keyOf(song), []]));
   for (const track of library) namesakes.get(keyOf(track))?.push(track);
   return songs.map((song) => bestOf(song, namesakes.get(keyOf(song)) ?? []));
+}
+
+const isWaiting = (entry: PlaylistEntry) => entry.trackId === null && entry.parentEntryId === null;
+
+/** The received entries that still have no track, each with its best matches in the library. */
+export function waitingMatches({ playlists, tracks }: Pick<Tables, 'playlists' | 'tracks'>) {
+  const waiting = [...playlists.values()].flatMap((playlist) => playlist.entries.filter(isWaiting));
+  const matches = waiting.length > 0 ? findMatches(waiting, tracks.values()) : [];
+  return waiting.map((entry, index) => ({ entry, matches: matches[index] }));
 }

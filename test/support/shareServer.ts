@@ -1,0 +1,23 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+/** The real server in a process of its own, as `npm run server` starts it. */
+export async function spawnShareServer(settings) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/index.ts'], {
+    env: { ...process.env, NODE_ENV: 'test', HOST: 'localhost', PUBLIC_URL: '', PORT: 0, ...settings },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  let errors = '';
+  child.stderr.on('data', (chunk) => (errors += chunk));
+  const closed = once(child, 'close');
+  const [greeting] = await Promise.race([once(child.stdout, 'data'), closed]);
+  const [url] = /http:\S+/.exec(greeting) ?? [];
+  if (!url) throw new Error(errors);
+  return {
+    url,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await closed;
+    },
+  };
+}
