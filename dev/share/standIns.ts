@@ -1,3 +1,4 @@
 import type { Ports } from '../../src/ports';
+import { relayNetwork } from './relayNetwork';
 
-export const shareStandIns = (_real: Ports): Partial<Ports> => ({});
+export const shareStandIns = (real: Ports): Partial<Ports> => ({ nearby: real.nearby ?? relayNetwork });

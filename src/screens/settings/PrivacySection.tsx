@@ -1,3 +1,31 @@
+import { Row, SwitchRow } from '../../components/Row';
+import { Panel, Section } from '../../components/Section';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useServices, useSetting } from '../../hooks/useServices';
+
 export function PrivacySection() {
-  return null;
+  const { settings, share } = useServices();
+  const hasServer = !!share.createLink;
+  const optedIn = useSetting('diagnosticsOptIn');
+  const attempt = useAttempt();
+  return (
+    <Section label="Privacy">
+      <Panel>
+        <Row
+          title="No account, ads or tracking"
+          hint="Your music and notes stay on this device or in your own cloud."
+        />
+        {hasServer && (
+          <SwitchRow
+            title="Send diagnostics"
+            hint="After an error, sends its kind, its place in the code and the app’s version. Never titles, paths or identifiers."
+            value={optedIn}
+            onChange={(diagnosticsOptIn) =>
+              attempt('The setting was not saved', () => settings.change({ diagnosticsOptIn }))
+            }
+          />
+        )}
+      </Panel>
+    </Section>
+  );
 }

@@ -1,3 +1,30 @@
+import { shareAsync } from 'expo-sharing';
 import type { SharePorts } from '../../../ports/share';
+import { commonSharePorts } from '../../common/share';
+import { prepareScanner } from './scanner';
 
-export const createSharePorts = () => ({}) as SharePorts;
+const AFTER_START_MS = 2000;
+
+async function openShareSheet(url: string) {
+  try {
+    await shareAsync(url);
+  } catch (error) {
+    const dismissed = error instanceof DOMException && error.name === 'AbortError';
+    if (!dismissed) throw error;
+  }
+}
+
+export function createSharePorts(): SharePorts {
+  // Fetched ahead, since the network may be gone by the time of a scan.
+  setTimeout(() => prepareScanner().catch(() => {}), AFTER_START_MS);
+
+  return {
+    ...commonSharePorts,
+    prepareScanner,
+    openShareSheet: 'share' in navigator ? openShareSheet : undefined,
+    onUncaughtError(listener) {
+      addEventListener('error', ({ error }) => listener(error));
+      addEventListener('unhandledrejection', ({ reason }) => listener(reason));
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Page } from '../../components/Page';
+import { Panel, Section } from '../../components/Section';
+import type { ShareBundle } from '../../core/share/bundle';
+import { findMatches } from '../../core/share/match';
+import { useTieQuestion } from '../../hooks/share/useTieQuestion';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useServices, useTable } from '../../hooks/useServices';
+import type { Track } from '../../types/track';
+import { Summary } from '../share/Summary';
+import { PreviewRow } from './PreviewRow';
+
+interface PreviewProps {
+  bundle: ShareBundle;
+  onAccepted: () => void;
+  onDecline: () => void;
+}
+
+export function Preview({ bundle, onAccepted, onDecline }: PreviewProps) {
+  const { share, notify } = useServices();
+  const attempt = useAttempt();
+  const ask = useTieQuestion();
+  const library = useTable('tracks');
+  const [chosen, setChosen] = useState<Record<number, Track | undefined>>({});
+  const [saving, setSaving] = useState(false);
+
+  const { entries } = bundle.playlist;
+  const matches = useMemo(() => findMatches(entries, library.values()), [entries, library]);
+  const tracks = matches.map((best, index): Track | undefined => (best.length > 1 ? chosen[index] : best[0]));
+  const found = matches.filter((best) => best.some((track) => !track.missing)).length;
+  const openTie = matches.findIndex((best, index) => best.length > 1 && !chosen[index]);
+
+  const choose = (index: number) =>
+    ask(entries[index], matches[index], (track) => setChosen({ ...chosen, [index]: track }));
+
+  async function accept() {
+    if (openTie >= 0) return choose(openTie);
+    setSaving(true);
+    const saved = await attempt('The playlist was not saved', async () => {
+      const name = await share.accept(
+        bundle,
+        tracks.map((track) => track?.id ?? null),
+      );
+      notify({ tone: 'success', title: `Added “${name}”` });
+    });
+    if (saved) onAccepted();
+    else setSaving(false);
+  }
+
+  return (
+    <Page
+      title="Preview"
+      onBack={() => saving || onDecline()}
+      footer={
+        <View className="flex-row gap-2">
+          <Button label="Decline" className="flex-1" disabled={saving} onPress={onDecline} />
+          <Button label="Accept" kind="filled" className="flex-1" busy={saving} onPress={accept} />
+        </View>
+      }
+    >
+      <Summary bundle={bundle} />
+      {found < entries.length && (
+        <Callout text="Missing tracks stay in the playlist, and link up when you import their music." />
+      )}
+      <Section label={`${found} of ${entries.length} in your library`}>
+        <Panel>
+          {entries.map((entry, index) => (
+            <PreviewRow
+              key={index}
+              number={index + 1}
+              entry={entry}
+              track={tracks[index]}
+              onChoose={matches[index].length > 1 ? () => choose(index) : undefined}
+            />
+          ))}
+        </Panel>
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+import { Txt } from '../../components/Txt';
+import type { ShareBundle } from '../../core/share/bundle';
+import { sumOf } from '../../utils/numbers';
+import { counted } from '../../utils/text';
+import { lengthText } from '../../utils/time';
+
+export function Summary({ bundle }: { bundle: ShareBundle }) {
+  const { name, entries } = bundle.playlist;
+  const length = lengthText(sumOf(entries, (entry) => entry.durationMs));
+  return (
+    <View className="gap-1">
+      <Txt look="heading" role="heading" aria-level={2}>
+        {name}
+      </Txt>
+      <Txt color="muted">{`${counted(entries.length, 'track')} · ${length} of music`}</Txt>
+    </View>
+  );
+}
