@@ -1,10 +1,96 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Chips } from '../components/Chips';
+import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
+import { namesOf, parentOf } from '../core/cloud/paths';
+import { CLOUD_LOOKS } from '../hooks/cloud/useCloudConnection';
+import { useCloudImport } from '../hooks/cloud/useCloudImport';
+import { usePrompts } from '../hooks/usePrompts';
+import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
+import type { CloudId } from '../types/cloud';
+import { Downloading } from './cloudBrowser/Downloading';
+import { FolderContents } from './cloudBrowser/FolderContents';
+import { ImportOutcome } from './cloudBrowser/ImportOutcome';
+import { NotConnected } from './cloudBrowser/NotConnected';
 
-export function CloudBrowserScreen({ navigation }: ScreenProps<'CloudBrowser'>) {
+export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrowser'>) {
+  const { purpose, releaseId } = route.params;
+  const { available } = useServices().cloud;
+  const prompts = usePrompts();
+  const connections = useTable('connections');
+  const job = useCloudImport(route.params);
+  const { stage } = job.state;
+
+  const [place, setPlace] = useState<{ id?: CloudId; folder?: string }>({
+    id: available.find((each) => connections.has(each)) ?? available[0],
+  });
+  const { id } = place;
+  const home = id && connections.get(id)?.folderPath;
+  const folder = place.folder ?? home ?? '';
+  const open = (next: string) => setPlace({ id, folder: next });
+  const isBelowHome = namesOf(folder).length > namesOf(home ?? '').length;
+
+  usePreventRemove(stage === 'running' || isBelowHome, async ({ data: { action } }) => {
+    if (stage === 'running') {
+      const question = { title: 'Stop the import?', cancelLabel: 'Keep going' };
+      if (await prompts.confirm({ ...question, action: { label: 'Stop', danger: true } }))
+        navigation.dispatch(action);
+    } else if (action.type === 'GO_BACK' || action.type === 'POP') open(parentOf(folder));
+    else navigation.dispatch(action);
+  });
+
+  useEffect(() => {
+    if (stage !== 'done') return;
+    const leave = () =>
+      purpose === 'music' ? navigation.popTo('Library') : navigation.popTo('ReleaseImport', { releaseId });
+    // The Player may have been opened on top in the meantime, and must not be closed under the user.
+    if (!navigation.isFocused()) return navigation.addListener('focus', leave);
+    leave();
+  }, [stage, purpose, releaseId, navigation]);
+
   return (
-    <Page title="CloudBrowser" onBack={navigation.goBack}>
-      {null}
+    <Page
+      label={purpose === 'music' ? 'Import music' : 'Import release'}
+      title="Cloud folders"
+      onBack={navigation.goBack}
+      fixed
+    >
+      {stage === 'running' && <Downloading job={job} />}
+      <ImportOutcome state={job.state} onClose={job.cancel} />
+      {id ? (
+        // Hidden and not removed, so that the ticks are still there after a cancel or a failure.
+        <View className="flex-1 gap-3" style={stage === 'running' && { display: 'none' }}>
+          {available.length > 1 && (
+            <Chips
+              label="Service"
+              options={available.map((value) => ({ value, label: CLOUD_LOOKS[value].name }))}
+              value={id}
+              onChange={(chosen) => setPlace({ id: chosen })}
+            />
+          )}
+          {home === undefined ? (
+            <NotConnected id={id} />
+          ) : (
+            <FolderContents
+              key={`${id}/${folder}`}
+              id={id}
+              folder={folder}
+              purpose={purpose}
+              onOpen={open}
+              onImport={job.start}
+            />
+          )}
+        </View>
+      ) : (
+        <EmptyState
+          icon="cloud-off-outline"
+          title="No cloud service"
+          text="None is set up in this build. Go back and choose files from this device instead."
+        />
+      )}
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { CloudError, type CloudFailure } from '../../../core/cloud/errors';
+import { CloudError, onFailure, type CloudFailure } from '../../../core/cloud/errors';
+import type { CloudStore } from '../../../ports/cloud';
 import type { FileStore, FileWriter, Transfer } from '../../../ports/library';
 import type { Answer } from './http';
 
@@ -32,7 +33,7 @@ export async function replyOf<T>(answer: Answer, schema: z.ZodType<T>): Promise<
   return reply.data;
 }
 
-export async function saveTo(
+async function saveTo(
   answer: Answer,
   files: Pick<FileStore, 'create'>,
   destination: string,
@@ -55,3 +56,13 @@ export async function saveTo(
     answer.close();
   }
 }
+
+/** The reading half of a store, given its way to ask for a file's content. */
+export const readingBy = (
+  open: (path: string, signal?: AbortSignal) => Promise<Answer>,
+  files: Pick<FileStore, 'create'>,
+): Pick<CloudStore, 'download' | 'getJson'> => ({
+  download: async (path, destination, transfer) =>
+    saveTo(await open(path, transfer?.signal), files, destination, transfer),
+  getJson: (path) => open(path).then(jsonOf, onFailure('not-found', undefined)),
+});

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { failedAs, onFailure } from '../../../core/cloud/errors';
 import { joinPath } from '../../../core/cloud/paths';
 import type { CloudStore } from '../../../ports/cloud';
-import { jsonOf, replyOf, saveTo, textOf } from './answers';
+import { readingBy, replyOf, textOf } from './answers';
 import { createApi, type StoreParts } from './api';
 
 const listing = z.object({
@@ -71,9 +71,7 @@ export function createDropboxStore(parts: StoreParts, urls: { api: string; conte
         version: rev ?? null,
       }));
     },
-    download: async (path, destination, transfer) =>
-      saveTo(await open(path, transfer?.signal), parts.files, destination, transfer),
-    getJson: (path) => open(path).then(jsonOf, onFailure('not-found', undefined)),
+    ...readingBy(open, parts.files),
     async putJson(path, data) {
       await call({
         url: contentUrl('upload', { path: pathOf(path), mode: 'overwrite', mute: true }),

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { CloudError, onFailure } from '../../../core/cloud/errors';
+import { CloudError } from '../../../core/cloud/errors';
 import { joinPath, lastNameOf, namesOf, parentOf } from '../../../core/cloud/paths';
 import type { CloudStore } from '../../../ports/cloud';
 import type { CloudItem } from '../../../types/cloud';
 import { newId } from '../../../utils/ids';
-import { jsonOf, replyOf, saveTo, textOf } from './answers';
+import { readingBy, replyOf, textOf } from './answers';
 import { createApi, type StoreParts } from './api';
 
 /** Documents of these types live only in Google's editors and have no bytes. */
@@ -113,9 +113,7 @@ export function createGoogleDriveStore(parts: StoreParts, urls: { api: string; u
       }
       return [...items.values()];
     },
-    download: async (path, destination, transfer) =>
-      saveTo(await open(path, transfer?.signal), parts.files, destination, transfer),
-    getJson: (path) => open(path).then(jsonOf, onFailure('not-found', undefined)),
+    ...readingBy(open, parts.files),
     async putJson(path, data) {
       const parentIds = await folderIds(parentOf(path), { create: true });
       const id = await fileId(parentIds, path);

@@ -3,7 +3,7 @@ import { CloudError, onFailure } from '../../../core/cloud/errors';
 import { joinPath, namesOf } from '../../../core/cloud/paths';
 import type { CloudStore } from '../../../ports/cloud';
 import type { CloudItem } from '../../../types/cloud';
-import { jsonOf, replyOf, saveTo, textOf } from './answers';
+import { readingBy, replyOf, textOf } from './answers';
 import { createApi, type StoreParts } from './api';
 
 const listing = z.object({
@@ -50,9 +50,7 @@ export function createOneDriveStore(parts: StoreParts, urls: { api: string }): C
 
   return {
     list: (folder) => listWhole(folder).catch(onFailure('not-found', [])),
-    download: async (path, destination, transfer) =>
-      saveTo(await open(path, transfer?.signal), parts.files, destination, transfer),
-    getJson: (path) => open(path).then(jsonOf, onFailure('not-found', undefined)),
+    ...readingBy(open, parts.files),
     async putJson(path, data) {
       await call({
         url: `${urlOf(path)}:/content`,

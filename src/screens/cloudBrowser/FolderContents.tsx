@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useCloudFolder } from '../../hooks/cloud/useCloudFolder';
+import type { CloudChoice } from '../../types/cloud';
+import { counted } from '../../utils/text';
+import { ItemRow } from './ItemRow';
+import { ListingState } from './ListingState';
+import { PathBar, type FolderPlace } from './PathBar';
+
+interface FolderContentsProps extends FolderPlace {
+  purpose: 'music' | 'release';
+  onImport: (choice: CloudChoice) => void;
+}
+
+export function FolderContents({ purpose, onImport, ...place }: FolderContentsProps) {
+  const { id, folder, onOpen } = place;
+  const listing = useCloudFolder(id, folder, purpose);
+  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
+  const items = listing.data;
+
+  function tick(path: string) {
+    const next = new Set(ticked);
+    if (!next.delete(path)) next.add(path);
+    setTicked(next);
+  }
+
+  return (
+    <>
+      <PathBar {...place} />
+      {!items && <ListingState id={id} listing={listing} />}
+      {items?.length === 0 && (
+        <EmptyState
+          icon="folder-open-outline"
+          title={purpose === 'music' ? 'No music here' : 'Nothing here'}
+          text="Put your files in this folder, or look in another."
+        >
+          <Button label="Look again" busy={listing.isFetching} onPress={listing.refetch} />
+        </EmptyState>
+      )}
+      {!!items?.length && (
+        <>
+          <View className="flex-1">
+            <FlashList
+              data={items}
+              extraData={ticked}
+              keyExtractor={({ path }) => path}
+              renderItem={({ item }) => (
+                <ItemRow
+                  item={item}
+                  ticked={ticked.has(item.path)}
+                  onTick={() => tick(item.path)}
+                  onOpen={() => onOpen(item.path)}
+                />
+              )}
+            />
+          </View>
+          <Button
+            label={ticked.size > 0 ? `Import ${counted(ticked.size, 'item')}` : 'Import this folder'}
+            kind="filled"
+            icon="download"
+            className="mb-3"
+            onPress={() =>
+              onImport({
+                source: id,
+                folder,
+                items: items.filter(({ path }) => ticked.size === 0 || ticked.has(path)),
+              })
+            }
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Txt } from '../../components/Txt';
+import type { ImportState } from '../../hooks/cloud/useCloudImport';
+import { counted } from '../../utils/text';
+
+const MOST_SHOWN = 50;
+
+/** Says why an import stopped, or which files it left out. */
+export function ImportOutcome({ state, onClose }: { state: ImportState; onClose: () => void }) {
+  const closing = { onClose, actions: <Button label="Close" onPress={onClose} /> };
+  if (state.stage === 'failed') {
+    return (
+      <Dialog title="The import stopped" {...closing}>
+        <Txt role="alert">{state.message}</Txt>
+      </Dialog>
+    );
+  }
+  if (state.stage !== 'left-out') return null;
+  const { refusals } = state;
+  return (
+    <Dialog title={`${counted(refusals.length, 'file')} left out`} {...closing}>
+      {refusals.slice(0, MOST_SHOWN).map(({ fileName, message }, index) => (
+        <View key={index}>
+          <Txt look="row">{fileName}</Txt>
+          <Txt look="detail">{message}</Txt>
+        </View>
+      ))}
+      {refusals.length > MOST_SHOWN && <Txt color="muted">And {refusals.length - MOST_SHOWN} more.</Txt>}
+    </Dialog>
+  );
+}
