@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../components/Button';
+import { Chips } from '../components/Chips';
 import { EmptyState } from '../components/EmptyState';
 import { SearchField } from '../components/Field';
 import { Page } from '../components/Page';
@@ -10,59 +10,102 @@ import { useImportMusic } from '../hooks/useImportMusic';
 import { useServices, useTable } from '../hooks/useServices';
 import { useTrackSearch } from '../hooks/useTrackSearch';
 import type { ScreenProps } from '../navigation/routes';
+import { counted } from '../utils/text';
 import { GuideLink } from './guide/GuideLink';
 import { ImportProgress } from './library/ImportProgress';
-import { LibraryRow } from './library/LibraryRow';
-import { Refusals } from './library/Refusals';
+import { useHasRefusals } from './library/Refusals';
+import { SelectionBar } from './library/SelectionBar';
+import { TrackList } from './library/TrackList';
+import { useSelection } from './library/useSelection';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { library } = useServices();
   const importMusic = useImportMusic();
-  const [query, setQuery] = useState('');
-  const found = useTrackSearch(query);
-  const { size } = useTable('tracks');
+  const tracks = useTable('tracks');
+  const hasCloud = [...useTable('connections').values()].some(({ connected }) => connected);
   const importing = useStore(library.importReport, (report) => report?.state === 'running');
-  const refusals = useStore(library.importReport, (report) => report?.refusals);
+  const hasRefusals = useHasRefusals();
+  const { selected, select, toggle } = useSelection();
+  const [query, setQuery] = useState('');
+  const [onlyMissing, setOnlyMissing] = useState(false);
   useEffect(() => void library.tidyUp(), [library]);
 
-  const importButton = <Button label="Import music" icon="plus" kind="filled" onPress={importMusic} />;
-  const empty = size === 0 && !importing && !refusals?.length;
-  return (
-    <Page
-      title="Library"
-      onBack={navigation.goBack}
-      fixed
-      footer={importing ? <ImportProgress /> : !empty && importButton}
-    >
-      {empty ? (
+  const found = useTrackSearch(query);
+  const missingCount = useMemo(() => [...tracks.values()].filter(({ missing }) => missing).length, [tracks]);
+  if (onlyMissing && missingCount === 0) setOnlyMissing(false);
+  const listed = onlyMissing ? found.filter(({ missing }) => missing) : found;
+
+  const importButton = (
+    <Button label="Import music" icon="plus" kind="filled" className="grow" onPress={importMusic} />
+  );
+  const cloudButton = hasCloud && (
+    <Button
+      label="Cloud"
+      name="Import from cloud"
+      icon="cloud-download-outline"
+      onPress={() => navigation.navigate('CloudBrowser', { purpose: 'music' })}
+    />
+  );
+  const importBar = (
+    <View className="flex-row flex-wrap gap-2">
+      {importButton}
+      {cloudButton}
+    </View>
+  );
+
+  if (tracks.size === 0 && !importing && !hasRefusals) {
+    return (
+      <Page title="Library" onBack={navigation.goBack} fixed>
         <EmptyState
           icon="music-box-multiple-outline"
           title="No music yet"
-          text="Import your own audio files."
+          text="Import your own audio files. They are copied into EightAhead, so classes play without internet."
         >
-          {importButton}
+          {importBar}
           <GuideLink guide="import" />
         </EmptyState>
-      ) : (
-        <>
-          <SearchField
-            label="Search library"
-            placeholder="Title, artist or album"
-            value={query}
-            onChange={setQuery}
-          />
-          <View className="flex-1">
-            <FlashList
-              data={found}
-              keyExtractor={(track) => track.id}
-              renderItem={({ item }) => <LibraryRow track={item} />}
-              ListHeaderComponent={
-                refusals?.length ? <Refusals refusals={refusals} onDismiss={library.dismissReport} /> : null
-              }
-            />
-          </View>
-        </>
+      </Page>
+    );
+  }
+
+  const restingFooter = importing ? <ImportProgress /> : importBar;
+  return (
+    <Page
+      title="Library"
+      label={counted(tracks.size, 'track')}
+      onBack={navigation.goBack}
+      actions={
+        <Button
+          kind="plain"
+          className="-mr-3"
+          label={selected ? 'Done' : 'Select'}
+          name={selected ? 'Done' : 'Select tracks'}
+          onPress={() => select(selected ? null : new Set())}
+        />
+      }
+      footer={
+        selected ? <SelectionBar listed={listed} selected={selected} onSelect={select} /> : restingFooter
+      }
+      fixed
+    >
+      <SearchField
+        label="Search library"
+        placeholder="Title, artist or album"
+        value={query}
+        onChange={setQuery}
+      />
+      {missingCount > 0 && (
+        <Chips
+          label="Show"
+          options={[
+            { value: false, label: 'All' },
+            { value: true, label: `Missing (${missingCount})` },
+          ]}
+          value={onlyMissing}
+          onChange={setOnlyMissing}
+        />
       )}
+      <TrackList tracks={listed} query={query} selected={selected} onToggle={toggle} />
     </Page>
   );
 }

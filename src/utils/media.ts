@@ -5,16 +5,6 @@ import type { Container } from '../types/library';
 
 const WRITE_BYTES = 1024 ** 2;
 
-export const MEDIA_TYPES: Record<Container, string> = {
-  mp3: 'audio/mpeg',
-  aac: 'audio/aac',
-  m4a: 'audio/mp4',
-  flac: 'audio/flac',
-  wav: 'audio/wav',
-  aiff: 'audio/aiff',
-  ogg: 'audio/ogg',
-};
-
 /** Disposing of the input closes the source. */
 export async function openMedia(source: ByteSource): Promise<Input> {
   const { ALL_FORMATS, CustomSource, HLS, Input } = await import('mediabunny');
@@ -53,5 +43,6 @@ export async function readMetadata(
   options?: IOptions,
 ): Promise<IAudioMetadata> {
   const { parseSource } = await import('./metadataParser');
-  return parseSource(source, MEDIA_TYPES[container], options);
+  // By extension, since its media type parser breaks under Metro too. It knows AIFF only as .aif.
+  return parseSource(source, container === 'aiff' ? '.aif' : `.${container}`, options);
 }

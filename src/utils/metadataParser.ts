@@ -11,10 +11,10 @@ class SourceTokenizer extends AbstractRandomAccessTokenizer {
   private window: Uint8Array = new Uint8Array();
   private windowStart = 0;
 
-  constructor(source: ByteSource, mimeType: string) {
+  constructor(source: ByteSource, path: string) {
     super();
     this.source = source;
-    this.fileInfo = { size: source.size, mimeType };
+    this.fileInfo = { size: source.size, path };
   }
 
   protected async readAt(
@@ -34,5 +34,5 @@ class SourceTokenizer extends AbstractRandomAccessTokenizer {
   }
 }
 
-export const parseSource = (source: ByteSource, mimeType: string, options?: IOptions) =>
-  parseFromTokenizer(new SourceTokenizer(source, mimeType), { ...options });
+export const parseSource = (source: ByteSource, extension: string, options?: IOptions) =>
+  parseFromTokenizer(new SourceTokenizer(source, extension), { ...options });

@@ -1,44 +1,76 @@
 import { memo, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { colors } from '../../theme';
+import { Pressable, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { usePrompts } from '../../hooks/usePrompts';
 import type { Track } from '../../types/track';
 import { TrackRow } from './TrackRow';
 import { useTrackActions } from './useTrackActions';
 
-export const LibraryRow = memo(function LibraryRow({ track }: { track: Track }) {
+interface LibraryRowProps {
+  track: Track;
+  /** Undefined unless tracks are being selected. */
+  selected?: boolean;
+  onToggle: (trackId: string) => void;
+}
+
+export const LibraryRow = memo(function LibraryRow({ track, selected, onToggle }: LibraryRowProps) {
+  const { menu } = usePrompts();
   const { remove, relink } = useTrackActions();
   // An id, because the list hands this row to other tracks as it scrolls.
   const [relinking, setRelinking] = useState<string | null>(null);
+  const { id, title, missing } = track;
 
   async function startRelink() {
-    setRelinking(track.id);
+    setRelinking(id);
     await relink(track);
     setRelinking(null);
   }
 
+  const openMenu = () =>
+    menu(title, [
+      { label: 'Select', icon: 'checkbox-marked-circle-outline', run: () => onToggle(id) },
+      { label: 'Delete track', icon: 'trash-can-outline', danger: true, run: () => remove([track]) },
+    ]);
+
+  if (selected !== undefined) {
+    return (
+      <Pressable
+        role="checkbox"
+        aria-label={title}
+        aria-checked={selected}
+        onPress={() => onToggle(id)}
+        className="active:opacity-60"
+      >
+        <TrackRow track={track}>
+          <Icon
+            name={selected ? 'check-circle' : 'circle-outline'}
+            color={selected ? 'accent' : 'edge'}
+            size={26}
+          />
+        </TrackRow>
+      </Pressable>
+    );
+  }
   return (
     <TrackRow track={track}>
-      <View className="-ml-2 flex-row items-center">
-        {relinking === track.id ? (
-          <ActivityIndicator aria-label="Relinking" color={colors.accent} style={{ width: 44 }} />
-        ) : (
-          track.missing && (
-            <IconButton
-              label={`Relink ${track.title}`}
-              icon="link-variant"
-              color="accent"
-              size={44}
-              onPress={startRelink}
-            />
-          )
+      <View className="-ml-3 flex-row items-center">
+        {missing && (
+          <Button
+            kind="plain"
+            label="Relink"
+            name={`Relink ${title}`}
+            busy={relinking === id}
+            onPress={startRelink}
+            className="-mr-3"
+          />
         )}
         <IconButton
-          label={`Delete ${track.title}`}
-          icon="trash-can-outline"
+          label={`Options for ${title}`}
+          icon="dots-vertical"
           color="muted"
           size={44}
-          onPress={() => remove([track])}
+          onPress={openMenu}
         />
       </View>
     </TrackRow>

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Txt } from '../../components/Txt';
+import { useServices } from '../../hooks/useServices';
 import type { Refusal } from '../../types/library';
 import { counted } from '../../utils/text';
 
@@ -17,8 +19,15 @@ function namesByMessage(refusals: Refusal[]): [string, string[]][] {
   return [...groups];
 }
 
-export function Refusals({ refusals, onDismiss }: { refusals: Refusal[]; onDismiss?: () => void }) {
+export const useHasRefusals = (): boolean =>
+  useStore(useServices().library.importReport, (report) => !!report?.refusals.length);
+
+export function Refusals() {
+  const { library } = useServices();
+  const refusals = useStore(library.importReport, (report) => report?.refusals);
+  const importing = useStore(library.importReport, (report) => report?.state === 'running');
   const [most, setMost] = useState(SHOWN_AT_FIRST);
+  if (!refusals?.length) return null;
   const groups = namesByMessage(refusals);
   return (
     <Callout tone="trouble" text={`${counted(refusals.length, 'file')} could not be imported`}>
@@ -33,7 +42,7 @@ export function Refusals({ refusals, onDismiss }: { refusals: Refusal[]; onDismi
         {groups.some(([, names]) => names.length > most) && (
           <Button label="Show all" onPress={() => setMost(Infinity)} />
         )}
-        {onDismiss && <Button label="Dismiss" onPress={onDismiss} />}
+        {!importing && <Button label="Dismiss" onPress={library.dismissReport} />}
       </View>
     </Callout>
   );

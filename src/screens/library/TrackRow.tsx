@@ -26,12 +26,14 @@ export function TrackRow({ track, children }: { track: Track; children?: ReactNo
           </View>
         )}
       </View>
-      <View className="items-end gap-0.5">
-        <Txt look="detail" color="ink" figures>
-          {lengthText(durationMs)}
-        </Txt>
-        {bpm !== null && <Txt look="detail" figures>{`${Math.round(bpm)} BPM`}</Txt>}
-      </View>
+      {!missing && (
+        <View className="items-end gap-0.5">
+          <Txt look="detail" color="ink" figures>
+            {lengthText(durationMs)}
+          </Txt>
+          {bpm !== null && <Txt look="detail" figures>{`${Math.round(bpm)} BPM`}</Txt>}
+        </View>
+      )}
       {children}
     </View>
   );

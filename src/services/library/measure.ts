@@ -23,6 +23,7 @@ export interface Sound {
 const CODECS: Codec[] = ['mp3', 'aac', 'alac', 'flac', 'pcm', 'vorbis', 'opus'];
 /** FairPlay and Audible. */
 const PROTECTED_ENTRIES = ['drms', 'drmi', 'aavd', 'enca'];
+const SLACK_SEC = 0.25;
 const SIZE_PROBES = 32;
 const ONLY_SIZES = { metadataOnly: true };
 
@@ -40,8 +41,7 @@ async function audioTrackOf(input: Input): Promise<{ track: InputAudioTrack; cod
 }
 
 /** With frames of one size, players work out length and position without a header. */
-async function hasConstantRate(track: InputAudioTrack, packets: EncodedPacketSink, seconds: number) {
-  const estimate = await track.getDurationFromMetadata();
+async function hasConstantRate(packets: EncodedPacketSink, estimate: number | null, seconds: number) {
   if (estimate === null || Math.abs(estimate - seconds) > 0.05) return false;
   const sizes: number[] = [];
   for (let probe = 0; probe < SIZE_PROBES; probe++) {
@@ -62,17 +62,17 @@ async function measureInput(
   if (!(await packets.getFirstPacket())) throw new Unfit('damaged');
 
   const header = container === 'mp3' ? mp3LengthHeader(opening, source.size) : null;
+  const stated = await track.getDurationFromMetadata();
   const statesLength = header === 'true' || (container === 'flac' && (await flacIsWhole(source, opening)));
-  const seconds =
-    (statesLength ? await track.getDurationFromMetadata() : null) ?? (await track.computeDuration());
+  const seconds = (statesLength ? stated : null) ?? (await track.computeDuration());
   // An M4A's index may be whole while the sound that it points to is cut off.
-  if (container === 'm4a' && !(await packets.getPacket(Infinity))) throw new Unfit('damaged');
+  if (container === 'm4a' && (stated ?? 0) - seconds > SLACK_SEC) throw new Unfit('damaged');
 
   const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000) };
   if (container === 'aac')
     return { ...sound, format: { container: 'm4a', codec }, rewrite: repacked(source, 'm4a') };
   const misleads =
-    header === 'false' || (header === 'absent' && !(await hasConstantRate(track, packets, seconds)));
+    header === 'false' || (header === 'absent' && !(await hasConstantRate(packets, stated, seconds)));
   return misleads ? { ...sound, rewrite: repacked(source, 'mp3') } : sound;
 }
 

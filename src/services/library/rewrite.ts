@@ -1,5 +1,6 @@
 import type { AudioCodec, EncodedPacket } from 'mediabunny';
 import { reverseSamples, type AiffSound } from '../../core/library/aiff';
+import { readOpening } from '../../core/library/container';
 import { Unfit } from '../../core/library/refusals';
 import type { FileWriter } from '../../ports/library';
 import type { ByteSource } from '../../types/files';
@@ -15,6 +16,7 @@ interface Stream {
 }
 
 const FRAMES_AT_ONCE = 32_768;
+const ROOM_FOR_TAGS = 1024 ** 2;
 
 async function writeStream(
   writer: Pick<FileWriter, 'write'>,
@@ -34,6 +36,16 @@ async function writeStream(
   await output.finalize();
 }
 
+/** mediabunny ends a stream at a long hole or a change of sample rate, and the rest must not be dropped unsaid. */
+async function* allOf(source: ByteSource, packets: AsyncIterable<EncodedPacket>) {
+  let unread = source.size - (await readOpening(source)).start;
+  for await (const packet of packets) {
+    unread -= packet.byteLength;
+    yield packet;
+  }
+  if (unread > Math.max(ROOM_FOR_TAGS, source.size / 10)) throw new Unfit('damaged');
+}
+
 export const repacked =
   (source: ByteSource, container: 'mp3' | 'm4a'): Rewrite =>
   async (writer) => {
@@ -47,7 +59,7 @@ export const repacked =
       await writeStream(writer, container, {
         codec,
         decoderConfig,
-        packets: new EncodedPacketSink(track).packets(),
+        packets: allOf(source, new EncodedPacketSink(track).packets()),
       });
     } finally {
       input.dispose();

@@ -13,8 +13,15 @@ export interface Cover {
   extension: string;
 }
 
+/** Many programs write UTF-8 into the tags of WAV and older MP3 files, which are meant to be Latin-1. */
+function asMeant(text: string): string {
+  if (!/[\xc2-\xf4][\x80-\xbf]/.test(text) || /[^\0-\xff]/.test(text)) return text;
+  const decoded = new TextDecoder().decode(Uint8Array.from(text, (letter) => letter.charCodeAt(0)));
+  return decoded.includes('\ufffd') ? text : decoded;
+}
+
 const tidy = (text = '') =>
-  [...text.slice(0, 2 * LONGEST_TAG).replace(/[\s\0-\x1f]+/g, ' ')]
+  [...asMeant(text.slice(0, 4 * LONGEST_TAG)).replace(/[\s\0-\x1f]+/g, ' ')]
     .slice(0, LONGEST_TAG)
     .join('')
     .trim()

@@ -30,16 +30,20 @@ export function createUpkeep(
     return checked.filter(({ missing }) => missing).map(({ track }) => track.id);
   }
 
+  let tidying: Promise<void> | null = null;
+  let swept = false;
+
   async function compareWithFiles() {
     const present = new Set(await shelf.list());
     const tracks = [...db.tables.getState().tracks.values()];
     const doubtful = tracks.filter(({ missing, fileUri }) => missing === present.has(fileUri));
     await checkFiles(doubtful.map(({ id }) => id));
+    // Only once: later, a running class may be playing a file that its track has exchanged for another.
+    if (swept) return;
+    swept = true;
     for (const path of tracks.flatMap(pathsOf)) present.delete(path);
     if (present.size > 0) await shelf.removeUnused([...present]);
   }
-
-  let tidying: Promise<void> | null = null;
 
   return {
     checkFiles,

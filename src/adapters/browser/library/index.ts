@@ -1,13 +1,12 @@
 import type { LibraryPorts } from '../../../ports/library';
 import type { AudioFormat } from '../../../types/library';
-import { MEDIA_TYPES } from '../../../utils/media';
 import { createBrowserFiles } from './files';
 import { browserPicker } from './picker';
 
 function mediaTypeOf({ container, codec }: AudioFormat): string {
-  const type = MEDIA_TYPES[container];
-  const holdsManyCodecs = container === 'm4a' || container === 'ogg';
-  return holdsManyCodecs ? `${type}; codecs="${codec === 'aac' ? 'mp4a.40.2' : codec}"` : type;
+  if (container === 'm4a') return `audio/mp4; codecs="${codec === 'aac' ? 'mp4a.40.2' : codec}"`;
+  if (container === 'ogg') return `audio/ogg; codecs="${codec}"`;
+  return container === 'mp3' ? 'audio/mpeg' : `audio/${container}`;
 }
 
 export function createLibraryPorts(): LibraryPorts {
