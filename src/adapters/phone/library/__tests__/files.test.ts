@@ -1,0 +1,145 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { createExpoFileSystem } from '../../../../../test/fakes/expoFileSystem';
+import { fixtureBytes, TONE_FILES } from '../../../../../test/support/audioFixtures';
+import { fixture, openLibrary } from '../../../../../test/support/library';
+import { DiskFullError } from '../../../../utils/transfer';
+import { createPhoneFiles } from '../files';
+import { createPhonePicker } from '../picker';
+import { phoneCanPlay } from '../playable';
+
+let root;
+beforeEach(() => {
+  root = fs.mkdtempSync(path.join(tmpdir(), 'eightahead-files-'));
+});
+afterEach(() => fs.rmSync(root, { recursive: true }));
+
+function phone(folder = 'Documents') {
+  const documents = path.join(root, folder);
+  fs.mkdirSync(documents, { recursive: true });
+  const expo = createExpoFileSystem(documents);
+  const stored = () =>
+    fs
+      .readdirSync(documents, { recursive: true })
+      .filter((name) => fs.statSync(path.join(documents, name)).isFile());
+  return { ...expo, files: createPhoneFiles(expo), stored };
+}
+
+function picked(name) {
+  fs.writeFileSync(path.join(root, name), fixtureBytes(name));
+  return { ...fixture(name), content: pathToFileURL(path.join(root, name)).href };
+}
+
+test('a phone makes the same tracks of the same files as any other device, and closes them all', async () => {
+  const { files, device } = phone();
+  const onPhone = await (await openLibrary({ files })).library.importFiles(TONE_FILES.map(picked), 'local');
+  const elsewhere = await (await openLibrary()).library.importFiles(TONE_FILES.map(fixture), 'local');
+  expect(onPhone.map(({ kind }) => kind)).toEqual(TONE_FILES.map(() => 'added'));
+  expect(onPhone).toEqual(elsewhere);
+  expect(device.handles.size).toBe(0);
+});
+
+test("case 2: nothing is missing after the app's folder has moved", async () => {
+  const before = await openLibrary({ files: phone('Before').files });
+  const { track } = await before.add(picked('tone.mp3'));
+  fs.renameSync(path.join(root, 'Before'), path.join(root, 'After'));
+
+  const { library, tracks } = await openLibrary({ files: phone('After').files, records: before.records });
+  await library.tidyUp();
+  expect(await library.checkFiles([track.id])).toEqual([]);
+  expect(tracks()).toEqual([track]);
+  expect(fs.readFileSync(new URL(await library.uriOf(track.fileUri)))).toEqual(fixtureBytes('tone.mp3'));
+  expect(fs.existsSync(new URL(await library.uriOf(track.coverUri)))).toBe(true);
+});
+
+test('a file appears only when closed, and a draft does not outlive a kill', async () => {
+  const { files, stored } = phone();
+  const [finished, killed] = [await files.create('a/b/finished'), await files.create('a/killed')];
+  await killed.write(Uint8Array.of(1));
+  await finished.write(Uint8Array.of(1, 2, 3));
+  await finished.write(Uint8Array.of(9), 0);
+  await finished.write(Uint8Array.of(4));
+  expect(await files.sizeOf('a/b/finished')).toBeNull();
+  await finished.close();
+  expect([...(await (await files.open('a/b/finished')).read(0, 10))]).toEqual([9, 2, 3, 4]);
+  expect(stored()).toHaveLength(2);
+  expect(phone().stored()).toEqual([path.join('a', 'b', 'finished')]);
+});
+
+test('lists, moves and removes', async () => {
+  const { files, stored } = phone();
+  await files.write('a/one', Uint8Array.of(1));
+  await files.write('b/two', Uint8Array.of(1, 2));
+  await files.move('a/one', 'b/two');
+  expect([await files.list('a'), await files.list('b'), await files.list('c')]).toEqual([[], ['two'], []]);
+  expect(await files.asIncoming('b/two')).toMatchObject({ name: 'two', size: 1 });
+  await files.remove('b');
+  await files.remove('b');
+  expect(stored()).toEqual([]);
+});
+
+test('a full disk is recognised in any language and leaves nothing behind', async () => {
+  const { files, device, stored } = phone();
+  device.freeBytes = 100;
+  await expect(files.copyIn(picked('tone.mp3'), 'a')).rejects.toThrow(DiskFullError);
+  await expect(files.write('b', new Uint8Array(200))).rejects.toThrow(DiskFullError);
+  expect(stored()).toEqual([]);
+});
+
+test('a cancelled copy answers at once and is removed when it ends', async () => {
+  const { files, device, stored } = phone();
+  let finishCopy;
+  device.beforeCopy = () => new Promise((resolve) => (finishCopy = resolve));
+  const cancel = new AbortController();
+  const copying = files.copyIn(picked('tone.mp3'), 'a', cancel);
+  cancel.abort();
+  await expect(copying).rejects.toMatchObject({ name: 'AbortError' });
+  finishCopy();
+  await new Promise(setImmediate);
+  expect(stored()).toEqual([]);
+});
+
+test('a file that comes only as a stream is read from a passing copy', async () => {
+  const { files, device, stored } = phone();
+  device.streamsOnly.push(path.join(root, 'tone.ogg'));
+  const { library } = await openLibrary({ files });
+  expect(await library.inspect(picked('tone.ogg'))).toMatchObject({ album: 'Tones' });
+  expect(stored()).toEqual([]);
+});
+
+test('reading goes on when the system closes the descriptor', async () => {
+  const { files, device } = phone();
+  const source = await files.open(picked('tone.wav'));
+  device.handles.forEach((handle) => handle.close());
+  expect(Buffer.from(await source.read(8, 4)).toString()).toBe('WAVE');
+  source.close();
+});
+
+test('the pickers give names and folders, and nothing on cancel', async () => {
+  const { files, Directory, Paths } = phone();
+  await files.write('LIFT 12/Music/01 100% Noël.mp3', Uint8Array.of(1));
+  const picker = createPhonePicker({
+    Directory,
+    getDocumentAsync: async () => ({ canceled: true, assets: null }),
+  });
+  Directory.pickDirectoryAsync = async () => new Directory(Paths.document, 'LIFT 12');
+  expect(await picker.pickFolder()).toMatchObject([
+    { name: '01 100% Noël.mp3', folder: 'LIFT 12/Music', size: 1 },
+  ]);
+  Directory.pickDirectoryAsync = () => Promise.reject(new Error('File picking was cancelled by the user'));
+  expect([await picker.pickFolder(), await picker.pickFiles('audio')]).toEqual([[], []]);
+});
+
+test.each([
+  [{ OS: 'ios', Version: '18.0' }, ['tone.ogg', 'tone.opus']],
+  [{ OS: 'android', Version: 35 }, ['lossless.m4a']],
+  [{ OS: 'android', Version: 26 }, ['tone.flac', 'lossless.m4a']],
+])('%j refuses what it cannot play', async (system, refused) => {
+  const { library } = await openLibrary({ canPlay: (format) => phoneCanPlay(system, format) });
+  const results = await library.importFiles([...TONE_FILES, 'lossless.m4a'].map(fixture), 'local');
+  expect(results.filter(({ reason }) => reason === 'unplayable').map(({ fileName }) => fileName)).toEqual(
+    refused,
+  );
+});

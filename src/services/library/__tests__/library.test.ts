@@ -1,0 +1,188 @@
+import { incomingFile } from '../../../../test/fakes/memoryFiles';
+import { fixtureBytes } from '../../../../test/support/audioFixtures';
+import { fixture, openLibrary } from '../../../../test/support/library';
+import { toneFile } from '../../../../test/support/tones';
+import { LIMITS } from '../../../core/limits';
+import { encodeWav } from '../../../utils/wav';
+
+const tone = (hertz) => incomingFile(`${hertz}.wav`, toneFile('', 1, hertz).buffer);
+const tones = (count) => Array.from({ length: count }, (_, index) => tone(200 + index));
+const kinds = (results) => results.map(({ kind }) => kind);
+
+describe('identity', () => {
+  test('case 3: two untagged files of one name are two tracks', async () => {
+    const { library, tracks } = await openLibrary();
+    const chosen = ['variable-no-header.mp3', 'constant-no-header.mp3'].map((name) =>
+      incomingFile('01 Track 01.mp3', fixtureBytes(name).subarray(fixtureBytes(name).indexOf(0xff))),
+    );
+    await library.importFiles(chosen, 'local');
+    expect(tracks().map(({ title }) => title)).toEqual(['01 Track 01', '01 Track 01']);
+  });
+
+  test('the same content is one track, also within one batch', async () => {
+    const { library, files } = await openLibrary();
+    const results = await library.importFiles([tone(200), { ...tone(200), name: 'copy.wav' }], 'local');
+    expect(kinds(results).sort()).toEqual(['added', 'known']);
+    expect(files.contents.size).toBe(1);
+  });
+
+  test('one sample, deep in a large file, makes another track', async () => {
+    const { add } = await openLibrary();
+    const bytes = encodeWav(new Float32Array(8000), 8000);
+    const large = Buffer.concat([bytes, Buffer.alloc(9_000_000)]);
+    await add(incomingFile('a.wav', large));
+    large[6_000_000] = 1;
+    expect((await add(incomingFile('a.wav', large))).kind).toBe('added');
+  });
+
+  test('the id of given content never changes, since synced playlists refer to it', async () => {
+    const { add } = await openLibrary();
+    const { track } = await add(incomingFile('a.wav', encodeWav(new Float32Array(8000), 8000)));
+    expect(track.id).toBe('9c64d3f6-c3a5-4e63-b810-b913c52af034');
+  });
+
+  test('names handed in win over the tags', async () => {
+    const { add } = await openLibrary();
+    const { track } = await add(fixture('tone.mp3'), { source: 'dropbox', tags: { title: 'Squats' } });
+    expect(track).toMatchObject({ title: 'Squats', album: 'Tones', source: 'dropbox' });
+  });
+});
+
+describe('a batch', () => {
+  test('goes on past a bad file and reports both', async () => {
+    const { library, notices } = await openLibrary();
+    const results = await library.importFiles(
+      [tone(200), incomingFile('bad.mp3', Buffer.from('no')), tone(300)],
+      'local',
+    );
+    expect(kinds(results)).toEqual(['added', 'refused', 'added']);
+    expect(library.importReport.getState()).toMatchObject({ state: 'finished', total: 3, done: 3, added: 2 });
+    expect(notices).toEqual([{ tone: 'success', title: '2 tracks imported', detail: '1 file left out' }]);
+  });
+
+  test('joins one that is running', async () => {
+    const { library, notices } = await openLibrary();
+    await Promise.all([library.importFiles(tones(4), 'local'), library.importFiles([tone(900)], 'dropbox')]);
+    expect(notices.map(({ title }) => title)).toEqual(['5 tracks imported']);
+  });
+
+  test('keeps what is in when cancelled, and nothing else', async () => {
+    const { library, files, tracks } = await openLibrary();
+    library.importReport.subscribe(({ added }) => added === 2 && library.cancelImport());
+    const results = await library.importFiles(tones(20), 'local');
+    expect(library.importReport.getState()).toMatchObject({ state: 'cancelled', added: results.length });
+    expect(results.length).toBeLessThan(6);
+    expect([...files.contents.keys()].sort()).toEqual(
+      tracks()
+        .map(({ fileUri }) => fileUri)
+        .sort(),
+    );
+  });
+
+  test('past the limit is refused whole', async () => {
+    const { library, tracks } = await openLibrary();
+    const tooMany = Array(LIMITS.filesPerImport + 1).fill(tone(200));
+    await expect(library.importFiles(tooMany, 'local')).rejects.toThrow('at most 2,000 files');
+    expect(tracks()).toEqual([]);
+  });
+});
+
+describe('a full disk leaves no half-made track', () => {
+  test.each([
+    ['at the audio', 'tone.mp3', ({ files }) => (files.full = true)],
+    ['while mending', 'tone.aac', ({ files }) => (files.full = true)],
+    ['at the cover', 'tone.mp3', ({ files }) => (files.capacity = fixture('tone.mp3').size)],
+    ['at the record', 'tone.mp3', ({ records }) => (records.failWrites = true)],
+  ])('%s', async (_, name, fill) => {
+    const app = await openLibrary();
+    fill(app);
+    expect(await app.add(fixture(name))).toMatchObject({ reason: 'disk-full' });
+    expect([app.tracks().length, app.files.contents.size]).toEqual([0, 0]);
+  });
+
+  test("and does not take another track's cover with it", async () => {
+    const { add, files, records } = await openLibrary();
+    const { track } = await add(fixture('tone.mp3'));
+    records.failWrites = true;
+    await add(fixture('tone.flac'));
+    expect([...files.contents.keys()]).toEqual([track.fileUri, track.coverUri]);
+  });
+});
+
+describe('missing files', () => {
+  async function withMissingTrack() {
+    const app = await openLibrary();
+    const { track } = await app.add(fixture('tone.mp3'));
+    await app.db.write((batch) => batch.put('tracks', { ...track, bpm: 128 }));
+    await app.files.remove(track.fileUri);
+    await app.library.tidyUp();
+    return { ...app, track: app.tracks()[0] };
+  }
+
+  test('gone and empty files are reported, also when that cannot be saved', async () => {
+    const { library, files, records, tracks } = await openLibrary();
+    const [whole, gone, emptied] = (await library.importFiles(tones(3), 'local')).map(({ track }) => track);
+    await files.remove(gone.fileUri);
+    await files.write(emptied.fileUri, new Uint8Array());
+    for (const failWrites of [true, false]) {
+      records.failWrites = failWrites;
+      expect(await library.checkFiles([whole.id, gone.id, emptied.id])).toEqual([gone.id, emptied.id]);
+    }
+    expect(tracks().filter(({ missing }) => !missing)).toEqual([whole]);
+  });
+
+  test('importing the same content mends the track', async () => {
+    const { add, files, track } = await withMissingTrack();
+    expect(track.missing).toBe(true);
+    expect(await add(fixture('tone.mp3'))).toEqual({ kind: 'restored', track: { ...track, missing: false } });
+    expect(files.contents.has(track.fileUri)).toBe(true);
+  });
+
+  test('relinking to other content keeps id and names, and forgets the tempo', async () => {
+    const { add, library, track, tracks } = await withMissingTrack();
+    await library.relink(track.id, tone(200));
+    expect((await add(tone(200))).kind).toBe('known');
+    expect(tracks()).toMatchObject([
+      { id: track.id, title: track.title, durationMs: 1000, bpm: null, missing: false },
+    ]);
+    expect((await add(fixture('tone.mp3'))).track.fileUri).toBe(track.fileUri);
+  });
+
+  test('a file that two tracks play stays until both are deleted', async () => {
+    const { add, library, files, track } = await withMissingTrack();
+    const other = (await add(fixture('tone.flac'))).track;
+    await library.relink(track.id, fixture('tone.flac'));
+    await library.removeTracks([other.id]);
+    expect([...files.contents.keys()]).toEqual([other.coverUri, other.fileUri]);
+    await library.removeTracks([track.id]);
+    expect(files.contents.size).toBe(0);
+  });
+});
+
+describe('sweeping', () => {
+  test('removes what a killed import left, and nothing else', async () => {
+    const { add, files, records } = await openLibrary();
+    await add(fixture('tone.mp3'));
+    await files.write('releases/video.mp4', new Uint8Array(9));
+    const saved = [...files.contents.keys()];
+    await files.write('tracks/orphan.mp3', new Uint8Array(9));
+    await files.write('covers/orphan.jpg', new Uint8Array(9));
+    await (await openLibrary({ files, records })).library.tidyUp();
+    expect([...files.contents.keys()]).toEqual(saved);
+  });
+
+  test('spares the file that another tab has stored and not yet recorded', async () => {
+    const { add, files, records } = await openLibrary();
+    const otherTab = await openLibrary({ files, records });
+    const { write } = records;
+    let sweeping;
+    records.write = async (changes) => {
+      sweeping = otherTab.library.tidyUp();
+      await new Promise(setImmediate);
+      await write(changes);
+    };
+    const { track } = await add(tone(200));
+    await sweeping;
+    expect(files.contents.has(track.fileUri)).toBe(true);
+  });
+});

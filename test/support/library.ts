@@ -1,0 +1,30 @@
+import { openDatabase } from '../../src/database';
+import { createLibraryService } from '../../src/services/library';
+import { createMemoryLibraryPorts, incomingFile } from '../fakes/memoryFiles';
+import { createMemoryRecords } from '../fakes/memoryRecords';
+import { fixtureBytes } from './audioFixtures';
+
+export const fixture = (name) => incomingFile(name, fixtureBytes(name));
+
+/** The real library service on stores in memory. Pass another one's `files` and `records` for a restart or a second tab. */
+export async function openLibrary(ports = {}) {
+  const notices = [];
+  const reported = [];
+  const context = { records: createMemoryRecords(), ...createMemoryLibraryPorts(), ...ports };
+  const db = await openDatabase(context.records, () => 0);
+  const library = createLibraryService({
+    ...context,
+    db,
+    notify: (notice) => notices.push(notice),
+    diagnostics: { report: (error) => reported.push(error) },
+  });
+  return {
+    ...context,
+    db,
+    library,
+    notices,
+    reported,
+    add: (file, options) => library.addFile(file, { source: 'local', ...options }),
+    tracks: () => [...db.tables.getState().tracks.values()],
+  };
+}
