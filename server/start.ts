@@ -22,6 +22,7 @@ type Log = (error: Error) => void;
 async function createApp(storage: Storage, settings: ServerSettings, log: Log) {
   const app = Fastify({
     bodyLimit: BUNDLE_BYTES,
+    routerOptions: { maxParamLength: 2048 },
     requestTimeout: 30_000,
     trustProxy: settings.TRUSTED_PROXIES,
   });

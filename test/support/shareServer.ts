@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 
 /** The real server in a process of its own, as `npm run server` starts it. */
 export async function spawnShareServer(settings) {
@@ -20,4 +21,12 @@ export async function spawnShareServer(settings) {
       await closed;
     },
   };
+}
+
+export const postJson = (url, body) =>
+  fetch(url, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) });
+
+export async function untilHealthy({ url }) {
+  const signal = AbortSignal.timeout(20_000);
+  while (!(await fetch(`${url}/health`, { signal })).ok) await delay(50);
 }

@@ -7,7 +7,7 @@ export type ShareLink = { kind: 'server'; id: string } | { kind: 'code'; payload
 export const appLinkFor = (id: string): string => `${APP_PREFIX}share/${id}`;
 export const codeLinkFor = (payload: string): string => `${APP_PREFIX}qr/${payload}`;
 
-const LINK = /(?:eightahead:\/\/|[?&]open=|\/)(s|share|qr)\/([\w-]+)(?![\w/-])/i;
+const LINK = /(?:eightahead:\/\/|[?&]open=|\/)(s|share|qr)\/([\w-]+)(?!\/?[\w-])/i;
 
 /** Finds a link in pasted or scanned text. Its host is ignored: the app asks no server but its own. */
 export function findShareLink(text: string): ShareLink | null {

@@ -1,4 +1,4 @@
-import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import { readBundle, type ShareBundle } from '../../core/share/bundle';
 import { LINK_GONE } from '../../core/share/links';
@@ -22,17 +22,13 @@ function refusalOf({ status, data }: AxiosResponse): UserError {
 export function createLinkClient(baseURL: string, isOnline: () => Promise<boolean>) {
   async function call(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     if (!(await isOnline())) throw new PassingError(NEEDS_INTERNET);
+    // Our own timer: Android reports its time-out as any other network error.
+    const signal = AbortSignal.timeout(TIMEOUT_MS);
     try {
-      return await axios.request({
-        ...request,
-        baseURL,
-        timeout: TIMEOUT_MS,
-        transitional: { clarifyTimeoutError: true },
-        validateStatus: null,
-      });
-    } catch (error) {
+      return await axios.request({ ...request, baseURL, signal, validateStatus: null });
+    } catch {
       // Wi-Fi with no internet behind it looks online until a request fails.
-      throw new PassingError((error as AxiosError).code === AxiosError.ETIMEDOUT ? TOO_SLOW : NEEDS_INTERNET);
+      throw new PassingError(signal.aborted ? TOO_SLOW : NEEDS_INTERNET);
     }
   }
 

@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+import { aBundle, fullBundle, minimalBundle } from '../../../../test/support/bundles';
+import { aPlaylist, aTrack } from '../../../../test/support/records';
+import { newPlaylist, referenceTo } from '../../playlist/create';
+import { resolveEntries } from '../../playlist/resolve';
+import { BUNDLE_BYTES, readBundle } from '../bundle';
+import { toBundle, toPlaylist } from '../convert';
+import { anyBundle, damaged, orRefusal, SEEDED } from './arbitraries';
+
+const read = (value) => readBundle(JSON.stringify(value));
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
+const bundleOf = (playlist, { playlists = [], tracks = [] } = {}) =>
+  toBundle(playlist, resolveEntries(playlist, { playlists: byId(playlists), tracks: byId(tracks) }), 0);
+const unmatched = (bundle) =>
+  toPlaylist(
+    bundle,
+    bundle.playlist.entries.map(() => null),
+  );
+const [run] = minimalBundle.playlist.entries;
+
+test('the minimal bundle is accepted as it stands, and gets the usual settings', () => {
+  expect(read(minimalBundle)).toStrictEqual(minimalBundle);
+  expect(unmatched(read(minimalBundle))).toMatchObject({
+    betweenMode: 'continue',
+    breakSec: 15,
+    entries: [{ ...run, trackId: null, equipment: '', transition: null }],
+  });
+});
+
+test('a bundle of version 1 opens with all that it holds', () => {
+  expect(bundleOf(unmatched(read(fullBundle))).playlist).toEqual(fullBundle.playlist);
+});
+
+test('notes, paths and ids stay behind', () => {
+  const track = aTrack('Run', { id: 'secret-id', fileUri: 'secret/path', fileName: 'secret.mp3' });
+  const playlist = aPlaylist('Pump', [track], { id: 'secret-playlist' });
+  Object.assign(playlist.entries[0], { id: 'secret-entry', note: 'secret note', equipment: 'Bar' });
+  const bundle = bundleOf(playlist, { tracks: [track] });
+  expect(bundle.playlist.entries).toEqual([
+    { title: 'Run', artist: '', durationMs: 240_000, equipment: 'Bar' },
+  ]);
+  expect(JSON.stringify(bundle)).not.toContain('secret');
+});
+
+test('a sender cannot set ids, notes or anything else unknown', () => {
+  const entries = [{ ...run, id: 'x', trackId: 'x', note: 'x' }];
+  expect(read({ ...aBundle({ id: 'x', archived: true, entries }), extra: 1 })).toStrictEqual(minimalBundle);
+});
+
+test('a format travels with what it takes from its parent', () => {
+  const parent = aPlaylist('Pump', [aTrack('Run'), aTrack('Lift')]);
+  const format = newPlaylist({
+    name: 'Pump 30',
+    parentId: parent.id,
+    entries: [referenceTo(parent.entries[1])],
+  });
+  parent.entries[1].equipment = 'Bench';
+  expect(bundleOf(format, { playlists: [parent] }).playlist.entries).toMatchObject([
+    { title: 'Lift', equipment: 'Bench' },
+  ]);
+});
+
+test.each([
+  ['a newer version', { version: 2, lists: [] }, /newer version/],
+  ['no playlist', { version: 1 }, /playlist/],
+  ['null', null, /cannot be used/],
+  ['a blank name', aBundle({ name: '  ' }), /1 to 60 characters/],
+  ['a long name', aBundle({ name: 'x'.repeat(61) }), /1 to 60 characters/],
+  ['201 tracks', aBundle({ entries: Array(201).fill(run) }), /more than 200 tracks/],
+  ['a long title', aBundle({ entries: [{ ...run, title: 'x'.repeat(2001) }] }), /title: more than 2000/],
+  ['a negative length', aBundle({ entries: [{ ...run, durationMs: -1 }] }), /durationMs/],
+  ['a break of 121 s', aBundle({ breakSec: 121 }), /breakSec/],
+])('%s is refused, with the cause', (_, value, message) => {
+  expect(() => read(value)).toThrow(message);
+});
+
+test('the limits themselves are allowed, and size is counted in bytes', () => {
+  expect(
+    read(aBundle({ name: '🏋'.repeat(60), entries: Array(200).fill(run) })).playlist.entries,
+  ).toHaveLength(200);
+  const json = JSON.stringify(minimalBundle);
+  expect(readBundle(json.padEnd(BUNDLE_BYTES))).toEqual(minimalBundle);
+  expect(() => readBundle(json.replace('Run', 'Rün').padEnd(BUNDLE_BYTES))).toThrow('256 KB');
+});
+
+test('fuzz: a sound bundle reads back the same', () => {
+  fc.assert(
+    fc.property(anyBundle, (bundle) => void expect(read(bundle)).toEqual(bundle)),
+    SEEDED,
+  );
+});
+
+test('fuzz: a damaged bundle is refused, or is sound enough to pass on', () => {
+  const check = (json) => {
+    const bundle = orRefusal(() => readBundle(json));
+    if (bundle) expect(bundleOf(unmatched(bundle)).playlist.name).toBe(bundle.playlist.name);
+  };
+  fc.assert(fc.property(fc.oneof(damaged(JSON.stringify(fullBundle)), fc.json()), check), {
+    ...SEEDED,
+    numRuns: 2000,
+  });
+});
