@@ -1,10 +1,87 @@
-import { Page } from '../components/Page';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useAttempt } from '../hooks/useAttempt';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useServices } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
+import { EditorForm, type EditorStep } from './editor/EditorForm';
+import { FormatPicker } from './editor/FormatPicker';
+import { TrackChoice, TrackPicker } from './editor/TrackPicker';
+import { usePlaylistDraft, type PlaylistDraft } from './editor/usePlaylistDraft';
 
-export function EditorScreen({ navigation }: ScreenProps<'Editor'>) {
+function StepPage({
+  step,
+  editing,
+  onBack,
+}: {
+  step: EditorStep;
+  editing: PlaylistDraft;
+  onBack: () => void;
+}) {
+  switch (step.kind) {
+    case 'format':
+      return <FormatPicker editing={editing} onBack={onBack} />;
+    case 'add':
+      return (
+        <TrackPicker
+          entryCount={editing.entries.length}
+          onBack={onBack}
+          onAdd={(tracks) => {
+            editing.addTracks(tracks);
+            onBack();
+          }}
+        />
+      );
+    case 'replace':
+      return (
+        <TrackChoice
+          label="Replace"
+          title={step.entry.title}
+          onBack={onBack}
+          onPress={(track) => {
+            editing.replace(step.entry, track);
+            onBack();
+          }}
+        />
+      );
+  }
+}
+
+export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
+  const { playlists } = useServices();
+  const attempt = useAttempt();
+  const editing = usePlaylistDraft(route.params.playlistId);
+  const [step, setStep] = useState<EditorStep | null>(null);
+  const endStep = () => setStep(null);
+  const liftGuard = useLeaveGuard(editing.unsaved, step ? endStep : undefined);
+
+  const save = () =>
+    attempt('Could not save', async () => {
+      if (editing.unsaved) await playlists.save(editing.draft);
+      liftGuard();
+      // A format opened from its parent returns there, since the parent may have unsaved changes.
+      if (navigation.getState().routes.at(-2)?.name === 'Editor') navigation.goBack();
+      else navigation.popTo('Playlists');
+    });
+
   return (
-    <Page title="Editor" onBack={navigation.goBack}>
-      {null}
-    </Page>
+    <View className="flex-1">
+      <View aria-hidden={!!step} className={`flex-1 ${step ? 'web:invisible' : ''}`}>
+        <EditorForm
+          editing={editing}
+          onSave={save}
+          onBack={navigation.goBack}
+          onStep={(next) => {
+            Keyboard.dismiss();
+            setStep(next);
+          }}
+        />
+      </View>
+      {step && (
+        <View className="absolute inset-0 bg-page">
+          <StepPage step={step} editing={editing} onBack={endStep} />
+        </View>
+      )}
+    </View>
   );
 }

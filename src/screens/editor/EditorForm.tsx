@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Page } from '../../components/Page';
+import { Row, SwitchRow } from '../../components/Row';
+import { Panel, Section } from '../../components/Section';
+import { nameProblem } from '../../core/playlist/names';
+import { summarise } from '../../core/playlist/summary';
+import { useTable } from '../../hooks/useServices';
+import type { PlaylistEntry } from '../../types/playlist';
+import { GuideLink } from '../guide/GuideLink';
+import { EntryDialog } from './EntryDialog';
+import { EntryList } from './EntryList';
+import { FormatsSection } from './FormatsSection';
+import { TotalBar } from './TotalBar';
+import { TransitionsSection } from './TransitionsSection';
+import type { PlaylistDraft } from './usePlaylistDraft';
+
+export type EditorStep = { kind: 'add' | 'format' } | { kind: 'replace'; entry: PlaylistEntry };
+
+interface EditorFormProps {
+  editing: PlaylistDraft;
+  onStep: (step: EditorStep) => void;
+  onSave: () => void;
+  onBack: () => void;
+}
+
+export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps) {
+  const { draft, entries, parent, change } = editing;
+  const { betweenMode, breakSec, beeps, singlePlay, singlePlayContinue } = draft;
+  const playlists = useTable('playlists');
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const [openId, setOpenId] = useState<string | null>(null);
+  const [tried, setTried] = useState(false);
+  const nameError = nameProblem(draft, playlists.values());
+  const openIndex = entries.findIndex(({ id }) => id === openId);
+
+  function onceNamed(action: () => void) {
+    setTried(true);
+    if (nameError) scroller.current?.scrollTo({ y: 0 });
+    else action();
+  }
+
+  return (
+    <Page
+      title={playlists.has(draft.id) ? 'Edit playlist' : 'New playlist'}
+      label={parent && `Format of ${parent.name}`}
+      onBack={onBack}
+      fixed
+      footer={
+        <TotalBar summary={summarise(draft, entries)}>
+          <Button label="Save" kind="filled" onPress={() => onceNamed(onSave)} />
+        </TotalBar>
+      }
+    >
+      <Animated.ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        style={{ marginHorizontal: -16 }}
+      >
+        <View className="gap-6 px-4 pb-6 pt-1">
+          <View className="gap-2">
+            <Field
+              label="Name"
+              placeholder="Such as Tue Pump"
+              value={draft.name}
+              onChangeText={(name) => change({ name })}
+              error={tried || draft.name !== '' ? nameError : null}
+            />
+            <Panel>
+              <SwitchRow
+                title="Favourite"
+                hint="Shown on Start and in the widget"
+                value={draft.favourite}
+                onChange={(favourite) => change({ favourite })}
+              />
+            </Panel>
+          </View>
+          <Section label="Tracks">
+            {entries.length === 0 ? (
+              <Panel>
+                <Row
+                  title="No tracks yet"
+                  hint="A playlist needs at least one track before it can be played."
+                />
+              </Panel>
+            ) : (
+              <EntryList
+                entries={entries}
+                scroller={scroller}
+                onOpen={setOpenId}
+                onMove={editing.move}
+                {...{ betweenMode, breakSec, beeps, singlePlay, singlePlayContinue }}
+              />
+            )}
+            <Button label="Add tracks" icon="plus" onPress={() => onStep({ kind: 'add' })} />
+          </Section>
+          <TransitionsSection draft={draft} entries={entries} onChange={change} />
+          {draft.parentId === null && entries.length > 0 && (
+            <FormatsSection parentId={draft.id} onAdd={() => onceNamed(() => onStep({ kind: 'format' }))} />
+          )}
+          <GuideLink guide="playlist" />
+        </View>
+      </Animated.ScrollView>
+      {openIndex >= 0 && (
+        <EntryDialog
+          editing={editing}
+          index={openIndex}
+          onClose={() => setOpenId(null)}
+          onReplace={() => {
+            setOpenId(null);
+            onStep({ kind: 'replace', entry: entries[openIndex] });
+          }}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { gapAfter, type GapRules } from '../../core/class/timeline';
+import { gapText } from '../../core/playlist/summary';
+import { entryProblem } from '../../core/playlist/validate';
+import type { ResolvedEntry } from '../../types/playlist';
+import { lengthText } from '../../utils/time';
+import { EntryRow } from './EntryRow';
+
+interface EntryListProps extends GapRules {
+  entries: ResolvedEntry[];
+  scroller: AnimatedRef<Animated.ScrollView>;
+  onOpen: (id: string) => void;
+  onMove: (from: number, to: number) => void;
+}
+
+export const EntryList = memo(function EntryList({
+  entries,
+  scroller,
+  onOpen,
+  onMove,
+  ...rules
+}: EntryListProps) {
+  return (
+    <Sortable.Grid
+      data={entries}
+      rowGap={8}
+      customHandle
+      dragActivationDelay={0}
+      activeItemScale={1.02}
+      inactiveItemOpacity={0.8}
+      overDrag="vertical"
+      enableActiveItemSnap={false}
+      itemEntering={null}
+      itemExiting={null}
+      scrollableRef={scroller}
+      onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+      renderItem={({ item, index }) => (
+        <EntryRow
+          id={item.id}
+          number={index + 1}
+          title={item.title}
+          detail={[lengthText(item.durationMs), item.artist].filter(Boolean).join(' · ')}
+          equipment={item.equipment}
+          note={item.note}
+          transition={item.transition ? gapText(gapAfter(item, rules)) : ''}
+          missing={item.missing !== null}
+          problem={entryProblem(item)}
+          onOpen={onOpen}
+        />
+      )}
+    />
+  );
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FieldError } from '../../components/Field';
+import { Txt } from '../../components/Txt';
+import type { PlaylistSummary } from '../../core/playlist/summary';
+import { warningsOf } from '../playlists/Warnings';
+
+export function TotalBar({ summary, children }: { summary: PlaylistSummary; children: ReactNode }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Txt look="row" figures>
+          {summary.size}
+        </Txt>
+        <FieldError error={warningsOf(summary).join(' · ')} />
+      </View>
+      <View className="min-w-[112px]">{children}</View>
+    </View>
+  );
+}

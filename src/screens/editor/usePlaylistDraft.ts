@@ -1,0 +1,46 @@
+import { useCallback, useState } from 'react';
+import { newPlaylist } from '../../core/playlist/create';
+import { moved, replaceTrack, withTracks, type WeightOf } from '../../core/playlist/entries';
+import { findReleaseTrack } from '../../core/release/lookup';
+import { useEntries } from '../../hooks/useEntries';
+import { useTable } from '../../hooks/useServices';
+import type { Playlist, PlaylistEntry } from '../../types/playlist';
+import type { Track } from '../../types/track';
+
+export function usePlaylistDraft(playlistId: string | undefined) {
+  const playlists = useTable('playlists');
+  const releases = useTable('releases');
+  const [saved, setSaved] = useState(() => playlists.get(playlistId ?? '') ?? newPlaylist());
+  const [draft, setDraft] = useState(saved);
+  const entries = useEntries(draft);
+  const parent = playlists.get(draft.parentId ?? '');
+
+  const editEntries = useCallback(
+    (edit: (entries: PlaylistEntry[]) => PlaylistEntry[]) =>
+      setDraft((before) => ({ ...before, entries: edit(before.entries) })),
+    [],
+  );
+  const changeEntry = (changed: PlaylistEntry) =>
+    editEntries((all) => all.map((entry) => (entry.id === changed.id ? changed : entry)));
+  const weightOf: WeightOf = (trackId) =>
+    (trackId && findReleaseTrack(releases, trackId, draft.parentId ?? draft.id)?.track.weight) || '';
+
+  return {
+    draft,
+    entries,
+    parent,
+    unsaved: JSON.stringify(draft) !== JSON.stringify(saved),
+    markSaved: () => setSaved(draft),
+    change: (changes: Partial<Playlist>) => setDraft((before) => ({ ...before, ...changes })),
+    changeEntry,
+    move: useCallback(
+      (from: number, to: number) => editEntries((all) => moved(all, from, to)),
+      [editEntries],
+    ),
+    removeEntry: (id: string) => editEntries((all) => all.filter((entry) => entry.id !== id)),
+    addTracks: (tracks: Track[]) => editEntries((all) => withTracks(all, tracks, weightOf, parent)),
+    replace: (entry: PlaylistEntry, track: Track) => changeEntry(replaceTrack(entry, track, weightOf)),
+  };
+}
+
+export type PlaylistDraft = ReturnType<typeof usePlaylistDraft>;
