@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+import { View } from 'react-native';
+import { Section } from '../../components/Section';
+import { useWideLayout } from '../../hooks/useWideLayout';
+import type { Playlist } from '../../types/playlist';
+
+interface ShelfProps {
+  label: string;
+  playlists: readonly Playlist[];
+  card: ComponentType<{ playlist: Playlist }>;
+}
+
+export function Shelf({ label, playlists, card: Card }: ShelfProps) {
+  const wide = useWideLayout();
+  if (playlists.length === 0) return null;
+  return (
+    <Section label={label}>
+      <View className="-m-1 flex-row flex-wrap">
+        {playlists.map((playlist) => (
+          <View key={playlist.id} className={`p-1 ${wide ? 'w-1/2' : 'w-full'}`}>
+            <Card playlist={playlist} />
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+}
