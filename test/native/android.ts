@@ -1,0 +1,88 @@
+import { AndroidConfig } from 'expo/config-plugins';
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { autolinking, localModules, nativeFiles, prebuild, read } from './project';
+
+// docs/phones.md says what each is for.
+const PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  'CHANGE_NETWORK_STATE',
+  'CHANGE_WIFI_MULTICAST_STATE',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'VIBRATE',
+  'WAKE_LOCK',
+];
+
+const nameOf = (element) => element.$['android:name'];
+
+test('the Android project', async (t) => {
+  const folder = prebuild('android');
+  const projects = autolinking('resolve', 'android').modules.flatMap((each) => each.projects ?? []);
+  const libraries = Object.values(autolinking('react-native-config', 'android').dependencies).map(
+    (each) => each.platforms.android,
+  );
+  // Gradle merges these, with those of the libraries that it downloads itself.
+  const manifests = await Promise.all(
+    [{ sourceDir: join(folder, 'app') }, ...projects, ...libraries]
+      .map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml'))
+      .filter(existsSync)
+      .map(async (path) => (await AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest),
+  );
+  const declared = (tag) => manifests.flatMap((manifest) => manifest.application?.[0][tag] ?? []);
+
+  await t.test('asks only for the permissions that it uses', () => {
+    const all = manifests.flatMap((manifest) => manifest['uses-permission'] ?? []);
+    const blocked = all.filter((each) => each.$['tools:node'] === 'remove').map(nameOf);
+    const asked = new Set(all.map(nameOf).filter((name) => !blocked.includes(name)));
+    assert.deepEqual([...asked].map((name) => name.replace('android.permission.', '')).sort(), PERMISSIONS);
+    assert.ok(blocked.includes('android.permission.RECORD_AUDIO'));
+  });
+
+  await t.test('has one foreground service, which nothing outside the app can start', () => {
+    const services = declared('service').filter((each) => each.$['android:foregroundServiceType']);
+    assert.deepEqual(JSON.parse(JSON.stringify(services)), [
+      {
+        $: {
+          'android:name': 'app.eightahead.classsession.ClassSessionService',
+          'android:exported': 'false',
+          'android:foregroundServiceType': 'mediaPlayback',
+        },
+      },
+    ]);
+  });
+
+  await t.test('has the widget, and opens its links', () => {
+    assert.ok(declared('receiver').map(nameOf).includes('.widget.Favourites'));
+    assert.ok(existsSync(join(folder, 'app/src/main/java/app/eightahead/widget/Favourites.java')));
+    assert.ok(AndroidConfig.Scheme.hasScheme('eightahead', { manifest: manifests[0] }));
+  });
+
+  await t.test('links every local module, and each class that is named is defined', () => {
+    const linked = projects.flatMap(({ modules }) => modules.map((each) => each.classifier));
+    for (const name of ['expo.modules.audio.AudioModule', ...localModules('android')]) {
+      assert.ok(linked.includes(name), `${name} is not linked`);
+    }
+    const named = [...linked, ...declared('service').map(nameOf)].filter((name) =>
+      name.startsWith('app.eightahead.'),
+    );
+    const kotlin = nativeFiles(/\.kt$/).map((path) => read(path));
+    for (const [name, owner, type] of named.map((each) => /(.*)\.(\w+)/.exec(each))) {
+      assert.ok(
+        kotlin.some((text) => text.includes(`package ${owner}\n`) && text.includes(`\nclass ${type} `)),
+        `${name} is not defined`,
+      );
+    }
+  });
+
+  await t.test('builds the class session with the media3 of expo-audio', () => {
+    const versionIn = (path) => /androidxMedia3Version = "(.+)"/.exec(read(path, 'android/build.gradle'))[1];
+    assert.equal(versionIn('native/class-session'), versionIn('node_modules/expo-audio'));
+  });
+});
