@@ -15,6 +15,8 @@ import { startServices, type Services } from './src/services';
 import { colors } from './src/theme';
 import { messageOf } from './src/utils/errors';
 
+const TIDY_AFTER_MS = 1500;
+
 interface Launch {
   started?: boolean;
   services?: Services;
@@ -30,7 +32,10 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
     if (useLaunch.getState().started) return;
     useLaunch.setState({ started: true }, true);
     startServices(ports, showToast).then(
-      (services) => useLaunch.setState({ services }),
+      (services) => {
+        useLaunch.setState({ services });
+        setTimeout(services.library.tidyUp, TIDY_AFTER_MS);
+      },
       (error) => useLaunch.setState({ failure: messageOf(error) }, true),
     );
   }

@@ -1,5 +1,6 @@
 module.exports = {
   testEnvironment: 'node',
+  testEnvironmentOptions: { customExportConditions: ['node', 'module-sync'] },
   testMatch: ['**/*.test.ts'],
   testTimeout: 60_000,
   transform: { '\\.(ts|tsx|js|mjs)$': '<rootDir>/test/support/jestTransform.js' },

@@ -13,6 +13,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { GuideLink } from './guide/GuideLink';
 import { PlaylistRow } from './playlists/PlaylistRow';
 import { SwipeRow } from './playlists/SwipeRow';
+import { TiedMatchCallout } from './receive/TiedMatchCallout';
 
 const FILTERS = [
   { value: false, label: 'Active' },
@@ -88,6 +89,7 @@ export function PlaylistsScreen({ navigation }: ScreenProps<'Playlists'>) {
         onChange={setQuery}
       />
       <Chips label="Show" options={FILTERS} value={archived} onChange={setArchived} />
+      <TiedMatchCallout />
       {matches.length === 0 ? (
         <NoMatches searching={query.trim() !== ''} archived={archived} />
       ) : (
