@@ -1,5 +1,6 @@
 import { openDB, type IDBPDatabase } from 'idb';
 import type { RecordChange, RecordStore } from '../../ports/records';
+import { DiskFullError } from '../../utils/transfer';
 
 const STORE = 'records';
 
@@ -22,7 +23,9 @@ export function createBrowserRecords(): RecordStore {
       const requests = changes.map(({ collection, id, value }) =>
         value ? store.put(value, [collection, id]) : store.delete([collection, id]),
       );
-      await Promise.all([done, ...requests]);
+      await Promise.all([done, ...requests]).catch((error) => {
+        throw store.transaction.error?.name === 'QuotaExceededError' ? new DiskFullError() : error;
+      });
       otherTabs.postMessage(changes);
     },
 

@@ -1,8 +1,10 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import type { RecordStore } from '../../ports/records';
+import type { RecordChange, RecordStore } from '../../ports/records';
+import { messageOf } from '../../utils/errors';
 import { createSerialQueue } from '../../utils/serial';
+import { DiskFullError } from '../../utils/transfer';
 
-type Connection = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getFirstAsync' | 'withTransactionAsync'>;
+type Connection = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getFirstAsync'>;
 
 const SCHEMA = `
   PRAGMA journal_mode = WAL;
@@ -12,6 +14,27 @@ const SCHEMA = `
     value TEXT NOT NULL,
     PRIMARY KEY (collection, id)
   );`;
+
+async function writeAll(db: Connection, changes: RecordChange[]): Promise<void> {
+  try {
+    await db.execAsync('BEGIN');
+    for (const { collection, id, value } of changes) {
+      await (value
+        ? db.runAsync(
+            'INSERT OR REPLACE INTO records VALUES (?, ?, ?)',
+            collection,
+            id,
+            JSON.stringify(value),
+          )
+        : db.runAsync('DELETE FROM records WHERE collection = ? AND id = ?', collection, id));
+    }
+    await db.execAsync('COMMIT');
+  } catch (error) {
+    // On a full disk SQLite has already rolled back, and `withTransactionAsync` would report only that.
+    await db.execAsync('ROLLBACK').catch(() => undefined);
+    throw messageOf(error).includes('disk is full') ? new DiskFullError() : error;
+  }
+}
 
 export function createPhoneRecords(connect: (name: string) => Promise<Connection>): RecordStore {
   // expo-sqlite lets any overlapping query into an open transaction.
@@ -37,20 +60,6 @@ export function createPhoneRecords(connect: (name: string) => Promise<Connection
         return JSON.parse(`[${row?.joined ?? ''}]`) as unknown[];
       }),
 
-    write: (changes) =>
-      withConnection((db) =>
-        db.withTransactionAsync(async () => {
-          for (const { collection, id, value } of changes) {
-            await (value
-              ? db.runAsync(
-                  'INSERT OR REPLACE INTO records VALUES (?, ?, ?)',
-                  collection,
-                  id,
-                  JSON.stringify(value),
-                )
-              : db.runAsync('DELETE FROM records WHERE collection = ? AND id = ?', collection, id));
-          }
-        }),
-      ),
+    write: (changes) => withConnection((db) => writeAll(db, changes)),
   };
 }
