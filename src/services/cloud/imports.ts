@@ -122,19 +122,22 @@ export function createImports({ files, library, releases, notify, diagnostics }:
     const top = items.every(({ isFolder }) => isFolder) ? '' : lastNameOf(job.folder);
     const download = downloaderOf(store, found, job);
     const staging = `${STAGING_FOLDER}/${newId()}`;
-    try {
-      const staged = [];
-      for (const file of found) {
-        // iOS tells a file's kind by its extension. The rest of a remote name stays out of the path.
-        const path: string = `${staging}/${staged.length}${/\.\w{1,5}$/.exec(file.name)?.[0] ?? ''}`;
-        staged.push({ ...(await download(file, path)), folder: joinPath(top, file.folder), path });
+    // The lock keeps another tab's sweep away.
+    await files.withLock(staging, 'exclusive', async () => {
+      try {
+        const staged = [];
+        for (const file of found) {
+          // iOS tells a file's kind by its extension. The rest of a remote name stays out of the path.
+          const path: string = `${staging}/${staged.length}${/\.\w{1,5}$/.exec(file.name)?.[0] ?? ''}`;
+          staged.push({ ...(await download(file, path)), folder: joinPath(top, file.folder), path });
+        }
+        throwIfAborted(signal);
+        void releases.read(staged, { releaseId, source });
+      } catch (error) {
+        await files.remove(staging);
+        throw error;
       }
-      throwIfAborted(signal);
-      void releases.read(staged, { releaseId, source });
-    } catch (error) {
-      await files.remove(staging);
-      throw error;
-    }
+    });
   }
 
   return { importMusic, fetchRelease };

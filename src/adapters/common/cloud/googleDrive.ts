@@ -32,7 +32,7 @@ const listing = z.object({
 function readFailure(status: number, body: string) {
   if (status !== 403) return undefined;
   if (body.includes('"storageQuotaExceeded"')) return 'full';
-  return /"\w+(Limit|Quota)Exceeded"/.test(body) ? 'busy' : undefined;
+  return /(Limit|Quota)Exceeded"/.test(body) ? 'busy' : undefined;
 }
 
 const quoted = (text: string) => `'${text.replace(/['\\]/g, '\\$&')}'`;

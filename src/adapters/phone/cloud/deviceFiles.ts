@@ -6,7 +6,7 @@ import { parseJson } from '../../common/cloud/answers';
 
 export interface DeviceFiles {
   files: Pick<FileStore, 'copyIn'>;
-  fileAt(uri: string): { size: number; text(): Promise<string> };
+  fileAt(uri: string): { exists: boolean; size: number; text(): Promise<string> };
 }
 
 /** The reading half of a store whose files the system puts at a URI. `locate` gives none for an absent file. */
@@ -16,7 +16,7 @@ export function readThrough(
 ): Pick<CloudStore, 'download' | 'getJson'> {
   async function uriOf(path: string, transfer?: Transfer) {
     const uri = await locate(path, transfer);
-    if (!uri) throw new CloudError('not-found');
+    if (!uri || !fileAt(uri).exists) throw new CloudError('not-found');
     return uri;
   }
 

@@ -1,5 +1,6 @@
 import { CloudError } from '../../../core/cloud/errors';
 import type { Transfer } from '../../../ports/library';
+import { throwIfAborted } from '../../../utils/transfer';
 
 const CHECKS = 60;
 
@@ -15,7 +16,7 @@ export async function waitFor<T>(job: Promise<T>, patienceMs: number, watch: Wat
     const pause = new Promise<null>((resolve) => setTimeout(() => resolve(null), patienceMs / CHECKS));
     const result = await Promise.race([finished, pause]);
     if (result) return result.value;
-    if (watch.signal?.aborted) throw new Error('The download was cancelled.');
+    throwIfAborted(watch.signal);
 
     const bytesNow = (await watch.bytesDone?.()) ?? 0;
     if (bytesNow > bytes) {
