@@ -1,10 +1,29 @@
+import { ActivityIndicator } from 'react-native';
 import { Page } from '../components/Page';
+import { isRunning } from '../core/class/snapshot';
+import { useClass } from '../hooks/useClass';
+import { useCuedClass } from '../hooks/useCuedClass';
+import { useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
+import { colors } from '../theme';
+import { CannotPlay, ClassOver } from './player/NothingToPlay';
+import { Studio } from './player/Studio';
 
-export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
+export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
+  const playlistId = route.params?.playlistId;
+  const { busy, failure, retry } = useCuedClass(playlistId);
+  const snapshot = useClass();
+  const playlist = useTable('playlists').get(playlistId ?? '');
+
+  const isOn = busy ? isRunning(snapshot) : snapshot?.state !== 'ended';
+  if (snapshot && isOn && !failure) return <Studio snapshot={snapshot} />;
+
+  const title = busy || failure ? playlist?.name : snapshot?.playlistName;
   return (
-    <Page title="Player" onBack={navigation.goBack}>
-      {null}
+    <Page title={title ?? 'Player'} onBack={navigation.goBack} fixed>
+      {busy && <ActivityIndicator aria-label="Getting the class ready" color={colors.accent} className="flex-1" />}
+      {failure && <CannotPlay failure={failure} playlistId={playlistId} onRetry={retry} />}
+      {!busy && !failure && <ClassOver snapshot={snapshot} />}
     </Page>
   );
 }

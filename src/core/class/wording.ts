@@ -1,4 +1,4 @@
-import type { ClassSnapshot, ClassTrack, Gap, InterruptionReason } from '../../types/class';
+import type { ClassSnapshot, ClassState, ClassTrack, Gap, InterruptionReason } from '../../types/class';
 import { timeOfDayText } from '../../utils/time';
 import { classEndAt, featuredTrack, isSounding, nextTrack, positionAt } from './snapshot';
 
@@ -13,6 +13,16 @@ export interface NowPlaying {
   positionMs: number;
   playing: boolean;
 }
+
+export const STATE_NAMES: Record<ClassState, string> = {
+  idle: 'Ready',
+  playing: 'Playing',
+  paused: 'Paused',
+  break: 'Break',
+  stopped: 'Stopped',
+  interrupted: 'Interrupted',
+  ended: 'Finished',
+};
 
 export const INTERRUPTION_TITLES: Record<InterruptionReason, string> = {
   call: 'Paused for a call',

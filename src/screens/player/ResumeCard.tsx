@@ -1,3 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { Txt } from '../../components/Txt';
+import { featuredTrack, trackNumber } from '../../core/class/snapshot';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useServices } from '../../hooks/useServices';
+import type { Navigation } from '../../navigation/routes';
+import type { ClassPlace } from '../../types/class';
+import { elapsedText, timeLeftText } from '../../utils/time';
+import { ClassCover } from './ClassCover';
+
+function placeText({ part, positionMs, durationMs }: ClassPlace): string {
+  if (part === 'break') return `in ${timeLeftText(durationMs - positionMs)}`;
+  return `at ${elapsedText(positionMs)}`;
+}
+
 export function ResumeCard() {
-  return null;
+  const navigation = useNavigation<Navigation>();
+  const { liveClass } = useServices();
+  const attempt = useAttempt();
+  const offer = useStore(liveClass.resumeOffer);
+  if (!offer) return null;
+
+  const located = { ...offer.plan, ...offer.place };
+  const track = featuredTrack(located);
+  const { number, count } = trackNumber(located);
+  async function resume() {
+    if (await attempt('The class could not be resumed', liveClass.resume)) navigation.navigate('Player', {});
+  }
+  return (
+    <View className="gap-4 rounded-xl border border-accent bg-accent-wash p-4">
+      <View className="flex-row items-center gap-3">
+        <ClassCover track={track} size={64} />
+        <View className="flex-1 gap-0.5">
+          <Txt look="label" color="accent" numberOfLines={1}>
+            {offer.plan.playlistName}
+          </Txt>
+          <Txt look="heading" numberOfLines={2}>
+            {track.title}
+          </Txt>
+          <Txt color="muted" figures>
+            Track {number} of {count}, {placeText(offer.place)}
+          </Txt>
+        </View>
+      </View>
+      <View className="flex-row gap-2">
+        <Button label="End class" onPress={liveClass.declineResume} />
+        <Button label="Resume" icon="play" kind="filled" className="flex-1" onPress={resume} />
+      </View>
+    </View>
+  );
 }

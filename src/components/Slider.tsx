@@ -1,0 +1,76 @@
+import PlatformSlider from '@react-native-community/slider';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+import { colors } from '../theme';
+import { clamp } from '../utils/numbers';
+
+interface SliderProps {
+  label: string;
+  /** From 0 to `max`. */
+  value: number;
+  max: number;
+  /** How far an arrow key or a screen reader moves it. */
+  step: number;
+  textOf: (value: number) => string;
+  /** While a finger moves it. */
+  onSlide?: (value: number) => void;
+  /** When the finger lifts, or on a key. */
+  onChange: (value: number) => void;
+  quiet?: boolean;
+}
+
+const KEY_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -Infinity,
+  End: Infinity,
+};
+
+/** The platform's slider has no value or keys in the browser, so the view around it is the control. */
+export function Slider({ label, value, max, step, textOf, onSlide, onChange, quiet }: SliderProps) {
+  // A value that moves by itself would pull the thumb from under the finger.
+  const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
+  const move = (steps: number) => onChange(clamp(value + steps * step, 0, max));
+
+  function onKeyDown(event: KeyboardEvent) {
+    if (!(event.key in KEY_STEPS)) return;
+    event.preventDefault();
+    move(KEY_STEPS[event.key]);
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={Math.round(max)}
+      aria-valuenow={Math.round(value)}
+      aria-valuetext={textOf(value)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) => move(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      className="h-11 flex-1 justify-center"
+      {...Platform.select({ web: { onKeyDown } })}
+    >
+      <View aria-hidden>
+        <PlatformSlider
+          value={max > 0 ? (grabbedAt ?? value) / max : 0}
+          tapToSeek
+          minimumTrackTintColor={quiet ? colors.muted : colors.accent}
+          maximumTrackTintColor={colors.edge}
+          thumbTintColor={colors.ink}
+          style={{ height: 44 }}
+          onSlidingStart={() => setGrabbedAt(value)}
+          onValueChange={(fraction) => grabbedAt !== null && onSlide?.(fraction * max)}
+          onSlidingComplete={(fraction) => {
+            setGrabbedAt(null);
+            onChange(fraction * max);
+          }}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Txt } from '../../components/Txt';
+import type { Color } from '../../theme';
+
+interface EquipmentProps {
+  text: string;
+  fontSize: number;
+  color: Color;
+  lines?: number;
+}
+
+export function Equipment({ text, fontSize, color, lines = 1 }: EquipmentProps) {
+  if (!text) return null;
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name="dumbbell" size={fontSize * 1.1} color={color} />
+      <Txt look="custom" color={color} numberOfLines={lines} className="shrink font-bold" style={{ fontSize }}>
+        {text}
+      </Txt>
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Txt } from '../../components/Txt';
+import { featuredIndex, timeLeftAt } from '../../core/class/snapshot';
+import { useTicking } from '../../hooks/useClass';
+import { useServices } from '../../hooks/useServices';
+import { colors } from '../../theme';
+import type { ClassSnapshot } from '../../types/class';
+import { BigFigures, fittedFontSize } from './BigFigures';
+import { Measured, type Room } from './Measured';
+import type { StudioProps } from './useStudioLayout';
+
+/** In less room than this, the figures need all of it. */
+const RING_FROM = 260;
+const RING_WIDTH = 10;
+
+function Ring({ snapshot, side }: { snapshot: ClassSnapshot; side: number }) {
+  const radius = (side - RING_WIDTH) / 2;
+  const around = 2 * Math.PI * radius;
+  const left = useTicking((now) => Math.round((around * Math.round(timeLeftAt(snapshot, now) / 100) * 100) / snapshot.durationMs));
+  const circle = { cx: side / 2, cy: side / 2, r: radius, fill: 'none', strokeWidth: RING_WIDTH };
+  return (
+    <View aria-hidden className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
+      <Svg width={side} height={side}>
+        <Circle {...circle} stroke={colors.accent} strokeOpacity={0.18} />
+        <Circle {...circle} stroke={colors.accent} strokeLinecap="round" strokeDasharray={[left, around]} />
+      </Svg>
+    </View>
+  );
+}
+
+function SecondsLeft({ snapshot, room }: { snapshot: ClassSnapshot; room: Room }) {
+  const seconds = useTicking((now) => Math.max(1, Math.ceil(timeLeftAt(snapshot, now) / 1000)));
+  const side = Math.min(room.width, room.height);
+  const inside = side >= RING_FROM ? { width: side * 0.76, height: side * 0.56 } : room;
+  return (
+    <>
+      {side >= RING_FROM && <Ring snapshot={snapshot} side={side} />}
+      <BigFigures
+        label="Seconds until the next track"
+        text={String(seconds)}
+        fontSize={fittedFontSize(String(seconds), inside)}
+        color={snapshot.state !== 'break' ? 'muted' : seconds <= 3 ? 'accent' : 'ink'}
+      />
+    </>
+  );
+}
+
+export function Countdown({ snapshot, size }: StudioProps) {
+  const { send } = useServices().liveClass;
+  const height = size === 'tight' ? 'h-12' : 'h-16';
+  function goNow() {
+    // By name, so that a press just as the break runs out cannot skip the track.
+    void send({ type: 'jump', index: featuredIndex(snapshot) });
+    void send({ type: 'play' });
+  }
+  return (
+    <View className={`flex-1 ${size === 'tight' ? 'gap-1 pb-1' : 'gap-3'}`}>
+      <Measured>{(room) => <SecondsLeft snapshot={snapshot} room={room} />}</Measured>
+      <View className="flex-row gap-2">
+        <Button label="+15 s" className={`flex-1 ${height}`} onPress={() => send({ type: 'extend-break' })} />
+        <Button label="Go now" className={`flex-1 ${height}`} onPress={goNow} />
+      </View>
+    </View>
+  );
+}
+
+export function StopStage({ size }: StudioProps) {
+  return (
+    <Measured>
+      {({ width, height }) => (
+        <>
+          {size !== 'tight' && <Icon name="stop-circle-outline" size={Math.min(160, height / 3)} color="edge" />}
+          <Txt
+            look="custom"
+            role="heading"
+            aria-level={2}
+            allowFontScaling={false}
+            className="font-black tracking-tight"
+            style={{ fontSize: Math.max(1, Math.min(width / 5, height / 2)) }}
+          >
+            Stopped
+          </Txt>
+          <Txt look="row" color="muted" maxFontSizeMultiplier={1.2} className="text-center">
+            Press Play when the room is ready.
+          </Txt>
+        </>
+      )}
+    </Measured>
+  );
+}

@@ -1,0 +1,66 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Section } from '../../components/Section';
+import type { ClassSnapshot } from '../../types/class';
+import { Countdown, StopStage } from './GapStage';
+import { InterruptionBanner } from './InterruptionBanner';
+import { RunningOrder } from './RunningOrder';
+import { StudioHeader } from './StudioHeader';
+import { Tools } from './Tools';
+import { TouchLock } from './TouchLock';
+import { TrackStage } from './TrackStage';
+import { Transport, Volume } from './Transport';
+import { UpNext } from './UpNext';
+import { useStudioLayout } from './useStudioLayout';
+import { useTransportKeys } from './useTransportKeys';
+
+const STAGES = { track: TrackStage, break: Countdown, stop: StopStage };
+
+/** The controls keep their places in every state, so a hand on its way to Pause never meets another button. */
+export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
+  const insets = useSafeAreaInsets();
+  const { size, sideBySide } = useStudioLayout();
+  const [locked, setLocked] = useState(false);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useTransportKeys();
+
+  const Stage = STAGES[snapshot.part];
+  const isTablet = size === 'tablet';
+  const gap = size === 'tight' ? 'gap-1' : 'gap-3';
+  const upNext = <UpNext snapshot={snapshot} size={size} />;
+  const isNextBesideStage = sideBySide && !isTablet;
+  return (
+    <View
+      className={`flex-1 ${gap} ${sideBySide ? 'flex-row' : ''} ${snapshot.part === 'break' ? 'bg-accent-wash' : 'bg-page'}`}
+      style={{
+        paddingTop: insets.top,
+        paddingBottom: Math.max(insets.bottom, isTablet ? 16 : 4),
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      <View className={`flex-1 px-4 ${gap}`}>
+        <StudioHeader snapshot={snapshot} size={size} />
+        {snapshot.interruption && <InterruptionBanner reason={snapshot.interruption} />}
+        <Stage snapshot={snapshot} size={size} />
+        {!isNextBesideStage && upNext}
+      </View>
+      <View className={`${sideBySide ? 'w-[42%] min-w-[320px] max-w-[400px]' : ''} ${isTablet ? 'gap-2' : ''}`}>
+        {isNextBesideStage && <View className="flex-1 justify-center px-4">{upNext}</View>}
+        {isTablet && (
+          <ScrollView className="mb-2 flex-1" contentContainerClassName="px-4 pt-6">
+            <Section label="Running order">
+              <RunningOrder snapshot={snapshot} />
+            </Section>
+          </ScrollView>
+        )}
+        <Transport snapshot={snapshot} size={size} />
+        <Volume volume={snapshot.volume} />
+        <Tools snapshot={snapshot} withOrder={!isTablet} onLock={() => setLocked(true)} />
+      </View>
+      {locked && <TouchLock onUnlock={() => setLocked(false)} />}
+    </View>
+  );
+}

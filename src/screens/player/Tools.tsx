@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Icon, type IconName } from '../../components/Icon';
+import { Txt } from '../../components/Txt';
+import { isRunning } from '../../core/class/snapshot';
+import { usePrompts } from '../../hooks/usePrompts';
+import { useServices } from '../../hooks/useServices';
+import type { Navigation } from '../../navigation/routes';
+import type { ClassSnapshot } from '../../types/class';
+import { RunningOrder } from './RunningOrder';
+
+interface ToolProps {
+  label: string;
+  name?: string;
+  icon: IconName;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function Tool({ label, name = label, icon, disabled, onPress }: ToolProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={name}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`h-[52px] flex-1 items-center justify-center gap-0.5 rounded-[10px] active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+    >
+      <Icon name={icon} size={22} />
+      <Txt look="custom" color="muted" numberOfLines={1} className="text-[12px] font-bold">
+        {label}
+      </Txt>
+    </Pressable>
+  );
+}
+
+interface ToolsProps {
+  snapshot: ClassSnapshot;
+  withOrder: boolean;
+  onLock: () => void;
+}
+
+export function Tools({ snapshot, withOrder, onLock }: ToolsProps) {
+  const navigation = useNavigation<Navigation>();
+  const { liveClass } = useServices();
+  const { confirm } = usePrompts();
+  const [showsOrder, setShowsOrder] = useState(false);
+  const hideOrder = () => setShowsOrder(false);
+
+  async function endClass() {
+    const agreed = await confirm({
+      title: 'End this class?',
+      message: 'The music stops and the lock screen is cleared.',
+      cancelLabel: 'Keep teaching',
+      action: { label: 'End class', danger: true },
+    });
+    if (!agreed) return;
+    navigation.goBack();
+    await liveClass.send({ type: 'end' });
+  }
+
+  return (
+    <View className="flex-row px-2">
+      <Tool label="Notes" icon="text-box-outline" onPress={() => navigation.navigate('Notes')} />
+      {withOrder && (
+        <Tool label="Order" name="Running order" icon="format-list-numbered" onPress={() => setShowsOrder(true)} />
+      )}
+      <Tool label="Lock" name="Touch lock" icon="lock-outline" onPress={onLock} />
+      <Tool label="End class" icon="flag-checkered" disabled={!isRunning(snapshot)} onPress={endClass} />
+      {showsOrder && (
+        <Dialog title="Running order" onClose={hideOrder} actions={<Button label="Close" onPress={hideOrder} />}>
+          <View className="-mx-3">
+            <RunningOrder snapshot={snapshot} onJump={hideOrder} />
+          </View>
+        </Dialog>
+      )}
+    </View>
+  );
+}

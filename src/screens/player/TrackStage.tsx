@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Slider } from '../../components/Slider';
+import { Txt } from '../../components/Txt';
+import { featuredTrack, positionAt, timeLeftAt } from '../../core/class/snapshot';
+import { useTicking } from '../../hooks/useClass';
+import { useServices } from '../../hooks/useServices';
+import type { ClassSnapshot } from '../../types/class';
+import { elapsedText, lengthText, timeLeftText } from '../../utils/time';
+import { BigFigures, fittedFontSize } from './BigFigures';
+import { ClassCover } from './ClassCover';
+import { Equipment } from './Equipment';
+import { Measured, type Room } from './Measured';
+import type { StudioProps } from './useStudioLayout';
+
+const SIZES = {
+  tight: { cover: 52, title: 'text-[22px] leading-[27px]', lines: 1 },
+  phone: { cover: 96, title: 'text-[30px] leading-[35px]', lines: 2 },
+  tablet: { cover: 132, title: 'text-[42px] leading-[49px]', lines: 2 },
+};
+
+function TimeLeft({ snapshot, room }: { snapshot: ClassSnapshot; room: Room }) {
+  const text = useTicking((now) => timeLeftText(timeLeftAt(snapshot, now)));
+  const isHeld = snapshot.state === 'paused' || snapshot.state === 'interrupted';
+  const color = isHeld ? 'muted' : snapshot.headsUp ? 'accent' : 'ink';
+  return <BigFigures label="Time left" text={text} fontSize={fittedFontSize(text, room)} color={color} />;
+}
+
+function SeekBar({ snapshot }: { snapshot: ClassSnapshot }) {
+  const { liveClass } = useServices();
+  const seconds = useTicking((now) => Math.floor(positionAt(snapshot, now) / 1000));
+  const [slidTo, setSlidTo] = useState<number | null>(null);
+  const textOf = (value: number) => elapsedText(value * 1000);
+  return (
+    <View className="flex-row items-center gap-2">
+      <Txt look="detail" figures color={slidTo === null ? 'muted' : 'accent'} className="font-bold">
+        {textOf(slidTo ?? seconds)}
+      </Txt>
+      <Slider
+        label="Seek"
+        value={seconds}
+        max={snapshot.durationMs / 1000}
+        step={5}
+        textOf={textOf}
+        onSlide={setSlidTo}
+        onChange={(value) => {
+          setSlidTo(null);
+          void liveClass.send({ type: 'seek', positionMs: value * 1000 });
+        }}
+      />
+      <Txt look="detail" figures className="font-bold">
+        {lengthText(snapshot.durationMs)}
+      </Txt>
+    </View>
+  );
+}
+
+export function TrackStage({ snapshot, size }: StudioProps) {
+  const track = featuredTrack(snapshot);
+  const { cover, title, lines } = SIZES[size];
+  return (
+    <View className="flex-1">
+      <View className={`flex-row items-center ${size === 'tight' ? 'gap-3' : 'gap-4 pt-2'}`}>
+        <ClassCover track={track} size={cover} />
+        <View className="flex-1 gap-1">
+          <Txt look="custom" role="heading" aria-level={2} numberOfLines={lines} className={`font-black ${title}`}>
+            {track.title}
+          </Txt>
+          <View className="flex-row items-center gap-2">
+            {track.bpm !== null && <Badge text={`${Math.round(track.bpm)} BPM`} />}
+            {!!track.artist && (
+              <Txt color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink font-bold">
+                {track.artist}
+              </Txt>
+            )}
+          </View>
+          {size !== 'tight' && <Equipment text={track.equipment} fontSize={16} color="ink" />}
+        </View>
+      </View>
+      <Measured>{(room) => <TimeLeft snapshot={snapshot} room={room} />}</Measured>
+      {/* A drag that outlasts its track must not seek in the next one. */}
+      <SeekBar key={snapshot.index} snapshot={snapshot} />
+    </View>
+  );
+}

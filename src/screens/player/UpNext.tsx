@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { Txt } from '../../components/Txt';
+import { gapAhead, nextTrack } from '../../core/class/snapshot';
+import { gapText } from '../../core/class/wording';
+import { lengthText } from '../../utils/time';
+import { Equipment } from './Equipment';
+import type { StudioProps } from './useStudioLayout';
+
+const TITLE_SIZES = {
+  tight: { quiet: 16, loud: 22 },
+  phone: { quiet: 20, loud: 30 },
+  tablet: { quiet: 26, loud: 42 },
+};
+
+/** Lights up at the heads-up, and stays lit until the track that it names begins. */
+export function UpNext({ snapshot, size }: StudioProps) {
+  const next = nextTrack(snapshot);
+  const gap = gapAhead(snapshot);
+  const isLoud = snapshot.headsUp || snapshot.part !== 'track';
+  const fontSize = TITLE_SIZES[size][isLoud ? 'loud' : 'quiet'];
+  const color = isLoud ? 'on-accent' : undefined;
+  return (
+    <View
+      role={isLoud ? 'alert' : undefined}
+      aria-label={isLoud ? 'Heads-up' : undefined}
+      aria-live={isLoud ? 'assertive' : undefined}
+      className={`rounded-xl border px-4 ${size === 'tight' ? 'py-2' : 'gap-0.5 py-3'} ${isLoud ? 'border-accent bg-accent' : 'border-hairline bg-panel'}`}
+    >
+      <View className="flex-row justify-between gap-3">
+        <Txt look="label" color={color ?? 'accent'} numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
+          {!next ? 'Last track' : gap ? `${gapText(gap)}, then` : 'Up next'}
+        </Txt>
+        {next && (
+          <Txt look="label" figures color={color} maxFontSizeMultiplier={1.2}>
+            {lengthText(next.durationMs)}
+          </Txt>
+        )}
+      </View>
+      <Txt look="custom" color={color} numberOfLines={1} className="font-black" style={{ fontSize }}>
+        {next?.title ?? 'End of class'}
+      </Txt>
+      <Equipment
+        text={next?.equipment ?? ''}
+        fontSize={Math.max(14, fontSize * 0.75)}
+        color={color ?? 'muted'}
+        lines={isLoud ? 2 : 1}
+      />
+    </View>
+  );
+}
