@@ -38,7 +38,10 @@ export function useCuedClass(playlistId: string | undefined) {
     cue(playlistId).then(
       () => settle(),
       (error) =>
-        settle({ problem: error instanceof CueError ? error.problem : 'unexpected', message: messageOf(error) }),
+        settle({
+          problem: error instanceof CueError ? error.problem : 'unexpected',
+          message: messageOf(error),
+        }),
     );
     return () => {
       isLatest = false;

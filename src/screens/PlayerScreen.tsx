@@ -21,7 +21,9 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
   const title = busy || failure ? playlist?.name : snapshot?.playlistName;
   return (
     <Page title={title ?? 'Player'} onBack={navigation.goBack} fixed>
-      {busy && <ActivityIndicator aria-label="Getting the class ready" color={colors.accent} className="flex-1" />}
+      {busy && (
+        <ActivityIndicator aria-label="Getting the class ready" color={colors.accent} className="flex-1" />
+      )}
       {failure && <CannotPlay failure={failure} playlistId={playlistId} onRetry={retry} />}
       {!busy && !failure && <ClassOver snapshot={snapshot} />}
     </Page>

@@ -34,7 +34,11 @@ function Bar({ snapshot }: { snapshot: ClassSnapshot }) {
             <Txt look="row" numberOfLines={1}>
               {titleText(snapshot)}
             </Txt>
-            <Txt look="detail" numberOfLines={1} color={interruption ? 'trouble' : isLit ? 'accent' : 'muted'}>
+            <Txt
+              look="detail"
+              numberOfLines={1}
+              color={interruption ? 'trouble' : isLit ? 'accent' : 'muted'}
+            >
               {interruption ? INTERRUPTION_TITLES[interruption] : nextText(snapshot)}
             </Txt>
           </View>

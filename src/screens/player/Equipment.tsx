@@ -15,7 +15,13 @@ export function Equipment({ text, fontSize, color, lines = 1 }: EquipmentProps) 
   return (
     <View className="flex-row items-center gap-2">
       <Icon name="dumbbell" size={fontSize * 1.1} color={color} />
-      <Txt look="custom" color={color} numberOfLines={lines} className="shrink font-bold" style={{ fontSize }}>
+      <Txt
+        look="custom"
+        color={color}
+        numberOfLines={lines}
+        className="shrink font-bold"
+        style={{ fontSize }}
+      >
         {text}
       </Txt>
     </View>

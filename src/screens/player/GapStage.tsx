@@ -19,7 +19,9 @@ const RING_WIDTH = 10;
 function Ring({ snapshot, side }: { snapshot: ClassSnapshot; side: number }) {
   const radius = (side - RING_WIDTH) / 2;
   const around = 2 * Math.PI * radius;
-  const left = useTicking((now) => Math.round((around * Math.round(timeLeftAt(snapshot, now) / 100) * 100) / snapshot.durationMs));
+  const left = useTicking((now) =>
+    Math.round((around * Math.round(timeLeftAt(snapshot, now) / 100) * 100) / snapshot.durationMs),
+  );
   const circle = { cx: side / 2, cy: side / 2, r: radius, fill: 'none', strokeWidth: RING_WIDTH };
   return (
     <View aria-hidden className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
@@ -72,7 +74,9 @@ export function StopStage({ size }: StudioProps) {
     <Measured>
       {({ width, height }) => (
         <>
-          {size !== 'tight' && <Icon name="stop-circle-outline" size={Math.min(160, height / 3)} color="edge" />}
+          {size !== 'tight' && (
+            <Icon name="stop-circle-outline" size={Math.min(160, height / 3)} color="edge" />
+          )}
           <Txt
             look="custom"
             role="heading"

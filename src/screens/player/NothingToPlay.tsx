@@ -40,7 +40,13 @@ export function ClassOver({ snapshot }: { snapshot: ClassSnapshot | null }) {
   const { liveClass } = useServices();
   const attempt = useAttempt();
   if (!snapshot) {
-    return <EmptyState icon="playlist-music-outline" title="No class is on" text="Go back and choose a playlist." />;
+    return (
+      <EmptyState
+        icon="playlist-music-outline"
+        title="No class is on"
+        text="Go back and choose a playlist."
+      />
+    );
   }
   return (
     <EmptyState icon="flag-checkered" title="Class finished" text="The music has stopped.">

@@ -8,7 +8,11 @@ import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot, ClassTrack } from '../../types/class';
 import { lengthText } from '../../utils/time';
 
-const SKIP_REASONS = { missing: 'Missing', failed: 'Could not be played', 'left-out': 'Left out of this class' };
+const SKIP_REASONS = {
+  missing: 'Missing',
+  failed: 'Could not be played',
+  'left-out': 'Left out of this class',
+};
 
 interface OrderRowProps {
   track: ClassTrack;
@@ -51,7 +55,11 @@ const OrderRow = memo(function OrderRow({ track, index, when, mayLeaveOut, onJum
           >
             {title}
           </Txt>
-          <Txt look="detail" numberOfLines={1} color={skipped && skipped !== 'left-out' ? 'trouble' : 'muted'}>
+          <Txt
+            look="detail"
+            numberOfLines={1}
+            color={skipped && skipped !== 'left-out' ? 'trouble' : 'muted'}
+          >
             {skipped ? SKIP_REASONS[skipped] : facts}
           </Txt>
         </View>

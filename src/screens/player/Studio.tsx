@@ -47,7 +47,9 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
         <Stage snapshot={snapshot} size={size} />
         {!isNextBesideStage && upNext}
       </View>
-      <View className={`${sideBySide ? 'w-[42%] min-w-[320px] max-w-[400px]' : ''} ${isTablet ? 'gap-2' : ''}`}>
+      <View
+        className={`${sideBySide ? 'w-[42%] min-w-[320px] max-w-[400px]' : ''} ${isTablet ? 'gap-2' : ''}`}
+      >
         {isNextBesideStage && <View className="flex-1 justify-center px-4">{upNext}</View>}
         {isTablet && (
           <ScrollView className="mb-2 flex-1" contentContainerClassName="px-4 pt-6">

@@ -21,7 +21,12 @@ export function StudioHeader({ snapshot, size }: StudioProps) {
         <IconButton label="Back" icon="arrow-left" onPress={navigation.goBack} />
       </View>
       <View className="mr-2 flex-1">
-        <Txt look={size === 'tablet' ? 'heading' : 'row'} role="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Txt
+          look={size === 'tablet' ? 'heading' : 'row'}
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
           {snapshot.playlistName}
         </Txt>
         <Txt look="detail" role="status" numberOfLines={1} maxFontSizeMultiplier={1.2}>

@@ -66,12 +66,21 @@ export function Tools({ snapshot, withOrder, onLock }: ToolsProps) {
     <View className="flex-row px-2">
       <Tool label="Notes" icon="text-box-outline" onPress={() => navigation.navigate('Notes')} />
       {withOrder && (
-        <Tool label="Order" name="Running order" icon="format-list-numbered" onPress={() => setShowsOrder(true)} />
+        <Tool
+          label="Order"
+          name="Running order"
+          icon="format-list-numbered"
+          onPress={() => setShowsOrder(true)}
+        />
       )}
       <Tool label="Lock" name="Touch lock" icon="lock-outline" onPress={onLock} />
       <Tool label="End class" icon="flag-checkered" disabled={!isRunning(snapshot)} onPress={endClass} />
       {showsOrder && (
-        <Dialog title="Running order" onClose={hideOrder} actions={<Button label="Close" onPress={hideOrder} />}>
+        <Dialog
+          title="Running order"
+          onClose={hideOrder}
+          actions={<Button label="Close" onPress={hideOrder} />}
+        >
           <View className="-mx-3">
             <RunningOrder snapshot={snapshot} onJump={hideOrder} />
           </View>

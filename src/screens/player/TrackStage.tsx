@@ -64,7 +64,13 @@ export function TrackStage({ snapshot, size }: StudioProps) {
       <View className={`flex-row items-center ${size === 'tight' ? 'gap-3' : 'gap-4 pt-2'}`}>
         <ClassCover track={track} size={cover} />
         <View className="flex-1 gap-1">
-          <Txt look="custom" role="heading" aria-level={2} numberOfLines={lines} className={`font-black ${title}`}>
+          <Txt
+            look="custom"
+            role="heading"
+            aria-level={2}
+            numberOfLines={lines}
+            className={`font-black ${title}`}
+          >
             {track.title}
           </Txt>
           <View className="flex-row items-center gap-2">

@@ -36,7 +36,12 @@ export function Transport({ snapshot, size }: StudioProps) {
       className="flex-row items-center justify-evenly pt-1"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <IconButton label="Previous" icon="skip-previous" size={TARGET} onPress={() => send({ type: 'previous' })} />
+      <IconButton
+        label="Previous"
+        icon="skip-previous"
+        size={TARGET}
+        onPress={() => send({ type: 'previous' })}
+      />
       <IconButton
         label="Rewind 15 seconds"
         icon="rewind-15"
@@ -68,7 +73,11 @@ export function Volume({ volume }: { volume: number }) {
   const setPercent = (percent: number) => void send({ type: 'volume', volume: percent / 100 });
   return (
     <View className="flex-row items-center gap-2 px-5">
-      <Icon name={volume > 0 ? 'volume-low' : 'volume-off'} size={22} color={volume > 0 ? 'muted' : 'trouble'} />
+      <Icon
+        name={volume > 0 ? 'volume-low' : 'volume-off'}
+        size={22}
+        color={volume > 0 ? 'muted' : 'trouble'}
+      />
       <Slider
         quiet
         label="Volume"

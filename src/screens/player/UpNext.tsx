@@ -27,7 +27,13 @@ export function UpNext({ snapshot, size }: StudioProps) {
       className={`rounded-xl border px-4 ${size === 'tight' ? 'py-2' : 'gap-0.5 py-3'} ${isLoud ? 'border-accent bg-accent' : 'border-hairline bg-panel'}`}
     >
       <View className="flex-row justify-between gap-3">
-        <Txt look="label" color={color ?? 'accent'} numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
+        <Txt
+          look="label"
+          color={color ?? 'accent'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="shrink"
+        >
           {!next ? 'Last track' : gap ? `${gapText(gap)}, then` : 'Up next'}
         </Txt>
         {next && (

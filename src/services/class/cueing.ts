@@ -5,6 +5,7 @@ import { resolveEntries } from '../../core/playlist/resolve';
 import type { ClassPlan, ResumePoint } from '../../types/class';
 import { messageOf, UserError } from '../../utils/errors';
 import type { Context } from '../context';
+import type { LibraryService } from '../library';
 import { readyPlan, type ClassFiles } from './media';
 import type { Runner } from './runner';
 
@@ -22,10 +23,13 @@ export class CueError extends UserError {
   }
 }
 
-export type CueContext = Pick<Context, 'db' | 'notify'> & { files: ClassFiles };
+export type CueContext = Pick<Context, 'db' | 'notify'> & {
+  files: ClassFiles;
+  library: Pick<LibraryService, 'checkFiles'>;
+};
 
 /** Turns a playlist, or what a killed app left, into a class that is ready and silent. */
-export function createCueing({ db, files, notify }: CueContext, runner: Runner) {
+export function createCueing({ db, files, library, notify }: CueContext, runner: Runner) {
   let cuedJson = '';
 
   function planOf(playlistId: string): ClassPlan | undefined {
@@ -40,6 +44,7 @@ export function createCueing({ db, files, notify }: CueContext, runner: Runner) 
     );
 
   async function cuePlaylist(playlistId: string) {
+    await library.checkFiles(planOf(playlistId)?.order.flatMap((track) => track.trackId ?? []) ?? []);
     const plan = planOf(playlistId);
     if (!plan) throw new CueError('gone');
     if (plan.order.length === 0) throw new CueError('empty');

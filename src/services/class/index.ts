@@ -18,7 +18,7 @@ const REFUSALS: Record<Refusal, string> = {
   'other-tab': 'A class is on in another tab. End it there first.',
 };
 
-type ClassContext = CueContext & ResumeContext & Pick<Context, 'vibrate'> & { library: object };
+type ClassContext = CueContext & ResumeContext & Pick<Context, 'vibrate'>;
 
 export function createClassService(context: ClassContext) {
   const { player, audioSession, db, settings, notify, diagnostics } = context;

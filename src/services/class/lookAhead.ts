@@ -1,28 +1,26 @@
 import { isSounding } from '../../core/class/snapshot';
 import type { ClassSnapshot } from '../../types/class';
-import { isGone, type ClassFiles } from './media';
+import type { CueContext } from './cueing';
 import type { Runner, RunnerContext } from './runner';
 
 const momentOf = (snapshot: ClassSnapshot | null) =>
   snapshot && isSounding(snapshot) ? `${snapshot.index} ${snapshot.part} ${snapshot.headsUp}` : null;
 
+const tracksAhead = ({ order, index }: ClassSnapshot) =>
+  order.flatMap(({ trackId, skipped }, at) => (trackId && at > index && !skipped ? [{ trackId, at }] : []));
+
 /** Finds a file that has vanished before the player reaches it, so that skipping it costs no silence. */
-export function lookAhead({ files, diagnostics }: RunnerContext & { files: ClassFiles }, runner: Runner) {
-  async function check({ order, index }: ClassSnapshot) {
-    const indexes = [];
-    for (let at = index + 1; at < order.length; at++) {
-      if (order[at].skipped) continue;
-      if (!(await isGone(files, order[at].fileUri))) break;
-      indexes.push(at);
-    }
-    // A change to the order meanwhile has started a check of its own.
-    if (indexes.length > 0 && runner.store.getState()?.order === order) {
-      runner.dispatchNow({ seen: { type: 'files-gone', indexes } });
-    }
+export function lookAhead({ library, diagnostics }: CueContext & RunnerContext, runner: Runner) {
+  async function check(asked: ClassSnapshot) {
+    const gone = await library.checkFiles(tracksAhead(asked).map(({ trackId }) => trackId));
+    const indexes = tracksAhead(runner.store.getState() ?? asked)
+      .filter(({ trackId }) => gone.includes(trackId))
+      .map(({ at }) => at);
+    if (indexes.length > 0) runner.dispatchNow({ seen: { type: 'files-gone', indexes } });
   }
 
   runner.store.subscribe((snapshot, before) => {
-    const isNew = momentOf(snapshot) !== momentOf(before) || snapshot?.order !== before?.order;
-    if (snapshot && isSounding(snapshot) && isNew) check(snapshot).catch(diagnostics.report);
+    const moment = momentOf(snapshot);
+    if (snapshot && moment && moment !== momentOf(before)) check(snapshot).catch(diagnostics.report);
   });
 }

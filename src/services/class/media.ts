@@ -10,9 +10,6 @@ export interface ReadyPlan {
   uris: ReadonlyMap<string, string>;
 }
 
-export const isGone = async (files: ClassFiles, path: string): Promise<boolean> =>
-  !(await files.sizeOf(path));
-
 /** A gap whose sound cannot be written, on a full disk, has no address. The class then waits there for Play. */
 export async function readyPlan(
   files: ClassFiles,
@@ -21,7 +18,7 @@ export async function readyPlan(
 ): Promise<ReadyPlan> {
   const uris = new Map<string, string>();
   async function locate(path: string | null): Promise<boolean> {
-    if (!path || (await isGone(files, path))) return false;
+    if (!path || !(await files.sizeOf(path))) return false;
     uris.set(path, await files.uriOf(path));
     return true;
   }

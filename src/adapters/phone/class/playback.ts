@@ -22,31 +22,27 @@ export function createPhonePlayback(
   let modeIsSet = false;
   const audioSession: AudioSession = {
     async claim() {
-      // Once for each class, since video changes the mode.
-      if (!modeIsSet) {
-        await audio.setAudioModeAsync({
-          playsInSilentMode: true,
-          shouldPlayInBackground: true,
-          allowsRecording: false,
-          // On Android the class session holds the audio focus, so expo-audio must take none.
-          interruptionMode: platform === 'ios' ? 'doNotMix' : 'mixWithOthers',
-        });
-      }
-      modeIsSet = session.claim();
-      return modeIsSet ? null : 'call';
+      if (!session.claim()) return 'call';
+      if (modeIsSet) return null;
+      // Never during a call: on Android, setting the mode would put the call on the loudspeaker.
+      await audio.setAudioModeAsync({
+        playsInSilentMode: true,
+        shouldPlayInBackground: true,
+        allowsRecording: false,
+        // On Android the class session holds the audio focus, so expo-audio must take none.
+        interruptionMode: platform === 'ios' ? 'doNotMix' : 'mixWithOthers',
+      });
+      modeIsSet = true;
+      return audioSession.claim();
     },
     show: (card) => session.show(card),
-    end() {
-      modeIsSet = false;
-      session.end();
-    },
+    end: () => session.end(),
     whenFree: async () => {},
     listen({ onCommand, onInterruption, onWaiting }) {
       session.addListener('onCommand', onCommand);
       session.addListener('onWaiting', onWaiting);
       session.addListener('onItemFailed', ({ uri }) => player.fail(uri));
       session.addListener('onInterruption', ({ reason }) => {
-        if (reason === 'reset') modeIsSet = false;
         onInterruption(reason === 'reset' ? 'player-lost' : reason);
       });
     },

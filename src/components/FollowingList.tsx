@@ -1,0 +1,87 @@
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { Button } from './Button';
+
+interface FollowingListProps<Item> {
+  label: string;
+  items: readonly Item[];
+  /** -1 before the first item is reached. */
+  current: number;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Scrolls away above the items. */
+  header?: ReactNode;
+}
+
+/** How far down the list's height the current item rides, so that most of what shows is still to come. */
+const RIDING_HEIGHT = 0.25;
+const SCROLL_KEYS = /^(Arrow(Up|Down)|Page(Up|Down)|Home|End)$/;
+
+/** Keeps the current item in view until the user scrolls, then holds still until they ask to come back. */
+export function FollowingList<Item extends { id: string }>(props: FollowingListProps<Item>) {
+  const { label, items, current, renderItem, header } = props;
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const currentRow = useRef<View>(null);
+  const [height, setHeight] = useState(0);
+  const [held, setHeld] = useState(false);
+  const hold = () => setHeld(true);
+
+  const follow = useCallback(
+    (animated: boolean) => {
+      if (held || !content.current) return;
+      const rideAt = (top: number) =>
+        scroller.current?.scrollTo({ y: Math.max(0, top - height * RIDING_HEIGHT), animated });
+      // The header stays in view with the first item.
+      if (current <= 0) return rideAt(0);
+      currentRow.current?.measureLayout(content.current, (_left, top) => rideAt(top));
+    },
+    [current, height, held],
+  );
+  useEffect(() => follow(true), [follow]);
+
+  return (
+    <View className="flex-1">
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onContentSizeChange={() => follow(false)}
+        onScrollBeginDrag={hold}
+        {...Platform.select({
+          web: {
+            onWheel: hold,
+            onTouchMove: hold,
+            onKeyDown: ({ key }: KeyboardEvent) => SCROLL_KEYS.test(key) && hold(),
+            onMouseDown: ({ target, currentTarget }: MouseEvent) => target === currentTarget && hold(),
+          },
+        })}
+      >
+        <View ref={content} collapsable={false} className="pb-20">
+          {header}
+          <View role="list" aria-label={label}>
+            {items.map((item, index) => (
+              <View
+                key={item.id}
+                ref={index === current ? currentRow : undefined}
+                collapsable={false}
+                role="listitem"
+                aria-current={index === current}
+              >
+                {renderItem(item, index)}
+              </View>
+            ))}
+          </View>
+        </View>
+      </ScrollView>
+      {held && (
+        <Button
+          label="Back to now"
+          icon="crosshairs-gps"
+          kind="filled"
+          className="absolute bottom-3 self-center"
+          onPress={() => setHeld(false)}
+        />
+      )}
+    </View>
+  );
+}
