@@ -56,3 +56,19 @@ export function mp3LengthHeader({ head, start }: Opening, fileSize: number): 'tr
     ? 'true'
     : 'false';
 }
+
+const MOST_BOXES = 64;
+
+/** An M4A's index can be whole while the sound that it points to is cut off. */
+export async function m4aIsCutShort(source: ByteSource): Promise<boolean> {
+  for (let at = 0, count = 0; at + 16 <= source.size && count < MOST_BOXES; count++) {
+    const header = await source.read(at, 16);
+    const view = viewOf(header);
+    const size =
+      view.getUint32(0) === 1 ? view.getUint32(8) * 2 ** 32 + view.getUint32(12) : view.getUint32(0);
+    if (size < 8) break;
+    at += size;
+    if (at > source.size) return latin1(header.subarray(4, 8)) === 'mdat';
+  }
+  return false;
+}

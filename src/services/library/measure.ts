@@ -1,6 +1,6 @@
 import type { EncodedPacketSink, Input, InputAudioTrack } from 'mediabunny';
 import { findAiffSound } from '../../core/library/aiff';
-import { mp3LengthHeader, readOpening, type Opening } from '../../core/library/container';
+import { m4aIsCutShort, mp3LengthHeader, readOpening, type Opening } from '../../core/library/container';
 import { flacIsWhole } from '../../core/library/flac';
 import { Unfit } from '../../core/library/refusals';
 import type { ByteSource } from '../../types/files';
@@ -23,7 +23,6 @@ export interface Sound {
 const CODECS: Codec[] = ['mp3', 'aac', 'alac', 'flac', 'pcm', 'vorbis', 'opus'];
 /** FairPlay and Audible. */
 const PROTECTED_ENTRIES = ['drms', 'drmi', 'aavd', 'enca'];
-const SLACK_SEC = 0.25;
 const SIZE_PROBES = 32;
 const ONLY_SIZES = { metadataOnly: true };
 
@@ -65,8 +64,7 @@ async function measureInput(
   const stated = await track.getDurationFromMetadata();
   const statesLength = header === 'true' || (container === 'flac' && (await flacIsWhole(source, opening)));
   const seconds = (statesLength ? stated : null) ?? (await track.computeDuration());
-  // An M4A's index may be whole while the sound that it points to is cut off.
-  if (container === 'm4a' && (stated ?? 0) - seconds > SLACK_SEC) throw new Unfit('damaged');
+  if (container === 'm4a' && (await m4aIsCutShort(source))) throw new Unfit('damaged');
 
   const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000) };
   if (container === 'aac')
