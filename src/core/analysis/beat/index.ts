@@ -1,19 +1,10 @@
-import type { Steps } from '../steps';
+import { findGrid } from './grid';
+import { createOnsetReader } from './onsets';
 
-export interface BeatGrid {
-  /** Of the tempo that lasts longest; null when the sound has no beat. */
-  bpm: number | null;
-  beatsMs: number[];
-  /** The beats that start a bar. */
-  downbeatsMs: number[];
-}
+export type { BeatGrid } from './grid';
 
 /** Takes a track's samples chunk by chunk, then finds its beat. */
 export function createBeatFinder() {
-  return {
-    *push(_samples: Float32Array): Steps {},
-    *finish(): Steps<BeatGrid> {
-      return { bpm: null, beatsMs: [], downbeatsMs: [] };
-    },
-  };
+  const reader = createOnsetReader();
+  return { push: reader.push, finish: () => findGrid(reader.finish()) };
 }

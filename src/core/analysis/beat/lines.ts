@@ -1,9 +1,114 @@
 import type { ChoreoLine } from '../../../types/release';
+import { clamp } from '../../../utils/numbers';
 import type { BeatGrid } from '.';
+import { countsIn } from './counts';
+
+const FURTHEST_MOVE_MS = 1000;
+
+// The reading of the notes with the least cost wins. One wrong time is likelier than one wrong count,
+// and that is likelier than two wrong times.
+const WRONG_TIME = 3;
+const WRONG_COUNTS = 4;
+const LONG_INTRO = 1;
+const OUT_OF_ORDER = 1;
+const MID_BAR = 0.1;
+const WEAK_BEAT = 0.3;
+
+/** Notes may count at twice or half the tempo found, and may round their times or drop the fraction. */
+const HABITS = [1, 2, 0.5].flatMap((beatsPerCount) => [
+  { beatsPerCount, droppedMs: 0, cost: 0 },
+  { beatsPerCount, droppedMs: 500, cost: 0.15 },
+]);
 
 type TimedLine = Pick<ChoreoLine, 'startMs' | 'resyncMs' | 'counts'>;
 
+/** One line on one beat, after the best reading of the lines before it. */
+interface Reading {
+  beat: number;
+  cost: number;
+  previous?: Reading;
+}
+
+const cheapest = (readings: Reading[]) =>
+  readings.reduce((best, next) => (next.cost < best.cost ? next : best));
+
+/** Beats by number. Past either end they go on at the same pace. */
+function createRuler({ beatsMs, downbeatsMs }: BeatGrid) {
+  const downbeats = new Set(downbeatsMs);
+  const lastGap = beatsMs.length - 2;
+  const timeOf = (beat: number) => {
+    const index = clamp(Math.floor(beat), 0, lastGap);
+    return beatsMs[index] + (beat - index) * (beatsMs[index + 1] - beatsMs[index]);
+  };
+  const beatAt = (ms: number) => {
+    let index = 0;
+    for (let stride = 1 << 16; stride > 0; stride >>= 1) {
+      if (index + stride <= lastGap && beatsMs[index + stride] <= ms) index += stride;
+    }
+    return index + (ms - beatsMs[index]) / (beatsMs[index + 1] - beatsMs[index]);
+  };
+  return {
+    timeOf,
+    /** Where the music has no beat, the time itself. */
+    beatsNear(ms: number) {
+      const first = Math.max(0, Math.ceil(beatAt(ms - FURTHEST_MOVE_MS)));
+      const last = Math.min(lastGap + 1, Math.floor(beatAt(ms + FURTHEST_MOVE_MS)));
+      return last < first
+        ? [beatAt(ms)]
+        : Array.from({ length: last - first + 1 }, (_, step) => first + step);
+    },
+    weaknessOf: (beat: number) =>
+      downbeats.has(beatsMs[beat]) ? 0 : downbeats.has(beatsMs[beat + 2]) ? MID_BAR : WEAK_BEAT,
+  };
+}
+
 /** Takes lines at their printed times. One that is over a second off keeps its time and gets `resyncMs`. */
-export function moveLinesToBeats<Line extends TimedLine>(lines: Line[], _grid: BeatGrid): Line[] {
-  return lines;
+export function moveLinesToBeats<Line extends TimedLine>(lines: Line[], grid: BeatGrid): Line[] {
+  if (grid.beatsMs.length < 2 || lines.length === 0) return lines;
+  const { timeOf, beatsNear, weaknessOf } = createRuler(grid);
+  const near = lines.map(({ startMs }) => beatsNear(startMs));
+  const counts = lines.map((line) => countsIn(line.counts) ?? 0);
+  const isFar = (line: Line, beat: number) => Math.abs(timeOf(beat) - line.startMs) > FURTHEST_MOVE_MS;
+
+  function read(habit: (typeof HABITS)[number]): Reading {
+    const lengths = counts.map((count) => count * habit.beatsPerCount);
+    let readings: Reading[] = [{ beat: -Infinity, cost: habit.cost * lines.length }];
+    lines.forEach((line, index) => {
+      const lengthBefore = lengths[index - 1] ?? 0;
+      const stepCost = (beats: number) => {
+        if (lengthBefore === 0) return beats > 0 ? 0 : OUT_OF_ORDER;
+        if (beats === lengthBefore) return 0;
+        return index === 1 && beats > lengthBefore ? LONG_INTRO : WRONG_COUNTS;
+      };
+      const candidates = new Set(near[index]);
+      if (lengthBefore > 0) readings.forEach(({ beat }) => candidates.add(beat + lengthBefore));
+      if (lengths[index] > 0) near[index + 1]?.forEach((beat) => candidates.add(beat - lengths[index]));
+
+      const next = Array.from(candidates, (beat) => {
+        const halfSeconds = Math.abs(timeOf(beat) - line.startMs - habit.droppedMs) / 500;
+        const misfit = Math.min(WRONG_TIME, halfSeconds ** 2 / 4 + 2 * Math.max(0, halfSeconds - 1));
+        const own = weaknessOf(beat) + (isFar(line, beat) ? WRONG_TIME : misfit);
+        const best: Reading = { beat, cost: Infinity };
+        for (const previous of readings) {
+          const cost = previous.cost + stepCost(beat - previous.beat) + own;
+          if (cost < best.cost) Object.assign(best, { cost, previous });
+        }
+        return best;
+      });
+      const hopeless = cheapest(next).cost + WRONG_COUNTS;
+      readings = next.filter(({ cost }) => cost <= hopeless);
+    });
+    return cheapest(readings);
+  }
+
+  const beats: number[] = [];
+  for (let reading = cheapest(HABITS.map(read)); reading.previous; reading = reading.previous) {
+    beats.push(reading.beat);
+  }
+  return beats.reverse().map((beat, index) => {
+    const line = lines[index];
+    const musicMs = Math.max(0, Math.round(timeOf(beat)));
+    const isOff = Math.abs(musicMs - line.startMs) > FURTHEST_MOVE_MS;
+    return isOff ? { ...line, resyncMs: musicMs } : { ...line, startMs: musicMs, resyncMs: null };
+  });
 }

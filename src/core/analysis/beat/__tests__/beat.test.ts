@@ -1,0 +1,86 @@
+import { createBeatFinder } from '..';
+import { SAMPLE_RATE } from '../../../../types/media';
+import { runSteps } from '../../steps';
+import { createNoise, join, play, silence, STYLES } from './music';
+
+function find(samples, chunkLength = 32_000) {
+  const finder = createBeatFinder();
+  for (let at = 0; at < samples.length; at += chunkLength)
+    runSteps(finder.push(samples.subarray(at, at + chunkLength)));
+  return runSteps(finder.finish());
+}
+
+const unmatched = (times, others) =>
+  times.filter((ms) => !others.some((other) => Math.abs(other - ms) <= 30));
+const errors = (found, truth) => unmatched(found, truth).length + unmatched(truth, found).length;
+
+function expectToFollow(music, allowed = 1) {
+  const grid = find(music.samples);
+  expect(errors(grid.beatsMs, music.beatsMs)).toBeLessThanOrEqual(allowed);
+  expect(errors(grid.downbeatsMs, music.downbeatsMs)).toBeLessThanOrEqual(allowed);
+  expect(grid.beatsMs).toEqual([...new Set(grid.beatsMs)].sort((a, b) => a - b));
+  return grid;
+}
+
+test.each([
+  ['house', 128],
+  ['offBeatBass', 138],
+  ['rock', 84],
+  ['rock', 176],
+  ['shuffle', 122],
+  ['dembow', 104],
+  ['breakbeat', 172],
+  ['ska', 150],
+])('finds the tempo, beats and bars of %s at %d BPM', (style, bpm) => {
+  expect(expectToFollow(play({ bpm, bars: 12, style: STYLES[style] })).bpm).toBeCloseTo(bpm, 0);
+});
+
+test.each([
+  [128, 150],
+  [128, 131],
+  [120, 160],
+  [140, 88],
+])('follows a change from %d to %d BPM, and names the longer', (first, second) => {
+  const music = join(play({ bpm: first, bars: 16 }), play({ bpm: second, bars: 28, style: STYLES.rock }));
+  expect(expectToFollow(music, 2).bpm).toBeCloseTo(second, 0);
+});
+
+test.each([0.125, 0.25, 0.3125])(
+  'finds the beat again when a song of the same tempo starts %d s late',
+  (gap) => {
+    const song = play({ bpm: 120, bars: 24, style: STYLES.offBeatBass });
+    expectToFollow(join(song, silence(gap), song), 4);
+  },
+);
+
+test('counts on through an intro and a break with no beat', () => {
+  expectToFollow(play({ bpm: 133, bars: 48, isResting: (bar) => bar < 8 || (bar >= 24 && bar < 36) }));
+});
+
+test('follows a band that speeds up and slows down', () => {
+  expectToFollow(play({ bpm: 140, bars: 32, style: STYLES.rock, sway: 0.015 }));
+});
+
+test('puts no beats in the silence around a song', () => {
+  expectToFollow(join(silence(5), play({ bpm: 126, bars: 8 }), silence(5)));
+});
+
+test('gives the same answer however the sound is cut up, and however quiet', () => {
+  const { samples } = play({ bpm: 128, bars: 8 });
+  const whole = find(samples, Infinity);
+  expect(find(samples, 37)).toEqual(whole);
+  expect(find(samples.map((sample) => sample / 256))).toEqual(whole);
+});
+
+const sound = (seconds, sampleAt) =>
+  Float32Array.from({ length: seconds * SAMPLE_RATE }, (_, at) => sampleAt(at));
+
+test.each([
+  ['nothing', sound(0, () => 0)],
+  ['silence', sound(20, () => 0)],
+  ['a blip', sound(0.3, createNoise())],
+  ['noise', sound(30, createNoise())],
+  ['a held note', sound(20, (at) => Math.sin((2 * Math.PI * 440 * at) / SAMPLE_RATE))],
+])('hears no beat in %s', (_, samples) => {
+  expect(find(samples)).toEqual({ bpm: null, beatsMs: [], downbeatsMs: [] });
+});

@@ -1,0 +1,40 @@
+import { sumOf } from '../../../utils/numbers';
+import type { Steps } from '../steps';
+import { FRAME_RATE } from './onsets';
+import type { Section } from './tempo';
+
+/** Half of a slower tempo than this is too slow to count a class to. */
+const SLOWEST_HALVED_BPM = 138;
+const BPM_PER_SUBDIVISION = 90;
+const EVEN = 0.95;
+const SAME_TEMPO = 0.06;
+
+/**
+ * Above 0 when the beat is half as fast as the section's period. A true beat has notes between it and the
+ * next, and the faster it is, the more of them it takes to believe it. Even strokes are never halved.
+ */
+function caseForHalving({ period, likeness }: Section): number {
+  const unlike = Math.min(likeness(period / 4), likeness(period * 0.375), likeness(period * 0.85));
+  const strengthAt = (beats: number) => (likeness(beats * period) - unlike) / (likeness(2 * period) - unlike);
+  const subdivision = Math.max(strengthAt(1 / 2), strengthAt(1 / 3));
+  const needed = ((60 * FRAME_RATE) / period - SLOWEST_HALVED_BPM) / BPM_PER_SUBDIVISION;
+  return Math.min(needed - subdivision, EVEN - strengthAt(1)) || 0;
+}
+
+/** Sections of nearly one tempo, as a drifting band makes, are decided together. */
+export function* atBeatLevel(sections: Section[]): Steps<Section[]> {
+  const votes = [];
+  for (const section of sections) {
+    votes.push({ period: section.period, weight: caseForHalving(section) * (section.to - section.from) });
+    yield;
+  }
+  const decided = [];
+  for (const section of sections) {
+    const alike = votes.filter(({ period }) => Math.abs(period / section.period - 1) < SAME_TEMPO);
+    decided.push(
+      sumOf(alike, ({ weight }) => weight) > 0 ? { ...section, period: section.period * 2 } : section,
+    );
+    yield;
+  }
+  return decided;
+}
