@@ -14,12 +14,11 @@ export function createDownsampler(fromRate: number, toRate: number) {
       const sample = input[index];
       earlier += sample * (fromRate - phase);
       later += sample * phase;
-      phase += toRate;
-      if (phase < fromRate) continue;
-      phase -= fromRate;
-      output[written++] = earlier * gain;
-      earlier = later;
-      later = 0;
+      for (phase += toRate; phase >= fromRate; phase -= fromRate) {
+        output[written++] = earlier * gain;
+        earlier = later;
+        later = 0;
+      }
     }
     held = { phase, earlier, later };
     return output;

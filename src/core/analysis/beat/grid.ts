@@ -45,8 +45,10 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
       to: Math.min(soundTo, section.to + OVERLAP_FRAMES),
       period: yield* sharpenPeriod(pulse.all, section),
     };
-    for (const tracked of yield* trackBeats(pulse.all, clock)) {
-      const beats = yield* leaveOffBeat(tracked, pulse, spectra);
+    const runs: number[][] = [];
+    for (const beats of yield* trackBeats(pulse.all, clock))
+      runs.push(...(yield* leaveOffBeat(beats, pulse, spectra)));
+    for (const beats of runs) {
       whole = splice(whole, { beats, downbeats: yield* findDownbeats(beats, spectra) }, pulse.all);
       const frames = beats[beats.length - 1] - beats[0];
       if (frames > longest.frames) longest = { frames, beats: beats.length - 1 };

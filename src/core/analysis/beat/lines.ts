@@ -8,16 +8,16 @@ const FURTHEST_MOVE_MS = 1000;
 // The reading of the notes with the least cost wins. One wrong time is likelier than one wrong count,
 // and that is likelier than two wrong times.
 const WRONG_TIME = 3;
-const WRONG_COUNTS = 4;
+const WRONG_COUNTS = 3.5;
 const LONG_INTRO = 1;
 const OUT_OF_ORDER = 1;
-const MID_BAR = 0.1;
-const WEAK_BEAT = 0.3;
+const MID_BAR = 0.2;
+const WEAK_BEAT = 0.35;
 
 /** Notes may count at twice or half the tempo found, and may round their times or drop the fraction. */
 const HABITS = [1, 2, 0.5].flatMap((beatsPerCount) => [
   { beatsPerCount, droppedMs: 0, cost: 0 },
-  { beatsPerCount, droppedMs: 500, cost: 0.15 },
+  { beatsPerCount, droppedMs: 500, cost: 0.22 },
 ]);
 
 type TimedLine = Pick<ChoreoLine, 'startMs' | 'resyncMs' | 'counts'>;

@@ -1,29 +1,46 @@
-import { sumOf } from '../../../utils/numbers';
+import { clamp } from '../../../utils/numbers';
 import type { Steps } from '../steps';
 import type { Pulse } from './pulse';
-import { meanOf, valueAt } from './series';
+import { meanOf, steadiestPath, stretchesOf, valueAt } from './series';
 import { measure, timbresOf, upperEntry } from './timbre';
 
-/** A product, so that each cue votes by its ratio and needs no scale. */
-function* weightOf(frames: number[], pulse: Pulse, spectra: Float32Array): Steps<number> {
+const BEATS_PER_VOTE = 8;
+/** In votes: more than a 16-bar intro of nothing but off-beats could cast, fewer than a second song. */
+const CHANGE_COST = 10;
+
+function* cuesAt(frames: number[], pulse: Pulse, spectra: Float32Array): Steps<Float32Array[]> {
   const entries = yield* measure(yield* timbresOf(frames, spectra), upperEntry);
-  let weight = yield* meanOf(entries.map((entry) => entry * entry));
+  const cues = [entries.map((entry) => entry * entry)];
   for (const onsets of [pulse.all, pulse.middle]) {
-    let strength = 0;
-    for (const nearby of [-1, 0, 1]) {
-      strength += sumOf(frames, (frame) => valueAt(onsets, frame + nearby));
-      yield;
-    }
-    weight *= strength / frames.length;
+    const around = (frame: number) =>
+      valueAt(onsets, frame - 1) + valueAt(onsets, frame) + valueAt(onsets, frame + 1);
+    cues.push(Float32Array.from(frames, around));
+    yield;
   }
-  return weight;
+  return cues;
 }
 
-/** The beats as they are, or the points halfway between them if that is where drums and notes begin. */
-export function* leaveOffBeat(beats: number[], pulse: Pulse, spectra: Float32Array): Steps<number[]> {
-  if (beats.length < 3) return beats;
+/** The beats, or the points halfway between them wherever that is where drums and notes begin. */
+export function* leaveOffBeat(beats: number[], pulse: Pulse, spectra: Float32Array): Steps<number[][]> {
+  if (beats.length < 3) return [beats];
   const halfway = beats.slice(1).map((frame, index) => (beats[index] + frame) / 2);
-  return (yield* weightOf(halfway, pulse, spectra)) > (yield* weightOf(beats, pulse, spectra))
-    ? halfway
-    : beats;
+  const on = yield* cuesAt(beats, pulse, spectra);
+  const off = yield* cuesAt(halfway, pulse, spectra);
+
+  const votes = new Float32Array(Math.ceil(halfway.length / BEATS_PER_VOTE));
+  for (let cue = 0; cue < on.length; cue++) {
+    const usual = (((yield* meanOf(on[cue])) + (yield* meanOf(off[cue]))) / 2) * BEATS_PER_VOTE;
+    if (usual === 0) continue;
+    off[cue].forEach(
+      (value, beat) => (votes[Math.floor(beat / BEATS_PER_VOTE)] += (value - on[cue][beat]) / usual),
+    );
+  }
+  const evidence = Array.from(votes, (vote) => Float32Array.of(0, clamp(vote, -1, 1)));
+  const isOff = yield* steadiestPath(evidence, () => CHANGE_COST);
+  return stretchesOf(isOff).map(({ start, end }) =>
+    (isOff[start] ? halfway : beats).slice(
+      Math.max(0, start - 1) * BEATS_PER_VOTE,
+      (end + 1) * BEATS_PER_VOTE,
+    ),
+  );
 }

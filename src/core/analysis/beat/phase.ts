@@ -1,7 +1,7 @@
 import { clamp } from '../../../utils/numbers';
 import type { Steps } from '../steps';
 import { BEATS_PER_FOLD, fold, PHASES, type Clock } from './fold';
-import { indexOfLargest } from './series';
+import { indexOfLargest, stretchesOf } from './series';
 
 /** Costs are in the unit of `fitOf`, where a clear bar on the beat earns about 2. */
 interface Freedom {
@@ -107,14 +107,8 @@ export function* trackBeats(pulse: Float32Array, clock: Clock): Steps<number[][]
     if (free.total > path.total * WANDER_GAIN) path = free;
   }
 
-  const { phases } = path;
-  const runs: number[][] = [];
-  for (let start = 0, end = 1; end <= phases.length; end++) {
-    const shift = Math.abs(phases[end] - phases[end - 1]);
-    if (end < phases.length && Math.min(shift, PHASES - shift) <= path.drift + 1) continue;
-    runs.push(beatsOf(phases.slice(start, end), start, clock));
-    start = end;
-    yield;
-  }
-  return runs;
+  const { phases, drift } = path;
+  const goesOn = (before: number, after: number) =>
+    Math.min(Math.abs(after - before), PHASES - Math.abs(after - before)) <= drift + 1;
+  return stretchesOf(phases, goesOn).map(({ start, end }) => beatsOf(phases.slice(start, end), start, clock));
 }

@@ -83,3 +83,14 @@ export function* steadiestPath(
   }
   return path.reverse();
 }
+
+/** Splits a path wherever a state does not go on from the one before. */
+export function stretchesOf(path: number[], goesOn = (before: number, after: number) => before === after) {
+  const stretches: { start: number; end: number }[] = [];
+  for (let start = 0, end = 1; end <= path.length; end++) {
+    if (end < path.length && goesOn(path[end - 1], path[end])) continue;
+    stretches.push({ start, end });
+    start = end;
+  }
+  return stretches;
+}

@@ -3,7 +3,7 @@ import { createFft } from '../fft';
 import type { Steps } from '../steps';
 import { FRAME_RATE } from './onsets';
 import type { Pulse } from './pulse';
-import { steadiestPath, valueAt } from './series';
+import { steadiestPath, stretchesOf, valueAt } from './series';
 
 const FFT_SIZE = 1024;
 const LAGS = 320;
@@ -77,24 +77,16 @@ export function* findSections(pulse: Pulse): Steps<Section[]> {
   }
   const path = yield* steadiestPath(evidence, changeCost);
 
-  const sections: Section[] = [];
-  for (let start = 0, end = 1; end <= path.length; end++) {
+  return stretchesOf(path).flatMap(({ start, end }) => {
     const tempo = path[start];
-    if (path[end] === tempo) continue;
     const own = correlations.slice(start, end);
     const clarity = sumOf(evidence.slice(start, end), (scores) => scores[tempo]) / own.length;
-    globalThis.dbg?.push(
-      `[${(start * 4.096) | 0}s ${(3750 / PERIODS[tempo]).toFixed(1)} c${clarity.toFixed(3)}]`,
-    );
-    if (clarity > LEAST_CLARITY + CHANCE_CLARITY / Math.sqrt(own.length)) {
-      sections.push({
-        from: start * HOP,
-        to: Math.min(end * HOP, pulse.all.length),
-        period: PERIODS[tempo],
-        likeness: (lag) => sumOf(own, (lags) => valueAt(lags, lag)) / own.length,
-      });
-    }
-    start = end;
-  }
-  return sections;
+    if (clarity < LEAST_CLARITY + CHANCE_CLARITY / Math.sqrt(own.length)) return [];
+    return {
+      from: start * HOP,
+      to: Math.min(end * HOP, pulse.all.length),
+      period: PERIODS[tempo],
+      likeness: (lag: number) => sumOf(own, (lags) => valueAt(lags, lag)) / own.length,
+    };
+  });
 }

@@ -48,7 +48,7 @@ test.each([
 test.each([0.125, 0.25, 0.3125])(
   'finds the beat again when a song of the same tempo starts %d s late',
   (gap) => {
-    const song = play({ bpm: 120, bars: 24, style: STYLES.offBeatBass });
+    const song = play({ bpm: 120, bars: 32, style: STYLES.offBeatBass });
     expectToFollow(join(song, silence(gap), song), 4);
   },
 );

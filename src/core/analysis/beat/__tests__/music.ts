@@ -1,23 +1,24 @@
 import { SAMPLE_RATE } from '../../../../types/media';
 
+// Looking up a global is slow inside Jest.
+const { exp, PI, round, sin } = Math;
+
 export function createNoise(seed = 1) {
   return () => (seed = (seed * 48271) % 2147483647) / 1073741823.5 - 1;
 }
 
-const tone = (hertz, time) => Math.sin(2 * Math.PI * hertz * time);
+const tone = (hertz, time) => sin(2 * PI * hertz * time);
 const chord = (root, time) => (tone(root * 4, time) + tone(root * 5, time) + tone(root * 6, time)) / 3;
 const ROOTS = [55, 73.4, 65.4, 82.4];
 const NOTE_SEC = 0.3;
 
 const VOICES = {
   kick: (time, _root, noise) =>
-    0.5 * Math.exp(-time * 18) * tone(1, 50 * time + 4 * (1 - Math.exp(-time * 50))) +
-    0.1 * Math.exp(-time * 200) * noise(),
-  snare: (time, _root, noise) => Math.exp(-time * 25) * (0.2 * noise() + 0.15 * tone(190, time)),
-  hat: (time, _root, noise) =>
-    0.05 * Math.exp(-time * 60) * (0.4 * noise() + tone(3300, time) * tone(410, time)),
-  bass: (time, root) => 0.25 * Math.exp(-time * 14) * (tone(root, time) + tone(root * 2, time) / 2),
-  keys: (time, root) => 0.2 * Math.exp(-time * 14) * chord(root, time),
+    0.5 * exp(-time * 18) * tone(1, 50 * time + 4 * (1 - exp(-time * 50))) + 0.1 * exp(-time * 200) * noise(),
+  snare: (time, _root, noise) => exp(-time * 25) * (0.2 * noise() + 0.15 * tone(190, time)),
+  hat: (time, _root, noise) => 0.05 * exp(-time * 60) * (0.4 * noise() + tone(3300, time) * tone(410, time)),
+  bass: (time, root) => 0.25 * exp(-time * 14) * (tone(root, time) + tone(root * 2, time) / 2),
+  keys: (time, root) => 0.2 * exp(-time * 14) * chord(root, time),
 };
 
 /** Each voice's bar, in even steps. */
@@ -34,8 +35,8 @@ export const STYLES = {
 /** Drums over a held chord that changes each bar. `sway` bends the tempo by that share, over 16 bars. */
 export function play({ bpm, bars, style = STYLES.house, sway = 0, isResting = (_bar) => false }) {
   const noise = createNoise();
-  const secondsAt = (beat) => (60 / bpm) * (beat + ((sway * 64) / (2 * Math.PI)) * tone(1 / 64, beat));
-  const sampleAt = (beat) => Math.round(secondsAt(beat) * SAMPLE_RATE);
+  const secondsAt = (beat) => (60 / bpm) * (beat + ((sway * 64) / (2 * PI)) * tone(1 / 64, beat));
+  const sampleAt = (beat) => round(secondsAt(beat) * SAMPLE_RATE);
   const samples = new Float32Array(sampleAt(bars * 4));
   const add = (from, to, valueAt) => {
     for (let index = from; index < to; index++) samples[index] += valueAt((index - from) / SAMPLE_RATE);
