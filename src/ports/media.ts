@@ -10,7 +10,7 @@ export interface MediaDecoder {
    * `fromMs`, a gap in the stream reads as silence, and the last chunk ends at `toMs` or with the stream.
    */
   samples(path: string, request?: SoundRequest): AsyncIterable<Float32Array>;
-  /** One frame for each time, in order; null where the file has no picture. */
+  /** One frame for each time, in order; null where the file has no picture that this device can decode. */
   frames(path: string, request: FrameRequest): AsyncIterable<GreyFrame | null>;
 }
 

@@ -1,4 +1,31 @@
-import type { MediaPorts } from '../../../ports/media';
+import type { Input } from 'mediabunny';
 import type { FileStore } from '../../../ports/library';
+import type { MediaPorts } from '../../../ports/media';
+import { openMedia } from '../../../utils/media';
+import { undecodable } from '../../common/media/errors';
+import { readPicture } from './picture';
+import { readSound } from './sound';
 
-export const createMediaPorts = (_files: FileStore) => ({}) as MediaPorts;
+export function createMediaPorts(files: Pick<FileStore, 'open'>): MediaPorts {
+  async function* decode<T>(
+    path: string,
+    part: 'sound' | 'picture',
+    read: (input: Input) => AsyncIterable<T>,
+  ) {
+    const input = await openMedia(await files.open(path));
+    try {
+      yield* read(input);
+    } catch (error) {
+      throw undecodable(part, error);
+    } finally {
+      input.dispose();
+    }
+  }
+
+  return {
+    decoder: {
+      samples: (path, request = {}) => decode(path, 'sound', (input) => readSound(input, request)),
+      frames: (path, request) => decode(path, 'picture', (input) => readPicture(input, request)),
+    },
+  };
+}
