@@ -1,19 +1,65 @@
 import { createStore } from 'zustand/vanilla';
 import type { PreparationProgress } from '../../types/preparation';
-import type { Context } from '../context';
+import { messageOf, UserError } from '../../utils/errors';
+import { createJob, type Needs } from './job';
+import { prepare } from './prepare';
+import { createProgress, STARTING } from './progress';
 
-export function createPreparationService({ db }: Pick<Context, 'db'>) {
+export function createPreparationService(needs: Needs) {
+  const { db, files, notify, diagnostics, now } = needs;
+  const store = createStore<Record<string, PreparationProgress | undefined>>(() => ({}));
+  const running = new Map<string, { controller: AbortController; stopped: Promise<void> }>();
+
+  /** Another tab may be preparing the same release. A cancel does not wait for its turn. */
+  const inTurn = (releaseId: string, signal: AbortSignal, work: () => Promise<void>) =>
+    new Promise<void>((resolve, reject) => {
+      const giveUp = () => resolve();
+      signal.addEventListener('abort', giveUp);
+      files
+        .withLock(`preparing/${releaseId}`, 'exclusive', async () => {
+          signal.removeEventListener('abort', giveUp);
+          if (!signal.aborted) await work();
+        })
+        .then(resolve, reject);
+    });
+
+  async function run(releaseId: string, signal: AbortSignal) {
+    const show = (progress?: PreparationProgress) => store.setState({ [releaseId]: progress });
+    const job = createJob(needs, releaseId, signal, createProgress(show, now));
+    show(STARTING);
+    try {
+      await inTurn(releaseId, signal, () => prepare(job));
+      show();
+      if (job.unreadable.size === 0) return;
+      const detail = `This device could not decode ${[...job.unreadable].join(', ')}. The rest is ready.`;
+      notify({ tone: 'error', title: 'Part of the release was left out', detail });
+    } catch (error) {
+      if (signal.aborted) return show();
+      if (!(error instanceof UserError)) diagnostics.report(error);
+      show({ ...STARTING, ...store.getState()[releaseId], secondsLeft: null, error: messageOf(error) });
+    }
+  }
+
+  /** Joins the job if it is running. A failure is put in the store, not thrown. */
+  function start(releaseId: string): Promise<void> {
+    const job = running.get(releaseId);
+    if (job) return job.controller.signal.aborted ? job.stopped.then(() => start(releaseId)) : job.stopped;
+    if (db.tables.getState().releases.get(releaseId)?.prepared !== false) return Promise.resolve();
+    const controller = new AbortController();
+    const stopped = run(releaseId, controller.signal).finally(() => running.delete(releaseId));
+    running.set(releaseId, { controller, stopped });
+    return stopped;
+  }
+
   return {
     /** By release id. An entry is there while its job runs, and stays after a failure. */
-    store: createStore<Record<string, PreparationProgress | undefined>>(() => ({})),
-    /** Joins the job if it is running. A failure is put in the store, not thrown. */
-    start: (releaseId: string): Promise<void> =>
-      db.write((batch, tables) => {
-        const release = tables.releases.get(releaseId);
-        if (release) batch.put('releases', { ...release, prepared: true });
-      }),
+    store,
+    start,
     /** Resolves once the job has stopped. Finished steps are kept. */
-    async cancel(_releaseId: string): Promise<void> {},
+    async cancel(releaseId: string): Promise<void> {
+      running.get(releaseId)?.controller.abort();
+      await running.get(releaseId)?.stopped;
+    },
   };
 }
 

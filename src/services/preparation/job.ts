@@ -1,0 +1,62 @@
+import { releaseFolder } from '../../core/release/identity';
+import { UserError } from '../../utils/errors';
+import { DiskFullError } from '../../utils/transfer';
+import type { ClassService } from '../class';
+import type { Context } from '../context';
+import type { Diagnostics } from '../diagnostics';
+import type { LibraryService } from '../library';
+import type { ReleaseService } from '../releases';
+import { createPacer } from './pacer';
+import type { Progress } from './progress';
+import { savedSteps } from './savedSteps';
+
+export interface Needs extends Pick<Context, 'db' | 'files' | 'decoder' | 'notify' | 'now'> {
+  library: Pick<LibraryService, 'addFile' | 'removeTracks'>;
+  releases: Pick<ReleaseService, 'update'>;
+  liveClass: Pick<ClassService, 'isRunning' | 'whenIdle'>;
+  diagnostics: Pick<Diagnostics, 'report'>;
+}
+
+/** What every step of one release's preparation works with. */
+export function createJob(needs: Needs, releaseId: string, signal: AbortSignal, progress: Progress) {
+  const scratchFolder = `${releaseFolder(releaseId)}/scratch`;
+  const unreadable = new Set<string>();
+
+  /**
+   * Gives null, and notes the name, when a file cannot be read. It tries twice, since a phone takes the decoder
+   * away from an app that goes to the background.
+   */
+  async function attempt<Result>(
+    name: string,
+    work: () => Promise<Result>,
+    tries = 2,
+  ): Promise<Result | null> {
+    try {
+      return await work();
+    } catch (error) {
+      if (signal.aborted || error instanceof DiskFullError) throw error;
+      if (tries > 1) return attempt(name, work, tries - 1);
+      if (!(error instanceof UserError)) needs.diagnostics.report(error);
+      unreadable.add(name);
+      return null;
+    }
+  }
+
+  return {
+    ...needs,
+    ...createPacer(needs.liveClass, signal, progress.showWaiting),
+    releaseId,
+    signal,
+    progress,
+    attempt,
+    unreadable,
+    /** Emptied when the release is prepared. */
+    scratchFolder,
+    scratch: savedSteps(needs.files, scratchFolder),
+    saved: savedSteps(needs.files, `${releaseFolder(releaseId)}/steps`),
+    /** Steps that are deleted along with a video or a long audio file. */
+    savedWith: (uri: string) => savedSteps(needs.files, `${uri}.steps`),
+  };
+}
+
+export type Job = ReturnType<typeof createJob>;

@@ -1,0 +1,48 @@
+import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
+import type { Steps } from '../../core/analysis/steps';
+import { throwIfAborted } from '../../utils/transfer';
+import type { ClassService } from '../class';
+
+const SLICE_MS = 10;
+
+/** React's scheduler, because a timer waits a whole frame on a phone and a whole second in a hidden tab. */
+const letOthersRun = () =>
+  new Promise<void>((resolve) => unstable_scheduleCallback(unstable_LowPriority, () => resolve()));
+
+/** Cuts long work into slices, between which the screen is served, a class is waited for and a cancel is obeyed. */
+export function createPacer(
+  liveClass: Pick<ClassService, 'isRunning' | 'whenIdle'>,
+  signal: AbortSignal,
+  showWaiting: (waiting: boolean) => void,
+) {
+  let sliceEnd = 0;
+
+  async function endSlice() {
+    await letOthersRun();
+    if (liveClass.isRunning()) {
+      showWaiting(true);
+      await liveClass.whenIdle(signal);
+      showWaiting(false);
+    }
+    throwIfAborted(signal);
+    sliceEnd = performance.now() + SLICE_MS;
+  }
+
+  const isDue = () => performance.now() >= sliceEnd || signal.aborted;
+
+  return {
+    /** For loops that await things which may all be ready at once. */
+    async pause(): Promise<void> {
+      if (isDue() || liveClass.isRunning()) await endSlice();
+    },
+    async run<Result>(steps: Steps<Result>): Promise<Result> {
+      for (;;) {
+        if (isDue()) await endSlice();
+        const step = steps.next();
+        if (step.done) return step.value;
+      }
+    },
+  };
+}
+
+export type Pacer = ReturnType<typeof createPacer>;

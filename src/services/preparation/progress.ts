@@ -1,0 +1,70 @@
+import type { PreparationProgress, PreparationStage } from '../../types/preparation';
+import { clamp, sumOf } from '../../utils/numbers';
+
+const SHOW_EVERY_MS = 150;
+/** Saved steps fly past at the start, and say nothing of the pace. */
+const SETTLING_MS = 1000;
+const ENOUGH_TO_TELL_MS = 1500;
+
+export const STARTING: PreparationProgress = {
+  stage: 'beat',
+  fraction: 0,
+  secondsLeft: null,
+  waitingForClass: false,
+  error: null,
+};
+
+/** Takes how far one stage has come, from 0 to 1. */
+export type Report = (fraction: number) => void;
+
+export function createProgress(show: (progress: PreparationProgress) => void, now: () => number) {
+  let state = STARTING;
+  let shownAt = 0;
+  let paceFrom = { at: now() + SETTLING_MS, fraction: 0 };
+  let stages: { stage: PreparationStage; cost: number; done: number }[] = [];
+
+  function advance(stage: PreparationStage) {
+    const at = now();
+    const share = sumOf(stages, ({ cost, done }) => cost * done) / (sumOf(stages, ({ cost }) => cost) || 1);
+    const fraction = Math.max(state.fraction, share);
+    if (at <= paceFrom.at) paceFrom.fraction = fraction;
+    if (stage === state.stage && at - shownAt < SHOW_EVERY_MS) return;
+
+    const pace = (fraction - paceFrom.fraction) / (at - paceFrom.at);
+    const canTell = at - paceFrom.at >= ENOUGH_TO_TELL_MS && pace > 0;
+    shownAt = at;
+    show(
+      (state = {
+        ...state,
+        stage,
+        fraction,
+        secondsLeft: canTell ? Math.ceil((1 - fraction) / pace / 1000) : null,
+      }),
+    );
+  }
+
+  return {
+    /** Sets what each stage is expected to cost, in any one unit. */
+    plan(costs: Partial<Record<PreparationStage, number>>) {
+      stages = Object.entries(costs).map(([stage, cost]) => ({
+        stage: stage as PreparationStage,
+        cost,
+        done: 0,
+      }));
+    },
+    /** For the part of a stage between two of its fractions. */
+    of:
+      (stage: PreparationStage, from = 0, to = 1): Report =>
+      (fraction) => {
+        const planned = stages.find((each) => each.stage === stage);
+        if (planned) planned.done = Math.max(planned.done, from + (to - from) * clamp(fraction, 0, 1));
+        advance(stage);
+      },
+    showWaiting(waitingForClass: boolean) {
+      paceFrom = { at: now(), fraction: state.fraction };
+      show((state = { ...state, waitingForClass, secondsLeft: null }));
+    },
+  };
+}
+
+export type Progress = ReturnType<typeof createProgress>;

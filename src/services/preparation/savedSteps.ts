@@ -1,0 +1,40 @@
+import type { Sound } from '../../core/analysis/sound';
+import type { FileStore } from '../../ports/library';
+import { derivedId } from '../../utils/ids';
+
+/** Raise it when the analysis changes, so that older results are not taken for its own. */
+const VERSION = 1;
+
+/** A step's name and everything that its result depends on. */
+type Inputs = [name: string, ...values: (string | number)[]];
+
+/** Keeps each step's result in a file named after its inputs. A file is whole or absent, and so is a step. */
+export function savedSteps(files: FileStore, folder: string) {
+  const pathOf = (inputs: Inputs) => `${folder}/${inputs[0]}-${derivedId(VERSION, ...inputs)}`;
+
+  async function bytes(inputs: Inputs, make: () => Promise<Uint8Array>): Promise<Uint8Array> {
+    const path = pathOf(inputs);
+    if ((await files.sizeOf(path)) === null) {
+      const made = await make();
+      await files.write(path, made);
+      return made;
+    }
+    const source = await files.open(path);
+    try {
+      return await source.read(0, source.size);
+    } finally {
+      source.close();
+    }
+  }
+
+  return {
+    async json<Result>(inputs: Inputs, make: () => Promise<Result>): Promise<Result> {
+      const saved = await bytes(inputs, async () => new TextEncoder().encode(JSON.stringify(await make())));
+      return JSON.parse(new TextDecoder().decode(saved)) as Result;
+    },
+    async sound(inputs: Inputs, make: () => Promise<Sound>): Promise<Sound> {
+      const saved = await bytes(inputs, async () => new Uint8Array((await make()).buffer));
+      return new Int16Array(new Uint8Array(saved).buffer);
+    },
+  };
+}

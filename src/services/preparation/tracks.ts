@@ -1,0 +1,63 @@
+import { createBeatFinder, type BeatGrid } from '../../core/analysis/beat';
+import { createSoundMaker, joinSounds, type Sound } from '../../core/analysis/sound';
+import { SAMPLE_RATE, type SoundRequest } from '../../types/media';
+import type { Track } from '../../types/track';
+import { sumOf } from '../../utils/numbers';
+import type { Job } from './job';
+
+export async function decodeSound(
+  job: Job,
+  uri: string,
+  request?: SoundRequest,
+  onChunk?: (chunk: Float32Array, decodedMs: number) => void | Promise<void>,
+): Promise<Sound> {
+  const soundOf = createSoundMaker();
+  const pieces: Sound[] = [];
+  let samples = 0;
+  await job.pause();
+  for await (const chunk of job.decoder.samples(uri, request)) {
+    await job.pause();
+    pieces.push(soundOf(chunk));
+    samples += chunk.length;
+    await onChunk?.(chunk, (samples * 1000) / SAMPLE_RATE);
+  }
+  return joinSounds(pieces);
+}
+
+export const soundOfTrack = (job: Job, { fileUri }: Track, make = () => decodeSound(job, fileUri)) =>
+  job.scratch.sound(['sound', fileUri], make);
+
+/** Each track with the fractions of a stage between which it is worked on. */
+export function withShares(tracks: readonly Track[]): [track: Track, from: number, to: number][] {
+  const upTo = (count: number) => sumOf(tracks.slice(0, count), (track) => track.durationMs);
+  const total = upTo(tracks.length) || 1;
+  return tracks.map((track, index) => [track, upTo(index) / total, upTo(index + 1) / total]);
+}
+
+/** By library track. With `keepSound`, the one decoding also serves the search in the video. */
+export async function findBeats(job: Job, tracks: readonly Track[], keepSound: boolean) {
+  const grids = new Map<string, BeatGrid>();
+  for (const [track, from, to] of withShares(tracks)) {
+    const report = job.progress.of('beat', from, to);
+    const grid = await job.attempt(`“${track.title}”`, () =>
+      job.saved.json(['beat', track.fileUri], async () => {
+        const finder = createBeatFinder();
+        const sound = await decodeSound(job, track.fileUri, {}, (chunk, decodedMs) => {
+          report(decodedMs / track.durationMs);
+          return job.run(finder.push(chunk));
+        });
+        if (keepSound) await soundOfTrack(job, track, async () => sound);
+        return job.run(finder.finish());
+      }),
+    );
+    report(1);
+    if (!grid) continue;
+    grids.set(track.id, grid);
+    await job.db.write((batch, tables) => {
+      const stored = tables.tracks.get(track.id);
+      if (stored?.fileUri === track.fileUri && stored.bpm !== grid.bpm)
+        batch.put('tracks', { ...stored, bpm: grid.bpm });
+    });
+  }
+  return grids;
+}
