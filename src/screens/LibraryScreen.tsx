@@ -9,6 +9,7 @@ import { Page } from '../components/Page';
 import { useImportMusic } from '../hooks/useImportMusic';
 import { useServices, useTable } from '../hooks/useServices';
 import { useTrackSearch } from '../hooks/useTrackSearch';
+import { useWideLayout } from '../hooks/useWideLayout';
 import type { ScreenProps } from '../navigation/routes';
 import { counted } from '../utils/text';
 import { GuideLink } from './guide/GuideLink';
@@ -24,6 +25,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const tracks = useTable('tracks');
   const hasCloud = [...useTable('connections').values()].some(({ connected }) => connected);
   const importing = useStore(library.importReport, (report) => report?.state === 'running');
+  const wide = useWideLayout();
   const hasRefusals = useHasRefusals();
   const { selected, select, toggle } = useSelection();
   const [query, setQuery] = useState('');
@@ -88,23 +90,28 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       }
       fixed
     >
-      <SearchField
-        label="Search library"
-        placeholder="Title, artist or album"
-        value={query}
-        onChange={setQuery}
-      />
-      {missingCount > 0 && (
-        <Chips
-          label="Show"
-          options={[
-            { value: false, label: 'All' },
-            { value: true, label: `Missing (${missingCount})` },
-          ]}
-          value={onlyMissing}
-          onChange={setOnlyMissing}
-        />
-      )}
+      <View className={wide ? 'flex-row items-center gap-3' : 'gap-3'}>
+        <View className="grow">
+          {' '}
+          <SearchField
+            label="Search library"
+            placeholder="Title, artist or album"
+            value={query}
+            onChange={setQuery}
+          />
+        </View>{' '}
+        {missingCount > 0 && (
+          <Chips
+            label="Show"
+            options={[
+              { value: false, label: 'All' },
+              { value: true, label: `Missing (${missingCount})` },
+            ]}
+            value={onlyMissing}
+            onChange={setOnlyMissing}
+          />
+        )}
+      </View>{' '}
       <TrackList tracks={listed} query={query} selected={selected} onToggle={toggle} />
     </Page>
   );

@@ -30,20 +30,22 @@ export function Refusals() {
   if (!refusals?.length) return null;
   const groups = namesByMessage(refusals);
   return (
-    <Callout tone="trouble" text={`${counted(refusals.length, 'file')} could not be imported`}>
-      {groups.map(([message, names]) => (
-        <View key={message} className="gap-0.5">
-          <Txt className="font-bold">{names.slice(0, most).join('\n')}</Txt>
-          {names.length > most && <Txt>{`and ${names.length - most} more`}</Txt>}
-          <Txt look="detail">{message}</Txt>
+    <View className="pb-2">
+      <Callout tone="trouble" text={`${counted(refusals.length, 'file')} could not be imported`}>
+        {groups.map(([message, names]) => (
+          <View key={message} className="gap-0.5">
+            <Txt className="font-bold">{names.slice(0, most).join('\n')}</Txt>
+            {names.length > most && <Txt>{`and ${names.length - most} more`}</Txt>}
+            <Txt look="detail">{message}</Txt>
+          </View>
+        ))}
+        <View className="flex-row justify-end gap-2">
+          {groups.some(([, names]) => names.length > most) && (
+            <Button label="Show all" onPress={() => setMost(Infinity)} />
+          )}
+          {!importing && <Button label="Dismiss" onPress={library.dismissReport} />}
         </View>
-      ))}
-      <View className="flex-row justify-end gap-2">
-        {groups.some(([, names]) => names.length > most) && (
-          <Button label="Show all" onPress={() => setMost(Infinity)} />
-        )}
-        {!importing && <Button label="Dismiss" onPress={library.dismissReport} />}
-      </View>
-    </Callout>
+      </Callout>
+    </View>
   );
 }
