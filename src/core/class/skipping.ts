@@ -32,5 +32,5 @@ export function followOrder(session: Session, now: number): Session {
   const place = placeAt(session, now);
   if (isSounding(session) && timeLeftAt(session, now) < SAFE_EDIT_MS) return moveTo(session, place, now);
   const ahead = queueFrom(order, { ...place, positionMs: items[at].offsetMs });
-  return { ...session, items: [...items.slice(0, at + 1), ...(part === 'stop' ? [] : ahead.slice(1))] };
+  return { ...session, items: [...items.slice(0, at + 1), ...ahead.slice(1)] };
 }

@@ -42,6 +42,8 @@ export function timelineFrom({
   const tracks = order
     .map((track, at) => ({ ...track, index: at }))
     .filter((track) => track.index === index || (track.index > index && !track.skipped));
+  // A class can be held in a stop where its plan has none.
+  if (part === 'stop') tracks[0].gap = { kind: 'stop', durationMs: 0 };
   return withGaps(tracks, (track) => track.gap).slice(part === 'track' ? 0 : 1);
 }
 

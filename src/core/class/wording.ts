@@ -1,4 +1,4 @@
-import type { ClassSnapshot, ClassState, ClassTrack, Gap, InterruptionReason } from '../../types/class';
+import type { ClassSnapshot, ClassState, ClassTrack, InterruptionReason } from '../../types/class';
 import { timeOfDayText } from '../../utils/time';
 import { classEndAt, featuredTrack, isSounding, nextTrack, positionAt } from './snapshot';
 
@@ -30,9 +30,6 @@ export const INTERRUPTION_TITLES: Record<InterruptionReason, string> = {
   'output-lost': 'Speaker disconnected',
   'player-lost': 'The sound could not start',
 };
-
-export const gapText = (gap: Gap): string =>
-  gap.kind === 'stop' ? 'Stop' : `${gap.durationMs / 1000} s break`;
 
 const withEquipment = ({ title, equipment }: ClassTrack) => (equipment ? `${title} · ${equipment}` : title);
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Txt } from '../../components/Txt';
 import { gapAhead, nextTrack } from '../../core/class/snapshot';
-import { gapText } from '../../core/class/wording';
+import { gapText } from '../../core/playlist/summary';
 import { lengthText } from '../../utils/time';
 import { Equipment } from './Equipment';
 import type { StudioProps } from './useStudioLayout';

@@ -29,9 +29,12 @@ export async function readyPlan(
       return found ? track : { ...track, skipped: 'missing' as const };
     }),
   );
+  const failures: unknown[] = [];
   for (const [path, sound] of gapSoundsOf(order)) {
     if (await locate(path)) continue;
-    await files.write(path, renderGap(sound)).then(() => locate(path), onGapFailure);
+    await files.write(path, renderGap(sound)).catch((error) => failures.push(error));
+    await locate(path);
   }
+  if (failures.length > 0) onGapFailure(failures[0]);
   return { plan: { ...plan, order }, uris };
 }

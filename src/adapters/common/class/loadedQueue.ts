@@ -74,14 +74,19 @@ export function loadQueue(
     if (event.didJustFinish) report({ type: 'queue-finished', item: event.currentIndex });
   });
 
+  function settleSeek(hasLanded: boolean) {
+    if (stage === 'over') return;
+    // When iOS drops a bad first item, the seek lands in the one after it.
+    if (!hasLanded || playlist.currentStatus.currentIndex > 0)
+      return report({ type: 'item-failed', item: 0 });
+    stage = 'ready';
+    if (watchdog) start();
+  }
+
   if (stage === 'seeking') {
     playlist.seekTo(startMs / 1000).then(
-      () => {
-        if (stage === 'over') return;
-        stage = 'ready';
-        if (watchdog) start();
-      },
-      () => report({ type: 'item-failed', item: 0 }),
+      () => settleSeek(true),
+      () => settleSeek(false),
     );
   }
 

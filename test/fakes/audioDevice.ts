@@ -1,0 +1,131 @@
+import { createFakePlaylist } from './audioPlaylist';
+
+const WAV_HEADER_BYTES = 44;
+const pathOf = (uri) => uri.replace('memory://', '');
+
+function readWav(bytes) {
+  const rate = new DataView(bytes.buffer).getUint32(24, true);
+  return { samples: new Int16Array(bytes.buffer, WAV_HEADER_BYTES), perMs: rate / 1000 };
+}
+
+/**
+ * A phone or browser with expo-audio and the class session module, and a record of every sound it made.
+ * Switches: `eventDelayMs`, `repeatsEvents` and `silentLoadFailure` here, `timersStopped` on the clock.
+ */
+export function createAudioDevice({ clock, files, platform, ...switches }) {
+  let listeners = {};
+  let attached = null;
+  let isClaimed = false;
+  let resumable = [];
+
+  const tell = (name, event, options) =>
+    device.deliver(() => listeners[name]?.forEach((on) => on(event)), options);
+
+  function takeSound(reason) {
+    if (platform === 'web') return device.playlists.forEach((playlist) => playlist.pause());
+    if (!isClaimed) return;
+    attached.pause();
+    tell('onInterruption', { reason }, { mayRepeat: true });
+  }
+
+  const device = {
+    clock,
+    platform,
+    eventDelayMs: 0,
+    repeatsEvents: false,
+    silentLoadFailure: false,
+    ...switches,
+    /** By path: `{ durationMs, failsAtMs }`. Any other file is read as a WAV. */
+    music: new Map(),
+    playlists: new Set(),
+    sounds: [],
+    card: null,
+    cardsShown: 0,
+    mode: null,
+    inCall: false,
+
+    audio: {
+      createAudioPlaylist: (options) => createFakePlaylist(device, options),
+      setAudioModeAsync: async (mode) => void (device.mode = mode),
+    },
+    session: {
+      attach: (playlist) => void (attached = playlist),
+      claim: () => !device.inCall && (isClaimed = true),
+      show(card) {
+        device.card = card;
+        device.cardsShown++;
+      },
+      end() {
+        device.card = null;
+        isClaimed = false;
+      },
+      addListener: (name, listener) => void (listeners[name] ??= []).push(listener),
+    },
+
+    deliver(run, { mayRepeat = false } = {}) {
+      clock.after(device.eventDelayMs, run);
+      if (mayRepeat && device.repeatsEvents) clock.after(device.eventDelayMs, run);
+    },
+    readAudio(uri) {
+      const bytes = files.contents.get(pathOf(uri));
+      if (!bytes?.length) return null;
+      if (device.music.has(pathOf(uri))) return device.music.get(pathOf(uri));
+      const { samples, perMs } = readWav(bytes);
+      return { durationMs: samples.length / perMs };
+    },
+    startSound({ uri, ...sound }) {
+      device.sounds.push({ ...sound, path: pathOf(uri), at: clock.now, until: Infinity });
+      return device.sounds.at(-1);
+    },
+    onItemFailed(playlist, uri) {
+      if (playlist === attached && !device.silentLoadFailure) tell('onItemFailed', { uri });
+    },
+
+    /** The file that is playing, and how far into it. */
+    hearing() {
+      const sound = device.sounds.at(-1);
+      if (sound?.until !== Infinity) return null;
+      return { path: sound.path, positionMs: sound.fromMs + clock.now - sound.at, volume: sound.volume() };
+    },
+    /** When each beep was heard, read from the samples that were played. */
+    beeps: () =>
+      device.sounds
+        .filter(({ path }) => !device.music.has(path))
+        .flatMap(({ path, fromMs, at, until }) => {
+          const { samples, perMs } = readWav(files.contents.get(path));
+          const onsets = [];
+          let lastLoud = -Infinity;
+          samples.forEach((sample, index) => {
+            if (Math.abs(sample) < 1000) return;
+            if (index - lastLoud > 100 * perMs) onsets.push(Math.floor(at + index / perMs - fromMs));
+            lastLoud = index;
+          });
+          return onsets.filter((time) => time >= at && time < Math.min(until, clock.now));
+        }),
+
+    remote: (command) => isClaimed && tell('onCommand', command),
+    remindWhileWaiting: () => tell('onWaiting', {}),
+    dropSpeaker: () => takeSound('output-lost'),
+    resetMediaServices: () => takeSound('reset'),
+    ring() {
+      device.inCall = true;
+      resumable = [...device.playlists].filter(
+        ({ isRegistered, currentStatus }) => isRegistered && currentStatus.playing,
+      );
+      takeSound('call');
+    },
+    hangUp() {
+      device.inCall = false;
+      // expo-audio resumes every playlist that it still knows of.
+      if (platform !== 'web') resumable.splice(0).forEach((playlist) => playlist.play());
+    },
+    killApp() {
+      device.playlists.forEach((playlist) => playlist.release());
+      device.session.end();
+      clock.cancelAll();
+      listeners = {};
+      device.mode = null;
+    },
+  };
+  return device;
+}

@@ -1,0 +1,152 @@
+import assert from 'node:assert/strict';
+
+export const LOAD_MS = 30;
+export const BROWSER_TRANSITION_MS = 100;
+
+/** expo-audio's playlist, with the quirks that its Swift, Kotlin and browser sources show. */
+export function createFakePlaylist(device, { sources, updateInterval }) {
+  const { clock, platform } = device;
+  const uris = [...sources];
+  const listeners = new Set();
+  let index = 0;
+  let positionMs = 0;
+  let file = null;
+  let stage = 'loading';
+  let wantsToPlay = false;
+  let sound = null;
+  let tasks = [];
+  let preloadedVolume = 1;
+
+  const positionNow = () => positionMs + (sound ? clock.now - sound.at : 0);
+  const later = (ms, run) => tasks.push(clock.after(ms, run));
+
+  function status() {
+    const common = { currentIndex: index, currentTime: positionNow() / 1000, didJustFinish: false };
+    const duration = (file?.durationMs ?? 0) / 1000;
+    // A browser attaches its handlers to a preloaded item too late to hear it load or fail.
+    if (platform === 'web' && index > 0 && stage !== 'failed') {
+      return { ...common, duration, playing: wantsToPlay, isLoaded: false, isBuffering: true };
+    }
+    const playing = platform === 'web' ? wantsToPlay : sound !== null;
+    return { ...common, duration, playing, isLoaded: stage === 'ready', isBuffering: stage === 'loading' };
+  }
+
+  function emit(extra) {
+    const event = { ...status(), ...extra };
+    device.deliver(() => listeners.forEach((listener) => listener(event)), { mayRepeat: true });
+  }
+
+  function quieten() {
+    if (!sound) return;
+    positionMs = positionNow();
+    sound.until = clock.now;
+    sound = null;
+    tasks.splice(0).forEach(clock.cancel);
+  }
+
+  function tick() {
+    tasks = tasks.filter(({ at }) => at >= clock.now);
+    later(updateInterval, tick);
+    emit();
+  }
+
+  function startIfAble() {
+    if (sound || !wantsToPlay || stage !== 'ready') return;
+    sound = device.startSound({ uri: uris[index], fromMs: positionMs, volume: () => playlist.volume });
+    const failsAtMs = Math.max(positionMs, file.failsAtMs ?? Infinity);
+    later(Math.min(failsAtMs, file.durationMs) - positionMs, failsAtMs < file.durationMs ? fail : finish);
+    tick();
+  }
+
+  function open() {
+    file = device.readAudio(uris[index]);
+    if (!file) return platform === 'web' && index > 0 ? undefined : fail();
+    stage = 'ready';
+    startIfAble();
+    emit();
+  }
+
+  function advance() {
+    index++;
+    positionMs = 0;
+    file = null;
+    stage = 'loading';
+    if (platform !== 'web') return open();
+    [playlist.volume, preloadedVolume] = [preloadedVolume, playlist.volume];
+    later(BROWSER_TRANSITION_MS, open);
+    emit();
+  }
+
+  function runOut() {
+    stage = 'ended';
+    if (platform === 'ios') [file, positionMs] = [null, 0];
+    if (platform === 'web') wantsToPlay = false;
+  }
+
+  function finish() {
+    quieten();
+    if (index < uris.length - 1) return advance();
+    emit({ didJustFinish: true, playing: false });
+    runOut();
+  }
+
+  function fail() {
+    quieten();
+    device.onItemFailed(playlist, uris[index]);
+    if (platform === 'ios') return index < uris.length - 1 ? advance() : runOut();
+    stage = 'failed';
+    wantsToPlay = false;
+    emit(platform === 'android' && { error: { message: 'Source error', code: 2000 } });
+  }
+
+  const whileHeld =
+    (method) =>
+    (...args) => {
+      assert(device.playlists.has(playlist), 'A released playlist was used');
+      return method(...args);
+    };
+
+  const playlist = {
+    volume: 1,
+    isRegistered: true,
+    get currentStatus() {
+      return whileHeld(status)();
+    },
+    addListener(_name, listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+    play: whileHeld(() => {
+      if (platform === 'ios' && device.inCall) throw new Error('Session activation failed');
+      wantsToPlay = platform === 'web' || stage !== 'failed';
+      startIfAble();
+    }),
+    pause: whileHeld(() => {
+      wantsToPlay = false;
+      quieten();
+      emit();
+    }),
+    seekTo: whileHeld((seconds) => {
+      assert(!sound, 'The start of the file was heard before the seek');
+      const landing = platform === 'ios' ? Math.floor(seconds * 40) * 25 : Math.round(seconds * 1000);
+      return new Promise((resolve) => clock.after(LOAD_MS + 5, () => resolve((positionMs = landing))));
+    }),
+    add: whileHeld(({ uri }) => void uris.push(uri)),
+    remove: whileHeld((at) => {
+      assert(at > index, 'Removing the current item or an earlier one restarts the track');
+      uris.splice(at, 1);
+    }),
+    destroy() {
+      playlist.isRegistered = false;
+      if (platform === 'web') playlist.release();
+    },
+    release() {
+      quieten();
+      tasks.forEach(clock.cancel);
+      device.playlists.delete(playlist);
+    },
+  };
+  device.playlists.add(playlist);
+  later(LOAD_MS, open);
+  return playlist;
+}

@@ -1,0 +1,98 @@
+// These judge the record of what the speaker played, not what the service says of itself.
+import assert from 'node:assert/strict';
+import { isSounding, positionAt } from '../../src/core/class/snapshot';
+import { gapAfter } from '../../src/core/class/timeline';
+
+const INTERRUPTIONS = ['call', 'lost output'];
+const STARTS = ['play', 'toggle', 'kill'];
+const MOVES = ['next', 'previous', 'seek', 'seek-by', 'jump'];
+const FILE_FAULTS = ['vanished file', 'damaged file'];
+const SKIP_WITHIN_MS = 2000;
+const RESUME_WITHIN_MS = 5000;
+const SLIP_MS = 300;
+
+const happened = (log, kinds, from = 0, to = Infinity) =>
+  log.filter(({ kind, at }) => kinds.includes(kind) && at >= from && at <= to);
+
+/** The snapshot tells the truth, and does not claim for long to be playing when nothing is. */
+export function checkMoment({ device, clock, snapshot }, log) {
+  const shown = snapshot();
+  const heard = device.hearing();
+  const last = device.sounds.at(-1);
+  assert(device.sounds.filter(({ until }) => until === Infinity).length <= 1, 'Two files play at once');
+  if (heard && clock.now - last.at > device.eventDelayMs) {
+    assert(isSounding(shown), `${heard.path} plays in state ${shown?.state}`);
+    if (!device.music.has(heard.path)) return;
+    assert.equal(
+      heard.path,
+      shown.part === 'track' && shown.order[shown.index].fileUri,
+      'The wrong track shows',
+    );
+    assert(Math.abs(heard.positionMs - positionAt(shown, clock.now)) <= SLIP_MS, 'The clock is wrong');
+  }
+  if (!heard && isSounding(shown)) {
+    const silentMs = clock.now - Math.max(last.until, log.at(-1)?.at ?? 0) - device.eventDelayMs;
+    const badFiles = Math.max(1, happened(log, FILE_FAULTS).length);
+    // A browser pauses its player without a word, and one that has yet to start is given longer.
+    const unstartedMs = device.platform === 'web' && happened(log, INTERRUPTIONS).length > 0 ? 5000 : 0;
+    assert(
+      silentMs <= SKIP_WITHIN_MS * badFiles + unstartedMs,
+      `Silent for ${silentMs} ms while ${shown.state}`,
+    );
+  }
+}
+
+export function checkSilenceAfterInterruptions({ sounds, eventDelayMs, platform }, log) {
+  // Until a browser's pause is noticed, the class counts as playing, so a move or a skip there also sounds.
+  const starts = platform === 'web' ? [...STARTS, ...MOVES, 'extend-break', 'leave-out', 'put-back'] : STARTS;
+  for (const { kind, at } of happened(log, INTERRUPTIONS)) {
+    // All that a browser does is pause what is playing. Between two files it leaves no trace.
+    if (platform === 'web' && !sounds.some(({ until }) => until === at)) continue;
+    const resumedAt = happened(log, starts, at - eventDelayMs)[0]?.at ?? Infinity;
+    const leak = sounds.find(
+      (sound) => Math.min(sound.until, resumedAt) > Math.max(sound.at, at + eventDelayMs),
+    );
+    assert(!leak, `${leak?.path} sounded after a ${kind} with no command`);
+  }
+}
+
+/** With no command to move, each stretch of music follows on from the one before, after the right gap. */
+export function checkOrder({ device, startedAt }, playlist, log) {
+  const { entries } = playlist;
+  const isFaulty = (index) =>
+    happened(log, FILE_FAULTS).some(({ track }) => track % entries.length === index);
+  const isExcused = (index) =>
+    isFaulty(index) || happened(log, ['leave-out']).some(({ command }) => command.index === index);
+  const music = device.sounds
+    .filter(({ path, at, until }) => device.music.has(path) && until > at)
+    .map((sound) => ({ ...sound, index: entries.findIndex(({ title }) => title === sound.path) }));
+
+  let before = { index: 0, fromMs: 0, at: startedAt, until: startedAt };
+  for (const sound of [...music, { index: entries.length, fromMs: 0, at: Infinity }]) {
+    const previous = before;
+    before = sound;
+    const between = (kinds) =>
+      happened(log, kinds, previous.until - device.eventDelayMs, sound.at).length > 0;
+    if (between(MOVES)) continue;
+
+    const entry = entries[previous.index];
+    const reachedMs = previous.fromMs + previous.until - previous.at;
+    const slipMs = between(['kill']) ? RESUME_WITHIN_MS : SLIP_MS + device.eventDelayMs;
+    const what = `${entry.title} at ${reachedMs} ms was followed by ${sound.path} at ${sound.fromMs} ms`;
+    if (sound.index === previous.index) {
+      assert(Math.abs(sound.fromMs - reachedMs) <= slipMs, what);
+    } else if (sound.index < previous.index) {
+      assert(between(['kill']) && reachedMs <= device.eventDelayMs, `Repeated: ${what}`);
+    } else {
+      assert(isFaulty(previous.index) || entry.durationMs - reachedMs <= SLIP_MS, `Cut short: ${what}`);
+      assert(sound.fromMs <= SLIP_MS, `Started late: ${what}`);
+      for (let index = previous.index + 1; index < sound.index; index++)
+        assert(isExcused(index), `Skipped: ${what}`);
+      if (sound.path && !isFaulty(previous.index)) {
+        const gap = gapAfter(entry, playlist);
+        assert(gap?.kind !== 'stop' || between(STARTS), `No stop: ${what}`);
+        assert(sound.at - previous.until >= (gap?.durationMs ?? 0) - SLIP_MS, `Short break: ${what}`);
+      }
+    }
+  }
+}

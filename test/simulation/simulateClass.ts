@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { classEndAt, isSounding } from '../../src/core/class/snapshot';
+import { BROWSER_TRANSITION_MS } from '../fakes/audioPlaylist';
+import { withClassRig } from '../support/classRig';
+import { checkMoment, checkOrder, checkSilenceAfterInterruptions } from './checks';
+import { scenarios } from './scenarios';
+
+const STEP_MS = 500;
+const LONGEST_CLASS_MS = 20 * 60_000;
+
+async function kill(rig, playlist) {
+  const hadBegun = rig.liveClass.isRunning();
+  await rig.kill(2000);
+  await rig.wait(3000);
+  assert.equal(rig.device.hearing(), null, 'It played by itself after a kill');
+  assert.equal(rig.liveClass.resumeOffer.getState() !== null, hadBegun, 'The offer to resume is wrong');
+  rig.device.hangUp();
+  // Either is refused when no file is left.
+  await (hadBegun ? rig.liveClass.resume() : rig.liveClass.cue(playlist.id)).catch((error) =>
+    assert.equal(error.problem, 'all-missing'),
+  );
+}
+
+function act(rig, playlist, { kind, command, isRemote, track, share }) {
+  const { device, files } = rig;
+  const { title, durationMs } = playlist.entries[track % playlist.entries.length];
+  const actions = {
+    call: () => (device.inCall ? device.hangUp() : device.ring()),
+    'lost output': device.dropSpeaker,
+    'vanished file': () => files.contents.delete(title),
+    'damaged file': () =>
+      device.music.set(
+        title,
+        share < 0.3 ? null : { durationMs, failsAtMs: Math.round(durationMs * (share - 0.3)) },
+      ),
+    kill: () => kill(rig, playlist),
+  };
+  if (!command) return actions[kind]();
+  return isRemote && device.platform !== 'web' ? device.remote(command) : rig.liveClass.send(command);
+}
+
+async function teach(rig, { lengths, rules, timersStopped, happenings }) {
+  const { clock, device } = rig;
+  const log = [];
+  const isOver = () => !rig.snapshot() || rig.snapshot().state === 'ended';
+  async function pass(ms) {
+    for (const end = clock.now + ms; clock.now < end && !isOver(); checkMoment(rig, log)) {
+      await rig.wait(Math.min(STEP_MS, end - clock.now));
+    }
+  }
+
+  clock.timersStopped = timersStopped && device.platform === 'android';
+  const playlist = await rig.startClass(lengths, rules);
+  let projectedEnd = classEndAt(rig.snapshot(), clock.now);
+  for (const happening of happenings) {
+    await pass(happening.afterMs);
+    if (isOver()) break;
+    const kind = happening.kind === 'call' && device.inCall ? 'call ended' : happening.kind;
+    await act(rig, playlist, happening);
+    log.push({ ...happening, kind, at: clock.now });
+  }
+
+  device.hangUp();
+  while (!isOver()) {
+    assert(clock.now - rig.startedAt < LONGEST_CLASS_MS, `Stuck in ${rig.snapshot().state}`);
+    if (!isSounding(rig.snapshot())) {
+      // A stop counts as nothing, so the end moves by as long as the music waited.
+      projectedEnd += clock.now - device.sounds.findLast(({ path }) => device.music.has(path))?.until;
+      log.push({ kind: 'play', at: clock.now });
+      await rig.liveClass.send({ type: 'play' });
+    }
+    await pass(STEP_MS);
+  }
+  await rig.wait(5000);
+
+  checkSilenceAfterInterruptions(device, log);
+  checkOrder(rig, playlist, log);
+  assert.deepEqual([device.hearing(), device.card, device.playlists.size], [null, null, 0], 'Not cleared up');
+  if (happenings.length > 0) return log;
+
+  const browserLagMs = device.platform === 'web' ? device.sounds.length * BROWSER_TRANSITION_MS : 0;
+  const lateMs = device.sounds.at(-1).until - projectedEnd;
+  assert(Math.abs(lateMs) <= 1000 + browserLagMs, `It ended ${lateMs} ms after the projected end`);
+  return [...log, { kind: 'undisturbed class' }];
+}
+
+/** Plays one seeded class and gives what happened in it. Throws if any check fails. */
+export async function simulateClass(seed) {
+  const [scenario] = fc.sample(scenarios, { seed, numRuns: 1, unbiased: true });
+  try {
+    return await withClassRig(scenario.device, (rig) => teach(rig, scenario));
+  } catch (error) {
+    throw new Error(`Class ${seed} on ${scenario.device.platform}: ${error.message}`, { cause: error });
+  }
+}

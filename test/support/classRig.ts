@@ -1,0 +1,106 @@
+import { createQueuePlayer } from '../../src/adapters/common/class/queuePlayer';
+import { createPhonePlayback } from '../../src/adapters/phone/class/playback';
+import { openDatabase } from '../../src/database';
+import { createClassService } from '../../src/services/class';
+import { openSettings } from '../../src/services/settings';
+import { createAudioDevice } from '../fakes/audioDevice';
+import { createClock } from '../fakes/clock';
+import { createMemoryFiles } from '../fakes/memoryFiles';
+import { createMemoryPreferences, createMemoryRecords } from '../fakes/memoryRecords';
+import { aPlaylist, aTrack } from './records';
+
+function playbackOn({ platform, audio, session }) {
+  if (platform !== 'web') return createPhonePlayback(audio, session, platform);
+  return {
+    player: createQueuePlayer({ open: audio.createAudioPlaylist, close: (playlist) => playlist.destroy() }),
+    audioSession: { ...session, claim: async () => null, whenFree: async () => {}, listen() {} },
+  };
+}
+
+/**
+ * Runs `job` with the shipped class service and adapter on a fake device, in virtual time.
+ * `options` are the device's platform and switches. Anything reported to diagnostics fails the job.
+ */
+export async function withClassRig(options, job) {
+  const clock = createClock();
+  const now = () => clock.now;
+  const files = createMemoryFiles();
+  const preferences = createMemoryPreferences();
+  const db = await openDatabase(createMemoryRecords(), now);
+  const device = createAudioDevice({ clock, files, platform: 'ios', ...options });
+  const errors = [];
+  const isGone = (trackId) => !files.contents.get(db.tables.getState().tracks.get(trackId)?.fileUri)?.length;
+
+  const rig = {
+    clock,
+    device,
+    files,
+    db,
+    preferences,
+    notices: [],
+    vibrations: [],
+    wait: clock.advance,
+    snapshot: () => rig.liveClass.store.getState(),
+
+    async launch() {
+      rig.settings = await openSettings(preferences);
+      rig.liveClass = createClassService({
+        ...playbackOn(device),
+        ...{ db, files, preferences, now, settings: rig.settings },
+        library: {
+          checkFiles: async (ids) => ids.filter((id) => db.tables.getState().tracks.has(id) && isGone(id)),
+        },
+        diagnostics: { report: (error) => errors.push(error) },
+        notify: (notice) => rig.notices.push(notice),
+        vibrate: () => rig.vibrations.push(clock.now),
+      });
+      await rig.wait(0);
+    },
+
+    async kill(forMs = 0) {
+      device.killApp();
+      await rig.wait(forMs);
+      await rig.launch();
+    },
+
+    /** `lengths` maps each title to its seconds, and `entries` adds fields by title. */
+    async addPlaylist(lengths, { entries = {}, ...fields } = {}) {
+      const tracks = Object.entries(lengths).map(([title, seconds]) =>
+        aTrack(title, { durationMs: Math.round(seconds * 1000), fileUri: title }),
+      );
+      const playlist = aPlaylist('Tue Pump', tracks, fields);
+      playlist.entries = playlist.entries.map((entry) => ({ ...entry, ...entries[entry.title] }));
+      for (const { fileUri, durationMs } of tracks) {
+        files.contents.set(fileUri, Uint8Array.of(1));
+        device.music.set(fileUri, { durationMs });
+      }
+      await db.write((batch) => {
+        tracks.forEach((track) => batch.put('tracks', track));
+        batch.put('playlists', playlist);
+      });
+      return playlist;
+    },
+
+    async startClass(lengths, fields) {
+      const playlist = await rig.addPlaylist(lengths, fields);
+      await rig.liveClass.cue(playlist.id);
+      await rig.wait(100);
+      rig.startedAt = clock.now;
+      await rig.liveClass.send({ type: 'play' });
+      return playlist;
+    },
+
+    /** The titles that have sounded, in order, each once however often it was paused. */
+    tracksHeard: () =>
+      device.sounds
+        .map(({ path }) => path)
+        .filter((path, index, paths) => device.music.has(path) && path !== paths[index - 1]),
+  };
+
+  return clock.during(async () => {
+    await rig.launch();
+    const result = await job(rig);
+    if (errors.length > 0) throw errors[0];
+    return result;
+  });
+}
