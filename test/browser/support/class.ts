@@ -11,7 +11,9 @@ export const watchAudio = (page) =>
     HTMLMediaElement.prototype.play = function () {
       this.addEventListener('playing', () => {
         if (sounded.some(({ element }) => element === this)) return;
-        sounded.push({ element: this, src: this.src, seconds: Math.round(this.duration), at: performance.now() });
+        const sound = { element: this, src: this.src, seconds: Math.round(this.duration), at: performance.now() };
+        sounded.push(sound);
+        this.addEventListener('ended', () => (sound.endedAt = performance.now()));
       });
       return play.call(this);
     };
