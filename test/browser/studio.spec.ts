@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { newLines, newReleaseTrack } from '../../src/core/release/create';
-import { button, expect, goTo, readRecords, seedRecords, test, text } from './support/app';
+import { button, expect, goTo, readRecords, seedRecords, test } from './support/app';
 import {
   classStatus,
   cueClass,
