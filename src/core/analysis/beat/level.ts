@@ -6,7 +6,7 @@ import type { Section } from './tempo';
 /** Half of a slower tempo than this is too slow to count a class to. */
 const SLOWEST_HALVED_BPM = 138;
 const BPM_PER_SUBDIVISION = 90;
-const EVEN = 0.95;
+const EVEN = 0.9;
 const SAME_TEMPO = 0.06;
 
 /**

@@ -1,7 +1,8 @@
 import type { ChoreoLine } from '../../../types/release';
 import { clamp } from '../../../utils/numbers';
-import type { BeatGrid } from '.';
 import { countsIn } from './counts';
+import type { BeatGrid } from './grid';
+import { createRuler } from './ruler';
 
 const FURTHEST_MOVE_MS = 1000;
 
@@ -11,13 +12,14 @@ const WRONG_TIME = 3;
 const WRONG_COUNTS = 3.5;
 const LONG_INTRO = 1;
 const OUT_OF_ORDER = 1;
+const WRONG_SECOND = 1;
 const MID_BAR = 0.2;
 const WEAK_BEAT = 0.35;
 
 /** Notes may count at twice or half the tempo found, and may round their times or drop the fraction. */
 const HABITS = [1, 2, 0.5].flatMap((beatsPerCount) => [
   { beatsPerCount, droppedMs: 0, cost: 0 },
-  { beatsPerCount, droppedMs: 500, cost: 0.22 },
+  { beatsPerCount, droppedMs: 500, cost: 0.3 },
 ]);
 
 type TimedLine = Pick<ChoreoLine, 'startMs' | 'resyncMs' | 'counts'>;
@@ -32,41 +34,12 @@ interface Reading {
 const cheapest = (readings: Reading[]) =>
   readings.reduce((best, next) => (next.cost < best.cost ? next : best));
 
-/** Beats by number. Past either end they go on at the same pace. */
-function createRuler({ beatsMs, downbeatsMs }: BeatGrid) {
-  const downbeats = new Set(downbeatsMs);
-  const lastGap = beatsMs.length - 2;
-  const timeOf = (beat: number) => {
-    const index = clamp(Math.floor(beat), 0, lastGap);
-    return beatsMs[index] + (beat - index) * (beatsMs[index + 1] - beatsMs[index]);
-  };
-  const beatAt = (ms: number) => {
-    let index = 0;
-    for (let stride = 1 << 16; stride > 0; stride >>= 1) {
-      if (index + stride <= lastGap && beatsMs[index + stride] <= ms) index += stride;
-    }
-    return index + (ms - beatsMs[index]) / (beatsMs[index + 1] - beatsMs[index]);
-  };
-  return {
-    timeOf,
-    /** Where the music has no beat, the time itself. */
-    beatsNear(ms: number) {
-      const first = Math.max(0, Math.ceil(beatAt(ms - FURTHEST_MOVE_MS)));
-      const last = Math.min(lastGap + 1, Math.floor(beatAt(ms + FURTHEST_MOVE_MS)));
-      return last < first
-        ? [beatAt(ms)]
-        : Array.from({ length: last - first + 1 }, (_, step) => first + step);
-    },
-    weaknessOf: (beat: number) =>
-      downbeats.has(beatsMs[beat]) ? 0 : downbeats.has(beatsMs[beat + 2]) ? MID_BAR : WEAK_BEAT,
-  };
-}
-
 /** Takes lines at their printed times. One that is over a second off keeps its time and gets `resyncMs`. */
 export function moveLinesToBeats<Line extends TimedLine>(lines: Line[], grid: BeatGrid): Line[] {
   if (grid.beatsMs.length < 2 || lines.length === 0) return lines;
-  const { timeOf, beatsNear, weaknessOf } = createRuler(grid);
-  const near = lines.map(({ startMs }) => beatsNear(startMs));
+  const { timeOf, beatsNear, startsBar } = createRuler(grid);
+  const weaknessOf = (beat: number) => (startsBar(beat) ? 0 : startsBar(beat + 2) ? MID_BAR : WEAK_BEAT);
+  const near = lines.map(({ startMs }) => beatsNear(startMs, FURTHEST_MOVE_MS));
   const counts = lines.map((line) => countsIn(line.counts) ?? 0);
   const isFar = (line: Line, beat: number) => Math.abs(timeOf(beat) - line.startMs) > FURTHEST_MOVE_MS;
 
@@ -86,7 +59,7 @@ export function moveLinesToBeats<Line extends TimedLine>(lines: Line[], grid: Be
 
       const next = Array.from(candidates, (beat) => {
         const halfSeconds = Math.abs(timeOf(beat) - line.startMs - habit.droppedMs) / 500;
-        const misfit = Math.min(WRONG_TIME, halfSeconds ** 2 / 4 + 2 * Math.max(0, halfSeconds - 1));
+        const misfit = halfSeconds ** 2 / 4 + clamp(8 * (halfSeconds - 1), 0, WRONG_SECOND);
         const own = weaknessOf(beat) + (isFar(line, beat) ? WRONG_TIME : misfit);
         const best: Reading = { beat, cost: Infinity };
         for (const previous of readings) {

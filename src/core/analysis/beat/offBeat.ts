@@ -1,7 +1,7 @@
 import { clamp } from '../../../utils/numbers';
 import type { Steps } from '../steps';
 import type { Pulse } from './pulse';
-import { meanOf, steadiestPath, stretchesOf, valueAt } from './series';
+import { meanOf, peakAt, steadiestPath, stretchesOf } from './series';
 import { measure, timbresOf, upperEntry } from './timbre';
 
 const BEATS_PER_VOTE = 8;
@@ -12,9 +12,7 @@ function* cuesAt(frames: number[], pulse: Pulse, spectra: Float32Array): Steps<F
   const entries = yield* measure(yield* timbresOf(frames, spectra), upperEntry);
   const cues = [entries.map((entry) => entry * entry)];
   for (const onsets of [pulse.all, pulse.middle]) {
-    const around = (frame: number) =>
-      valueAt(onsets, frame - 1) + valueAt(onsets, frame) + valueAt(onsets, frame + 1);
-    cues.push(Float32Array.from(frames, around));
+    cues.push(Float32Array.from(frames, (frame) => peakAt(onsets, frame)));
     yield;
   }
   return cues;

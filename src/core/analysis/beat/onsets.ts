@@ -54,7 +54,7 @@ export function createOnsetReader() {
     for (let band = 0, bin = 1; band < BAND_COUNT; band++) {
       let sum = power[bin++];
       for (const end = BAND_ENDS[band]; bin < end; bin++) sum += power[bin];
-      const level = sqrt(sqrt(sum));
+      const level = sqrt(sqrt(sum)) || 0;
       const change = level - loudness[band];
       loudness[band] = level;
       spectra[row + band] += level / FRAMES_PER_SPECTRUM;

@@ -19,6 +19,10 @@ export function valueAt(values: Float32Array, position: number): number {
   return before + (values[index + 1] - before) * (position - index);
 }
 
+/** A peak's area, which unlike its height is the same wherever between two entries it falls. */
+export const peakAt = (values: Float32Array, position: number): number =>
+  valueAt(values, position - 1) + valueAt(values, position) + valueAt(values, position + 1);
+
 /** Maps each value together with the mean of those within `reach` of it. */
 export function* mapWithMean(
   values: Float32Array,

@@ -3,7 +3,7 @@ import { createFft } from '../fft';
 import type { Steps } from '../steps';
 import { FRAME_RATE } from './onsets';
 import type { Pulse } from './pulse';
-import { steadiestPath, stretchesOf, valueAt } from './series';
+import { peakAt, steadiestPath, stretchesOf, valueAt } from './series';
 
 const FFT_SIZE = 1024;
 const LAGS = 320;
@@ -86,7 +86,7 @@ export function* findSections(pulse: Pulse): Steps<Section[]> {
       from: start * HOP,
       to: Math.min(end * HOP, pulse.all.length),
       period: PERIODS[tempo],
-      likeness: (lag: number) => sumOf(own, (lags) => valueAt(lags, lag)) / own.length,
+      likeness: (lag: number) => sumOf(own, (lags) => peakAt(lags, lag)) / own.length,
     };
   });
 }
