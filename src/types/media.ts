@@ -23,8 +23,6 @@ export interface FrameRequest {
   /** The crop is stretched to this many pixels. */
   width: number;
   height: number;
-  /** Takes the key frame at or before each time, which is many times quicker. */
-  keyFramesOnly?: boolean;
 }
 
 export interface GreyFrame {

@@ -1,19 +1,8 @@
-import type { Input, InputVideoTrack } from 'mediabunny';
+import type { Input } from 'mediabunny';
 import type { FrameRequest, GreyFrame } from '../../../types/media';
 
 /** Keeps a time that is exactly a frame's from rounding down to the frame before. */
 const HAIR_SEC = 1e-6;
-
-async function* secondsOf(track: InputVideoTrack, { timesMs, keyFramesOnly }: FrameRequest) {
-  const { EncodedPacketSink } = await import('mediabunny');
-  const packets = new EncodedPacketSink(track);
-  const first = await track.getFirstTimestamp();
-  for (const timeMs of timesMs) {
-    const seconds = Math.max(first, timeMs / 1000 + HAIR_SEC);
-    const key = keyFramesOnly ? await packets.getKeyPacket(seconds, { metadataOnly: true }) : null;
-    yield key?.timestamp ?? seconds;
-  }
-}
 
 function greyOf({ data }: ImageData): Uint8Array {
   const pixels = new Uint8Array(data.length / 4);
@@ -29,10 +18,12 @@ export async function* readPicture(input: Input, request: FrameRequest): AsyncGe
   const track = await input.getPrimaryVideoTrack();
   if (!track || !(await track.canDecode())) return yield* request.timesMs.map(() => null);
 
+  const first = await track.getFirstTimestamp();
+  const times = request.timesMs.map((timeMs) => Math.max(first, timeMs / 1000 + HAIR_SEC));
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;
   // The default samples a few pixels instead of averaging them, which loses thin strokes.
   context.imageSmoothingQuality = 'high';
-  for await (const frame of new VideoSampleSink(track).samplesAtTimestamps(secondsOf(track, request))) {
+  for await (const frame of new VideoSampleSink(track).samplesAtTimestamps(times)) {
     if (!frame) {
       yield null;
       continue;

@@ -1,4 +1,8 @@
-import type { MediaPorts } from '../../../ports/media';
+import { mediaDecoder } from '../../../../native/media-decoder';
 import type { FileStore } from '../../../ports/library';
+import type { MediaPorts } from '../../../ports/media';
+import { createPhoneDecoder } from './decoder';
 
-export const createMediaPorts = (_files: FileStore) => ({}) as MediaPorts;
+export const createMediaPorts = (files: FileStore): MediaPorts => ({
+  decoder: createPhoneDecoder(mediaDecoder, files),
+});
