@@ -13,6 +13,13 @@ export interface TextRun {
   y: number;
   width: number;
   size: number;
+  /** Equal for runs in the same typeface and weight. */
+  font: string;
 }
 
-export type PdfText = { pages: TextRun[][] } | { problem: 'locked' | 'damaged' | 'too-long' };
+export interface PdfPage {
+  width: number;
+  runs: TextRun[];
+}
+
+export type PdfText = { pages: PdfPage[] } | { problem: 'locked' | 'damaged' | 'too-long' };

@@ -1,0 +1,41 @@
+import { Paths } from 'expo-file-system';
+import { View } from 'react-native';
+import { listContents, unzip } from 'react-native-zip-archive';
+import { useStore } from 'zustand';
+import type { FileStore } from '../../../ports/library';
+import type { ReleasePorts } from '../../../ports/release';
+import { createPhoneArchives } from './archive';
+import { createPdfJobs } from './pdfJobs';
+import PdfWebView from './PdfWebView';
+
+/** A web view with no size at all may never load. */
+const OUT_OF_SIGHT = {
+  position: 'absolute',
+  width: 1,
+  height: 1,
+  opacity: 0,
+  pointerEvents: 'none',
+} as const;
+
+export function createReleasePorts(files: FileStore): ReleasePorts {
+  const jobs = createPdfJobs();
+  function PdfHost() {
+    const job = useStore(jobs.current);
+    if (!job) return null;
+    const { id, ...props } = job;
+    return (
+      <View aria-hidden style={OUT_OF_SIGHT}>
+        <PdfWebView key={id} {...props} dom={{ scrollEnabled: false }} />
+      </View>
+    );
+  }
+  return {
+    openArchive: createPhoneArchives(files, {
+      listContents,
+      unzip,
+      freeBytes: () => Paths.availableDiskSpace,
+    }),
+    readPdf: jobs.read,
+    PdfHost,
+  };
+}

@@ -1,0 +1,90 @@
+import { bestOf, groupsOf } from '../collections';
+import { readHeading, readSong } from './headings';
+import { clockMs, LEADING_CLOCK, LEADING_COUNTS } from './patterns';
+import { rightEdge, rowsOf } from './rows';
+import type { Cell, FlowRow, Row } from './types';
+
+const NARROWEST_COLUMN = 0.2;
+const PARAGRAPH_GAP = 2.6;
+
+/** Where each column after the first begins, given cells that are known to begin a line. */
+export function guttersAt(starts: readonly Cell[], rows: readonly Row[], pageWidth: number): number[] {
+  let columnStart = rows.reduce((left, row) => Math.min(left, row.cells[0].x), Infinity);
+  return [...starts]
+    .sort((a, b) => a.x - b.x)
+    .flatMap((cell) => {
+      if (cell.x - columnStart < NARROWEST_COLUMN * pageWidth) return [];
+      columnStart = cell.x;
+      return [cell.x - cell.size];
+    });
+}
+
+export function inColumns(cells: readonly Cell[], gutters: readonly number[]): Row[][] {
+  const edges = [-Infinity, ...gutters, Infinity];
+  return edges.slice(1).map((edge, index) => rowsOf(cells.filter(({ x }) => x >= edges[index] && x < edge)));
+}
+
+/** A second column with no time in it shows as sentences or moves that line up near the middle. */
+function untimedColumnStart(rows: readonly Row[], pageWidth: number): Cell[] {
+  const cells = rows.flatMap((row) => row.cells);
+  const nearMiddle = cells.filter(
+    ({ x, text }) =>
+      Math.abs(x / pageWidth - 0.53) < 0.1 && (LEADING_COUNTS.test(text) || /^\D*\p{L}{3}/u.test(text)),
+  );
+  const aligned = groupsOf(nearMiddle, (cell) => `${Math.round(cell.x)}`);
+  const [start] = bestOf(aligned, (group) => group.length) ?? [];
+  if (!start) return [];
+  const crossing = cells.filter((cell) => cell.x < start.x - cell.size && rightEdge(cell) > start.x);
+  return crossing.length * 4 < rows.length ? [start] : [];
+}
+
+/** Cuts the page at each track heading that runs across both columns. */
+function bandsOf(rows: readonly Row[], gutter: number): Row[][] {
+  const right = rows.filter((row) => row.cells.some((cell) => cell.x >= gutter));
+  const bands: Row[][] = [[]];
+  for (const row of rows) {
+    const spans =
+      right.length > 0 &&
+      row.size > right[0].size &&
+      right[0].y < row.y &&
+      right[right.length - 1].y > row.y &&
+      readHeading(row).code !== '' &&
+      right.every((other) => Math.abs(other.y - row.y) > row.size);
+    if (spans) bands.push([]);
+    bands[bands.length - 1].push(row);
+  }
+  return bands;
+}
+
+function flowRow(row: Row, above: Row | undefined, page: number): FlowRow {
+  const apart = above !== undefined && row.y - above.y > PARAGRAPH_GAP * Math.min(row.size, above.size);
+  const [lead, clock] = LEADING_CLOCK.exec(row.text) ?? [];
+  const timed = lead ? { ms: clockMs(clock), rest: row.text.slice(lead.length).trim() } : undefined;
+  return { ...row, page, apart, timed };
+}
+
+export const asFlow = (rows: readonly Row[], page: number): FlowRow[] =>
+  rows.map((row, index) => flowRow(row, rows[index - 1], page));
+
+/** Reads a page of running text column by column. */
+export function readColumns(rows: readonly Row[], pageWidth: number, page: number): FlowRow[] {
+  const isTime = (cell: Cell) => LEADING_CLOCK.test(cell.text);
+  const firstTimed = rows.findIndex((row) => row.cells.some(isTime) && !readSong(row));
+  // A song's length may be set flush right, across the gutter.
+  const songs = rows.slice(0, firstTimed < 0 ? undefined : firstTimed).filter((row) => readSong(row));
+  const body = rows.filter((row) => !songs.includes(row));
+  const timed = guttersAt(body.flatMap((row) => row.cells).filter(isTime), rows, pageWidth);
+  const gutters = timed.length > 0 ? timed : guttersAt(untimedColumnStart(body, pageWidth), rows, pageWidth);
+
+  const keptWhole = ({ cells }: Row) => {
+    const from = cells.findIndex((cell) => /^(music|song)\b/i.test(cell.text));
+    const to = cells.findLastIndex((cell) => /\d:\d\d|^mins?$/i.test(cell.text));
+    return cells.map((cell, index) =>
+      from >= 0 && index > from && index <= to ? { ...cell, x: cells[from].x } : cell,
+    );
+  };
+  return bandsOf(rows, gutters[0] ?? Infinity).flatMap((band) => {
+    const cells = band.flatMap((row) => (songs.includes(row) ? keptWhole(row) : row.cells));
+    return inColumns(cells, gutters).flatMap((column) => asFlow(column, page));
+  });
+}

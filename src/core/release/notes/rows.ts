@@ -1,0 +1,69 @@
+import type { TextRun } from '../../../types/documents';
+import { LIMITS } from '../../limits';
+import type { Cell, Row } from './types';
+
+// In multiples of the type size.
+const SAME_BASELINE = 0.4;
+const WORD_GAP = 0.12;
+const CELL_GAP = 0.5;
+
+export const rightEdge = (cell: Cell): number => cell.x + cell.width;
+
+export const rowOf = (cells: Cell[]): Row => ({
+  cells,
+  text: cells
+    .map((cell) => cell.text)
+    .join('\t')
+    .slice(0, LIMITS.noteLength),
+  y: cells[0].y,
+  size: cells.reduce((largest, cell) => Math.max(largest, cell.size), 0),
+});
+
+/** Top to bottom, each from left to right. */
+export function rowsOf(cells: readonly Cell[]): Row[] {
+  const groups: Cell[][] = [];
+  for (const cell of [...cells].sort((a, b) => a.y - b.y)) {
+    const group = groups.at(-1);
+    if (group && cell.y - group[0].y <= SAME_BASELINE * Math.max(cell.size, group[0].size)) group.push(cell);
+    else groups.push([cell]);
+  }
+  return groups.map((group) => rowOf(group.sort((a, b) => a.x - b.x)));
+}
+
+/** A PDF breaks its text wherever the typeface changes, or at every word. This joins it up again. */
+export function cellsOf(runs: readonly TextRun[]): Cell[] {
+  const printed = runs.filter((run) => run.text.trim() !== '');
+  return rowsOf(printed).flatMap((row) => {
+    const cells: Cell[] = [];
+    for (const run of row.cells) {
+      const last = cells.at(-1);
+      const gap = last ? (run.x - rightEdge(last)) / Math.max(last.size, run.size) : Infinity;
+      if (!last || gap > CELL_GAP) cells.push({ ...run });
+      // Bold is sometimes faked by printing the same text twice.
+      else if (gap > -WORD_GAP || !last.text.endsWith(run.text)) {
+        last.text += (gap > WORD_GAP ? ' ' : '') + run.text;
+        last.width = rightEdge(run) - last.x;
+      }
+    }
+    return cells.map((cell) => ({ ...cell, text: plainText(cell.text) }));
+  });
+}
+
+export const plainText = (text: string): string =>
+  text
+    .slice(0, LIMITS.noteLength)
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+/** Cuts a cell in two where the pattern matches, for a table whose columns nearly touch. */
+export function cutAt(cell: Cell, pattern: RegExp): Cell[] {
+  const index = cell.text.search(pattern);
+  if (index <= 0) return [cell];
+  const offset = (cell.width * index) / cell.text.length;
+  return [
+    { ...cell, text: cell.text.slice(0, index).trim(), width: offset - cell.size },
+    { ...cell, text: cell.text.slice(index), x: cell.x + offset, width: cell.width - offset },
+  ];
+}
