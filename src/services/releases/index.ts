@@ -1,23 +1,54 @@
-import type { IncomingFile } from '../../types/files';
+import { NOT_PLACED } from '../../core/release/create';
+import { playlistsOf, tracksOnlyIn } from '../../core/release/playlists';
 import type { Release } from '../../types/release';
-import type { TrackSource } from '../../types/track';
-import type { Context } from '../context';
+import { createImporter } from './importer';
+import type { Needs } from './needs';
+import { putRelease } from './records';
+import { createStorage } from './storage';
 
-export function createReleaseService({ db }: Pick<Context, 'db'>) {
+export function createReleaseService(needs: Needs) {
+  const { db, library, picker } = needs;
+  const storage = createStorage(needs);
+  void storage.sweep();
+
+  const update = (releaseId: string, change: (release: Release) => Release): Promise<void> =>
+    db.write((batch, tables) => {
+      const release = tables.releases.get(releaseId);
+      if (release) putRelease(batch, tables, change(release));
+    });
+
   return {
-    /** Works out what the files hold, for the import screen to show. It never rejects. */
-    async read(
-      _files: (IncomingFile & { path?: string })[],
-      _target: { releaseId?: string; source?: TrackSource } = {},
-    ): Promise<void> {},
-    /** Stores what `read` found, and gives the ids of the releases. */
-    save: async (): Promise<string[]> => [],
+    ...createImporter(needs, storage),
+    pick: (what: 'files' | 'folder') => (what === 'files' ? picker.pickFiles('any') : picker.pickFolder()),
+
     /** Changes a stored release, and brings its playlists and missing items up to date in the same write. */
-    update: (releaseId: string, change: (release: Release) => Release): Promise<void> =>
-      db.write((batch, tables) => {
+    update,
+
+    async removeVideo(releaseId: string): Promise<void> {
+      await update(releaseId, (release) => ({
+        ...release,
+        videoUri: null,
+        musicOnlyStream: null,
+        tracks: release.tracks.map((track) => ({ ...track, ...NOT_PLACED })),
+      }));
+      await storage.tidy(releaseId);
+    },
+
+    /**
+     * `withMusic` also removes its playlists, and the tracks that nothing else uses. The user's notes and
+     * marks stay: other devices share them, and they return with the release.
+     */
+    async remove(releaseId: string, { withMusic }: { withMusic: boolean }): Promise<void> {
+      const unused = await db.write((batch, tables) => {
         const release = tables.releases.get(releaseId);
-        if (release) batch.put('releases', change(release));
-      }),
+        batch.remove('releases', releaseId);
+        if (!release || !withMusic) return [];
+        for (const { id } of playlistsOf(releaseId, tables.playlists)) batch.remove('playlists', id);
+        return tracksOnlyIn(release, tables);
+      });
+      await storage.tidy(releaseId);
+      await library.removeTracks(unused);
+    },
   };
 }
 

@@ -1,0 +1,81 @@
+import { bestOf, groupsOf } from '../collections';
+import { pathParts } from '../fileNames';
+import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
+import { nameOf, ownName } from './naming';
+import type { Found } from './types';
+
+/** The innermost folder with a release's name, or else the folder or archive that was picked. */
+export function homeOf(folder: string): string {
+  const parts = pathParts(folder);
+  const named = parts.findLastIndex((part) => isNumbered(readReleaseName(part)));
+  return parts.slice(0, Math.max(0, named) + 1).join('/');
+}
+
+/** Equal for copies of one file. */
+export const copyKey = (found: Found): string =>
+  `${found.file.size}/${found.file.name.normalize('NFC').replace(/( \(\d+\)|( -)? copy)(?=\.\w+$)/i, '')}`;
+
+/** Both have their own files of one kind, so they are not two halves of one release. */
+function collide(a: readonly Found[], b: readonly Found[], kinds: readonly Found['kind'][]): boolean {
+  const onlyIn = (group: readonly Found[], other: readonly Found[], kind: Found['kind']) => {
+    const copies = new Set(other.map(copyKey));
+    return group.some((found) => found.kind === kind && !copies.has(copyKey(found)));
+  };
+  return kinds.some((kind) => onlyIn(a, b, kind) && onlyIn(b, a, kind));
+}
+
+/** Parts "Releases/PUMP United" from "Releases/STEP United", where each holds more than music. */
+function bySubfolder(group: Found[]): Found[][] {
+  const depth = pathParts(homeOf(group[0].file.folder)).length;
+  const subfolder = (found: Found) => pathParts(found.file.folder)[depth] ?? '';
+  const children = groupsOf(group, subfolder);
+  const isRelease = (child: Found[]) =>
+    readReleaseName(subfolder(child[0]))?.number && child.some(({ kind }) => kind === 'audio');
+  return children.every(isRelease) ? children : [group];
+}
+
+/** Parts the files of several releases that lie together, by the names that they give themselves. */
+function byOwnName(group: Found[]): Found[][] {
+  const names: NonNullable<ReturnType<typeof ownName>>[] = [];
+  const named = groupsOf(group, (found) => {
+    const name = ownName(found);
+    if (!isNumbered(name)) return '';
+    const index = names.findIndex((other) => sameRelease(name, other));
+    return `${index < 0 ? names.push(name) - 1 : index}`;
+  });
+  const releases = named.filter(
+    (files) => isNumbered(ownName(files[0])) && (files.length > 1 || files[0].kind !== 'audio'),
+  );
+  const several = releases.some((files) => collide(releases[0], files, ['audio', 'video', 'notes']));
+  if (!several) return [group];
+  const strays = named.filter((files) => !releases.includes(files)).flat();
+  const largest = bestOf(releases, (files) => files.length);
+  return releases.map((files) => (files === largest ? [...files, ...strays] : files));
+}
+
+const sameFileNames = (a: readonly Found[], b: readonly Found[]) =>
+  a.some(
+    (one) =>
+      one.kind === 'audio' &&
+      b.some((other) => one.file.name === other.file.name && one.file.size !== other.file.size),
+  );
+
+function belongTogether(a: readonly Found[], b: readonly Found[]): boolean {
+  const [first, second] = [nameOf(a), nameOf(b)];
+  if (isNumbered(first) && isNumbered(second)) return sameRelease(first, second) && !sameFileNames(a, b);
+  return !a.some(({ kind }) => b.some((other) => other.kind === kind));
+}
+
+/** Sorts the files of one import into releases. */
+export function groupIntoReleases(found: readonly Found[]): Found[][] {
+  const groups = groupsOf(found, ({ file }) => homeOf(file.folder))
+    .flatMap(bySubfolder)
+    .flatMap(byOwnName);
+  const releases: Found[][] = [];
+  for (const group of groups) {
+    const release = releases.find((other) => belongTogether(other, group));
+    if (release) release.push(...group);
+    else releases.push([...group]);
+  }
+  return releases;
+}

@@ -1,0 +1,31 @@
+import type { PrintedLine, Release, ReleaseTrack } from '../../types/release';
+
+type Track = Pick<ReleaseTrack, 'code' | 'title' | 'trackId' | 'cutFrom'> & { lines: readonly PrintedLine[] };
+
+/** "Notes" when no track has any, else "Notes for 3 Title" for each that has none. */
+function lacking(what: string, tracks: readonly Track[], lacks: (track: Track) => boolean): string[] {
+  if (tracks.every(lacks)) return [what];
+  return tracks.filter(lacks).map(({ code, title }) => `${what} for ${`${code} ${title}`.trim()}`);
+}
+
+export function missingItemsOf(
+  release: Pick<Release, 'videoUri' | 'mixUris' | 'prepared'> & { tracks: readonly Track[] },
+): string[] {
+  const { videoUri, mixUris, prepared, tracks } = release;
+  const awaitsSplitting = mixUris.length > 0 && !prepared;
+  return [
+    ...(videoUri ? [] : ['Video']),
+    ...lacking('Notes', tracks, (track) => track.lines.length === 0),
+    // What is cut from the video plays, but is not the music itself.
+    ...(awaitsSplitting
+      ? []
+      : lacking('Music', tracks, (track) => !track.trackId || track.cutFrom === 'video')),
+  ];
+}
+
+/** Short enough for a badge; null when nothing is missing. */
+export function missingSummary(items: readonly string[]): string | null {
+  if (items.length === 0) return null;
+  const whole = items.every((item) => !item.includes(' '));
+  return whole ? `No ${items.join(' or ').toLowerCase()}` : `${items.length} missing`;
+}

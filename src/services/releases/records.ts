@@ -1,0 +1,46 @@
+import { matchLines } from '../../core/release/lineMatching';
+import { missingItemsOf } from '../../core/release/missing';
+import { changedPlaylists } from '../../core/release/playlists';
+import type { Batch } from '../../database/batch';
+import type { Tables } from '../../types/records';
+import type { Release, ReleaseTrack } from '../../types/release';
+
+const USER_WORK = ['notes', 'learned', 'corrections'] as const;
+
+/** Copied, not moved: another device may still have the old notes, and so the old ids. */
+function carryWork(batch: Batch, tables: Tables, [from, to]: [string, string]) {
+  for (const collection of USER_WORK) {
+    const versionOf = (id: string) =>
+      (tables[collection].get(id) ?? tables.tombstones.get(`${collection}/${id}`))?.updatedAt ?? '';
+    if (versionOf(from) <= versionOf(to)) continue;
+    const work = tables[collection].get(from);
+    if (work) batch.put(collection, { ...work, id: to }, work.updatedAt);
+    else batch.remove(collection, to, versionOf(from));
+  }
+}
+
+/**
+ * Stores a release with all that follows from it. `earlier` gives the stored track that each track
+ * carries on from, where corrected notes or a new file have changed its id.
+ */
+export function putRelease(
+  batch: Batch,
+  tables: Tables,
+  release: Release,
+  earlier?: ReadonlyMap<string, ReleaseTrack>,
+) {
+  const before = tables.releases.get(release.id);
+  const earlierOf = ({ id }: ReleaseTrack) =>
+    earlier ? earlier.get(id) : before?.tracks.find((track) => track.id === id);
+
+  batch.put('releases', { ...release, missingItems: missingItemsOf(release) });
+  for (const playlist of changedPlaylists(before, release, earlierOf, tables)) {
+    batch.put('playlists', playlist, playlist.updatedAt);
+  }
+  for (const track of release.tracks) {
+    const was = earlier?.get(track.id);
+    if (!was) continue;
+    carryWork(batch, tables, [was.id, track.id]);
+    for (const pair of matchLines(was.lines, track.lines)) carryWork(batch, tables, pair);
+  }
+}

@@ -1,0 +1,94 @@
+import { codeParts } from '../../core/release/codes';
+import { finishDraft, titleOf } from '../../core/release/draft/finish';
+import type { DraftAudio, ReleaseDraft, StagedFile } from '../../core/release/draft/types';
+import { releaseIdOf, releaseTitle } from '../../core/release/identity';
+import type { TrackSource } from '../../types/track';
+import { UserError } from '../../utils/errors';
+import { sumOf } from '../../utils/numbers';
+import { throwIfAborted } from '../../utils/transfer';
+import type { Job, Needs } from './needs';
+import { putRelease } from './records';
+import type { Storage } from './storage';
+
+/** Stores a draft's files, then its records in one write. After a failure or a cancel, all is as before. */
+export async function saveDraft(
+  { db, files, library, now }: Needs,
+  storage: Storage,
+  { draft, source }: { draft: ReleaseDraft; source: TrackSource },
+  { signal, report }: Job,
+): Promise<string> {
+  const id = releaseIdOf(draft);
+  const sizes = [draft.video, ...draft.mixes, ...draft.tracks.map((track) => track.audio)];
+  const total = sumOf(sizes, (item) => item?.file?.size ?? 0) || 1;
+  let done = 0;
+  const show = (file: StagedFile, bytes: number) => report(`Copying ${file.name}`, (done + bytes) / total);
+
+  const moves: { from: string; to: string }[] = [];
+  async function storeLarge(role: 'video' | 'mix', file: StagedFile): Promise<string> {
+    show(file, 0);
+    const path = await storage.pathFor(id, role, file);
+    if (!(await files.sizeOf(path))) {
+      if (file.path) {
+        await files.move(file.path, path);
+        moves.push({ from: file.path, to: path });
+      } else {
+        await files.copyIn(file, path, { signal, onProgress: (bytes) => show(file, bytes) });
+      }
+    }
+    done += file.size;
+    return path;
+  }
+
+  const added: string[] = [];
+  async function storeMusic(): Promise<Map<DraftAudio, string>> {
+    const trackIds = new Map<DraftAudio, string>();
+    for (const track of draft.tracks) {
+      const { audio } = track;
+      if (!audio?.file) continue;
+      const { file } = audio;
+      const result = await library.addFile(file, {
+        source,
+        signal,
+        onProgress: (fraction) => show(file, fraction * file.size),
+        tags: {
+          title: titleOf(track),
+          artist: audio.artist || track.artist,
+          album: releaseTitle(draft),
+          trackNumber: codeParts(track.code)?.number ?? null,
+        },
+      });
+      if (result.kind === 'refused') throw new UserError(`${file.name}: ${result.message}`);
+      if (result.kind === 'added') added.push(result.track.id);
+      trackIds.set(audio, result.track.id);
+      done += file.size;
+    }
+    return trackIds;
+  }
+
+  try {
+    await storage.whileChanging(id, async () => {
+      const videoUri = draft.video && (await storeLarge('video', draft.video.file));
+      const mixUris: string[] = [];
+      for (const { file } of draft.mixes) if (file) mixUris.push(await storeLarge('mix', file));
+      const stored = { videoUri, mixUris, trackIds: await storeMusic() };
+      throwIfAborted(signal);
+      await db.write((batch, tables) => {
+        const { release, earlier } = finishDraft(
+          draft,
+          stored,
+          tables.releases.get(id),
+          new Date(now()).toISOString(),
+        );
+        putRelease(batch, tables, release, earlier);
+      });
+    });
+  } catch (error) {
+    for (const { from, to } of moves) await files.move(to, from);
+    // The video goes first, since on a full disk even removing a record needs room.
+    await storage.tidy(id);
+    await library.removeTracks(added);
+    throw error;
+  }
+  await storage.tidy(id);
+  return id;
+}
