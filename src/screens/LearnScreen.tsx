@@ -1,10 +1,58 @@
+import { View } from 'react-native';
+import { Button, IconButton } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
+import { Txt } from '../components/Txt';
+import { releaseTitle } from '../core/release/identity';
 import type { ScreenProps } from '../navigation/routes';
+import { GuideLink } from './guide/GuideLink';
+import { ReleaseCard } from './learn/ReleaseCard';
+import { useReleaseMenu } from './learn/useReleaseMenu';
+import { useReleases } from './learn/useReleases';
 
 export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
+  const releases = useReleases();
+  const showMenu = useReleaseMenu();
+  const importButton = (
+    <Button
+      label="Import release"
+      icon="plus"
+      kind="filled"
+      onPress={() => navigation.navigate('ReleaseImport')}
+    />
+  );
   return (
-    <Page title="Learn" onBack={navigation.goBack}>
-      {null}
+    <Page title="Learn" onBack={navigation.goBack} footer={releases.length > 0 && importButton}>
+      {releases.length === 0 ? (
+        <EmptyState
+          icon="school-outline"
+          title="No releases yet"
+          text="Import a release’s music, video and notes to learn it line by line and play it as a class."
+        >
+          {importButton}
+          <GuideLink guide="learn" />
+        </EmptyState>
+      ) : (
+        <View className="grow gap-2">
+          {releases.map((release) => (
+            <View key={release.id}>
+              <ReleaseCard release={release}>
+                <IconButton
+                  label={`More for ${releaseTitle(release)}`}
+                  icon="dots-vertical"
+                  color="muted"
+                  onPress={() => showMenu(release)}
+                />
+              </ReleaseCard>
+            </View>
+          ))}
+          <GuideLink guide="learn" />
+        </View>
+      )}
+      <Txt look="detail" className="max-w-[420px] self-center text-center">
+        EightAhead is not affiliated with any program provider and includes none of their content. Import only
+        what you are licensed to use.
+      </Txt>
     </Page>
   );
 }

@@ -1,10 +1,103 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../components/Button';
+import { Callout } from '../components/Callout';
 import { Page } from '../components/Page';
+import { Section } from '../components/Section';
+import { Txt } from '../components/Txt';
+import { releaseNameProblem } from '../core/release/draft/corrections';
+import { releaseTitle } from '../core/release/identity';
+import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
+import { Working } from './learn/Working';
+import { DraftReview } from './releaseImport/DraftReview';
+import { Problems } from './releaseImport/Problems';
+import { Sources } from './releaseImport/Sources';
 
-export function ReleaseImportScreen({ navigation }: ScreenProps<'ReleaseImport'>) {
+export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseImport'>) {
+  const { releases, preparation } = useServices();
+  const { activity, drafts, problems, failure } = useStore(releases.store);
+  const target = useTable('releases').get(route.params?.releaseId ?? '');
+  useEffect(() => () => void releases.discard(), [releases]);
+
+  async function prepare() {
+    await Promise.all(drafts.map(({ addsTo }) => addsTo && preparation.cancel(addsTo)));
+    const saved = await releases.save();
+    if (saved.length < drafts.length) return;
+    for (const id of saved) void preparation.start(id);
+    navigation.replace('Preparation', { releaseId: saved[0] });
+  }
+
+  const heading = { title: target ? 'Add files' : 'Import release', label: target && releaseTitle(target) };
+  if (activity) {
+    return (
+      <Page
+        {...heading}
+        onBack={navigation.goBack}
+        footer={<Button label="Cancel" onPress={releases.cancel} />}
+      >
+        <Working
+          name="Import progress"
+          stage={activity.label}
+          fraction={activity.fraction}
+          detail="Keep EightAhead open until this is done."
+        />
+      </Page>
+    );
+  }
+
+  const failed = !!failure && <Callout tone="trouble" text={failure} />;
+  if (drafts.length === 0) {
+    return (
+      <Page {...heading} onBack={navigation.goBack}>
+        {failed}
+        <Problems problems={problems} />
+        <Txt color="muted">
+          {target
+            ? 'Add music, a video or corrected notes. Your own notes and edits are kept.'
+            : 'Hand over a release as you downloaded it: any mix of music, video and notes. You can check what was understood before anything is saved.'}
+        </Txt>
+        {!!target?.missingItems.length && <Callout text={`Missing: ${target.missingItems.join(', ')}`} />}
+        <Sources releaseId={target?.id} />
+      </Page>
+    );
+  }
+
   return (
-    <Page title="ReleaseImport" onBack={navigation.goBack}>
-      {null}
+    <Page
+      {...heading}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {failed}
+          <Button label="Prepare" kind="filled" onPress={prepare} />
+        </>
+      }
+    >
+      <Problems problems={problems} />
+      {drafts.map((draft, index) => (
+        <View key={index} className="gap-4">
+          {drafts.length > 1 && (
+            <Txt
+              look="heading"
+              role="heading"
+              aria-level={2}
+            >{`Release ${index + 1} of ${drafts.length}`}</Txt>
+          )}
+          <DraftReview
+            draft={draft}
+            nameIsFixed={!!target}
+            nameProblem={releaseNameProblem(draft, drafts)}
+            onChange={(next) => {
+              releases.correct(index, next);
+            }}
+          />
+        </View>
+      ))}
+      <Section label="Add more">
+        <Sources releaseId={target?.id} />
+      </Section>
     </Page>
   );
 }

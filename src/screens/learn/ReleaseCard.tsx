@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Badge } from '../../components/Badge';
+import { Txt } from '../../components/Txt';
+import { releaseTitle } from '../../core/release/identity';
+import { missingSummary } from '../../core/release/missing';
+import { learnedCount } from '../../core/release/userWork';
+import { useServices, useTable } from '../../hooks/useServices';
+import type { Navigation } from '../../navigation/routes';
+import type { Release } from '../../types/release';
+import { counted } from '../../utils/text';
+
+function Tile({ program, number }: Release) {
+  const mark = /^\d{1,3}$/.test(number) ? number : [...(number || program)].slice(0, 2).join('');
+  return (
+    <View className="h-16 w-16 items-center justify-center rounded-lg bg-accent-wash">
+      <Txt look="custom" color="accent" allowFontScaling={false} className="text-[24px] font-black uppercase">
+        {mark}
+      </Txt>
+    </View>
+  );
+}
+
+/** `children` is a control at the card's right edge. */
+export function ReleaseCard({ release, children }: { release: Release; children?: ReactNode }) {
+  const navigation = useNavigation<Navigation>();
+  const { id, prepared, tracks } = release;
+  const percent = useStore(useServices().preparation.store, (jobs) =>
+    jobs[id]?.error === null ? Math.floor(jobs[id].fraction * 100) : null,
+  );
+  const { learned, total } = learnedCount(release, useTable('learned'));
+
+  const size = tracks.length > 0 ? counted(tracks.length, 'track') : 'No tracks yet';
+  const detail = prepared && total > 0 ? `${size} · ${learned} of ${counted(total, 'line')} learned` : size;
+  const state = prepared ? null : percent === null ? 'Not prepared' : `Preparing ${percent}%`;
+  const missing = missingSummary(release.missingItems);
+  const voice = tracks.some((track) => track.hasCoachVoice) ? 'Has the coach’s voice' : null;
+
+  return (
+    <View className="grow flex-row items-center rounded-xl border border-hairline bg-panel">
+      <Pressable
+        role="button"
+        aria-label={releaseTitle(release)}
+        accessibilityHint={[detail, state, missing, voice].filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate(prepared ? 'Study' : 'Preparation', { releaseId: id })}
+        className={`flex-1 flex-row items-center gap-3.5 self-stretch p-3.5 active:opacity-60 ${children ? 'pr-0' : ''}`}
+      >
+        <Tile {...release} />
+        <View className="flex-1 gap-1.5">
+          <Txt look="heading" numberOfLines={2}>
+            {releaseTitle(release)}
+          </Txt>
+          <Txt look="detail">{detail}</Txt>
+          {prepared && total > 0 && (
+            <View className="h-1 overflow-hidden rounded-full bg-raised">
+              <View className="h-full bg-accent" style={{ width: `${(100 * learned) / total}%` }} />
+            </View>
+          )}
+          {!!(state ?? missing ?? voice) && (
+            <View className="flex-row flex-wrap gap-1.5">
+              {!!state && <Badge text={state} tone="accent" />}
+              {!!missing && <Badge text={missing} />}
+              {!!voice && <Badge text={voice} />}
+            </View>
+          )}
+        </View>
+      </Pressable>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { isRunning } from '../../core/class/snapshot';
+import { classPlaylistId, releaseTitle } from '../../core/release/identity';
+import { playlistsOf, tracksOnlyIn } from '../../core/release/playlists';
+import { useAttempt } from '../../hooks/useAttempt';
+import { usePrompts } from '../../hooks/usePrompts';
+import { useServices } from '../../hooks/useServices';
+import type { Navigation } from '../../navigation/routes';
+import type { Release } from '../../types/release';
+import { UserError } from '../../utils/errors';
+import { counted } from '../../utils/text';
+
+const WORK_STAYS = 'Your own notes and progress come back if you import it again.';
+
+export function useReleaseMenu() {
+  const navigation = useNavigation<Navigation>();
+  const { db, releases, preparation, liveClass } = useServices();
+  const prompts = usePrompts();
+  const attempt = useAttempt();
+
+  async function confirmThen(release: Release, title: string, message: string, remove: () => Promise<void>) {
+    if (!(await prompts.confirm({ title, message, action: { label: 'Delete', danger: true } }))) return;
+    await attempt('Nothing was deleted', async () => {
+      await preparation.cancel(release.id);
+      await remove();
+    });
+  }
+
+  const deleteVideo = (release: Release) =>
+    confirmThen(
+      release,
+      `Delete the video of ${releaseTitle(release)}?`,
+      'Its music, notes and playlists stay, and you can learn from the music.',
+      () => releases.removeVideo(release.id),
+    );
+
+  const deleteButMusic = (release: Release) =>
+    confirmThen(
+      release,
+      `Delete the video and notes of ${releaseTitle(release)}?`,
+      `Its tracks stay in the Library and its playlists still play. ${WORK_STAYS}`,
+      () => releases.remove(release.id, { withMusic: false }),
+    );
+
+  function deleteAll(release: Release) {
+    const tables = db.tables.getState();
+    const playlists = playlistsOf(release.id, tables.playlists);
+    const message = [
+      `Its video and notes go, with ${counted(tracksOnlyIn(release, tables).length, 'track')} that no other playlist uses.`,
+      playlists.length > 0 && `So do its playlists: ${playlists.map(({ name }) => name).join(', ')}.`,
+      WORK_STAYS,
+    ];
+    return confirmThen(
+      release,
+      `Delete ${releaseTitle(release)}?`,
+      message.filter(Boolean).join('\n\n'),
+      () => {
+        const now = liveClass.store.getState();
+        if (isRunning(now) && playlists.some(({ id }) => id === now?.playlistId)) {
+          throw new UserError('Its class is running. End it first.');
+        }
+        return releases.remove(release.id, { withMusic: true });
+      },
+    );
+  }
+
+  return (release: Release) => {
+    const [releaseId, playlistId] = [release.id, classPlaylistId(release.id)];
+    const choices: (Parameters<typeof prompts.menu>[1][number] | false)[] = [
+      db.tables.getState().playlists.has(playlistId) && {
+        label: 'Open class',
+        icon: 'play-circle-outline',
+        run: () => navigation.navigate('Player', { playlistId }),
+      },
+      {
+        label: 'Add files',
+        icon: 'file-plus-outline',
+        run: () => navigation.navigate('ReleaseImport', { releaseId }),
+      },
+      release.videoUri !== null && {
+        label: 'Delete video',
+        icon: 'video-off-outline',
+        danger: true,
+        run: () => deleteVideo(release),
+      },
+      release.tracks.some((track) => track.trackId !== null) && {
+        label: 'Keep only the music',
+        icon: 'music-box-outline',
+        danger: true,
+        run: () => deleteButMusic(release),
+      },
+      { label: 'Delete release', icon: 'delete-outline', danger: true, run: () => deleteAll(release) },
+    ];
+    return prompts.menu(
+      releaseTitle(release),
+      choices.filter((choice) => choice !== false),
+    );
+  };
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { Row } from '../../components/Row';
+import { Panel } from '../../components/Section';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useServices, useTable } from '../../hooks/useServices';
+import type { Navigation } from '../../navigation/routes';
+
+export function Sources({ releaseId }: { releaseId?: string }) {
+  const navigation = useNavigation<Navigation>();
+  const { releases } = useServices();
+  const attempt = useAttempt();
+  const hasCloud = [...useTable('connections').values()].some((connection) => connection.connected);
+
+  const choose = (what: 'files' | 'folder') =>
+    attempt(`The ${what} could not be opened`, async () => {
+      const files = await releases.pick(what);
+      if (files.length > 0) await releases.read(files, { releaseId });
+    });
+
+  return (
+    <Panel>
+      <Row
+        icon="file-multiple-outline"
+        title="Choose files"
+        hint="ZIP archives, or music, video and notes"
+        onPress={() => choose('files')}
+      />
+      <Row
+        icon="folder-outline"
+        title="Choose folder"
+        hint="With everything inside it"
+        onPress={() => choose('folder')}
+      />
+      {hasCloud && (
+        <Row
+          icon="cloud-outline"
+          title="From the cloud"
+          hint="Copied to this device"
+          onPress={() => navigation.navigate('CloudBrowser', { purpose: 'release', releaseId })}
+        />
+      )}
+    </Panel>
+  );
+}
