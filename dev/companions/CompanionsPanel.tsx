@@ -6,7 +6,7 @@ import { EMPTY_WIDGET, playLink } from '../../src/core/companions/playlists';
 import { APP_PREFIX } from '../../src/core/share/links';
 import { useTicking } from '../../src/hooks/useClass';
 import { GlanceCard } from './GlanceCard';
-import { useTold } from './standIns';
+import { setWithholding, useTold } from './standIns';
 import { WatchPanel } from './WatchPanel';
 
 /** Hands a link to the running app, as a phone does, without loading the page again. */
@@ -29,7 +29,7 @@ function ActivityPanel() {
         title="Withhold updates"
         hint="As iOS may on a locked phone"
         value={withholding}
-        onChange={(value) => useTold.setState({ withholding: value })}
+        onChange={setWithholding}
       />
     </Panel>
   );

@@ -30,6 +30,7 @@ export const useTold = create<Told>(() => ({
 }));
 
 let phone: WatchListener | undefined;
+let onUpdatesResume = () => {};
 let published: WatchState | null = null;
 
 export function sendFromWatch(command: WatchCommand) {
@@ -39,6 +40,11 @@ export function sendFromWatch(command: WatchCommand) {
 
 export const pressOnWatch = (action: WatchAction, details: Partial<WatchCommand> = {}) =>
   sendFromWatch({ action, sentAt: Date.now(), place: useTold.getState().watch?.current?.place, ...details });
+
+export function setWithholding(withholding: boolean) {
+  useTold.setState({ withholding });
+  if (!withholding) onUpdatesResume();
+}
 
 export function setInReach(inReach: boolean) {
   useTold.setState(inReach ? { inReach, watch: published } : { inReach });
@@ -60,6 +66,7 @@ export const companionStandIns = (): CompanionPorts => ({
       if (!useTold.getState().withholding) useTold.setState({ activity: { ...content, staleAt } });
     },
     end: async () => useTold.setState({ activity: null }),
+    onUpdatesResume: (listener) => void (onUpdatesResume = listener),
   },
   homeWidget: { show: async (favourites) => useTold.setState({ favourites }) },
   watch: {

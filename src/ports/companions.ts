@@ -11,6 +11,8 @@ export interface LiveActivity {
   show(content: ActivityContent, staleAt: number): Promise<void>;
   /** Also ends one that a killed app left behind. */
   end(): Promise<void>;
+  /** iOS can drop updates with no error while the app is in the background. This says when that is over. */
+  onUpdatesResume(listener: () => void): void;
 }
 
 export interface HomeWidget {

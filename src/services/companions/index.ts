@@ -10,17 +10,25 @@ import { serveWatch } from './watch';
 
 function serveActivity({ liveClass, now, diagnostics }: CompanionContext, activity: LiveActivity) {
   let trustedUntil = 0;
+  let resumptions = 0;
+
+  function read() {
+    const snapshot = liveClass.store.getState();
+    if (!snapshot || !isRunning(snapshot)) return { resumptions, content: null };
+    trustedUntil = staleAt(snapshot, now());
+    return { resumptions, content: activityAt(snapshot, now()) };
+  }
   const update = createFeed(
-    () => {
-      const snapshot = liveClass.store.getState();
-      if (!snapshot || !isRunning(snapshot)) return null;
-      trustedUntil = staleAt(snapshot, now());
-      return activityAt(snapshot, now());
-    },
-    (content) => (content ? activity.show(content, trustedUntil) : activity.end()),
+    read,
+    ({ content }) => (content ? activity.show(content, trustedUntil) : activity.end()),
     diagnostics.report,
   );
+
   liveClass.store.subscribe(update);
+  activity.onUpdatesResume(() => {
+    resumptions++;
+    void update();
+  });
   void update();
 }
 

@@ -22,10 +22,10 @@ export function createWatchCommands({ liveClass, now }: CompanionContext) {
   }
 
   return async ({ action, sentAt, place, playlistId = '', volume = NaN }: WatchCommand): Promise<void> => {
-    // The second test lets commands through again after the clock has been set back.
-    if (sentAt <= lastSentAt && lastSentAt <= now() + LATE_MS) return;
     if (Math.abs(now() - sentAt) > LATE_MS)
       throw new UserError('That reached your iPhone too late. Try again.');
+    // The second test lets commands through again after the clock has been set back.
+    if (sentAt <= lastSentAt && lastSentAt <= now() + LATE_MS) return;
     lastSentAt = sentAt;
 
     const current = snapshot();

@@ -1,4 +1,5 @@
 import { createLiveActivity, createWidget } from 'expo-widgets';
+import { AppState } from 'react-native';
 import { watchLink } from '../../../../native/watch-link';
 import type { CompanionPorts } from '../../../ports/companions';
 import { createAppleWatch } from './appleWatch';
@@ -8,7 +9,7 @@ import { activityLayout } from './layouts/iosActivity';
 import { widgetLayout } from './layouts/iosWidget';
 
 export const createCompanionPorts = (): CompanionPorts => ({
-  liveActivity: createIosActivity(createLiveActivity('Class', activityLayout)),
+  liveActivity: createIosActivity(createLiveActivity('Class', activityLayout), AppState),
   homeWidget: createIosWidget(createWidget('Favourites', widgetLayout)),
   watch: createAppleWatch(watchLink),
 });

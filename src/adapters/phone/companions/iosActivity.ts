@@ -1,4 +1,5 @@
 import type { LiveActivityFactory } from 'expo-widgets';
+import type { AppState } from 'react-native';
 import { CLASS_LINK } from '../../../core/companions/playlists';
 import type { LiveActivity } from '../../../ports/companions';
 import { colors } from '../../../theme';
@@ -8,6 +9,7 @@ export type ActivityProps = ActivityContent & { colors: typeof colors };
 
 export function createIosActivity(
   factory: Pick<LiveActivityFactory<ActivityProps>, 'start' | 'getInstances'>,
+  appState: Pick<typeof AppState, 'addEventListener'>,
 ): LiveActivity {
   // Once for each class, so that an activity the user has swiped away stays away.
   let started = false;
@@ -24,6 +26,9 @@ export function createIosActivity(
     async end() {
       started = false;
       await Promise.all(factory.getInstances().map((activity) => activity.end('immediate')));
+    },
+    onUpdatesResume(listener) {
+      appState.addEventListener('change', (state) => state === 'active' && listener());
     },
   };
 }

@@ -1,4 +1,5 @@
 import app from '../../../../../app.json';
+import { createActivityKit } from '../../../../../test/fakes/activityKit';
 import { createAndroidWidget } from '../androidWidget';
 import { createIosActivity } from '../iosActivity';
 import { createIosWidget } from '../iosWidget';
@@ -6,30 +7,9 @@ import { createIosWidget } from '../iosWidget';
 const PUMP = { id: 'pump', name: 'Tue Pump', detail: '8 tracks' };
 const titled = (title) => ({ current: { title }, stale: { title: 'Tue Pump' } });
 
-function fakeActivityKit() {
-  const kit = {
-    inForeground: true,
-    activities: [],
-    getInstances: () => [...kit.activities],
-    start(props, url, staleDate) {
-      if (!kit.inForeground) throw new Error('Target is not foreground');
-      const activity = {
-        props,
-        url,
-        staleDate,
-        update: async (props, staleDate) => Object.assign(activity, { props, staleDate }),
-        end: async (policy) =>
-          policy === 'immediate' && kit.activities.splice(kit.activities.indexOf(activity), 1),
-      };
-      kit.activities.push(activity);
-    },
-  };
-  return kit;
-}
-
 describe('the iOS live activity', () => {
   test('starts once, is updated with a new stale date, and goes at once when ended', async () => {
-    const kit = fakeActivityKit();
+    const kit = createActivityKit();
     const activity = createIosActivity(kit);
     await activity.show(titled('Warm-up'), 1000);
     await activity.show(titled('Squats'), 2000);
@@ -41,14 +21,14 @@ describe('the iOS live activity', () => {
   });
 
   test('ends what a killed app left behind', async () => {
-    const kit = fakeActivityKit();
+    const kit = createActivityKit();
     await createIosActivity(kit).show(titled('Warm-up'), 1000);
     await createIosActivity(kit).end();
     expect(kit.activities).toEqual([]);
   });
 
   test('stays away once swiped away, until the next class', async () => {
-    const kit = fakeActivityKit();
+    const kit = createActivityKit();
     const activity = createIosActivity(kit);
     await activity.show(titled('Warm-up'), 1000);
     kit.activities.pop();
@@ -60,7 +40,7 @@ describe('the iOS live activity', () => {
   });
 
   test('starts later if iOS refused it in the background', async () => {
-    const kit = Object.assign(fakeActivityKit(), { inForeground: false });
+    const kit = Object.assign(createActivityKit(), { inForeground: false });
     const activity = createIosActivity(kit);
     await expect(activity.show(titled('Warm-up'), 1000)).rejects.toThrow('not foreground');
     kit.inForeground = true;
