@@ -25,6 +25,7 @@ function startApp(hasShareServer: boolean) {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_PUBLIC_SHARE_URL: hasShareServer ? shareUrl : '',
     },

@@ -1,0 +1,101 @@
+import { aBundle, fullBundle, TRICKY_NAME } from '../support/bundles';
+import { postJson } from '../support/shareServer';
+import { toneFile, toneFiles } from '../support/tones';
+import { APP_URL, SHARE_URL } from './support/addresses';
+import { button, expect, goTo, readRecords, text } from './support/app';
+import { importMusic } from './support/library';
+import { createPlaylist, field } from './support/playlists';
+import { accept, openReceive, openShare, test } from './support/share';
+
+const startHeading = (page) => page.getByRole('heading', { name: 'EightAhead', exact: true });
+const song = (title, durationMs) => ({ title, artist: '', durationMs });
+const publish = async (bundle) => (await postJson(`${SHARE_URL}/share`, bundle)).json();
+
+async function paste(page, link) {
+  await field(page, 'Link').fill(link);
+  await button(page, 'Open link').click();
+}
+
+test('a link goes from one browser to another, and markup and SQL in its name stay text', async ({
+  page,
+  colleague,
+}) => {
+  const bundle = aBundle({ ...fullBundle.playlist, name: TRICKY_NAME });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openShare(page, bundle);
+  await button(page, 'Create link').click();
+  await button(page, 'Copy link').click();
+  await expect(text(page, 'Link copied')).toBeVisible();
+
+  await colleague.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(colleague.getByRole('heading')).toHaveText(TRICKY_NAME);
+  await colleague.getByRole('link', { name: 'Open in this browser' }).click();
+  await expect(button(colleague, 'Accept')).toBeVisible();
+  expect(await accept(colleague, TRICKY_NAME)).toMatchObject(bundle.playlist);
+  await button(colleague, 'Back').click();
+  await expect(startHeading(colleague)).toBeVisible();
+});
+
+test('acceptance 10: offline, Create link explains itself, and a retry works once online', async ({
+  page,
+}) => {
+  await openShare(page, fullBundle);
+  await page.context().setOffline(true);
+  await button(page, 'Create link').click();
+  await expect(text(page, 'Needs internet; use QR or nearby instead.')).toBeVisible();
+  await page.context().setOffline(false);
+  await button(page, 'Retry').click();
+  await expect(text(page, `${SHARE_URL}/s/`)).toBeVisible();
+});
+
+test('a bad link says why, and neither it nor a declined one stores anything', async ({ page }) => {
+  await page.goto('/?open=share/0123456789abcdef0123456789abcdef');
+  await expect(text(page, 'Link no longer valid')).toBeVisible();
+  await paste(page, 'see you at six');
+  await expect(text(page, 'not an EightAhead link')).toBeVisible();
+  await paste(page, `Here it is: ${(await publish(fullBundle)).url}.`);
+  await button(page, 'Decline').click();
+  await expect(button(page, 'Scan QR code')).toBeVisible();
+  expect(await readRecords(page, 'playlists')).toEqual([]);
+});
+
+test('case 18: tracks match, a tie is put to the user, and the rest link up on import', async ({ page }) => {
+  const entries = [song('No\u00ebl', 5000), song('Lift', 5001), song('Twin', 3000), song('Later', 3000)];
+  await page.goto('/');
+  await goTo(page, 'Library');
+  await importMusic(page, toneFiles(['Noe\u0308l', 'Lift', 'Twin', 'TWIN'], 3));
+  await openReceive(page);
+  await paste(page, (await publish(aBundle({ entries }))).url);
+  await expect(text(page, '2 of 4 in your library')).toBeVisible();
+  await button(page, 'Accept').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /TWIN\.wav/ })
+    .click();
+  await accept(page, 'Tue Pump');
+
+  async function linkedTitles() {
+    const [[playlist], tracks] = [await readRecords(page, 'playlists'), await readRecords(page, 'tracks')];
+    return playlist.entries.map(({ trackId }) => tracks.find(({ id }) => id === trackId)?.title.normalize());
+  }
+  expect(await linkedTitles()).toEqual(['No\u00ebl', undefined, 'TWIN', undefined]);
+  await goTo(page, 'Library');
+  await importMusic(page, [toneFile('Later', 3, 500)]);
+  await expect.poll(linkedTitles).toEqual(['No\u00ebl', undefined, 'TWIN', 'Later']);
+});
+
+test('a play link opens the Player above Start, and a reload lands on Start', async ({ page }) => {
+  await page.goto('/');
+  await goTo(page, 'Library');
+  await importMusic(page, toneFiles(['Warm-up'], 3));
+  await createPlaylist(page, 'Tue Pump');
+  const [{ id }] = await readRecords(page, 'playlists');
+
+  for (const leave of [() => button(page, 'Back').click(), () => page.reload()]) {
+    await page.goto(`/?open=play/${id}`);
+    await expect(button(page, 'Play')).toBeVisible();
+    await expect(page).toHaveURL(APP_URL);
+    await leave();
+    await expect(startHeading(page)).toBeVisible();
+  }
+});
