@@ -46,8 +46,9 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
       period: yield* sharpenPeriod(pulse.all, section),
     };
     const runs: number[][] = [];
-    for (const beats of yield* trackBeats(pulse.all, clock))
+    for (const beats of yield* trackBeats(pulse.all, clock)) {
       runs.push(...(yield* leaveOffBeat(beats, pulse, spectra)));
+    }
     for (const beats of runs) {
       whole = splice(whole, { beats, downbeats: yield* findDownbeats(beats, spectra) }, pulse.all);
       const frames = beats[beats.length - 1] - beats[0];

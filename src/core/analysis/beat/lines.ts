@@ -5,6 +5,7 @@ import type { BeatGrid } from './grid';
 import { createRuler } from './ruler';
 
 const FURTHEST_MOVE_MS = 1000;
+const READINGS_KEPT = 16;
 
 // The reading of the notes with the least cost wins. One wrong time is likelier than one wrong count,
 // and that is likelier than two wrong times.
@@ -22,6 +23,7 @@ const HABITS = [1, 2, 0.5].flatMap((beatsPerCount) => [
   { beatsPerCount, droppedMs: 500, cost: 0.3 },
 ]);
 
+type Habit = (typeof HABITS)[number];
 type TimedLine = Pick<ChoreoLine, 'startMs' | 'resyncMs' | 'counts'>;
 
 /** One line on one beat, after the best reading of the lines before it. */
@@ -31,9 +33,6 @@ interface Reading {
   previous?: Reading;
 }
 
-const cheapest = (readings: Reading[]) =>
-  readings.reduce((best, next) => (next.cost < best.cost ? next : best));
-
 /** Takes lines at their printed times. One that is over a second off keeps its time and gets `resyncMs`. */
 export function moveLinesToBeats<Line extends TimedLine>(lines: Line[], grid: BeatGrid): Line[] {
   if (grid.beatsMs.length < 2 || lines.length === 0) return lines;
@@ -41,41 +40,46 @@ export function moveLinesToBeats<Line extends TimedLine>(lines: Line[], grid: Be
   const weaknessOf = (beat: number) => (startsBar(beat) ? 0 : startsBar(beat + 2) ? MID_BAR : WEAK_BEAT);
   const near = lines.map(({ startMs }) => beatsNear(startMs, FURTHEST_MOVE_MS));
   const counts = lines.map((line) => countsIn(line.counts) ?? 0);
-  const isFar = (line: Line, beat: number) => Math.abs(timeOf(beat) - line.startMs) > FURTHEST_MOVE_MS;
 
-  function read(habit: (typeof HABITS)[number]): Reading {
+  const misfitOf = (line: Line, beat: number, { droppedMs }: Habit) => {
+    const offMs = timeOf(beat) - line.startMs;
+    if (Math.abs(offMs) > FURTHEST_MOVE_MS) return WRONG_TIME;
+    const halfSeconds = Math.abs(offMs - droppedMs) / 500;
+    return halfSeconds ** 2 / 4 + clamp(8 * (halfSeconds - 1), 0, WRONG_SECOND);
+  };
+
+  /** The best reading under a habit, if it beats the rival (Viterbi). */
+  function read(rival: Reading, habit: Habit): Reading {
     const lengths = counts.map((count) => count * habit.beatsPerCount);
     let readings: Reading[] = [{ beat: -Infinity, cost: habit.cost * lines.length }];
-    lines.forEach((line, index) => {
+    for (const [index, line] of lines.entries()) {
       const lengthBefore = lengths[index - 1] ?? 0;
-      const stepCost = (beats: number) => {
+      const [leader] = readings;
+      const restartCost = (beats: number) => {
         if (lengthBefore === 0) return beats > 0 ? 0 : OUT_OF_ORDER;
-        if (beats === lengthBefore) return 0;
         return index === 1 && beats > lengthBefore ? LONG_INTRO : WRONG_COUNTS;
       };
-      const candidates = new Set(near[index]);
-      if (lengthBefore > 0) readings.forEach(({ beat }) => candidates.add(beat + lengthBefore));
-      if (lengths[index] > 0) near[index + 1]?.forEach((beat) => candidates.add(beat - lengths[index]));
+      const next = new Map<number, Reading>();
+      const offer = (beat: number, previous: Reading, stepCost: number) => {
+        const cost = previous.cost + stepCost;
+        if (cost < (next.get(beat)?.cost ?? Infinity)) next.set(beat, { beat, cost, previous });
+      };
+      if (lengthBefore > 0) for (const previous of readings) offer(previous.beat + lengthBefore, previous, 0);
+      const countedBack = lengths[index] > 0 ? near[index + 1]?.map((beat) => beat - lengths[index]) : [];
+      for (const beat of near[index].concat(countedBack ?? []))
+        offer(beat, leader, restartCost(beat - leader.beat));
 
-      const next = Array.from(candidates, (beat) => {
-        const halfSeconds = Math.abs(timeOf(beat) - line.startMs - habit.droppedMs) / 500;
-        const misfit = halfSeconds ** 2 / 4 + clamp(8 * (halfSeconds - 1), 0, WRONG_SECOND);
-        const own = weaknessOf(beat) + (isFar(line, beat) ? WRONG_TIME : misfit);
-        const best: Reading = { beat, cost: Infinity };
-        for (const previous of readings) {
-          const cost = previous.cost + stepCost(beat - previous.beat) + own;
-          if (cost < best.cost) Object.assign(best, { cost, previous });
-        }
-        return best;
-      });
-      const hopeless = cheapest(next).cost + WRONG_COUNTS;
-      readings = next.filter(({ cost }) => cost <= hopeless);
-    });
-    return cheapest(readings);
+      for (const reading of next.values())
+        reading.cost += weaknessOf(reading.beat) + misfitOf(line, reading.beat, habit);
+      readings = [...next.values()].sort((a, b) => a.cost - b.cost).slice(0, READINGS_KEPT);
+      if (readings[0].cost >= rival.cost) return rival;
+    }
+    return readings[0];
   }
 
+  const best = HABITS.reduce(read, { beat: 0, cost: Infinity });
   const beats: number[] = [];
-  for (let reading = cheapest(HABITS.map(read)); reading.previous; reading = reading.previous) {
+  for (let reading = best; reading.previous; reading = reading.previous) {
     beats.push(reading.beat);
   }
   return beats.reverse().map((beat, index) => {

@@ -35,10 +35,9 @@ export function* leaveOffBeat(beats: number[], pulse: Pulse, spectra: Float32Arr
   }
   const evidence = Array.from(votes, (vote) => Float32Array.of(0, clamp(vote, -1, 1)));
   const isOff = yield* steadiestPath(evidence, () => CHANGE_COST);
-  return stretchesOf(isOff).map(({ start, end }) =>
-    (isOff[start] ? halfway : beats).slice(
-      Math.max(0, start - 1) * BEATS_PER_VOTE,
-      (end + 1) * BEATS_PER_VOTE,
-    ),
-  );
+  // Each run reaches a vote into its neighbours, for the splice to choose the exact beat.
+  return stretchesOf(isOff).map(({ start, end }) => {
+    const frames = isOff[start] ? halfway : beats;
+    return frames.slice(Math.max(0, start - 1) * BEATS_PER_VOTE, (end + 1) * BEATS_PER_VOTE);
+  });
 }

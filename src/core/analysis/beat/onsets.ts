@@ -8,7 +8,7 @@ export const FRAME_RATE = SAMPLE_RATE / HOP;
 export const FRAMES_PER_SPECTRUM = 4;
 const FRAMES_PER_STEP = 16;
 
-/** One bin wide at first, then about a tone and a half. */
+/** One bin wide at first, then about a semitone and a half. */
 const BAND_ENDS = [2];
 while (BAND_ENDS[BAND_ENDS.length - 1] < WINDOW / 2) {
   BAND_ENDS.push(Math.min(WINDOW / 2, Math.ceil(BAND_ENDS[BAND_ENDS.length - 1] * 1.08)));
@@ -54,6 +54,7 @@ export function createOnsetReader() {
     for (let band = 0, bin = 1; band < BAND_COUNT; band++) {
       let sum = power[bin++];
       for (const end = BAND_ENDS[band]; bin < end; bin++) sum += power[bin];
+      // One sample that is not a number would otherwise spoil the whole track.
       const level = sqrt(sqrt(sum)) || 0;
       const change = level - loudness[band];
       loudness[band] = level;
