@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../components/Button';
@@ -8,6 +8,7 @@ import { Section } from '../components/Section';
 import { Txt } from '../components/Txt';
 import { releaseNameProblem } from '../core/release/draft/corrections';
 import { releaseTitle } from '../core/release/identity';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
 import { Working } from './learn/Working';
@@ -19,12 +20,15 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
   const { releases, preparation } = useServices();
   const { activity, drafts, problems, failure } = useStore(releases.store);
   const target = useTable('releases').get(route.params?.releaseId ?? '');
+  const [corrected, setCorrected] = useState(false);
+  const liftGuard = useLeaveGuard(corrected && drafts.length > 0);
   useEffect(() => () => void releases.discard(), [releases]);
 
   async function prepare() {
     await Promise.all(drafts.map(({ addsTo }) => addsTo && preparation.cancel(addsTo)));
     const saved = await releases.save();
     if (saved.length < drafts.length) return;
+    liftGuard();
     for (const id of saved) void preparation.start(id);
     navigation.replace('Preparation', { releaseId: saved[0] });
   }
@@ -90,6 +94,7 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
             nameIsFixed={!!target}
             nameProblem={releaseNameProblem(draft, drafts)}
             onChange={(next) => {
+              setCorrected(true);
               releases.correct(index, next);
             }}
           />

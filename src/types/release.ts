@@ -45,7 +45,9 @@ export interface ReleaseTrack {
   slot: string;
   title: string;
   artist: string;
+  /** Of its audio, or else as printed. */
   durationMs: number | null;
+  printedLengthMs: number | null;
   weight: string;
   focus: string;
   /** A bonus, alternative or express track, which the full class leaves out. */
@@ -53,6 +55,8 @@ export interface ReleaseTrack {
   /** Set when preparation cut its audio out of a longer file. */
   cutFrom: 'mix' | 'video' | null;
   hasCoachVoice: boolean;
+  /** How much of its opening a track cut from the video lacks. Its 0:00 is where its audio begins. */
+  missedMs: number;
   /** Where the track's 0:00 falls in the video; null when it was not found. */
   videoStartMs: number | null;
   /** Milliseconds of video per millisecond of music. */

@@ -9,6 +9,8 @@ export const NOT_PLACED = {
   likelyStartMs: null,
 } satisfies Partial<ReleaseTrack>;
 
+export const NOT_CUT = { cutFrom: null, hasCoachVoice: false, missedMs: 0 };
+
 /** Gives equal things different ids by counting them. */
 export function idMaker(ownerId: string) {
   const seen = new Map<string, number>();
@@ -29,11 +31,11 @@ export const newReleaseTrack = (
   slot: '',
   artist: '',
   durationMs: null,
+  printedLengthMs: null,
   weight: '',
   focus: '',
   extra: false,
-  cutFrom: null,
-  hasCoachVoice: false,
+  ...NOT_CUT,
   ...NOT_PLACED,
   lines: [],
   ...fields,

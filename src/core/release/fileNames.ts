@@ -43,7 +43,7 @@ const DISC_FIRST = /^\d-(?=\d\d\D)/;
 const LEADING_CODE = new RegExp(
   String.raw`^(?:(?:[Aa]udio )?(?:[Tt]rack|TRACK)[ _-]?)?0?(${CODE})${AFTER_CODE}`,
 );
-const LETTERED_CODE = new RegExp(String.raw`^([A-Z]\d{1,2}[A-Z]|[A-E]\d{1,2}|\d{1,2}[A-C])[ _.-]+(?=.)`);
+const LETTERED_CODE = new RegExp(String.raw`^([A-Z]\d{1,2}[A-Z]|[A-H]\d{1,2}|\d{1,2}[A-C])[ _.-]+(?=.)`);
 
 /** True for what a disc ripper calls a track that it does not know. */
 export const isPlaceholderTitle = (title: string): boolean =>

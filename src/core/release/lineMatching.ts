@@ -2,14 +2,12 @@ import type { ChoreoLine } from '../../types/release';
 import { compactKey } from './identity';
 
 const NEAR_MS = 2000;
-const MOST_CELLS = 250_000;
 
 /**
  * Which line of corrected notes is which line of the old ones, as pairs of old and new id. Lines keep
  * their order, so the third of four that read "Add" stays the third when its time is mended.
  */
 export function matchLines(before: readonly ChoreoLine[], after: readonly ChoreoLine[]): [string, string][] {
-  if (before.length * after.length > MOST_CELLS) return [];
   const [oldKeys, newKeys] = [before, after].map((lines) => lines.map((line) => compactKey(line.text)));
   function likeness(from: number, to: number): number {
     const apartMs = Math.abs(before[from].printedMs - after[to].printedMs);

@@ -3,37 +3,39 @@ import { compactKey } from './identity';
 
 /** Words that say what a file or folder holds, and not whose it is. */
 const CONTENT_WORDS =
-  /(?<!\p{L})(choreo(graphy)? ?(notes?)?|notes?|booklet|master ?class|videos?|music|audio|songs?|tracks?|bonus|extras?|alternatives?|(full|continuous) (class|mix)|mix|releases?|kit|downloads?|archive|files|new folder|untitled|unknown album|corrected|revised|final|copy|print|app|row|en|mp[34]|m4[av]|pdf|\d{3,4}p|(dis[ck]|cd|dvd|part|img|vid|mov|side|page) ?\d+)(?!\p{L})/giu;
+  /(?<!\p{L})(choreo(graphy)? ?(notes?)?|notes?|booklet|master ?class|videos?|music|audio|songs?|tracks?|bonus|extras?|alternatives?|(full|continuous) (class|mix)|releases?|downloads?|archive|files|new folder|untitled|unknown album|corrected|revised|copy|mp[34]|m4[av]|pdf|\d{3,4}p|(dis[ck]|cd|dvd|part|img|vid|mov|side|page) ?\d+)(?!\p{L})/giu;
+
+/** Words that can also be part of a program's name, as in "POWER ROW 12". */
+const VAGUE_WORDS = /(?<!\p{L})(mix|kit|final|print|app|row|en|express|format|class)(?!\p{L})/giu;
 
 const NUMBERED = /^(\p{L}[\p{L}\p{M}&'’. -]*?)[ #-]*(\d{1,3})(?!\d)/u;
 
 const tidy = (text: string) => text.replace(/\s+/g, ' ').replace(/^[ .#|–-]+|[ .#|–-]+$/g, '');
 
+const unmarked = (text: string) => tidy(text.replace(/[™®]/g, ' '));
+const isName = (text: string) => /^\p{L}.*\p{L}/u.test(tidy(text.replace(VAGUE_WORDS, ' ')));
+
+/** The release's own name begins after a trade mark, where the capitals end, or after the first word. */
+function withoutNumber(text: string): ReleaseName {
+  const [, program = text, number = ''] =
+    /^([^™®]+)[™®](.+)$/.exec(text) ??
+    /^([^\p{Ll}]{2,}) (\p{Lu}\p{Ll}.*)$/u.exec(text) ??
+    /^(\S+) (.+)$/.exec(text) ??
+    [];
+  return { program: unmarked(program), number: unmarked(number) };
+}
+
 /** Reads "PROGRAM™ 108", "PROGRAM92" or "PROGRAM United". Null for text that names no release. */
 export function readReleaseName(source: string): ReleaseName | null {
-  const plain = source.slice(0, 200).normalize('NFC').replace(/_/g, ' ');
-  if (/^track ?\d/i.test(plain)) return null;
-  const text = tidy(
-    plain
-      .replace(/\((TM|R)\)/gi, '™')
-      .replace(/[([][^)\]]*[)\]]/g, ' ')
-      .replace(/(?=Choreography)/g, ' ')
-      .replace(CONTENT_WORDS, ' '),
-  );
-  const unmarked = tidy(text.replace(/[™®]/g, ' '));
-  if (!/^\p{L}.*\p{L}/u.test(unmarked)) return null;
-
-  const [, program, digits] = NUMBERED.exec(unmarked) ?? [];
-  if (digits)
-    return tidy(program).length > 1 ? { program: tidy(program), number: `${Number(digits)}` } : null;
-
-  const [, before, after] =
-    /^([^™®]+)[™®](.+)$/.exec(text) ??
-    /^([^\p{Ll}]{2,}) (\p{Lu}\p{Ll}.*)$/u.exec(unmarked) ??
-    /^(\S+) (.+)$/.exec(unmarked) ??
-    [];
-  if (!after) return { program: unmarked, number: '' };
-  return { program: tidy(before), number: tidy(after.replace(/[™®]/g, ' ')) };
+  const text = source
+    .slice(0, 200)
+    .normalize('NFC')
+    .replace(/\((TM|R)\)/gi, '™')
+    .replace(/_|[([][^)\]]*[)\]]|(?=Choreography)/g, ' ')
+    .replace(CONTENT_WORDS, ' ');
+  const [, program, digits] = NUMBERED.exec(unmarked(text)) ?? [];
+  if (digits) return isName(program) ? { program: tidy(program), number: `${Number(digits)}` } : null;
+  return isName(text) ? withoutNumber(tidy(text.replace(VAGUE_WORDS, ' '))) : null;
 }
 
 export const isNumbered = (name: ReleaseName | null): name is ReleaseName =>

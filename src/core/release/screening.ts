@@ -6,8 +6,12 @@ import { kindOf } from './fileNames';
 /** Room for litter beside a release's own files. An archive's list need not be read past this. */
 export const MOST_ARCHIVE_ENTRIES = 4 * LIMITS.releaseFiles;
 
-/** Notes are read whole into memory. */
-export const NOTES_BYTES = { pdf: 100 * 1024 ** 2, text: 1024 ** 2 };
+export const NOTES_LIMITS = {
+  pdfBytes: 100 * 1024 ** 2,
+  textBytes: 1024 ** 2,
+  tracks: LIMITS.playlistEntries,
+  linesInATrack: 1000,
+};
 
 const TOO_MANY_FILES = `It holds more than ${LIMITS.releaseFiles} files, the most that a release can have.`;
 

@@ -31,7 +31,7 @@ export function DraftReview({ draft, onChange, nameIsFixed, nameProblem }: Draft
                 label="Program"
                 value={program}
                 autoCorrect={false}
-                onChangeText={(text) => onChange({ ...draft, program: text })}
+                onChangeText={(text) => onChange({ ...draft, program: text, renamed: true })}
               />
             </View>
             <View className="flex-1">
@@ -39,7 +39,7 @@ export function DraftReview({ draft, onChange, nameIsFixed, nameProblem }: Draft
                 label="Number"
                 value={number}
                 autoCorrect={false}
-                onChangeText={(text) => onChange({ ...draft, number: text })}
+                onChangeText={(text) => onChange({ ...draft, number: text, renamed: true })}
               />
             </View>
           </View>

@@ -10,6 +10,7 @@ import { throwIfAborted } from '../../utils/transfer';
 import { refusalFor } from '../library/failures';
 import type { Job, Needs } from './needs';
 import { readFile } from './readFile';
+import { sampleOf } from './sample';
 import { unpack } from './unpack';
 
 /** The folder that the user picked is never litter, whatever its name. */
@@ -49,7 +50,9 @@ export async function gather(needs: Needs, incoming: readonly StagedFile[], stag
   }
   for (const [index, file] of files.entries()) {
     job.report(`Reading ${file.name}`, index / files.length);
-    await attempt(file, async () => found.push(await readFile(needs, file)));
+    await attempt(file, async () =>
+      found.push(await readFile(needs, { ...file, sample: await sampleOf(needs, file) })),
+    );
   }
   throwIfAborted(job.signal);
   return { found, problems };

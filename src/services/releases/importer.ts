@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { releaseNameProblem } from '../../core/release/draft/corrections';
+import { draftOf } from '../../core/release/draft/draftOf';
 import type { FileProblem, ReleaseDraft, StagedFile } from '../../core/release/draft/types';
-import { draftOf, understand } from '../../core/release/draft/understand';
+import { understand } from '../../core/release/draft/understand';
 import { releaseIdOf } from '../../core/release/identity';
 import type { TrackSource } from '../../types/track';
 import { UserError } from '../../utils/errors';
@@ -92,7 +93,10 @@ export function createImporter(needs: Needs, storage: Storage) {
     correct(index: number, corrected: ReleaseDraft) {
       const tables = needs.db.tables.getState();
       const addsTo = tables.releases.get(releaseIdOf(corrected))?.id ?? null;
-      const draft = addsTo === corrected.addsTo ? corrected : draftOf(corrected.found, corrected, tables);
+      const draft =
+        addsTo === corrected.addsTo
+          ? corrected
+          : { ...corrected, ...draftOf(corrected.found, corrected, tables) };
       store.setState(({ drafts }) => ({ drafts: drafts.map((other, at) => (at === index ? draft : other)) }));
     },
 

@@ -1,9 +1,9 @@
 import { LIMITS } from '../../core/limits';
-import type { Found, StagedFile } from '../../core/release/draft/types';
+import type { Found, SampledFile } from '../../core/release/draft/types';
 import { kindOf } from '../../core/release/fileNames';
 import { readPdfNotes } from '../../core/release/notes/pdf';
 import { readTextNotes } from '../../core/release/notes/text';
-import { NOTES_BYTES } from '../../core/release/screening';
+import { NOTES_LIMITS } from '../../core/release/screening';
 import { UserError } from '../../utils/errors';
 import { openMedia } from '../../utils/media';
 import { isOutsideFailure, unreadable } from '../library/failures';
@@ -11,7 +11,7 @@ import type { Needs } from './needs';
 
 type Readers = Pick<Needs, 'files' | 'library' | 'readPdf'>;
 
-async function bytesOf({ files }: Readers, file: StagedFile, limit: number): Promise<Uint8Array> {
+async function bytesOf({ files }: Readers, file: SampledFile, limit: number): Promise<Uint8Array> {
   const source = await files.open(file).catch(unreadable);
   try {
     if (source.size > limit)
@@ -23,7 +23,7 @@ async function bytesOf({ files }: Readers, file: StagedFile, limit: number): Pro
 }
 
 /** Null for a file that holds only sound. */
-async function videoLengthMs({ files }: Readers, file: StagedFile): Promise<number | null> {
+async function videoLengthMs({ files }: Readers, file: SampledFile): Promise<number | null> {
   const { EncodedPacketSink } = await import('mediabunny');
   const input = await openMedia(await files.open(file).catch(unreadable));
   try {
@@ -42,15 +42,15 @@ async function videoLengthMs({ files }: Readers, file: StagedFile): Promise<numb
 }
 
 /** What a file holds. Throws a UserError that says why, if it is of no use. */
-export async function readFile(readers: Readers, file: StagedFile): Promise<Found> {
+export async function readFile(readers: Readers, file: SampledFile): Promise<Found> {
   const kind = kindOf(file.name);
   if (kind === 'pdf') {
-    const pdf = await readers.readPdf(await bytesOf(readers, file, NOTES_BYTES.pdf));
+    const pdf = await readers.readPdf(await bytesOf(readers, file, NOTES_LIMITS.pdfBytes));
     return { kind: 'notes', file, notes: readPdfNotes(pdf) };
   }
   if (kind === 'text') {
     const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
-    const text = legacyHookDecode(await bytesOf(readers, file, NOTES_BYTES.text));
+    const text = legacyHookDecode(await bytesOf(readers, file, NOTES_LIMITS.textBytes));
     return { kind: 'notes', file, notes: readTextNotes(text) };
   }
   if (kind === 'other') throw new UserError('It is not music, a video, a PDF, plain text or a ZIP archive.');

@@ -1,7 +1,7 @@
 import { codeParts } from '../../core/release/codes';
 import { finishDraft, titleOf } from '../../core/release/draft/finish';
-import type { DraftAudio, ReleaseDraft, StagedFile } from '../../core/release/draft/types';
-import { releaseIdOf, releaseTitle } from '../../core/release/identity';
+import type { DraftAudio, ReleaseDraft, SampledFile } from '../../core/release/draft/types';
+import { releaseFolder, releaseIdOf, releaseTitle } from '../../core/release/identity';
 import type { TrackSource } from '../../types/track';
 import { UserError } from '../../utils/errors';
 import { sumOf } from '../../utils/numbers';
@@ -21,12 +21,12 @@ export async function saveDraft(
   const sizes = [draft.video, ...draft.mixes, ...draft.tracks.map((track) => track.audio)];
   const total = sumOf(sizes, (item) => item?.file?.size ?? 0) || 1;
   let done = 0;
-  const show = (file: StagedFile, bytes: number) => report(`Copying ${file.name}`, (done + bytes) / total);
+  const show = (file: SampledFile, bytes: number) => report(`Copying ${file.name}`, (done + bytes) / total);
 
   const moves: { from: string; to: string }[] = [];
-  async function storeLarge(role: 'video' | 'mix', file: StagedFile): Promise<string> {
+  async function storeLarge(role: 'video' | 'mix', file: SampledFile): Promise<string> {
     show(file, 0);
-    const path = await storage.pathFor(id, role, file);
+    const path = `${releaseFolder(id)}/${role}-${file.sample}.${file.name.split('.').pop()?.toLowerCase()}`;
     if (!(await files.sizeOf(path))) {
       if (file.path) {
         await files.move(file.path, path);

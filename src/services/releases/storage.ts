@@ -1,15 +1,10 @@
-import type { StagedFile } from '../../core/release/draft/types';
 import { releaseFolder, RELEASES_FOLDER, STAGING_FOLDER } from '../../core/release/identity';
 import type { Release } from '../../types/release';
-import { derivedId, newId } from '../../utils/ids';
-import { idFromHash } from '../library/fingerprint';
+import { newId } from '../../utils/ids';
 import type { Needs } from './needs';
 
-const SAMPLES = 8;
-const SAMPLE_BYTES = 64 * 1024;
-
 /** A release's large files, and those on their way in. A folder is locked while it is in use. */
-export function createStorage({ db, files, records, sha256, diagnostics }: Needs) {
+export function createStorage({ db, files, records, diagnostics }: Needs) {
   const report = (error: unknown) => diagnostics.report(error);
 
   async function unusedPaths(releaseId: string, release: Release | undefined): Promise<string[]> {
@@ -17,7 +12,9 @@ export function createStorage({ db, files, records, sha256, diagnostics }: Needs
     if (!release) return [folder];
     const large = (await files.list(folder)).filter((name) => /^(video|mix)-/.test(name));
     const used = [release.videoUri, ...release.mixUris];
-    return large.map((name) => `${folder}/${name}`).filter((path) => !used.includes(path));
+    // What preparation keeps about a file is named after it.
+    const isUsed = (path: string) => used.some((uri) => uri !== null && path.startsWith(uri));
+    return large.map((name) => `${folder}/${name}`).filter((path) => !isUsed(path));
   }
 
   const whileChanging = <T>(releaseId: string, job: () => Promise<T>) =>
@@ -66,22 +63,6 @@ export function createStorage({ db, files, records, sha256, diagnostics }: Needs
           return removed;
         },
       };
-    },
-
-    /** Named after its size and samples of its content, since hashing gigabytes would double the wait. */
-    async pathFor(releaseId: string, role: 'video' | 'mix', file: StagedFile): Promise<string> {
-      const source = await files.open(file.path ?? file);
-      try {
-        const hashes: string[] = [];
-        for (let sample = 0; sample < SAMPLES; sample++) {
-          const offset = Math.floor((source.size * sample) / SAMPLES);
-          hashes.push(idFromHash(await sha256(await source.read(offset, SAMPLE_BYTES))));
-        }
-        const extension = file.name.replace(/.*\./s, '').toLowerCase();
-        return `${releaseFolder(releaseId)}/${role}-${derivedId(source.size, ...hashes)}.${extension}`;
-      } finally {
-        source.close();
-      }
     },
   };
 }

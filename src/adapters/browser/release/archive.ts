@@ -5,7 +5,7 @@ import type { Archive } from '../../../ports/release';
 import type { ArchiveEntry } from '../../../types/documents';
 
 export async function openBrowserArchive(files: Pick<FileStore, 'create'>, zip: Blob): Promise<Archive> {
-  const { BlobReader, ZipReader } = await import('@zip.js/zip.js/lib/zip-core-native.js');
+  const { BlobReader, ZipReader } = await import('@zip.js/zip.js/index-native.js');
   // Paths are judged by the caller, and are never written to.
   const reader = new ZipReader(new BlobReader(zip), { useWebWorkers: false, filenameValidation: 'tolerant' });
   const sources = new Map<ArchiveEntry, FileEntry>();

@@ -1,10 +1,8 @@
-import type { getDocumentProxy } from 'unpdf';
+import type { PDFDocumentProxy } from 'unpdf/pdfjs';
 import { LIMITS } from '../../../core/limits';
 import type { PdfPage, PdfText } from '../../../types/documents';
 
-type Document = Awaited<ReturnType<typeof getDocumentProxy>>;
-
-async function readPage(document: Document, number: number): Promise<PdfPage> {
+async function readPage(document: PDFDocumentProxy, number: number): Promise<PdfPage> {
   const page = await document.getPage(number);
   const viewport = page.getViewport({ scale: 1 });
   const { items } = await page.getTextContent();
@@ -23,8 +21,7 @@ async function readPage(document: Document, number: number): Promise<PdfPage> {
 
 /** Needs a browser's engine or Node: pdf.js does not run under Hermes. */
 export async function pdfText(bytes: Uint8Array): Promise<PdfText> {
-  const { getResolvedPDFJS } = await import('unpdf');
-  const { getDocument } = await getResolvedPDFJS();
+  const { getDocument } = await import('unpdf/pdfjs');
   const loading = getDocument({ data: bytes, useSystemFonts: true, isEvalSupported: false, verbosity: 0 });
   try {
     const document = await loading.promise;

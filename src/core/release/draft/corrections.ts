@@ -45,7 +45,7 @@ export const treatAsTrack = (draft: ReleaseDraft, audio: DraftAudio): ReleaseDra
 });
 
 export function releaseNameProblem(draft: ReleaseDraft, all: readonly ReleaseDraft[]): string | null {
-  if (compactKey(draft.program) === '') return 'The files do not say which program this is. Type its name.';
+  if (compactKey(draft.program) === '') return 'Give the program a name.';
   if ([...releaseTitle(draft)].length > LIMITS.playlistNameLength) {
     return `Program and number can have ${LIMITS.playlistNameLength} characters together.`;
   }

@@ -22,7 +22,7 @@ export const titleOf = ({ title, audio, slot, code }: DraftTrack): string =>
 
 /** What the user should check about a track's file. */
 export function warningAbout({ audio, durationMs, lines, doubt }: DraftTrack): string | null {
-  if (!audio) return null;
+  if (!audio || audio.cutFrom) return doubt;
   const late = lines.filter((line) => line.printedMs > audio.durationMs).length;
   if (late > 0) return `${counted(late, 'line')} timed after the end of this file`;
   const disagree = lines.length > 0 && Math.abs((durationMs ?? NaN) - audio.durationMs) > LENGTHS_DISAGREE_MS;
@@ -76,11 +76,13 @@ export function finishDraft(
         title,
         artist: audio?.artist || track.artist,
         durationMs: audio?.durationMs ?? track.durationMs,
+        printedLengthMs: track.durationMs,
         weight,
         focus,
         extra,
         cutFrom: audio?.cutFrom ?? null,
         hasCoachVoice: audio?.hasCoachVoice ?? false,
+        missedMs: audio?.missedMs ?? 0,
         lines: newLines(ownId, track.lines).map((line) => ({ ...line, ...onTheBeat.get(line.id) })),
       };
     });

@@ -1,30 +1,31 @@
+import type { ReleaseName } from '../../../types/release';
 import { bestOf, groupsOf } from '../collections';
 import { pathParts } from '../fileNames';
 import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
-import { nameOf, ownName } from './naming';
+import { folderNames, nameOf, ownName } from './naming';
 import type { Found } from './types';
 
 /** The innermost folder with a release's name, or else the folder or archive that was picked. */
 export function homeOf(folder: string): string {
   const parts = pathParts(folder);
-  const named = parts.findLastIndex((part) => isNumbered(readReleaseName(part)));
+  const named = folderNames(folder).findLastIndex(isNumbered);
   return parts.slice(0, Math.max(0, named) + 1).join('/');
 }
 
 /** Equal for copies of one file. */
 export const copyKey = (found: Found): string =>
-  `${found.file.size}/${found.file.name.normalize('NFC').replace(/( \(\d+\)|( -)? copy)(?=\.\w+$)/i, '')}`;
+  `${found.file.sample}/${found.file.name.normalize('NFC').replace(/( \(\d+\)|( -)? copy)(?=\.\w+$)/i, '')}`;
 
 /** Both have their own files of one kind, so they are not two halves of one release. */
-function collide(a: readonly Found[], b: readonly Found[], kinds: readonly Found['kind'][]): boolean {
+function collide(a: readonly Found[], b: readonly Found[]): boolean {
   const onlyIn = (group: readonly Found[], other: readonly Found[], kind: Found['kind']) => {
     const copies = new Set(other.map(copyKey));
     return group.some((found) => found.kind === kind && !copies.has(copyKey(found)));
   };
-  return kinds.some((kind) => onlyIn(a, b, kind) && onlyIn(b, a, kind));
+  return (['audio', 'video', 'notes'] as const).some((kind) => onlyIn(a, b, kind) && onlyIn(b, a, kind));
 }
 
-/** Parts "Releases/PUMP United" from "Releases/STEP United", where each holds more than music. */
+/** Parts "Releases/PUMP United" from "Releases/STEP United". */
 function bySubfolder(group: Found[]): Found[][] {
   const depth = pathParts(homeOf(group[0].file.folder)).length;
   const subfolder = (found: Found) => pathParts(found.file.folder)[depth] ?? '';
@@ -36,7 +37,7 @@ function bySubfolder(group: Found[]): Found[][] {
 
 /** Parts the files of several releases that lie together, by the names that they give themselves. */
 function byOwnName(group: Found[]): Found[][] {
-  const names: NonNullable<ReturnType<typeof ownName>>[] = [];
+  const names: ReleaseName[] = [];
   const named = groupsOf(group, (found) => {
     const name = ownName(found);
     if (!isNumbered(name)) return '';
@@ -46,7 +47,7 @@ function byOwnName(group: Found[]): Found[][] {
   const releases = named.filter(
     (files) => isNumbered(ownName(files[0])) && (files.length > 1 || files[0].kind !== 'audio'),
   );
-  const several = releases.some((files) => collide(releases[0], files, ['audio', 'video', 'notes']));
+  const several = releases.some((files) => collide(releases[0], files));
   if (!several) return [group];
   const strays = named.filter((files) => !releases.includes(files)).flat();
   const largest = bestOf(releases, (files) => files.length);
@@ -57,7 +58,7 @@ const sameFileNames = (a: readonly Found[], b: readonly Found[]) =>
   a.some(
     (one) =>
       one.kind === 'audio' &&
-      b.some((other) => one.file.name === other.file.name && one.file.size !== other.file.size),
+      b.some((other) => one.file.name === other.file.name && one.file.sample !== other.file.sample),
   );
 
 function belongTogether(a: readonly Found[], b: readonly Found[]): boolean {

@@ -11,6 +11,12 @@ export function ownName(found: Found): ReleaseName | null {
   return (found.kind === 'notes' && found.notes.name) || readReleaseName(stemOf(found.file.name));
 }
 
+/** What each folder on a path names, outermost first. In "PUMP/92", the inner one is PUMP 92. */
+export const folderNames = (folder: string): (ReleaseName | null)[] =>
+  pathParts(folder).map((part, index, parts) =>
+    readReleaseName(/^(release ?)?\d{1,3}$/i.test(part) ? `${parts[index - 1] ?? ''} ${part}` : part),
+  );
+
 /** An album counts only if most of the music is on it: songs may carry the albums that they came from. */
 function sharedAlbum(found: readonly Found[]): ReleaseName[] {
   const audio = found.filter(({ kind }) => kind === 'audio');
@@ -25,13 +31,14 @@ function sharedAlbum(found: readonly Found[]): ReleaseName[] {
 export function nameOf(found: readonly Found[]): ReleaseName | null {
   const [printed] = found.flatMap((file) => (file.kind === 'notes' && file.notes.name) || []);
   if (printed) return printed;
-  const named = (text: string) => readReleaseName(text) ?? [];
-  const wholeClass = found.filter(({ kind }) => found.filter((other) => other.kind === kind).length === 1);
+  const wholeClass = groupsOf(found, ({ kind }) => kind).flatMap((files) =>
+    files.length === 1 || files[0].kind === 'video' ? files : [],
+  );
   const names = [
     ...sharedAlbum(found),
-    ...found.flatMap(({ file }) => pathParts(file.folder).reverse().flatMap(named)),
-    ...wholeClass.flatMap(({ file }) => named(stemOf(file.name))),
-  ];
+    ...found.flatMap(({ file }) => folderNames(file.folder).reverse()),
+    ...wholeClass.map(({ file }) => readReleaseName(stemOf(file.name))),
+  ].filter((name) => name !== null);
   const name = names.find(isNumbered) ?? names.find(({ number }) => number !== '') ?? names[0];
   const spellings = names.filter((other) => sameRelease(name, other));
   return bestOf(spellings, ({ program }) => program.replace(/ /g, '').length) ?? null;

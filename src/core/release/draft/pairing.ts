@@ -4,14 +4,15 @@ import { isPlaceholderTitle } from '../fileNames';
 import { compactKey } from '../identity';
 
 /** Anything that describes a track: a page of the notes, a file, or a track that is stored. */
-export interface Description {
+interface Description {
   code: string;
   title: string;
   slot?: string;
   durationMs: number | null;
+  audio?: { durationMs: number } | null;
 }
 
-export interface Evidence {
+interface Evidence {
   title: boolean;
   code: boolean;
   length: boolean;
@@ -25,7 +26,14 @@ const ENOUGH = 3;
 function prepared(description: Description) {
   const title = isPlaceholderTitle(description.title) ? '' : description.title;
   const words = new Set(searchWords(title.replace(/[^\p{L}\p{N}\p{M}'’]/gu, ' ')));
-  return { ...description, key: compactKey(title), slotKey: compactKey(description.slot ?? ''), words };
+  const durationMs = description.durationMs ?? description.audio?.durationMs ?? NaN;
+  return {
+    code: description.code,
+    durationMs,
+    key: compactKey(title),
+    slotKey: compactKey(description.slot ?? ''),
+    words,
+  };
 }
 type Prepared = ReturnType<typeof prepared>;
 
@@ -45,8 +53,7 @@ function compare(a: Prepared, b: Prepared): { score: number; evidence: Evidence 
   const title = titleScore(a, b);
   const code = sameCode(a.code, b.code);
   const sameNumber = a.code !== '' && codeParts(a.code)?.number === codeParts(b.code)?.number;
-  const apartMs =
-    a.durationMs === null || b.durationMs === null ? NaN : Math.abs(a.durationMs - b.durationMs);
+  const apartMs = Math.abs(a.durationMs - b.durationMs);
   const length = apartMs <= SAME_LENGTH_MS;
   const lengthScore = length ? 3.5 - apartMs / SAME_LENGTH_MS / 2 : apartMs > OTHER_LENGTH_MS ? -3 : 0;
   const slot = a.slotKey !== '' && a.slotKey === b.slotKey ? 1 : 0;
@@ -85,7 +92,9 @@ function pairInOrder<A extends Description, B extends Description>(
   lefts: readonly A[],
   rights: readonly B[],
 ): Map<A, { partner: B; evidence: Evidence }> {
-  const fits = (left: A, index: number) => compare(prepared(left), prepared(rights[index])).score >= 0;
+  const fits = (left: A, index: number) =>
+    (left.code === '' || rights[index].code === '') &&
+    compare(prepared(left), prepared(rights[index])).score >= 0;
   if (lefts.length !== rights.length || !lefts.every(fits)) return new Map();
   const evidence = { title: false, code: false, length: false };
   return new Map(lefts.map((left, index) => [left, { partner: rights[index], evidence }]));

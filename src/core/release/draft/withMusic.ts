@@ -1,6 +1,7 @@
 import { newId } from '../../../utils/ids';
 import { naturalOrder } from '../../../utils/text';
 import { inCodeOrder, sameCode } from '../codes';
+import { NOT_CUT } from '../create';
 import { isPlaceholderTitle, pathParts, readTrackName, stemOf } from '../fileNames';
 import { doubtAbout, pairUp } from './pairing';
 import type { DraftAudio, DraftTrack, FoundAudio, ReleaseDraft } from './types';
@@ -24,8 +25,7 @@ function describe({ file, title, artist, trackNumber, durationMs }: FoundAudio) 
     artist,
     durationMs,
     trackId: null,
-    cutFrom: null,
-    hasCoachVoice: false,
+    ...NOT_CUT,
   };
   return { audio, fileOrder: name.fileOrder, trackNumber, folder: file.folder };
 }

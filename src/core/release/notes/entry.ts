@@ -101,7 +101,7 @@ export function readEntry(printedMs: number, { music, actions }: Entry): Printed
       .filter(Boolean)
       .join(' + ')
       .slice(0, LIMITS.noteLength);
-  const text = joined('words') || (cues.pop() ?? part);
+  const text = joined('words') || cues.pop() || part || actions.join(' ');
   return {
     printedMs,
     text,
@@ -118,7 +118,8 @@ export function runOnEntry(head: string, following: string[]): Entry {
   const counts = EIGHTS_ANYWHERE.exec(head);
   if (counts && counts.index > 0) {
     const [before, after] = [head.slice(0, counts.index), head.slice(counts.index + counts[0].length)];
-    if (LEADING_PART.test(before) || MARKED_AS_MUSIC.test(before) || /^[\s/]+[A-H]\d?[\s/]/.test(after)) {
+    const partFirst = LEADING_PART.test(before) && /\p{L}{3}/u.test(readAction(after).words);
+    if (partFirst || MARKED_AS_MUSIC.test(before) || /^[\s/]+[A-H]\d?[\s/]/.test(after)) {
       return { music: before, actions: [counts[0] + after, ...following] };
     }
     const move = before.replace(/[\s(,–-]+$/, '');

@@ -25,20 +25,21 @@ function timeOf(text: string): FlowRow['timed'] {
 }
 
 function flowOf(text: string): FlowRow[] {
-  let apart = true;
-  return text.split(/\r\n|[\n\r\f\u2028\u2029]/).flatMap((line, index) => {
+  const rows = text.split(/\r\n|[\n\r\f\u2028\u2029]/).flatMap((line, index) => {
     const fields = line.split('\t').map(plainText).filter(Boolean);
-    if (!fields.some((field) => /[^-=_*~ ]/.test(field))) {
-      apart = true;
-      return [];
-    }
-    const row = rowOf(
+    if (!fields.some((field) => /[^-=_*~ ]/.test(field))) return [];
+    return rowOf(
       fields.map((field, x) => ({ text: field, x, y: index + 1, width: 1, size: TYPE_SIZE, font: '' })),
     );
-    const flowRow = { ...row, page: 0, apart, timed: timeOf(row.text) };
-    apart = false;
-    return flowRow;
   });
+  const gaps = rows.map((row, index) => row.y - (rows[index - 1]?.y ?? -Infinity));
+  const lineSpacing = gaps.includes(1) ? 1 : 2;
+  return rows.map((row, index) => ({
+    ...row,
+    page: 0,
+    apart: gaps[index] > lineSpacing,
+    timed: timeOf(row.text),
+  }));
 }
 
 /** Each format's heading, with its list as far as the next blank line. */

@@ -1,5 +1,8 @@
 import type { PrintedLine } from '../../../types/release';
+import { UserError } from '../../../utils/errors';
+import { counted } from '../../../utils/text';
 import { elapsedText } from '../../../utils/time';
+import { NOTES_LIMITS } from '../screening';
 import { readEntry, runOnEntry } from './entry';
 import { isFormatHeading } from './formats';
 import { isTableHead, readHeading, readSong } from './headings';
@@ -42,7 +45,7 @@ function readSection({ heading, rows }: Section): NotesTrack {
     durationMs: song?.durationMs ?? named?.durationMs ?? null,
     weight: readWeight(rows),
     focus: readFocus(rows),
-    lines: lines.filter((line) => line.text !== '' || line.counts !== ''),
+    lines: lines.filter((line) => line.text !== ''),
   };
 }
 
@@ -53,7 +56,7 @@ function continues(track: NotesTrack, last: NotesTrack): boolean {
   return sameHeader && (track.lines[0]?.printedMs ?? Infinity) > (last.lines.at(-1)?.printedMs ?? -1);
 }
 
-export const trackLabel = ({ code, slot, title }: Pick<NotesTrack, 'code' | 'slot' | 'title'>): string =>
+const trackLabel = ({ code, slot, title }: Pick<NotesTrack, 'code' | 'slot' | 'title'>): string =>
   title || slot || `Track ${code}`.trim();
 
 export function readTracks(rows: readonly FlowRow[]): Pick<Notes, 'tracks' | 'remarks'> {
@@ -67,6 +70,11 @@ export function readTracks(rows: readonly FlowRow[]): Pick<Notes, 'tracks' | 're
     last.lines = last.lines.concat(track.lines);
     last.weight ||= track.weight;
     last.focus ||= track.focus;
+  }
+  if (tracks.length > NOTES_LIMITS.tracks)
+    throw new UserError(`It has more than ${NOTES_LIMITS.tracks} tracks.`);
+  if (tracks.some(({ lines }) => lines.length > NOTES_LIMITS.linesInATrack)) {
+    throw new UserError(`A track in it has more than ${counted(NOTES_LIMITS.linesInATrack, 'line')}.`);
   }
 
   const remarks = tracks.flatMap((track) => {
