@@ -118,8 +118,8 @@ test('cancelling keeps the tracks that are in and leaves nothing of the rest', a
 });
 
 test('what a killed import left is swept up', async ({ page }) => {
-  await startHeldImport(page);
   await overwriteStoredFile(page, 'tracks/unrecorded.mp3', 'stored just before the kill');
+  await startHeldImport(page);
   await expect.poll(() => storedFiles(page)).toContainEqual(expect.stringMatching(/^drafts/));
   await restart(page);
   await expect(rows(page)).toHaveCount(2);

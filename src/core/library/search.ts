@@ -48,6 +48,7 @@ function wordsOfReleases(releases: Tables['releases']): Map<string | null, strin
 export function createTrackSearch() {
   let seen: Partial<Tables> = {};
   let listings: Listing[] = [];
+  let last = { key: '', found: listings };
   let releaseWords = new Map<string | null, string>();
 
   return ({ tracks, releases }: Pick<Tables, 'tracks' | 'releases'>, query: string): Track[] => {
@@ -57,13 +58,18 @@ export function createTrackSearch() {
       listings = merge(kept, added.map(listingOf));
     }
     if (releases !== seen.releases) releaseWords = wordsOfReleases(releases);
+    if (tracks !== seen.tracks || releases !== seen.releases) last = { key: '', found: listings };
     seen = { tracks, releases };
 
-    const wanted = searchWords(query);
-    return listings
-      .filter(({ track, words }) =>
-        wanted.every((word) => words.includes(word) || releaseWords.get(track.id)?.includes(word)),
-      )
-      .map(({ track }) => track);
+    const key = searchKey(query);
+    // Another letter can only narrow the search.
+ if (!key.startsWith(last.key)) last = { key: '', found: listings };
+    let { found } = last;
+    for (const word of searchWords(query)) {
+      const inReleases = new Set([...releaseWords].flatMap(([id, words]) => (words.includes(word) ? id : [])));
+      found = found.filter(({ track, words }) => words.includes(word) || (inReleases.size > 0 && inReleases.has(track.id)));
+    }
+    last = { key, found };
+    return found.map(({ track }) => track);
   };
 }

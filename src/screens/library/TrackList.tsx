@@ -14,6 +14,8 @@ interface TrackListProps {
 }
 
 const FROM_THE_TOP = { disabled: true };
+/** Every row drawn out of sight is drawn again for each letter of a search. */
+const TWO_ROWS = 124;
 const idOf = ({ id }: Track) => id;
 
 export function TrackList({ tracks, query, selected, onToggle }: TrackListProps) {
@@ -37,6 +39,7 @@ export function TrackList({ tracks, query, selected, onToggle }: TrackListProps)
         ref={list}
         data={tracks}
         keyExtractor={idOf}
+        drawDistance={TWO_ROWS}
         renderItem={renderItem}
         ListHeaderComponent={Refusals}
         maintainVisibleContentPosition={FROM_THE_TOP}

@@ -9,7 +9,12 @@ import { TrackCover } from './TrackCover';
 /** `children` are the controls at its end. To make the whole row a target, wrap it in a `Pressable`. */
 export function TrackRow({ track, children }: { track: Track; children?: ReactNode }) {
   const { title, artist, album, durationMs, bpm, missing } = track;
-  const detail = [artist, album].filter(Boolean).join(' · ');
+  const credits = [artist, album].filter(Boolean).join(' · ');
+  const detail = !!credits && (
+    <Txt look="detail" numberOfLines={1} className="shrink">
+      {credits}
+    </Txt>
+  );
   return (
     <View className="min-h-[62px] flex-row items-center gap-3 py-2">
       <TrackCover track={track} title={title} size={46} />
@@ -17,22 +22,17 @@ export function TrackRow({ track, children }: { track: Track; children?: ReactNo
         <Txt look="row" numberOfLines={1}>
           {title}
         </Txt>
-        {(missing || !!detail) && (
+        {missing ? (
           <View className="flex-row items-center gap-2">
-            {missing && <Badge text="missing" tone="trouble" />}
-            <Txt look="detail" numberOfLines={1} className="flex-1">
-              {detail}
-            </Txt>
+            <Badge text="missing" tone="trouble" />
+            {detail}
           </View>
-        )}
+        ) : detail}
       </View>
       {!missing && (
-        <View className="items-end gap-0.5">
-          <Txt look="detail" color="ink" figures>
-            {lengthText(durationMs)}
-          </Txt>
-          {bpm !== null && <Txt look="detail" figures>{`${Math.round(bpm)} BPM`}</Txt>}
-        </View>
+        <Txt look="detail" figures className="text-right">
+          {lengthText(durationMs) + (bpm === null ? '' : `\n${Math.round(bpm)} BPM`)}
+        </Txt>
       )}
       {children}
     </View>

@@ -50,7 +50,7 @@ test('after any changes it gives what a new search gives', () => {
           if (title === null) tables.tracks.delete(id);
           else tables.tracks.set(id, aTrack(title, { id, album }));
         }
-        expect(search(tables, '')).toEqual(createTrackSearch()(tables, ''));
+        for (const query of ['b', 'b 2', 'a', '', 'b']) {expect(search(tables, query)).toEqual(createTrackSearch()(tables, query));}
       }
     }),
     { seed: 8 },
