@@ -4,7 +4,6 @@ import { readOpening } from '../../core/library/container';
 import { Unfit } from '../../core/library/refusals';
 import type { FileWriter } from '../../ports/library';
 import type { ByteSource } from '../../types/files';
-import type { Container } from '../../types/library';
 import { mediaTarget, openMedia } from '../../utils/media';
 
 /** Writes the same sound in another wrapping. Nothing is encoded again, so nothing is lost. */
@@ -19,19 +18,15 @@ interface Stream {
 const FRAMES_AT_ONCE = 32_768;
 const ROOM_FOR_TAGS = 1024 ** 2;
 
-export async function writeStream(
+async function writeStream(
   writer: Pick<FileWriter, 'write'>,
-  container: Exclude<Container, 'aac' | 'aiff'>,
+  container: 'mp3' | 'm4a' | 'wav',
   stream: Stream,
 ) {
   const media = await import('mediabunny');
-  const Format = {
-    mp3: media.Mp3OutputFormat,
-    m4a: media.Mp4OutputFormat,
-    wav: media.WavOutputFormat,
-    flac: media.FlacOutputFormat,
-    ogg: media.OggOutputFormat,
-  }[container];
+  const Format = { mp3: media.Mp3OutputFormat, m4a: media.Mp4OutputFormat, wav: media.WavOutputFormat }[
+    container
+  ];
   const output = new media.Output({ format: new Format(), target: await mediaTarget(writer) });
   const track = new media.EncodedAudioPacketSource(stream.codec);
   output.addAudioTrack(track);
