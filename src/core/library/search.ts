@@ -63,11 +63,15 @@ export function createTrackSearch() {
 
     const key = searchKey(query);
     // Another letter can only narrow the search.
- if (!key.startsWith(last.key)) last = { key: '', found: listings };
+    if (!key.startsWith(last.key)) last = { key: '', found: listings };
     let { found } = last;
     for (const word of searchWords(query)) {
-      const inReleases = new Set([...releaseWords].flatMap(([id, words]) => (words.includes(word) ? id : [])));
-      found = found.filter(({ track, words }) => words.includes(word) || (inReleases.size > 0 && inReleases.has(track.id)));
+      const inReleases = new Set(
+        [...releaseWords].flatMap(([id, words]) => (words.includes(word) ? id : [])),
+      );
+      found = found.filter(
+        ({ track, words }) => words.includes(word) || (inReleases.size > 0 && inReleases.has(track.id)),
+      );
     }
     last = { key, found };
     return found.map(({ track }) => track);

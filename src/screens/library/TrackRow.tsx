@@ -27,7 +27,9 @@ export function TrackRow({ track, children }: { track: Track; children?: ReactNo
             <Badge text="missing" tone="trouble" />
             {detail}
           </View>
-        ) : detail}
+        ) : (
+          detail
+        )}
       </View>
       {!missing && (
         <Txt look="detail" figures className="text-right">

@@ -50,7 +50,9 @@ test('after any changes it gives what a new search gives', () => {
           if (title === null) tables.tracks.delete(id);
           else tables.tracks.set(id, aTrack(title, { id, album }));
         }
-        for (const query of ['b', 'b 2', 'a', '', 'b']) {expect(search(tables, query)).toEqual(createTrackSearch()(tables, query));}
+        for (const query of ['b', 'b 2', 'a', '', 'b']) {
+          expect(search(tables, query)).toEqual(createTrackSearch()(tables, query));
+        }
       }
     }),
     { seed: 8 },
