@@ -9,7 +9,7 @@ export interface AudioFormat {
   codec: Codec;
 }
 
-export type TrackTags = Pick<Track, 'title' | 'artist' | 'album' | 'trackNumber'>;
+export type TrackTags = Pick<Track, 'title' | 'artist' | 'album' | 'discNumber' | 'trackNumber'>;
 
 export type RefusalReason =
   | 'empty'

@@ -12,6 +12,8 @@ export interface Track extends Song {
   /** Derived from the file's content, so two devices that import it agree. */
   id: string;
   album: string;
+  /** Only on later discs of an album. */
+  discNumber?: number;
   trackNumber: number | null;
   /** Relative to the file store, because iOS moves the app's folder on an update. */
   fileUri: string;

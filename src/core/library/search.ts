@@ -16,7 +16,7 @@ const byRank = (a: Listing, b: Listing) => (a.rank < b.rank ? -1 : 1);
 function listingOf(track: Track): Listing {
   const album = searchKey(track.album);
   const title = searchKey(track.title);
-  const place = album ? `${album}\n${track.trackNumber ?? LAST}` : LAST;
+  const place = album ? `${album}\n${track.discNumber ?? 1}\n${track.trackNumber ?? LAST}` : LAST;
   return {
     track,
     words: `${title}\n${searchKey(track.artist)}\n${album}`,

@@ -3,6 +3,7 @@ import { findAiffSound } from '../../core/library/aiff';
 import { m4aIsCutShort, mp3LengthHeader, readOpening, type Opening } from '../../core/library/container';
 import { flacIsWhole } from '../../core/library/flac';
 import { Unfit } from '../../core/library/refusals';
+import { LIMITS } from '../../core/limits';
 import type { ByteSource } from '../../types/files';
 import type { AudioFormat, Codec, Container } from '../../types/library';
 import { messageOf } from '../../utils/errors';
@@ -49,6 +50,14 @@ async function hasConstantRate(packets: EncodedPacketSink, estimate: number | nu
   return Math.max(...sizes) - Math.min(...sizes) <= 1;
 }
 
+/** Stops at the limit, since some formats can only be counted frame by frame. */
+async function countSeconds(track: InputAudioTrack, packets: EncodedPacketSink): Promise<number> {
+  const limitSec = LIMITS.audioMs / 1000;
+  const atLimit = await packets.getPacket(limitSec + 1, ONLY_SIZES);
+  if (atLimit && atLimit.timestamp + atLimit.duration > limitSec) throw new Unfit('too-long');
+  return track.computeDuration();
+}
+
 async function measureInput(
   input: Input,
   source: ByteSource,
@@ -63,7 +72,7 @@ async function measureInput(
   const header = container === 'mp3' ? mp3LengthHeader(opening, source.size) : null;
   const stated = await track.getDurationFromMetadata();
   const statesLength = header === 'true' || (container === 'flac' && (await flacIsWhole(source, opening)));
-  const seconds = (statesLength ? stated : null) ?? (await track.computeDuration());
+  const seconds = (statesLength ? stated : null) ?? (await countSeconds(track, packets));
   if (container === 'm4a' && (await m4aIsCutShort(source))) throw new Unfit('damaged');
 
   const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000) };

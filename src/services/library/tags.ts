@@ -58,10 +58,12 @@ export async function readTags(source: ByteSource, container: Container, fileNam
   } catch (error) {
     if (isOutsideFailure(error)) throw error;
   }
+  const discNumber = found.disk?.no ?? 1;
   const tags: TrackTags = {
     title: tidy(found.title) || tidy(fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, '')) || 'Untitled',
     artist: tidy(found.artist) || tidy(found.albumartist),
     album: tidy(found.album),
+    ...(discNumber > 1 && { discNumber }),
     trackNumber: found.track?.no || null,
   };
   return { tags, cover: coverAmong(found.picture) };

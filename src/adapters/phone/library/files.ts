@@ -81,10 +81,18 @@ export function createPhoneFiles(fileSystem: FileSystem): FileStore {
   return {
     create,
     withLock: createLocks(),
-    copyIn: async (file, path, transfer) => place(await drafts.copyOf(file, transfer), path),
     open: async (file) => (typeof file === 'string' ? read(fileAt(file)) : openIncoming(file)),
     uriOf: async (path) => fileAt(path).uri,
     move: (from, to) => place(fileAt(from), to),
+
+    async copyIn(file, path, transfer) {
+      const draft = await drafts.copyOf(file, transfer);
+      await place(draft, path).catch((error) => {
+        const failure = drafts.named(error);
+        discard(draft);
+        throw failure;
+      });
+    },
 
     async write(path, bytes) {
       const writer = await create(path);

@@ -13,11 +13,12 @@ const release = {
   tracks: [{ trackId: 'track-Run', slot: 'Squats' }],
 };
 
-test('lists by album, then track number, then title, with loose tracks last', () => {
+test('lists by album, then disc and track number, then title, with loose tracks last', () => {
   const inOrder = [
     aTrack('Zed', { album: 'Lift 9', trackNumber: 2 }),
     aTrack('Alpha', { album: 'lift 9', trackNumber: 10 }),
     aTrack('Bonus', { album: 'Lift 9' }),
+    aTrack('Again', { album: 'Lift 9', discNumber: 2, trackNumber: 1 }),
     aTrack('Extra', { album: 'Lift 9 Extras', trackNumber: 1 }),
     aTrack('Opener', { album: 'Lift 10', trackNumber: 1 }),
     aTrack('2 Loose'),
