@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { CueError, type CueProblem } from '../services/class/cueing';
 import { messageOf } from '../utils/errors';
 import { usePrompts } from './usePrompts';
@@ -10,12 +10,14 @@ export interface CueFailure {
 }
 
 /** Makes this playlist the class, after asking if another is running. Without an id it leaves things alone. */
-export function useCuedClass(playlistId: string | undefined) {
+export function useCuedClass(params: { playlistId?: string } | undefined) {
   const { liveClass, db } = useServices();
   const { confirm } = usePrompts();
   const [attempt, setAttempt] = useState(0);
-  const [outcome, setOutcome] = useState<{ request: string; failure?: CueFailure }>();
-  const request = `${playlistId} ${attempt}`;
+  const [outcome, setOutcome] = useState<{ request: object; failure?: CueFailure }>();
+  // By identity, so that opening the same playlist again, from the widget, is a new request.
+  const request = useMemo(() => ({ ...params, attempt }), [params, attempt]);
+  const { playlistId } = request;
 
   useEffect(() => {
     async function cue(id: string) {

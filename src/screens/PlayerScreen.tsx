@@ -11,7 +11,7 @@ import { Studio } from './player/Studio';
 
 export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
   const playlistId = route.params?.playlistId;
-  const { busy, failure, retry } = useCuedClass(playlistId);
+  const { busy, failure, retry } = useCuedClass(route.params);
   const snapshot = useClass();
   const playlist = useTable('playlists').get(playlistId ?? '');
 

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { FollowingList } from '../../components/FollowingList';
 import { Txt } from '../../components/Txt';
 import { canLeaveOut } from '../../core/class/commands';
 import { featuredIndex } from '../../core/class/snapshot';
@@ -28,10 +29,7 @@ const OrderRow = memo(function OrderRow({ track, index, when, mayLeaveOut, onJum
   const isNow = when === 'now';
   const facts = [lengthText(track.durationMs), track.equipment].filter(Boolean).join(' · ');
   return (
-    <View
-      role="listitem"
-      className={`flex-row items-center overflow-hidden rounded-[10px] ${isNow ? 'bg-raised' : ''}`}
-    >
+    <View className={`flex-row items-center overflow-hidden rounded-[10px] ${isNow ? 'bg-raised' : ''}`}>
       {isNow && <View className="absolute bottom-0 left-0 top-0 w-[3px] bg-accent" />}
       <Pressable
         role="button"
@@ -79,17 +77,19 @@ const OrderRow = memo(function OrderRow({ track, index, when, mayLeaveOut, onJum
 export function RunningOrder({ snapshot, onJump }: { snapshot: ClassSnapshot; onJump?: () => void }) {
   const featured = featuredIndex(snapshot);
   return (
-    <View role="list">
-      {snapshot.order.map((track, index) => (
+    <FollowingList
+      label="Running order"
+      items={snapshot.order.map((track) => ({ id: track.entryId, track }))}
+      current={featured}
+      renderItem={({ track }, index) => (
         <OrderRow
-          key={track.entryId}
           track={track}
           index={index}
           when={index === featured ? 'now' : index <= snapshot.index ? 'past' : 'later'}
           mayLeaveOut={canLeaveOut(snapshot, index)}
           onJump={onJump}
         />
-      ))}
-    </View>
+      )}
+    />
   );
 }

@@ -1,8 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Section } from '../../components/Section';
+import { Txt } from '../../components/Txt';
 import type { ClassSnapshot } from '../../types/class';
 import { Countdown, StopStage } from './GapStage';
 import { InterruptionBanner } from './InterruptionBanner';
@@ -13,6 +12,7 @@ import { TouchLock } from './TouchLock';
 import { TrackStage } from './TrackStage';
 import { Transport, Volume } from './Transport';
 import { UpNext } from './UpNext';
+import { useScreenOn } from './useScreenOn';
 import { useStudioLayout } from './useStudioLayout';
 import { useTransportKeys } from './useTransportKeys';
 
@@ -23,7 +23,7 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
   const insets = useSafeAreaInsets();
   const { size, sideBySide } = useStudioLayout();
   const [locked, setLocked] = useState(false);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenOn();
   useTransportKeys();
 
   const Stage = STAGES[snapshot.part];
@@ -52,11 +52,12 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
       >
         {isNextBesideStage && <View className="flex-1 justify-center px-4">{upNext}</View>}
         {isTablet && (
-          <ScrollView className="mb-2 flex-1" contentContainerClassName="px-4 pt-6">
-            <Section label="Running order">
-              <RunningOrder snapshot={snapshot} />
-            </Section>
-          </ScrollView>
+          <View className="mb-2 flex-1 gap-3 border-b border-hairline px-4 pt-6">
+            <Txt look="label" role="heading" aria-level={2}>
+              Running order
+            </Txt>
+            <RunningOrder snapshot={snapshot} />
+          </View>
         )}
         <Transport snapshot={snapshot} size={size} />
         <Volume volume={snapshot.volume} />

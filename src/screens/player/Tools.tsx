@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/Button';
+import { Overlay } from '../../components/Dialog';
 import { Icon, type IconName } from '../../components/Icon';
+import { Page } from '../../components/Page';
 import { Txt } from '../../components/Txt';
 import { isRunning } from '../../core/class/snapshot';
 import { usePrompts } from '../../hooks/usePrompts';
@@ -47,6 +49,7 @@ export function Tools({ snapshot, withOrder, onLock }: ToolsProps) {
   const navigation = useNavigation<Navigation>();
   const { liveClass } = useServices();
   const { confirm } = usePrompts();
+  const { bottom } = useSafeAreaInsets();
   const [showsOrder, setShowsOrder] = useState(false);
   const hideOrder = () => setShowsOrder(false);
 
@@ -76,15 +79,18 @@ export function Tools({ snapshot, withOrder, onLock }: ToolsProps) {
       <Tool label="Lock" name="Touch lock" icon="lock-outline" onPress={onLock} />
       <Tool label="End class" icon="flag-checkered" disabled={!isRunning(snapshot)} onPress={endClass} />
       {showsOrder && (
-        <Dialog
-          title="Running order"
-          onClose={hideOrder}
-          actions={<Button label="Close" onPress={hideOrder} />}
-        >
-          <View className="-mx-3">
-            <RunningOrder snapshot={snapshot} onJump={hideOrder} />
+        <Overlay title="Running order" onClose={hideOrder}>
+          <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>
+            <Page
+              title="Running order"
+              label={snapshot.playlistName}
+              fixed
+              actions={<IconButton label="Close" icon="close" onPress={hideOrder} />}
+            >
+              <RunningOrder snapshot={snapshot} onJump={hideOrder} />
+            </Page>
           </View>
-        </Dialog>
+        </Overlay>
       )}
     </View>
   );

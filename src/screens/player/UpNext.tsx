@@ -21,6 +21,8 @@ export function UpNext({ snapshot, size }: StudioProps) {
   const color = isLoud ? 'on-accent' : undefined;
   return (
     <View
+      // A screen reader announces an alert only when it is new.
+      key={String(isLoud)}
       role={isLoud ? 'alert' : undefined}
       aria-label={isLoud ? 'Heads-up' : undefined}
       aria-live={isLoud ? 'assertive' : undefined}

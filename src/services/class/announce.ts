@@ -1,4 +1,4 @@
-import { featuredIndex, isRunning } from '../../core/class/snapshot';
+import { featuredIndex, nextTrack } from '../../core/class/snapshot';
 import type { ClassSnapshot, ClassTrack } from '../../types/class';
 import type { Notice } from '../../types/notice';
 import type { Context } from '../context';
@@ -28,7 +28,8 @@ export function announce({ notify, vibrate }: Pick<Context, 'notify' | 'vibrate'
     }
 
     if (!snapshot || !before || snapshot.state === 'idle') return told.clear();
-    const reached = isRunning(snapshot) ? featuredIndex(snapshot) : -1;
+    const isAtEnd = snapshot.state === 'ended' && !nextTrack(snapshot);
+    const reached = isAtEnd ? Infinity : featuredIndex(snapshot);
     const passed = snapshot.order.filter(({ skipped }, index) => {
       const isDue = index < reached || !before.order[index].skipped;
       return (skipped === 'missing' || skipped === 'failed') && isDue && !told.has(index) && told.add(index);

@@ -1,7 +1,9 @@
+import type { PlayerReport } from '../../core/class/observations';
 import type { QueueItem } from '../../core/class/queue';
 import type { Session } from '../../core/class/session';
 import { isSounding } from '../../core/class/snapshot';
 import type { QueuePlayer } from '../../ports/class';
+import type { ClassSnapshot } from '../../types/class';
 import type { ReadyPlan } from './media';
 
 /** As far as the first file that has no address. */
@@ -27,5 +29,10 @@ export function drive(
   }
   if (reloaded || session.volume !== before.volume) player.setVolume(session.volume);
   if (isSounding(session)) player.play();
-  else if (isSounding(before)) player.pause();
+  else if (session.items[session.at].part !== 'stop') player.pause();
+}
+
+/** A stop's silent file is paused only once it has begun, or a browser would drop its media keys. */
+export function settleInStop(player: QueuePlayer, snapshot: ClassSnapshot | null, seen: PlayerReport) {
+  if (snapshot?.part === 'stop' && !(seen.type === 'position' && seen.positionMs === 0)) player.pause();
 }

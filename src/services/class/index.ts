@@ -7,6 +7,7 @@ import { createSerialQueue } from '../../utils/serial';
 import type { Context } from '../context';
 import { announce } from './announce';
 import { createCueing, type CueContext } from './cueing';
+import { settleInStop } from './drive';
 import { lookAhead } from './lookAhead';
 import { keepResumePoint, type ResumeContext } from './resume';
 import { createRunner } from './runner';
@@ -66,6 +67,7 @@ export function createClassService(context: ClassContext) {
   announce(context, runner);
   player.listen((seen) => {
     runner.dispatch({ seen });
+    settleInStop(player, snapshot(), seen);
     resumePoint.saveIfDue();
   });
   audioSession.listen({

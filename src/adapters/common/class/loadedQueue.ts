@@ -18,6 +18,7 @@ export function loadQueue(
   let volume = 1;
   let hasMoved = false;
   let stillPolls = 0;
+  /** Set for as long as the queue is meant to be playing. */
   let watchdog: ReturnType<typeof setInterval> | undefined;
 
   const report = (seen: PlayerReport) => stage !== 'over' && listener(seen);
@@ -62,6 +63,7 @@ export function loadQueue(
   }
 
   function pause() {
+    if (!watchdog) return;
     clearInterval(watchdog);
     watchdog = undefined;
     playlist.pause();

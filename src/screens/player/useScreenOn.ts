@@ -1,0 +1,14 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function onAppState(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** A browser drops the wake lock when its tab is hidden, so each return takes a new one. */
+export function useScreenOn() {
+  const appState = useSyncExternalStore(onAppState, () => AppState.currentState);
+  useKeepAwake(`player-${appState}`, { suppressDeactivateWarnings: true });
+}
