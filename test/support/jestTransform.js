@@ -4,7 +4,8 @@ const ES_MODULE = /^\s*(import|export)[\s{*]/m;
 
 module.exports = {
   process(source, file) {
-    if (file.includes('node_modules') && !ES_MODULE.test(source)) return { code: source };
+    if (file.includes('node_modules') && !file.endsWith('.mjs') && !ES_MODULE.test(source))
+      return { code: source };
     return transformSync(source, {
       loader: file.endsWith('.ts') ? 'ts' : 'tsx',
       format: 'cjs',
