@@ -1,4 +1,5 @@
-export type PreparationStage = 'splitting' | 'beat' | 'decoding' | 'placing' | 'counter';
+export type PreparationStage =
+  'queued' | 'opening' | 'splitting' | 'beat' | 'decoding' | 'placing' | 'counter';
 
 export interface PreparationProgress {
   stage: PreparationStage;

@@ -1,9 +1,11 @@
 import type { PreparationStage } from '../../types/preparation';
 
 export const STAGE_LABELS: Record<PreparationStage, string> = {
+  queued: 'Waiting for another release',
+  opening: 'Opening the files',
   splitting: 'Splitting the music into tracks',
   beat: 'Finding the beat',
-  decoding: 'Decoding the video’s sound',
+  decoding: 'Decoding the sound',
   placing: 'Finding the tracks in the video',
   counter: 'Reading the on-screen counter',
 };

@@ -10,13 +10,13 @@ export function createPreparationService(needs: Needs) {
   const store = createStore<Record<string, PreparationProgress | undefined>>(() => ({}));
   const running = new Map<string, { controller: AbortController; stopped: Promise<void> }>();
 
-  /** Another tab may be preparing the same release. A cancel does not wait for its turn. */
-  const inTurn = (releaseId: string, signal: AbortSignal, work: () => Promise<void>) =>
+  /** One release at a time, in all tabs together, so that memory stays bounded. A cancel does not wait for its turn. */
+  const inTurn = (signal: AbortSignal, work: () => Promise<void>) =>
     new Promise<void>((resolve, reject) => {
       const giveUp = () => resolve();
       signal.addEventListener('abort', giveUp);
       files
-        .withLock(`preparing/${releaseId}`, 'exclusive', async () => {
+        .withLock('preparation', 'exclusive', async () => {
           signal.removeEventListener('abort', giveUp);
           if (!signal.aborted) await work();
         })
@@ -25,14 +25,17 @@ export function createPreparationService(needs: Needs) {
 
   async function run(releaseId: string, signal: AbortSignal) {
     const show = (progress?: PreparationProgress) => store.setState({ [releaseId]: progress });
-    const job = createJob(needs, releaseId, signal, createProgress(show, now));
-    show(STARTING);
+    show(running.size > 0 ? { ...STARTING, stage: 'queued' } : STARTING);
     try {
-      await inTurn(releaseId, signal, () => prepare(job));
+      await inTurn(signal, async () => {
+        show(STARTING);
+        const job = createJob(needs, releaseId, signal, createProgress(show, now));
+        await prepare(job);
+        if (job.unreadable.size === 0) return;
+        const detail = `This device could not decode ${[...job.unreadable.keys()].join(', ')}. The rest is ready.`;
+        notify({ tone: 'error', title: 'Part of the release could not be analysed', detail });
+      });
       show();
-      if (job.unreadable.size === 0) return;
-      const detail = `This device could not decode ${[...job.unreadable].join(', ')}. The rest is ready.`;
-      notify({ tone: 'error', title: 'Part of the release was left out', detail });
     } catch (error) {
       if (signal.aborted) return show();
       if (!(error instanceof UserError)) diagnostics.report(error);

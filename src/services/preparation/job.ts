@@ -20,13 +20,15 @@ export interface Needs extends Pick<Context, 'db' | 'files' | 'decoder' | 'notif
 /** What every step of one release's preparation works with. */
 export function createJob(needs: Needs, releaseId: string, signal: AbortSignal, progress: Progress) {
   const scratchFolder = `${releaseFolder(releaseId)}/scratch`;
-  const unreadable = new Set<string>();
+  /** What could not be read, in words, and the file that it is in. */
+  const unreadable = new Map<string, string>();
 
   /**
    * Gives null, and notes the name, when a file cannot be read. It tries twice, since a phone takes the decoder
    * away from an app that goes to the background.
    */
   async function attempt<Result>(
+    uri: string,
     name: string,
     work: () => Promise<Result>,
     tries = 2,
@@ -35,9 +37,9 @@ export function createJob(needs: Needs, releaseId: string, signal: AbortSignal, 
       return await work();
     } catch (error) {
       if (signal.aborted || error instanceof DiskFullError) throw error;
-      if (tries > 1) return attempt(name, work, tries - 1);
+      if (tries > 1) return attempt(uri, name, work, tries - 1);
       if (!(error instanceof UserError)) needs.diagnostics.report(error);
-      unreadable.add(name);
+      unreadable.set(name, uri);
       return null;
     }
   }
@@ -54,8 +56,9 @@ export function createJob(needs: Needs, releaseId: string, signal: AbortSignal, 
     scratchFolder,
     scratch: savedSteps(needs.files, scratchFolder),
     saved: savedSteps(needs.files, `${releaseFolder(releaseId)}/steps`),
-    /** Steps that are deleted along with a video or a long audio file. */
-    savedWith: (uri: string) => savedSteps(needs.files, `${uri}.steps`),
+    /** Steps that are deleted along with a video or a long audio file. Nothing is concluded for good from one that failed. */
+    savedWith: (uri: string) =>
+      savedSteps(needs.files, `${uri}.steps`, () => ![...unreadable.values()].includes(uri)),
   };
 }
 

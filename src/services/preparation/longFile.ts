@@ -1,89 +1,96 @@
 import { findMusicOnly } from '../../core/analysis/placing/streams';
-import { joinSounds, SAMPLES_PER_MS, type Sound } from '../../core/analysis/sound';
+import { SAMPLES_PER_MS, type Sound } from '../../core/analysis/sound';
 import { LIMITS } from '../../core/limits';
 import { openMedia } from '../../utils/media';
 import type { Job } from './job';
-import type { Report } from './progress';
 import { decodeSound } from './tracks';
 
 /** The most decoding that a kill can waste. */
 const PIECE_MS = 300_000;
 const EXCERPTS = { count: 6, ms: 15_000 };
 const MOST_STREAMS = 4;
+const NAMES = { video: 'the video', mix: 'the long music file' };
 
 /** A video, or an audio file that holds several tracks. */
 export interface LongFile {
   uri: string;
+  role: keyof typeof NAMES;
   /** What to call it when it cannot be read. */
   name: string;
   durationMs: number;
   /** The indexes of its audio streams. */
   streams: number[];
+  musicOnlyStream: number | null;
 }
 
-export const openLongFile = (job: Job, uri: string, name: string): Promise<LongFile | null> =>
-  job.attempt(name, () =>
+/** A few excerpts, end to end. A stream that cannot be decoded gives silence. */
+async function sampleOf(
+  job: Job,
+  { uri, name, durationMs }: Pick<LongFile, 'uri' | 'name' | 'durationMs'>,
+  stream: number,
+): Promise<Sound> {
+  const stepMs = Math.floor(durationMs / (EXCERPTS.count + 1));
+  const lengthMs = Math.min(EXCERPTS.ms, stepMs);
+  const sample = new Int16Array(EXCERPTS.count * lengthMs * SAMPLES_PER_MS);
+  await job.attempt(uri, `the sound of ${name}`, async () => {
+    for (let index = 0; index < EXCERPTS.count; index++) {
+      const fromMs = (index + 1) * stepMs;
+      sample.set(
+        await decodeSound(job, uri, { stream, fromMs, toMs: fromMs + lengthMs }),
+        index * lengthMs * SAMPLES_PER_MS,
+      );
+    }
+  });
+  return sample;
+}
+
+async function measure(
+  job: Job,
+  uri: string,
+  role: LongFile['role'],
+): Promise<Pick<LongFile, 'durationMs' | 'streams'>> {
+  const input = await openMedia(await job.files.open(uri));
+  try {
+    const streams = [...(await input.getAudioTracks()).keys()].slice(0, MOST_STREAMS);
+    // An MP3's stated length can be a guess. Computing a video's would index every frame of it.
+    const seconds =
+      (role === 'video' && (await input.getDurationFromMetadata())) || (await input.computeDuration());
+    return { streams, durationMs: Math.min(Math.ceil(seconds * 1000), LIMITS.audioMs) };
+  } finally {
+    input.dispose();
+  }
+}
+
+export const openLongFile = (job: Job, uri: string, role: LongFile['role']): Promise<LongFile | null> =>
+  job.attempt(uri, NAMES[role], () =>
     job.savedWith(uri).json(['outline'], async () => {
-      const input = await openMedia(await job.files.open(uri));
-      try {
-        const streams = (await input.getAudioTracks()).slice(0, MOST_STREAMS).map((_, index) => index);
-        const seconds = (await input.getDurationFromMetadata()) || (await input.computeDuration());
-        return { uri, name, streams, durationMs: Math.min(Math.round(seconds * 1000), LIMITS.audioMs) };
-      } finally {
-        input.dispose();
-      }
+      await job.pause();
+      const file = { uri, role, name: NAMES[role], ...(await measure(job, uri, role)) };
+      const samples: Sound[] = [];
+      for (const stream of file.streams.length > 1 ? file.streams : [])
+        samples.push(await sampleOf(job, file, stream));
+      return { ...file, musicOnlyStream: await job.run(findMusicOnly(samples)) };
     }),
   );
 
 /** A piece that cannot be decoded is left silent. */
 export async function soundOfStream(
   job: Job,
-  file: LongFile,
+  { uri, name, durationMs }: LongFile,
   stream: number,
-  report: Report,
 ): Promise<Sound> {
-  const { uri, durationMs } = file;
+  const report = job.progress.of('decoding');
   const sound = new Int16Array(durationMs * SAMPLES_PER_MS);
   for (let fromMs = 0; fromMs < durationMs; fromMs += PIECE_MS) {
     const toMs = Math.min(durationMs, fromMs + PIECE_MS);
-    const piece = await job.attempt(`the sound of ${file.name}`, () =>
-      job
-        .savedWith(uri)
-        .sound(['sound', stream, fromMs, toMs], () =>
-          decodeSound(job, uri, { stream, fromMs, toMs }, (_, decodedMs) =>
-            report((fromMs + decodedMs) / durationMs),
-          ),
-        ),
+    const decode = () =>
+      decodeSound(job, uri, { stream, fromMs, toMs }, (_, doneMs) => report((fromMs + doneMs) / durationMs));
+    const piece = await job.attempt(uri, `the sound of ${name}`, () =>
+      job.savedWith(uri).sound(['sound', stream, fromMs], decode),
     );
-    if (piece) sound.set(piece.subarray(0, (toMs - fromMs) * SAMPLES_PER_MS), fromMs * SAMPLES_PER_MS);
+    if (piece) sound.set(piece, fromMs * SAMPLES_PER_MS);
     report(toMs / durationMs);
     await job.pause();
   }
   return sound;
-}
-
-export async function musicOnlyStreamOf(job: Job, file: LongFile): Promise<number | null> {
-  const { uri, durationMs, streams } = file;
-  if (streams.length < 2) return null;
-  job.progress.of('decoding')(0);
-  return job.savedWith(uri).json(['music-only'], async () => {
-    const stepMs = Math.floor(durationMs / (EXCERPTS.count + 1));
-    const lengthMs = Math.min(EXCERPTS.ms, stepMs);
-    const samples: Sound[] = [];
-    for (const stream of streams) {
-      const excerpts = Array.from(
-        { length: EXCERPTS.count },
-        () => new Int16Array(lengthMs * SAMPLES_PER_MS),
-      );
-      await job.attempt(`the sound of ${file.name}`, async () => {
-        for (const [index, excerpt] of excerpts.entries()) {
-          const fromMs = (index + 1) * stepMs;
-          const sound = await decodeSound(job, uri, { stream, fromMs, toMs: fromMs + lengthMs });
-          excerpt.set(sound.subarray(0, excerpt.length));
-        }
-      });
-      samples.push(joinSounds(excerpts));
-    }
-    return job.run(findMusicOnly(samples));
-  });
 }

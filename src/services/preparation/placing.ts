@@ -1,13 +1,24 @@
-import { choosePlaces, likelyStarts } from '../../core/analysis/placing/arrange';
-import { hearTrack, type Hearing, type Place } from '../../core/analysis/placing/hear';
+import type { CounterRun } from '../../core/analysis/counter/runs';
+import {
+  choosePlaces,
+  gapsBetween,
+  likelyStarts,
+  placeUnheard,
+  type Sought,
+} from '../../core/analysis/placing/arrange';
+import { hearTrack, sharpen, type Place } from '../../core/analysis/placing/hear';
 import { trackRecording, videoRecording, type Recording } from '../../core/analysis/placing/peaks';
+import { lengthOf } from '../../core/analysis/sound';
+import type { Steps } from '../../core/analysis/steps';
 import type { ReleaseTrack } from '../../types/release';
 import type { Track } from '../../types/track';
+import { readCounter } from './counter';
 import type { Job } from './job';
 import { soundOfStream, type LongFile } from './longFile';
-import { soundOfTrack, withShares } from './tracks';
+import { withShares } from './progress';
+import { nameOf, soundOfTrack } from './tracks';
 
-export type Placement = Pick<ReleaseTrack, 'videoStartMs' | 'videoRate' | 'videoSpans' | 'likelyStartMs'>;
+type Placement = Pick<ReleaseTrack, 'videoStartMs' | 'videoRate' | 'videoSpans' | 'likelyStartMs'>;
 
 export const placementOf = (place: Place | null, likelyStartMs: number | null = null): Placement => ({
   videoStartMs: place?.spans[0].videoStartMs ?? null,
@@ -16,51 +27,87 @@ export const placementOf = (place: Place | null, likelyStartMs: number | null = 
   likelyStartMs,
 });
 
-/** By library track. The stream is decoded only if some track has not been looked for in it before. */
-async function listenFor(job: Job, video: LongFile, stream: number, tracks: Track[]) {
-  let recording: Recording | undefined;
-  const hearings = new Map<string, Hearing[]>();
-  for (const [track, from, to] of withShares(tracks)) {
-    const report = job.progress.of('placing', from, to);
-    const found = await job.attempt(`“${track.title}”`, () =>
-      job.savedWith(video.uri).json(['hearings', stream, track.fileUri], async () => {
-        recording ??= await job.run(
-          videoRecording(await soundOfStream(job, video, stream, job.progress.of('decoding'))),
-        );
-        report(0);
+/** Compares tracks with the video's sound, which is decoded only for a comparison not made before. */
+function createListener(job: Job, video: LongFile) {
+  let held: { stream: number; recording: Recording } | undefined;
+  return <Result>(
+    stream: number,
+    track: Track,
+    question: string,
+    compare: (track: Recording, video: Recording) => Steps<Result>,
+  ) =>
+    job.attempt(track.fileUri, nameOf(track), () =>
+      job.savedWith(video.uri).json(['heard', question, stream, track.fileUri], async () => {
         const wanted = await job.run(trackRecording(await soundOfTrack(job, track)));
-        report(0.3);
-        return job.run(hearTrack(wanted, recording));
+        if (held?.stream !== stream) {
+          held = undefined;
+          held = {
+            stream,
+            recording: await job.run(videoRecording(await soundOfStream(job, video, stream))),
+          };
+        }
+        return job.run(compare(wanted, held.recording));
       }),
     );
-    report(1);
-    hearings.set(track.id, found ?? []);
-  }
-  return hearings;
 }
 
+/**
+ * The music comes first, since it is exact and needs no picture decoded. The counter is then read in what is left
+ * of the video. `audio` holds each track's library track, if that can be decoded.
+ */
 export async function placeTracks(
   job: Job,
   video: LongFile,
-  musicOnlyStream: number | null,
-  tracks: readonly (ReleaseTrack & { audio: Track | undefined })[],
+  tracks: readonly ReleaseTrack[],
+  audio: readonly (Track | undefined)[],
 ): Promise<Placement[]> {
-  const sought = tracks.map(({ audio, durationMs }) => ({
-    audio,
-    durationMs: audio?.durationMs ?? durationMs ?? 0,
-    hearings: [] as Hearing[],
-  }));
-  let places = choosePlaces(sought);
-  for (const stream of musicOnlyStream === null ? video.streams : [musicOnlyStream]) {
-    const unplaced = sought.flatMap(({ audio }, index) => (audio && !places[index] ? [audio] : []));
-    const heard = await listenFor(job, video, stream, unplaced);
-    for (const { audio, hearings } of sought) hearings.push(...(heard.get(audio?.id ?? '') ?? []));
-    places = choosePlaces(sought);
-  }
-  const likely = likelyStarts(
-    sought.map(({ durationMs }, index) => ({ durationMs, place: places[index] })),
-    [],
-    video.durationMs,
+  const listen = createListener(job, video);
+  const streams = video.musicOnlyStream === null ? video.streams : [video.musicOnlyStream];
+  const known = tracks.map(({ cutFrom, videoRate, videoSpans }) =>
+    cutFrom === 'video' && videoSpans.length > 0 ? { rate: videoRate, spans: videoSpans } : null,
   );
-  return places.map((place, index) => placementOf(place, likely[index]));
+  const sought = tracks.map((track, index): Sought => ({
+    durationMs: audio[index]?.durationMs ?? track.durationMs ?? 0,
+    hearings: audio[index] ? [] : null,
+  }));
+
+  let places = known;
+  for (const stream of streams) {
+    const unplaced = audio.flatMap((track, index) =>
+      track && !places[index] ? [{ track, ...sought[index] }] : [],
+    );
+    for (const [{ track, hearings }, report] of withShares(
+      unplaced,
+      (each) => each.durationMs,
+      job.progress.of('placing'),
+    )) {
+      hearings?.push(...((await listen(stream, track, 'where', hearTrack)) ?? []));
+      report(1);
+    }
+    places = choosePlaces(sought).map((place, index) => known[index] ?? place);
+  }
+  if (!places.includes(null)) return places.map((place) => placementOf(place));
+
+  const runs: CounterRun[] = [];
+  for (const [gap, report] of withShares(
+    gapsBetween(places, video.durationMs),
+    lengthOf,
+    job.progress.of('counter'),
+  )) {
+    runs.push(...(await readCounter(job, video, gap, report)));
+  }
+  const counted = await job.run(placeUnheard(sought, places, runs, video.durationMs));
+  for (const [index, place] of counted.entries()) {
+    const track = audio[index];
+    const sharpened =
+      place && track && streams.length > 0
+        ? await listen(streams[0], track, JSON.stringify(place), (wanted, heard) =>
+            sharpen(wanted, heard, place),
+          )
+        : null;
+    places[index] ??= sharpened ?? place;
+  }
+  return likelyStarts(sought, places, runs, video.durationMs).map((likely, index) =>
+    placementOf(places[index], likely),
+  );
 }

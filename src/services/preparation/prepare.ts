@@ -1,37 +1,79 @@
 import type { BeatGrid } from '../../core/analysis/beat';
 import { moveLinesToBeats } from '../../core/analysis/beat/lines';
 import type { ChoreoLine, Release, ReleaseTrack } from '../../types/release';
+import { sumOf } from '../../utils/numbers';
 import type { Job } from './job';
-import { musicOnlyStreamOf, openLongFile } from './longFile';
+import { openLongFile, type LongFile } from './longFile';
 import { placementOf, placeTracks } from './placing';
+import { isVideoOnly, splitTracks } from './splitting';
 import { findBeats } from './tracks';
 
-function linesOf({ lines }: ReleaseTrack, grid: BeatGrid | undefined): ChoreoLine[] {
-  const printed = lines.map((line) => ({ ...line, startMs: line.printedMs, resyncMs: null }));
-  return grid ? moveLinesToBeats<ChoreoLine>(printed, grid) : printed;
+function linesOf({ lines, missedMs }: ReleaseTrack, grid: BeatGrid | undefined): ChoreoLine[] {
+  const printed = lines.map((line): ChoreoLine => ({
+    ...line,
+    startMs: line.printedMs - missedMs,
+    resyncMs: null,
+  }));
+  const missed = printed.filter(({ startMs }) => startMs < 0).map((line) => ({ ...line, startMs: 0 }));
+  const played = printed.filter(({ startMs }) => startMs >= 0);
+  return [...missed, ...(grid ? moveLinesToBeats(played, grid) : played)];
+}
+
+/** In milliseconds of plain decoding, roughly. */
+function costsOf({ tracks }: Release, video: LongFile | null, sources: LongFile[]) {
+  const sourceMs = sumOf(sources, (file) => file.durationMs);
+  const musicMs = Math.max(
+    sourceMs,
+    sumOf(tracks, (track) => (track.trackId && track.durationMs) || 0),
+  );
+  const searchedMs = video && !sources.includes(video) ? video.durationMs : 0;
+  return {
+    decoding: sourceMs + searchedMs,
+    splitting: sourceMs / 2,
+    beat: musicMs * 2,
+    placing: searchedMs && musicMs / 2,
+    counter: searchedMs / 10 || (video?.durationMs ?? 0) * 2,
+  };
 }
 
 async function analyse(job: Job, release: Release): Promise<Release> {
-  const library = job.db.tables.getState().tracks;
-  const withAudio = release.tracks.map((track) => {
-    const audio = library.get(track.trackId ?? '');
-    return { ...track, audio: audio?.missing ? undefined : audio };
-  });
-  const audio = withAudio.flatMap((track) => track.audio ?? []);
-  const video = release.videoUri === null ? null : await openLongFile(job, release.videoUri, 'the video');
-  const musicMs = audio.reduce((total, track) => total + track.durationMs, 0);
-  job.progress.plan({ beat: 2 * musicMs, decoding: video?.durationMs ?? 0, placing: video ? musicMs : 0 });
+  const video = release.videoUri === null ? null : await openLongFile(job, release.videoUri, 'video');
+  const opened = isVideoOnly(release) ? [video] : [];
+  for (const uri of release.mixUris) opened.push(await openLongFile(job, uri, 'mix'));
+  const sources = opened.flatMap((file) => (file?.streams.length ? [file] : []));
+  job.progress.plan(costsOf(release, video, sources));
 
-  const grids = await findBeats(job, audio, video !== null);
-  const musicOnlyStream = video && (await musicOnlyStreamOf(job, video));
-  const placements = video && (await placeTracks(job, video, musicOnlyStream, withAudio));
+  const split = sources.length > 0 ? await splitTracks(job, release, sources) : release.tracks;
+  const library = job.db.tables.getState().tracks;
+  const audio = split.map(({ trackId }) => library.get(trackId ?? ''));
+  const grids = await findBeats(
+    job,
+    audio.flatMap((track) => (track?.missing === false ? [track] : [])),
+    video !== null,
+  );
+  const decodable = audio.map((track) => (track && grids.has(track.id) ? track : undefined));
+  const placements = video && (await placeTracks(job, video, split, decodable));
+
   const tracks: ReleaseTrack[] = [];
-  for (const [index, track] of release.tracks.entries()) {
+  for (const [index, track] of split.entries()) {
     await job.pause();
     const lines = linesOf(track, grids.get(track.trackId ?? ''));
     tracks.push({ ...track, ...(placements?.[index] ?? placementOf(null)), lines });
   }
-  return { ...release, tracks, musicOnlyStream, prepared: true };
+  return { ...release, tracks, musicOnlyStream: video?.musicOnlyStream ?? null, prepared: true };
+}
+
+/** Parts that were cut before and now are cut otherwise, unless the user has put them in a playlist. */
+function outdatedCuts(job: Job, before: Release): string[] {
+  const { releases, playlists } = job.db.tables.getState();
+  const users = [
+    ...[...releases.values()].flatMap(({ tracks }) => tracks),
+    ...[...playlists.values()].flatMap(({ entries }) => entries),
+  ];
+  const used = new Set(users.map(({ trackId }) => trackId));
+  return before.tracks.flatMap(({ cutFrom, trackId }) =>
+    cutFrom && trackId && !used.has(trackId) ? [trackId] : [],
+  );
 }
 
 /** Goes round again, on its saved steps, if the release was changed meanwhile. */
@@ -43,5 +85,7 @@ export async function prepare(job: Job): Promise<void> {
     await job.files.remove(job.scratchFolder);
     await job.pause();
     await job.releases.update(release.id, (stored) => (stored === release ? analysed : stored));
+    const outdated = outdatedCuts(job, release);
+    if (outdated.length > 0) await job.library.removeTracks(outdated);
   }
 }

@@ -7,7 +7,7 @@ const SETTLING_MS = 1000;
 const ENOUGH_TO_TELL_MS = 1500;
 
 export const STARTING: PreparationProgress = {
-  stage: 'beat',
+  stage: 'opening',
   fraction: 0,
   secondsLeft: null,
   waitingForClass: false,
@@ -16,6 +16,19 @@ export const STARTING: PreparationProgress = {
 
 /** Takes how far one stage has come, from 0 to 1. */
 export type Report = (fraction: number) => void;
+
+/** Each item with a report for its own share of the work. */
+export function withShares<Item>(
+  items: readonly Item[],
+  costOf: (item: Item) => number,
+  report: Report,
+): [Item, Report][] {
+  const total = sumOf(items, costOf) || 1;
+  return items.map((item, index) => {
+    const before = sumOf(items.slice(0, index), costOf);
+    return [item, (fraction) => report((before + costOf(item) * Math.min(1, fraction)) / total)];
+  });
+}
 
 export function createProgress(show: (progress: PreparationProgress) => void, now: () => number) {
   let state = STARTING;
@@ -52,12 +65,11 @@ export function createProgress(show: (progress: PreparationProgress) => void, no
         done: 0,
       }));
     },
-    /** For the part of a stage between two of its fractions. */
     of:
-      (stage: PreparationStage, from = 0, to = 1): Report =>
+      (stage: PreparationStage): Report =>
       (fraction) => {
         const planned = stages.find((each) => each.stage === stage);
-        if (planned) planned.done = Math.max(planned.done, from + (to - from) * clamp(fraction, 0, 1));
+        if (planned) planned.done = Math.max(planned.done, clamp(fraction, 0, 1));
         advance(stage);
       },
     showWaiting(waitingForClass: boolean) {

@@ -9,14 +9,18 @@ const VERSION = 1;
 type Inputs = [name: string, ...values: (string | number)[]];
 
 /** Keeps each step's result in a file named after its inputs. A file is whole or absent, and so is a step. */
-export function savedSteps(files: FileStore, folder: string) {
+export function savedSteps(files: FileStore, folder: string, isTrusted = () => true) {
   const pathOf = (inputs: Inputs) => `${folder}/${inputs[0]}-${derivedId(VERSION, ...inputs)}`;
 
-  async function bytes(inputs: Inputs, make: () => Promise<Uint8Array>): Promise<Uint8Array> {
+  async function bytes(
+    inputs: Inputs,
+    make: () => Promise<Uint8Array>,
+    keeps = () => true,
+  ): Promise<Uint8Array> {
     const path = pathOf(inputs);
     if ((await files.sizeOf(path)) === null) {
       const made = await make();
-      await files.write(path, made);
+      if (keeps()) await files.write(path, made);
       return made;
     }
     const source = await files.open(path);
@@ -29,7 +33,11 @@ export function savedSteps(files: FileStore, folder: string) {
 
   return {
     async json<Result>(inputs: Inputs, make: () => Promise<Result>): Promise<Result> {
-      const saved = await bytes(inputs, async () => new TextEncoder().encode(JSON.stringify(await make())));
+      const saved = await bytes(
+        inputs,
+        async () => new TextEncoder().encode(JSON.stringify(await make())),
+        isTrusted,
+      );
       return JSON.parse(new TextDecoder().decode(saved)) as Result;
     },
     async sound(inputs: Inputs, make: () => Promise<Sound>): Promise<Sound> {

@@ -2,8 +2,8 @@ import { createBeatFinder, type BeatGrid } from '../../core/analysis/beat';
 import { createSoundMaker, joinSounds, type Sound } from '../../core/analysis/sound';
 import { SAMPLE_RATE, type SoundRequest } from '../../types/media';
 import type { Track } from '../../types/track';
-import { sumOf } from '../../utils/numbers';
 import type { Job } from './job';
+import { withShares } from './progress';
 
 export async function decodeSound(
   job: Job,
@@ -27,19 +27,13 @@ export async function decodeSound(
 export const soundOfTrack = (job: Job, { fileUri }: Track, make = () => decodeSound(job, fileUri)) =>
   job.scratch.sound(['sound', fileUri], make);
 
-/** Each track with the fractions of a stage between which it is worked on. */
-export function withShares(tracks: readonly Track[]): [track: Track, from: number, to: number][] {
-  const upTo = (count: number) => sumOf(tracks.slice(0, count), (track) => track.durationMs);
-  const total = upTo(tracks.length) || 1;
-  return tracks.map((track, index) => [track, upTo(index) / total, upTo(index + 1) / total]);
-}
+export const nameOf = ({ title }: { title: string }): string => `“${title}”`;
 
 /** By library track. With `keepSound`, the one decoding also serves the search in the video. */
 export async function findBeats(job: Job, tracks: readonly Track[], keepSound: boolean) {
   const grids = new Map<string, BeatGrid>();
-  for (const [track, from, to] of withShares(tracks)) {
-    const report = job.progress.of('beat', from, to);
-    const grid = await job.attempt(`“${track.title}”`, () =>
+  for (const [track, report] of withShares(tracks, (each) => each.durationMs, job.progress.of('beat'))) {
+    const grid = await job.attempt(track.fileUri, nameOf(track), () =>
       job.saved.json(['beat', track.fileUri], async () => {
         const finder = createBeatFinder();
         const sound = await decodeSound(job, track.fileUri, {}, (chunk, decodedMs) => {

@@ -1,9 +1,9 @@
 import { clamp } from '../../../utils/numbers';
-import { steadiestPath } from '../beat/series';
+import { steadiestPath, stretchesOf } from '../beat/series';
 import { durationOf, lengthOf, type Sound, type Stretch } from '../sound';
 import type { Steps } from '../steps';
 import { fitAlignment, type Alignment, type Landmark } from './alignment';
-import type { Guess } from './guesses';
+import type { Guess } from './votes';
 import { createWaveformMatcher, type WaveformMatch } from './waveform';
 
 /** Strengths that unrelated sounds seldom reach. */
@@ -30,17 +30,20 @@ const spread = (stretch: Stretch, count: number): number[] =>
 function* confirm(guesses: Guess[], durationMs: number, probe: Prober): Steps<Alignment[]> {
   const confirmed: Alignment[] = [];
   for (const guess of guesses) {
-    const marks: Probe[] = [];
     const isPromising =
       guess === guesses[0] || (confirmed.length > 0 && guess.meetings > guesses[0].meetings / 4);
-    const count = isPromising ? 16 : 4;
-    const timesMs = [...spread(guess.passage, count), ...spread({ fromMs: 0, toMs: durationMs }, count + 1)];
-    for (const trackMs of timesMs.sort((a, b) => a - b)) {
-      marks.push(probe(guess, trackMs));
-      yield;
+    const matches: Probe[] = [];
+    for (const count of isPromising ? [4, 16] : [3]) {
+      if (matches.length >= 6) break;
+      for (const trackMs of [
+        ...spread(guess.passage, count),
+        ...spread({ fromMs: 0, toMs: durationMs }, count),
+      ]) {
+        matches.push(...[probe(guess, trackMs)].filter(isMatch));
+        yield;
+      }
     }
-    const matches = marks.filter(isMatch);
-    if (matches.length >= 2) confirmed.push(fitAlignment(matches));
+    if (matches.length >= 2) confirmed.push(fitAlignment(matches.sort((a, b) => a.trackMs - b.trackMs)));
   }
   return confirmed;
 }
@@ -91,11 +94,8 @@ export function* followGuesses(track: Sound, video: Sound, guesses: Guess[]): St
   );
   const path = yield* decideWith(aroundChanges, 0.3);
 
-  const runs: Probe[][] = [];
-  for (const [index, state] of path.entries()) {
-    if (state === 0) continue;
-    if (state !== path[index - 1]) runs.push([]);
-    runs[runs.length - 1].push(moments[index].probes[state - 1]);
-  }
-  return runs.filter((run) => run.some(isMatch));
+  return stretchesOf(path)
+    .filter(({ start }) => path[start] > 0)
+    .map(({ start, end }) => moments.slice(start, end).map(({ probes }) => probes[path[start] - 1]))
+    .filter((run) => run.some(isMatch));
 }

@@ -1,116 +1,65 @@
-import { clamp } from '../../../utils/numbers';
+import type { VideoSpan } from '../../../types/release';
 import { durationOf, middleOf, type Stretch } from '../sound';
 import type { Steps } from '../steps';
-import { RATES, type Alignment } from './alignment';
 import { TICK_MS, type Recording } from './peaks';
+import { extend, narrowedTo, popularShifts, type Guess, type Shift } from './votes';
 
 const PASSAGE_MS = 30_000;
 const MOST_PASSAGES = 16;
-const SHIFTS_PER_PASSAGE = 4;
-const MOST_DRIFT = 0.001;
-const SLACK_TICKS = 3;
+/** The passages at these shares of the track are looked for everywhere, and the rest only near their finds. */
+const SCOUTS = [0.15, 0.45, 0.75];
 const SAME_MS = 40;
 const MOST_RIVALS = 6;
 const RIVAL_SHARE = 0.7;
 
-export interface Guess extends Alignment {
-  /** How many more of the track's peaks meet one in the video than chance gives. */
-  meetings: number;
-  /** The part of the track that suggested it. */
-  passage: Stretch;
-}
-
-/** A true shift falls between two ticks, so both count, less what their neighbours get by chance. */
-const excessAt = (votes: Uint16Array, at: number): number =>
-  votes[at] + votes[at + 1] - ((votes[at - 2] + votes[at - 1] + votes[at + 2] + votes[at + 3]) >> 1);
-
-function firstAtOrAfter(ticks: Int32Array, tick: number): number {
-  let low = 0;
-  for (let high = ticks.length; low < high;) {
-    const middle = (low + high) >> 1;
-    if (ticks[middle] < tick) low = middle + 1;
-    else high = middle;
+/** For a track whose 0:00 is known to within a quarter of a second. */
+export function* guessNear(track: Recording, video: Recording, span: VideoSpan): Steps<Guess> {
+  const guesses: Guess[] = [];
+  for (const ticks of [0, -3, 3, -6, 6]) {
+    guesses.push(yield* extend(track, video, Math.round(span.videoStartMs / TICK_MS) + ticks, span));
   }
-  return low;
-}
-
-/** Each pair of peaks at one pitch votes for the shift between them. */
-function* popularShifts(track: Recording, video: Recording, passage: Stretch): Steps<number[]> {
-  const lead = Math.ceil(passage.toMs / TICK_MS);
-  const votes = new Uint16Array(lead + Math.ceil(durationOf(video.sound) / TICK_MS));
-  for (const [pitch, heard] of video.peaks.entries()) {
-    const ticks = track.peaks[pitch];
-    for (let at = firstAtOrAfter(ticks, passage.fromMs / TICK_MS); ticks[at] < lead; at++) {
-      const shift = lead - ticks[at];
-      for (let index = 0, count = heard.length; index < count; index++) votes[heard[index] + shift]++;
-      if (at % 8 === 0) yield;
-    }
-  }
-  let best: { shift: number; excess: number }[] = [];
-  for (let at = 3, least = 0, end = votes.length - 4; at < end; at++) {
-    if (at % 16_384 === 0) yield;
-    const excess = excessAt(votes, at);
-    if (excess <= least || excess <= excessAt(votes, at - 1) || excess < excessAt(votes, at + 1)) continue;
-    best = [...best, { shift: at - lead, excess }]
-      .sort((a, b) => b.excess - a.excess)
-      .slice(0, SHIFTS_PER_PASSAGE);
-    least = best[SHIFTS_PER_PASSAGE - 1]?.excess ?? 0;
-  }
-  return best.map(({ shift }) => shift);
-}
-
-/** Extends a passage's shift to the whole track, at the rate under which most peaks meet. */
-function* extend(track: Recording, video: Recording, shift: number, passage: Stretch): Steps<Guess> {
-  const pivot = middleOf(passage) / TICK_MS;
-  const reach = SLACK_TICKS + 1 + Math.ceil((MOST_DRIFT * durationOf(track.sound)) / TICK_MS);
-  const distances: number[] = [];
-  const misses: number[] = [];
-  for (const [pitch, heard] of video.peaks.entries()) {
-    const ticks = track.peaks[pitch];
-    for (let at = 0, first = firstAtOrAfter(heard, shift - reach); at < ticks.length; at++) {
-      const expected = ticks[at] + shift;
-      while (heard[first] < expected - reach) first++;
-      for (let index = first; heard[index] <= expected + reach; index++) {
-        distances.push(ticks[at] - pivot);
-        misses.push(heard[index] - expected + SLACK_TICKS + 0.5);
-      }
-    }
-    if (pitch % 16 === 0) yield;
-  }
-  let best: Guess = { startMs: shift * TICK_MS, rate: 1, meetings: 0, passage };
-  for (const rate of RATES) {
-    const bins = SLACK_TICKS * 2 + 2;
-    const votes = new Uint16Array(bins);
-    for (let index = 0, count = misses.length, drift = rate - 1; index < count; index++) {
-      const bin = misses[index] - distances[index] * drift;
-      if (bin >= 0 && bin < bins) votes[bin | 0]++;
-    }
-    for (let at = 2; at < bins - 3; at++) {
-      const meetings = excessAt(votes, at);
-      if (meetings <= best.meetings) continue;
-      const lean = clamp((votes[at + 1] - votes[at]) / meetings, -1, 1);
-      const startTick = shift + at - SLACK_TICKS + (1 + lean) / 2 - pivot * (rate - 1);
-      best = { startMs: startTick * TICK_MS, rate, meetings, passage };
-    }
-    yield;
-  }
-  return best;
+  return guesses.reduce((best, guess) => (guess.meetings > best.meetings ? guess : best));
 }
 
 const isSame = (guess: Guess, other: Guess): boolean =>
   Math.abs(other.startMs - guess.startMs + (other.rate - guess.rate) * middleOf(guess.passage)) <= SAME_MS;
+
+function* shiftsByPassage(track: Recording, video: Recording): Steps<Map<Stretch, Shift[]>> {
+  const durationMs = durationOf(track.sound);
+  const count = Math.min(MOST_PASSAGES, Math.ceil(durationMs / PASSAGE_MS));
+  const passages = Array.from({ length: count }, (_, index) => ({
+    fromMs: (durationMs * index) / count,
+    toMs: (durationMs * (index + 1)) / count,
+  }));
+  const found = new Map<Stretch, Shift[]>();
+  for (const [index, passage] of passages.entries()) {
+    if (SCOUTS.some((share) => Math.floor(share * count) === index))
+      found.set(passage, yield* popularShifts(track, video, passage));
+  }
+
+  const finds = [...found.values()].flat();
+  const surroundings = finds
+    .filter(({ excess }) => finds.every((other) => excess * 2 >= other.excess))
+    .map(({ shift }) => ({
+      fromMs: shift * TICK_MS - durationMs / 2,
+      toMs: shift * TICK_MS + durationMs * 1.5,
+    }))
+    .sort((a, b) => a.fromMs - b.fromMs);
+  const nearby = yield* narrowedTo(video, surroundings);
+  for (const passage of passages) {
+    if (!found.has(passage)) found.set(passage, yield* popularShifts(track, nearby, passage));
+  }
+  return found;
+}
 
 /**
  * Where the track might be: the best guesses for the whole of it and, since the video's edit can differ, the best
  * for each passage. Music repeats, so some are whole bars out, which only the waveform can tell.
  */
 export function* guessPlaces(track: Recording, video: Recording): Steps<Guess[]> {
-  const durationMs = durationOf(track.sound);
-  const count = Math.min(MOST_PASSAGES, Math.ceil(durationMs / PASSAGE_MS));
   const guesses: (Guess & { leads: boolean })[] = [];
-  for (let index = 0; index < count; index++) {
-    const passage = { fromMs: (durationMs * index) / count, toMs: (durationMs * (index + 1)) / count };
-    for (const [rank, shift] of (yield* popularShifts(track, video, passage)).entries()) {
+  for (const [passage, shifts] of yield* shiftsByPassage(track, video)) {
+    for (const [rank, { shift }] of shifts.entries()) {
       guesses.push({ ...(yield* extend(track, video, shift, passage)), leads: rank === 0 });
     }
   }

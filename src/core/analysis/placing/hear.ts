@@ -5,7 +5,7 @@ import { durationOf, lengthOf } from '../sound';
 import type { Steps } from '../steps';
 import { fitAlignment } from './alignment';
 import { followGuesses, isMatch, type Probe } from './follow';
-import { guessPlaces } from './guesses';
+import { guessNear, guessPlaces } from './guesses';
 import type { Recording } from './peaks';
 
 /** A longer pause means that the song is played again, not edited. */
@@ -66,4 +66,13 @@ export function* hearTrack(track: Recording, video: Recording): Steps<Hearing[]>
   return groupByPlaying(runs)
     .map((playing) => describe(playing, durationMs))
     .filter((hearing) => heldMs(hearing) >= Math.min(ENOUGH.ms, durationMs * ENOUGH.share));
+}
+
+/** Makes exact a place that the counter gave, if any of the music can be heard there. */
+export function* sharpen(track: Recording, video: Recording, place: Place): Steps<Place> {
+  const [span] = place.spans;
+  const runs = yield* followGuesses(track.sound, video.sound, [yield* guessNear(track, video, span)]);
+  if (runs.length === 0) return place;
+  const { startMs, rate } = fitAlignment(runs.flat().filter(isMatch));
+  return { rate, spans: [{ ...span, videoStartMs: Math.round(startMs) }] };
 }

@@ -5,7 +5,7 @@ import { createWaveformMatcher } from './waveform';
 
 const BLOCK = 200 * SAMPLES_PER_MS;
 const LAG_PROBES = 24;
-/** Of the usual energy. A stream that is often this quiet holds a voice alone. */
+/** Of the usual energy. A stream that falls this quiet every few seconds holds a voice alone. */
 const PAUSE_SHARE = 0.003;
 
 /** Streams made apart can lie a few milliseconds apart. */
@@ -46,7 +46,10 @@ function* addsTo(music: Sound, mix: Sound): Steps<boolean> {
       0.75,
     ) * PAUSE_SHARE;
   const playing = blocks.filter(({ energy }) => energy > pauseBelow).sort((a, b) => a.likeness - b.likeness);
-  if (playing.length < Math.max(8, blocks.length * 0.6)) return false;
+  const stops = blocks.filter(
+    ({ energy }, index) => energy <= pauseBelow && blocks[index - 1]?.energy > pauseBelow,
+  );
+  if (playing.length < 8 || stops.length > blocks.length / 25) return false;
 
   const few = Math.ceil(playing.length / 8);
   const [unlike, alike] = [playing.slice(0, few), playing.slice(-few)].map((some) => ({

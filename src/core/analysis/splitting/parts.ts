@@ -1,0 +1,128 @@
+import { sumOf } from '../../../utils/numbers';
+import { placeByCounter } from '../counter/places';
+import type { CounterRun } from '../counter/runs';
+import { collide, extentOf } from '../placing/arrange';
+import { matchSections, MOST_TALK_MS, type Section } from '../sections';
+import { lengthOf, overlapOf, type Stretch } from '../sound';
+import type { Steps } from '../steps';
+import type { Chapter } from './chapters';
+import { startsByLength } from './lengths';
+import { sectionsBetween, SHORTEST_TRACK_MS } from './silences';
+
+/** What shows where the tracks of a long file lie. */
+export interface Clues {
+  durationMs: number;
+  chapters: Chapter[];
+  runs: CounterRun[];
+  silences: Stretch[];
+}
+
+export interface Listed {
+  id: string;
+  lengthMs: number | null;
+  extra: boolean;
+  hasOwnAudio: boolean;
+}
+
+export interface Part extends Stretch {
+  /** The listed track that it is, if any. */
+  id: string | null;
+  title?: string;
+  /** How much of the track's opening the file leaves out. */
+  missedMs?: number;
+}
+
+function* partsOf(sections: Section[], listed: readonly Listed[], exactOnly = false): Steps<Part[]> {
+  const matches = (yield* matchSections(sections, listed)).map((match) =>
+    exactOnly && !match?.exact ? null : match,
+  );
+  return sections.map((section) => {
+    const { fromMs, toMs, title } = section;
+    return {
+      fromMs,
+      toMs,
+      title,
+      id: listed.find((_, index) => matches[index]?.section === section)?.id ?? null,
+    };
+  });
+}
+
+function* byCounter({ runs, durationMs }: Clues, listed: readonly Listed[]): Steps<Part[]> {
+  const parts = (yield* placeByCounter(runs, listed, durationMs)).flatMap((place, index) =>
+    place ? [{ ...extentOf(place), id: listed[index].id, missedMs: place.spans[0].fromMs }] : [],
+  );
+  const others = runs.filter((run) => !parts.some((part) => collide(part, run)));
+  return [...parts, ...others.map(({ fromMs, toMs }) => ({ fromMs, toMs, id: null }))].sort(
+    (a, b) => a.fromMs - b.fromMs,
+  );
+}
+
+function byChapters({ chapters, durationMs }: Clues, listed: readonly Listed[]): Steps<Part[]> {
+  const shortestMs = Math.min(SHORTEST_TRACK_MS, ...listed.map(({ lengthMs }) => (lengthMs ?? Infinity) / 2));
+  const sections = chapters.map(({ startMs, title }, index) => {
+    const toMs = Math.min(durationMs, chapters[index + 1]?.startMs ?? Infinity);
+    return { fromMs: startMs, toMs, trackMs: toMs - startMs, spareMs: MOST_TALK_MS, title };
+  });
+  return partsOf(
+    sections.filter(({ trackMs }) => trackMs >= shortestMs),
+    listed,
+  );
+}
+
+function byLengths({ silences, durationMs }: Clues, listed: readonly Listed[]): Part[] {
+  const lacking = listed.filter((track) => !track.hasOwnAudio);
+  const readings = [listed, lacking]
+    .flatMap((tracks) => [tracks, tracks.filter((track) => !track.extra)])
+    .map((tracks) =>
+      startsByLength(
+        tracks.map(({ lengthMs }) => lengthMs ?? NaN),
+        silences,
+        durationMs,
+      ).map((fromMs, index, startsMs) => ({
+        fromMs,
+        toMs: startsMs[index + 1] ?? durationMs,
+        id: tracks[index].id,
+      })),
+    );
+  return readings.find((parts) => parts.length > 0) ?? [];
+}
+
+function bySilences(
+  { silences, durationMs }: Clues,
+  listed: readonly Listed[],
+  exactOnly: boolean,
+): Steps<Part[]> {
+  return partsOf(
+    sectionsBetween(
+      silences,
+      durationMs,
+      listed.flatMap(({ lengthMs }) => lengthMs ?? []),
+    ),
+    listed,
+    exactOnly,
+  );
+}
+
+/** The tracks of a long file, by whichever clue accounts for most of those listed. The surest wins a tie. */
+export function* findParts(clues: Clues, listed: readonly Listed[]): Steps<Part[]> {
+  const readings = [
+    yield* byCounter(clues, listed),
+    yield* byChapters(clues, listed),
+    yield* bySilences(clues, listed, true),
+    byLengths(clues, listed),
+    yield* bySilences(clues, listed, false),
+  ];
+  const meritOf = (parts: Part[]) => parts.filter(({ id }) => id).length * 3 + Math.min(2, parts.length);
+  const silentMs = (part: Part) => sumOf(clues.silences, (silence) => Math.max(0, overlapOf(silence, part)));
+  return readings
+    .reduce((best, parts) => (meritOf(parts) > meritOf(best) ? parts : best))
+    .filter((part) => silentMs(part) < lengthOf(part) / 2);
+}
+
+/** Stretches each part to the next, so that together they hold all of the file. */
+export const withNothingLost = (parts: readonly Part[], durationMs: number): Part[] =>
+  parts.map((part, index) => ({
+    ...part,
+    fromMs: index === 0 ? 0 : part.fromMs,
+    toMs: parts[index + 1]?.fromMs ?? durationMs,
+  }));

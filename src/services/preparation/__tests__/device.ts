@@ -1,0 +1,89 @@
+import { releaseDevice } from '../../../../test/support/releases';
+import { SAMPLE_RATE } from '../../../types/media';
+import { UserError } from '../../../utils/errors';
+import { createLocks } from '../../../utils/locks';
+import { encodeWav } from '../../../utils/wav';
+import { createLibraryService } from '../../library';
+import { createPreparationService } from '..';
+
+export const wav = (samples) => encodeWav(samples, SAMPLE_RATE);
+
+export function samplesOf(wavBytes) {
+  const bytes = Buffer.from(wavBytes);
+  return new Int16Array(new Uint8Array(bytes.subarray(bytes.indexOf('data') + 8)).buffer);
+}
+
+/**
+ * The import and preparation services in memory, with WAV files standing in for every kind of media. Pass an
+ * earlier device to start again from what it had stored.
+ */
+export async function preparingDevice(earlier) {
+  const base = await releaseDevice(
+    earlier && { ...earlier, files: { ...earlier.files, withLock: createLocks() } },
+  );
+  let endClass = null;
+  const device = {
+    ...base,
+    /** What has been decoded: `video@<second>`, `mix@<second>` or a track's title. */
+    decoded: [],
+    notices: [],
+    undecodable: new Set(),
+    picture: ({ timesMs }) => timesMs.map(() => null),
+    onDecode() {},
+    release: () => base.all('releases')[0],
+    progress: () => device.preparation.store.getState()[device.release().id],
+    audioOf: ({ trackId }) => base.db.tables.getState().tracks.get(trackId),
+    startClass: () => (endClass = () => {}),
+    endClass() {
+      const resume = endClass;
+      endClass = null;
+      resume();
+    },
+    async attach(role, samples) {
+      const { id } = device.release();
+      const uri = `releases/${id}/${role}-${samples.length}.wav`;
+      await base.files.write(uri, wav(samples));
+      const field = role === 'video' ? { videoUri: uri } : { mixUris: [uri] };
+      await base.releases.update(id, (release) => ({ ...release, ...field, prepared: false }));
+    },
+    async prepare() {
+      device.decoded.length = 0;
+      await device.preparation.start(device.release().id);
+      return device.release();
+    },
+  };
+
+  const decoder = {
+    async *samples(path, { fromMs = 0, toMs = Infinity } = {}) {
+      const role = /(video|mix)-/.exec(path)?.[1];
+      const name = role ?? base.all('tracks').find(({ fileUri }) => fileUri === path).title;
+      device.decoded.push(role ? `${role}@${fromMs / 1000}` : name);
+      await device.onDecode(device.decoded.at(-1));
+      if (device.undecodable.has(name)) throw new UserError('It cannot be decoded.');
+      const samples = samplesOf(base.files.contents.get(path)).subarray(fromMs * 8, toMs * 8);
+      for (let at = 0; at < samples.length; at += 30_001) {
+        yield new Float32Array(samples.subarray(at, at + 30_001)).map((sample) => sample / 32_768);
+      }
+    },
+    async *frames(_, request) {
+      yield* device.picture(request);
+    },
+  };
+  const liveClass = {
+    isRunning: () => endClass !== null,
+    whenIdle: (signal) =>
+      new Promise((resolve, reject) => {
+        endClass = resolve;
+        signal.addEventListener('abort', reject);
+      }),
+  };
+  const notify = (notice) => device.notices.push(notice);
+  device.preparation = createPreparationService({
+    ...base,
+    library: createLibraryService(base),
+    decoder,
+    liveClass,
+    notify,
+  });
+  return device;
+}

@@ -1,0 +1,115 @@
+import { lengthOf } from '../../core/analysis/sound';
+import { readMp4Chapters, type Chapter } from '../../core/analysis/splitting/chapters';
+import { findParts, withNothingLost, type Listed, type Part } from '../../core/analysis/splitting/parts';
+import { findSilences } from '../../core/analysis/splitting/silences';
+import { readOpening } from '../../core/library/container';
+import { newReleaseTrack, NOT_CUT } from '../../core/release/create';
+import { releaseTitle } from '../../core/release/identity';
+import type { Release, ReleaseTrack } from '../../types/release';
+import { readMetadata } from '../../utils/media';
+import { readCounter } from './counter';
+import { cutTrack } from './cutting';
+import type { Job } from './job';
+import { soundOfStream, type LongFile } from './longFile';
+import { placementOf } from './placing';
+import { withShares } from './progress';
+import { nameOf } from './tracks';
+
+const hasOwnAudio = ({ trackId, cutFrom }: ReleaseTrack) => trackId !== null && cutFrom === null;
+
+/** A part that no notes list is there only for as long as splitting finds it. */
+const isUnlisted = ({ cutFrom, lines, printedLengthMs }: ReleaseTrack) =>
+  cutFrom !== null && lines.length === 0 && printedLengthMs === null;
+
+/** Corrected notes can show that a part was given to the wrong track. */
+const withoutCut = (track: ReleaseTrack): ReleaseTrack => ({
+  ...track,
+  trackId: null,
+  durationMs: track.printedLengthMs,
+  ...NOT_CUT,
+});
+
+/** Whether the video is where the release's music has to come from. */
+export const isVideoOnly = ({ mixUris, tracks }: Release): boolean =>
+  mixUris.length === 0 && (!tracks.some(hasOwnAudio) || tracks.some(({ cutFrom }) => cutFrom === 'video'));
+
+async function chaptersOf(job: Job, uri: string): Promise<Chapter[]> {
+  const source = await job.files.open(uri);
+  try {
+    const { container } = await readOpening(source);
+    if (container !== 'mp3') return container === 'm4a' ? await readMp4Chapters(source) : [];
+    const { chapters = [] } = (await readMetadata(source, container, { skipCovers: true })).format;
+    return chapters.map(({ start, title }) => ({ startMs: Math.round(start * 1000), title }));
+  } finally {
+    source.close();
+  }
+}
+
+async function partsIn(job: Job, file: LongFile, stream: number, listed: Listed[]): Promise<Part[]> {
+  const { uri, durationMs, role } = file;
+  const silences = await job
+    .savedWith(uri)
+    .json(['silences', stream], async () => job.run(findSilences(await soundOfStream(job, file, stream))));
+  const whole = { fromMs: 0, toMs: durationMs };
+  const runs = role === 'video' ? await readCounter(job, file, whole, job.progress.of('counter')) : [];
+  const chapters = (await job.attempt(uri, `the chapters of ${file.name}`, () => chaptersOf(job, uri))) ?? [];
+  const parts = await job.run(findParts({ durationMs, chapters, runs, silences }, listed));
+  return role === 'video' ? parts : withNothingLost(parts, durationMs);
+}
+
+/** The release's tracks, with music from `sources` for those that have none of their own. */
+export async function splitTracks(job: Job, release: Release, sources: LongFile[]): Promise<ReleaseTrack[]> {
+  const tracks = release.tracks
+    .filter((track) => !isUnlisted(track))
+    .map((track) => (track.cutFrom === sources[0].role ? withoutCut(track) : track));
+  let listed = tracks.map((track): Listed => ({
+    id: track.id,
+    extra: track.extra,
+    hasOwnAudio: hasOwnAudio(track),
+    lengthMs: track.cutFrom ? track.printedLengthMs : track.durationMs,
+  }));
+  for (const [file, reportFile] of withShares(
+    sources,
+    (each) => each.durationMs,
+    job.progress.of('splitting'),
+  )) {
+    const stream = file.musicOnlyStream ?? 0;
+    const parts = await partsIn(job, file, stream, listed);
+    listed = listed.filter(({ id }) => !parts.some((part) => part.id === id));
+
+    for (const [part, report] of withShares(parts, lengthOf, reportFile)) {
+      report(0);
+      const index = part.id ? tracks.findIndex(({ id }) => id === part.id) : tracks.length;
+      const code = String(index + 1);
+      const extra = parts.some(({ id }) => id) && release.tracks.some(({ lines }) => lines.length > 0);
+      const track =
+        tracks[index] ?? newReleaseTrack(release.id, { code, title: part.title || `Track ${code}`, extra });
+      if (hasOwnAudio(track)) continue;
+
+      const tags = {
+        title: track.title,
+        artist: track.artist,
+        album: releaseTitle(release),
+        trackNumber: index + 1,
+      };
+      const audio = await job.attempt(file.uri, nameOf(track), () =>
+        cutTrack(job, { ...part, uri: file.uri, stream }, tags),
+      );
+      if (!audio) continue;
+      const span = { fromMs: 0, toMs: audio.durationMs, videoStartMs: part.fromMs };
+      tracks[index] = {
+        ...(tracks[index] ??
+          release.tracks.find((each) => isUnlisted(each) && each.trackId === audio.id) ??
+          track),
+        ...placementOf(file.role === 'video' ? { rate: 1, spans: [span] } : null),
+        trackId: audio.id,
+        durationMs: audio.durationMs,
+        cutFrom: file.role,
+        hasCoachVoice: file.role === 'video' && file.musicOnlyStream === null,
+        missedMs: part.missedMs ?? 0,
+      };
+    }
+    reportFile(1);
+  }
+  return tracks;
+}
