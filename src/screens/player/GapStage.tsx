@@ -1,6 +1,5 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import { featuredIndex, timeLeftAt } from '../../core/class/snapshot';
@@ -8,12 +7,12 @@ import { useTicking } from '../../hooks/useClass';
 import { useServices } from '../../hooks/useServices';
 import { colors } from '../../theme';
 import type { ClassSnapshot } from '../../types/class';
-import { BigFigures, fittedFontSize } from './BigFigures';
+import { BigFigures } from './BigFigures';
 import { Measured, type Room } from './Measured';
-import type { StudioProps } from './useStudioLayout';
+import type { StudioProps, StudioSize } from './useStudioLayout';
 
 /** In less room than this, the figures need all of it. */
-const RING_FROM = 260;
+const RING_FROM = 290;
 const RING_WIDTH = 10;
 
 function Ring({ snapshot, side }: { snapshot: ClassSnapshot; side: number }) {
@@ -36,23 +35,37 @@ function Ring({ snapshot, side }: { snapshot: ClassSnapshot; side: number }) {
 function SecondsLeft({ snapshot, room }: { snapshot: ClassSnapshot; room: Room }) {
   const seconds = useTicking((now) => Math.max(1, Math.ceil(timeLeftAt(snapshot, now) / 1000)));
   const side = Math.min(room.width, room.height);
-  const inside = side >= RING_FROM ? { width: side * 0.76, height: side * 0.56 } : room;
+  const inside = side >= RING_FROM ? { width: side * 0.7, height: side * 0.56 } : room;
   return (
     <>
       {side >= RING_FROM && <Ring snapshot={snapshot} side={side} />}
       <BigFigures
         label="Seconds until the next track"
         text={String(seconds)}
-        fontSize={fittedFontSize(String(seconds), inside)}
+        room={inside}
         color={snapshot.state !== 'break' ? 'muted' : seconds <= 3 ? 'accent' : 'ink'}
       />
     </>
   );
 }
 
+function BreakButton({ label, size, onPress }: { label: string; size: StudioSize; onPress: () => void }) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className={`flex-1 items-center justify-center rounded-xl border-2 border-accent active:opacity-60 ${size === 'tight' ? 'h-12' : 'h-16'}`}
+    >
+      <Txt look="heading" color="accent" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Txt>
+    </Pressable>
+  );
+}
+
 export function Countdown({ snapshot, size }: StudioProps) {
   const { send } = useServices().liveClass;
-  const height = size === 'tight' ? 'h-12' : 'h-16';
   function goNow() {
     // By name, so that a press just as the break runs out cannot skip the track.
     void send({ type: 'jump', index: featuredIndex(snapshot) });
@@ -62,8 +75,8 @@ export function Countdown({ snapshot, size }: StudioProps) {
     <View className={`flex-1 ${size === 'tight' ? 'gap-1 pb-1' : 'gap-3'}`}>
       <Measured>{(room) => <SecondsLeft snapshot={snapshot} room={room} />}</Measured>
       <View className="flex-row gap-2">
-        <Button label="+15 s" className={`flex-1 ${height}`} onPress={() => send({ type: 'extend-break' })} />
-        <Button label="Go now" className={`flex-1 ${height}`} onPress={goNow} />
+        <BreakButton label="+15 s" size={size} onPress={() => send({ type: 'extend-break' })} />
+        <BreakButton label="Go now" size={size} onPress={goNow} />
       </View>
     </View>
   );

@@ -31,15 +31,17 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
   const gap = size === 'tight' ? 'gap-1' : 'gap-3';
   const upNext = <UpNext snapshot={snapshot} size={size} />;
   const isNextBesideStage = sideBySide && !isTablet;
+  const controlsWidth = sideBySide ? 'w-[42%] min-w-[320px] max-w-[400px]' : 'w-full';
+  const padding = {
+    paddingTop: insets.top,
+    paddingBottom: Math.max(insets.bottom, isTablet ? 16 : 4),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <View
       className={`flex-1 ${gap} ${sideBySide ? 'flex-row' : ''} ${snapshot.part === 'break' ? 'bg-accent-wash' : 'bg-page'}`}
-      style={{
-        paddingTop: insets.top,
-        paddingBottom: Math.max(insets.bottom, isTablet ? 16 : 4),
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-      }}
+      style={padding}
     >
       <View className={`flex-1 px-4 ${gap}`}>
         <StudioHeader snapshot={snapshot} size={size} />
@@ -47,9 +49,7 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
         <Stage snapshot={snapshot} size={size} />
         {!isNextBesideStage && upNext}
       </View>
-      <View
-        className={`${sideBySide ? 'w-[42%] min-w-[320px] max-w-[400px]' : ''} ${isTablet ? 'gap-2' : ''}`}
-      >
+      <View className={`${controlsWidth} ${isTablet ? 'gap-2' : ''}`}>
         {isNextBesideStage && <View className="flex-1 justify-center px-4">{upNext}</View>}
         {isTablet && (
           <View className="mb-2 flex-1 gap-3 border-b border-hairline px-4 pt-6">
@@ -63,7 +63,9 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
         <Volume volume={snapshot.volume} />
         <Tools snapshot={snapshot} withOrder={!isTablet} onLock={() => setLocked(true)} />
       </View>
-      {locked && <TouchLock onUnlock={() => setLocked(false)} />}
+      {locked && (
+        <TouchLock padding={padding} controlsWidth={controlsWidth} onUnlock={() => setLocked(false)} />
+      )}
     </View>
   );
 }

@@ -8,23 +8,24 @@ import { useTicking } from '../../hooks/useClass';
 import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot } from '../../types/class';
 import { elapsedText, lengthText, timeLeftText } from '../../utils/time';
-import { BigFigures, fittedFontSize } from './BigFigures';
+import { BigFigures } from './BigFigures';
 import { ClassCover } from './ClassCover';
 import { Equipment } from './Equipment';
 import { Measured, type Room } from './Measured';
 import type { StudioProps } from './useStudioLayout';
 
+const LONG_TITLE = 22;
 const SIZES = {
-  tight: { cover: 52, title: 'text-[22px] leading-[27px]', lines: 1 },
-  phone: { cover: 96, title: 'text-[30px] leading-[35px]', lines: 2 },
-  tablet: { cover: 132, title: 'text-[42px] leading-[49px]', lines: 2 },
+  tight: { cover: 52, title: 22, longTitle: 18 },
+  phone: { cover: 96, title: 32, longTitle: 24 },
+  tablet: { cover: 132, title: 46, longTitle: 34 },
 };
 
 function TimeLeft({ snapshot, room }: { snapshot: ClassSnapshot; room: Room }) {
   const text = useTicking((now) => timeLeftText(timeLeftAt(snapshot, now)));
   const isHeld = snapshot.state === 'paused' || snapshot.state === 'interrupted';
   const color = isHeld ? 'muted' : snapshot.headsUp ? 'accent' : 'ink';
-  return <BigFigures label="Time left" text={text} fontSize={fittedFontSize(text, room)} color={color} />;
+  return <BigFigures label="Time left" text={text} room={room} color={color} />;
 }
 
 function SeekBar({ snapshot }: { snapshot: ClassSnapshot }) {
@@ -58,7 +59,8 @@ function SeekBar({ snapshot }: { snapshot: ClassSnapshot }) {
 
 export function TrackStage({ snapshot, size }: StudioProps) {
   const track = featuredTrack(snapshot);
-  const { cover, title, lines } = SIZES[size];
+  const { cover, title, longTitle } = SIZES[size];
+  const fontSize = track.title.length > LONG_TITLE ? longTitle : title;
   return (
     <View className="flex-1">
       <View className={`flex-row items-center ${size === 'tight' ? 'gap-3' : 'gap-4 pt-2'}`}>
@@ -68,8 +70,9 @@ export function TrackStage({ snapshot, size }: StudioProps) {
             look="custom"
             role="heading"
             aria-level={2}
-            numberOfLines={lines}
-            className={`font-black ${title}`}
+            numberOfLines={2}
+            className="font-black"
+            style={{ fontSize, lineHeight: fontSize * 1.2 }}
           >
             {track.title}
           </Txt>

@@ -44,7 +44,13 @@ export function UpNext({ snapshot, size }: StudioProps) {
           </Txt>
         )}
       </View>
-      <Txt look="custom" color={color} numberOfLines={1} className="font-black" style={{ fontSize }}>
+      <Txt
+        look="custom"
+        color={color}
+        numberOfLines={isLoud && size !== 'tight' ? 2 : 1}
+        className="font-black"
+        style={{ fontSize }}
+      >
         {next?.title ?? 'End of class'}
       </Txt>
       <Equipment
