@@ -43,6 +43,8 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
     cardsShown: 0,
     mode: null,
     inCall: false,
+    isRerouting: false,
+    reroutedAt: 0,
 
     audio: {
       createAudioPlaylist: (options) => createFakePlaylist(device, options),
@@ -107,6 +109,15 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
     remindWhileWaiting: () => tell('onWaiting', {}),
     dropSpeaker: () => takeSound('output-lost'),
     resetMediaServices: () => takeSound('reset'),
+    /** A speaker takes over, and nothing moves until it has. */
+    reroute(forMs) {
+      const set = (isRerouting) => {
+        Object.assign(device, { isRerouting, reroutedAt: clock.now });
+        device.playlists.forEach((playlist) => playlist.followRoute());
+      };
+      set(true);
+      clock.after(forMs, () => set(false));
+    },
     ring() {
       device.inCall = true;
       resumable = [...device.playlists].filter(
@@ -125,6 +136,7 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
       clock.cancelAll();
       listeners = {};
       device.mode = null;
+      device.isRerouting = false;
     },
   };
   return device;

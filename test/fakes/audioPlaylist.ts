@@ -27,7 +27,7 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
     if (platform === 'web' && index > 0 && stage !== 'failed') {
       return { ...common, duration, playing: wantsToPlay, isLoaded: false, isBuffering: true };
     }
-    const playing = platform === 'web' ? wantsToPlay : sound !== null;
+    const playing = { web: wantsToPlay, android: wantsToPlay && stage === 'ready', ios: !!sound }[platform];
     return { ...common, duration, playing, isLoaded: stage === 'ready', isBuffering: stage === 'loading' };
   }
 
@@ -51,7 +51,7 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
   }
 
   function startIfAble() {
-    if (sound || !wantsToPlay || stage !== 'ready') return;
+    if (sound || !wantsToPlay || stage !== 'ready' || device.isRerouting) return;
     sound = device.startSound({ uri: uris[index], fromMs: positionMs, volume: () => playlist.volume });
     const failsAtMs = Math.max(positionMs, file.failsAtMs ?? Infinity);
     later(Math.min(failsAtMs, file.durationMs) - positionMs, failsAtMs < file.durationMs ? fail : finish);
@@ -109,6 +109,7 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
   const playlist = {
     volume: 1,
     isRegistered: true,
+    followRoute: () => (device.isRerouting ? quieten() : startIfAble()),
     get currentStatus() {
       return whileHeld(status)();
     },
@@ -129,6 +130,7 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
     seekTo: whileHeld((seconds) => {
       assert(!sound, 'The start of the file was heard before the seek');
       const landing = platform === 'ios' ? Math.floor(seconds * 40) * 25 : Math.round(seconds * 1000);
+      if (platform === 'web') return Promise.resolve((positionMs = landing));
       return new Promise((resolve) => clock.after(LOAD_MS + 5, () => resolve((positionMs = landing))));
     }),
     add: whileHeld(({ uri }) => void uris.push(uri)),

@@ -1,7 +1,7 @@
 // These judge the record of what the speaker played, not what the service says of itself.
 import assert from 'node:assert/strict';
 import { gapPath, SILENCE } from '../../src/core/class/gapAudio';
-import { isSounding, positionAt } from '../../src/core/class/snapshot';
+import { isSounding, nextTrack, positionAt } from '../../src/core/class/snapshot';
 import { gapAfter } from '../../src/core/class/timeline';
 
 const INTERRUPTIONS = ['call', 'lost output'];
@@ -9,6 +9,7 @@ const STARTS = ['play', 'toggle', 'kill'];
 const MOVES = ['next', 'previous', 'seek', 'seek-by', 'jump'];
 const FILE_FAULTS = ['vanished file', 'damaged file'];
 const SKIP_WITHIN_MS = 2000;
+const HOLD_WITHIN_MS = 8000;
 const RESUME_WITHIN_MS = 5000;
 const SLIP_MS = 300;
 
@@ -33,15 +34,13 @@ export function checkMoment({ device, clock, snapshot }, log) {
     );
     assert(Math.abs(heard.positionMs - positionAt(shown, clock.now)) <= SLIP_MS, 'The clock is wrong');
   }
-  if (!heard && isSounding(shown)) {
-    const silentMs = clock.now - Math.max(last.until, log.at(-1)?.at ?? 0) - device.eventDelayMs;
+  if (!heard && isSounding(shown) && !device.isRerouting) {
+    const silentMs =
+      clock.now - Math.max(last.until, device.reroutedAt, log.at(-1)?.at ?? 0) - device.eventDelayMs;
     const badFiles = Math.max(1, happened(log, FILE_FAULTS).length);
-    // A browser pauses its player without a word, and one that has yet to start is given longer.
-    const unstartedMs = device.platform === 'web' && happened(log, INTERRUPTIONS).length > 0 ? 5000 : 0;
-    assert(
-      silentMs <= SKIP_WITHIN_MS * badFiles + unstartedMs,
-      `Silent for ${silentMs} ms while ${shown.state}`,
-    );
+    const isUnexplained = device.platform === 'ios' && device.silentLoadFailure && !nextTrack(shown);
+    const allowedMs = SKIP_WITHIN_MS * badFiles + (isUnexplained ? HOLD_WITHIN_MS : 0);
+    assert(silentMs <= allowedMs, `Silent for ${silentMs} ms while ${shown.state}`);
   }
 }
 

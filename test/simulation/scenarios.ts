@@ -47,7 +47,15 @@ export const commands = fc.oneof(
   },
 );
 
-const mishaps = fc.constantFrom('call', 'call', 'lost output', 'vanished file', 'damaged file', 'kill');
+const mishaps = fc.constantFrom(
+  'call',
+  'call',
+  'lost output',
+  'slow output',
+  'vanished file',
+  'damaged file',
+  'kill',
+);
 
 const happenings = fc
   .tuple(

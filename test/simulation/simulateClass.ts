@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
-import { classEndAt, isSounding } from '../../src/core/class/snapshot';
+import { classEndAt, isSounding, nextTrack } from '../../src/core/class/snapshot';
 import { BROWSER_TRANSITION_MS } from '../fakes/audioPlaylist';
 import { withClassRig } from '../support/classRig';
 import { checkMoment, checkOrder, checkSilenceAfterInterruptions } from './checks';
@@ -28,6 +28,7 @@ function act(rig, playlist, { kind, command, isRemote, track, share }) {
   const actions = {
     call: () => (device.inCall ? device.hangUp() : device.ring()),
     'lost output': device.dropSpeaker,
+    'slow output': () => device.reroute(Math.round(share * 12_000)),
     'vanished file': () => files.contents.delete(title),
     'damaged file': () =>
       device.music.set(
@@ -64,7 +65,13 @@ async function teach(rig, { lengths, rules, timersStopped, happenings }) {
   device.hangUp();
   while (!isOver()) {
     assert(clock.now - rig.startedAt < LONGEST_CLASS_MS, `Stuck in ${rig.snapshot().state}`);
-    if (!isSounding(rig.snapshot())) {
+    // With nothing after it and no word from the module, a bad file on iOS looks just like a lost output.
+    const { interruption, order, index } = rig.snapshot();
+    const file = device.readAudio(order[index].fileUri);
+    const isDeadEnd = device.platform === 'ios' && device.silentLoadFailure && !nextTrack(rig.snapshot());
+    if (interruption === 'player-lost' && isDeadEnd && (!file || 'failsAtMs' in file)) {
+      await rig.liveClass.send({ type: 'end' });
+    } else if (!isSounding(rig.snapshot())) {
       // A stop counts as nothing, so the end moves by as long as the music waited.
       projectedEnd += clock.now - device.sounds.findLast(({ path }) => device.music.has(path))?.until;
       log.push({ kind: 'play', at: clock.now });

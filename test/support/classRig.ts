@@ -1,4 +1,4 @@
-import { createQueuePlayer } from '../../src/adapters/common/class/queuePlayer';
+import { createBrowserPlayer } from '../../src/adapters/browser/class/player';
 import { createPhonePlayback } from '../../src/adapters/phone/class/playback';
 import { openDatabase } from '../../src/database';
 import { createClassService } from '../../src/services/class';
@@ -12,7 +12,7 @@ import { aPlaylist, aTrack } from './records';
 function playbackOn({ platform, audio, session }) {
   if (platform !== 'web') return createPhonePlayback(audio, session, platform);
   return {
-    player: createQueuePlayer({ open: audio.createAudioPlaylist, close: (playlist) => playlist.destroy() }),
+    player: createBrowserPlayer(audio.createAudioPlaylist),
     audioSession: { ...session, claim: async () => null, whenFree: async () => {}, listen() {} },
   };
 }

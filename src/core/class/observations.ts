@@ -6,8 +6,7 @@ import { indexAfter, positionAt } from './snapshot';
 /** `item` is an index in the player's queue. */
 export type PlayerReport =
   | { type: 'position'; item: number; positionMs: number }
-  | { type: 'item-failed'; item: number }
-  | { type: 'queue-finished'; item: number }
+  | { type: 'item-failed' | 'needs-reload' | 'queue-finished'; item: number }
   | { type: 'interruption'; reason: InterruptionReason };
 
 export type Observation = PlayerReport | { type: 'files-gone'; indexes: number[] } | { type: 'time-passed' };
@@ -63,8 +62,9 @@ export function observe(session: Session, seen: Observation, now: number): Sessi
   if (seen.type === 'time-passed' || session.part === 'stop') return session;
   if (seen.item < session.at || seen.item >= session.items.length) return session;
   if (seen.type === 'item-failed') return itemFailed(session, seen.item, now);
+  if (seen.type === 'needs-reload') return moveTo(session, placeAt(session, now), now);
   const cutShort = findCutShort(session, seen.item, now);
   if (cutShort) return cutShort;
-  if (seen.type === 'queue-finished') return queueFinished(session, seen.item, now);
-  return reach(session, seen.item, seen.positionMs, now);
+  if (seen.type === 'position') return reach(session, seen.item, seen.positionMs, now);
+  return queueFinished(session, seen.item, now);
 }

@@ -28,7 +28,7 @@ export const INTERRUPTION_TITLES: Record<InterruptionReason, string> = {
   call: 'Paused for a call',
   'other-audio': 'Paused by an alarm or another app',
   'output-lost': 'Speaker disconnected',
-  'player-lost': 'The sound could not start',
+  'player-lost': 'The sound was lost',
 };
 
 const withEquipment = ({ title, equipment }: ClassTrack) => (equipment ? `${title} · ${equipment}` : title);

@@ -1,7 +1,7 @@
 import { createAudioPlaylist } from 'expo-audio';
 import type { ClassPorts } from '../../../ports/class';
-import { createQueuePlayer } from '../../common/class/queuePlayer';
 import { createMediaSession } from './mediaSession';
+import { createBrowserPlayer } from './player';
 
 const isPlayRejection = (reason: unknown) =>
   reason instanceof DOMException && /play\(\)|supported source/.test(reason.message);
@@ -10,7 +10,7 @@ export function createClassPorts(): ClassPorts {
   // expo-audio drops the promise of `play()`. The queue player learns of each such failure from the position.
   addEventListener('unhandledrejection', (event) => isPlayRejection(event.reason) && event.preventDefault());
   return {
-    player: createQueuePlayer({ open: createAudioPlaylist, close: (playlist) => playlist.destroy() }),
+    player: createBrowserPlayer(createAudioPlaylist),
     audioSession: createMediaSession(),
     vibrate: () => navigator.vibrate?.([200, 100, 200]),
   };

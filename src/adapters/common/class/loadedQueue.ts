@@ -7,8 +7,7 @@ const STATUS_INTERVAL_MS = 200;
 /** One expo-audio playlist, from its load until it is closed. It only ever moves forwards. */
 export function loadQueue(
   host: PlaylistHost,
-  sources: string[],
-  startMs: number,
+  { sources, startMs, isRetry }: { sources: string[]; startMs: number; isRetry: boolean },
   listener: (report: PlayerReport) => void,
 ) {
   const uris = [...sources];
@@ -17,6 +16,7 @@ export function loadQueue(
   let last: { item: number; positionMs: number } | undefined;
   let volume = 1;
   let hasMoved = false;
+  let isUnderWay = false;
   let stillPolls = 0;
   /** Set for as long as the queue is meant to be playing. */
   let watchdog: ReturnType<typeof setInterval> | undefined;
@@ -36,6 +36,7 @@ export function loadQueue(
     if (item !== last?.item) playlist.volume = volume;
     if (progress > 0) {
       hasMoved = true;
+      isUnderWay = item === last?.item;
       stillPolls = 0;
     }
     last = { item, positionMs };
@@ -47,10 +48,10 @@ export function loadQueue(
   function poll() {
     stillPolls++;
     const status = refresh();
-    const verdict = judgeStall(status, stillPolls, hasMoved);
-    if (verdict === 'failed') report({ type: 'item-failed', item: status.currentIndex });
-    if (verdict === 'paused-by-system') report({ type: 'interruption', reason: 'other-audio' });
-    if (verdict === 'never-started') report({ type: 'interruption', reason: 'player-lost' });
+    const { faultsAreSilent } = host;
+    const mayReload = !isUnderWay && (hasMoved || !isRetry);
+    const verdict = judgeStall({ status, polls: stillPolls, faultsAreSilent, mayReload });
+    if (verdict) report(verdict);
   }
 
   function start() {
@@ -98,8 +99,9 @@ export function loadQueue(
     hasSounded: () => hasMoved,
     play() {
       if (watchdog) return;
+      isUnderWay = false;
       stillPolls = 0;
-      // A second line of defence. Where timers stop, on a locked Android phone, failures come as events.
+      // Where timers stop, on a locked Android phone, failures come as events.
       watchdog = setInterval(poll, POLL_MS);
       if (stage === 'ready') start();
     },

@@ -6,8 +6,10 @@ export type PlaylistStatus = AudioPlaylistStatus & { error?: unknown };
 /** Every platform has `currentStatus`, though expo-audio's types leave it out. */
 export type Playlist = AudioPlaylist & { readonly currentStatus: PlaylistStatus };
 
-/** Platforms differ in how a playlist is made safe and how it is freed. */
+/** Platforms differ in how a playlist is made safe, how it is freed and how it fails. */
 export interface PlaylistHost {
   open(options: { sources: string[]; updateInterval: number }): AudioPlaylist;
   close(playlist: AudioPlaylist): void;
+  /** A browser sends no word of a bad file or of being paused, so both must be read from the status. */
+  faultsAreSilent: boolean;
 }

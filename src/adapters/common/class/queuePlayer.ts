@@ -8,13 +8,17 @@ export function createQueuePlayer(host: PlaylistHost): QueuePlayer & { fail(uri:
   let current: LoadedQueue | undefined;
   // A browser drops its media keys with the last element that played, so that one is kept, paused.
   let lastHeard: LoadedQueue | undefined;
+  let isRetry = false;
   let listener: (report: PlayerReport) => void = () => {};
 
   return {
     load(uris, startMs) {
       const old = current;
       old?.retire();
-      current = loadQueue(host, uris, startMs, (report) => listener(report));
+      current = loadQueue(host, { sources: uris, startMs, isRetry }, (report) => {
+        isRetry = report.type === 'needs-reload';
+        listener(report);
+      });
       if (!old?.hasSounded()) return old?.close();
       lastHeard?.close();
       lastHeard = old;

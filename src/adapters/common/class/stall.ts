@@ -1,24 +1,28 @@
+import type { PlayerReport } from '../../../core/class/observations';
 import type { PlaylistStatus } from './playlist';
 
 export const POLL_MS = 250;
-const FAIL_AFTER_POLLS = 6;
-/** A wireless speaker can take seconds to wake. */
-const START_WITHIN_POLLS = 24;
+const SETTLE_POLLS = 2;
+const RELOAD_AFTER_POLLS = 4;
+/** A wireless speaker can take seconds to wake, or to take over from another output. */
+const GIVE_UP_AFTER_POLLS = 32;
 
-export type StallVerdict = 'failed' | 'paused-by-system' | 'never-started';
+interface Stall {
+  status: PlaylistStatus;
+  polls: number;
+  faultsAreSilent: boolean;
+  /** It has not moved since Play or since its turn came, and has not yet been loaded again for that. */
+  mayReload: boolean;
+}
 
-/**
- * Why a position that should be moving is not. A skip makes sound, so only a fault of the file is a failure:
- * a player that the system paused, or would not start, must stay silent.
- */
-export function judgeStall(
-  status: PlaylistStatus,
-  stillPolls: number,
-  hasMoved: boolean,
-): StallVerdict | null {
-  if (stillPolls < FAIL_AFTER_POLLS) return null;
-  const { duration, playing, isLoaded, isBuffering } = status;
-  if (!(duration > 0) || !(playing || isLoaded || isBuffering)) return 'failed';
-  if (hasMoved) return playing ? 'failed' : 'paused-by-system';
-  return stillPolls < START_WITHIN_POLLS ? null : 'never-started';
+/** What to make of a position that should be moving. Standing still is never, by itself, a reason to skip. */
+export function judgeStall({ status, polls, faultsAreSilent, mayReload }: Stall): PlayerReport | null {
+  if (polls >= GIVE_UP_AFTER_POLLS) return { type: 'interruption', reason: 'player-lost' };
+  if (!faultsAreSilent || polls < SETTLE_POLLS) return null;
+
+  const { playing, isLoaded, isBuffering, currentIndex } = status;
+  if (!playing && !isLoaded && !isBuffering) return { type: 'item-failed', item: currentIndex };
+  if (!playing) return { type: 'interruption', reason: 'other-audio' };
+  // An error from before Play was pressed, or the item's turn came, leaves no trace. A new load shows it.
+  return mayReload && polls >= RELOAD_AFTER_POLLS ? { type: 'needs-reload', item: currentIndex } : null;
 }

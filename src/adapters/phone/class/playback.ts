@@ -17,6 +17,7 @@ export function createPhonePlayback(
       return playlist;
     },
     close: (playlist) => playlist.release(),
+    faultsAreSilent: false,
   });
 
   let modeIsSet = false;

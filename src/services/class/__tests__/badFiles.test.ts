@@ -63,6 +63,20 @@ describe.each([
     expect([rig.snapshot().state, rig.tracksHeard()]).toEqual(['stopped', ['One', 'Two']]);
   });
 
+  check('a good file is not skipped when the output stalls, however long for', async (rig) => {
+    await rig.startClass(FOUR);
+    await rig.wait(10_000);
+    rig.device.reroute(5000);
+    await rig.wait(6000);
+    expect(rig.device.hearing()).toMatchObject({ path: 'One', positionMs: 11_000 });
+
+    rig.device.reroute(60_000);
+    await rig.wait(90_000);
+    expect([rig.snapshot().interruption, rig.device.hearing()]).toEqual(['player-lost', null]);
+    await rig.liveClass.send({ type: 'play' });
+    expect([rig.device.hearing(), rig.notices]).toMatchObject([{ path: 'One', positionMs: 11_000 }, []]);
+  });
+
   check('a track missing from the start is named when the class passes it', async (rig) => {
     await rig.startClass(FOUR, { entries: { Two: { trackId: null } } });
     await rig.wait(29_000);
