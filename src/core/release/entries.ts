@@ -37,8 +37,8 @@ export function mergeEntries(
   wanted: readonly Wanted[],
 ): PlaylistEntry[] {
   const owners = new Map<PlaylistEntry, Wanted>();
-  const exactFirst = [...wanted].sort((a, b) => Number(!a.was) - Number(!b.was));
-  for (const item of exactFirst) {
+  const knownFirst = [...wanted].sort((a, b) => Number(!a.was) - Number(!b.was));
+  for (const item of knownFirst) {
     const entry = findEntry(
       current.filter((other) => !owners.has(other)),
       item,
@@ -66,7 +66,7 @@ export function mergeEntries(
   let position = 0;
   for (const item of wanted) {
     const index = result.findIndex((row) => row.item === item);
-    if (index >= 0) position = index + 1;
+    if (index >= 0) position = Math.max(position, index + 1);
     else if (!item.was) result.splice(position++, 0, { item, entry: item.entry });
   }
   return result.map(({ entry }) => entry);

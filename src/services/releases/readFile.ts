@@ -9,6 +9,8 @@ import { openMedia } from '../../utils/media';
 import { isOutsideFailure, unreadable } from '../library/failures';
 import type { Needs } from './needs';
 
+const MISSING_SECONDS = 5;
+
 type Readers = Pick<Needs, 'files' | 'library' | 'readPdf'>;
 
 async function bytesOf({ files }: Readers, file: SampledFile, limit: number): Promise<Uint8Array> {
@@ -24,15 +26,14 @@ async function bytesOf({ files }: Readers, file: SampledFile, limit: number): Pr
 
 /** Null for a file that holds only sound. */
 async function videoLengthMs({ files }: Readers, file: SampledFile): Promise<number | null> {
-  const { EncodedPacketSink } = await import('mediabunny');
   const input = await openMedia(await files.open(file).catch(unreadable));
   try {
-    const picture = await input.getPrimaryVideoTrack();
-    if (!picture) return null;
-    // The index of a download that broke off can be whole.
-    if (!(await new EncodedPacketSink(picture).getPacket(Infinity)))
-      throw new Error('The video is cut short.');
-    return Math.round((await input.computeDuration()) * 1000);
+    if (!(await input.getPrimaryVideoTrack())) return null;
+    const seconds = await input.computeDuration();
+    // A download that broke off still states its full length.
+    const stated = (await input.getDurationFromMetadata()) ?? seconds;
+    if (stated - seconds > MISSING_SECONDS) throw new Error('The video is cut short.');
+    return Math.round(seconds * 1000);
   } catch (error) {
     if (isOutsideFailure(error)) throw error;
     throw new UserError('The video is damaged or incomplete. Download it again.', { cause: error });

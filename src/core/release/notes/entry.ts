@@ -77,7 +77,7 @@ function readMoves(actions: Action[]): { moves: Action[]; details: string[] } {
     const closesSoon = action.closed || (actions[index + 1]?.closed && !actions[index + 1].counts);
     if (!move || (action.counts && move.counts)) {
       moves.push({ ...action });
-    } else if (!move.words || (move.counts && !move.closed && !move.reps && closesSoon)) {
+    } else if (!move.words || !action.words || (move.counts && !move.closed && !move.reps && closesSoon)) {
       move.words = `${move.words} ${action.words}`.trim();
       move.counts ||= action.counts;
       move.reps ||= action.reps;
