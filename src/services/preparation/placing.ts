@@ -88,12 +88,10 @@ export async function placeTracks(
   }
   if (!places.includes(null)) return places.map((place) => placementOf(place));
 
+  const shortestMs = Math.min(...sought.filter((_, index) => !places[index]).map((each) => each.durationMs));
+  const gaps = gapsBetween(places, video.durationMs).filter((gap) => lengthOf(gap) >= shortestMs / 2);
   const runs: CounterRun[] = [];
-  for (const [gap, report] of withShares(
-    gapsBetween(places, video.durationMs),
-    lengthOf,
-    job.progress.of('counter'),
-  )) {
+  for (const [gap, report] of withShares(gaps, lengthOf, job.progress.of('counter'))) {
     runs.push(...(await readCounter(job, video, gap, report)));
   }
   const counted = await job.run(placeUnheard(sought, places, runs, video.durationMs));

@@ -4,11 +4,10 @@ import type { Steps } from '../steps';
 import { averageGlyph, bestSighting, GLYPH, strokesOf, type Glyph, type Sighting } from './glyphs';
 
 // In a strip's pixels: the room beside the last digit, how far it can wander, and how far left the others lie.
-const ROOM = { left: 50, right: 6 };
+const ROOM = { left: 56, right: 6 };
 const WANDER = 6;
-const TO_TENS = { least: 6, most: 15 };
-const TO_MINUTES = { least: 11, most: 29 };
-const MOST_MISREADINGS = 2;
+const TO_TENS = { least: 6, most: 17 };
+const TO_MINUTES = { least: 11, most: 24 };
 
 /** The frames to ask for in order to read a counter, and where in them its last digit is. */
 interface Strip extends Omit<FrameRequest, 'timesMs'> {
@@ -42,11 +41,9 @@ export function stripAround(digit: Crop): Strip {
 function sightDigits(strokes: Int16Array, glyphs: readonly Glyph[], lastDigitAt: number): Sighting[] {
   const units = bestSighting(strokes, glyphs, lastDigitAt - WANDER, lastDigitAt + WANDER);
   const tens = bestSighting(strokes, glyphs, units.left - TO_TENS.most, units.left - TO_TENS.least);
-  return [
-    bestSighting(strokes, glyphs, tens.left - TO_MINUTES.most, tens.left - TO_MINUTES.least),
-    tens,
-    units,
-  ];
+  // In a typeface of fixed width, the colon takes as much room as a digit.
+  const furthest = Math.max(TO_MINUTES.most, (units.left - tens.left) * 2 + 2);
+  return [bestSighting(strokes, glyphs, tens.left - furthest, tens.left - TO_MINUTES.least), tens, units];
 }
 
 const likenessOf = (sightings: Sighting[]) => Math.min(...sightings.map(({ likeness }) => likeness));
@@ -69,8 +66,8 @@ function* learnGlyphs(strips: readonly Int16Array[], lastDigitAt: number): Steps
   return glyphs;
 }
 
-/** Twenty ways to read: any of the shapes may be 0, and they may count up or down. */
-function* waysToRead(frames: readonly GreyFrame[], lastDigitAt: number, ink: number) {
+/** Of twenty ways to read (any shape may be 0, and they may count up or down), the one most like a running clock. */
+function* bestWayToRead(frames: readonly GreyFrame[], lastDigitAt: number, ink: number) {
   const strips: Int16Array[] = [];
   for (const frame of frames) {
     strips.push(strokesOf(frame, ink));
@@ -84,32 +81,41 @@ function* waysToRead(frames: readonly GreyFrame[], lastDigitAt: number, ink: num
   }
   const likeness = median(seen.map(likenessOf));
 
-  return [1, -1].flatMap((direction) =>
+  const ways = [1, -1].flatMap((direction) =>
     glyphs.map((_, zero) => {
       const secondsOf = (sightings: Sighting[]) => {
         const [minutes, tens, units] = sightings.map(({ glyph }) => (10 + (glyph - zero) * direction) % 10);
-        return tens < 6 && likenessOf(sightings) >= likeness * 0.7 ? minutes * 60 + tens * 10 + units : null;
+        return tens < 6 && likenessOf(sightings) >= likeness * 0.65 ? minutes * 60 + tens * 10 + units : null;
       };
       const starts = seen.map((sightings, index) => (secondsOf(sightings) ?? NaN) - index * direction);
       const usualStart = median(starts.filter(Number.isFinite));
       return {
         direction,
         read: (frame: GreyFrame) => secondsOf(sightDigits(strokesOf(frame, ink), glyphs, lastDigitAt)),
-        agreeing: starts.filter((start) => start === usualStart).length,
-        likeness,
+        agreeing: [...starts.keys()].filter((index) => starts[index] === usualStart),
       };
     }),
   );
+  const [best, next] = ways.sort((a, b) => b.agreeing.length - a.agreeing.length);
+  // Taking the wrong shape for 0 gets only one second wrong at each carry.
+  const isSure = best.agreeing.length >= Math.max(frames.length * 0.85, next.agreeing.length + 2);
+  return { ...best, isSure, merit: best.agreeing.length + likeness };
 }
 
-/** Learns a counter's typeface from strips a second apart: the way to read that makes them a running clock. */
+/**
+ * Learns a counter's typeface from strips a second apart. Where it starts or stops among them, `tryLaterSec` says
+ * how much later, or earlier, it would run throughout.
+ */
 export function* learnCounter(
   frames: readonly GreyFrame[],
   lastDigitAt: number,
-): Steps<CounterReader | null> {
+): Steps<{ reader?: CounterReader; tryLaterSec?: number }> {
   const ways = [];
-  for (const ink of [0, 1, -1]) ways.push(...(yield* waysToRead(frames, lastDigitAt, ink)));
-  const [best] = ways.sort((a, b) => b.agreeing - a.agreeing || b.likeness - a.likeness);
-  // Taking the wrong shape for 0 gets only the seconds around each carry wrong.
-  return best.agreeing >= frames.length - MOST_MISREADINGS ? best : null;
+  for (const ink of [0, 1, -1]) ways.push(yield* bestWayToRead(frames, lastDigitAt, ink));
+  const [{ agreeing }] = ways.sort((a, b) => b.merit - a.merit);
+  const [before, after] = [agreeing[0], frames.length - 1 - agreeing[agreeing.length - 1]];
+  return {
+    reader: ways.find(({ isSure }) => isSure),
+    tryLaterSec: agreeing.length > 10 ? (before > after ? before : -after) : undefined,
+  };
 }

@@ -9,7 +9,7 @@ const timesMs = Array.from({ length: SURVEY.frames }, (_, second) => 13_000 + se
 function learn(video) {
   const pictures = [...video({ ...SURVEY, timesMs, crop: { left: 0, top: 0, width: 1, height: 1 } })];
   for (const strip of runSteps(findLastDigits(pictures)).map(stripAround)) {
-    const reader = runSteps(learnCounter([...video({ ...strip, timesMs })], strip.lastDigitAt));
+    const { reader } = runSteps(learnCounter([...video({ ...strip, timesMs })], strip.lastDigitAt));
     if (reader)
       return (...seconds) =>
         [...video({ ...strip, timesMs: seconds.map((at) => at * 1000) })].map(reader.read);
