@@ -41,10 +41,9 @@ function createListener(job: Job, video: LongFile) {
         const wanted = await job.run(trackRecording(await soundOfTrack(job, track)));
         if (held?.stream !== stream) {
           held = undefined;
-          held = {
-            stream,
-            recording: await job.run(videoRecording(await soundOfStream(job, video, stream))),
-          };
+          const sound = await soundOfStream(job, video, stream);
+          job.progress.of('placing')(0);
+          held = { stream, recording: await job.run(videoRecording(sound)) };
         }
         return job.run(compare(wanted, held.recording));
       }),

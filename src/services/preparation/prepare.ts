@@ -32,7 +32,7 @@ function costsOf({ tracks }: Release, video: LongFile | null, sources: LongFile[
     splitting: sourceMs / 2,
     beat: musicMs * 2,
     placing: searchedMs && musicMs / 2,
-    counter: searchedMs / 10 || (video?.durationMs ?? 0) * 2,
+    counter: searchedMs / 4 || (video?.durationMs ?? 0) * 2,
   };
 }
 

@@ -40,6 +40,8 @@ export function createProgress(show: (progress: PreparationProgress) => void, no
     const at = now();
     const share = sumOf(stages, ({ cost, done }) => cost * done) / (sumOf(stages, ({ cost }) => cost) || 1);
     const fraction = Math.max(state.fraction, share);
+    // Decoding pictures goes at a pace of its own.
+    if (stage === 'counter' && state.stage === 'placing') paceFrom = { at, fraction };
     if (at <= paceFrom.at) paceFrom.fraction = fraction;
     if (stage === state.stage && at - shownAt < SHOW_EVERY_MS) return;
 

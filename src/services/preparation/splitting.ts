@@ -54,7 +54,9 @@ async function partsIn(job: Job, file: LongFile, stream: number, listed: Listed[
   const runs = role === 'video' ? await readCounter(job, file, whole, job.progress.of('counter')) : [];
   const chapters = (await job.attempt(uri, `the chapters of ${file.name}`, () => chaptersOf(job, uri))) ?? [];
   const parts = await job.run(findParts({ durationMs, chapters, runs, silences }, listed));
-  return role === 'video' ? parts : withNothingLost(parts, durationMs);
+  if (role === 'mix') return withNothingLost(parts, durationMs);
+  // A video that would not come apart is no track of a release that lists several.
+  return parts.length === 1 && !parts[0].id && listed.length > 1 ? [] : parts;
 }
 
 /** The release's tracks, with music from `sources` for those that have none of their own. */

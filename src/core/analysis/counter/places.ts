@@ -4,20 +4,31 @@ import { matchSections, MOST_TALK_MS, type Expected, type Section } from '../sec
 import type { Steps } from '../steps';
 import type { CounterRun } from './runs';
 
-const RESTART_MS = 2000;
+const AT_ONCE_MS = 2000;
 /** How long after its reckoned start a counter that counts down appears, if the track is played from its top. */
 const FROM_THE_TOP_MS = { least: -700, most: 1400 };
 
-const sectionsOfRuns = (runs: readonly CounterRun[], videoMs: number): (CounterRun & Section)[] =>
-  runs.map((run, index) => {
-    const isUp = run.direction > 0;
-    const staysOnScreen = (runs[index + 1]?.fromMs ?? videoMs) - run.toMs < RESTART_MS;
+/** A counter that jumps ahead, not back to a start, shows an edit inside one track. */
+function sectionsOf(runs: readonly CounterRun[], videoMs: number): (Section & { runs: CounterRun[] })[] {
+  const groups: CounterRun[][] = [];
+  for (const [index, run] of runs.entries()) {
+    const before = runs[index - 1];
+    if (before && run.fromMs - before.toMs < AT_ONCE_MS && run.zeroMs < before.zeroMs)
+      groups[groups.length - 1].push(run);
+    else groups.push([run]);
+  }
+  return groups.map((group, index) => {
+    const [{ direction, fromMs, zeroMs }, last] = [group[0], group[group.length - 1]];
+    const staysOnScreen = (groups[index + 1]?.[0].fromMs ?? videoMs) - last.toMs < AT_ONCE_MS;
     return {
-      ...run,
-      trackMs: isUp ? run.toMs - run.zeroMs : run.zeroMs - run.fromMs + 500,
-      spareMs: isUp && staysOnScreen ? MOST_TALK_MS : 0,
+      runs: group,
+      fromMs,
+      toMs: last.toMs,
+      trackMs: direction > 0 ? last.toMs - last.zeroMs : zeroMs - fromMs + 500,
+      spareMs: direction > 0 && staysOnScreen ? MOST_TALK_MS : 0,
     };
   });
+}
 
 /** Where the counter puts each track, and whether its length bears that out to the second. */
 export function* placeByCounter(
@@ -25,26 +36,30 @@ export function* placeByCounter(
   tracks: readonly Expected[],
   videoMs: number,
 ): Steps<((Place & { exact: boolean }) | null)[]> {
-  const matches = yield* matchSections(sectionsOfRuns(runs, videoMs), tracks);
-  const lateness = matches.map((match, index) =>
-    match
-      ? match.section.fromMs - match.section.zeroMs + (tracks[index].lengthMs ?? match.section.trackMs)
-      : NaN,
-  );
+  const matches = yield* matchSections(sectionsOf(runs, videoMs), tracks);
+  const lateness = matches.map((match, index) => {
+    if (!match) return NaN;
+    const [{ fromMs, zeroMs }] = match.section.runs;
+    return fromMs - zeroMs + (tracks[index].lengthMs ?? match.section.trackMs);
+  });
   const isFromTheTop = (lateMs: number) => lateMs >= FROM_THE_TOP_MS.least && lateMs <= FROM_THE_TOP_MS.most;
   // Time left may be rounded up or down. Tracks that are played in full show which.
   const roundingMs = median(lateness.filter(isFromTheTop)) || 0;
 
   return matches.map((match, index) => {
     if (!match) return null;
-    const { direction, zeroMs, fromMs, toMs } = match.section;
+    const [first] = match.section.runs;
     const missedMs = isFromTheTop(lateness[index]) ? 0 : lateness[index] - roundingMs;
-    const videoStartMs = direction > 0 ? zeroMs : fromMs - missedMs;
-    const span = {
-      fromMs: fromMs - videoStartMs < RESTART_MS ? Math.max(0, -videoStartMs) : fromMs - videoStartMs,
-      toMs: Math.min(toMs - videoStartMs, match.exact ? Infinity : (tracks[index].lengthMs ?? Infinity)),
-      videoStartMs,
-    };
-    return { rate: 1, spans: [span], exact: match.exact };
+    const zeroAtMs = first.direction > 0 ? 0 : first.zeroMs - first.fromMs + missedMs;
+    const endMs = match.exact ? Infinity : (tracks[index].lengthMs ?? Infinity);
+    const spans = match.section.runs.map(({ fromMs, toMs, zeroMs }) => {
+      const videoStartMs = zeroMs - zeroAtMs;
+      return {
+        fromMs: fromMs - videoStartMs < AT_ONCE_MS ? Math.max(0, -videoStartMs) : fromMs - videoStartMs,
+        toMs: Math.min(toMs - videoStartMs, endMs),
+        videoStartMs,
+      };
+    });
+    return { rate: 1, spans, exact: match.exact };
   });
 }

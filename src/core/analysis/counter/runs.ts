@@ -4,6 +4,7 @@ import type { Stretch } from '../sound';
 const WRAP_MS = 600_000;
 /** A second is shown for a second, and a video can be 0.1 % off speed. */
 const AGREEMENT_MS = 1300;
+const TICK_SLACK_MS = 450;
 const FEWEST_READINGS = 3;
 
 export interface Reading {
@@ -50,7 +51,7 @@ export function groupReadings(readings: readonly Reading[], direction: number): 
 }
 
 /** `readings` are a run's own, in order of time. Two close together, either side of a tick, fix its zero. */
-export function describeRun(readings: readonly Reading[], direction: number, frameMs: number): CounterRun {
+export function zeroOfRun(readings: readonly Reading[], direction: number): number {
   const [first] = readings;
   const ticks = readings.slice(1).flatMap((reading, index) => {
     const gapMs = reading.timeMs - readings[index].timeMs;
@@ -60,10 +61,13 @@ export function describeRun(readings: readonly Reading[], direction: number, fra
   });
   const finestMs = Math.min(...ticks.map(({ gapMs }) => gapMs));
   const finest = ticks.filter(({ gapMs }) => gapMs < finestMs + 40).slice(0, 3);
-  return {
-    direction,
-    zeroMs: Math.round(zeroOf(first, direction) + median(finest.map(({ late }) => late))),
-    fromMs: Math.max(0, Math.round(first.timeMs - frameMs / 2)),
-    toMs: Math.round(readings[readings.length - 1].timeMs + frameMs / 2),
-  };
+  return Math.round(zeroOf(first, direction) + median(finest.map(({ late }) => late)));
+}
+
+/** What a run would show at a time: two values close to a tick, and none past its zero. */
+export function shownAt({ direction, zeroMs }: Omit<CounterRun, keyof Stretch>, timeMs: number): number[] {
+  const shown = [-TICK_SLACK_MS, TICK_SLACK_MS].map(
+    (slackMs) => Math.floor((timeMs + slackMs - zeroMs) / 1000) * direction,
+  );
+  return [...new Set(shown)].filter((seconds) => seconds >= 0);
 }

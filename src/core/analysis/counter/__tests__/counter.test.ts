@@ -1,8 +1,9 @@
 import { counterVideo } from '../../../../../test/support/madeUpPicture';
 import { runSteps } from '../../steps';
 import { findLastDigits, SURVEY } from '../locate';
-import { learnCounter, stripAround } from '../reader';
-import { describeRun, groupReadings } from '../runs';
+import { learnCounter } from '../reader';
+import { groupReadings, zeroOfRun } from '../runs';
+import { stripAround } from '../strip';
 
 const timesMs = Array.from({ length: SURVEY.frames }, (_, second) => 13_000 + second * 1000);
 
@@ -72,9 +73,8 @@ describe('runs of the counter', () => {
       [50.8, 21],
       [57, 27],
     ];
-    expect(describeRun(readings(across), 1, 200).zeroMs).toBe(29_700);
-    expect(describeRun(readings(across.map(([at, seconds]) => [at, 100 - seconds])), -1, 200).zeroMs).toBe(
-      129_700,
-    );
+    const countingDown = across.map(([at, seconds]) => [at, 100 - seconds]);
+    expect(zeroOfRun(readings(across), 1)).toBe(29_700);
+    expect(zeroOfRun(readings(countingDown), -1)).toBe(129_700);
   });
 });

@@ -68,6 +68,16 @@ describe('placing by the counter', () => {
     ]);
   });
 
+  it('follows a counter that jumps ahead where the video’s edit is shorter', () => {
+    const [place] = runSteps(
+      placeUnheard(tracks, choosePlaces(tracks), [up(10, 40), up(40, 90, -10)], VIDEO_MS),
+    );
+    expect(place.spans).toEqual([
+      { fromMs: 0, toMs: 30_000, videoStartMs: 10_000 },
+      { fromMs: 50_000, toMs: 100_000, videoStartMs: -10_000 },
+    ]);
+  });
+
   it('finds a track that is played out of order by its length', () => {
     expect(byCounter(tracks, [up(10, 110), up(120, 200), up(210, 370), up(380, 510)])).toEqual([
       10, 380, 120, 210,
