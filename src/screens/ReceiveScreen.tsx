@@ -30,8 +30,8 @@ export function ReceiveScreen({ navigation, route: { params } }: ScreenProps<'Re
   return (
     <Page title="Receive" onBack={navigation.goBack}>
       <View className="gap-2">
-        <PasteCard opening={byLink} focusRequests={focusRequests} />
         <ScanCard opening={byCode} onUseLink={() => setFocusRequests(focusRequests + 1)} />
+        <PasteCard opening={byLink} focusRequests={focusRequests} />
         <ListenCard listening={listening} failure={transferFailure} />
       </View>
       <Txt look="detail">You see the playlist first. Nothing is saved until you accept it.</Txt>

@@ -1,8 +1,10 @@
+import { newEntry } from '../../src/core/playlist/create';
 import { aBundle, fullBundle, TRICKY_NAME } from '../support/bundles';
+import { aPlaylist } from '../support/records';
 import { postJson } from '../support/shareServer';
 import { toneFile, toneFiles } from '../support/tones';
 import { APP_URL, SHARE_URL } from './support/addresses';
-import { button, expect, goTo, readRecords, text } from './support/app';
+import { button, expect, goTo, readRecords, seedRecords, text } from './support/app';
 import { importMusic } from './support/library';
 import { createPlaylist, field } from './support/playlists';
 import { accept, openReceive, openShare, test } from './support/share';
@@ -98,4 +100,45 @@ test('a play link opens the Player above Start, and a reload lands on Start', as
     await leave();
     await expect(startHeading(page)).toBeVisible();
   }
+});
+
+test('case 18: Playlists asks about a tie that arises after Accept', async ({ page }) => {
+  await page.goto('/');
+  await goTo(page, 'Library');
+  await importMusic(page, toneFiles(['Twin', 'TWIN'], 3));
+  await seedRecords(page, {
+    playlists: [aPlaylist('Tue Pump', [], { entries: [newEntry(song('Twin', 3000))] })],
+  });
+  await goTo(page, 'Playlists');
+  await button(page, 'Choose a match for Twin').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /TWIN\.wav/ })
+    .click();
+  const chosen = (await readRecords(page, 'tracks')).find(({ title }) => title === 'TWIN');
+  await expect
+    .poll(() => readRecords(page, 'playlists'))
+    .toMatchObject([{ entries: [{ trackId: chosen.id }] }]);
+});
+
+test('an uncaught error reaches the server only after opting in, and without its message', async ({
+  page,
+}) => {
+  const fail = (kind) =>
+    page.evaluate(
+      (name) => dispatchEvent(new ErrorEvent('error', { error: new window[name]('Tue Pump') })),
+      kind,
+    );
+  const firstReport = page.waitForResponse(`${SHARE_URL}/diagnostics`, { timeout: 60_000 });
+  await page.goto('/');
+  await goTo(page, 'Settings');
+  await fail('RangeError');
+  const optIn = page.getByRole('switch', { name: 'Send diagnostics' });
+  await optIn.click();
+  await expect(optIn).toBeChecked();
+  await fail('TypeError');
+  const response = await firstReport;
+  expect(response.status()).toBe(204);
+  expect(response.request().postDataJSON()).toMatchObject({ kind: 'TypeError', platform: 'web' });
+  expect(response.request().postData()).not.toContain('Tue Pump');
 });

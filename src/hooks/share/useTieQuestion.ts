@@ -1,4 +1,5 @@
 import type { Song, Track } from '../../types/track';
+import { lengthText } from '../../utils/time';
 import { usePrompts } from '../usePrompts';
 
 /** Asks which of several equally good matches is the song. */
@@ -7,8 +8,10 @@ export function useTieQuestion() {
   return (song: Song, matches: Track[], onChoose: (track: Track) => unknown) =>
     prompts.menu(
       `Which “${song.title}”?`,
-      matches.map((track) => ({
-        label: [track.album, track.fileName].filter(Boolean).join(' · '),
+      matches.map((track, index) => ({
+        label: [index + 1, track.album, track.fileName, lengthText(track.durationMs)]
+          .filter(Boolean)
+          .join(' · '),
         icon: 'file-music-outline',
         run: () => onChoose(track),
       })),

@@ -1,6 +1,6 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { useCall } from '../../hooks/share/useCall';
@@ -14,6 +14,7 @@ import { Failure, Waiting } from '../share/Status';
 const NO_CAMERA = 'EightAhead cannot use the camera. To scan, allow it in this device’s settings.';
 
 function Viewfinder({ onCode, onFailure }: { onCode: (text: string) => void; onFailure: () => void }) {
+  const height = Math.min(360, useWindowDimensions().height / 2);
   // The camera reports a code again and again while it is in sight.
   const last = useRef<string>(null);
   return (
@@ -21,7 +22,8 @@ function Viewfinder({ onCode, onFailure }: { onCode: (text: string) => void; onF
       accessible
       role="img"
       aria-label="Camera view"
-      className="aspect-square w-full max-w-[360px] self-center overflow-hidden rounded-[10px] bg-page"
+      className="w-full max-w-[480px] self-center overflow-hidden rounded-[10px] bg-page"
+      style={{ height }}
     >
       <CameraView
         style={{ flex: 1 }}
@@ -60,11 +62,11 @@ export function ScanCard({ opening, onUseLink }: { opening: Opening; onUseLink: 
           <Button label="Open link instead" onPress={onUseLink} />
         </Callout>
       )}
-      {opening.error && <Failure error={opening.error} onRetry={opening.retry} />}
-      {opening.busy && <Waiting text="Opening…" />}
       {camera.isSuccess && !broken && inView ? (
         <>
           <Viewfinder onCode={opening.open} onFailure={() => setBroken(true)} />
+          {opening.error && <Failure error={opening.error} onRetry={opening.retry} />}
+          {opening.busy && <Waiting text="Opening…" />}
           <Button label="Stop scanning" onPress={stop} />
         </>
       ) : (

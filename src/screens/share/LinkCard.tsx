@@ -61,7 +61,7 @@ export function LinkCard({ bundle }: { bundle: ShareBundle }) {
   if (!createLink)
     return <PathCard path="Link" hint="This build has no share server. Use QR or nearby instead." />;
   return (
-    <PathCard path="Link" hint={`Anyone who has it can open the playlist for ${LINK_DAYS} days.`}>
+    <PathCard path="Link" hint={`Opens for anyone who has it, for ${LINK_DAYS} days.`}>
       <CreateLink create={() => createLink(bundle)} />
     </PathCard>
   );
