@@ -42,7 +42,7 @@ export function ReleaseCard({ release, children }: { release: Release; children?
     <View className="grow flex-row items-center rounded-xl border border-hairline bg-panel">
       <Pressable
         role="button"
-        aria-label={releaseTitle(release)}
+        aria-label={`Learn ${releaseTitle(release)}`}
         accessibilityHint={[detail, state, missing, voice].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate(prepared ? 'Study' : 'Preparation', { releaseId: id })}
         className={`flex-1 flex-row items-center gap-3.5 self-stretch p-3.5 active:opacity-60 ${children ? 'pr-0' : ''}`}

@@ -40,6 +40,7 @@ export async function saveDraft(
   }
 
   const added: string[] = [];
+  let allKnown = true;
   async function storeMusic(): Promise<Map<DraftAudio, string>> {
     const trackIds = new Map<DraftAudio, string>();
     for (const track of draft.tracks) {
@@ -59,6 +60,7 @@ export async function saveDraft(
       });
       if (result.kind === 'refused') throw new UserError(`${file.name}: ${result.message}`);
       if (result.kind === 'added') added.push(result.track.id);
+      allKnown &&= result.kind === 'known';
       trackIds.set(audio, result.track.id);
       done += file.size;
     }
@@ -79,7 +81,7 @@ export async function saveDraft(
           tables.releases.get(id),
           new Date(now()).toISOString(),
         );
-        putRelease(batch, tables, release, earlier);
+        putRelease(batch, tables, { ...release, prepared: release.prepared && allKnown }, earlier);
       });
     });
   } catch (error) {

@@ -34,7 +34,13 @@ const inputsOf = ({ videoUri, mixUris, tracks }: Release) =>
   JSON.stringify([
     videoUri,
     mixUris,
-    tracks.map(({ id, trackId, lines }) => [id, trackId, lines.map((line) => [line.id, line.counts])]),
+    tracks.map(({ id, trackId, printedLengthMs, extra, lines }) => [
+      id,
+      trackId,
+      printedLengthMs,
+      extra,
+      lines.map((line) => [line.id, line.counts]),
+    ]),
   ]);
 
 /** The release to store, and for each of its tracks that was there before, the track as it was. */
