@@ -1,0 +1,156 @@
+import { demoRelease, releaseDevice, tone } from '../../../../test/support/releases';
+import { aPlaylist } from '../../../../test/support/records';
+import { newReleaseTrack } from '../../../core/release/create';
+import { findReleaseTrack } from '../../../core/release/lookup';
+import { withUserWork } from '../../../core/release/userWork';
+
+const notes = (lines, weight = 'Light bar', title = 'Alpha') =>
+  `1. Warm-up - ${title} (0:04)\nWeight: ${weight}\n${lines}\n\n2. Squats - Beta (0:10)\nWeight: ${weight}\n0:00 b\n\n3. Core - Gamma (0:16)\n0:00 c\n\n30-minute format: 1, 3`;
+const FOUR_ADDS = '0:00 Add\n0:10 Add\n0:20 Add\n0:30 Add';
+const MUSIC = {
+  'PUMP 9/01 Alpha.wav': tone(4),
+  'PUMP 9/02 Beta.wav': tone(10),
+  'PUMP 9/03 Gamma.wav': tone(16),
+};
+const RELEASE = { ...MUSIC, 'PUMP 9/notes.txt': notes(FOUR_ADDS) };
+
+async function withRelease(contents = RELEASE) {
+  const device = await releaseDevice();
+  const [release] = await device.add(contents);
+  const put = (collection, record) => device.db.write((batch) => batch.put(collection, record));
+  const addMore = async (more) => (await device.add(more, { releaseId: release.id }))[0];
+  return { ...device, release, put, addMore };
+}
+
+test('importing a release again changes nothing', async () => {
+  const { releases, release, add, db, files } = await withRelease(demoRelease());
+  await releases.update(release.id, (stored) => ({ ...stored, prepared: true }));
+  const [tables, paths] = [db.tables.getState(), [...files.contents.keys()]];
+  await add(demoRelease());
+  expect(db.tables.getState()).toEqual(tables);
+  expect([...files.contents.keys()]).toEqual(paths);
+});
+
+test.each([
+  ['its time is mended', '0:00 Add\n0:10 Add\n0:23 Add\n0:30 Add', 2],
+  ['every time moves', '0:06 Add\n0:16 Add\n0:26 Add\n0:36 Add', 2],
+  ['its words are mended', '0:00 Add\n0:10 Add\n0:20 Pulse\n0:30 Add', 2],
+  ['a line is put before it', '0:00 Add\n0:05 Add\n0:10 Add\n0:20 Add\n0:30 Add', 3],
+  ['a line before it goes', '0:00 Add\n0:20 Add\n0:30 Add', 1],
+])('case 16: a note and a corrected start stay in place when %s', async (_, lines, position) => {
+  const { release, put, addMore, db, all } = await withRelease();
+  const [track] = release.tracks;
+  await put('notes', { id: track.lines[2].id, releaseId: release.id, text: 'Third' });
+  await put('learned', { id: track.lines[2].id, releaseId: release.id, learned: true });
+  await put('corrections', {
+    id: track.id,
+    releaseId: release.id,
+    text: null,
+    startMs: 1234,
+    skipped: false,
+  });
+
+  const { tracks, prepared } = await addMore({ 'corrected.txt': notes(lines, 'Light bar', 'Alpha (Remix)') });
+  const worked = withUserWork(tracks[0], db.tables.getState());
+  expect(worked).toMatchObject({ title: 'Alpha (Remix)', trackId: track.trackId, videoStartMs: 1234 });
+  expect(
+    worked.lines.flatMap((line, index) =>
+      line.userNote || line.learned ? [index, line.userNote, line.learned] : [],
+    ),
+  ).toEqual([position, 'Third', true]);
+  expect([tracks.length, all('tracks').length, all('playlists')[0].entries.length, prepared]).toEqual([
+    3,
+    3,
+    3,
+    false,
+  ]);
+});
+
+test('files that come one at a time make the same release as all at once', async () => {
+  const { release: atOnce, all: expected } = await withRelease();
+  const entries = Object.entries(RELEASE);
+  for (const order of [
+    [3, 2, 0, 1],
+    [2, 0, 1, 3],
+    [1, 3, 2, 0],
+  ]) {
+    const { add, all } = await releaseDevice();
+    for (const index of order) await add(Object.fromEntries([entries[index]]));
+    expect(all('releases')).toEqual([{ ...atOnce, importedAt: expect.any(String) }]);
+    expect(all('playlists').map(({ entries }) => entries)).toEqual(
+      expected('playlists').map(({ entries }) => entries),
+    );
+  }
+});
+
+test('the user’s edits to the playlists outlast corrected notes', async () => {
+  const { all, put, addMore, db } = await withRelease();
+  const [whole, format] = all('playlists');
+  const [alpha, beta] = whole.entries;
+  await put('playlists', { ...whole, name: 'Tuesday', entries: [beta, { ...alpha, equipment: 'Mine' }] });
+  await db.write((batch) => batch.remove('playlists', format.id));
+
+  await addMore({ 'v2.txt': `${notes(FOUR_ADDS, 'Heavy bar')}\n\n4. Stretch - Delta\n0:00 d` });
+  expect(all('playlists')).toMatchObject([
+    {
+      name: 'Tuesday',
+      entries: [
+        { title: 'Beta', equipment: 'Heavy bar' },
+        { title: 'Alpha', equipment: 'Mine' },
+        { title: 'Delta' },
+      ],
+    },
+  ]);
+});
+
+test('tracks that preparation cuts from a video become the class', async () => {
+  const { release, releases, all } = await withRelease({ 'TEMPO8.mp4': demoRelease()['TEMPO 8/TEMPO8.mp4'] });
+  expect([release.missingItems, all('playlists')]).toEqual([['Notes', 'Music'], []]);
+  const cut = (trackId) => (stored) => ({
+    ...stored,
+    tracks: [newReleaseTrack(release.id, { code: '1', title: 'Track 1', trackId })],
+  });
+  await releases.update(release.id, cut('first cut'));
+  await releases.update(release.id, cut('second cut'));
+  expect(all('playlists')).toMatchObject([{ name: 'TEMPO 8', entries: [{ trackId: 'second cut' }] }]);
+});
+
+test('a song in two releases follows the choreography of the class that it plays in', async () => {
+  const { add, all, db } = await withRelease();
+  const [{ tracks }] = await add({ 'STEP 4/01 Alpha.wav': tone(4), 'STEP 4/01.txt': '0:00 Step' });
+  const programs = all('playlists').map(
+    ({ id, parentId }) =>
+      findReleaseTrack(db.tables.getState().releases, tracks[0].trackId, parentId ?? id).release.program,
+  );
+  expect(programs).toEqual(['PUMP', 'PUMP', 'STEP']);
+});
+
+test('deleting the video frees it and keeps the rest', async () => {
+  const { release, releases, all, files } = await withRelease(demoRelease());
+  await releases.removeVideo(release.id);
+  expect(all('releases')).toMatchObject([
+    { videoUri: null, missingItems: ['Video'], tracks: release.tracks },
+  ]);
+  expect(await files.list('releases')).toEqual([]);
+});
+
+test('deleting a release spares the tracks that another playlist uses', async () => {
+  const { release, releases, all, put, files } = await withRelease(demoRelease());
+  const [kept] = all('tracks');
+  await put('playlists', aPlaylist('My mix', [kept]));
+  await releases.remove(release.id, { withMusic: true });
+  expect([all('releases'), all('tracks'), all('playlists').map(({ name }) => name)]).toEqual([
+    [],
+    [kept],
+    ['My mix'],
+  ]);
+  expect([...files.contents.keys()]).toEqual([kept.fileUri]);
+});
+
+test.each([true, false])('a release deleted withMusic %s comes back whole', async (withMusic) => {
+  const { release, releases, all, add } = await withRelease();
+  await releases.remove(release.id, { withMusic });
+  expect(all('tracks')).toHaveLength(withMusic ? 0 : 3);
+  await add(RELEASE);
+  expect(all('playlists').map(({ entries }) => entries.length)).toEqual([3, 2]);
+});
