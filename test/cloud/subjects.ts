@@ -5,13 +5,28 @@ import { createICloudAccount } from '../../src/adapters/phone/cloud/iCloudDrive'
 import { createPickedFolderAccount } from '../../src/adapters/phone/cloud/pickedFolder';
 import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createDrive } from './servers/drive';
-import { CLIENT_ID, GRANT, startService } from './servers/service';
+import { challengeOf, CLIENT_ID, startService } from './servers/service';
 
-// Each gives an adapter's `account` and `files`, and the `remote` side with its `drive` and switches.
+async function signInAt(url) {
+  const grant = { code_verifier: 'v'.repeat(43), redirect_uri: 'eightahead://auth/test' };
+  const query = new URLSearchParams({
+    response_type: 'code',
+    redirect_uri: grant.redirect_uri,
+    code_challenge: challengeOf(grant.code_verifier),
+  });
+  const { headers } = await fetch(`${url}/authorize?${query}`, { redirect: 'manual' });
+  return { ...grant, code: new URL(headers.get('Location')).searchParams.get('code') };
+}
+
+// Each of these gives an adapter's `account` and `files`, and the `remote` side with its `drive` and switches.
 
 export async function overHttp(dialect, patienceMs) {
   const remote = await startService(dialect);
-  const parts = { files: createMemoryFiles(), secret: createMemorySecret(), signIn: async () => GRANT };
+  const parts = {
+    files: createMemoryFiles(),
+    secret: createMemorySecret(),
+    signIn: () => signInAt(remote.url),
+  };
   const provider = {
     tokenUrl: `${remote.url}/token`,
     createStore: (own) => dialect.createStore(own, remote.url),

@@ -1,15 +1,19 @@
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { createDrive } from './drive';
 
 export const CLIENT_ID = 'test-client';
-export const GRANT = {
-  code: 'one-time',
-  code_verifier: 'v'.repeat(43),
-  redirect_uri: 'eightahead://auth/test',
-};
 export const PAGE_SIZE = 3;
+const CROSS_ORIGIN = {
+  'Cross-Origin-Opener-Policy': 'same-origin',
+  'Access-Control-Allow-Origin': '*',
+  'Access-Control-Allow-Methods': '*',
+  'Access-Control-Allow-Headers': 'Authorization, Content-Type',
+};
+
+export const challengeOf = (verifier) => createHash('sha256').update(verifier).digest('base64url');
 
 /**
  * A cloud service on loopback. `dialect` has its routes and its own wording of each failure;
@@ -17,6 +21,7 @@ export const PAGE_SIZE = 3;
  */
 export async function startService(dialect) {
   let issued = 0;
+  let asked;
   const service = {
     url: '',
     drive: createDrive(),
@@ -27,17 +32,33 @@ export async function startService(dialect) {
     nextReplies: [],
     silent: false,
     full: false,
+    userDeclines: false,
     /** "drop" or "stall" halfway through a file's content. */
     halfway: null,
     stop: () => server.close().closeAllConnections(),
   };
+
+  function authorize(query) {
+    asked = query;
+    const back = (answer) => [
+      302,
+      '',
+      { Location: `${query.get('redirect_uri')}${answer}&state=${query.get('state')}` },
+    ];
+    if (service.userDeclines) return back('?error=access_denied');
+    if (query.get('response_type') === 'code') return back('?code=the-code');
+    service.accessTokens.add('access-for-an-hour');
+    return back('#access_token=access-for-an-hour');
+  }
 
   function issueTokens(form) {
     const isRefresh = form.get('grant_type') === 'refresh_token';
     const valid = isRefresh
       ? service.refreshTokens.has(form.get('refresh_token'))
       : form.get('grant_type') === 'authorization_code' &&
-        Object.entries(GRANT).every(([key, value]) => form.get(key) === value);
+        form.get('code') === 'the-code' &&
+        form.get('redirect_uri') === asked.get('redirect_uri') &&
+        challengeOf(form.get('code_verifier')) === asked.get('code_challenge');
     if (!valid || form.get('client_id') !== CLIENT_ID) return [400, { error: 'invalid_grant' }];
 
     if (isRefresh) service.refreshes++;
@@ -49,8 +70,10 @@ export async function startService(dialect) {
   }
 
   function replyTo(request) {
+    if (request.method === 'OPTIONS') return [200, ''];
     const planned = service.nextReplies.shift();
     if (planned) return planned;
+    if (request.url.pathname === '/authorize') return authorize(request.url.searchParams);
     if (request.url.pathname === '/token') return issueTokens(new URLSearchParams(String(request.body)));
     const signedIn = service.accessTokens.has(request.headers.authorization?.replace(/^Bearer /, ''));
     return (
@@ -71,7 +94,7 @@ export async function startService(dialect) {
     const [status, body, extraHeaders] = replyTo(request);
     const isContent = Buffer.isBuffer(body);
     const bytes = isContent ? body : Buffer.from(typeof body === 'string' ? body : JSON.stringify(body));
-    response.writeHead(status, { 'Content-Length': bytes.length, ...extraHeaders });
+    response.writeHead(status, { 'Content-Length': bytes.length, ...CROSS_ORIGIN, ...extraHeaders });
     if (!isContent || !service.halfway) return void response.end(bytes);
     response.write(
       bytes.subarray(0, bytes.length / 2),

@@ -3,20 +3,18 @@ import type { FileStore } from '../../../ports/library';
 import { createAccount, type Provider } from '../../common/cloud/account';
 import { createHttp } from '../../common/cloud/http';
 import { DROPBOX, GOOGLE_DRIVE, ONE_DRIVE } from '../../common/cloud/providers';
-import { signIn } from '../../common/cloud/signIn';
 import { createMemorySecret } from './memorySecret';
-import { openPopup, RETURN_PAGE } from './popup';
+import { signInByPopup } from './popup';
 
 export function createCloudPorts(files: FileStore): CloudPorts {
   function account(provider: Provider, clientId: string | undefined, responseType?: 'token') {
     if (!clientId) return undefined;
-    const redirectUri = location.origin + RETURN_PAGE;
     return createAccount(provider, {
       http: createHttp(),
       files,
       clientId,
       secret: createMemorySecret(),
-      signIn: () => signIn(provider, { clientId, redirectUri, responseType, showPage: openPopup() }),
+      signIn: () => signInByPopup(provider, clientId, responseType),
     });
   }
 

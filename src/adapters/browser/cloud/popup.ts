@@ -1,6 +1,6 @@
 import { UserError } from '../../../utils/errors';
-
-export const RETURN_PAGE = '/signed-in.html';
+import type { Provider } from '../../common/cloud/account';
+import { signIn } from '../../common/cloud/signIn';
 
 let giveUp: (() => void) | undefined;
 
@@ -8,7 +8,7 @@ let giveUp: (() => void) | undefined;
  * Opens at once, while the browser still counts the click. The return page reports over a channel:
  * sign-in pages cut the tie to their opener, and expo-web-browser would put the token in localStorage.
  */
-export function openPopup(): (url: string) => Promise<string | null> {
+function openPopup(): (url: string) => Promise<string | null> {
   giveUp?.();
   const popup = window.open('', '_blank', 'popup,width=520,height=680');
   if (!popup) throw new UserError('The browser blocked the sign-in window. Allow pop-ups for this page.');
@@ -26,4 +26,9 @@ export function openPopup(): (url: string) => Promise<string | null> {
       channel.onmessage = ({ data }: MessageEvent<string>) => data.includes(ownState) && finish(data);
       popup.location.replace(url);
     });
+}
+
+export function signInByPopup(provider: Provider, clientId: string, responseType?: 'token') {
+  const redirectUri = `${location.origin}/signed-in.html`;
+  return signIn(provider, { clientId, redirectUri, responseType, showPage: openPopup() });
 }

@@ -1,0 +1,113 @@
+import AxeBuilder from '@axe-core/playwright';
+import { toneFiles } from '../support/tones';
+import { DEV_URL } from './support/addresses';
+import { button, expect, goTo, readRecords, test, text } from './support/app';
+import { comeBack, newCloudFolder, openConnected, putInCloud, syncFilesIn } from './support/cloud';
+import { importMusic, storedFiles } from './support/library';
+import { createPlaylist, fromMenu } from './support/playlists';
+
+const temporaryFiles = async (page) =>
+  (await storedFiles(page)).filter((path) => /^(downloads|staging|drafts)\//.test(path));
+
+const afterSync = (page, check) =>
+  expect(async () => {
+    await comeBack(page);
+    await check({ timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+}
+
+test('a build without client ids says so', async ({ page }) => {
+  await page.goto('/');
+  await goTo(page, 'Settings');
+  await expect(text(page, 'Not set up in this build.')).toHaveCount(3);
+  await goTo(page, 'Library');
+  await button(page, 'Import from cloud').click();
+  await expect(text(page, 'No cloud service')).toBeVisible();
+});
+
+test('case 20: a playlist syncs to a browser without its audio, and its card says so', async ({
+  page,
+  browser,
+}) => {
+  const folder = await newCloudFolder();
+  const music = toneFiles(['Warm-up', 'Squats'], 1);
+  const tablet = await browser.newPage();
+  await Promise.all([openConnected(page, folder), openConnected(tablet, folder)]);
+  await goTo(page);
+  await importMusic(page, music);
+  await createPlaylist(page, 'Tue Pump', { switches: ['Favourite'] });
+
+  await goTo(tablet);
+  await afterSync(tablet, (briefly) => expect(text(tablet, '2 missing')).toBeVisible(briefly));
+  await goTo(tablet, 'Library');
+  await importMusic(tablet, music);
+  await goTo(tablet, 'Playlists');
+  await expect(button(tablet, 'Tue Pump')).toBeVisible();
+  await expect(text(tablet, /\d missing/)).toBeHidden();
+
+  await fromMenu(tablet, 'Tue Pump', 'Delete');
+  await button(tablet.getByRole('dialog', { name: /^Delete/ }), 'Delete').click();
+  await afterSync(page, (briefly) => expect(button(page, 'Tue Pump')).toBeHidden(briefly));
+  expect(await syncFilesIn(folder)).toHaveLength(2);
+  await tablet.close();
+});
+
+test('an unreachable service shows its error, and a refusal offers Reconnect', async ({ page }) => {
+  await openConnected(page, await newCloudFolder());
+  await page.route('**/cloud/**', (route) => route.abort());
+  await afterSync(page, (briefly) => expect(text(page, /could not be reached/)).toBeVisible(briefly));
+
+  await page.route('**/cloud/**', (route) => route.fulfill({ status: 401 }));
+  await afterSync(page, (briefly) => expect(button(page, 'Reconnect Dropbox')).toBeVisible(briefly));
+  await expectAccessible(page);
+  await page.unrouteAll();
+  await button(page, 'Reconnect Dropbox').click();
+  await expect(button(page, 'Sync now with Dropbox')).toBeEnabled();
+  await expect(text(page, /no longer has access/)).toBeHidden();
+
+  await button(page, 'Disconnect Dropbox').click();
+  await button(page, 'Disconnect').click();
+  await expect(button(page, 'Connect Dropbox')).toBeVisible();
+});
+
+test('music comes in from a cloud folder with progress, and a cancel leaves no copy', async ({ page }) => {
+  await openConnected(page, 'Music');
+  await goTo(page, 'Library');
+  await button(page, 'Import from cloud').click();
+  await page.route(/cloud\/file.*Second/, () => {});
+  await button(page, 'Import this folder').click();
+  await expect(text(page, 'File 3 of 5')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Downloading' })).toHaveAttribute(
+    'aria-valuenow',
+    /^[34]\d$/,
+  );
+  await button(page, 'Cancel').click();
+  await expect(text(page, '2 tracks imported')).toBeVisible();
+  expect(await temporaryFiles(page)).toEqual([]);
+
+  await page.getByRole('checkbox', { name: /Slow Tide/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Import 1 item').click();
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+  const titles = (await readRecords(page, 'tracks')).map(({ title }) => title);
+  expect(titles.sort()).toEqual(['First Light', 'Heavy Weather', 'Slow Tide']);
+  expect(await temporaryFiles(page)).toEqual([]);
+});
+
+test('a cloud file that is not music is named', async ({ page }) => {
+  const folder = await newCloudFolder();
+  await putInCloud(`${folder}/Noël.mp3`, 'only text');
+  await page.goto(DEV_URL);
+  await goTo(page, 'Library');
+  await button(page, 'Import from cloud').click();
+  await button(page, 'Connect iCloud Drive').click();
+  await button(page, 'Music').click();
+  await button(page, 'Back').click();
+  await page.getByRole('checkbox', { name: folder }).click();
+  await button(page, 'Import 1 item').click();
+  await expect(page.getByRole('dialog')).toContainText('Noël.mp3This is not an audio file.');
+});
