@@ -15,8 +15,8 @@ interface AtPath {
 async function addDemoContent(root: string) {
   await mkdir(join(root, 'Music'), { recursive: true });
   for (const { name, bytes } of demoTracks()) await writeFile(join(root, 'Music', name), bytes);
-  if (existsSync('dev/release/demo'))
-    await cp('dev/release/demo', join(root, 'Releases'), { recursive: true });
+
+  await cp('dev/release/demo', join(root, 'Releases'), { recursive: true });
 }
 
 /** Serves `<dataFolder>/cloud`, which starts out with the demo music and release. */

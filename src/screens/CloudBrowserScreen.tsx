@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '../components/Button';
 import { Chips } from '../components/Chips';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
@@ -14,7 +15,6 @@ import type { CloudId } from '../types/cloud';
 import { Downloading } from './cloudBrowser/Downloading';
 import { FolderContents } from './cloudBrowser/FolderContents';
 import { ImportOutcome } from './cloudBrowser/ImportOutcome';
-import { NotConnected } from './cloudBrowser/NotConnected';
 
 export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrowser'>) {
   const { purpose, releaseId } = route.params;
@@ -24,14 +24,13 @@ export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrow
   const job = useCloudImport(route.params);
   const { stage } = job.state;
 
-  const [place, setPlace] = useState<{ id?: CloudId; folder?: string }>({
-    id: available.find((each) => connections.has(each)) ?? available[0],
-  });
-  const { id } = place;
-  const home = id && connections.get(id)?.folderPath;
-  const folder = place.folder ?? home ?? '';
+  const connected = available.flatMap((each) => connections.get(each) ?? []);
+  const [place, setPlace] = useState<{ id?: CloudId; folder?: string }>({});
+  const { id, folderPath: home = '' } =
+    connected.find((each) => each.id === place.id) ?? connected.at(0) ?? {};
+  const folder = place.folder ?? home;
   const open = (next: string) => setPlace({ id, folder: next });
-  const isBelowHome = namesOf(folder).length > namesOf(home ?? '').length;
+  const isBelowHome = namesOf(folder).length > namesOf(home).length;
 
   usePreventRemove(stage === 'running' || isBelowHome, async ({ data: { action } }) => {
     if (stage === 'running') {
@@ -63,33 +62,31 @@ export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrow
       {id ? (
         // Hidden and not removed, so that the ticks are still there after a cancel or a failure.
         <View className="flex-1 gap-3" style={stage === 'running' && { display: 'none' }}>
-          {available.length > 1 && (
+          {connected.length > 1 && (
             <Chips
               label="Service"
-              options={available.map((value) => ({ value, label: CLOUD_LOOKS[value].name }))}
+              options={connected.map((each) => ({ value: each.id, label: CLOUD_LOOKS[each.id].name }))}
               value={id}
               onChange={(chosen) => setPlace({ id: chosen })}
             />
           )}
-          {home === undefined ? (
-            <NotConnected id={id} />
-          ) : (
-            <FolderContents
-              key={`${id}/${folder}`}
-              id={id}
-              folder={folder}
-              purpose={purpose}
-              onOpen={open}
-              onImport={job.start}
-            />
-          )}
+          <FolderContents
+            key={`${id}/${folder}`}
+            id={id}
+            folder={folder}
+            purpose={purpose}
+            onOpen={open}
+            onImport={job.start}
+          />
         </View>
       ) : (
         <EmptyState
           icon="cloud-off-outline"
-          title="No cloud service"
-          text="None is set up in this build. Go back and choose files from this device instead."
-        />
+          title="No cloud connected"
+          text="Connect a service in Settings to import from its folders."
+        >
+          <Button label="Open Settings" kind="filled" onPress={() => navigation.navigate('Settings')} />
+        </EmptyState>
       )}
     </Page>
   );

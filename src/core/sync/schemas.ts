@@ -19,7 +19,8 @@ export const NO_RECORDS: SyncState = {
 // Limits are in characters, and one character can take several UTF-16 units.
 const UNITS_PER_CHARACTER = 4;
 
-const id = z.string().min(1).max(200);
+const reference = z.string().max(200);
+const id = reference.min(1);
 const text = z.string().max(LIMITS.noteLength * UNITS_PER_CHARACTER);
 // One fixed form, so that times compare as text, with room above for a later edit.
 const time = z.iso.datetime({ precision: 3 }).regex(/^[12]/);
@@ -28,8 +29,8 @@ const betweenMode = z.enum(['continue', 'break', 'stop']);
 
 const entry = z.object({
   id,
-  trackId: id.nullable(),
-  parentEntryId: id.nullable(),
+  trackId: reference.nullable(),
+  parentEntryId: reference.nullable(),
   title: text,
   artist: text,
   durationMs: z.number().min(0).max(LIMITS.audioMs),
@@ -47,7 +48,7 @@ export const SCHEMAS: { [Part in SyncPart]: z.ZodType<Records[Part]> } = {
       .regex(/\S/)
       .max(LIMITS.playlistNameLength * UNITS_PER_CHARACTER),
     renames: z.int().positive().optional(),
-    parentId: id.nullable(),
+    parentId: reference.nullable(),
     formatMinutes: z.literal([45, 30]).nullable(),
     entries: z
       .array(entry)
@@ -62,17 +63,17 @@ export const SCHEMAS: { [Part in SyncPart]: z.ZodType<Records[Part]> } = {
     archived: z.boolean(),
     updatedAt: time,
   }),
-  notes: z.object({ id, releaseId: id, text, updatedAt: time }),
-  learned: z.object({ id, releaseId: id, learned: z.boolean(), updatedAt: time }),
+  notes: z.object({ id, releaseId: reference, text, updatedAt: time }),
+  learned: z.object({ id, releaseId: reference, learned: z.boolean(), updatedAt: time }),
   corrections: z.object({
     id,
-    releaseId: id,
+    releaseId: reference,
     text: text.nullable(),
     startMs: z.number().nullable(),
     skipped: z.boolean(),
     updatedAt: time,
   }),
-  progress: z.object({ id, trackId: id, positionMs: z.number(), lastOpened: time, updatedAt: time }),
+  progress: z.object({ id, trackId: reference, positionMs: z.number(), lastOpened: time, updatedAt: time }),
   tombstones: z.object({
     id: z
       .string()

@@ -74,7 +74,7 @@ export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeP
       const isOwn = item.name === ownName;
       const fault = await takeIn(item, isOwn);
       if (fault && !(isOwn && fault === 'damaged')) problem = fault;
-      if (isOwn && fault === 'newer') mayReplace = false;
+      if (isOwn && fault && fault !== 'damaged') mayReplace = false;
       const own = takenIn.get(item.path)?.own;
       if (own) ownFiles.push(own);
     }

@@ -40,8 +40,7 @@ export function createCloudService(context: SyncContext & ImportContext) {
 
     async switchPlatformSync(on: boolean) {
       if (!on) await disconnect('platformDrive');
-      else if (!db.tables.getState().connections.has('platformDrive') && !(await connect('platformDrive')))
-        return;
+      else if (!(await connect('platformDrive'))) return;
       await settings.change({ syncPlatformDrive: on });
     },
 

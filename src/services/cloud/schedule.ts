@@ -7,18 +7,19 @@ const LONGEST_RETRY_MS = 300_000;
 const LONGEST_HOLD_MS = 3_600_000;
 
 /** Decides when `round` runs: one at a time, soon after a change, each minute, and ever later after failures. */
-export function createSchedule(round: () => Promise<void>) {
+export function createSchedule(now: () => number, round: () => Promise<void>) {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  /** `held`: the service asked for a pause. `stopped` is for good, and follows a refusal too. */
-  let state: 'resting' | 'running' | 'held' | 'stopped' = 'resting';
+  /** `stopped` is for good, and follows a refusal too. */
+  let state: 'resting' | 'running' | 'stopped' = 'resting';
   let changedMeanwhile = false;
   let failures = 0;
+  let heldUntil = 0;
 
-  function runIn(ms: number, next: typeof state = 'resting') {
+  function runIn(ms: number) {
     if (state === 'stopped') return;
-    state = next;
+    state = 'resting';
     clearTimeout(timer);
-    timer = setTimeout(run, ms);
+    timer = setTimeout(run, Math.max(ms, Math.min(heldUntil - now(), LONGEST_HOLD_MS)));
   }
 
   function stop() {
@@ -29,15 +30,15 @@ export function createSchedule(round: () => Promise<void>) {
   async function run() {
     state = 'running';
     changedMeanwhile = false;
+    heldUntil = 0;
     try {
       await round();
       failures = 0;
       runIn(changedMeanwhile ? SETTLE_MS : POLL_MS);
     } catch (error) {
       if (failedAs(error, 'refused')) return stop();
-      const askedMs = error instanceof CloudError ? Math.min(error.waitMs, LONGEST_HOLD_MS) : 0;
-      const retryMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
-      runIn(Math.max(askedMs, retryMs), askedMs > 0 ? 'held' : 'resting');
+      if (error instanceof CloudError && error.waitMs > 0) heldUntil = now() + error.waitMs;
+      runIn(Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS));
     }
   }
 

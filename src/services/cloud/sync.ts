@@ -52,7 +52,7 @@ export function createSync(context: SyncContext) {
         if (connection && !signal.aborted) batch.put('connections', { ...connection, ...outcome });
       });
 
-    const schedule = createSchedule(async () => {
+    const schedule = createSchedule(context.now, async () => {
       try {
         await whenAllowed();
         show('syncing');
