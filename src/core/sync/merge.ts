@@ -12,14 +12,22 @@ export interface Version {
   record: SyncedRecords[SyncedCollection] | null;
 }
 
+// Every round compares each unchanged record with its copy in the device's own file.
+const texts = new WeakMap<object, string>();
+
+function textOf(collection: SyncedCollection, record: object): string {
+  let text = texts.get(record);
+  if (text === undefined) texts.set(record, (text = JSON.stringify(sentForm(collection, record))));
+  return text;
+}
+
 /** One order on every device, so the result does not depend on who merges what first. */
 function beats(one: Version, other: Version): boolean {
   if (one.updatedAt !== other.updatedAt) return one.updatedAt > other.updatedAt;
   if (!one.record || !other.record) return other.record !== null;
   const renamedMore = renamesOf(one.record) - renamesOf(other.record);
   if (renamedMore !== 0) return renamedMore > 0;
-  const textOf = (record: object) => JSON.stringify(sentForm(one.collection, record));
-  return textOf(one.record) > textOf(other.record);
+  return textOf(one.collection, one.record) > textOf(other.collection, other.record);
 }
 
 function versionIn(state: SyncState, collection: SyncedCollection, id: string): Version | null {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -9,6 +10,8 @@ const MOST_SHOWN = 50;
 
 /** Says why an import stopped, or which files it left out. */
 export function ImportOutcome({ state, onClose }: { state: ImportState; onClose: () => void }) {
+  // It must not cover the Player, which can be opened on top while files download.
+  if (!useIsFocused()) return null;
   const closing = { onClose, actions: <Button label="Close" onPress={onClose} /> };
   if (state.stage === 'failed') {
     return (

@@ -38,6 +38,17 @@ interface ExchangeParts {
 export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeParts) {
   const folder = joinPath(folderPath, SYNC_FOLDER);
   const takenIn = new Map<string, { version: string | null; own: SyncState | null }>();
+  let lastSent: { text: string; state: SyncState } | undefined;
+
+  // Checking a file is the slow part of a round, and the device's own comes back after every upload.
+  const read = (data: unknown, isOwn: boolean) =>
+    isOwn && lastSent?.text === JSON.stringify(data) ? lastSent.state : readSyncFile(data);
+
+  async function send(name: string, state: SyncState) {
+    const file = writeSyncFile(state);
+    await store.putJson(joinPath(folder, name), file);
+    return { text: JSON.stringify(file), state };
+  }
 
   async function takeIn({ path, size, version }: CloudItem, isOwn: boolean) {
     if (version !== null && takenIn.get(path)?.version === version) return null;
@@ -48,7 +59,7 @@ export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeP
     const data = await store.getJson(path).catch(onFailure('damaged', null));
     if (data === undefined) return null;
     await whenAllowed();
-    const remote = readSyncFile(data);
+    const remote = read(data, isOwn);
     if (typeof remote === 'string') return remote;
 
     await db.write((batch, tables) => {
@@ -83,9 +94,12 @@ export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeP
     const local = db.tables.getState();
     const [unsent] = ownFiles.map((own) => newerIn(local, own)).sort((a, b) => a.length - b.length);
     const sendable = unsent.filter(({ collection, record }) => !record || sentForm(collection, record));
-    if (mayReplace && sendable.length > 0)
-      await store.putJson(joinPath(folder, ownName), writeSyncFile(local));
-    if (sendable.length < unsent.length) problem ??= 'unsent';
+    const whole = sendable.length === unsent.length;
+    if (mayReplace && sendable.length > 0) {
+      const sent = await send(ownName, local);
+      lastSent = whole ? sent : undefined;
+    }
+    if (!whole) problem ??= 'unsent';
     return problem && PROBLEMS[problem];
   };
 }
