@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -21,16 +22,21 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
   const { activity, drafts, problems, failure } = useStore(releases.store);
   const target = useTable('releases').get(route.params?.releaseId ?? '');
   const [corrected, setCorrected] = useState(false);
-  const liftGuard = useLeaveGuard(corrected && drafts.length > 0);
+  const [savedId, setSavedId] = useState<string>();
+  const focused = useIsFocused();
+  useLeaveGuard(corrected && drafts.length > 0);
   useEffect(() => () => void releases.discard(), [releases]);
+  useEffect(() => {
+    // `replace` acts on the topmost screen, which may be the Player by now.
+    if (savedId && focused) navigation.replace('Preparation', { releaseId: savedId });
+  }, [savedId, focused, navigation]);
 
   async function prepare() {
     await Promise.all(drafts.map(({ addsTo }) => addsTo && preparation.cancel(addsTo)));
     const saved = await releases.save();
     if (saved.length < drafts.length) return;
-    liftGuard();
     for (const id of saved) void preparation.start(id);
-    navigation.replace('Preparation', { releaseId: saved[0] });
+    setSavedId(saved[0]);
   }
 
   const heading = { title: target ? 'Add files' : 'Import release', label: target && releaseTitle(target) };

@@ -22,7 +22,7 @@ export function findEntry(
 
 /** Takes the new value of each field that still holds the old one. */
 function followed(current: PlaylistEntry, { entry, was }: Wanted): PlaylistEntry {
-  const untouched = FOLLOWED.filter((field) => (was ? current[field] === was[field] : field === 'trackId'));
+  const untouched = FOLLOWED.filter((field) => current[field] === was?.[field]);
   const merged = { ...current, ...Object.fromEntries(untouched.map((field) => [field, entry[field]])) };
   return { ...merged, trackId: merged.trackId ?? entry.trackId ?? current.trackId };
 }

@@ -8,6 +8,8 @@ import { freeName, withSuffix } from '../playlist/names';
 import { findEntry, mergeEntries } from './entries';
 import { classPlaylistId, releaseTitle } from './identity';
 
+const UNEDITED_UNTIL = '1971';
+
 interface Plan extends Pick<Playlist, 'id' | 'name' | 'parentId' | 'formatMinutes'> {
   tracks: ReleaseTrack[];
 }
@@ -66,12 +68,15 @@ export function changedPlaylists(
       !current && (oldPlan !== undefined || (plan.parentId !== null && !latest.has(parentId)));
     if (wasDeleted) return [];
 
+    // Edited on another device, or before the release was deleted here: what it lacks was taken out.
+    const inherited = !oldPlan && current !== undefined && current.updatedAt > UNEDITED_UNTIL;
+    const oldTracks = inherited ? tracks : oldPlan?.tracks;
     const oldEntries = new Map(
-      oldPlan?.tracks.map((track) => [track.id, entryFor(track, plan, playlists.get(parentId))]),
+      oldTracks?.map((track) => [track.id, entryFor(track, plan, playlists.get(parentId))]),
     );
     const wanted = tracks.map((track) => ({
       entry: entryFor(track, plan, latest.get(parentId)),
-      was: oldEntries.get(earlierOf(track)?.id ?? ''),
+      was: oldEntries.get((earlierOf(track) ?? track).id),
     }));
     const entries = mergeEntries(current?.entries ?? [], [...oldEntries.values()], wanted).slice(
       0,

@@ -25,16 +25,17 @@ export function DraftFiles({ draft, onChange }: DraftProps) {
   const chooseVideo = () =>
     menu(
       'Which video is the class?',
-      videos.map((video) => ({ label: described(video), run: () => onChange({ ...draft, video }) })),
+      [...videos, null].map((video) => ({
+        label: video ? described(video) : 'Leave the video out',
+        run: () => onChange({ ...draft, video }),
+      })),
     );
 
   return (
     <Panel>
-      {draft.video && (
-        <Row icon="video-outline" title="Video" hint={described(draft.video)}>
-          {videos.length > 1 && (
-            <IconButton label="Choose another video" icon="swap-horizontal" onPress={chooseVideo} />
-          )}
+      {videos.length > 0 && (
+        <Row icon="video-outline" title="Video" hint={draft.video ? described(draft.video) : 'Left out'}>
+          <IconButton label="Correct the video" icon="dots-vertical" color="muted" onPress={chooseVideo} />
         </Row>
       )}
       {draft.mixes.map((mix, index) => (

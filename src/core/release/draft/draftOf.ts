@@ -50,6 +50,9 @@ export function draftOf(found: Found[], name: ReleaseName, { releases, tracks }:
   const video = bestOf(videos, ({ durationMs }) => durationMs) ?? null;
   const remarks =
     videos.length > 1 ? [`There are ${videos.length} videos. The longest was taken for the class.`] : [];
+  if (video && stored?.videoUri && !stored.videoUri.includes(video.file.sample)) {
+    remarks.push('A new video takes the place of the one that the release has, unless you leave it out.');
+  }
 
   const start: ReleaseDraft = {
     program: name.program,

@@ -38,18 +38,18 @@ function bySubfolder(group: Found[]): Found[][] {
 /** Parts the files of several releases that lie together, by the names that they give themselves. */
 function byOwnName(group: Found[]): Found[][] {
   const names: ReleaseName[] = [];
-  const named = groupsOf(group, (found) => {
+  const byName = groupsOf(group, (found) => {
     const name = ownName(found);
     if (!isNumbered(name)) return '';
     const index = names.findIndex((other) => sameRelease(name, other));
     return `${index < 0 ? names.push(name) - 1 : index}`;
   });
-  const releases = named.filter(
+  const releases = byName.filter(
     (files) => isNumbered(ownName(files[0])) && (files.length > 1 || files[0].kind !== 'audio'),
   );
   const several = releases.some((files) => collide(releases[0], files));
   if (!several) return [group];
-  const strays = named.filter((files) => !releases.includes(files)).flat();
+  const strays = byName.filter((files) => !releases.includes(files)).flat();
   const largest = bestOf(releases, (files) => files.length);
   return releases.map((files) => (files === largest ? [...files, ...strays] : files));
 }
@@ -61,10 +61,17 @@ const sameFileNames = (a: readonly Found[], b: readonly Found[]) =>
       b.some((other) => one.file.name === other.file.name && one.file.sample !== other.file.sample),
   );
 
-function belongTogether(a: readonly Found[], b: readonly Found[]): boolean {
-  const [first, second] = [nameOf(a), nameOf(b)];
-  if (isNumbered(first) && isNumbered(second)) return sameRelease(first, second) && !sameFileNames(a, b);
-  return !a.some(({ kind }) => b.some((other) => other.kind === kind));
+interface Named {
+  files: Found[];
+  name: ReleaseName | null;
+}
+
+const named = (files: Found[]): Named => ({ files, name: nameOf(files) });
+
+function belongTogether(a: Named, b: Named): boolean {
+  if (isNumbered(a.name) && isNumbered(b.name))
+    return sameRelease(a.name, b.name) && !sameFileNames(a.files, b.files);
+  return !a.files.some(({ kind }) => b.files.some((other) => other.kind === kind));
 }
 
 /** Sorts the files of one import into releases. */
@@ -72,11 +79,11 @@ export function groupIntoReleases(found: readonly Found[]): Found[][] {
   const groups = groupsOf(found, ({ file }) => homeOf(file.folder))
     .flatMap(bySubfolder)
     .flatMap(byOwnName);
-  const releases: Found[][] = [];
-  for (const group of groups) {
-    const release = releases.find((other) => belongTogether(other, group));
-    if (release) release.push(...group);
-    else releases.push([...group]);
+  const releases: Named[] = [];
+  for (const group of groups.map(named)) {
+    const index = releases.findIndex((other) => belongTogether(other, group));
+    if (index < 0) releases.push(group);
+    else releases[index] = named([...releases[index].files, ...group.files]);
   }
-  return releases;
+  return releases.map(({ files }) => files);
 }

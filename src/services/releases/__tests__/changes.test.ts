@@ -103,6 +103,15 @@ test('the user’s edits to the playlists outlast corrected notes', async () => 
   ]);
 });
 
+test('a playlist that was edited on another device is left as it is by an import here', async () => {
+  const [whole] = (await withRelease()).all('playlists');
+  const tablet = await releaseDevice();
+  await tablet.db.write((batch) => batch.put('playlists', { ...whole, entries: whole.entries.slice(1) }));
+  const [synced] = tablet.all('playlists');
+  await tablet.add(RELEASE);
+  expect(tablet.all('playlists')[0]).toBe(synced);
+});
+
 test('tracks that preparation cuts from a video become the class', async () => {
   const { release, releases, all } = await withRelease({ 'TEMPO8.mp4': demoRelease()['TEMPO 8/TEMPO8.mp4'] });
   expect([release.missingItems, all('playlists')]).toEqual([['Notes', 'Music'], []]);
