@@ -162,6 +162,33 @@ test('a table whose cells sit in the middle of their row', () => {
   ]);
 });
 
+test('cells that touch are cut apart where the other rows have a column', () => {
+  const lines = linesOf(
+    [100, { 40: '0:00', 90: 'V1', 140: '4x8', 200: 'Add', 250: '4', 280: '8x' }],
+    [120, { 40: '0:16', 90: 'C', 140: '4x8', 200: 'Back Lunge 4', 280: '8x' }],
+    [140, { 40: '0:32', 90: 'C', 140: '4x8', 200: 'Combo 1', 250: '4', 280: '8x' }],
+  );
+  expect(lines.map(({ text }) => text)).toEqual(['Add', 'Back Lunge', 'Combo 1']);
+});
+
+test('two tracks can share a page of columns', () => {
+  const columns = (y, left, right) => [
+    [y, { 40: '0:00 / V1', 320: '0:16 / C' }],
+    [y + 12, { 40: `4x8 / A / ${left}`, 320: `4x8 / B / ${right}` }],
+  ];
+  const { tracks } = typeset([
+    ...HEADER,
+    ...columns(100, 'Press', 'Fly'),
+    [150, { 40: '04. BACK' }, 20],
+    [170, { 40: 'MUSIC Other 2:00 mins' }],
+    ...columns(200, 'Row', 'Clean'),
+  ]);
+  expect(tracks.map(({ lines }) => lines.map(({ text }) => text))).toEqual([
+    ['Press', 'Fly'],
+    ['Row', 'Clean'],
+  ]);
+});
+
 test('cycling and interval tables', () => {
   const cycling = linesOf(
     [100, { 40: 'TIME', 80: 'PART', 140: 'COUNTS', 200: 'PACE', 240: 'RES', 290: 'EXERCISE' }],

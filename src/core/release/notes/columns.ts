@@ -4,8 +4,12 @@ import { clockMs, LEADING_CLOCK, LEADING_COUNTS } from './patterns';
 import { rightEdge, rowsOf } from './rows';
 import type { Cell, FlowRow, Row } from './types';
 
+/** As a share of the page's width. */
 const NARROWEST_COLUMN = 0.2;
+
+// In multiples of the type size.
 const PARAGRAPH_GAP = 2.6;
+const RAGGED_COLUMN_END = 14;
 
 /** Where each column after the first begins, given cells that are known to begin a line. */
 export function guttersAt(starts: readonly Cell[], rows: readonly Row[], pageWidth: number): number[] {
@@ -38,22 +42,29 @@ function untimedColumnStart(rows: readonly Row[], pageWidth: number): Cell[] {
   return crossing.length * 4 < rows.length ? [start] : [];
 }
 
-/** Cuts the page at each track heading that runs across both columns. */
+/** Cuts the page at each track heading that runs across both columns: the second stops just above it. */
 function bandsOf(rows: readonly Row[], gutter: number): Row[][] {
   const right = rows.filter((row) => row.cells.some((cell) => cell.x >= gutter));
   const bands: Row[][] = [[]];
   for (const row of rows) {
     const spans =
-      right.length > 0 &&
-      row.size > right[0].size &&
-      right[0].y < row.y &&
-      right[right.length - 1].y > row.y &&
+      row.size > right[0]?.size &&
       readHeading(row).code !== '' &&
-      right.every((other) => Math.abs(other.y - row.y) > row.size);
+      right.some(({ y, size }) => y < row.y && row.y - y < RAGGED_COLUMN_END * size) &&
+      right.every(({ y }) => Math.abs(y - row.y) > row.size);
     if (spans) bands.push([]);
     bands[bands.length - 1].push(row);
   }
   return bands;
+}
+
+/** How many rows at the top hold the heading and the song, which may be set across the gutter. */
+function headerLength(rows: readonly Row[]): number {
+  const song = rows.findIndex((row, index) => readSong(row, rows[index + 1]));
+  const length = song < 0 || readSong(rows[song]) ? song + 1 : song + 2;
+  const hasMoves = ({ cells }: Row) =>
+    cells.some(({ text }) => LEADING_COUNTS.test(text) || /^\d+:\d\d (?!min)/i.test(text));
+  return rows.slice(0, length).some(hasMoves) ? 0 : length;
 }
 
 function flowRow(row: Row, above: Row | undefined, page: number): FlowRow {
@@ -68,23 +79,15 @@ export const asFlow = (rows: readonly Row[], page: number): FlowRow[] =>
 
 /** Reads a page of running text column by column. */
 export function readColumns(rows: readonly Row[], pageWidth: number, page: number): FlowRow[] {
-  const isTime = (cell: Cell) => LEADING_CLOCK.test(cell.text);
-  const firstTimed = rows.findIndex((row) => row.cells.some(isTime) && !readSong(row));
-  // A song's length may be set flush right, across the gutter.
-  const songs = rows.slice(0, firstTimed < 0 ? undefined : firstTimed).filter((row) => readSong(row));
-  const body = rows.filter((row) => !songs.includes(row));
-  const timed = guttersAt(body.flatMap((row) => row.cells).filter(isTime), rows, pageWidth);
+  const header = rows.slice(0, headerLength(rows));
+  const body = rows.slice(header.length);
+  const cellsIn = (band: Row[]) => band.flatMap((row) => row.cells);
+  const timed = guttersAt(
+    cellsIn(body).filter((cell) => LEADING_CLOCK.test(cell.text)),
+    rows,
+    pageWidth,
+  );
   const gutters = timed.length > 0 ? timed : guttersAt(untimedColumnStart(body, pageWidth), rows, pageWidth);
-
-  const keptWhole = ({ cells }: Row) => {
-    const from = cells.findIndex((cell) => /^(music|song)\b/i.test(cell.text));
-    const to = cells.findLastIndex((cell) => /\d:\d\d|^mins?$/i.test(cell.text));
-    return cells.map((cell, index) =>
-      from >= 0 && index > from && index <= to ? { ...cell, x: cells[from].x } : cell,
-    );
-  };
-  return bandsOf(rows, gutters[0] ?? Infinity).flatMap((band) => {
-    const cells = band.flatMap((row) => (songs.includes(row) ? keptWhole(row) : row.cells));
-    return inColumns(cells, gutters).flatMap((column) => asFlow(column, page));
-  });
+  const columns = bandsOf(body, gutters[0] ?? Infinity).flatMap((band) => inColumns(cellsIn(band), gutters));
+  return [header, ...columns].flatMap((column) => asFlow(column, page));
 }

@@ -58,7 +58,7 @@ export function isTableHead({ text }: Row): boolean {
 export function readSong(row: Row, next?: Row): Song | null {
   if (!/music|song/i.test(row.text) || isTableHead(row)) return null;
   const wraps =
-    next && /^MUSIC\b/.test(row.text) && !/^MUSIC\b/.test(next.text) && /\bmins?\b/i.test(next.text);
+    next && /(^|\t)MUSIC\b/.test(row.text) && !/^MUSIC\b/.test(next.text) && /\bmins?\b/i.test(next.text);
   const [, title, length] =
     SONG_WITH_LENGTH.exec(row.text) ??
     (wraps ? SONG_WITH_LENGTH.exec(`${row.text}${/\S-$/.test(row.text) ? '' : ' '}${next.text}`) : null) ??

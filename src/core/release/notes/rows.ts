@@ -5,7 +5,7 @@ import type { Cell, Row } from './types';
 // In multiples of the type size.
 const SAME_BASELINE = 0.4;
 const WORD_GAP = 0.12;
-const CELL_GAP = 0.5;
+const CELL_GAP = 0.37;
 
 export const rightEdge = (cell: Cell): number => cell.x + cell.width;
 
@@ -56,14 +56,3 @@ export const plainText = (text: string): string =>
     .replace(/[\u00ad\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
-
-/** Cuts a cell in two where the pattern matches, for a table whose columns nearly touch. */
-export function cutAt(cell: Cell, pattern: RegExp): Cell[] {
-  const index = cell.text.search(pattern);
-  if (index <= 0) return [cell];
-  const offset = (cell.width * index) / cell.text.length;
-  return [
-    { ...cell, text: cell.text.slice(0, index).trim(), width: offset - cell.size },
-    { ...cell, text: cell.text.slice(index), x: cell.x + offset, width: cell.width - offset },
-  ];
-}

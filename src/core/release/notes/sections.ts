@@ -15,9 +15,11 @@ export interface Section {
 
 /** Of the rows that lead up to `body` on its page, the one most like a track's heading. */
 function headingAmong(rows: readonly FlowRow[], body: FlowRow): FlowRow | undefined {
+  const isWidowed = (row: FlowRow) =>
+    row.size > body.size && row === rows.findLast((other) => other !== body);
   const scored = rows
     .slice(-ROWS_IN_A_HEADER)
-    .filter((row) => row.page === body.page && !startsWithLabel(row) && !isTableHead(row))
+    .filter((row) => (row.page === body.page || isWidowed(row)) && !startsWithLabel(row) && !isTableHead(row))
     .map((row) => ({ row, ...readHeading(row) }))
     .filter(
       ({ row, code }) =>

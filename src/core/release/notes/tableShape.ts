@@ -1,7 +1,8 @@
-import { mostCommon } from '../collections';
+import { groupsOf, mostCommon } from '../collections';
+import { cutAtColumn, cutAtMatch, spans } from './cutting';
 import { isTableHead, readSong } from './headings';
 import { CLOCK, EIGHTS_ANYWHERE, LEADING_CLOCK, LEADING_COUNTS } from './patterns';
-import { cutAt, rowOf } from './rows';
+import { rowOf } from './rows';
 import type { Cell, Row } from './types';
 
 const CLOCK_AFTER_BLOCK = new RegExp(String.raw`(?<=^[\p{L}\d ]{1,10} )${CLOCK}`, 'u');
@@ -20,15 +21,36 @@ const isTime = (cell: Cell) => LEADING_CLOCK.test(cell.text);
 const isCounts = (cell: Cell) => LEADING_COUNTS.test(cell.text);
 const inLine = (a: Cell, b: Cell) => Math.abs(a.x - b.x) < 4 * a.size;
 
-function withCellsParted(row: Row): Row {
+function cutByContent(row: Row): Row {
+  if (isTableHead(row)) return rowOf(row.cells.flatMap((cell) => cutAtMatch(cell, /(?<= )(exercise|move)/i)));
   if (!EIGHTS_ANYWHERE.test(row.text)) return row;
   const [first, ...rest] = row.cells;
-  return rowOf([...cutAt(first, CLOCK_AFTER_BLOCK), ...rest].flatMap((cell) => cutAt(cell, EIGHTS_ANYWHERE)));
+  return rowOf(
+    [...cutAtMatch(first, CLOCK_AFTER_BLOCK), ...rest].flatMap((cell) => cutAtMatch(cell, EIGHTS_ANYWHERE)),
+  );
+}
+
+function withCellsParted(pageRows: readonly Row[]): Row[] {
+  const isTimed = (row: Row) => row.cells.some(isTime) && !readSong(row);
+  const timed = pageRows.filter(isTimed);
+  const columns = groupsOf(
+    timed.flatMap((row) => row.cells),
+    (cell) => `${Math.round(cell.x)}`,
+  )
+    .filter((cells) => cells.length > timed.length / 6)
+    .map(([cell]) => cell.x)
+    // Centred text starts anywhere, and other rows' words then run straight across its start.
+    .filter((x) =>
+      timed.every((row) => row.cells.every((cell) => !spans(cell, x) || cutAtColumn(cell, x).length > 1)),
+    );
+  const cutByColumn = (row: Row) =>
+    rowOf(columns.reduce((cells, x) => cells.flatMap((cell) => cutAtColumn(cell, x)), row.cells));
+  return pageRows.map((row) => cutByContent(isTimed(row) ? cutByColumn(row) : row));
 }
 
 /** Tells a table, where counts stand beside their time, from running text, where they stand under it. */
 export function findTable(pageRows: readonly Row[]): Table | null {
-  const rows = pageRows.map(withCellsParted);
+  const rows = withCellsParted(pageRows);
   const allTimes = rows.flatMap((row, index) =>
     readSong(row) ? [] : row.cells.filter(isTime).map((cell) => ({ index, cell })),
   );
