@@ -3,7 +3,7 @@ import PDFDocument from 'pdfkit';
 import type { NotesTrack } from '../../src/core/release/notes/types';
 import { lengthText } from '../../src/utils/time';
 
-export interface Booklet {
+interface Booklet {
   name: string;
   tracks: NotesTrack[];
   /** Each with the positions of its tracks. */

@@ -1,7 +1,7 @@
 /** Matches 3, 03A, A03, B5 and H2A. */
 export const CODE = String.raw`[A-Z]?\d{1,2}[A-Za-z]?`;
 
-export interface CodeParts {
+interface CodeParts {
   prefix: string;
   number: number;
   suffix: string;
@@ -15,7 +15,7 @@ export function codeParts(code: string): CodeParts | null {
 export const tidyCode = (code: string): string => code.toUpperCase().replace(/^([A-Z]?)0+(?=\d)/, '$1');
 
 /** Equal for 03A, 3A and A03. */
-export function codeKey(code: string): string {
+function codeKey(code: string): string {
   const parts = codeParts(code);
   return parts ? `${parts.number}${parts.prefix}${parts.suffix}` : '';
 }

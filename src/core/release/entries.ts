@@ -1,7 +1,7 @@
 import type { PlaylistEntry } from '../../types/playlist';
 
 /** The entry that a track asks for, and the one that it asked for before the release changed. */
-export interface Wanted {
+interface Wanted {
   entry: PlaylistEntry;
   was: PlaylistEntry | undefined;
 }

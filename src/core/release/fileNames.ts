@@ -1,7 +1,7 @@
 import { CODE, codeParts, tidyCode } from './codes';
 import { compactKey } from './identity';
 
-export type FileKind = 'audio' | 'video' | 'pdf' | 'text' | 'archive' | 'other' | 'litter';
+type FileKind = 'audio' | 'video' | 'pdf' | 'text' | 'archive' | 'other' | 'litter';
 
 const EXTENSIONS: [FileKind, string][] = [
   ['audio', 'mp3|m4a|m4b|m4p|aac|wav|flac|ogg|oga|opus|aiff?|wma'],
@@ -25,7 +25,7 @@ export function kindOf(path: string): FileKind {
 /** Also without a doubled extension. */
 export const stemOf = (fileName: string): string => fileName.normalize('NFC').replace(ENDINGS, '');
 
-export interface TrackName {
+interface TrackName {
   code: string;
   /** A number before the code, which gives only the order of the files. */
   fileOrder: number | null;

@@ -2,7 +2,7 @@ import type { Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
 import { classPlaylistId } from './identity';
 
-export interface TrackInRelease {
+interface TrackInRelease {
   release: Release;
   track: ReleaseTrack;
 }
@@ -23,7 +23,7 @@ function buildIndex(releases: Tables['releases']): Map<string, TrackInRelease[]>
 }
 
 /** Every release that holds a library track, newest first. */
-export const releasesHolding = (releases: Tables['releases'], trackId: string): TrackInRelease[] =>
+const releasesHolding = (releases: Tables['releases'], trackId: string): TrackInRelease[] =>
   (indexes.get(releases) ?? buildIndex(releases)).get(trackId) ?? [];
 
 /**

@@ -31,8 +31,7 @@ export function createImporter(needs: Needs, storage: Storage) {
   const store = createStore<ImportState>(() => IDLE);
   const inTurn = createSerialQueue();
   const jobs = new Set<AbortController>();
-  let session: (ReturnType<Storage['claimStaging']> & { downloads: string[]; source: TrackSource }) | null =
-    null;
+  let session: (ReturnType<Storage['claimStaging']> & { source: TrackSource }) | null = null;
 
   function report(label: string, fraction: number) {
     const shown = store.getState().activity;
@@ -41,7 +40,7 @@ export function createImporter(needs: Needs, storage: Storage) {
   }
 
   async function endSession() {
-    await session?.giveUp(session.downloads);
+    await session?.giveUp();
     session = null;
   }
 
@@ -77,8 +76,8 @@ export function createImporter(needs: Needs, storage: Storage) {
       { releaseId, source = 'local' }: { releaseId?: string; source?: TrackSource } = {},
     ) =>
       run('Reading the files', async (job) => {
-        session ??= { ...storage.claimStaging(), downloads: [], source };
-        session.downloads.push(...incoming.flatMap((file) => file.path ?? []));
+        session ??= { ...storage.claimStaging(), source };
+        for (const { path } of incoming) if (path) session.hold(path);
         const { found, problems } = await gather(needs, incoming, session.folder, job);
         const before = store.getState();
         store.setState({

@@ -46,21 +46,29 @@ export function createStorage({ db, files, records, diagnostics }: Needs) {
     /** Removes what an import or a delete left behind when the app was killed. */
     sweep: () => sweep().catch(report),
 
-    /** A folder for one import, safe from other tabs' sweeps until it is given up and removed. */
+    /** The folders of one import, safe from other tabs' sweeps until they are given up and removed. */
     claimStaging() {
-      const folder = `${STAGING_FOLDER}/${newId()}`;
-      let letGo = (_otherPaths: string[]) => {};
-      const givenUp = new Promise<string[]>((resolve) => (letGo = resolve));
-      const removed = files
-        .withLock(folder, 'exclusive', async () => {
-          for (const path of [...(await givenUp), folder]) await files.remove(path);
-        })
-        .catch(report);
+      const held = new Map<string, Promise<void>>();
+      let letGo = () => {};
+      const givenUp = new Promise<void>((resolve) => (letGo = resolve));
+
+      /** Takes over the folder in which a file was staged. */
+      function hold(path: string): string {
+        const folder = path.split('/', 2).join('/');
+        if (!held.has(folder)) {
+          held.set(
+            folder,
+            files.withLock(folder, 'exclusive', () => givenUp.then(() => files.remove(folder))).catch(report),
+          );
+        }
+        return folder;
+      }
       return {
-        folder,
-        giveUp(otherPaths: string[]) {
-          letGo(otherPaths);
-          return removed;
+        hold,
+        folder: hold(`${STAGING_FOLDER}/${newId()}`),
+        giveUp() {
+          letGo();
+          return Promise.all(held.values());
         },
       };
     },

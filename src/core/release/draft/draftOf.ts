@@ -6,8 +6,9 @@ import { bestOf, groupsOf } from '../collections';
 import { pathParts } from '../fileNames';
 import { releaseIdOf } from '../identity';
 import { copyKey } from './grouping';
+import { isExtraName } from './playingOrder';
 import type { DraftTrack, Found, FoundNotes, ReleaseDraft } from './types';
-import { isExtraName, withMusic } from './withMusic';
+import { LONGEST_TRACK_MS, withMusic } from './withMusic';
 import { withNotes } from './withNotes';
 
 export type Stored = Pick<Tables, 'releases' | 'tracks'>;
@@ -18,7 +19,7 @@ function storedTrack(track: ReleaseTrack, library: Tables['tracks']): DraftTrack
   return { ...track, durationMs: track.printedLengthMs, doubt: null, audio };
 }
 
-/** A track that stands in for another, or that only a short format plays. */
+/** A track that stands in for another, one that only a short format plays, or a mix of them all. */
 function isExtra(track: DraftTrack, index: number, { tracks, formats }: ReleaseDraft): boolean {
   const file = track.audio?.file;
   const folder =
@@ -26,6 +27,7 @@ function isExtra(track: DraftTrack, index: number, { tracks, formats }: ReleaseD
       .slice(1)
       .at(-1) ?? '';
   if (isExtraName(track.slot) || isExtraName(folder) || /\bbonus\b/i.test(file?.name ?? '')) return true;
+  if (track.code === '' && (track.audio?.durationMs ?? 0) > LONGEST_TRACK_MS) return true;
   const parts = codeParts(track.code);
   if (!parts || parts.prefix > 'E') return false;
   const before = tracks.slice(0, index);

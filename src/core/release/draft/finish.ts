@@ -10,7 +10,7 @@ import type { DraftAudio, DraftTrack, ReleaseDraft } from './types';
 const LENGTHS_DISAGREE_MS = 5000;
 
 /** Where the draft's new files were put. */
-export interface StoredFiles {
+interface StoredFiles {
   trackIds: ReadonlyMap<DraftAudio, string>;
   videoUri: string | null;
   mixUris: string[];

@@ -4,7 +4,7 @@ import type { ReleaseFormat, ReleaseName, ReleaseTrack } from '../../../types/re
 import type { Notes, NotesTrack } from '../notes/types';
 
 export interface StagedFile extends IncomingFile {
-  /** Where it lies in the file store, if it was unpacked or downloaded. It can then be moved, not copied. */
+  /** Where it lies under STAGING_FOLDER, if it was unpacked or downloaded. It can then be moved, not copied. */
   path?: string;
 }
 

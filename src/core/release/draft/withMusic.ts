@@ -1,62 +1,13 @@
 import { newId } from '../../../utils/ids';
-import { naturalOrder } from '../../../utils/text';
-import { inCodeOrder, sameCode } from '../codes';
-import { NOT_CUT } from '../create';
-import { isPlaceholderTitle, pathParts, readTrackName, stemOf } from '../fileNames';
+import { inCodeOrder } from '../codes';
+import { stemOf } from '../fileNames';
+import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
 import { doubtAbout, pairUp } from './pairing';
+import { inPlayingOrder } from './playingOrder';
 import type { DraftAudio, DraftTrack, FoundAudio, ReleaseDraft } from './types';
 
-const LONGEST_TRACK_MS = 15 * 60_000;
+export const LONGEST_TRACK_MS = 15 * 60_000;
 const LONGEST_LONE_TRACK_MS = 8 * 60_000;
-
-function describe({ file, title, artist, trackNumber, durationMs }: FoundAudio) {
-  const stem = stemOf(file.name);
-  // An untagged file is titled after its name.
-  const tagged = stemOf(title) === stem.replace(/\s+/g, ' ').trim() ? '' : title;
-  const name = readTrackName(stem, tagged);
-  const inTag = readTrackName(tagged);
-  const tagHasCode = sameCode(inTag.code, name.code) && name.title !== tagged;
-  const titles = [tagHasCode ? inTag.title : tagged, name.title];
-  const audio: DraftAudio = {
-    file,
-    fileName: file.name,
-    code: name.code,
-    title: titles.find((text) => !isPlaceholderTitle(text)) ?? '',
-    artist,
-    durationMs,
-    trackId: null,
-    ...NOT_CUT,
-  };
-  return { audio, fileOrder: name.fileOrder, trackNumber, folder: file.folder };
-}
-
-/** By the codes in the names, or else by the tags' numbers, or else by name. */
-function inPlayingOrder(found: readonly FoundAudio[]): DraftAudio[] {
-  const files = found.map(describe);
-  const numbers = new Set(files.map(({ trackNumber }) => trackNumber));
-  const tagsGiveOrder = files.length > 1 && numbers.size === files.length && !numbers.has(null);
-  files.sort(
-    (a, b) =>
-      pathParts(a.folder).length - pathParts(b.folder).length ||
-      Number(isExtraName(a.folder)) - Number(isExtraName(b.folder)) ||
-      naturalOrder(a.folder, b.folder) ||
-      (tagsGiveOrder ? Number(a.trackNumber) - Number(b.trackNumber) : 0) ||
-      Number(isExtraName(a.audio.fileName)) - Number(isExtraName(b.audio.fileName)) ||
-      naturalOrder(a.audio.fileName, b.audio.fileName),
-  );
-  if (files.some(({ fileOrder }) => fileOrder !== null)) {
-    return files.map(({ audio }) => audio).sort((a, b) => naturalOrder(a.fileName, b.fileName));
-  }
-  const uncoded = tagsGiveOrder && files.every(({ audio }) => audio.code === '');
-  return inCodeOrder(
-    files.map(({ audio, trackNumber }) => (uncoded ? { ...audio, code: `${trackNumber}` } : audio)),
-  );
-}
-
-export const isExtraName = (text: string): boolean =>
-  /(^|[/([_\d-] ?)(bonus|alternatives?|alt|express|\d\d[ -]?min(ute)?s?)\b|\b(bonus|alternative)$/i.test(
-    text,
-  );
 
 export const trackOfFile = (audio: DraftAudio): DraftTrack => ({
   id: newId(),
@@ -73,17 +24,20 @@ export const trackOfFile = (audio: DraftAudio): DraftTrack => ({
   doubt: null,
 });
 
-function holdsSeveralTracks(
-  audio: DraftAudio,
-  all: readonly DraftAudio[],
-  tracks: readonly DraftTrack[],
-): boolean {
-  const longestMs = tracks.reduce((longest, track) => Math.max(longest, track.durationMs ?? 0), 0);
-  if (audio.durationMs < 1.3 * longestMs) return false;
-  if (longestMs > 0 && all.length * 2 <= tracks.filter((track) => !track.audio || track.audio.cutFrom).length)
-    return true;
-  const alone = all.length === 1 && audio.code === '';
-  return audio.durationMs > (alone ? LONGEST_LONE_TRACK_MS : LONGEST_TRACK_MS);
+function holdsSeveralTracks(audio: DraftAudio, all: readonly DraftAudio[], draft: ReleaseDraft): boolean {
+  const longestMs = draft.tracks.reduce((longest, track) => Math.max(longest, track.durationMs ?? 0), 0);
+  if (longestMs > 0) {
+    const wanting = draft.tracks.filter((track) => !track.audio || track.audio.cutFrom);
+    return audio.durationMs > 1.3 * longestMs && all.length < wanting.length;
+  }
+  if (all.length > 1 || audio.code !== '')
+    return all.every(({ durationMs }) => durationMs > LONGEST_TRACK_MS);
+  const name = readReleaseName(stemOf(audio.fileName));
+  return (
+    audio.durationMs > LONGEST_LONE_TRACK_MS ||
+    (isNumbered(name) && sameRelease(name, draft)) ||
+    /^mix\.|(full|continuous|whole)[ _-](class|mix|release)/i.test(audio.fileName)
+  );
 }
 
 /** Gives each file to its track, or makes it a track of its own. */
@@ -100,7 +54,7 @@ export function withMusic(draft: ReleaseDraft, found: readonly FoundAudio[]): Re
       return same && unplaced.delete(same) ? [[track, same] as const] : [];
     }),
   );
-  const mixes = [...unplaced].filter((audio) => holdsSeveralTracks(audio, all, draft.tracks));
+  const mixes = [...unplaced].filter((audio) => holdsSeveralTracks(audio, all, draft));
   const singles = [...unplaced].filter((audio) => !mixes.includes(audio));
   const pairs = pairUp(
     draft.tracks.filter((track) => !kept.has(track)),

@@ -16,7 +16,7 @@ const COLUMN_NAMES =
 
 export type Song = Pick<NotesTrack, 'title' | 'durationMs'>;
 
-export interface Heading extends Song, Pick<NotesTrack, 'code' | 'slot'> {
+interface Heading extends Song, Pick<NotesTrack, 'code' | 'slot'> {
   /** "3." or "Track 3", where a bare "3" might begin any sentence. */
   marked: boolean;
 }

@@ -182,6 +182,27 @@ test('one long file is kept for splitting', async () => {
   expect(release.tracks.map(({ trackId }) => trackId)).toEqual([null, null, null]);
 });
 
+test('with no notes, a lone file is split only if it is named after the release', async () => {
+  expect(await draftsOf({ 'PUMP 9/PUMP9.wav': tone(5) })).toMatchObject([{ mixes: [{}], tracks: [] }]);
+  expect(await draftsOf({ 'PUMP 9/Song (Club Mix).wav': tone(5) })).toMatchObject([
+    { mixes: [], tracks: [{}] },
+  ]);
+});
+
+test('unnumbered files take their order from their tags, even when a title begins with a digit', async () => {
+  const titles = ['Zebra', '7 Rings', 'Apple'];
+  const [draft] = await draftsOf(
+    Object.fromEntries(
+      titles.map((title, index) => [`${title}.wav`, tagged(1, { title, trackNumber: index + 1 })]),
+    ),
+  );
+  expect(draft.tracks.map(({ code, title }) => `${code}: ${title}`)).toEqual([
+    '1: Zebra',
+    '2: 7 Rings',
+    '3: Apple',
+  ]);
+});
+
 test('a format can hold a track of its own, and there can be two of one length', async () => {
   const device = await releaseDevice();
   const formats = '45-minute format A: 1, E2\n\n45-minute format B: 1-3, 7\n\n20-minute format: 1, 2';
