@@ -1,12 +1,7 @@
 import type { CounterRun } from '../../core/analysis/counter/runs';
-import {
-  choosePlaces,
-  gapsBetween,
-  likelyStarts,
-  placeUnheard,
-  type Sought,
-} from '../../core/analysis/placing/arrange';
+import { choosePlaces, type Sought } from '../../core/analysis/placing/arrange';
 import { hearTrack, sharpen, type Place } from '../../core/analysis/placing/hear';
+import { gapsBetween, likelyStarts, placeUnheard } from '../../core/analysis/placing/leftovers';
 import { trackRecording, videoRecording, type Recording } from '../../core/analysis/placing/peaks';
 import { lengthOf } from '../../core/analysis/sound';
 import type { Steps } from '../../core/analysis/steps';

@@ -98,7 +98,9 @@ export async function splitTracks(job: Job, release: Release, sources: LongFile[
         cutTrack(job, { ...part, uri: file.uri, stream }, tags),
       );
       if (!audio) continue;
-      const span = { fromMs: 0, toMs: audio.durationMs, videoStartMs: part.fromMs };
+      // An MP3 cannot hide the packets before the cut that its decoder needs.
+      const earlyMs = audio.fileUri.endsWith('.mp3') ? Math.max(0, audio.durationMs - lengthOf(part)) : 0;
+      const span = { fromMs: 0, toMs: audio.durationMs, videoStartMs: part.fromMs - earlyMs };
       tracks[index] = {
         ...(tracks[index] ??
           release.tracks.find((each) => isUnlisted(each) && each.trackId === audio.id) ??
@@ -108,7 +110,7 @@ export async function splitTracks(job: Job, release: Release, sources: LongFile[
         durationMs: audio.durationMs,
         cutFrom: file.role,
         hasCoachVoice: file.role === 'video' && file.musicOnlyStream === null,
-        missedMs: part.missedMs ?? 0,
+        missedMs: (part.missedMs ?? 0) - earlyMs,
       };
     }
     reportFile(1);

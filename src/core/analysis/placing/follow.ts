@@ -1,52 +1,18 @@
 import { clamp } from '../../../utils/numbers';
 import { steadiestPath, stretchesOf } from '../beat/series';
-import { durationOf, lengthOf, type Sound, type Stretch } from '../sound';
+import { durationOf, type Sound } from '../sound';
 import type { Steps } from '../steps';
-import { fitAlignment, type Alignment, type Landmark } from './alignment';
+import { confirm, isMatch, spread, type Probe, type Prober } from './confirm';
 import type { Guess } from './votes';
-import { createWaveformMatcher, type WaveformMatch } from './waveform';
+import { createWaveformMatcher } from './waveform';
 
-/** Strengths that unrelated sounds seldom reach. */
-const CHANCE = { anywhere: 4.1, onTime: 3 };
-const CERTAIN = 5;
 const PROBES_PER_TRACK = 32;
 const FINEST_STEP_MS = 700;
 /** In the units of `evidenceOf`: what a change of alignment must gain before it is believed. */
 const CHANGE_COST = 1.5;
 
-export type Probe = Landmark & WaveformMatch;
-
-type Prober = (alignment: Alignment, trackMs: number) => Probe;
-
-export const isMatch = ({ strength }: Probe): boolean => strength >= CERTAIN;
-
-const evidenceOf = ({ strength, onTime }: Probe): number =>
-  Math.log(Math.max(strength / CHANCE.anywhere, onTime / CHANCE.onTime, 0.75));
-
-const spread = (stretch: Stretch, count: number): number[] =>
-  Array.from({ length: count }, (_, index) => stretch.fromMs + (lengthOf(stretch) * (index + 0.5)) / count);
-
-/** The guesses that the waveform bears out, made exact. */
-function* confirm(guesses: Guess[], durationMs: number, probe: Prober): Steps<Alignment[]> {
-  const confirmed: Alignment[] = [];
-  for (const guess of guesses) {
-    const isPromising =
-      guess === guesses[0] || (confirmed.length > 0 && guess.meetings > guesses[0].meetings / 4);
-    const matches: Probe[] = [];
-    for (const count of isPromising ? [4, 16] : [3]) {
-      if (matches.length >= 6) break;
-      for (const trackMs of [
-        ...spread(guess.passage, count),
-        ...spread({ fromMs: 0, toMs: durationMs }, count),
-      ]) {
-        matches.push(...[probe(guess, trackMs)].filter(isMatch));
-        yield;
-      }
-    }
-    if (matches.length >= 2) confirmed.push(fitAlignment(matches.sort((a, b) => a.trackMs - b.trackMs)));
-  }
-  return confirmed;
-}
+const evidenceOf = ({ strength }: Probe, chance: number): number =>
+  Math.log(Math.max(strength / chance, 0.7));
 
 /**
  * Walks through the video and decides, moment by moment, which guess holds, if any. Gives the probes of each
@@ -55,9 +21,9 @@ function* confirm(guesses: Guess[], durationMs: number, probe: Prober): Steps<Al
 export function* followGuesses(track: Sound, video: Sound, guesses: Guess[]): Steps<Probe[][]> {
   const durationMs = durationOf(track);
   const match = createWaveformMatcher(track, video);
-  const probe: Prober = ({ startMs, rate }, trackMs) => {
-    const found = match(trackMs, startMs + trackMs * rate);
-    return { ...found, trackMs, videoMs: startMs + trackMs * rate + found.lateMs };
+  const probe: Prober = ({ startMs, rate, reachMs }, trackMs) => {
+    const { strength, lateMs } = match(trackMs, startMs + trackMs * rate, reachMs);
+    return { strength, trackMs, videoMs: startMs + trackMs * rate + lateMs };
   };
   const alignments = yield* confirm(guesses, durationMs, probe);
   const moments: { videoMs: number; weight: number; probes: Probe[] }[] = [];
@@ -74,7 +40,12 @@ export function* followGuesses(track: Sound, video: Sound, guesses: Guess[]): St
     }
     const evidence = moments
       .sort((a, b) => a.videoMs - b.videoMs)
-      .map((moment) => Float32Array.of(0, ...moment.probes.map((each) => evidenceOf(each) * moment.weight)));
+      .map((moment) =>
+        Float32Array.of(
+          0,
+          ...moment.probes.map((each, index) => evidenceOf(each, alignments[index].chance) * moment.weight),
+        ),
+      );
     const silence = Float32Array.of(0, ...alignments.map(() => -Infinity));
     return (yield* steadiestPath([silence, ...evidence, silence], () => CHANGE_COST)).slice(1, -1);
   }

@@ -1,17 +1,18 @@
 import type { VideoSpan } from '../../../types/release';
 import { sumOf } from '../../../utils/numbers';
 import { median } from '../median';
-import { durationOf, lengthOf } from '../sound';
+import { durationOf, lengthOf, type Sound, type Stretch } from '../sound';
 import type { Steps } from '../steps';
 import { fitAlignment } from './alignment';
-import { followGuesses, isMatch, type Probe } from './follow';
+import { isMatch, type Probe } from './confirm';
+import { followGuesses } from './follow';
 import { guessNear, guessPlaces } from './guesses';
 import type { Recording } from './peaks';
+import { goesUnheard } from './unheard';
 
 /** A longer pause means that the song is played again, not edited. */
 const LONGEST_PAUSE_MS = 45_000;
-/** A quiet opening or a fade cannot be heard under a voice. */
-const UNHEARD_EDGE_MS = 8000;
+const SAME_SPAN_MS = 150;
 /** Less than this is a snatch under the titles, not the track. */
 const ENOUGH = { share: 0.35, ms: 60_000 };
 
@@ -25,47 +26,55 @@ export interface Place {
 export interface Hearing extends Place {
   /** How well the waveforms match. */
   strength: number;
+  /** Where in the video they do. The spans also take in an opening and ending that cannot be heard. */
+  heard: Stretch;
 }
 
 export const heldMs = ({ spans }: Place): number => sumOf(spans, lengthOf);
 
+/** Joins the runs of one playing, and those of one span that a quiet passage has parted. */
 function groupByPlaying(runs: Probe[][]): Probe[][][] {
   const playings: Probe[][][] = [];
-  let last: Probe | undefined;
   for (const run of runs) {
-    const [first] = run;
-    const goesOn =
-      last && first.videoMs - last.videoMs < LONGEST_PAUSE_MS && first.trackMs > last.trackMs / 3;
-    if (goesOn) playings[playings.length - 1].push(run);
+    const [playing, first] = [playings.at(-1), run[0]];
+    const last = playing?.at(-1)?.at(-1);
+    const pauseMs = first.videoMs - (last?.videoMs ?? NaN);
+    const skippedMs = first.trackMs - (last?.trackMs ?? NaN);
+    if (Math.abs(pauseMs - skippedMs) < SAME_SPAN_MS) playing?.at(-1)?.push(...run);
+    else if (pauseMs < LONGEST_PAUSE_MS && first.trackMs > -skippedMs / 2) playing?.push(run);
     else playings.push([run]);
-    last = run[run.length - 1];
   }
   return playings;
 }
 
-function describe(runs: Probe[][], durationMs: number): Hearing {
-  const stretchOf = (run: Probe[]) => ({ fromMs: run[0].trackMs, toMs: run[run.length - 1].trackMs });
+function* describe(runs: Probe[][], sound: Sound): Steps<Hearing> {
+  const stretchOf = (run: Probe[]) => ({
+    fromMs: Math.round(run[0].trackMs),
+    toMs: Math.round(run[run.length - 1].trackMs),
+  });
   const longest = runs.reduce((a, b) => (lengthOf(stretchOf(b)) > lengthOf(stretchOf(a)) ? b : a));
   const { rate } = fitAlignment(longest.filter(isMatch));
-  const spans = runs.map((run) => {
-    const { fromMs, toMs } = stretchOf(run);
-    const videoStartMs = Math.round(fitAlignment(run.filter(isMatch), [rate]).startMs);
-    return {
-      fromMs: Math.round(run === runs[0] && fromMs < UNHEARD_EDGE_MS ? Math.max(0, -videoStartMs) : fromMs),
-      toMs: Math.round(run === runs.at(-1) && toMs > durationMs - UNHEARD_EDGE_MS ? durationMs : toMs),
-      videoStartMs,
-    };
-  });
-  return { rate, spans, strength: median(runs.flat().map((probe) => probe.strength)) };
+  const spans = runs.map((run) => ({
+    ...stretchOf(run),
+    videoStartMs: Math.round(fitAlignment(run.filter(isMatch), [rate]).startMs),
+  }));
+  const [first, last, endMs] = [spans[0], spans[spans.length - 1], Math.floor(durationOf(sound))];
+  if (yield* goesUnheard(sound, { fromMs: 0, toMs: first.fromMs }))
+    first.fromMs = Math.max(0, -first.videoStartMs);
+  if (yield* goesUnheard(sound, { fromMs: last.toMs, toMs: endMs })) last.toMs = endMs;
+  const probes = runs.flat();
+  const heard = { fromMs: probes[0].videoMs, toMs: probes[probes.length - 1].videoMs };
+  return { rate, spans, heard, strength: median(probes.map((probe) => probe.strength)) };
 }
 
 /** Every playing of the track in the video's sound. */
 export function* hearTrack(track: Recording, video: Recording): Steps<Hearing[]> {
-  const durationMs = durationOf(track.sound);
   const runs = yield* followGuesses(track.sound, video.sound, yield* guessPlaces(track, video));
-  return groupByPlaying(runs)
-    .map((playing) => describe(playing, durationMs))
-    .filter((hearing) => heldMs(hearing) >= Math.min(ENOUGH.ms, durationMs * ENOUGH.share));
+  const hearings: Hearing[] = [];
+  for (const playing of groupByPlaying(runs)) hearings.push(yield* describe(playing, track.sound));
+  return hearings.filter(
+    (hearing) => heldMs(hearing) >= Math.min(ENOUGH.ms, durationOf(track.sound) * ENOUGH.share),
+  );
 }
 
 /** Makes exact a place that the counter gave, if any of the music can be heard there. */

@@ -2,7 +2,6 @@ import { createFft } from '../fft';
 import { SAMPLES_PER_MS, type Sound } from '../sound';
 
 const SIZE = 2048;
-const REACH = 64 * SAMPLES_PER_MS;
 /** 23 Hz. */
 const LOWEST_BIN = 24;
 
@@ -11,8 +10,6 @@ export interface WaveformMatch {
   strength: number;
   /** How much later than expected the video has it. */
   lateMs: number;
-  /** The strength within a millisecond of where it was expected: about 1.4 for unrelated sounds. */
-  onTime: number;
 }
 
 /**
@@ -38,11 +35,11 @@ export function createWaveformMatcher(track: Sound, video: Sound) {
     return bits !== 0;
   }
 
-  return (trackMs: number, videoMs: number): WaveformMatch => {
+  return (trackMs: number, videoMs: number, reachMs = 64): WaveformMatch => {
     const audible =
       load(re, track, Math.round(trackMs * SAMPLES_PER_MS)) &&
       load(im, video, Math.round(videoMs * SAMPLES_PER_MS));
-    if (!audible) return { strength: 0, lateMs: 0, onTime: 0 };
+    if (!audible) return { strength: 0, lateMs: 0 };
 
     // The two sounds ride as the two parts of one transform.
     fft(re, im);
@@ -62,19 +59,13 @@ export function createWaveformMatcher(track: Sound, video: Sound) {
 
     let peak = 0;
     let peakLag = 0;
-    let onTime = 0;
-    for (let lag = -REACH; lag <= REACH; lag++) {
+    for (let reach = reachMs * SAMPLES_PER_MS, lag = -reach; lag <= reach; lag++) {
       // Either sign, since a mixing desk can turn the waveform over.
       const value = Math.abs(re[lag & (SIZE - 1)]);
-      if (value > onTime && Math.abs(lag) <= SAMPLES_PER_MS) onTime = value;
       if (value <= peak) continue;
       peak = value;
       peakLag = lag;
     }
-    return {
-      strength: peak / Math.sqrt(SIZE),
-      lateMs: peakLag / SAMPLES_PER_MS,
-      onTime: onTime / Math.sqrt(SIZE),
-    };
+    return { strength: peak / Math.sqrt(SIZE), lateMs: peakLag / SAMPLES_PER_MS };
   };
 }

@@ -1,10 +1,12 @@
 import { runSteps } from '../../steps';
-import { choosePlaces, likelyStarts, placeUnheard } from '../arrange';
+import { choosePlaces } from '../arrange';
+import { likelyStarts, placeUnheard } from '../leftovers';
 
 const VIDEO_MS = 900_000;
 const heard = (atSec, seconds, strength = 20) => ({
   rate: 1,
   strength,
+  heard: { fromMs: atSec * 1000, toMs: (atSec + seconds) * 1000 },
   spans: [{ fromMs: 0, toMs: seconds * 1000, videoStartMs: atSec * 1000 }],
 });
 const track = (seconds, ...hearings) => ({ durationMs: seconds * 1000, hearings });
@@ -35,6 +37,12 @@ describe('choosing among hearings', () => {
       null,
       10,
     ]);
+  });
+
+  it('does not lay an opening that it could not hear over the track before', () => {
+    const late = { ...heard(90, 100), heard: { fromMs: 115_000, toMs: 190_000 } };
+    const [, place] = choosePlaces([track(100, heard(10, 100)), track(100, late)]);
+    expect(place.spans).toEqual([{ fromMs: 20_000, toMs: 100_000, videoStartMs: 90_000 }]);
   });
 
   it('does not take a faint likeness for a track where the others are clear', () => {

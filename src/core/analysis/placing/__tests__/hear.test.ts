@@ -42,6 +42,12 @@ describe('hearing a track in a video', () => {
     expect(hear(second, video)).toMatchObject([{ spans: [span(0, 25, 5000), span(40, 70, -10_000)] }]);
   });
 
+  it('counts a faint opening and a long silent break as played', () => {
+    const faint = song(5, 20).map((sample) => sample / 300);
+    const track = joined(faint, second, quiet(48), first);
+    expect(hear(track, withVoice(joined(quiet(5), track)))).toMatchObject([{ spans: [span(0, 178, 5000)] }]);
+  });
+
   it.each([1.001, 0.999, 1.0004])('measures a rate of %f', (rate) => {
     expect(hear(second, withVoice(stretched(joined(first, second), rate)))).toMatchObject([
       { rate: expect.closeTo(rate, 4), spans: [span(0, 70, 40_000 * rate)] },
