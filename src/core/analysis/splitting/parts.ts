@@ -32,18 +32,14 @@ export interface Part extends Stretch {
   missedMs?: number;
 }
 
-function* partsOf(sections: Section[], listed: readonly Listed[], exactOnly = false): Steps<Part[]> {
-  const matches = (yield* matchSections(sections, listed)).map((match) =>
-    exactOnly && !match?.exact ? null : match,
-  );
+function* partsOf(sections: Section[], listed: readonly Listed[]): Steps<Part[]> {
+  const matches = yield* matchSections(sections, listed);
   return sections.map((section) => {
-    const { fromMs, toMs, title } = section;
-    return {
-      fromMs,
-      toMs,
-      title,
-      id: listed.find((_, index) => matches[index]?.section === section)?.id ?? null,
-    };
+    const { fromMs, toMs, title, trackMs } = section;
+    const index = matches.findIndex((match) => match?.section === section);
+    // Only a counter can tell which end of a shortened track is missing.
+    const isWhole = matches[index]?.exact || (index >= 0 && trackMs >= (listed[index].lengthMs ?? 0));
+    return { fromMs, toMs, title, id: isWhole ? listed[index].id : null };
   });
 }
 
@@ -57,11 +53,15 @@ function* byCounter({ runs, durationMs }: Clues, listed: readonly Listed[]): Ste
   );
 }
 
-function byChapters({ chapters, durationMs }: Clues, listed: readonly Listed[]): Steps<Part[]> {
+function byChapters(
+  { chapters, durationMs }: Clues,
+  listed: readonly Listed[],
+  spareMs: number,
+): Steps<Part[]> {
   const shortestMs = Math.min(SHORTEST_TRACK_MS, ...listed.map(({ lengthMs }) => (lengthMs ?? Infinity) / 2));
   const sections = chapters.map(({ startMs, title }, index) => {
     const toMs = Math.min(durationMs, chapters[index + 1]?.startMs ?? Infinity);
-    return { fromMs: startMs, toMs, trackMs: toMs - startMs, spareMs: MOST_TALK_MS, title };
+    return { fromMs: startMs, toMs, trackMs: toMs - startMs, spareMs, title };
   });
   return partsOf(
     sections.filter(({ trackMs }) => trackMs >= shortestMs),
@@ -87,11 +87,7 @@ function byLengths({ silences, durationMs }: Clues, listed: readonly Listed[]): 
   return readings.find((parts) => parts.length > 0) ?? [];
 }
 
-function bySilences(
-  { silences, durationMs }: Clues,
-  listed: readonly Listed[],
-  exactOnly: boolean,
-): Steps<Part[]> {
+function bySilences({ silences, durationMs }: Clues, listed: readonly Listed[]): Steps<Part[]> {
   return partsOf(
     sectionsBetween(
       silences,
@@ -99,7 +95,6 @@ function bySilences(
       listed.flatMap(({ lengthMs }) => lengthMs ?? []),
     ),
     listed,
-    exactOnly,
   );
 }
 
@@ -107,10 +102,10 @@ function bySilences(
 export function* findParts(clues: Clues, listed: readonly Listed[]): Steps<Part[]> {
   const readings = [
     yield* byCounter(clues, listed),
-    yield* byChapters(clues, listed),
-    yield* bySilences(clues, listed, true),
+    yield* byChapters(clues, listed, 0),
+    yield* bySilences(clues, listed),
     byLengths(clues, listed),
-    yield* bySilences(clues, listed, false),
+    yield* byChapters(clues, listed, MOST_TALK_MS),
   ];
   const meritOf = (parts: Part[]) => parts.filter(({ id }) => id).length * 3 + Math.min(2, parts.length);
   const silentMs = (part: Part) => sumOf(clues.silences, (silence) => Math.max(0, overlapOf(silence, part)));

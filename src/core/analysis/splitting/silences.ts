@@ -34,8 +34,13 @@ export function* findSilences(sound: Sound): Steps<Stretch[]> {
   for (let block = 0, start = 0; block <= levels.length; block++) {
     if (block % 32_768 === 0) yield;
     if (levels[block] <= silentUpTo) continue;
-    if ((block - start) * BLOCK_MS >= SHORTEST_SILENCE_MS)
-      silences.push({ fromMs: start * BLOCK_MS, toMs: block * BLOCK_MS });
+    if ((block - start) * BLOCK_MS >= SHORTEST_SILENCE_MS) {
+      // A fade-in begins where the sound first rises above the silence's own hiss.
+      const hiss = levels[(start + block) >> 1] * 2 + 2;
+      let end = block;
+      while (block < levels.length && levels[end - 1] > hiss) end--;
+      silences.push({ fromMs: start * BLOCK_MS, toMs: end * BLOCK_MS });
+    }
     start = block + 1;
   }
   return silences;
