@@ -1,11 +1,26 @@
 import type { FileStore } from '../../../ports/library';
+import type { ByteSource } from '../../../types/files';
 import { throwIfAborted } from '../../../utils/transfer';
 import { createDrafts } from './drafts';
 import { fileAt, ifAbsent, listFolder, placeOf, removeEntry } from './opfs';
 
-const COPY_BYTES = 16 * 1024 ** 2;
+const PIECE_BYTES = 16 * 1024 ** 2;
 
 const storedFile = async (path: string) => (await fileAt(path)).getFile();
+
+/** Each `slice` holds the page until the browser's main process answers, so a song is read in one piece. */
+function sourceOf(blob: Blob): ByteSource {
+  let whole: Promise<ArrayBuffer> | undefined;
+  const bytesBetween = async (start: number, end: number) =>
+    blob.size > PIECE_BYTES
+      ? blob.slice(start, end).arrayBuffer()
+      : (await (whole ??= blob.arrayBuffer())).slice(start, end);
+  return {
+    size: blob.size,
+    read: async (offset, length) => new Uint8Array(await bytesBetween(offset, offset + length)),
+    close: () => (whole = undefined),
+  };
+}
 
 export function createBrowserFiles(): FileStore {
   const startDraft = createDrafts();
@@ -20,9 +35,9 @@ export function createBrowserFiles(): FileStore {
       const blob = file.content as Blob;
       throwIfAborted(signal);
       const draft = await startDraft(path);
-      for (let at = 0; at < blob.size && !signal?.aborted; at += COPY_BYTES) {
-        await draft.write(blob.slice(at, at + COPY_BYTES));
-        onProgress?.(Math.min(blob.size, at + COPY_BYTES));
+      for (let at = 0; at < blob.size && !signal?.aborted; at += PIECE_BYTES) {
+        await draft.write(blob.size > PIECE_BYTES ? blob.slice(at, at + PIECE_BYTES) : blob);
+        onProgress?.(Math.min(blob.size, at + PIECE_BYTES));
       }
       if (signal?.aborted) await draft.abort();
       throwIfAborted(signal);
@@ -35,15 +50,8 @@ export function createBrowserFiles(): FileStore {
       await draft.close();
     },
 
-    async open(file) {
-      const blob = typeof file === 'string' ? await storedFile(file) : (file.content as Blob);
-      return {
-        size: blob.size,
-        read: async (offset, length) =>
-          new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-        close() {},
-      };
-    },
+    open: async (file) =>
+      sourceOf(typeof file === 'string' ? await storedFile(file) : (file.content as Blob)),
 
     async asIncoming(path) {
       const content = await storedFile(path);
