@@ -49,6 +49,19 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
     },
   },
+  {
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement:not([openingElement.name.name=/^Te?xt$/]) > JSXExpressionContainer > Literal[raw=/^'/]",
+          message: 'A phone cannot draw text outside a text component.',
+        },
+      ],
+    },
+  },
   { ignores: ['**/__tests__/**'], rules: { 'import/no-restricted-paths': ['error', { zones }] } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
 ]);

@@ -92,14 +92,13 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
     >
       <View className={wide ? 'flex-row items-center gap-3' : 'gap-3'}>
         <View className="grow">
-          {' '}
           <SearchField
             label="Search library"
             placeholder="Title, artist or album"
             value={query}
             onChange={setQuery}
           />
-        </View>{' '}
+        </View>
         {missingCount > 0 && (
           <Chips
             label="Show"
@@ -111,7 +110,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
             onChange={setOnlyMissing}
           />
         )}
-      </View>{' '}
+      </View>
       <TrackList tracks={listed} query={query} selected={selected} onToggle={toggle} />
     </Page>
   );
