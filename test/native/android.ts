@@ -80,6 +80,10 @@ test('the Android project', async (t) => {
     }
   });
 
+  await t.test("leaves out expo-widgets, whose WorkManager classes clash with the Android widget's", () => {
+    assert.ok(!projects.some(({ name }) => name === 'expo-widgets'));
+  });
+
   await t.test('builds the class session with the media3 of expo-audio', () => {
     const versionIn = (path) => /androidxMedia3Version = "(.+)"/.exec(read(path, 'android/build.gradle'))[1];
     assert.equal(versionIn('native/class-session'), versionIn('node_modules/expo-audio'));
