@@ -17,7 +17,10 @@ function staleGlance(snapshot: ClassSnapshot, current: Glance, now: number): Gla
     countdown: null,
     stillClock: '',
   };
-  if (!current.countdown) return { ...unknown, next: 'Tap to see where it stands' };
+  if (!current.countdown) {
+    const status = snapshot.part === 'stop' ? 'Last seen stopped' : 'Last seen paused';
+    return { ...unknown, status, next: 'Tap to see where it stands' };
+  }
 
   const later = scheduleAt(snapshot, now).slice(1);
   const last = later.at(-1);
