@@ -31,6 +31,17 @@ const loudSeconds = (page, index) =>
     return [...loud];
   }, index);
 
+async function playUntilHeadsUp(page, dueAtSecond) {
+  await expect(headsUp(page)).toBeHidden();
+  const positionAtBanner = page.waitForFunction(
+    () => document.querySelector('[aria-label="Heads-up"]') && sounded[0].element.currentTime,
+  );
+  await button(page, 'Play').click();
+  const lateSeconds = (await (await positionAtBanner).jsonValue()) - dueAtSecond;
+  expect(lateSeconds).toBeGreaterThan(-0.5);
+  expect(lateSeconds).toBeLessThan(2.5);
+}
+
 test('acceptance 2: a 10 s countdown with beeps runs between tracks 1 and 2', async ({ page }) => {
   await importTones(page, { Alpha: 2, Bravo: 30, Charlie: 31 });
   await createPlaylist(page, 'Tue Pump', { mode: 'Break', breakSec: 10 });
@@ -70,14 +81,7 @@ test('acceptance 5: at 20 s left, the banner shows the next track and its equipm
   await cueClass(page, { One: 28, Two: 30 }, { entries: { Two: { equipment: 'Heavy bar' } } });
   await seek(page).press('ArrowRight');
   await expect(timeLeft(page)).toHaveText('0:23');
-  await expect(headsUp(page)).toBeHidden();
-  const positionAtBanner = page.waitForFunction(
-    () => document.querySelector('[aria-label="Heads-up"]') && sounded[0].element.currentTime,
-  );
-  await button(page, 'Play').click();
-  const leftSeconds = 28 - (await (await positionAtBanner).jsonValue());
-  expect(leftSeconds).toBeLessThan(20.5);
-  expect(leftSeconds).toBeGreaterThan(17.5);
+  await playUntilHeadsUp(page, 8);
   await expect(headsUp(page)).toContainText(/Two.*Heavy bar/);
 });
 
@@ -90,17 +94,13 @@ test('case 1: a variable-bitrate MP3 with no header has its heads-up at 0:40 and
   await seedPlaylist(page, 'Tue Pump', ['variable-no-header']);
   await openPlayer(page, 'Tue Pump');
   await expect(timeLeft(page)).toHaveText('1:00');
-  await button(page, 'Play').click();
-  await button(page, 'Pause').click();
-
-  await seek(page).press('Home');
   for (let step = 0; step < 7; step++) await seek(page).press('ArrowRight');
   await expect(timeLeft(page)).toHaveText('0:25');
-  await expect(headsUp(page)).toBeHidden();
-  await seek(page).press('ArrowRight');
-  await expect(headsUp(page)).toBeVisible();
+  await playUntilHeadsUp(page, 40);
 
-  await seek(page).press('ArrowRight');
+  await button(page, 'Pause').click();
+  await seek(page).press('Home');
+  for (let step = 0; step < 3; step++) await button(page, 'Forward 15 seconds').click();
   await button(page, 'Play').click();
   await expect(text(page, 'Class finished')).toBeVisible({ timeout: 30_000 });
   const playedMs = await page.evaluate(() => sounded.at(-1).endedAt - sounded.at(-1).at);

@@ -1,5 +1,5 @@
 import type { ClassSnapshot, ClassState, ClassTrack, InterruptionReason } from '../../types/class';
-import { timeOfDayText } from '../../utils/time';
+import { timeLeftText, timeOfDayText } from '../../utils/time';
 import { classEndAt, featuredTrack, isSounding, nextTrack, positionAt } from './snapshot';
 
 /** What a lock screen shows. */
@@ -42,6 +42,10 @@ export function nextText(snapshot: ClassSnapshot): string {
   const next = nextTrack(snapshot);
   return next ? `Next: ${withEquipment(next)}` : 'Last track';
 }
+
+/** Counted from the length as it is listed, to the nearest second, so that a 1:00 track never starts at 1:01. */
+export const countdownText = (snapshot: ClassSnapshot, now: number): string =>
+  timeLeftText(Math.round(snapshot.durationMs / 1000) * 1000 - positionAt(snapshot, now));
 
 export function nowPlaying(snapshot: ClassSnapshot, now: number): NowPlaying {
   const { interruption, playlistName, durationMs } = snapshot;

@@ -2,19 +2,18 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Txt } from '../../components/Txt';
-import { featuredTrack, timeLeftAt } from '../../core/class/snapshot';
-import { INTERRUPTION_TITLES, nextText, titleText } from '../../core/class/wording';
+import { featuredTrack } from '../../core/class/snapshot';
+import { countdownText, INTERRUPTION_TITLES, nextText, titleText } from '../../core/class/wording';
 import { useClass, useClassRunning, useTicking } from '../../hooks/useClass';
 import type { Navigation } from '../../navigation/routes';
 import type { ClassSnapshot } from '../../types/class';
-import { timeLeftText } from '../../utils/time';
 import { ClassCover } from './ClassCover';
 import { PlayButton } from './Transport';
 
 function Bar({ snapshot }: { snapshot: ClassSnapshot }) {
   const navigation = useNavigation<Navigation>();
   const { left, right } = useSafeAreaInsets();
-  const timeLeft = useTicking((now) => timeLeftText(timeLeftAt(snapshot, now)));
+  const timeLeft = useTicking((now) => countdownText(snapshot, now));
   const { interruption, headsUp, part } = snapshot;
   const isLit = headsUp || part !== 'track';
   return (

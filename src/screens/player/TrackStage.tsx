@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Slider } from '../../components/Slider';
 import { Txt } from '../../components/Txt';
-import { featuredTrack, positionAt, timeLeftAt } from '../../core/class/snapshot';
+import { featuredTrack, positionAt } from '../../core/class/snapshot';
+import { countdownText } from '../../core/class/wording';
 import { useTicking } from '../../hooks/useClass';
 import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot } from '../../types/class';
-import { elapsedText, lengthText, timeLeftText } from '../../utils/time';
+import { elapsedText, lengthText } from '../../utils/time';
 import { BigFigures } from './BigFigures';
 import { ClassCover } from './ClassCover';
 import { Equipment } from './Equipment';
@@ -22,7 +23,7 @@ const SIZES = {
 };
 
 function TimeLeft({ snapshot, room }: { snapshot: ClassSnapshot; room: Room }) {
-  const text = useTicking((now) => timeLeftText(timeLeftAt(snapshot, now)));
+  const text = useTicking((now) => countdownText(snapshot, now));
   const isHeld = snapshot.state === 'paused' || snapshot.state === 'interrupted';
   const color = isHeld ? 'muted' : snapshot.headsUp ? 'accent' : 'ink';
   return <BigFigures label="Time left" text={text} room={room} color={color} />;
