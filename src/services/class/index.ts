@@ -13,6 +13,7 @@ import { keepResumePoint, type ResumeContext } from './resume';
 import { createRunner } from './runner';
 
 const RECENT_PLAYLISTS = 12;
+const START_JOBS_WITHIN_MS = 2000;
 
 const REFUSALS: Record<Refusal, string> = {
   call: 'A call or another app has the sound. Press Play when it has finished.',
@@ -27,6 +28,7 @@ export function createClassService(context: ClassContext) {
   const cueing = createCueing(context, runner);
   const resumePoint = keepResumePoint(context, runner);
   const inTurn = createSerialQueue();
+  const startJobs = new Set<() => Promise<void>>();
   const snapshot = runner.store.getState;
   const running = () => isRunning(snapshot());
 
@@ -34,6 +36,12 @@ export function createClassService(context: ClassContext) {
     const others = settings.store.getState().recentPlaylistIds.filter((id) => id !== playlistId);
     const recentPlaylistIds = [playlistId, ...others].slice(0, RECENT_PLAYLISTS);
     settings.change({ recentPlaylistIds }).catch(diagnostics.report);
+  }
+
+  async function makeWay() {
+    if (startJobs.size === 0) return;
+    const done = Promise.all([...startJobs].map(async (job) => job())).catch(diagnostics.report);
+    await Promise.race([done, new Promise((resolve) => setTimeout(resolve, START_JOBS_WITHIN_MS))]);
   }
 
   async function obey(command: ClassCommand) {
@@ -46,6 +54,7 @@ export function createClassService(context: ClassContext) {
       return;
     }
 
+    if (!running()) await makeWay();
     const refusal = await audioSession.claim();
     if (refusal) throw new UserError(REFUSALS[refusal]);
     runner.dispatchNow({ command: { type: 'play' } });
@@ -106,6 +115,11 @@ export function createClassService(context: ClassContext) {
         await obey({ type: 'play' });
       }),
 
+    /** `job` runs before each class takes the sound. One that fails or hangs does not stop the class. */
+    beforeStart(job: () => Promise<void>): () => void {
+      startJobs.add(job);
+      return () => void startJobs.delete(job);
+    },
     isRunning: running,
     usesTrack: (trackId: string): boolean =>
       running() && !!snapshot()?.order.some((track) => track.trackId === trackId),

@@ -62,6 +62,18 @@ describe('cueing', () => {
     expect([rig.device.hearing(), rig.device.card]).toEqual([null, null]);
   });
 
+  check('a job set to run before the start delays only the first Play, and not for long', async (rig) => {
+    const hangs = jest.fn(() => new Promise(() => {}));
+    rig.liveClass.beforeStart(hangs);
+    void rig.liveClass.start((await rig.addPlaylist(THREE)).id);
+    await rig.wait(1000);
+    expect(rig.device.sounds).toEqual([]);
+    await rig.wait(1500);
+    await rig.liveClass.send({ type: 'pause' });
+    await rig.liveClass.send({ type: 'play' });
+    expect([rig.device.hearing().path, hangs.mock.calls.length]).toEqual(['One', 1]);
+  });
+
   check('whenIdle waits for the end of the class, unless it is cancelled', async (rig) => {
     await rig.startClass({ One: 5 });
     const cancel = new AbortController();
