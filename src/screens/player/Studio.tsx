@@ -17,6 +17,7 @@ import { useStudioLayout } from './useStudioLayout';
 import { useTransportKeys } from './useTransportKeys';
 
 const STAGES = { track: TrackStage, break: Countdown, stop: StopStage };
+const SIDE_WIDTH = 'w-[42%] min-w-[320px] max-w-[400px]';
 
 /** The controls keep their places in every state, so a hand on its way to Pause never meets another button. */
 export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
@@ -31,7 +32,7 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
   const gap = size === 'tight' ? 'gap-1' : 'gap-3';
   const upNext = <UpNext snapshot={snapshot} size={size} />;
   const isNextBesideStage = sideBySide && !isTablet;
-  const controlsWidth = sideBySide ? 'w-[42%] min-w-[320px] max-w-[400px]' : 'w-full';
+  const controlsWidth = sideBySide ? SIDE_WIDTH : isTablet ? 'w-1/2' : 'w-full';
   const padding = {
     paddingTop: insets.top,
     paddingBottom: Math.max(insets.bottom, isTablet ? 16 : 4),
@@ -49,19 +50,21 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
         <Stage snapshot={snapshot} size={size} />
         {!isNextBesideStage && upNext}
       </View>
-      <View className={`${controlsWidth} ${isTablet ? 'gap-2' : ''}`}>
+      <View className={sideBySide ? SIDE_WIDTH : `flex-row ${isTablet ? 'h-[26%]' : ''}`}>
         {isNextBesideStage && <View className="flex-1 justify-center px-4">{upNext}</View>}
         {isTablet && (
-          <View className="mb-2 flex-1 gap-3 border-b border-hairline px-4 pt-6">
+          <View className={`flex-1 gap-3 px-4 ${sideBySide ? 'mb-4 border-b border-hairline pt-6' : 'pt-2'}`}>
             <Txt look="label" role="heading" aria-level={2}>
               Running order
             </Txt>
             <RunningOrder snapshot={snapshot} />
           </View>
         )}
-        <Transport snapshot={snapshot} size={size} />
-        <Volume volume={snapshot.volume} />
-        <Tools snapshot={snapshot} withOrder={!isTablet} onLock={() => setLocked(true)} />
+        <View className={`justify-end ${sideBySide ? '' : controlsWidth} ${isTablet ? 'gap-2' : ''}`}>
+          <Transport snapshot={snapshot} size={size} />
+          <Volume volume={snapshot.volume} />
+          <Tools snapshot={snapshot} withOrder={!isTablet} onLock={() => setLocked(true)} />
+        </View>
       </View>
       {locked && (
         <TouchLock padding={padding} controlsWidth={controlsWidth} onUnlock={() => setLocked(false)} />

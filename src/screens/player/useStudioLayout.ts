@@ -13,8 +13,8 @@ export function useStudioLayout(): { size: StudioSize; sideBySide: boolean } {
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useWideLayout();
   const height = window.height - top - bottom;
-  if (isWide && height >= TABLET_HEIGHT) return { size: 'tablet', sideBySide: true };
-  return { size: height >= ROOMY_HEIGHT ? 'phone' : 'tight', sideBySide: window.width > window.height };
+  const size = isWide && height >= TABLET_HEIGHT ? 'tablet' : height >= ROOMY_HEIGHT ? 'phone' : 'tight';
+  return { size, sideBySide: window.width > window.height };
 }
 
 export interface StudioProps {
