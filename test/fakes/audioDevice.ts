@@ -40,7 +40,6 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
     playlists: new Set(),
     sounds: [],
     card: null,
-    cardsShown: 0,
     mode: null,
     inCall: false,
     isRerouting: false,
@@ -53,10 +52,7 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
     session: {
       attach: (playlist) => void (attached = playlist),
       claim: () => !device.inCall && (isClaimed = true),
-      show(card) {
-        device.card = card;
-        device.cardsShown++;
-      },
+      show: (card) => void (device.card = card),
       end() {
         device.card = null;
         isClaimed = false;

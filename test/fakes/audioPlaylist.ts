@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-export const LOAD_MS = 30;
+const LOAD_MS = 30;
 export const BROWSER_TRANSITION_MS = 100;
 
 /** expo-audio's playlist, with the quirks that its Swift, Kotlin and browser sources show. */

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { SILENCE_LIMIT_MS, step, type ClassEvent } from '../../core/class/machine';
 import { cueSession, type Session } from '../../core/class/session';
-import { isRunning } from '../../core/class/snapshot';
+import { isRunning, isSounding } from '../../core/class/snapshot';
 import { nowPlaying } from '../../core/class/wording';
 import type { ClassPlace, ClassSnapshot } from '../../types/class';
 import type { Context } from '../context';
@@ -17,6 +17,8 @@ export type RunnerContext = Pick<Context, 'player' | 'audioSession' | 'settings'
 export function createRunner({ player, audioSession, settings, now, diagnostics }: RunnerContext) {
   const store = createStore<ClassSnapshot | null>(() => null);
   let session: Session | null = null;
+  /** What the player is known to be doing. */
+  let driven: Session | null = null;
   let uris: ReadyPlan['uris'] = new Map();
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
   const jobs: (() => void)[] = [];
@@ -35,6 +37,17 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
     }
   }
 
+  function drivePlayer(next: Session) {
+    try {
+      drive(player, uris, next, driven);
+      driven = next;
+    } catch (error) {
+      driven = null;
+      diagnostics.report(error);
+      if (isSounding(next)) dispatch({ seen: { type: 'interruption', reason: 'player-lost' } });
+    }
+  }
+
   function tellSystem(next: Session, before: Session | null) {
     if (isRunning(next)) {
       const card = nowPlaying(next, now());
@@ -46,7 +59,7 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
 
   function become(next: Session, before: Session | null) {
     session = next;
-    guarded(() => drive(player, uris, next, before));
+    drivePlayer(next);
     if (next.volume === before?.volume) guarded(() => tellSystem(next, before));
     if (next.silentSince !== before?.silentSince || !isRunning(next)) {
       clearTimeout(silenceTimer);
@@ -84,6 +97,7 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
     cue(ready: ReadyPlan, place?: ClassPlace) {
       inOrder(() => {
         uris = ready.uris;
+        driven = null;
         become(cueSession(ready.plan, place), null);
       });
     },

@@ -97,6 +97,22 @@ describe('teaching', () => {
     expect(secondsIn(rig, rig.vibrations)).toEqual([45, 115, 185]);
   });
 
+  check('when a playlist cannot be made, the class holds and Play tries again', async (rig) => {
+    await rig.startClass(THREE);
+    const creating = jest.spyOn(rig.device.audio, 'createAudioPlaylist').mockImplementation(() => {
+      throw new Error('Out of decoders');
+    });
+    await rig.liveClass.send({ type: 'next' });
+    expect([rig.snapshot().state, rig.errors.splice(0)[0].message]).toEqual([
+      'interrupted',
+      'Out of decoders',
+    ]);
+    creating.mockRestore();
+    await rig.liveClass.send({ type: 'play' });
+    await rig.wait(100);
+    expect(rig.device.hearing().path).toBe('Two');
+  });
+
   check('each +15 s moves the beeps, the next track and the class end by 15 s', async (rig) => {
     await rig.startClass(THREE, BREAKS);
     await rig.wait(62_000);
