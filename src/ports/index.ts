@@ -1,6 +1,7 @@
 import type { ClassPorts } from './class';
 import type { CloudPorts } from './cloud';
 import type { CompanionPorts } from './companions';
+import type { LearningPorts } from './learning';
 import type { LibraryPorts } from './library';
 import type { MediaPorts } from './media';
 import type { Preferences, RecordStore } from './records';
@@ -8,7 +9,15 @@ import type { ReleasePorts } from './release';
 import type { SharePorts } from './share';
 
 export interface Ports
-  extends LibraryPorts, ClassPorts, MediaPorts, ReleasePorts, SharePorts, CloudPorts, CompanionPorts {
+  extends
+    LibraryPorts,
+    ClassPorts,
+    MediaPorts,
+    ReleasePorts,
+    LearningPorts,
+    SharePorts,
+    CloudPorts,
+    CompanionPorts {
   records: RecordStore;
   preferences: Preferences;
 }

@@ -17,3 +17,9 @@ export const timeLeftText = (ms: number): string => clockFace(Math.max(0, Math.c
 const TIME_OF_DAY = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
 export const timeOfDayText = (epochMs: number): string => TIME_OF_DAY.format(epochMs);
+
+/** "1:05.3" */
+export function tenthsText(ms: number): string {
+  const tenths = Math.max(0, Math.round(ms / 100));
+  return `${clockFace(Math.floor(tenths / 10))}.${tenths % 10}`;
+}

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Ports } from '../../ports';
+import { learningPorts } from '../common/learning';
 import { createClassPorts } from './class';
 import { createCloudPorts } from './cloud';
 import { createCompanionPorts } from './companions';
@@ -18,6 +19,7 @@ export function createPorts(): Ports {
     ...createClassPorts(),
     ...createMediaPorts(library.files),
     ...createReleasePorts(library.files),
+    ...learningPorts,
     ...createSharePorts(),
     ...createCloudPorts(library.files),
     ...createCompanionPorts(),

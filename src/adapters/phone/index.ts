@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Ports } from '../../ports';
+import { learningPorts } from '../common/learning';
 import { createClassPorts } from './class';
 import { createCloudPorts } from './cloud';
 import { createCompanionPorts } from './companions';
@@ -19,6 +20,7 @@ export function createPorts(): Ports {
     ...createClassPorts(),
     ...createMediaPorts(library.files),
     ...createReleasePorts(library.files),
+    ...learningPorts,
     ...createSharePorts(),
     ...createCloudPorts(library.files),
     ...createCompanionPorts(),

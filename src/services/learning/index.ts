@@ -1,3 +1,8 @@
-export const createLearningService = (_context: object) => ({});
+import type { Release } from '../../types/release';
+import { createDeckSlots, type DeckContext } from './decks';
+import { createStudy, type StudyContext } from './study';
 
-export type LearningService = ReturnType<typeof createLearningService>;
+export function createLearningService(context: DeckContext & StudyContext) {
+  const deckSlot = createDeckSlots(context);
+  return { deckSlot, study: (release: Release) => createStudy(context, deckSlot, release) };
+}

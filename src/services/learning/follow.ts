@@ -1,0 +1,23 @@
+import { toMusicTime } from '../../core/learning/videoTime';
+import type { Deck } from '../../ports/learning';
+import type { WorkedTrack } from '../../types/release';
+import { clamp } from '../../utils/numbers';
+
+const JUMP_MS = 400;
+/** Each whole step of drift changes the speed by one step. */
+const DRIFT_STEP_MS = 20;
+const RATE_STEP = 0.03;
+const MOST_STEPS = 4;
+
+/** Keeps the music file under the muted video. A small drift is mended by speed, since a seek is heard. */
+export function followVideo(music: Deck, video: Deck, track: WorkedTrack) {
+  const { ms, outsideMs } = toMusicTime(track, video.positionMs());
+  const sounds = video.isMoving() && outsideMs === 0 && ms < music.durationMs() - DRIFT_STEP_MS * MOST_STEPS;
+  const driftMs = music.positionMs() - ms;
+  if (Math.abs(driftMs) > (sounds ? JUMP_MS : DRIFT_STEP_MS)) music.seek(ms);
+  else if (sounds) {
+    const steps = clamp(Math.trunc(driftMs / DRIFT_STEP_MS), -MOST_STEPS, MOST_STEPS);
+    music.setRate(1 - steps * RATE_STEP);
+  }
+  music.setPlaying(sounds);
+}

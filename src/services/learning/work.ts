@@ -1,0 +1,36 @@
+import type { Mismatch } from '../../core/learning/lines';
+import { noteProblem } from '../../core/playlist/validate';
+import type { Database } from '../../database';
+import type { Batch } from '../../database/batch';
+import type { Correction } from '../../types/learning';
+import type { Tables } from '../../types/records';
+import { UserError } from '../../utils/errors';
+
+type Corrected = Partial<Pick<Correction, 'text' | 'startMs' | 'skipped'>>;
+
+/** The user's own work on one release. Each `id` is a track's or a line's. */
+export function createWork(db: Database, releaseId: string) {
+  function correct(batch: Batch, { corrections }: Tables, id: string, changes: Corrected) {
+    const before = corrections.get(id) ?? { id, releaseId, text: null, startMs: null, skipped: false };
+    batch.put('corrections', { ...before, ...changes });
+  }
+
+  return {
+    /** Pass only what changed, so that the rest does not overrule another device in sync. */
+    edit: (id: string, { note, ...changes }: Corrected & { note?: string }) =>
+      db.write((batch, tables) => {
+        const problem = noteProblem(note ?? '') ?? noteProblem(changes.text ?? '');
+        if (problem) throw new UserError(problem);
+        if (note !== undefined) batch.put('notes', { id, releaseId, text: note });
+        if (Object.keys(changes).length > 0) correct(batch, tables, id, changes);
+      }),
+
+    setLearned: (id: string, learned: boolean) =>
+      db.write((batch) => batch.put('learned', { id, releaseId, learned })),
+
+    accept: (mismatches: readonly Mismatch[]) =>
+      db.write((batch, tables) => {
+        for (const { line, musicMs } of mismatches) correct(batch, tables, line.id, { startMs: musicMs });
+      }),
+  };
+}
