@@ -21,7 +21,7 @@ export function Chips<T>({ label, options, value, onChange }: ChipsProps<T>) {
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 grow items-center justify-center rounded-lg border px-3 active:opacity-60 ${chosen ? 'border-ink bg-ink' : 'border-hairline bg-control'}`}
+            className={`min-h-11 grow items-center justify-center rounded-lg border px-2 active:opacity-60 ${chosen ? 'border-ink bg-ink' : 'border-hairline bg-control'}`}
           >
             <Txt className="font-bold" color={chosen ? 'page' : 'ink'}>
               {option.label}

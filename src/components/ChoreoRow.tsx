@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { WorkedLine } from '../types/release';
 import { elapsedText } from '../utils/time';
@@ -17,21 +17,24 @@ export function PersonalNoteLine({ text }: { text: string }) {
   );
 }
 
+export type LineTense = 'past' | 'now' | 'later';
+
+export const tenseOf = (index: number, current: number): LineTense =>
+  index < current ? 'past' : index === current ? 'now' : 'later';
+
 interface ChoreoRowProps {
   line: WorkedLine;
-  when: 'past' | 'now' | 'later';
-  /** Controls at the right. */
-  children?: ReactNode;
+  when: LineTense;
 }
 
 /** One line of choreography. Its height is the same whenever it is, so a list of them never jumps. */
-export const ChoreoRow = memo(function ChoreoRow({ line, when, children }: ChoreoRowProps) {
+export const ChoreoRow = memo(function ChoreoRow({ line, when }: ChoreoRowProps) {
   const isNow = when === 'now';
   const color = when === 'past' ? 'muted' : 'ink';
   const place = [line.part, line.cue].filter(Boolean).join(' · ');
   return (
     <View
-      className={`min-h-[62px] flex-row items-center gap-3 overflow-hidden rounded-[10px] px-3 py-2.5 ${isNow ? 'bg-raised' : ''}`}
+      className={`min-h-[62px] grow flex-row items-center gap-3 overflow-hidden rounded-[10px] px-3 py-2.5 ${isNow ? 'bg-raised' : ''}`}
     >
       {isNow && <View className="absolute bottom-0 left-0 top-0 w-[3px] bg-accent" />}
       <Txt look="detail" figures color={isNow ? 'accent' : 'muted'} className="min-w-9 font-bold">
@@ -57,7 +60,6 @@ export const ChoreoRow = memo(function ChoreoRow({ line, when, children }: Chore
           </Txt>
         )}
       </View>
-      {children}
     </View>
   );
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { layout } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -12,13 +13,14 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, text, children }: EmptyStateProps) {
+  const hasRoom = useWindowDimensions().height >= layout.tall;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       contentContainerClassName="grow items-center justify-center gap-3 p-4"
     >
-      <Icon name={icon} size={72} color="edge" />
+      {hasRoom && <Icon name={icon} size={72} color="edge" />}
       <Txt look="heading" role="heading" aria-level={2} className="text-center">
         {title}
       </Txt>

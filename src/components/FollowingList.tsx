@@ -1,8 +1,21 @@
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { Button } from './Button';
 
+export interface ListHold {
+  hold(): void;
+}
+
 interface FollowingListProps<Item> {
+  ref?: Ref<ListHold>;
   label: string;
   items: readonly Item[];
   /** -1 before the first item is reached. */
@@ -18,13 +31,14 @@ const SCROLL_KEYS = /^(Arrow(Up|Down)|Page(Up|Down)|Home|End)$/;
 
 /** Keeps the current item in view until the user scrolls, then holds still until they ask to come back. */
 export function FollowingList<Item extends { id: string }>(props: FollowingListProps<Item>) {
-  const { label, items, current, renderItem, header } = props;
+  const { ref, label, items, current, renderItem, header } = props;
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const currentRow = useRef<View>(null);
   const [height, setHeight] = useState(0);
   const [held, setHeld] = useState(false);
   const hold = () => setHeld(true);
+  useImperativeHandle(ref, () => ({ hold }));
 
   const follow = useCallback(
     (animated: boolean) => {

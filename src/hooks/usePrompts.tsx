@@ -19,8 +19,8 @@ function ask(prompt: Prompt): Promise<Choice | null> {
 const prompts = {
   confirm: async (question: Prompt & { action: Choice }) => (await ask(question)) !== null,
 
-  async menu(title: string, menu: (Choice & { run: () => unknown })[]) {
-    const chosen = await ask({ title, menu });
+  async menu(title: string, menu: (Choice & { run: () => unknown })[], message?: string) {
+    const chosen = await ask({ title, message, menu });
     menu.find((choice) => choice === chosen)?.run();
   },
 };

@@ -1,10 +1,101 @@
+import { useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button, IconButton } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
+import { releaseTitle } from '../core/release/identity';
+import { withUserWork } from '../core/release/userWork';
+import { usePrompts } from '../hooks/usePrompts';
+import { useTable } from '../hooks/useServices';
+import { useStudy, useUserWork } from '../hooks/useStudy';
+import { useWideLayout } from '../hooks/useWideLayout';
 import type { ScreenProps } from '../navigation/routes';
+import type { Release } from '../types/release';
+import { Stage } from './study/Stage';
+import { StudyNotes } from './study/StudyNotes';
+import { StudyTools } from './study/StudyTools';
+import { Timeline } from './study/Timeline';
+import { TrackIndex, trackLabel } from './study/TrackIndex';
 
-export function StudyScreen({ navigation }: ScreenProps<'Study'>) {
+/** The header, timeline and tools around the video, in points. */
+const AROUND_VIDEO = 190;
+const INDEX_ROOM = 130;
+
+function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
+  const study = useStudy(release);
+  const prompts = usePrompts();
+  const work = useUserWork();
+  const [hiding, setHiding] = useState(false);
+  const tracks = useMemo(() => release.tracks.map((track) => withUserWork(track, work)), [release, work]);
+  const index = useStore(study.store, (state) => tracks.findIndex(({ id }) => id === state.track.id));
+  const track = tracks[index];
+
+  const { width, height } = useWindowDimensions();
+  const beside = useWideLayout() || width > height;
+  const videoHeight = Math.min(((width - 32) * (beside ? 0.58 : 1) * 9) / 16, height - AROUND_VIDEO);
+
+  const chooseTrack = () =>
+    prompts.menu(
+      releaseTitle(release),
+      tracks.map((each) => ({
+        label: trackLabel(each),
+        icon: each === track ? 'play-circle' : each.skipped ? 'video-off-outline' : 'music-note',
+        run: () => study.goTo(each),
+      })),
+    );
+
   return (
-    <Page title="Study" onBack={navigation.goBack}>
-      {null}
+    <Page
+      title={track.title}
+      label={[releaseTitle(release), `${track.code} ${track.slot}`.trim()].filter(Boolean).join(' · ')}
+      onBack={onBack}
+      fixed
+      wide
+      actions={<IconButton label="Tracks" icon="format-list-numbered" onPress={chooseTrack} />}
+    >
+      <View className={`flex-1 ${beside ? 'flex-row gap-4' : 'gap-2'}`}>
+        <View className={beside ? 'w-[58%]' : ''}>
+          <Stage study={study} height={videoHeight} hasNext={index < tracks.length - 1} />
+          <Timeline study={study} />
+          <StudyTools study={study} release={release} tracks={tracks} hiding={hiding} onHiding={setHiding} />
+          {beside && height - AROUND_VIDEO - videoHeight > INDEX_ROOM && (
+            <TrackIndex tracks={tracks} current={track} onChoose={study.goTo} />
+          )}
+        </View>
+        <View className="flex-1">
+          <StudyNotes study={study} track={track} hiding={hiding} />
+        </View>
+      </View>
+    </Page>
+  );
+}
+
+export function StudyScreen({ navigation, route }: ScreenProps<'Study'>) {
+  const { releaseId } = route.params;
+  const release = useTable('releases').get(releaseId);
+  if (release?.tracks.length) return <Desk release={release} onBack={navigation.goBack} />;
+  return (
+    <Page title={release ? releaseTitle(release) : 'Learn'} onBack={navigation.goBack} fixed>
+      {release ? (
+        <EmptyState
+          icon="file-question-outline"
+          title="No tracks were found"
+          text="Add this release’s music or notes."
+        >
+          <Button
+            label="Add files"
+            kind="filled"
+            onPress={() => navigation.navigate('ReleaseImport', { releaseId })}
+          />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="school-outline"
+          title="This release is gone"
+          text="Import it again to go on learning."
+        />
+      )}
     </Page>
   );
 }
