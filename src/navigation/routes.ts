@@ -1,4 +1,5 @@
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GuideName } from '../core/guides';
 
 export type Routes = {
   Start: undefined;
@@ -17,7 +18,7 @@ export type Routes = {
   Preparation: { releaseId: string };
   Study: { releaseId: string };
   CloudBrowser: { purpose: 'music' | 'release'; releaseId?: string };
-  Guide: { guide: 'import' | 'playlist' | 'learn' };
+  Guide: { guide: GuideName };
   Settings: undefined;
 };
 
