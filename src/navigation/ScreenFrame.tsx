@@ -16,8 +16,8 @@ export function ScreenFrame({ name, children }: { name: keyof Routes; children: 
     <View role="main" className="flex-1 bg-page" style={{ paddingBottom: isStage ? 0 : bottom }}>
       <CrashGuard onCrash={diagnostics.report} onBack={name === 'Start' ? undefined : navigation.goBack}>
         {children}
-        {!isStage && <ClassBar />}
       </CrashGuard>
+      {!isStage && <ClassBar />}
     </View>
   );
 }

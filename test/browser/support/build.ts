@@ -12,6 +12,7 @@ for (const name of wanted) {
       'export',
       '--platform',
       'web',
+      '--source-maps',
       '--output-dir',
       'dist/test',
       PROJECTS[name],

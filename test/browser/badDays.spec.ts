@@ -1,0 +1,77 @@
+import { aPlaylist, aTrack } from '../support/records';
+import { APP_URL } from './support/addresses';
+import { button, expect, goTo, readRecords, seedRecords, test, text } from './support/app';
+import { cueClass, expectToHear, openPlayer, sounding } from './support/class';
+import { field, fromMenu } from './support/playlists';
+
+test('a screen that throws does not stop the music', async ({ page }) => {
+  await cueClass(page, { One: 100 });
+  await seedRecords(page, { playlists: [aPlaylist('Broken', [], { archived: true, entries: null })] });
+  await openPlayer(page, 'Tue Pump');
+  await button(page, 'Play').click();
+  await expectToHear(page, 100);
+  await goTo(page, 'Playlists');
+  await expect(text(page, 'This screen could not be shown')).toBeVisible();
+  const [{ position }] = await sounding(page);
+  await expect.poll(async () => (await sounding(page))[0].position).toBeGreaterThan(position + 1);
+  await button(page, 'Return to class').click();
+  await expect(button(page, 'End class')).toBeEnabled();
+});
+
+test('a database that cannot be opened gives an error, not an empty library', async ({ page }) => {
+  await page.goto('/');
+  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [])], meta: [{ id: 'schema', version: 999 }] });
+  await expect(text(page, 'saved by a newer EightAhead')).toBeVisible();
+  await expect(button(page, 'Import music')).toBeHidden();
+  expect(await readRecords(page, 'playlists')).toHaveLength(1);
+});
+
+test('a save on a full disk says so, and loses neither the saved playlist nor the edit', async ({
+  page,
+  context,
+}) => {
+  const browser = await context.newCDPSession(page);
+  // Set first, since Chromium remembers how much room it found.
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: APP_URL, quotaSize: 700_000 });
+  await page.goto('/');
+  const playlist = aPlaylist('Tue Pump', Array(200).fill(aTrack('Run')));
+  for (const entry of playlist.entries)
+    entry.note = Array.from({ length: 55 }, () => crypto.randomUUID()).join('');
+  await seedRecords(page, { playlists: [playlist] });
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: APP_URL, quotaSize: 1 });
+
+  await goTo(page, 'Playlists');
+  await fromMenu(page, 'Tue Pump', 'Edit');
+  await field(page, 'Name').fill('Wed Pump');
+  await button(page, 'Save').click();
+  await expect(text(page, 'not enough free space')).toBeVisible();
+  expect(await readRecords(page, 'playlists')).toEqual([playlist]);
+
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: APP_URL });
+  await button(page, 'Save').click();
+  await expect(button(page, 'Wed Pump')).toBeVisible();
+});
+
+test('a kill in the middle of a save keeps all of the batch or none', async ({ page }) => {
+  await page.goto('/');
+  const parent = aPlaylist('Tue Pump', [], { id: 'a' });
+  const saved = [parent, aPlaylist('Short', [], { id: 'b', parentId: 'a', formatMinutes: 30 })];
+  await seedRecords(page, { playlists: saved });
+  await goTo(page, 'Playlists');
+  // Holds the transaction open after its first change, so that the reload lands inside it.
+  await page.evaluate(() => {
+    const remove = IDBObjectStore.prototype.delete;
+    IDBObjectStore.prototype.delete = function (key) {
+      const keepBusy = () => (this.count().onsuccess = keepBusy);
+      keepBusy();
+      window.writing = true;
+      return remove.call(this, key);
+    };
+  });
+  await fromMenu(page, 'Tue Pump', 'Delete');
+  await button(page, 'Delete').click();
+  await page.waitForFunction('window.writing');
+  await page.reload();
+  await expect(button(page, 'Tue Pump')).toBeVisible();
+  expect(await readRecords(page, 'playlists')).toEqual(saved);
+});
