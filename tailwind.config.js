@@ -4,5 +4,12 @@ module.exports = {
   content: ['App.tsx', 'src/**/*.tsx', 'dev/*.tsx', 'dev/*/*.tsx'].map((files) => `${__dirname}/${files}`),
   darkMode: 'class',
   presets: [require('nativewind/preset')],
-  theme: { extend: { colors, maxWidth: { column: `${layout.column}px` } } },
+  theme: {
+    extend: {
+      colors,
+      // On phones NativeWind has a width of this name, which `border-hairline` would set on all four sides.
+      borderWidth: { hairline: undefined },
+      maxWidth: { column: `${layout.column}px` },
+    },
+  },
 };

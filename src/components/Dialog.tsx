@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { Txt } from './Txt';
 
 interface OverlayProps {
@@ -12,10 +13,20 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Covers the screen. iOS shows one at a time, so close it before asking a question or opening a picker. */
-export function Overlay({ title, onClose, ...rest }: OverlayProps) {
+// iOS refuses a second modal, and React Native never tries again. So each waits for those before it.
+const useQueue = create<string[]>(() => []);
+
+export function Overlay({ title, onClose, visible = true, ...rest }: OverlayProps) {
+  const id = useId();
+  const isFirst = useQueue((ids) => (ids[0] ?? id) === id);
+  useEffect(() => {
+    if (!visible) return;
+    useQueue.setState((ids) => [...ids, id], true);
+    return () => useQueue.setState((ids) => ids.filter((each) => each !== id), true);
+  }, [id, visible]);
   return (
     <Modal
+      visible={visible && isFirst}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -82,6 +82,13 @@ test('acceptance 8: a swipe left archives a playlist and hides it from search', 
   await expect(button(page, 'Tue Pump')).toBeVisible();
 });
 
+test('a swipe right opens Share', async ({ page }) => {
+  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [aTrack('Run')])] });
+  await goTo(page, 'Playlists');
+  await dragMouse(page, button(page, 'Tue Pump'), 140, 0);
+  await expect(button(page, 'Create link')).toBeVisible();
+});
+
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
