@@ -5,5 +5,5 @@ import { openBrowserArchive } from './archive';
 
 export const createReleasePorts = (files: FileStore): ReleasePorts => ({
   openArchive: (file) => openBrowserArchive(files, file.content as Blob),
-  readPdf: pdfText,
+  readPdf: async (bytes) => pdfText((await import('unpdf/pdfjs')).getDocument, bytes),
 });

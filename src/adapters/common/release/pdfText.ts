@@ -1,4 +1,4 @@
-import type { PDFDocumentProxy } from 'unpdf/pdfjs';
+import type { getDocument, PDFDocumentProxy } from 'unpdf/pdfjs';
 import { LIMITS } from '../../../core/limits';
 import type { PdfPage, PdfText } from '../../../types/documents';
 
@@ -20,9 +20,8 @@ async function readPage(document: PDFDocumentProxy, number: number): Promise<Pdf
 }
 
 /** Needs a browser's engine or Node: pdf.js does not run under Hermes. */
-export async function pdfText(bytes: Uint8Array): Promise<PdfText> {
-  const { getDocument } = await import('unpdf/pdfjs');
-  const loading = getDocument({ data: bytes, useSystemFonts: true, isEvalSupported: false, verbosity: 0 });
+export async function pdfText(openPdf: typeof getDocument, bytes: Uint8Array): Promise<PdfText> {
+  const loading = openPdf({ data: bytes, useSystemFonts: true, isEvalSupported: false, verbosity: 0 });
   try {
     const document = await loading.promise;
     if (document.numPages > LIMITS.notesPages) return { problem: 'too-long' };

@@ -3,6 +3,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent } from 'react';
+import { getDocument } from 'unpdf/pdfjs';
 import { messageOf } from '../../../utils/errors';
 import { pdfText } from '../../common/release/pdfText';
 import type { PdfJob } from './pdfJobs';
@@ -22,7 +23,7 @@ export default function PdfWebView({
         bytes.set(piece, offset);
         offset += piece.length;
       }
-      await finish(await pdfText(bytes));
+      await finish(await pdfText(getDocument, bytes));
     } catch (error) {
       await fail(messageOf(error));
     }

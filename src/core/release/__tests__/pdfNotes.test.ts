@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { getDocument } from 'unpdf/pdfjs';
 import { DEMO_BOOKLET } from '../../../../dev/release/demoNotes';
 import { notesPdf } from '../../../../dev/release/notesPdf';
 import { pdfText } from '../../../adapters/common/release/pdfText';
 import { UserError } from '../../../utils/errors';
 import { readPdfNotes } from '../notes/pdf';
 
-const read = async (pdf) => readPdfNotes(await pdfText(new Uint8Array(await pdf)));
+const read = async (pdf) => readPdfNotes(await pdfText(getDocument, new Uint8Array(await pdf)));
 
 function drawn(draw) {
   const pdf = new PDFDocument({ margin: 0 });
