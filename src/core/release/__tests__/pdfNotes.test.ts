@@ -190,6 +190,17 @@ test('two tracks can share a page of columns', () => {
   ]);
 });
 
+test('headings in spaced capitals', () => {
+  const { tracks } = typeset([
+    [40, { 40: '0 2 . S Q U AT S' }, 20],
+    [60, { 40: 'W E I G H T S E L E C T I O N' }],
+    [72, { 40: 'Heavy bar' }],
+    [100, { 40: '0:00 / V1' }],
+    [112, { 40: '4x8 / A / Squat' }],
+  ]);
+  expect(tracks).toMatchObject([{ code: '2', slot: 'Squats', weight: 'Heavy bar' }]);
+});
+
 test('cycling and interval tables', () => {
   const cycling = linesOf(
     [100, { 40: 'TIME', 80: 'PART', 140: 'COUNTS', 200: 'PACE', 240: 'RES', 290: 'EXERCISE' }],

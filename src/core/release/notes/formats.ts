@@ -4,7 +4,7 @@ import { CLOCK, EIGHTS_ANYWHERE } from './patterns';
 import { rightEdge } from './rows';
 import type { Cell, NotesFormat, Row } from './types';
 
-const HEADING = /^[^\d.]{0,30}\b(\d\d)[ ‑–-]?min(?:ute)?s?\b([^.]{0,200})$/i;
+const HEADING = /^[^\d.]{0,30}\b(\d\d)[ ‑–-]?min(?:ute)?s?(?=\b|format)([^.]{0,200})$/i;
 const ITEM = new RegExp(
   String.raw`^((?:\p{L}+ )?(?:TRACK|[Tt]rack) ?)?(${CODE})(?:[.:)](?!\d) ?| |$)(.*)$`,
   'u',

@@ -3,8 +3,8 @@ import { isTableHead, readSong } from './headings';
 import type { Cell, FlowRow, Row } from './types';
 
 const LABELS = {
-  weight: /^(?:weight selection\b:?|(?:weights?|equipment)(?: ?[:=]|$)) ?/i,
-  focus: /^(?:track focus\b:?|focus(?: ?:|$)) ?/i,
+  weight: /^(?:weight ?selection\b:?|(?:weights?|equipment)(?: ?[:=]|$)) ?/i,
+  focus: /^(?:track ?focus\b:?|focus(?: ?:|$)) ?/i,
 };
 const OTHER_LABEL = /^(?:COACHING|TECHNIQUE|TIPS|NOTES|(?:BLOCK|SET|LAYER) \d)[^a-z]*$/;
 const MOST_ROWS = 8;

@@ -30,15 +30,31 @@ export function rowsOf(cells: readonly Cell[]): Row[] {
   return groups.map((group) => rowOf(group.sort((a, b) => a.x - b.x)));
 }
 
+/** A heading in widely spaced capitals arrives as "S Q U AT S". */
+function closedUp(text: string): string {
+  const pieces = text.trim().split(' ');
+  const isSpaced =
+    pieces.length >= 5 && text.length < 2.5 * pieces.length && /[A-Z]/.test(text) && !/[a-z]/.test(text);
+  return isSpaced ? pieces.join('') : text;
+}
+
+/** In a typewriter face a space is as wide as a letter, which is wider than many a gap between cells. */
+function isTypewriterSpace(left: Cell, right: TextRun): boolean {
+  const gap = right.x - rightEdge(left);
+  return [left, right].every(({ width, text }) => Math.abs(width / text.length - gap) < 0.06 * gap);
+}
+
 /** A PDF breaks its text wherever the typeface changes, or at every word. This joins it up again. */
 export function cellsOf(runs: readonly TextRun[]): Cell[] {
-  const printed = runs.filter((run) => run.text.trim() !== '');
+  const printed = runs
+    .filter((run) => run.text.trim() !== '')
+    .map((run) => ({ ...run, text: closedUp(run.text) }));
   return rowsOf(printed).flatMap((row) => {
     const cells: Cell[] = [];
     for (const run of row.cells) {
       const last = cells.at(-1);
       const gap = last ? (run.x - rightEdge(last)) / Math.max(last.size, run.size) : Infinity;
-      if (!last || gap > CELL_GAP) cells.push({ ...run });
+      if (!last || (gap > CELL_GAP && !isTypewriterSpace(last, run))) cells.push(run);
       // Bold is sometimes faked by printing the same text twice.
       else if (gap > -WORD_GAP || !last.text.endsWith(run.text)) {
         last.text += (gap > WORD_GAP ? ' ' : '') + run.text;
