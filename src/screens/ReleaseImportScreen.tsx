@@ -13,6 +13,7 @@ import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
 import { Working } from './learn/Working';
+import { Accepted } from './releaseImport/Accepted';
 import { DraftReview } from './releaseImport/DraftReview';
 import { Problems } from './releaseImport/Problems';
 import { Sources } from './releaseImport/Sources';
@@ -66,10 +67,11 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
         <Txt color="muted">
           {target
             ? 'Add music, a video or corrected notes. Your own notes and edits are kept.'
-            : 'Hand over a release as you downloaded it: any mix of music, video and notes. You can check what was understood before anything is saved.'}
+            : 'Hand over a release as you downloaded it. You can check what was understood before anything is saved.'}
         </Txt>
         {!!target?.missingItems.length && <Callout text={`Missing: ${target.missingItems.join(', ')}`} />}
         <Sources releaseId={target?.id} />
+        <Accepted />
       </Page>
     );
   }

@@ -1,4 +1,5 @@
 import type { PrintedLine, Release, ReleaseTrack } from '../../types/release';
+import { counted } from '../../utils/text';
 
 type Track = Pick<ReleaseTrack, 'code' | 'title' | 'trackId' | 'cutFrom'> & { lines: readonly PrintedLine[] };
 
@@ -27,5 +28,5 @@ export function missingItemsOf(
 export function missingSummary(items: readonly string[]): string | null {
   if (items.length === 0) return null;
   const whole = items.every((item) => !item.includes(' '));
-  return whole ? `No ${items.join(' or ').toLowerCase()}` : `${items.length} missing`;
+  return whole ? `No ${items.join(' or ').toLowerCase()}` : `${counted(items.length, 'item')} missing`;
 }

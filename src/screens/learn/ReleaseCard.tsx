@@ -49,7 +49,7 @@ export function ReleaseCard({ release, children }: { release: Release; children?
       >
         <Tile {...release} />
         <View className="flex-1 gap-1.5">
-          <Txt look="heading" numberOfLines={2}>
+          <Txt look="heading" numberOfLines={3}>
             {releaseTitle(release)}
           </Txt>
           <Txt look="detail">{detail}</Txt>
