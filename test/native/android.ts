@@ -1,4 +1,4 @@
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
@@ -32,7 +32,7 @@ test('the Android project', async (t) => {
     [{ sourceDir: join(folder, 'app') }, ...projects, ...libraries]
       .map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml'))
       .filter(existsSync)
-      .map(async (path) => (await AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest),
+      .map(async (path) => (await XML.readXMLAsync({ path })).manifest),
   );
   const declared = (tag) => manifests.flatMap((manifest) => manifest.application?.[0][tag] ?? []);
 
