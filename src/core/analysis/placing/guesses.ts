@@ -7,7 +7,9 @@ import { extend, narrowedTo, popularShifts, type Guess, type Shift } from './vot
 const PASSAGE_MS = 30_000;
 const MOST_PASSAGES = 16;
 /** The passages at these shares of the track are looked for everywhere, and the rest only near their finds. */
-const SCOUTS = [0.15, 0.45, 0.75];
+const SCOUTS = [0.2, 0.7, 0.45];
+/** Two scouts that agree this well have found an unedited track, and a third is not needed. */
+const DRIFT_MS = 500;
 const SAME_MS = 40;
 const MOST_RIVALS = 6;
 const RIVAL_SHARE = 0.7;
@@ -21,7 +23,7 @@ export function* guessNear(track: Recording, video: Recording, span: VideoSpan):
   return guesses.reduce((best, guess) => (guess.meetings > best.meetings ? guess : best));
 }
 
-const isSame = (guess: Guess, other: Guess): boolean =>
+const isSame = (guess: Omit<Guess, 'meetings'>, other: Guess): boolean =>
   Math.abs(other.startMs - guess.startMs + (other.rate - guess.rate) * middleOf(guess.passage)) <= SAME_MS;
 
 function* shiftsByPassage(track: Recording, video: Recording): Steps<Map<Stretch, Shift[]>> {
@@ -32,9 +34,10 @@ function* shiftsByPassage(track: Recording, video: Recording): Steps<Map<Stretch
     toMs: (durationMs * (index + 1)) / count,
   }));
   const found = new Map<Stretch, Shift[]>();
-  for (const [index, passage] of passages.entries()) {
-    if (SCOUTS.some((share) => Math.floor(share * count) === index))
-      found.set(passage, yield* popularShifts(track, video, passage));
+  for (const passage of new Set(SCOUTS.flatMap((share) => passages[Math.floor(share * count)] ?? []))) {
+    const [one, other] = [...found.values()].map(([best]) => best?.shift);
+    if (Math.abs(one - other) * TICK_MS < DRIFT_MS) break;
+    found.set(passage, yield* popularShifts(track, video, passage));
   }
 
   const finds = [...found.values()].flat();
@@ -60,7 +63,11 @@ export function* guessPlaces(track: Recording, video: Recording): Steps<Guess[]>
   const guesses: (Guess & { leads: boolean })[] = [];
   for (const [passage, shifts] of yield* shiftsByPassage(track, video)) {
     for (const [rank, { shift }] of shifts.entries()) {
-      guesses.push({ ...(yield* extend(track, video, shift, passage)), leads: rank === 0 });
+      const known = guesses.find((guess) =>
+        isSame({ startMs: (shift + 0.5) * TICK_MS, rate: 1, passage }, guess),
+      );
+      if (known) known.leads ||= rank === 0;
+      else guesses.push({ ...(yield* extend(track, video, shift, passage)), leads: rank === 0 });
     }
   }
   const chosen: Guess[] = [];

@@ -43,8 +43,8 @@ export function* popularShifts(track: Recording, video: Recording, passage: Stre
   for (const [pitch, heard] of video.peaks.entries()) {
     const ticks = track.peaks[pitch];
     for (let at = firstAtOrAfter(ticks, passage.fromMs / TICK_MS); ticks[at] < lead; at++) {
-      const shift = lead - ticks[at];
-      for (let index = 0, count = heard.length; index < count; index++) votes[heard[index] + shift]++;
+      const shifted = votes.subarray(lead - ticks[at]);
+      for (let index = heard.length; index--;) shifted[heard[index]]++;
       if (at % 8 === 0) yield;
     }
   }
