@@ -1,7 +1,7 @@
 import type { PreparationProgress, PreparationStage } from '../../types/preparation';
 import { clamp, sumOf } from '../../utils/numbers';
 
-const SHOW_EVERY_MS = 150;
+const SHOW_EVERY_MS = 250;
 /** Saved steps fly past at the start, and say nothing of the pace. */
 const SETTLING_MS = 1000;
 const ENOUGH_TO_TELL_MS = 1500;
