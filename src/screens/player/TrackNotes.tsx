@@ -1,38 +1,37 @@
 import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
-import { ChoreoRow, PersonalNoteLine } from '../../components/ChoreoRow';
+import { ChoreoRow, PersonalNoteLine, tenseOf } from '../../components/ChoreoRow';
 import { EmptyState } from '../../components/EmptyState';
 import { FollowingList } from '../../components/FollowingList';
 import { Txt } from '../../components/Txt';
 import { featuredTrack, positionAt } from '../../core/class/snapshot';
+import { lineIndexAt } from '../../core/learning/lines';
 import { releaseTitle } from '../../core/release/identity';
 import { findReleaseTrack } from '../../core/release/lookup';
 import { withUserWork } from '../../core/release/userWork';
 import { useTicking } from '../../hooks/useClass';
 import { useTable } from '../../hooks/useServices';
+import { useUserWork } from '../../hooks/useStudy';
 import type { ClassSnapshot } from '../../types/class';
 import { Equipment } from './Equipment';
 
 function useChoreography(trackId: string, playlistId: string) {
   const releases = useTable('releases');
-  const notes = useTable('notes');
-  const learned = useTable('learned');
-  const corrections = useTable('corrections');
+  const work = useUserWork();
   const classId = useTable('playlists').get(playlistId)?.parentId ?? playlistId;
   return useMemo(() => {
     const found = findReleaseTrack(releases, trackId, classId);
-    return found && { release: found.release, ...withUserWork(found.track, { notes, learned, corrections }) };
-  }, [releases, trackId, classId, notes, learned, corrections]);
+    return found && { release: found.release, ...withUserWork(found.track, work) };
+  }, [releases, trackId, classId, work]);
 }
 
 export function TrackNotes({ snapshot }: { snapshot: ClassSnapshot }) {
   const { trackId, equipment, note } = featuredTrack(snapshot);
   const choreography = useChoreography(trackId ?? '', snapshot.playlistId);
   const { lines = [], weight = '', focus = '', userNote = '' } = choreography ?? {};
-  const current = useTicking((now) => {
-    const positionMs = positionAt(snapshot, now);
-    return snapshot.part === 'track' ? lines.findLastIndex((line) => line.startMs <= positionMs) : -1;
-  });
+  const current = useTicking((now) =>
+    snapshot.part === 'track' ? lineIndexAt(lines, positionAt(snapshot, now)) : -1,
+  );
 
   if (!(equipment || note || weight || focus || userNote) && lines.length === 0) {
     return (
@@ -70,9 +69,7 @@ export function TrackNotes({ snapshot }: { snapshot: ClassSnapshot }) {
       header={summary}
       items={lines}
       current={current}
-      renderItem={(line, index) => (
-        <ChoreoRow line={line} when={index < current ? 'past' : index === current ? 'now' : 'later'} />
-      )}
+      renderItem={(line, index) => <ChoreoRow line={line} when={tenseOf(index, current)} />}
     />
   );
 }

@@ -1,13 +1,11 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Slider } from '../../components/Slider';
-import { SEEK_STEP_MS } from '../../core/class/commands';
+import { TransportRow } from '../../components/TransportRow';
 import { isSounding, nextTrack } from '../../core/class/snapshot';
 import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot } from '../../types/class';
-import { clamp } from '../../utils/numbers';
 import type { StudioProps } from './useStudioLayout';
 
 const TARGET = 64;
@@ -29,42 +27,16 @@ export function PlayButton({ snapshot, size }: { snapshot: ClassSnapshot; size: 
 
 export function Transport({ snapshot, size }: StudioProps) {
   const { send } = useServices().liveClass;
-  const [width, setWidth] = useState(Infinity);
-  const inTrack = snapshot.part === 'track';
   return (
-    <View
-      className="flex-row items-center justify-evenly pt-1"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      <IconButton
-        label="Previous"
-        icon="skip-previous"
-        size={TARGET}
-        onPress={() => send({ type: 'previous' })}
-      />
-      <IconButton
-        label="Rewind 15 seconds"
-        icon="rewind-15"
-        size={TARGET}
-        disabled={!inTrack}
-        onPress={() => send({ type: 'seek-by', deltaMs: -SEEK_STEP_MS })}
-      />
-      <PlayButton snapshot={snapshot} size={clamp(width - 4 * TARGET, TARGET, LARGEST_PLAY[size])} />
-      <IconButton
-        label="Forward 15 seconds"
-        icon="fast-forward-15"
-        size={TARGET}
-        disabled={!inTrack}
-        onPress={() => send({ type: 'seek-by', deltaMs: SEEK_STEP_MS })}
-      />
-      <IconButton
-        label="Next"
-        icon="skip-next"
-        size={TARGET}
-        disabled={!nextTrack(snapshot)}
-        onPress={() => send({ type: 'next' })}
-      />
-    </View>
+    <TransportRow
+      playing={isSounding(snapshot)}
+      target={TARGET}
+      largestPlay={LARGEST_PLAY[size]}
+      onPlay={(playing) => send({ type: playing ? 'play' : 'pause' })}
+      onSeekBy={snapshot.part === 'track' ? (deltaMs) => send({ type: 'seek-by', deltaMs }) : undefined}
+      onPrevious={() => send({ type: 'previous' })}
+      onNext={nextTrack(snapshot) ? () => send({ type: 'next' }) : undefined}
+    />
   );
 }
 
