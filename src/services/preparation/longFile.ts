@@ -1,5 +1,6 @@
 import { findMusicOnly } from '../../core/analysis/placing/streams';
-import { SAMPLES_PER_MS, type Sound } from '../../core/analysis/sound';
+import { SAMPLES_PER_MS, type Sound, type Stretch } from '../../core/analysis/sound';
+import { findSilences } from '../../core/analysis/splitting/silences';
 import { LIMITS } from '../../core/limits';
 import { openMedia } from '../../utils/media';
 import type { Job } from './job';
@@ -94,3 +95,8 @@ export async function soundOfStream(
   }
   return sound;
 }
+
+export const silencesOf = (job: Job, file: LongFile, stream: number): Promise<Stretch[]> =>
+  job
+    .savedWith(file.uri)
+    .json(['silences', stream], async () => job.run(findSilences(await soundOfStream(job, file, stream))));

@@ -9,7 +9,7 @@ import type { ReleaseTrack } from '../../types/release';
 import type { Track } from '../../types/track';
 import { readCounter } from './counter';
 import type { Job } from './job';
-import { soundOfStream, type LongFile } from './longFile';
+import { silencesOf, soundOfStream, type LongFile } from './longFile';
 import { withShares } from './progress';
 import { nameOf, soundOfTrack } from './tracks';
 
@@ -88,7 +88,10 @@ export async function placeTracks(
   for (const [gap, report] of withShares(gaps, lengthOf, job.progress.of('counter'))) {
     runs.push(...(await readCounter(job, video, gap, report)));
   }
-  const counted = await job.run(placeUnheard(sought, places, runs, video.durationMs));
+  const silences = runs.length > 0 && streams.length > 0 ? await silencesOf(job, video, streams[0]) : [];
+  const counted = await job.run(
+    placeUnheard(sought, places, { runs, silences, durationMs: video.durationMs }),
+  );
   for (const [index, place] of counted.entries()) {
     const track = audio[index];
     const sharpened =

@@ -2,9 +2,9 @@ import type { PreparationProgress, PreparationStage } from '../../types/preparat
 import { clamp, sumOf } from '../../utils/numbers';
 
 const SHOW_EVERY_MS = 250;
-/** Saved steps fly past at the start, and say nothing of the pace. */
+/** Saved steps fly past at the start, and a decoder is slow to load: they say nothing of the pace. */
 const SETTLING_MS = 1000;
-const ENOUGH_TO_TELL_MS = 1500;
+const ENOUGH_TO_TELL = { ms: 1500, fraction: 0.04 };
 
 export const STARTING: PreparationProgress = {
   stage: 'opening',
@@ -33,7 +33,7 @@ export function withShares<Item>(
 export function createProgress(show: (progress: PreparationProgress) => void, now: () => number) {
   let state = STARTING;
   let shownAt = 0;
-  let paceFrom = { at: now() + SETTLING_MS, fraction: 0 };
+  let paceFrom = { at: 0, fraction: 0 };
   let stages: { stage: PreparationStage; cost: number; done: number }[] = [];
 
   function advance(stage: PreparationStage) {
@@ -46,7 +46,8 @@ export function createProgress(show: (progress: PreparationProgress) => void, no
     if (stage === state.stage && at - shownAt < SHOW_EVERY_MS) return;
 
     const pace = (fraction - paceFrom.fraction) / (at - paceFrom.at);
-    const canTell = at - paceFrom.at >= ENOUGH_TO_TELL_MS && pace > 0;
+    const canTell =
+      at - paceFrom.at >= ENOUGH_TO_TELL.ms && fraction - paceFrom.fraction >= ENOUGH_TO_TELL.fraction;
     shownAt = at;
     show(
       (state = {
@@ -61,6 +62,7 @@ export function createProgress(show: (progress: PreparationProgress) => void, no
   return {
     /** Sets what each stage is expected to cost, in any one unit. */
     plan(costs: Partial<Record<PreparationStage, number>>) {
+      paceFrom.at = now() + SETTLING_MS;
       stages = Object.entries(costs).map(([stage, cost]) => ({
         stage: stage as PreparationStage,
         cost,

@@ -1,7 +1,6 @@
 import { lengthOf } from '../../core/analysis/sound';
 import { readMp4Chapters, type Chapter } from '../../core/analysis/splitting/chapters';
 import { findParts, withNothingLost, type Listed, type Part } from '../../core/analysis/splitting/parts';
-import { findSilences } from '../../core/analysis/splitting/silences';
 import { readOpening } from '../../core/library/container';
 import { newReleaseTrack, NOT_CUT } from '../../core/release/create';
 import { releaseTitle } from '../../core/release/identity';
@@ -10,7 +9,7 @@ import { readMetadata } from '../../utils/media';
 import { readCounter } from './counter';
 import { cutTrack } from './cutting';
 import type { Job } from './job';
-import { soundOfStream, type LongFile } from './longFile';
+import { silencesOf, type LongFile } from './longFile';
 import { placementOf } from './placing';
 import { withShares } from './progress';
 import { nameOf } from './tracks';
@@ -47,9 +46,7 @@ async function chaptersOf(job: Job, uri: string): Promise<Chapter[]> {
 
 async function partsIn(job: Job, file: LongFile, stream: number, listed: Listed[]): Promise<Part[]> {
   const { uri, durationMs, role } = file;
-  const silences = await job
-    .savedWith(uri)
-    .json(['silences', stream], async () => job.run(findSilences(await soundOfStream(job, file, stream))));
+  const silences = await silencesOf(job, file, stream);
   const whole = { fromMs: 0, toMs: durationMs };
   const runs = role === 'video' ? await readCounter(job, file, whole, job.progress.of('counter')) : [];
   const chapters = (await job.attempt(uri, `the chapters of ${file.name}`, () => chaptersOf(job, uri))) ?? [];

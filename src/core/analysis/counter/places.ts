@@ -30,12 +30,12 @@ function sectionsOf(runs: readonly CounterRun[], videoMs: number): (Section & { 
   });
 }
 
-/** Where the counter puts each track, and whether its length bears that out to the second. */
+/** Where the counter puts each track. */
 export function* placeByCounter(
   runs: readonly CounterRun[],
   tracks: readonly Expected[],
   videoMs: number,
-): Steps<((Place & { exact: boolean }) | null)[]> {
+): Steps<(Place | null)[]> {
   const matches = yield* matchSections(sectionsOf(runs, videoMs), tracks);
   const lateness = matches.map((match, index) => {
     if (!match) return NaN;
@@ -60,6 +60,6 @@ export function* placeByCounter(
         videoStartMs,
       };
     });
-    return { rate: 1, spans, exact: match.exact };
+    return { rate: 1, spans };
   });
 }

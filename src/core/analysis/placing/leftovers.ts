@@ -1,13 +1,15 @@
 import { clamp } from '../../../utils/numbers';
 import { placeByCounter } from '../counter/places';
-import type { CounterRun } from '../counter/runs';
-import { SAME_LENGTH_MS } from '../sections';
 import { lengthOf, overlapOf, type Stretch } from '../sound';
+import type { Clues } from '../splitting/parts';
+import { silentShare } from '../splitting/silences';
 import type { Steps } from '../steps';
 import { collide, extentOf, usualStrength, type Sought } from './arrange';
 import type { Place } from './hear';
 
 const CLEAR = 8;
+/** A coach pauses for breath, and music does not. */
+const MUTED_SHARE = 0.1;
 
 /** The stretches of the video that no place accounts for. */
 export function gapsBetween(places: readonly (Place | null)[], videoMs: number): Stretch[] {
@@ -21,14 +23,13 @@ export function gapsBetween(places: readonly (Place | null)[], videoMs: number):
 }
 
 /**
- * Where the counter puts the tracks that were not heard. In a video whose other tracks are heard clearly, such a
- * track is more likely absent than a cover version, so only a length that is its alone will place it.
+ * Where the counter puts the tracks that were not heard. In a video whose other tracks are heard clearly, one would
+ * have been heard too, so it is placed only where the music has been muted.
  */
 export function* placeUnheard(
   tracks: readonly Sought[],
   places: readonly (Place | null)[],
-  runs: readonly CounterRun[],
-  videoMs: number,
+  { runs, silences, durationMs: videoMs }: Omit<Clues, 'chapters'>,
 ): Steps<(Place | null)[]> {
   const extents = places.map((place) => place && extentOf(place));
   const unheard = [...tracks.keys()].filter((index) => !places[index]);
@@ -41,12 +42,11 @@ export function* placeUnheard(
   }));
   const free = runs.filter((run) => !extents.some((extent) => extent && collide(extent, run)));
   const counted = yield* placeByCounter(free, expected, videoMs);
-  return tracks.map(({ durationMs, hearings }, index) => {
-    const place = counted[unheard.indexOf(index)];
-    const isItsAlone =
-      tracks.filter((other) => Math.abs(other.durationMs - durationMs) <= SAME_LENGTH_MS).length === 1;
-    const isDoubtful = hearings !== null && usualStrength(tracks) >= CLEAR && !(place?.exact && isItsAlone);
-    return place && !isDoubtful ? { rate: place.rate, spans: place.spans } : null;
+  const isClear = usualStrength(tracks) >= CLEAR;
+  return tracks.map(({ hearings }, index) => {
+    const place = counted[unheard.indexOf(index)] ?? null;
+    const isOtherMusic = place && hearings && isClear && silentShare(extentOf(place), silences) < MUTED_SHARE;
+    return isOtherMusic ? null : place;
   });
 }
 

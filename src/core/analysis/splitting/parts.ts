@@ -1,13 +1,12 @@
-import { sumOf } from '../../../utils/numbers';
 import { placeByCounter } from '../counter/places';
 import type { CounterRun } from '../counter/runs';
 import { collide, extentOf } from '../placing/arrange';
 import { matchSections, MOST_TALK_MS, type Section } from '../sections';
-import { lengthOf, overlapOf, type Stretch } from '../sound';
+import type { Stretch } from '../sound';
 import type { Steps } from '../steps';
 import type { Chapter } from './chapters';
 import { startsByLength } from './lengths';
-import { sectionsBetween, SHORTEST_TRACK_MS } from './silences';
+import { sectionsBetween, SHORTEST_TRACK_MS, silentShare } from './silences';
 
 /** What shows where the tracks of a long file lie. */
 export interface Clues {
@@ -108,10 +107,9 @@ export function* findParts(clues: Clues, listed: readonly Listed[]): Steps<Part[
     yield* byChapters(clues, listed, MOST_TALK_MS),
   ];
   const meritOf = (parts: Part[]) => parts.filter(({ id }) => id).length * 3 + Math.min(2, parts.length);
-  const silentMs = (part: Part) => sumOf(clues.silences, (silence) => Math.max(0, overlapOf(silence, part)));
   return readings
     .reduce((best, parts) => (meritOf(parts) > meritOf(best) ? parts : best))
-    .filter((part) => silentMs(part) < lengthOf(part) / 2);
+    .filter((part) => silentShare(part, clues.silences) < 0.5);
 }
 
 /** Stretches each part to the next, so that together they hold all of the file. */

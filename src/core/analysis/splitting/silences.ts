@@ -1,6 +1,7 @@
+import { sumOf } from '../../../utils/numbers';
 import { quantile } from '../median';
 import { SAME_LENGTH_MS, type Section } from '../sections';
-import { lengthOf, SAMPLES_PER_MS, type Sound, type Stretch } from '../sound';
+import { lengthOf, overlapOf, SAMPLES_PER_MS, type Sound, type Stretch } from '../sound';
 import type { Steps } from '../steps';
 
 const BLOCK_MS = 25;
@@ -83,3 +84,6 @@ export function sectionsBetween(
   }
   return sections.filter(({ trackMs }) => trackMs > 0);
 }
+
+export const silentShare = (stretch: Stretch, silences: readonly Stretch[]): number =>
+  sumOf(silences, (silence) => Math.max(0, overlapOf(silence, stretch))) / lengthOf(stretch);

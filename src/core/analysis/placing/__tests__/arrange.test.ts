@@ -18,8 +18,9 @@ const run = (direction, from, to, zero) => ({
 });
 const up = (from, to, zero = from) => run(1, from, to, zero);
 const startsOf = (places) => places.map((place) => place && place.spans[0].videoStartMs / 1000);
-const byCounter = (tracks, runs) =>
-  startsOf(runSteps(placeUnheard(tracks, choosePlaces(tracks), runs, VIDEO_MS)));
+const counted = (tracks, runs, silences = []) =>
+  runSteps(placeUnheard(tracks, choosePlaces(tracks), { runs, silences, durationMs: VIDEO_MS }));
+const byCounter = (...clues) => startsOf(counted(...clues));
 
 describe('choosing among hearings', () => {
   it('gives a song and its express edit each their own playing', () => {
@@ -77,9 +78,7 @@ describe('placing by the counter', () => {
   });
 
   it('follows a counter that jumps ahead where the video’s edit is shorter', () => {
-    const [place] = runSteps(
-      placeUnheard(tracks, choosePlaces(tracks), [up(10, 40), up(40, 90, -10)], VIDEO_MS),
-    );
+    const [place] = counted(tracks, [up(10, 40), up(40, 90, -10)]);
     expect(place.spans).toEqual([
       { fromMs: 0, toMs: 30_000, videoStartMs: 10_000 },
       { fromMs: 50_000, toMs: 100_000, videoStartMs: -10_000 },
@@ -109,10 +108,10 @@ describe('placing by the counter', () => {
     ]);
   });
 
-  it('does not give a track the run of another song, in a video whose music is clear', () => {
+  it('does not give a track a run in which another song clearly plays, only one that is muted', () => {
     const others = [track(100, heard(10, 100)), track(130), track(80, heard(300, 80))];
-    expect(byCounter(others, [up(120, 235)])[1]).toBeNull();
-    expect(byCounter(others, [up(120, 250)])[1]).toBe(120);
+    expect(byCounter(others, [up(120, 250)])[1]).toBeNull();
+    expect(byCounter(others, [up(120, 250)], [up(110, 300)])[1]).toBe(120);
   });
 });
 
