@@ -47,8 +47,9 @@ const LETTERED_CODE = new RegExp(String.raw`^([A-Z]\d{1,2}[A-Z]|[A-H]\d{1,2}|\d{
 
 /** True for what a disc ripper calls a track that it does not know. */
 export const isPlaceholderTitle = (title: string): boolean =>
-  /^((audio ?)?track|titel|piste|pista|unknown|untitled)?[ _-]?(\d{1,2})?$/i.test(title) &&
-  !/^\d+$/.test(title);
+  /^((audio ?)?track|titel|piste|pista|unknown|untitled)?[ _-]?(\d{1,2})?$|^Track [A-Z]?\d\d?[A-Z]?$/i.test(
+    title,
+  ) && !/^\d+$/.test(title);
 
 /** Reads "03A Title" or "02 H2A Title". The tag's title tells a code from a title that begins with a digit. */
 export function readTrackName(stem: string, taggedTitle = ''): TrackName {

@@ -1,3 +1,4 @@
+import { isPlaceholderTitle } from '../../core/release/fileNames';
 import { matchLines } from '../../core/release/lineMatching';
 import { missingItemsOf } from '../../core/release/missing';
 import { changedPlaylists } from '../../core/release/playlists';
@@ -16,6 +17,14 @@ function carryWork(batch: Batch, tables: Tables, [from, to]: [string, string]) {
     const work = tables[collection].get(from);
     if (work) batch.put(collection, { ...work, id: to }, work.updatedAt);
     else batch.remove(collection, to, versionOf(from));
+  }
+}
+
+/** Untagged music that came in before its notes is still called "Track 3" in the library. */
+function nameMusic(batch: Batch, tables: Tables, { trackId, title, artist }: ReleaseTrack) {
+  const song = tables.tracks.get(trackId ?? '');
+  if (song && isPlaceholderTitle(song.title) && !isPlaceholderTitle(title)) {
+    batch.put('tracks', { ...song, title, artist: song.artist || artist });
   }
 }
 
@@ -38,6 +47,7 @@ export function putRelease(
     batch.put('playlists', playlist, playlist.updatedAt);
   }
   for (const track of release.tracks) {
+    nameMusic(batch, tables, track);
     const was = earlier?.get(track.id);
     if (!was) continue;
     carryWork(batch, tables, [was.id, track.id]);

@@ -83,6 +83,20 @@ test('files that come one at a time make the same release as all at once', async
   }
 });
 
+test('a ripped disc gets its titles when the notes come later', async () => {
+  const { addMore, all } = await withRelease({
+    'PUMP 9/Track 01.wav': tone(4),
+    'PUMP 9/Track 02.wav': tone(10),
+  });
+  await addMore({ 'notes.txt': notes(FOUR_ADDS) });
+  expect(all('tracks').map(({ title }) => title)).toEqual(['Alpha', 'Beta']);
+  expect(all('playlists')[0].entries.map(({ equipment }) => equipment)).toEqual([
+    'Light bar',
+    'Light bar',
+    '',
+  ]);
+});
+
 test('the user’s edits to the playlists outlast corrected notes', async () => {
   const { all, put, addMore, db } = await withRelease();
   const [whole, format] = all('playlists');
