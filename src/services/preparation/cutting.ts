@@ -1,9 +1,10 @@
+import type { Input } from 'mediabunny';
 import type { Stretch } from '../../core/analysis/sound';
 import type { TrackTags } from '../../types/library';
 import type { Track } from '../../types/track';
 import { UserError } from '../../utils/errors';
 import { derivedId } from '../../utils/ids';
-import { mediaTarget, openMedia } from '../../utils/media';
+import { mediaTarget } from '../../utils/media';
 import { DiskFullError } from '../../utils/transfer';
 import type { Job } from './job';
 
@@ -11,13 +12,14 @@ const SECONDS_AT_ONCE = 1;
 
 interface Cut extends Stretch {
   uri: string;
+  /** Shared by a file's cuts, since indexing an hour of packets cannot be done in slices. */
+  input: Input;
   stream: number;
 }
 
 /** Copies the packets as they are, with those before the cut that a decoder needs in order to start cleanly. */
-async function writeCut(job: Job, { uri, stream, fromMs, toMs }: Cut, path: string) {
+async function writeCut(job: Job, { input, stream, fromMs, toMs }: Cut, path: string) {
   const media = await import('mediabunny');
-  const input = await openMedia(await job.files.open(uri));
   const writer = await job.files.create(path);
   try {
     const wanted = (await input.getAudioTracks())[stream];
@@ -55,8 +57,6 @@ async function writeCut(job: Job, { uri, stream, fromMs, toMs }: Cut, path: stri
   } catch (error) {
     await writer.abort();
     throw error;
-  } finally {
-    input.dispose();
   }
 }
 
