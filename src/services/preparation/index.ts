@@ -65,5 +65,3 @@ export function createPreparationService(needs: Needs) {
     },
   };
 }
-
-export type PreparationService = ReturnType<typeof createPreparationService>;

@@ -89,7 +89,7 @@ export async function soundOfStream(
     const piece = await job.attempt(uri, `the sound of ${name}`, () =>
       job.savedWith(uri).sound(['sound', stream, fromMs], decode),
     );
-    if (piece) sound.set(piece, fromMs * SAMPLES_PER_MS);
+    if (piece) sound.set(piece.subarray(0, (toMs - fromMs) * SAMPLES_PER_MS), fromMs * SAMPLES_PER_MS);
     report(toMs / durationMs);
     await job.pause();
   }

@@ -44,5 +44,3 @@ export function createPacer(
     },
   };
 }
-
-export type Pacer = ReturnType<typeof createPacer>;

@@ -56,7 +56,7 @@ export async function placeTracks(
   audio: readonly (Track | undefined)[],
 ): Promise<Placement[]> {
   const listen = createListener(job, video);
-  const streams = video.musicOnlyStream === null ? video.streams : [video.musicOnlyStream];
+  const streams = [...new Set([video.musicOnlyStream ?? [], video.streams].flat())];
   const known = tracks.map(({ cutFrom, videoRate, videoSpans }) =>
     cutFrom === 'video' && videoSpans.length > 0 ? { rate: videoRate, spans: videoSpans } : null,
   );
@@ -79,6 +79,7 @@ export async function placeTracks(
       report(1);
     }
     places = choosePlaces(sought).map((place, index) => known[index] ?? place);
+    if (stream === video.musicOnlyStream && places.some(Boolean)) break;
   }
   if (!places.includes(null)) return places.map((place) => placementOf(place));
 

@@ -5,7 +5,7 @@ const SIZE = 2048;
 /** 23 Hz. */
 const LOWEST_BIN = 24;
 
-export interface WaveformMatch {
+interface WaveformMatch {
   /** In standard deviations: about 3 for unrelated sounds, and 45 for the same one. */
   strength: number;
   /** How much later than expected the video has it. */

@@ -15,7 +15,7 @@ const MOST_OWN_SILENCE_MS = 8000;
 
 export function* findSilences(sound: Sound): Steps<Stretch[]> {
   const size = BLOCK_MS * SAMPLES_PER_MS;
-  const levels = new Uint16Array(sound.length / size);
+  const levels = new Uint16Array(Math.floor(sound.length / size));
   const some: number[] = [];
   const stride = Math.ceil(levels.length / 2000);
   for (let block = 0, at = 0; block < levels.length; block++) {
