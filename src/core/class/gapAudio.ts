@@ -6,7 +6,7 @@ export interface GapSound {
   beeps: boolean;
 }
 
-export const GAP_FOLDER = 'breaks';
+const GAP_FOLDER = 'breaks';
 
 /** The player waits in this at a stop, and one is put in front of a break to make it longer. */
 export const SILENCE: GapSound = { durationMs: 15_000, beeps: false };
