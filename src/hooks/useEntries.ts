@@ -1,13 +1,17 @@
 import { useMemo } from 'react';
-import { resolveEntries } from '../core/playlist/resolve';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { resolveEntries, type Music } from '../core/playlist/resolve';
 import type { Playlist, ResolvedEntry } from '../types/playlist';
-import { useTable } from './useServices';
+import { useServices } from './useServices';
+
+export const useMusic = (): Music =>
+  useStore(
+    useServices().db.tables,
+    useShallow(({ playlists, tracks, releases }) => ({ playlists, tracks, releases })),
+  );
 
 export function useEntries({ parentId, entries }: Playlist): ResolvedEntry[] {
-  const playlists = useTable('playlists');
-  const tracks = useTable('tracks');
-  return useMemo(
-    () => resolveEntries({ parentId, entries }, { playlists, tracks }),
-    [parentId, entries, playlists, tracks],
-  );
+  const music = useMusic();
+  return useMemo(() => resolveEntries({ parentId, entries }, music), [parentId, entries, music]);
 }

@@ -1,15 +1,14 @@
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import { findPlaylists, indexPlaylists, type PlaylistMatch } from '../core/playlist/search';
-import { useTable } from './useServices';
+import { useMusic } from './useEntries';
 
 const BURST_MS = 30;
 
 export function usePlaylistSearch(typed: string, archived: boolean): PlaylistMatch[] {
-  const playlists = useTable('playlists');
-  const tracks = useTable('tracks');
+  const music = useMusic();
   // A key press answers at once. Only a burst, such as a held backspace, is merged.
   const [query] = useDebounce(typed, BURST_MS, { leading: true });
-  const index = useMemo(() => indexPlaylists({ playlists, tracks }), [playlists, tracks]);
+  const index = useMemo(() => indexPlaylists(music), [music]);
   return useMemo(() => findPlaylists(index, query, archived), [index, query, archived]);
 }

@@ -1,8 +1,7 @@
 import type { ListedPlaylist } from '../../types/companions';
 import type { Playlist } from '../../types/playlist';
-import type { Tables } from '../../types/records';
 import { naturalOrder } from '../../utils/text';
-import { resolveEntries } from '../playlist/resolve';
+import { resolveEntries, type Music } from '../playlist/resolve';
 import { favouritesOf } from '../playlist/shortlist';
 import { summarise } from '../playlist/summary';
 import { APP_PREFIX } from '../share/links';
@@ -10,8 +9,6 @@ import { APP_PREFIX } from '../share/links';
 const WIDGET_COUNT = 4;
 /** Keeps a message to the watch well under its limit of 64 KB. */
 const WATCH_COUNT = 60;
-
-type Music = Pick<Tables, 'playlists' | 'tracks'>;
 
 export const CLASS_LINK = `${APP_PREFIX}play`;
 export const playLink = (playlistId: string): string => `${CLASS_LINK}/${encodeURIComponent(playlistId)}`;

@@ -1,7 +1,6 @@
 import type { Playlist } from '../../types/playlist';
-import type { Tables } from '../../types/records';
 import { naturalOrder, searchKey, searchWords } from '../../utils/text';
-import { resolveEntries } from './resolve';
+import { resolveEntries, type Music } from './resolve';
 
 interface Indexed {
   playlist: Playlist;
@@ -15,7 +14,7 @@ export interface PlaylistMatch {
   song?: string;
 }
 
-export const indexPlaylists = (tables: Pick<Tables, 'playlists' | 'tracks'>): Indexed[] =>
+export const indexPlaylists = (tables: Music): Indexed[] =>
   [...tables.playlists.values()]
     .sort((a, b) => naturalOrder(a.name, b.name))
     .map((playlist) => ({

@@ -9,7 +9,7 @@ const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 test('a format’s length counts breaks, and leaves out missing tracks', () => {
   const tracks = ['A', 'B', 'C', 'D'].map((title) => aTrack(title, { durationMs: 600_000 }));
-  const tables = { playlists: byId([]), tracks: byId(tracks.slice(0, 3)) };
+  const tables = { playlists: byId([]), releases: byId([]), tracks: byId(tracks.slice(0, 3)) };
   const summaryOf = (fields) => {
     const playlist = aPlaylist('Short', tracks, { formatMinutes: 30, ...fields });
     return summarise(playlist, resolveEntries(playlist, tables));
@@ -25,7 +25,7 @@ test('search matches names and song titles, whatever the accents, and keeps arch
     aPlaylist('Pump 9', []),
     aPlaylist('Old pump', [song], { archived: true }),
   ];
-  const index = indexPlaylists({ playlists: byId(playlists), tracks: byId([song]) });
+  const index = indexPlaylists({ playlists: byId(playlists), tracks: byId([song]), releases: byId([]) });
   const found = (query, archived = false) =>
     findPlaylists(index, query, archived).map((match) => [match.playlist.name, match.song]);
   expect(found(' PUMP ')).toEqual([
@@ -64,4 +64,16 @@ test('recents put taught before edited, without favourites or archived', () => {
     'New',
     'Old',
   ]);
+});
+
+test('a synced entry plays this device’s copy of a release track, and nothing else stands in', () => {
+  const song = (title, id, artist = 'DJ A') => aTrack(title, { id, artist });
+  const here = [song('Squats', 'a'), song('Track 01', 'b', ''), song('Not in a release', 'c')];
+  const playlist = aPlaylist(
+    'Synced',
+    here.map((track) => ({ ...track, id: `other ${track.id}` })),
+  );
+  const releases = byId([{ id: 'release', tracks: [{ trackId: 'a' }, { trackId: 'b' }] }]);
+  const entries = resolveEntries(playlist, { playlists: byId([]), tracks: byId(here), releases });
+  expect(entries.map(({ track }) => track)).toEqual([here[0], null, null]);
 });
