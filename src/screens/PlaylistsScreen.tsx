@@ -95,6 +95,7 @@ export function PlaylistsScreen({ navigation }: ScreenProps<'Playlists'>) {
       ) : (
         <FlashList
           data={matches}
+          drawDistance={80}
           keyExtractor={({ playlist }) => playlist.id}
           renderItem={({ item }) => <MatchRow {...item} />}
           keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -8,6 +8,8 @@ import { entryProblem } from '../../core/playlist/validate';
 import type { ResolvedEntry } from '../../types/playlist';
 import { lengthText } from '../../utils/time';
 import { EntryRow } from './EntryRow';
+
+const FIRST_SCREENFUL = 16;
 
 interface EntryListProps extends GapRules {
   entries: ResolvedEntry[];
@@ -23,9 +25,11 @@ export const EntryList = memo(function EntryList({
   onMove,
   ...rules
 }: EntryListProps) {
+  // Every sortable row must be mounted, so a long list shows its first screenful before the rest.
+  const shownCount = useDeferredValue(Infinity, FIRST_SCREENFUL);
   return (
     <Sortable.Grid
-      data={entries}
+      data={entries.length > shownCount ? entries.slice(0, shownCount) : entries}
       rowGap={8}
       customHandle
       dragActivationDelay={0}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -58,10 +58,13 @@ function Underside({
 /** Acts on release and slides back, so no row stays open for the list to recycle. */
 export function SwipeRow({ leftward, rightward, children }: SwipeRowProps) {
   const shift = useSharedValue(0);
+  // Most rows are never swiped, and a search draws them all again.
+  const [swiped, setSwiped] = useState(false);
   const act = (distance: number) => void (distance < 0 ? leftward : rightward).run();
   const swipe = Gesture.Pan()
     .activeOffsetX([-START_POINTS, START_POINTS])
     .failOffsetY([-SCROLL_POINTS, SCROLL_POINTS])
+    .onStart(() => scheduleOnRN(setSwiped, true))
     .onUpdate(({ translationX }) => shift.set(translationX))
     .onEnd(({ translationX }, released) => {
       if (released && Math.abs(translationX) >= COMMIT_POINTS) scheduleOnRN(act, translationX);
@@ -71,8 +74,8 @@ export function SwipeRow({ leftward, rightward, children }: SwipeRowProps) {
 
   return (
     <View className="overflow-hidden rounded-xl">
-      <Underside action={rightward} side={1} shift={shift} />
-      <Underside action={leftward} side={-1} shift={shift} />
+      {swiped && <Underside action={rightward} side={1} shift={shift} />}
+      {swiped && <Underside action={leftward} side={-1} shift={shift} />}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={shifted}>{children(() => shift.get() === 0)}</Animated.View>
       </GestureDetector>
