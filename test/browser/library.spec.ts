@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import { fixtureBytes, TONE_FILES } from '../support/audioFixtures';
 import { aPlaylist } from '../support/records';
 import { toneFile, toneFiles } from '../support/tones';
 import { APP_URL } from './support/addresses';
 import { button, chooseFiles, expect, goTo, readRecords, seedRecords, test, text } from './support/app';
 import { importMusic, overwriteStoredFile, playerLengthMs, storedFiles } from './support/library';
+import { expectAccessible } from './support/quality';
 
 const file = (name, buffer = fixtureBytes(name)) => ({ name, mimeType: 'audio/mpeg', buffer });
 const rows = (page) => page.getByRole('button', { name: /^Options for / });
@@ -101,8 +101,7 @@ test('bad files are refused by name and reason while the rest comes in', async (
   await expect(report).toContainText('half.m4aThe file is damaged');
   await expect(report).toContainText('protected.m4aThe file is copy-protected');
   await expect(report).toContainText('lossless.m4aThis device cannot play');
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await expectAccessible(page);
   await button(page, 'Dismiss').click();
   await expect(rows(page)).toHaveCount(1);
   await expectOnlyTracksFiles(page);

@@ -1,3 +1,5 @@
+import { DiskFullError } from '../../src/utils/transfer';
+
 /** A record store in memory. Set `failWrites` to make every write fail as a full disk does. */
 export function createMemoryRecords() {
   const collections = new Map();
@@ -6,7 +8,7 @@ export function createMemoryRecords() {
     read: async (collection) =>
       [...(collections.get(collection)?.values() ?? [])].map((json) => JSON.parse(json)),
     async write(changes) {
-      if (store.failWrites) throw new Error('database or disk is full');
+      if (store.failWrites) throw new DiskFullError();
       for (const { collection, id, value } of changes) {
         if (!collections.has(collection)) collections.set(collection, new Map());
         if (value) collections.get(collection).set(id, JSON.stringify(value));

@@ -20,7 +20,7 @@ test('a failed write changes nothing and does not block the next', async () => {
   const records = createMemoryRecords();
   const db = await openDatabase(records, Date.now);
   records.failWrites = true;
-  await expect(db.write((batch) => batch.put('tracks', aTrack('Lost')))).rejects.toThrow('full');
+  await expect(db.write((batch) => batch.put('tracks', aTrack('Lost')))).rejects.toThrow('free space');
   records.failWrites = false;
   await db.write((batch) => batch.put('tracks', aTrack('Kept')));
   expect([...db.tables.getState().tracks.keys()]).toEqual(['track-Kept']);

@@ -11,7 +11,8 @@ export interface CompanionContext extends Pick<
 }
 
 export function onMusicChange({ db }: CompanionContext, listener: () => void) {
-  db.tables.subscribe(({ playlists, tracks }, before) => {
-    if (playlists !== before.playlists || tracks !== before.tracks) listener();
+  db.tables.subscribe(({ playlists, tracks, releases }, before) => {
+    if (playlists !== before.playlists || tracks !== before.tracks || releases !== before.releases)
+      listener();
   });
 }

@@ -35,12 +35,7 @@ export const lend = (source: ByteSource, signal?: AbortSignal): ByteSource => ({
 export function refusalFor(fileName: string, error: unknown): Refusal {
   const refused = { kind: 'refused', fileName } as const;
   if (error instanceof Unfit) return { ...refused, reason: error.reason, message: error.message };
-  // The last two are how IndexedDB and SQLite say it.
-  if (
-    error instanceof DiskFullError ||
-    nameOf(error) === 'QuotaExceededError' ||
-    /disk is full/.test(messageOf(error))
-  ) {
+  if (error instanceof DiskFullError) {
     return { ...refused, reason: 'disk-full', message: new DiskFullError().message };
   }
   const message = isOffline(error)

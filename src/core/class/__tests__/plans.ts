@@ -14,7 +14,11 @@ export function aClass(seconds, { entries: extras = {}, ...fields } = {}, missin
   const playlist = aPlaylist('Tue Pump', tracks, fields);
   playlist.entries = playlist.entries.map((entry) => ({ ...entry, ...extras[entry.title] }));
   const library = tracks.filter(({ title }) => !missing.includes(title)).map((track) => [track.id, track]);
-  const entries = resolveEntries(playlist, { playlists: new Map(), tracks: new Map(library) });
+  const entries = resolveEntries(playlist, {
+    playlists: new Map(),
+    releases: new Map(),
+    tracks: new Map(library),
+  });
   return { playlist, entries, plan: planClass(playlist, entries) };
 }
 

@@ -10,7 +10,11 @@ import { anyBundle, damaged, orRefusal, SEEDED } from './arbitraries';
 const read = (value) => readBundle(JSON.stringify(value));
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 const bundleOf = (playlist, { playlists = [], tracks = [] } = {}) =>
-  toBundle(playlist, resolveEntries(playlist, { playlists: byId(playlists), tracks: byId(tracks) }), 0);
+  toBundle(
+    playlist,
+    resolveEntries(playlist, { playlists: byId(playlists), tracks: byId(tracks), releases: byId([]) }),
+    0,
+  );
 const unmatched = (bundle) =>
   toPlaylist(
     bundle,

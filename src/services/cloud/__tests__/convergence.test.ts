@@ -81,7 +81,7 @@ async function play(steps) {
     };
     const problem = await device
       .exchange()
-      .catch((error) => expect(error.message).toMatch(/reached|is full/));
+      .catch((error) => expect(error.message).toMatch(/reached|free space/));
     device.records.failWrites = false;
     return problem;
   }

@@ -20,7 +20,7 @@ test('a name that is taken gets a suffix, and the other playlist is untouched', 
 test('a full disk fails the accept and stores nothing', async () => {
   const device = await aDevice();
   device.records.failWrites = true;
-  await expect(device.share.accept(minimalBundle, [null])).rejects.toThrow('full');
+  await expect(device.share.accept(minimalBundle, [null])).rejects.toThrow('free space');
   expect(await device.playlists()).toEqual([]);
 });
 
