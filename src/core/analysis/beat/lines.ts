@@ -1,5 +1,6 @@
 import type { ChoreoLine } from '../../../types/release';
-import { clamp } from '../../../utils/numbers';
+import { clamp, sumOf } from '../../../utils/numbers';
+import { runSteps, type Steps } from '../steps';
 import { countsIn } from './counts';
 import type { BeatGrid } from './grid';
 import { createRuler } from './ruler';
@@ -16,14 +17,17 @@ const OUT_OF_ORDER = 1;
 const WRONG_SECOND = 1;
 const MID_BAR = 0.2;
 const WEAK_BEAT = 0.35;
+/** Lines that are counted on from each other all miss a wrong bar line together, so each miss says less. */
+const COUNTED_ON = 0.7;
 
-/** Notes may count at twice or half the tempo found, and may round their times or drop the fraction. */
-const HABITS = [1, 2, 0.5].flatMap((beatsPerCount) => [
-  { beatsPerCount, droppedMs: 0, cost: 0 },
-  { beatsPerCount, droppedMs: 500, cost: 0.3 },
-]);
+/** Notes may count at twice or half the tempo found. */
+const BEATS_PER_COUNT = [1, 2, 0.5];
+/** Notes round their times, or drop the fraction and so print them half a second early on average. */
+const HABITS = [
+  { droppedMs: 0, cost: 0 },
+  { droppedMs: 500, cost: 1 },
+];
 
-type Habit = (typeof HABITS)[number];
 type TimedLine = Pick<ChoreoLine, 'startMs' | 'resyncMs' | 'counts'>;
 
 /** One line on one beat, after the best reading of the lines before it. */
@@ -33,25 +37,29 @@ interface Reading {
   previous?: Reading;
 }
 
-/** Takes lines at their printed times. One that is over a second off keeps its time and gets `resyncMs`. */
-export function moveLinesToBeats<Line extends TimedLine>(lines: Line[], grid: BeatGrid): Line[] {
-  if (grid.beatsMs.length < 2 || lines.length === 0) return lines;
+interface NotedTrack<Line> {
+  lines: Line[];
+  grid: BeatGrid | undefined;
+}
+
+function fitTrack<Line extends TimedLine>({ lines, grid }: NotedTrack<Line>, droppedMs: number) {
+  if (!grid || grid.beatsMs.length < 2 || lines.length === 0) return { lines, cost: 0 };
   const { timeOf, beatsNear, startsBar } = createRuler(grid);
   const weaknessOf = (beat: number) => (startsBar(beat) ? 0 : startsBar(beat + 2) ? MID_BAR : WEAK_BEAT);
   const near = lines.map(({ startMs }) => beatsNear(startMs, FURTHEST_MOVE_MS));
   const counts = lines.map((line) => countsIn(line.counts) ?? 0);
 
-  const misfitOf = (line: Line, beat: number, { droppedMs }: Habit) => {
-    const offMs = timeOf(beat) - line.startMs;
-    if (Math.abs(offMs) > FURTHEST_MOVE_MS) return WRONG_TIME;
-    const halfSeconds = Math.abs(offMs - droppedMs) / 500;
+  const misfitOf = (line: Line, beat: number) => {
+    const offMs = Math.abs(timeOf(beat) - line.startMs - droppedMs);
+    if (offMs > FURTHEST_MOVE_MS) return WRONG_TIME;
+    const halfSeconds = offMs / 500;
     return halfSeconds ** 2 / 4 + clamp(8 * (halfSeconds - 1), 0, WRONG_SECOND);
   };
 
-  /** The best reading under a habit, if it beats the rival (Viterbi). */
-  function read(rival: Reading, habit: Habit): Reading {
-    const lengths = counts.map((count) => count * habit.beatsPerCount);
-    let readings: Reading[] = [{ beat: -Infinity, cost: habit.cost * lines.length }];
+  /** The best reading at one scale of counts, if it beats the rival (Viterbi). */
+  function read(rival: Reading, beatsPerCount: number): Reading {
+    const lengths = counts.map((count) => count * beatsPerCount);
+    let readings: Reading[] = [{ beat: -Infinity, cost: 0 }];
     for (const [index, line] of lines.entries()) {
       const lengthBefore = lengths[index - 1] ?? 0;
       const [leader] = readings;
@@ -69,23 +77,46 @@ export function moveLinesToBeats<Line extends TimedLine>(lines: Line[], grid: Be
       for (const beat of near[index].concat(countedBack ?? []))
         offer(beat, leader, restartCost(beat - leader.beat));
 
+      const barWeight = lengthBefore > 0 ? COUNTED_ON : 1;
       for (const reading of next.values())
-        reading.cost += weaknessOf(reading.beat) + misfitOf(line, reading.beat, habit);
+        reading.cost += barWeight * weaknessOf(reading.beat) + misfitOf(line, reading.beat);
       readings = [...next.values()].sort((a, b) => a.cost - b.cost).slice(0, READINGS_KEPT);
       if (readings[0].cost >= rival.cost) return rival;
     }
     return readings[0];
   }
 
-  const best = HABITS.reduce(read, { beat: 0, cost: Infinity });
+  const best = BEATS_PER_COUNT.reduce(read, { beat: 0, cost: Infinity });
   const beats: number[] = [];
   for (let reading = best; reading.previous; reading = reading.previous) {
     beats.push(reading.beat);
   }
-  return beats.reverse().map((beat, index) => {
+  const moved = beats.reverse().map((beat, index): Line => {
     const line = lines[index];
     const musicMs = Math.max(0, Math.round(timeOf(beat)));
     const isOff = Math.abs(musicMs - line.startMs) > FURTHEST_MOVE_MS;
     return isOff ? { ...line, resyncMs: musicMs } : { ...line, startMs: musicMs, resyncMs: null };
   });
+  return { lines: moved, cost: best.cost };
 }
+
+/**
+ * Takes a release's lines at their printed times. One that is over a second off keeps its time and gets `resyncMs`.
+ * Half a second is about a beat, so in one track a wrong bar line looks like the other habit. All share one.
+ */
+export function* moveNotesToBeats<Line extends TimedLine>(tracks: NotedTrack<Line>[]): Steps<Line[][]> {
+  let best = { lines: tracks.map(({ lines }) => lines), cost: Infinity };
+  for (const habit of HABITS) {
+    const fits = [];
+    for (const track of tracks) {
+      fits.push(fitTrack(track, habit.droppedMs));
+      yield;
+    }
+    const cost = habit.cost + sumOf(fits, (fit) => fit.cost);
+    if (cost < best.cost) best = { lines: fits.map(({ lines }) => lines), cost };
+  }
+  return best.lines;
+}
+
+export const moveLinesToBeats = <Line extends TimedLine>(lines: Line[], grid: BeatGrid): Line[] =>
+  runSteps(moveNotesToBeats([{ lines, grid }]))[0];

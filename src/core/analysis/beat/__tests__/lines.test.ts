@@ -1,6 +1,9 @@
 import fc from 'fast-check';
+import { runSteps } from '../../steps';
 import { countsIn } from '../counts';
-import { moveLinesToBeats } from '../lines';
+import { moveNotesToBeats } from '../lines';
+
+const moveTrack = (lines, grid) => runSteps(moveNotesToBeats([{ lines, grid }]))[0];
 
 /** At 400 ms, 4x8 lasts 12.8 s. */
 function gridOf(periodMs = 400, firstDownbeat = 0) {
@@ -18,7 +21,7 @@ function move(notes, grid = gridOf()) {
     const [seconds, counts = ''] = line.split(' ');
     return { startMs: seconds * 1000, resyncMs: null, counts };
   });
-  return moveLinesToBeats(lines, grid).map(({ startMs, resyncMs }) =>
+  return moveTrack(lines, grid).map(({ startMs, resyncMs }) =>
     resyncMs === null ? startMs : [startMs, resyncMs],
   );
 }
@@ -43,6 +46,18 @@ test.each([0, 1, 2, 3, 4])('line %d, printed 3 s late, is recorded and not moved
   expect(move(seconds.map((time) => `${time} 4x8`).join(', '))).toEqual(
     ON_THE_BEAT.map((ms, index) => (index === late ? [seconds[late] * 1000, ms] : ms)),
   );
+});
+
+describe.each(['round', 'floor'])('in a release whose times are printed by %s', (habit) => {
+  test.each([1, 2, 3])('the times overrule one track’s bar lines, found %d beats late', (late) => {
+    const grids = [gridOf(430), gridOf(469, late), gridOf(545), gridOf(361)];
+    const truth = grids.map(({ beatsMs }) => beatsMs.filter((_, beat) => beat % 24 === 0));
+    const lineAt = (ms) => ({ startMs: Math[habit](ms / 1000) * 1000, resyncMs: null, counts: '3x8' });
+    const tracks = grids.map((grid, index) => ({ grid, lines: truth[index].map(lineAt) }));
+    expect(runSteps(moveNotesToBeats(tracks)).map((lines) => lines.map(({ startMs }) => startMs))).toEqual(
+      truth,
+    );
+  });
 });
 
 test('an intro may outlast its counts', () => {
@@ -76,7 +91,7 @@ test('whatever the notes say, no line moves by more than a second', () => {
   });
   fc.assert(
     fc.property(fc.array(line), (lines) => {
-      moveLinesToBeats(lines, gridOf()).forEach(({ startMs, resyncMs }, index) => {
+      moveTrack(lines, gridOf()).forEach(({ startMs, resyncMs }, index) => {
         expect(Math.abs(startMs - lines[index].startMs)).toBeLessThanOrEqual(resyncMs === null ? 1000 : 0);
         if (resyncMs !== null) expect(Math.abs(resyncMs - startMs)).toBeGreaterThan(1000);
       });
