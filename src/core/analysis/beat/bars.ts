@@ -1,23 +1,26 @@
 import type { Steps } from '../steps';
+import { PITCH_CLASSES } from './chroma';
+import { BAND_COUNT, type Onsets } from './onsets';
 import { meanOf, steadiestPath } from './series';
-import { bassEntry, contrast, measure, surprise, timbresOf } from './timbre';
+import { bassEntry, chordChange, contrast, measure, surprise, timbresOf } from './timbre';
 
 const BEATS_PER_BAR = 4;
-/** Chords and instruments change at bar lines. */
-const CUES = [
-  { cue: contrast(2), weight: 1 },
-  { cue: contrast(4), weight: 1 },
-  { cue: surprise, weight: 0.5 },
-  { cue: bassEntry, weight: 0.1 },
-];
-const ODD_BAR_COST = 25;
+const ODD_BAR_COST = 40;
 
-/** Every fourth beat, counted afresh after a bar of another length. */
-export function* findDownbeats(beats: number[], spectra: Float32Array): Steps<number[]> {
-  const timbres = yield* timbresOf(beats, spectra);
+/** Every fourth beat, where chords and instruments change, counted afresh after a bar of another length. */
+export function* findDownbeats(beats: number[], { spectra, chroma }: Onsets): Steps<number[]> {
+  const timbres = yield* timbresOf(beats, spectra, BAND_COUNT);
+  const chords = yield* timbresOf(beats, chroma, PITCH_CLASSES);
+  const cues = [
+    { values: yield* measure(chords, chordChange(1)), weight: 2 },
+    { values: yield* measure(chords, chordChange(2)), weight: 1 },
+    { values: yield* measure(timbres, contrast(2)), weight: 1 },
+    { values: yield* measure(timbres, contrast(4)), weight: 0.5 },
+    { values: yield* measure(timbres, surprise), weight: 0.5 },
+    { values: yield* measure(timbres, bassEntry), weight: 0.3 },
+  ];
   const accents = new Float32Array(beats.length);
-  for (const { cue, weight } of CUES) {
-    const values = yield* measure(timbres, cue);
+  for (const { values, weight } of cues) {
     const mean = yield* meanOf(values);
     if (mean > 0) values.forEach((value, beat) => (accents[beat] += (weight * value) / mean));
   }

@@ -1,3 +1,4 @@
+import { sumOf } from '../../../utils/numbers';
 import type { Steps } from '../steps';
 import { findDownbeats } from './bars';
 import { sharpenPeriod } from './fold';
@@ -14,6 +15,12 @@ import { findSections } from './tempo';
 const OVERLAP_FRAMES = 8 * FRAME_RATE;
 /** As a share of the usual rise: about 50 dB down. */
 const SILENT = 0.05;
+const SAME_BPM = 0.5;
+
+interface Span {
+  frames: number;
+  beats: number;
+}
 
 export interface BeatGrid {
   /** Of the tempo that lasts longest; null when the sound has no beat. */
@@ -30,15 +37,28 @@ function* silentFrames(rise: Float32Array, direction: 1 | -1, threshold: number)
   return count;
 }
 
+/** A tempo that comes back after another has its spans added up. */
+function* mainBpm(spans: Span[]): Steps<number | null> {
+  const bpmOf = ({ frames, beats }: Span) => (60 * FRAME_RATE * beats) / frames;
+  let longest: Span = { frames: 0, beats: 0 };
+  for (const span of spans) {
+    const alike = spans.filter((other) => Math.abs(bpmOf(other) - bpmOf(span)) < SAME_BPM);
+    const frames = sumOf(alike, (other) => other.frames);
+    if (frames > longest.frames) longest = { frames, beats: sumOf(alike, (other) => other.beats) };
+    yield;
+  }
+  return longest.frames > 0 ? Math.round(bpmOf(longest) * 10) / 10 : null;
+}
+
 export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
-  const { rise, spectra } = onsets;
+  const { rise } = onsets;
   const pulse = yield* pulseOf(onsets);
   const threshold = SILENT * (yield* meanOf(rise));
   const soundFrom = yield* silentFrames(rise, 1, threshold);
   const soundTo = rise.length - (yield* silentFrames(rise, -1, threshold));
 
   let whole: Run = { beats: [], downbeats: [] };
-  let longest = { frames: 0, beats: 0 };
+  const spans: Span[] = [];
   for (const section of yield* atBeatLevel(yield* findSections(pulse))) {
     const clock = {
       from: Math.max(soundFrom, section.from - OVERLAP_FRAMES),
@@ -47,12 +67,12 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
     };
     const runs: number[][] = [];
     for (const beats of yield* trackBeats(pulse.all, clock)) {
-      runs.push(...(yield* leaveOffBeat(beats, pulse, spectra)));
+      runs.push(...(yield* leaveOffBeat(beats, pulse, onsets)));
     }
     for (const beats of runs) {
-      whole = splice(whole, { beats, downbeats: yield* findDownbeats(beats, spectra) }, pulse.all);
-      const frames = beats[beats.length - 1] - beats[0];
-      if (frames > longest.frames) longest = { frames, beats: beats.length - 1 };
+      whole = splice(whole, { beats, downbeats: yield* findDownbeats(beats, onsets) }, pulse.all);
+      if (beats.length > 1)
+        spans.push({ frames: beats[beats.length - 1] - beats[0], beats: beats.length - 1 });
       yield;
     }
   }
@@ -61,9 +81,8 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
     frames
       .filter((frame) => frame > soundFrom - 3 && frame < soundTo)
       .map((frame) => Math.max(0, Math.round((frame * 1000) / FRAME_RATE)));
-  const bpm = (60 * FRAME_RATE * longest.beats) / longest.frames;
   return {
-    bpm: longest.frames > 0 ? Math.round(bpm * 10) / 10 : null,
+    bpm: yield* mainBpm(spans),
     beatsMs: inMs(whole.beats),
     downbeatsMs: inMs(whole.downbeats),
   };

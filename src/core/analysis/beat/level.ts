@@ -6,19 +6,21 @@ import type { Section } from './tempo';
 /** Half of a slower tempo than this is too slow to count a class to. */
 const SLOWEST_HALVED_BPM = 138;
 const BPM_PER_SUBDIVISION = 90;
-const EVEN = 0.9;
+const EVEN = 0.95;
 const SAME_TEMPO = 0.06;
 
 /**
  * Above 0 when the beat is half as fast as the section's period. A true beat has notes between it and the
- * next, and the faster it is, the more of them it takes to believe it. Even strokes are never halved.
+ * next, and the faster it is, the more of them it takes to believe it. Strokes that are all alike, with no
+ * pattern of accents, are never halved.
  */
 function caseForHalving({ period, likeness }: Section): number {
   const unlike = Math.min(likeness(period / 4), likeness(period * 0.375), likeness(period * 0.85));
-  const strengthAt = (beats: number) => (likeness(beats * period) - unlike) / (likeness(2 * period) - unlike);
-  const subdivision = Math.max(strengthAt(1 / 2), strengthAt(1 / 3));
+  const strengthAt = (beats: number) => likeness(beats * period) - unlike;
+  const subdivision = Math.max(strengthAt(1 / 2), strengthAt(1 / 3)) / strengthAt(2);
+  const evenness = strengthAt(1) / Math.max(...[2, 4, 8].map(strengthAt));
   const needed = ((60 * FRAME_RATE) / period - SLOWEST_HALVED_BPM) / BPM_PER_SUBDIVISION;
-  return Math.min(needed - subdivision, EVEN - strengthAt(1)) || 0;
+  return Math.min(needed - subdivision, EVEN - evenness) || 0;
 }
 
 /** Sections of nearly one tempo, as a drifting band makes, are decided together. */

@@ -1,37 +1,45 @@
 import { clamp } from '../../../utils/numbers';
 import type { Steps } from '../steps';
+import { PITCH_CLASSES } from './chroma';
+import { BAND_COUNT, type Onsets } from './onsets';
 import type { Pulse } from './pulse';
 import { meanOf, peakAt, steadiestPath, stretchesOf } from './series';
-import { measure, timbresOf, upperEntry } from './timbre';
+import { bassEntry, chordChange, measure, surprise, timbresOf, upperEntry } from './timbre';
 
 const BEATS_PER_VOTE = 8;
 /** In votes: more than a 16-bar intro of nothing but off-beats could cast, fewer than a second song. */
 const CHANGE_COST = 10;
 
-function* cuesAt(frames: number[], pulse: Pulse, spectra: Float32Array): Steps<Float32Array[]> {
-  const entries = yield* measure(yield* timbresOf(frames, spectra), upperEntry);
-  const cues = [entries.map((entry) => entry * entry)];
-  for (const onsets of [pulse.all, pulse.middle]) {
-    cues.push(Float32Array.from(frames, (frame) => peakAt(onsets, frame)));
-    yield;
-  }
-  return cues;
+/** At every half beat. Squaring favours the few large changes over the many that a loop repeats. */
+function* cuesAt(frames: number[], pulse: Pulse, { spectra, chroma }: Onsets) {
+  const timbres = yield* timbresOf(frames, spectra, BAND_COUNT);
+  const chords = yield* timbresOf(frames, chroma, PITCH_CLASSES);
+  const strokes = (onsets: Float32Array) => Float32Array.from(frames, (frame) => peakAt(onsets, frame));
+  const squared = (values: Float32Array) => values.map((value) => value * value);
+  return [
+    { values: strokes(pulse.all), weight: 1 },
+    { values: strokes(pulse.middle), weight: 0.5 },
+    { values: squared(yield* measure(timbres, upperEntry(2))), weight: 1 },
+    { values: squared(yield* measure(timbres, bassEntry)), weight: 0.25 },
+    { values: squared(yield* measure(timbres, surprise)), weight: 0.75 },
+    { values: squared(yield* measure(chords, chordChange(2))), weight: 0.75 },
+  ];
 }
 
-/** The beats, or the points halfway between them wherever that is where drums and notes begin. */
-export function* leaveOffBeat(beats: number[], pulse: Pulse, spectra: Float32Array): Steps<number[][]> {
+/** The beats, or the points halfway between them wherever that is where drums, notes and chords begin. */
+export function* leaveOffBeat(beats: number[], pulse: Pulse, onsets: Onsets): Steps<number[][]> {
   if (beats.length < 3) return [beats];
   const halfway = beats.slice(1).map((frame, index) => (beats[index] + frame) / 2);
-  const on = yield* cuesAt(beats, pulse, spectra);
-  const off = yield* cuesAt(halfway, pulse, spectra);
+  const both = halfway.flatMap((frame, index) => [beats[index], frame]);
 
   const votes = new Float32Array(Math.ceil(halfway.length / BEATS_PER_VOTE));
-  for (let cue = 0; cue < on.length; cue++) {
-    const usual = (((yield* meanOf(on[cue])) + (yield* meanOf(off[cue]))) / 2) * BEATS_PER_VOTE;
+  for (const { values, weight } of yield* cuesAt(both, pulse, onsets)) {
+    const usual = (yield* meanOf(values)) * BEATS_PER_VOTE;
     if (usual === 0) continue;
-    off[cue].forEach(
-      (value, beat) => (votes[Math.floor(beat / BEATS_PER_VOTE)] += (value - on[cue][beat]) / usual),
-    );
+    for (let beat = 0; beat < halfway.length; beat++) {
+      const lead = values[2 * beat + 1] - values[2 * beat];
+      votes[Math.floor(beat / BEATS_PER_VOTE)] += (weight * lead) / usual;
+    }
   }
   const evidence = Array.from(votes, (vote) => Float32Array.of(0, clamp(vote, -1, 1)));
   const isOff = yield* steadiestPath(evidence, () => CHANGE_COST);

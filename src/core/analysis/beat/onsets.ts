@@ -1,6 +1,7 @@
 import { SAMPLE_RATE } from '../../../types/media';
 import { createPowerSpectrum } from '../fft';
 import type { Steps } from '../steps';
+import { CHROMA_WINDOW, createChromaMeter, PITCH_CLASSES } from './chroma';
 
 const WINDOW = 256;
 const HOP = 128;
@@ -26,6 +27,8 @@ export interface Onsets {
   middleRise: Float32Array;
   /** The mean loudness of each band, over every few frames. */
   spectra: Float32Array;
+  /** The loudness of each of the twelve notes, as often. */
+  chroma: Float32Array;
 }
 
 function withRoom(values: Float32Array, length: number): Float32Array {
@@ -38,17 +41,20 @@ function withRoom(values: Float32Array, length: number): Float32Array {
 /** Spectral flux of a stream. Loudness is a root of power, so a file's level only scales the result. */
 export function createOnsetReader() {
   const powerAt = createPowerSpectrum(WINDOW);
+  const chromaAt = createChromaMeter();
   const loudness = new Float32Array(BAND_COUNT);
   let rise: Float32Array = new Float32Array(0);
   let middleRise: Float32Array = new Float32Array(0);
   let spectra: Float32Array = new Float32Array(0);
-  let unread = new Float32Array(WINDOW / 2);
+  let chroma: Float32Array = new Float32Array(0);
+  // A frame's window is the end of the chroma's longer one.
+  let unread = new Float32Array(CHROMA_WINDOW - WINDOW / 2);
   let frame = 0;
-  const spectraLength = (frames: number) => Math.ceil(frames / FRAMES_PER_SPECTRUM) * BAND_COUNT;
+  const rowsIn = (frames: number) => Math.ceil(frames / FRAMES_PER_SPECTRUM);
 
   function addFrame(power: Float32Array) {
     const { sqrt } = Math;
-    const row = spectraLength(frame + 1) - BAND_COUNT;
+    const row = (rowsIn(frame + 1) - 1) * BAND_COUNT;
     let total = 0;
     let middle = 0;
     for (let band = 0, bin = 1; band < BAND_COUNT; band++) {
@@ -77,10 +83,13 @@ export function createOnsetReader() {
       const mostFrames = frame + Math.ceil(samples.length / HOP);
       rise = withRoom(rise, mostFrames);
       middleRise = withRoom(middleRise, mostFrames);
-      spectra = withRoom(spectra, spectraLength(mostFrames));
+      spectra = withRoom(spectra, rowsIn(mostFrames) * BAND_COUNT);
+      chroma = withRoom(chroma, rowsIn(mostFrames) * PITCH_CLASSES);
       let start = 0;
-      for (; start + WINDOW <= samples.length; start += HOP) {
-        addFrame(powerAt(samples, start));
+      for (; start + CHROMA_WINDOW <= samples.length; start += HOP) {
+        addFrame(powerAt(samples, start + CHROMA_WINDOW - WINDOW));
+        const row = (frame - CHROMA_WINDOW / HOP) / FRAMES_PER_SPECTRUM;
+        if (row >= 0 && Number.isInteger(row)) chroma.set(chromaAt(samples, start), row * PITCH_CLASSES);
         if (frame % FRAMES_PER_STEP === 0) yield;
       }
       unread = samples.slice(start);
@@ -88,7 +97,8 @@ export function createOnsetReader() {
     finish: (): Onsets => ({
       rise: rise.subarray(0, frame),
       middleRise: middleRise.subarray(0, frame),
-      spectra: spectra.subarray(0, spectraLength(frame)),
+      spectra: spectra.subarray(0, rowsIn(frame) * BAND_COUNT),
+      chroma: chroma.subarray(0, rowsIn(frame) * PITCH_CLASSES),
     }),
   };
 }

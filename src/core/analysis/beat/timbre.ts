@@ -10,18 +10,18 @@ export type Cue = (timbres: Float32Array[], beat: number) => number;
 /** How many beats a cue may look either way. */
 const REACH = 4;
 
-/** The mean spectrum from each beat to the next. */
-export function* timbresOf(beats: number[], spectra: Float32Array): Steps<Float32Array[]> {
+/** The mean spectrum, or chroma, from each beat to the next. */
+export function* timbresOf(beats: number[], spectra: Float32Array, bands: number): Steps<Float32Array[]> {
   const timbres: Float32Array[] = [];
-  const rowAt = (frame: number) => Math.max(0, Math.floor(frame / FRAMES_PER_SPECTRUM)) * BAND_COUNT;
+  const rowAt = (frame: number) => Math.max(0, Math.floor(frame / FRAMES_PER_SPECTRUM)) * bands;
   for (let beat = 1; beat < beats.length; beat++) {
     const start = rowAt(beats[beat - 1]);
     const end = rowAt(beats[beat]);
-    const rows = Math.max(1, (end - start) / BAND_COUNT);
-    const timbre = new Float32Array(BAND_COUNT);
-    for (let band = 0; band < BAND_COUNT; band++) {
+    const rows = Math.max(1, (end - start) / bands);
+    const timbre = new Float32Array(bands);
+    for (let band = 0; band < bands; band++) {
       let sum = 0;
-      for (let at = start + band; at < end; at += BAND_COUNT) sum += spectra[at];
+      for (let at = start + band; at < end; at += bands) sum += spectra[at];
       timbre[band] = sum / rows;
     }
     if (timbres.push(timbre) % BEATS_PER_STEP === 0) yield;
@@ -48,25 +48,40 @@ function gainOver(before: Float32Array, after: Float32Array, fromBand: number, t
   return Math.sqrt(squares);
 }
 
-export const bassEntry: Cue = (timbres, beat) => gainOver(timbres[beat - 1], timbres[beat], 0, BASS_BANDS);
+function distanceOf(before: Float32Array, after: Float32Array): number {
+  let squares = 0;
+  for (let band = 0, bands = before.length; band < bands; band++)
+    squares += (after[band] - before[band]) ** 2;
+  return Math.sqrt(squares);
+}
 
-export const upperEntry: Cue = (timbres, beat) =>
-  gainOver(timbres[beat - 1], timbres[beat], BASS_BANDS, BAND_COUNT);
+function add(first: Float32Array, second: Float32Array): Float32Array {
+  const sum = first.slice();
+  for (let band = 0, bands = sum.length; band < bands; band++) sum[band] += second[band];
+  return sum;
+}
+
+function shapeOf(timbre: Float32Array): Float32Array {
+  const size = Math.hypot(...timbre) || 1;
+  return timbre.map((level) => level / size);
+}
+
+export const bassEntry: Cue = (timbres, beat) => gainOver(timbres[beat - 1], timbres[beat], 0, BASS_BANDS);
 
 /** What this beat holds that none of the last four did. */
 export const surprise: Cue = (timbres, beat) =>
   Math.min(...timbres.slice(beat - REACH, beat).map((past) => gainOver(past, timbres[beat], 0, BAND_COUNT)));
 
-/** How far the next `span` beats differ from the last. */
-export const contrast =
+/** A cue that compares the sum of the last `span` beats with that of the next. */
+const comparing =
+  (compare: (before: Float32Array, after: Float32Array) => number) =>
   (span: number): Cue =>
-  (timbres, beat) => {
-    let squares = 0;
-    for (let band = 0; band < BAND_COUNT; band++) {
-      let change = 0;
-      for (let step = 0; step < span; step++)
-        change += timbres[beat + step][band] - timbres[beat - 1 - step][band];
-      squares += change * change;
-    }
-    return Math.sqrt(squares);
-  };
+  (timbres, beat) =>
+    compare(timbres.slice(beat - span, beat).reduce(add), timbres.slice(beat, beat + span).reduce(add));
+
+export const upperEntry = comparing((before, after) => gainOver(before, after, BASS_BANDS, BAND_COUNT));
+
+export const contrast = comparing(distanceOf);
+
+/** For chroma. It is deaf to a change of loudness alone. */
+export const chordChange = comparing((before, after) => distanceOf(shapeOf(before), shapeOf(after)));

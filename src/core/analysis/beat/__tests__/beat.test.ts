@@ -31,6 +31,9 @@ test.each([
   ['dembow', 104],
   ['breakbeat', 172],
   ['ska', 150],
+  ['ballad', 80],
+  ['polka', 132],
+  ['pickUp', 124],
 ])('finds the tempo, beats and bars of %s at %d BPM', (style, bpm) => {
   expect(expectToFollow(play({ bpm, bars: 12, style: STYLES[style] })).bpm).toBeCloseTo(bpm, 0);
 });
@@ -43,6 +46,11 @@ test.each([
 ])('follows a change from %d to %d BPM, and names the longer', (first, second) => {
   const music = join(play({ bpm: first, bars: 16 }), play({ bpm: second, bars: 28, style: STYLES.rock }));
   expect(expectToFollow(music, 2).bpm).toBeCloseTo(second, 0);
+});
+
+test('names a tempo that comes back, when its stretches together are the longest', () => {
+  const verse = play({ bpm: 120, bars: 12 });
+  expect(find(join(verse, play({ bpm: 150, bars: 20 }), verse).samples).bpm).toBeCloseTo(120, 0);
 });
 
 test.each([0.125, 0.25, 0.3125])(
