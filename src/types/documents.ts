@@ -13,7 +13,7 @@ export interface TextRun {
   y: number;
   width: number;
   size: number;
-  /** Equal for runs in the same typeface and weight. */
+  /** Equal for runs in the same typeface and weight, and empty where the PDF does not tell. */
   font: string;
 }
 

@@ -5,7 +5,7 @@ import type { PdfPage, PdfText } from '../../../types/documents';
 async function readPage(document: PDFDocumentProxy, number: number): Promise<PdfPage> {
   const page = await document.getPage(number);
   const viewport = page.getViewport({ scale: 1 });
-  const { items } = await page.getTextContent();
+  const { items, styles } = await page.getTextContent();
   page.cleanup();
   const runs = items.flatMap((item) => {
     if (!('str' in item) || item.str.trim() === '') return [];
@@ -14,7 +14,9 @@ async function readPage(document: PDFDocumentProxy, number: number): Promise<Pdf
     const [nextX, nextY] = viewport.convertToViewportPoint(left + alongX, baseline + alongY) as number[];
     // Watermarks and labels that run up the margin are not part of any line.
     const isLevel = Math.abs(nextY - y) < 0.05 * (nextX - x);
-    return isLevel ? { text: item.str, x, y, width: item.width, size: item.height, font: item.fontName } : [];
+    // One typeface may be spread over many Type 3 fonts, which are those with no ascent.
+    const font = Number.isNaN(styles[item.fontName].ascent) ? '' : item.fontName;
+    return isLevel ? { text: item.str, x, y, width: item.width, size: item.height, font } : [];
   });
   return { width: viewport.width, runs };
 }

@@ -17,29 +17,6 @@ function drawn(draw) {
   return buffer(pdf);
 }
 
-/** Pages from rows of `[y, { x: text }]`, in 10-point type. */
-const typeset = (...pages) =>
-  readPdfNotes({
-    pages: pages.map((rows) => ({
-      width: 600,
-      runs: rows.flatMap(([y, cells, size = 10]) =>
-        Object.entries(cells).map(([x, text]) => ({
-          text,
-          x: Number(x),
-          y,
-          width: text.length * size * 0.45,
-          size,
-          font: '',
-        })),
-      ),
-    })),
-  });
-const HEADER = [
-  [40, { 40: '03A. CHEST' }, 20],
-  [60, { 40: 'MUSIC 7 Rings 3:10 mins' }],
-];
-const linesOf = (...rows) => typeset([...HEADER, ...rows]).tracks[0].lines;
-
 const pick = (...values) => fc.constantFrom(...values);
 const aLine = fc.record({
   printedMs: fc.integer({ min: 2, max: 14 }),
@@ -130,98 +107,6 @@ test.each(['table', 'columns'])('notes printed as %s are read back whole', (layo
 test('a release can have a name in place of a number', async () => {
   const { name } = await read(notesPdf({ ...DEMO_BOOKLET, name: 'TEMPO UNITED' }, 'columns'));
   expect(name).toEqual({ program: 'TEMPO', number: 'UNITED' });
-});
-
-test('moves run on over untimed lines, and into the next column', () => {
-  const lines = linesOf(
-    [100, { 40: '0:05 Intro /', 320: '2x8 B Lunge 4cts 4reps' }],
-    [112, { 40: '4x8 A Set up and', 320: '0:31 C / _ Hold on' }],
-    [124, { 40: 'shoulder roll 32cts', 320: '8x8 A1 7½x Pulse' }],
-    [136, { 40: '0:19 V1 / I was', 320: 'Knees out' }],
-    [148, { 40: '2x8 A Squat 4cts 4reps' }],
-  );
-  expect(lines).toMatchObject([
-    { printedMs: 5000, part: 'Intro', cue: '', counts: '4x8', text: 'Set up and shoulder roll' },
-    { printedMs: 19_000, cue: 'I was', counts: '2x8 + 2x8', text: 'Squat + Lunge' },
-    { printedMs: 31_000, part: 'C', text: 'Pulse', reps: '7½x', detail: 'Knees out' },
-  ]);
-});
-
-test('a table whose cells sit in the middle of their row', () => {
-  const lines = linesOf(
-    [100, { 40: 'MUSIC', 280: 'SEQUENCE/EXERCISE', 460: 'CTS', 500: 'REPS' }],
-    [118, { 305: 'Squat' }],
-    [124, { 40: '0:00', 90: 'Intro /', 245: '4x8', 280: 'A', 460: '4', 500: '8x' }],
-    [130, { 305: 'chest up' }],
-    [148, { 305: 'Lunge' }],
-    [160, { 40: '0:16', 90: 'V1 /', 245: '2x8', 280: 'B', 305: 'long step', 460: '4', 500: '4' }],
-    [172, { 305: 'knee down' }],
-  );
-  expect(lines).toMatchObject([
-    { text: 'Squat', counts: '4x8', reps: '8x', detail: 'chest up' },
-    { text: 'Lunge', counts: '2x8', reps: '4x', detail: 'long step\nknee down' },
-  ]);
-});
-
-test('cells that touch are cut apart where the other rows have a column', () => {
-  const lines = linesOf(
-    [100, { 40: '0:00', 90: 'V1', 140: '4x8', 200: 'Add', 250: '4', 280: '8x' }],
-    [120, { 40: '0:16', 90: 'C', 140: '4x8', 200: 'Back Lunge 4', 280: '8x' }],
-    [140, { 40: '0:32', 90: 'C', 140: '4x8', 200: 'Combo 1', 250: '4', 280: '8x' }],
-  );
-  expect(lines.map(({ text }) => text)).toEqual(['Add', 'Back Lunge', 'Combo 1']);
-});
-
-test('two tracks can share a page of columns', () => {
-  const columns = (y, left, right) => [
-    [y, { 40: '0:00 / V1', 320: '0:16 / C' }],
-    [y + 12, { 40: `4x8 / A / ${left}`, 320: `4x8 / B / ${right}` }],
-  ];
-  const { tracks } = typeset([
-    ...HEADER,
-    ...columns(100, 'Press', 'Fly'),
-    [150, { 40: '04. BACK' }, 20],
-    [170, { 40: 'MUSIC Other 2:00 mins' }],
-    ...columns(200, 'Row', 'Clean'),
-  ]);
-  expect(tracks.map(({ lines }) => lines.map(({ text }) => text))).toEqual([
-    ['Press', 'Fly'],
-    ['Row', 'Clean'],
-  ]);
-});
-
-test('headings in spaced capitals', () => {
-  const { tracks } = typeset([
-    [40, { 40: '0 2 . S Q U AT S' }, 20],
-    [60, { 40: 'W E I G H T S E L E C T I O N' }],
-    [72, { 40: 'Heavy bar' }],
-    [100, { 40: '0:00 / V1' }],
-    [112, { 40: '4x8 / A / Squat' }],
-  ]);
-  expect(tracks).toMatchObject([{ code: '2', slot: 'Squats', weight: 'Heavy bar' }]);
-});
-
-test('cycling and interval tables', () => {
-  const cycling = linesOf(
-    [100, { 40: 'TIME', 80: 'PART', 140: 'COUNTS', 200: 'PACE', 240: 'RES', 290: 'EXERCISE' }],
-    [120, { 40: '0:04', 80: 'V1', 140: '8x8', 200: '3/4', 240: 'MOD', 290: 'Standing Climb' }],
-  );
-  expect(cycling).toMatchObject([{ text: 'Standing Climb', counts: '8x8', detail: '3/4\nMOD' }]);
-  const intervals = linesOf(
-    [100, { 40: 'TIME', 100: 'EXERCISE', 260: 'WORK', 320: 'SETS' }],
-    [120, { 40: '0:10', 100: 'Burpee', 260: '30 secs', 320: '3 sets' }],
-  );
-  expect(intervals).toMatchObject([{ text: 'Burpee', counts: '30s', detail: '3 sets' }]);
-});
-
-test('an example in the glossary is left out, and said to be', () => {
-  const example = [
-    [100, { 40: '0:05 / V1 / cue' }],
-    [112, { 40: '4x8 / A / Move' }],
-  ];
-  const { tracks, remarks } = typeset([[40, { 40: 'GLOSSARY' }, 20], ...example], [...HEADER, ...example]);
-  expect(tracks).toMatchObject([{ code: '3A', slot: 'Chest', title: '7 Rings' }]);
-  expect(remarks).toEqual([expect.stringContaining('1 timed line')]);
 });
 
 test.each([

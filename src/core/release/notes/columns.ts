@@ -1,8 +1,9 @@
 import { bestOf, groupsOf } from '../collections';
 import { readHeading, readSong } from './headings';
-import { clockMs, LEADING_CLOCK, LEADING_COUNTS } from './patterns';
+import { clockMs, LEADING_CLOCK, LEADING_COUNTS, SENTENCE } from './patterns';
 import { rightEdge, rowsOf } from './rows';
 import type { Cell, FlowRow, Row } from './types';
+import { carriesOn } from './wrapping';
 
 /** As a share of the page's width. */
 const NARROWEST_COLUMN = 0.2;
@@ -11,9 +12,12 @@ const NARROWEST_COLUMN = 0.2;
 const PARAGRAPH_GAP = 2.6;
 const RAGGED_COLUMN_END = 14;
 
+const leftMargin = (rows: readonly Row[]) =>
+  rows.reduce((left, row) => Math.min(left, row.cells[0].x), Infinity);
+
 /** Where each column after the first begins, given cells that are known to begin a line. */
 export function guttersAt(starts: readonly Cell[], rows: readonly Row[], pageWidth: number): number[] {
-  let columnStart = rows.reduce((left, row) => Math.min(left, row.cells[0].x), Infinity);
+  let columnStart = leftMargin(rows);
   return [...starts]
     .sort((a, b) => a.x - b.x)
     .flatMap((cell) => {
@@ -58,13 +62,32 @@ function bandsOf(rows: readonly Row[], gutter: number): Row[][] {
   return bands;
 }
 
-/** How many rows at the top hold the heading and the song, which may be set across the gutter. */
-function headerLength(rows: readonly Row[]): number {
-  const song = rows.findIndex((row, index) => readSong(row, rows[index + 1]));
-  const length = song < 0 || readSong(rows[song]) ? song + 1 : song + 2;
-  const hasMoves = ({ cells }: Row) =>
-    cells.some(({ text }) => LEADING_COUNTS.test(text) || /^\d+:\d\d (?!min)/i.test(text));
-  return rows.slice(0, length).some(hasMoves) ? 0 : length;
+/** How many rows at the top hold the heading and a song that is set beside it, past the gutter. */
+function headerLength(rows: readonly Row[], gutter: number): number {
+  const length = rows.findIndex((row) => readSong(row)) + 1;
+  const cells = rows.slice(0, length).flatMap((row) => row.cells);
+  const hasMoves = cells.some(({ text }) => LEADING_COUNTS.test(text) || /^\d+:\d\d (?!min)/i.test(text));
+  return hasMoves || inColumns(cells, [gutter])[0].some((row) => readSong(row)) ? 0 : length;
+}
+
+/** A move with its reps first has nothing to mark its end, so only its width shows that it wraps. */
+function withMovesUnwrapped(column: readonly FlowRow[], columnWidth: number): FlowRow[] {
+  const lastCell = ({ cells }: Row) => cells[cells.length - 1];
+  const rows: FlowRow[] = [];
+  column.forEach((row, index) => {
+    const move = rows.at(-1);
+    const [first] = row.cells;
+    const wraps =
+      move &&
+      LEADING_COUNTS.test(move.text) &&
+      !/[\d½] ?(x|cts?|reps?)$/i.test(move.text) &&
+      ![LEADING_COUNTS, LEADING_CLOCK, SENTENCE].some((start) => start.test(row.text)) &&
+      !row.apart &&
+      carriesOn(first, lastCell(column[index - 1]), first.x + columnWidth);
+    if (wraps) rows[rows.length - 1] = { ...move, text: `${move.text} ${row.text}` };
+    else rows.push(row);
+  });
+  return rows;
 }
 
 function flowRow(row: Row, above: Row | undefined, page: number): FlowRow {
@@ -79,15 +102,18 @@ export const asFlow = (rows: readonly Row[], page: number): FlowRow[] =>
 
 /** Reads a page of running text column by column. */
 export function readColumns(rows: readonly Row[], pageWidth: number, page: number): FlowRow[] {
-  const header = rows.slice(0, headerLength(rows));
-  const body = rows.slice(header.length);
-  const cellsIn = (band: Row[]) => band.flatMap((row) => row.cells);
-  const timed = guttersAt(
-    cellsIn(body).filter((cell) => LEADING_CLOCK.test(cell.text)),
-    rows,
-    pageWidth,
+  const cellsIn = (band: readonly Row[]) => band.flatMap((row) => row.cells);
+  const lengths = rows
+    .filter((row) => readSong(row))
+    .map((row) => row.cells.find(({ text }) => /:\d\d/.test(text)));
+  const times = cellsIn(rows).filter((cell) => LEADING_CLOCK.test(cell.text) && !lengths.includes(cell));
+  const timed = guttersAt(times, rows, pageWidth);
+  const gutters = timed.length > 0 ? timed : guttersAt(untimedColumnStart(rows, pageWidth), rows, pageWidth);
+  const [gutter = Infinity] = gutters;
+  const header = rows.slice(0, headerLength(rows, gutter));
+  const columns = bandsOf(rows.slice(header.length), gutter).flatMap((band) =>
+    inColumns(cellsIn(band), gutters),
   );
-  const gutters = timed.length > 0 ? timed : guttersAt(untimedColumnStart(body, pageWidth), rows, pageWidth);
-  const columns = bandsOf(body, gutters[0] ?? Infinity).flatMap((band) => inColumns(cellsIn(band), gutters));
-  return [header, ...columns].flatMap((column) => asFlow(column, page));
+  const columnWidth = pageWidth / Math.max(2, gutters.length + 1) - leftMargin(rows);
+  return [header, ...columns].flatMap((column) => withMovesUnwrapped(asFlow(column, page), columnWidth));
 }

@@ -92,7 +92,7 @@ function readMoves(actions: Action[]): { moves: Action[]; details: string[] } {
   return { moves, details: details.filter(Boolean) };
 }
 
-export function readEntry(printedMs: number, { music, actions }: Entry): PrintedLine {
+export function readEntry(printedMs: number, { music, actions, asides = [] }: Entry): PrintedLine {
   const { part, cues } = readMusic(music);
   const { moves, details } = readMoves(actions.map(readAction));
   const joined = (field: 'words' | 'counts' | 'reps') =>
@@ -109,7 +109,7 @@ export function readEntry(printedMs: number, { music, actions }: Entry): Printed
     cue: cues.join(' '),
     counts: joined('counts'),
     reps: joined('reps'),
-    detail: details.join('\n').slice(0, LIMITS.noteLength),
+    detail: [...details, ...asides].join('\n').slice(0, LIMITS.noteLength),
   };
 }
 

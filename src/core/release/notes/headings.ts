@@ -12,7 +12,7 @@ const SONG_WITH_LENGTH = new RegExp(
 );
 const SONG_ALONE = /^(?:music|song):\s?(.+)$/i;
 const COLUMN_NAMES =
-  /\b(block|time|music|part|lyrics?|counts?|seq|sequence|exercise|move|cts|reps|coaching)\b/gi;
+  /\b(block|time|music|part|lyrics?|counts?|seq|sequence|exercise|move|cts|reps|sets|work|rest|pace|coaching)\b/gi;
 
 export type Song = Pick<NotesTrack, 'title' | 'durationMs'>;
 
@@ -54,15 +54,9 @@ export function isTableHead({ text }: Row): boolean {
   return names.length >= 2 && !/\d/.test(text) && names.length * 2 >= text.split(/[\s/]+/).length;
 }
 
-/** Reads "MUSIC Title 3:12 mins", which may wrap on to the next row. */
-export function readSong(row: Row, next?: Row): Song | null {
+/** Reads "MUSIC Title 3:12 mins". */
+export function readSong(row: Row): Song | null {
   if (!/music|song/i.test(row.text) || isTableHead(row)) return null;
-  const wraps =
-    next && /(^|\t)MUSIC\b/.test(row.text) && !/^MUSIC\b/.test(next.text) && /\bmins?\b/i.test(next.text);
-  const [, title, length] =
-    SONG_WITH_LENGTH.exec(row.text) ??
-    (wraps ? SONG_WITH_LENGTH.exec(`${row.text}${/\S-$/.test(row.text) ? '' : ' '}${next.text}`) : null) ??
-    SONG_ALONE.exec(row.text) ??
-    [];
+  const [, title, length] = SONG_WITH_LENGTH.exec(row.text) ?? SONG_ALONE.exec(row.text) ?? [];
   return title ? { title: title.replace(/\t/g, ' '), durationMs: length ? clockMs(length) : null } : null;
 }

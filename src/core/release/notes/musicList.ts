@@ -2,7 +2,8 @@ import { CODE, sameCode, tidyCode } from '../codes';
 import { compactKey } from '../identity';
 import { guttersAt, inColumns } from './columns';
 import { CLOCK, clockMs } from './patterns';
-import type { NotesTrack, Row } from './types';
+import { rowsOf } from './rows';
+import type { Cell, NotesTrack, Row } from './types';
 
 const NUMBERED = new RegExp(String.raw`^(${CODE})[.:]?(?: |$)`);
 const WITH_LENGTH = new RegExp(String.raw`^(.*?) ?\((${CLOCK})\) ?(.*)$`);
@@ -10,8 +11,18 @@ const CREDIT = /^(courtesy|written|produced|published|licen[sc]ed|under licen[sc
 
 type ListedSong = Pick<NotesTrack, 'code' | 'title' | 'artist' | 'durationMs'>;
 
+/** A number in large type stands lower than the title beside it. */
+function withNumbersRaised(rows: readonly Row[]): Row[] {
+  const cells = rows.flatMap((row) => row.cells);
+  const raised = (number: Cell) => {
+    const { y, size } = cells.find((cell) => cell.x > number.x && cell.y > number.y - number.size) ?? number;
+    return y < number.y ? { ...number, y, size } : number;
+  };
+  return rowsOf(cells.map((cell) => (cell.text.replace(NUMBERED, '') === '' ? raised(cell) : cell)));
+}
+
 function songsInColumn(rows: readonly Row[]): ListedSong[] {
-  const lines = rows.map((row) => row.text.replace(/\t/g, ' '));
+  const lines = withNumbersRaised(rows).map((row) => row.text.replace(/\t/g, ' '));
   return lines.flatMap((line, index) => {
     const [, before, length, after] = WITH_LENGTH.exec(line) ?? [];
     if (!length) return [];

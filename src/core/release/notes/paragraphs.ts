@@ -1,5 +1,6 @@
 import { LIMITS } from '../../limits';
 import { isTableHead, readSong } from './headings';
+import { rightEdge } from './rows';
 import type { Cell, FlowRow, Row } from './types';
 
 const LABELS = {
@@ -21,7 +22,10 @@ function linesUnder(label: RegExp, rows: readonly FlowRow[]): string[] {
   );
   const labelCell = rows[start]?.cells.find((cell) => label.test(cell.text));
   if (!labelCell) return [];
-  const neighbour = rows[start].cells.find((cell) => cell.x > labelCell.x && isLabel(cell));
+  const neighbour = rows
+    .slice(Math.max(0, start - MOST_ROWS), start + MOST_ROWS)
+    .flatMap((row) => row.cells)
+    .find((cell) => cell.x >= rightEdge(labelCell) && isLabel(cell));
   const within = (row: Row) =>
     row.cells.filter(({ x, size }) => x > labelCell.x - size && x < (neighbour?.x ?? Infinity) - size);
   const textOf = (cells: Cell[]) => cells.map((cell) => cell.text).join(' ');

@@ -7,11 +7,12 @@ import { readColumns } from './columns';
 import { isFormatsPage, readFormats } from './formats';
 import { nameInNotes, withoutMargins } from './margins';
 import { readMusicList, withListedSongs } from './musicList';
-import { cellsOf, rowsOf } from './rows';
+import { cellsOf } from './rows';
 import { readTable } from './table';
 import { findTable } from './tableShape';
 import { readTracks } from './tracks';
 import type { Notes, NotesTrack } from './types';
+import { unwrappedRows } from './wrapping';
 
 const PROBLEMS = {
   locked: 'It is locked with a password. Save a copy without one and add that.',
@@ -36,7 +37,7 @@ export function readPdfNotes(pdf: PdfText): Notes {
 
   const pages = bodies.map((cells, page) => {
     const { width } = pdf.pages[page];
-    const rows = rowsOf(cells);
+    const rows = unwrappedRows(cells);
     if (isFormatsPage(rows)) return { rows, width, flow: [] };
     const table = findTable(rows);
     return { rows, width, flow: table ? readTable(table, page) : readColumns(rows, width, page) };

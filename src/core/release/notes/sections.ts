@@ -51,7 +51,7 @@ export function splitIntoSections(rows: readonly FlowRow[]): Section[] {
     const restarts = end < rows.length && startsAgain(times, order);
     const found = starts.length;
     for (let index = from; index < end; index++) {
-      if (!readSong(rows[index], rows[index + 1])) continue;
+      if (!readSong(rows[index])) continue;
       const after = rows.slice(index + 1, Math.min(end, index + 2)).filter((row) => readHeading(row).marked);
       const heading = headingAmong(rows.slice(from, index + 1), rows[index]) ?? after[0];
       if (heading || restarts) begin(heading, from, index);

@@ -1,8 +1,8 @@
 import { groupsOf, mostCommon } from '../collections';
 import { cutAtColumn, cutAtMatch, spans } from './cutting';
 import { isTableHead, readSong } from './headings';
-import { CLOCK, EIGHTS_ANYWHERE, LEADING_CLOCK, LEADING_COUNTS } from './patterns';
-import { rowOf } from './rows';
+import { CLOCK, clockMs, EIGHTS_ANYWHERE, LEADING_CLOCK, LEADING_COUNTS } from './patterns';
+import { rightEdge, rowOf } from './rows';
 import type { Cell, Row } from './types';
 
 const CLOCK_AFTER_BLOCK = new RegExp(String.raw`(?<=^[\p{L}\d ]{1,10} )${CLOCK}`, 'u');
@@ -11,14 +11,14 @@ export interface Table {
   rows: Row[];
   /** The rows that have a time, by index. */
   times: { index: number; cell: Cell }[];
-  /** Where the columns about the song end, and those about the move begin. */
-  actionX: number;
-  /** Where the heading of the exercise column begins, if there is one. */
+  /** Where the column of counts begins; infinite if there is none. */
+  countsX: number;
+  /** The middle of the exercise column's heading, if there is one. */
   exerciseX: number | null;
 }
 
-const isTime = (cell: Cell) => LEADING_CLOCK.test(cell.text);
-const isCounts = (cell: Cell) => LEADING_COUNTS.test(cell.text);
+export const isTime = (cell: Cell): boolean => LEADING_CLOCK.test(cell.text);
+export const isCounts = (cell: Cell): boolean => LEADING_COUNTS.test(cell.text);
 const inLine = (a: Cell, b: Cell) => Math.abs(a.x - b.x) < 4 * a.size;
 
 function cutByContent(row: Row): Row {
@@ -37,7 +37,7 @@ function withCellsParted(pageRows: readonly Row[]): Row[] {
     timed.flatMap((row) => row.cells),
     (cell) => `${Math.round(cell.x)}`,
   )
-    .filter((cells) => cells.length > timed.length / 6)
+    .filter((cells) => cells.length > Math.max(1, timed.length / 6))
     .map(([cell]) => cell.x)
     // Centred text starts anywhere, and other rows' words then run straight across its start.
     .filter((x) =>
@@ -46,6 +46,21 @@ function withCellsParted(pageRows: readonly Row[]): Row[] {
   const cutByColumn = (row: Row) =>
     rowOf(columns.reduce((cells, x) => cells.flatMap((cell) => cutAtColumn(cell, x)), row.cells));
   return pageRows.map((row) => cutByContent(isTimed(row) ? cutByColumn(row) : row));
+}
+
+/** A block's name is merged over several rows, so it lands anywhere among their lines. */
+function withoutBlockNames(rows: readonly Row[], times: readonly Cell[]): Row[] {
+  const msOf = ({ text }: Cell) => clockMs(LEADING_CLOCK.exec(text)?.[1] ?? '');
+  const isBlockName = (cell: Cell) => {
+    if (rightEdge(cell) > times[0].x || times.includes(cell)) return false;
+    const [above, below] = [times.findLast(({ y }) => y < cell.y), times.find(({ y }) => y >= cell.y)];
+    const isBeside = [above, below].some((time) => time && Math.abs(time.y - cell.y) < 1.5 * time.size);
+    return isBeside || (above && below && msOf(above) < msOf(below));
+  };
+  return rows.flatMap((row) => {
+    const cells = isTableHead(row) ? row.cells : row.cells.filter((cell) => !isBlockName(cell));
+    return cells.length > 0 ? rowOf(cells) : [];
+  });
 }
 
 /** Tells a table, where counts stand beside their time, from running text, where they stand under it. */
@@ -71,7 +86,13 @@ export function findTable(pageRows: readonly Row[]): Table | null {
   const wide = times.filter(({ index }) => pageRows[index].cells.length >= 3);
   if (stacked.length * 2 > allTimes.length || wide.length * 2 <= allTimes.length) return null;
 
-  const exerciseX = rows.find(isTableHead)?.cells.find((cell) => /exercise|move/i.test(cell.text))?.x ?? null;
-  const countsX = mostCommon(counts, (cell) => `${Math.round(cell.x)}`)?.x;
-  return { rows, times, exerciseX, actionX: Math.min(countsX ?? Infinity, exerciseX ?? Infinity) };
+  const timeCells = times.map(({ cell }) => cell);
+  const body = withoutBlockNames(rows, timeCells);
+  const heading = rows.find(isTableHead)?.cells.find((cell) => /exercise|move/i.test(cell.text));
+  return {
+    rows: body,
+    times: timeCells.map((cell) => ({ cell, index: body.findIndex((row) => row.cells.includes(cell)) })),
+    countsX: mostCommon(counts, (cell) => `${Math.round(cell.x)}`)?.x ?? Infinity,
+    exerciseX: heading ? heading.x + heading.width / 2 : null,
+  };
 }

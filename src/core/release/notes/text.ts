@@ -11,6 +11,7 @@ const TIME = String.raw`((?:\d{1,2}:)?\d{1,2}[:.'’][0-5]\d)(?:[.,](\d{1,3})(?!
 const TIMED = new RegExp(
   String.raw`^(?:[-*•–] ?|\d{1,3}[.)] )?["[(]?${TIME}(?: ?(?:[-–—]|to) ?${TIME})?(?!\d| ?(?:mins?|kg|lbs?)\b)["\])]?(?:\s?[-–—:;,|.](?!\.))?\s?`,
 );
+const WRAPPED_SONG = /^(MUSIC\b.*)\r?\n(?!MUSIC)(.*\bmins?)$/gm;
 const NEARLY_TIMED = /^[[(]?\d{1,3}[:;]\d/;
 
 // Plain text is laid out as a page of one column, so that it is read by the same rules as a PDF.
@@ -25,7 +26,8 @@ function timeOf(text: string): FlowRow['timed'] {
 }
 
 function flowOf(text: string): FlowRow[] {
-  const rows = text.split(/\r\n|[\n\r\f\u2028\u2029]/).flatMap((line, index) => {
+  const lines = text.replace(WRAPPED_SONG, '$1 $2\n').split(/\r\n|[\n\r\f\u2028\u2029]/);
+  const rows = lines.flatMap((line, index) => {
     const fields = line.split('\t').map(plainText).filter(Boolean);
     if (!fields.some((field) => /[^-=_*~ ]/.test(field))) return [];
     return rowOf(

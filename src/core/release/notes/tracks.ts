@@ -33,7 +33,7 @@ function runOnRows(rows: readonly FlowRow[], index: number): string[] {
 
 function readSection({ heading, rows }: Section): NotesTrack {
   const named = heading && readHeading(heading);
-  const [song] = rows.flatMap((row, index) => (row.timed ? [] : (readSong(row, rows[index + 1]) ?? [])));
+  const [song] = rows.flatMap((row) => (row.timed ? [] : (readSong(row) ?? [])));
   const lines = rows.flatMap(({ timed }, index): PrintedLine[] =>
     timed ? [readEntry(timed.ms, timed.entry ?? runOnEntry(timed.rest, runOnRows(rows, index)))] : [],
   );

@@ -8,6 +8,8 @@ export type Cell = TextRun;
 export interface Entry {
   music: string;
   actions: string[];
+  /** What a table has in other columns: coaching, pace, resistance and rest. */
+  asides?: string[];
 }
 
 /** The cells on one baseline. */

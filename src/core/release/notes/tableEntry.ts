@@ -1,0 +1,71 @@
+import { bestOf } from '../collections';
+import { LEADING_CLOCK, LEADING_COUNTS, SENTENCE } from './patterns';
+import { rightEdge, rowsOf } from './rows';
+import { isCounts, isTime, type Table } from './tableShape';
+import type { Cell, Entry } from './types';
+import { carriesOn, joinedText, overlap } from './wrapping';
+
+const isWords = ({ text }: Cell) =>
+  /\p{L}{2}/u.test(text.replace(LEADING_COUNTS, '').replace(/\d ?(cts?|reps?)$/i, ''));
+const isFigure = ({ text }: Cell) => /^[x×]?[\d½¼¾.]+ ?(x|×|cts?|reps?)?$/i.test(text);
+const isLetter = ({ text }: Cell) => /^[A-Z][\d¹²³]?$/.test(text);
+
+/** The lines that stand under one another, from left to right. */
+function columnsOf(cells: readonly Cell[]): Cell[][] {
+  const columns: Cell[][] = [];
+  for (const cell of cells) {
+    const above = columns.filter(([top]) => overlap(top, cell));
+    const nearest = bestOf(above, ([top]) => -Math.abs(top.x - cell.x));
+    if (nearest) nearest.push(cell);
+    else columns.push([cell]);
+  }
+  return columns.sort(([a], [b]) => a.x - b.x);
+}
+
+/** Joins a move that was too long for its column with the lines under it. */
+function unwrapped(column: Cell[], columnEnd: number, counts: Cell[]): Cell[] {
+  const paragraphs: Cell[][] = [];
+  column.forEach((cell, index) => {
+    const starts = index === 0 || counts.slice(1).some((other) => Math.abs(other.y - cell.y) < cell.size / 2);
+    const isCoaching = cell.font === '' && SENTENCE.test(cell.text) && !isCounts(cell);
+    if (starts || isCoaching || !carriesOn(cell, column[index - 1], columnEnd)) paragraphs.push([]);
+    paragraphs[paragraphs.length - 1].push(cell);
+  });
+  return paragraphs.map((lines) => ({ ...lines[0], text: joinedText(lines) }));
+}
+
+function readActions(columns: Cell[][], move: Cell[] | undefined) {
+  if (!move) return { actions: columns.flat(), others: [] };
+  const [before, after] = [columns.slice(0, columns.indexOf(move)), columns.slice(columns.indexOf(move) + 1)];
+  // An interval's work comes before its rest, and may be printed as a time.
+  const counts = [...before, ...after].find(([top]) => isCounts(top) || isTime(top))?.filter(isCounts) ?? [];
+  const letters = before.find(([top]) => isLetter(top))?.filter(isLetter) ?? [];
+  const figures = after.filter(([top]) => isFigure(top)).flatMap((column) => column.filter(isFigure));
+  const used = new Set([...move, ...counts, ...letters, ...figures]);
+  const moves = unwrapped(move, after[0]?.[0].x ?? Infinity, counts);
+  return {
+    actions: [...counts.map((cell) => ({ ...cell, x: 0 })), ...moves, ...figures],
+    others: columns.map((column) => column.filter((cell) => !used.has(cell))),
+  };
+}
+
+/** Sorts the cells of one timed row into what they say of the song and what they say to do. */
+export function tableEntry(cells: readonly Cell[], time: Cell, { countsX, exerciseX }: Table): Entry {
+  const columns = columnsOf(cells.filter((cell) => cell.x >= rightEdge(time)));
+  const fromCounts = ([top]: Cell[]) => rightEdge(top) > countsX + top.size / 2;
+  const worded = columns.filter((column) => column.some(isWords) && !isLetter(column[0]));
+  const move = exerciseX === null ? worded.find(fromCounts) : worded.findLast(([top]) => top.x < exerciseX);
+  const music = columns.filter((column) => !fromCounts(column) && column[0].x < (move?.[0].x ?? Infinity));
+  const { actions, others } = readActions(
+    columns.filter((column) => !music.includes(column)),
+    move,
+  );
+  const coaching = cells.filter(
+    (cell) => cell.y > time.y && overlap(cell, time) && /\p{Ll}/u.test(cell.text),
+  );
+  return {
+    music: [time.text.replace(LEADING_CLOCK, ''), ...music.map(joinedText)].join('\t'),
+    actions: rowsOf(actions).map((row) => row.text),
+    asides: [...others, coaching].map(joinedText).filter(Boolean),
+  };
+}
