@@ -1,5 +1,5 @@
 import { newId } from '../../../utils/ids';
-import { inCodeOrder } from '../codes';
+import { inCodeOrder, sameCode } from '../codes';
 import { stemOf } from '../fileNames';
 import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
 import { doubtAbout, pairUp } from './pairing';
@@ -70,7 +70,12 @@ export function withMusic(draft: ReleaseDraft, found: readonly FoundAudio[]): Re
     return { ...track, audio: pair.partner, doubt };
   });
   for (const audio of singles.filter((single) => !tracks.some((track) => track.audio === single))) {
-    const track = trackOfFile(audio);
+    // With no notes, nothing says which of two such files the full class plays.
+    const hasTwin = singles.some(
+      (other) =>
+        other !== audio && sameCode(other.code, audio.code) && other.file?.folder === audio.file?.folder,
+    );
+    const track = { ...trackOfFile(audio), doubt: hasTwin ? 'Another file has this number' : null };
     const sorted = draft.tracks.length > 0 ? inCodeOrder([...tracks, track]) : [...tracks, track];
     tracks.splice(tracks.indexOf(sorted[sorted.indexOf(track) - 1]) + 1, 0, track);
   }

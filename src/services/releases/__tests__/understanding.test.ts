@@ -237,3 +237,14 @@ test('a text file for each track is matched by its name', async () => {
     '10 Gamma.wav c',
   ]);
 });
+
+test('two files with one number and no notes are put to the user', async () => {
+  const { review } = await releaseDevice();
+  const { drafts } = await review({
+    'X 1/01 A.wav': tone(2),
+    'X 1/02 B.wav': tone(3),
+    'X 1/02 C.wav': tone(4),
+  });
+  const doubt = 'Another file has this number';
+  expect(drafts[0].tracks.map((track) => track.doubt)).toEqual([null, doubt, doubt]);
+});
