@@ -1,3 +1,4 @@
+import type { Tables } from '../../types/records';
 import type { PrintedLine, Release, ReleaseTrack } from '../../types/release';
 import { counted } from '../../utils/text';
 
@@ -22,6 +23,14 @@ export function missingItemsOf(
       ? []
       : lacking('Music', tracks, (track) => !track.trackId || track.cutFrom === 'video')),
   ];
+}
+
+/** Music that was deleted from the library, or whose file has gone, is missing too. */
+export function withMissingItems(release: Release, library: Tables['tracks']): Release {
+  const tracks = release.tracks.map((track) =>
+    library.get(track.trackId ?? '')?.missing === false ? track : { ...track, trackId: null },
+  );
+  return { ...release, missingItems: missingItemsOf({ ...release, tracks }) };
 }
 
 /** Short enough for a badge; null when nothing is missing. */

@@ -72,6 +72,11 @@ export function useReleaseMenu() {
         icon: 'play-circle-outline',
         run: () => navigation.navigate('Player', { playlistId }),
       },
+      releases.lacksPlaylists(release) && {
+        label: 'Restore playlists',
+        icon: 'playlist-plus',
+        run: () => attempt('The playlists were not restored', () => releases.restorePlaylists(release)),
+      },
       {
         label: 'Add files',
         icon: 'file-plus-outline',

@@ -3,13 +3,24 @@ import { playlistsOf, tracksOnlyIn } from '../../core/release/playlists';
 import type { Release } from '../../types/release';
 import { createImporter } from './importer';
 import type { Needs } from './needs';
-import { putRelease } from './records';
+import { absentPlaylists, putAbsentPlaylists, putRelease, refreshedReleases } from './records';
 import { createStorage } from './storage';
 
 export function createReleaseService(needs: Needs) {
-  const { db, library, picker } = needs;
+  const { db, diagnostics, library, picker } = needs;
   const storage = createStorage(needs);
   void storage.sweep();
+
+  const refreshMissingItems = () =>
+    db
+      .write((batch, tables) =>
+        refreshedReleases(tables).forEach((release) => batch.put('releases', release)),
+      )
+      .catch(diagnostics.report);
+  void refreshMissingItems();
+  db.tables.subscribe((tables, before) => {
+    if (tables.tracks !== before.tracks) void refreshMissingItems();
+  });
 
   const update = (releaseId: string, change: (release: Release) => Release): Promise<void> =>
     db.write((batch, tables) => {
@@ -23,6 +34,11 @@ export function createReleaseService(needs: Needs) {
 
     /** Changes a stored release, and brings its playlists and missing items up to date in the same write. */
     update,
+
+    lacksPlaylists: (release: Release): boolean => absentPlaylists(release, db.tables.getState()).length > 0,
+
+    restorePlaylists: (release: Release): Promise<void> =>
+      db.write((batch, tables) => putAbsentPlaylists(batch, tables, release)),
 
     async removeVideo(releaseId: string): Promise<void> {
       await update(releaseId, (release) => ({

@@ -1,8 +1,9 @@
 import { isPlaceholderTitle } from '../../core/release/fileNames';
 import { matchLines } from '../../core/release/lineMatching';
-import { missingItemsOf } from '../../core/release/missing';
+import { withMissingItems } from '../../core/release/missing';
 import { changedPlaylists } from '../../core/release/playlists';
 import type { Batch } from '../../database/batch';
+import type { Playlist } from '../../types/playlist';
 import type { Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
 
@@ -28,6 +29,17 @@ function nameMusic(batch: Batch, tables: Tables, { trackId, title, artist }: Rel
   }
 }
 
+/** The releases whose missing items the library has overtaken, brought up to date. */
+export const refreshedReleases = ({ releases, tracks }: Tables): Release[] =>
+  [...releases.values()].flatMap((release) => {
+    const refreshed = withMissingItems(release, tracks);
+    return refreshed.missingItems.join() === release.missingItems.join() ? [] : refreshed;
+  });
+
+/** Those of a release's playlists that are not there, as an import would make them. */
+export const absentPlaylists = (release: Release, tables: Tables): Playlist[] =>
+  changedPlaylists(undefined, release, () => undefined, tables).filter(({ id }) => !tables.playlists.has(id));
+
 /**
  * Stores a release with all that follows from it. `earlier` gives the stored track that each track
  * carries on from, where corrected notes or a new file have changed its id.
@@ -42,7 +54,7 @@ export function putRelease(
   const earlierOf = ({ id }: ReleaseTrack) =>
     earlier ? earlier.get(id) : before?.tracks.find((track) => track.id === id);
 
-  batch.put('releases', { ...release, missingItems: missingItemsOf(release) });
+  batch.put('releases', withMissingItems(release, tables.tracks));
   for (const playlist of changedPlaylists(before, release, earlierOf, tables)) {
     batch.put('playlists', playlist, playlist.updatedAt);
   }
@@ -53,4 +65,9 @@ export function putRelease(
     carryWork(batch, tables, [was.id, track.id]);
     for (const pair of matchLines(was.lines, track.lines)) carryWork(batch, tables, pair);
   }
+}
+
+export function putAbsentPlaylists(batch: Batch, tables: Tables, release: Release) {
+  for (const playlist of absentPlaylists(release, tables))
+    batch.put('playlists', playlist, playlist.updatedAt);
 }

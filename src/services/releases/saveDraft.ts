@@ -1,13 +1,13 @@
 import { codeParts } from '../../core/release/codes';
 import { finishDraft, titleOf } from '../../core/release/draft/finish';
 import type { DraftAudio, ReleaseDraft, SampledFile } from '../../core/release/draft/types';
-import { releaseFolder, releaseIdOf, releaseTitle } from '../../core/release/identity';
+import { classPlaylistId, releaseFolder, releaseIdOf, releaseTitle } from '../../core/release/identity';
 import type { TrackSource } from '../../types/track';
 import { UserError } from '../../utils/errors';
 import { sumOf } from '../../utils/numbers';
 import { throwIfAborted } from '../../utils/transfer';
 import type { Job, Needs } from './needs';
-import { putRelease } from './records';
+import { putAbsentPlaylists, putRelease } from './records';
 import type { Storage } from './storage';
 
 /** Stores a draft's files, then its records in one write. After a failure or a cancel, all is as before. */
@@ -82,6 +82,7 @@ export async function saveDraft(
           new Date(now()).toISOString(),
         );
         putRelease(batch, tables, { ...release, prepared: release.prepared && allKnown }, earlier);
+        if (!tables.playlists.has(classPlaylistId(id))) putAbsentPlaylists(batch, tables, release);
       });
     });
   } catch (error) {

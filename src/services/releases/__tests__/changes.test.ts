@@ -117,6 +117,36 @@ test('the user’s edits to the playlists outlast corrected notes', async () => 
   ]);
 });
 
+test('importing again brings back a deleted class, and a deleted format can be restored', async () => {
+  const { all, add, db, releases, release } = await withRelease();
+  const [whole, format] = all('playlists');
+  const restored = [whole, format].map((playlist) => ({ ...playlist, updatedAt: expect.any(String) }));
+  await db.write((batch) => [whole, format].forEach(({ id }) => batch.remove('playlists', id)));
+  const [deleted] = all('tombstones');
+  await releases.update(release.id, (stored) => ({ ...stored, prepared: true }));
+  expect(all('playlists')).toEqual([]);
+
+  await add(RELEASE);
+  expect([all('playlists'), releases.lacksPlaylists(release)]).toEqual([restored, false]);
+  expect(all('playlists')[0].updatedAt > deleted.updatedAt).toBe(true);
+
+  await db.write((batch) => batch.remove('playlists', format.id));
+  expect(releases.lacksPlaylists(release)).toBe(true);
+  await releases.restorePlaylists(release);
+  expect(all('playlists')).toEqual(restored);
+});
+
+test('music that is deleted from the library, or loses its file, is missing until it is back', async () => {
+  const { all, put, db, addMore } = await withRelease();
+  const missingItems = () => db.write(() => all('releases')[0].missingItems);
+  const [alpha, beta] = all('tracks');
+  await db.write((batch) => batch.remove('tracks', alpha.id));
+  await put('tracks', { ...beta, missing: true });
+  expect(await missingItems()).toEqual(['Video', 'Music for 1 Alpha', 'Music for 2 Beta']);
+  await addMore(MUSIC);
+  expect(await missingItems()).toEqual(['Video']);
+});
+
 test('a playlist that was edited on another device is left as it is by an import here', async () => {
   const [whole] = (await withRelease()).all('playlists');
   const tablet = await releaseDevice();
