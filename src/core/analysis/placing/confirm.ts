@@ -20,19 +20,31 @@ export const isMatch = ({ strength }: Probe): boolean => strength >= MATCH;
 export const spread = (stretch: Stretch, count: number): number[] =>
   Array.from({ length: count }, (_, index) => stretch.fromMs + (lengthOf(stretch) * (index + 0.5)) / count);
 
+type Line = Alignment & typeof STEADY;
+
+/** There can be two, when a repeat beyond an edit happens to fall close to the line that holds before it. */
+function linesThrough(matches: Probe[], fewest: number): Line[] {
+  if (matches.length < fewest) return [];
+  const { startMs, rate } = fitAlignment(matches);
+  const [steady, wavering] = [STEADY, WAVERING].map(({ reachMs }) =>
+    matches.filter(({ trackMs, videoMs }) => Math.abs(videoMs - startMs - trackMs * rate) < reachMs),
+  );
+  if (wavering.length < fewest) return [];
+  const tolerance = steady.length >= Math.max(4, wavering.length * 0.8) ? STEADY : WAVERING;
+  const others = matches.filter((match) => !(tolerance === STEADY ? steady : wavering).includes(match));
+  return [{ startMs, rate, ...tolerance }, ...linesThrough(others, fewest + 1)];
+}
+
 /** The guesses that the waveform bears out, made exact. Any two drum beats match, but not on one line. */
-export function* confirm(
-  guesses: Guess[],
-  durationMs: number,
-  probe: Prober,
-): Steps<(Alignment & typeof STEADY)[]> {
-  const confirmed = [];
+export function* confirm(guesses: Guess[], durationMs: number, probe: Prober): Steps<Line[]> {
+  const confirmed: Line[] = [];
   for (const guess of guesses) {
     const isPromising =
       guess === guesses[0] || (confirmed.length > 0 && guess.meetings > guesses[0].meetings / 4);
     const matches: Probe[] = [];
     for (const count of isPromising ? [4, 16] : [3]) {
-      if (matches.length >= 8) break;
+      const startsMs = matches.map(({ trackMs, videoMs }) => videoMs - trackMs * guess.rate);
+      if (matches.length >= 8 && Math.max(...startsMs) - Math.min(...startsMs) < STEADY.reachMs) break;
       for (const trackMs of [
         ...spread(guess.passage, count),
         ...spread({ fromMs: 0, toMs: durationMs }, count + 1),
@@ -42,14 +54,12 @@ export function* confirm(
         yield;
       }
     }
-    if (matches.length < 2) continue;
-    const { startMs, rate } = fitAlignment(matches.sort((a, b) => a.trackMs - b.trackMs));
-    const [steady, wavering] = [STEADY, WAVERING].map(
-      ({ reachMs }) =>
-        matches.filter((match) => Math.abs(match.videoMs - startMs - match.trackMs * rate) < reachMs).length,
+    confirmed.push(
+      ...linesThrough(
+        matches.sort((a, b) => a.trackMs - b.trackMs),
+        2,
+      ),
     );
-    if (wavering >= 2)
-      confirmed.push({ startMs, rate, ...(steady >= Math.max(4, wavering * 0.8) ? STEADY : WAVERING) });
   }
   return confirmed;
 }

@@ -12,7 +12,7 @@ import { goesUnheard } from './unheard';
 
 /** A longer pause means that the song is played again, not edited. */
 const LONGEST_PAUSE_MS = 45_000;
-const SAME_SPAN_MS = 150;
+const SAME_SPAN_MS = 35;
 /** Less than this is a snatch under the titles, not the track. */
 const ENOUGH = { share: 0.35, ms: 60_000 };
 

@@ -39,7 +39,12 @@ function* withPeaks(sound: Sound, tickReach: number, binReach: number): Steps<Re
     }
     if (tick % 16 === 0) yield;
   }
-  return { sound, peaks: peaks.map((ticks) => new Int32Array(ticks)) };
+  const packed: Int32Array[] = [];
+  for (const ticks of peaks) {
+    packed.push(new Int32Array(ticks));
+    yield;
+  }
+  return { sound, peaks: packed };
 }
 
 export const videoRecording = (sound: Sound): Steps<Recording> => withPeaks(sound, 2, 1);

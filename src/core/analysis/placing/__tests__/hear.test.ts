@@ -42,6 +42,24 @@ describe('hearing a track in a video', () => {
     expect(hear(second, video)).toMatchObject([{ spans: [span(0, 25, 5000), span(40, 70, -10_000)] }]);
   });
 
+  it('is not drawn off by a repeat that an edit brings close to the true line', () => {
+    const chorus = song(6, 15);
+    const track = joined(
+      excerpt(first, 0, 30),
+      chorus,
+      chorus,
+      chorus,
+      chorus,
+      chorus,
+      chorus,
+      chorus,
+      chorus,
+      song(7, 15),
+    );
+    const [{ spans }] = hear(track, joined(quiet(5), excerpt(track, 0, 30), excerpt(track, 44.96)));
+    expect(spans[0]).toMatchObject({ fromMs: 0, videoStartMs: 5000 });
+  });
+
   it('counts a faint opening and a long silent break as played', () => {
     const faint = song(5, 20).map((sample) => sample / 300);
     const track = joined(faint, second, quiet(48), first);
