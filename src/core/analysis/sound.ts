@@ -1,6 +1,3 @@
-import { SAMPLE_RATE } from '../../types/media';
-import { createDownsampler } from './downsample';
-
 /** Low enough to hold three hours in 43 MB, and still fine enough to align waveforms to a millisecond. */
 export const SAMPLES_PER_MS = 2;
 
@@ -26,14 +23,32 @@ export const overlapOf = (one: Stretch, other: Stretch): number =>
 
 export const durationOf = (sound: Sound): number => sound.length / SAMPLES_PER_MS;
 
-/** Turns a decoder's chunks into pieces of Sound. */
+/**
+ * Turns a decoder's chunks into pieces of Sound, four samples to one. It gives what `createDownsampler` would, in
+ * far fewer operations, which counts over hours with no JIT.
+ */
 export function createSoundMaker() {
-  const downsample = createDownsampler(SAMPLE_RATE, SAMPLES_PER_MS * 1000);
+  let unused = new Float32Array(0);
+  let carried = 0;
   return (chunk: Float32Array): Sound => {
-    const samples = downsample(chunk);
-    const sound = new Int16Array(samples.length);
-    for (let index = 0, count = sound.length; index < count; index++)
-      sound[index] = samples[index] * FULL_SCALE;
+    const samples = new Float32Array(unused.length + chunk.length);
+    samples.set(unused);
+    samples.set(chunk, unused.length);
+    const sound = new Int16Array(samples.length >> 2);
+    let rising = carried;
+    for (
+      let index = 0, at = 0, count = sound.length, gain = FULL_SCALE / 16;
+      index < count;
+      index++, at += 4
+    ) {
+      const second = samples[at + 1];
+      const middle = samples[at + 2] * 2;
+      const fourth = samples[at + 3];
+      sound[index] = (rising + samples[at] * 4 + second * 3 + middle + fourth) * gain;
+      rising = second + middle + fourth * 3;
+    }
+    carried = rising;
+    unused = samples.slice(sound.length * 4);
     return sound;
   };
 }
