@@ -42,7 +42,8 @@ async function writeCut(job: Job, { input, stream, fromMs, toMs }: Cut, path: st
       tracks: 'all',
       video: { discard: true },
       audio: (track) => ({ discard: track !== wanted }),
-      trim: { start: fromMs / 1000, end: toMs / 1000 },
+      // mediabunny's check of an MP3's start this early fails on rounding, and its run-up reaches almost as far back.
+      trim: { start: codec === 'mp3' && fromMs < 1000 ? 0 : fromMs / 1000, end: toMs / 1000 },
       copy: { mode: 'forced', shiftTolerance: Infinity },
       // With no date in it, every device makes the same file, and so the same track.
       tags: { creationTime: null },

@@ -1,5 +1,4 @@
-import type { BeatGrid } from '../../core/analysis/beat';
-import { moveLinesToBeats } from '../../core/analysis/beat/lines';
+import { moveNotesToBeats } from '../../core/analysis/beat/lines';
 import type { ChoreoLine, Release, ReleaseTrack } from '../../types/release';
 import { sumOf } from '../../utils/numbers';
 import type { Job } from './job';
@@ -8,15 +7,14 @@ import { placementOf, placeTracks } from './placing';
 import { isVideoOnly, splitTracks } from './splitting';
 import { findBeats } from './tracks';
 
-function linesOf({ lines, missedMs }: ReleaseTrack, grid: BeatGrid | undefined): ChoreoLine[] {
+function printedLinesOf({ lines, missedMs }: ReleaseTrack) {
   const printed = lines.map((line): ChoreoLine => ({
     ...line,
     startMs: line.printedMs - missedMs,
     resyncMs: null,
   }));
   const missed = printed.filter(({ startMs }) => startMs < 0).map((line) => ({ ...line, startMs: 0 }));
-  const played = printed.filter(({ startMs }) => startMs >= 0);
-  return [...missed, ...(grid ? moveLinesToBeats(played, grid) : played)];
+  return { missed, lines: printed.filter(({ startMs }) => startMs >= 0) };
 }
 
 /** In milliseconds of plain decoding, roughly. */
@@ -54,12 +52,13 @@ async function analyse(job: Job, release: Release): Promise<Release> {
   const decodable = audio.map((track) => (track && grids.has(track.id) ? track : undefined));
   const placements = video && (await placeTracks(job, video, split, decodable));
 
-  const tracks: ReleaseTrack[] = [];
-  for (const [index, track] of split.entries()) {
-    await job.pause();
-    const lines = linesOf(track, grids.get(track.trackId ?? ''));
-    tracks.push({ ...track, ...(placements?.[index] ?? placementOf(null)), lines });
-  }
+  const notes = split.map((track) => ({ ...printedLinesOf(track), grid: grids.get(track.trackId ?? '') }));
+  const moved = await job.run(moveNotesToBeats(notes));
+  const tracks = split.map((track, index) => ({
+    ...track,
+    ...(placements?.[index] ?? placementOf(null)),
+    lines: [...notes[index].missed, ...moved[index]],
+  }));
   return { ...release, tracks, musicOnlyStream: video?.musicOnlyStream ?? null, prepared: true };
 }
 
