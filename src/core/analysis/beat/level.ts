@@ -6,6 +6,7 @@ import type { Section } from './tempo';
 /** Half of a slower tempo than this is too slow to count a class to. */
 const SLOWEST_HALVED_BPM = 138;
 const BPM_PER_SUBDIVISION = 90;
+const AMPLE_SUBDIVISION = 0.5;
 const EVEN = 0.95;
 const SAME_TEMPO = 0.06;
 
@@ -20,7 +21,7 @@ function caseForHalving({ period, likeness }: Section): number {
   const subdivision = Math.max(strengthAt(1 / 2), strengthAt(1 / 3)) / strengthAt(2);
   const evenness = strengthAt(1) / Math.max(...[2, 4, 8].map(strengthAt));
   const needed = ((60 * FRAME_RATE) / period - SLOWEST_HALVED_BPM) / BPM_PER_SUBDIVISION;
-  return Math.min(needed - subdivision, EVEN - evenness) || 0;
+  return Math.min(needed - subdivision, AMPLE_SUBDIVISION - subdivision, EVEN - evenness) || 0;
 }
 
 /** Sections of nearly one tempo, as a drifting band makes, are decided together. */

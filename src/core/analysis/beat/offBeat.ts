@@ -9,6 +9,8 @@ import { bassEntry, chordChange, measure, surprise, timbresOf, upperEntry } from
 const BEATS_PER_VOTE = 8;
 /** In votes: more than a 16-bar intro of nothing but off-beats could cast, fewer than a second song. */
 const CHANGE_COST = 10;
+/** A smaller lead counts as part of a vote, so that a passage which only leans off the beat moves nothing. */
+const CLEAR_VOTE = 2;
 
 /** At every half beat. Squaring favours the few large changes over the many that a loop repeats. */
 function* cuesAt(frames: number[], pulse: Pulse, { spectra, chroma }: Onsets) {
@@ -20,9 +22,9 @@ function* cuesAt(frames: number[], pulse: Pulse, { spectra, chroma }: Onsets) {
     { values: strokes(pulse.all), weight: 1 },
     { values: strokes(pulse.middle), weight: 0.5 },
     { values: squared(yield* measure(timbres, upperEntry(2))), weight: 1 },
-    { values: squared(yield* measure(timbres, bassEntry)), weight: 0.25 },
-    { values: squared(yield* measure(timbres, surprise)), weight: 0.75 },
-    { values: squared(yield* measure(chords, chordChange(2))), weight: 0.75 },
+    { values: squared(yield* measure(timbres, bassEntry)), weight: 0.2 },
+    { values: squared(yield* measure(timbres, surprise)), weight: 0.5 },
+    { values: squared(yield* measure(chords, chordChange(2))), weight: 0.5 },
   ];
 }
 
@@ -41,7 +43,7 @@ export function* leaveOffBeat(beats: number[], pulse: Pulse, onsets: Onsets): St
       votes[Math.floor(beat / BEATS_PER_VOTE)] += (weight * lead) / usual;
     }
   }
-  const evidence = Array.from(votes, (vote) => Float32Array.of(0, clamp(vote, -1, 1)));
+  const evidence = Array.from(votes, (vote) => Float32Array.of(0, clamp(vote / CLEAR_VOTE, -1, 1)));
   const isOff = yield* steadiestPath(evidence, () => CHANGE_COST);
   // Each run reaches a vote into its neighbours, for the splice to choose the exact beat.
   return stretchesOf(isOff).map(({ start, end }) => {

@@ -17,6 +17,9 @@ const JUMP_COST = 14;
 /** A free path always fits a little better. Only this much shows that the tempo truly wanders. */
 const WANDER_GAIN = 1.15;
 
+/** Where a shuffle puts its off-beat. */
+const SWUNG = (PHASES * 2) / 3;
+
 interface Path {
   phases: number[];
   total: number;
@@ -28,7 +31,7 @@ const fitOf = (means: Float32Array) =>
   means.map(
     (onBeat, phase) =>
       0.37 * onBeat +
-      0.33 * means[(phase + PHASES / 2) % PHASES] +
+      0.33 * Math.max(means[(phase + PHASES / 2) % PHASES], means[(phase + SWUNG) % PHASES]) +
       0.15 * (means[(phase + PHASES / 4) % PHASES] + means[(phase + PHASES * 0.75) % PHASES]),
   );
 

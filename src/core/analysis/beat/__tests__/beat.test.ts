@@ -32,7 +32,7 @@ test.each([
   ['breakbeat', 172],
   ['ska', 150],
   ['ballad', 80],
-  ['polka', 132],
+  ['swing', 132],
   ['pickUp', 124],
 ])('finds the tempo, beats and bars of %s at %d BPM', (style, bpm) => {
   expect(expectToFollow(play({ bpm, bars: 12, style: STYLES[style] })).bpm).toBeCloseTo(bpm, 0);

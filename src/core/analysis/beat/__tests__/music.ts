@@ -30,7 +30,7 @@ export const STYLES = {
   dembow: { kick: 'xxxx', snare: '...x..x....x..x.', hat: 'xxxxxxxx', bass: 'x.x.' },
   breakbeat: { kick: 'x.........x.....', snare: '.x.x', hat: 'xxxxxxxx', keys: 'x..x..x..x..x...' },
   ballad: { kick: 'x...', keys: 'xxxxxxxx', hat: 'xxxxxxxx' },
-  polka: { kick: 'xxxx', snare: '.x.x.x.x', bass: 'xxxx' },
+  swing: { kick: 'xxxx', snare: '..x..x..x..x' },
   pickUp: { kick: 'xxxx', hat: 'xxxxxxxx', snare: '............xxxx' },
   ska: { kick: 'x.x.', snare: '.x.x', keys: '.x.x.x.x', hat: '.x.x.x.x', bass: 'xxxx' },
 };
