@@ -12,10 +12,10 @@ export function* findDownbeats(beats: number[], { spectra, chroma }: Onsets): St
   const timbres = yield* timbresOf(beats, spectra, BAND_COUNT);
   const chords = yield* timbresOf(beats, chroma, PITCH_CLASSES);
   const cues = [
-    { values: yield* measure(chords, chordChange(1)), weight: 2 },
+    { values: yield* measure(chords, chordChange(1)), weight: 1 },
     { values: yield* measure(chords, chordChange(2)), weight: 1 },
     { values: yield* measure(timbres, contrast(2)), weight: 1 },
-    { values: yield* measure(timbres, contrast(4)), weight: 0.5 },
+    { values: yield* measure(timbres, contrast(4)), weight: 1 },
     { values: yield* measure(timbres, surprise), weight: 0.5 },
     { values: yield* measure(timbres, bassEntry), weight: 0.3 },
   ];

@@ -1,6 +1,6 @@
 import type { ChoreoLine } from '../../../types/release';
 import { clamp, sumOf } from '../../../utils/numbers';
-import { runSteps, type Steps } from '../steps';
+import type { Steps } from '../steps';
 import { countsIn } from './counts';
 import type { BeatGrid } from './grid';
 import { createRuler } from './ruler';
@@ -117,6 +117,3 @@ export function* moveNotesToBeats<Line extends TimedLine>(tracks: NotedTrack<Lin
   }
   return best.lines;
 }
-
-export const moveLinesToBeats = <Line extends TimedLine>(lines: Line[], grid: BeatGrid): Line[] =>
-  runSteps(moveNotesToBeats([{ lines, grid }]))[0];
