@@ -187,6 +187,15 @@ test('a centred table, with a block’s name between two rows', () => {
   expect(lines.map(({ text }) => text)).toEqual(['Squat', 'Bottom Half Squat with a slow rise to the top']);
 });
 
+test('a short move with its coaching indented past it', () => {
+  const lines = linesOf(
+    [100, { 40: 'MUSIC', 200: 'SEQUENCE/EXERCISE', 400: 'REPS' }],
+    [120, { 40: '0:00', 90: 'Hold on', 160: '4x8', 200: 'Jab', 400: '8x' }],
+    [132, { 220: 'guard up' }],
+  );
+  expect(lines).toMatchObject([{ text: 'Jab', cue: 'Hold on', detail: 'guard up' }]);
+});
+
 test('coaching in a row of its own is detail', () => {
   const lines = linesOf(
     [100, { 40: '0:00', 90: 'V1', 140: '4x8', 200: 'Squat' }],

@@ -1,6 +1,6 @@
 import { bestOf, groupsOf } from '../collections';
 import { readHeading, readSong } from './headings';
-import { clockMs, LEADING_CLOCK, LEADING_COUNTS, SENTENCE } from './patterns';
+import { isCounts, isTime, leadingTime, SENTENCE } from './patterns';
 import { rightEdge, rowsOf } from './rows';
 import type { Cell, FlowRow, Row } from './types';
 import { carriesOn } from './wrapping';
@@ -37,7 +37,7 @@ function untimedColumnStart(rows: readonly Row[], pageWidth: number): Cell[] {
   const cells = rows.flatMap((row) => row.cells);
   const nearMiddle = cells.filter(
     ({ x, text }) =>
-      Math.abs(x / pageWidth - 0.53) < 0.1 && (LEADING_COUNTS.test(text) || /^\D*\p{L}{3}/u.test(text)),
+      Math.abs(x / pageWidth - 0.53) < 0.1 && (isCounts({ text }) || /^\D*\p{L}{3}/u.test(text)),
   );
   const aligned = groupsOf(nearMiddle, (cell) => `${Math.round(cell.x)}`);
   const [start] = bestOf(aligned, (group) => group.length) ?? [];
@@ -66,7 +66,7 @@ function bandsOf(rows: readonly Row[], gutter: number): Row[][] {
 function headerLength(rows: readonly Row[], gutter: number): number {
   const length = rows.findIndex((row) => readSong(row)) + 1;
   const cells = rows.slice(0, length).flatMap((row) => row.cells);
-  const hasMoves = cells.some(({ text }) => LEADING_COUNTS.test(text) || /^\d+:\d\d (?!min)/i.test(text));
+  const hasMoves = cells.some(({ text }) => isCounts({ text }) || /^\d+:\d\d (?!min)/i.test(text));
   return hasMoves || inColumns(cells, [gutter])[0].some((row) => readSong(row)) ? 0 : length;
 }
 
@@ -77,13 +77,10 @@ function withMovesUnwrapped(column: readonly FlowRow[], columnWidth: number): Fl
   column.forEach((row, index) => {
     const move = rows.at(-1);
     const [first] = row.cells;
+    const isOpen = move && isCounts(move) && !/[\d½] ?(x|cts?|reps?)$/i.test(move.text);
+    const startsAfresh = row.apart || isTime(row) || isCounts(row) || SENTENCE.test(row.text);
     const wraps =
-      move &&
-      LEADING_COUNTS.test(move.text) &&
-      !/[\d½] ?(x|cts?|reps?)$/i.test(move.text) &&
-      ![LEADING_COUNTS, LEADING_CLOCK, SENTENCE].some((start) => start.test(row.text)) &&
-      !row.apart &&
-      carriesOn(first, lastCell(column[index - 1]), first.x + columnWidth);
+      isOpen && !startsAfresh && carriesOn(first, lastCell(column[index - 1]), first.x + columnWidth);
     if (wraps) rows[rows.length - 1] = { ...move, text: `${move.text} ${row.text}` };
     else rows.push(row);
   });
@@ -92,9 +89,7 @@ function withMovesUnwrapped(column: readonly FlowRow[], columnWidth: number): Fl
 
 function flowRow(row: Row, above: Row | undefined, page: number): FlowRow {
   const apart = above !== undefined && row.y - above.y > PARAGRAPH_GAP * Math.min(row.size, above.size);
-  const [lead, clock] = LEADING_CLOCK.exec(row.text) ?? [];
-  const timed = lead ? { ms: clockMs(clock), rest: row.text.slice(lead.length).trim() } : undefined;
-  return { ...row, page, apart, timed };
+  return { ...row, page, apart, timed: isTime(row) ? leadingTime(row.text) : undefined };
 }
 
 export const asFlow = (rows: readonly Row[], page: number): FlowRow[] =>
@@ -106,7 +101,7 @@ export function readColumns(rows: readonly Row[], pageWidth: number, page: numbe
   const lengths = rows
     .filter((row) => readSong(row))
     .map((row) => row.cells.find(({ text }) => /:\d\d/.test(text)));
-  const times = cellsIn(rows).filter((cell) => LEADING_CLOCK.test(cell.text) && !lengths.includes(cell));
+  const times = cellsIn(rows).filter((cell) => isTime(cell) && !lengths.includes(cell));
   const timed = guttersAt(times, rows, pageWidth);
   const gutters = timed.length > 0 ? timed : guttersAt(untimedColumnStart(rows, pageWidth), rows, pageWidth);
   const [gutter = Infinity] = gutters;

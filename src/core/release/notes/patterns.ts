@@ -18,3 +18,12 @@ export const LEADING_CLOCK = new RegExp(String.raw`^(${CLOCK})(?: ?[-–] ?${CLO
 /** Reads "3:12" or "1:03:12". */
 export const clockMs = (clock: string): number =>
   clock.split(/\D/).reduce((total, part) => total * 60 + Number(part), 0) * 1000;
+
+/** The time that a line starts with, and what follows it. */
+export function leadingTime(text: string): { ms: number; rest: string } {
+  const [lead = '', clock = ''] = LEADING_CLOCK.exec(text) ?? [];
+  return { ms: clockMs(clock), rest: text.slice(lead.length).trim() };
+}
+
+export const isTime = ({ text }: { text: string }): boolean => LEADING_CLOCK.test(text);
+export const isCounts = ({ text }: { text: string }): boolean => LEADING_COUNTS.test(text);

@@ -2,10 +2,10 @@ import { bestOf } from '../collections';
 import { asFlow } from './columns';
 import { isTableHead, readHeading, readSong } from './headings';
 import { startsWithLabel } from './paragraphs';
-import { clockMs, LEADING_CLOCK } from './patterns';
+import { isCounts, leadingTime } from './patterns';
 import { rightEdge } from './rows';
 import { tableEntry } from './tableEntry';
-import { isCounts, type Table } from './tableShape';
+import type { Table } from './tableShape';
 import type { Cell, FlowRow, Row } from './types';
 
 // In multiples of the type size.
@@ -53,8 +53,7 @@ export function readTable(table: Table, page: number): FlowRow[] {
     let end = index + 1;
     while (end < next && !endsTable(rows[end], rows[end - 1], cell)) end++;
     const cells = rows.slice(starts[order], end).flatMap((row) => row.cells);
-    const [, clock = ''] = LEADING_CLOCK.exec(cell.text) ?? [];
-    const timed = { ms: clockMs(clock), rest: '', entry: tableEntry(cells, cell, table) };
+    const timed = { ...leadingTime(cell.text), entry: tableEntry(cells, cell, table) };
     return [{ ...rows[index], page, apart: false, timed }, ...untimed(end, next)];
   });
   return [...untimed(0, starts[0]), ...body];

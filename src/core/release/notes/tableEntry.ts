@@ -1,7 +1,7 @@
 import { bestOf } from '../collections';
-import { LEADING_CLOCK, LEADING_COUNTS, SENTENCE } from './patterns';
+import { isCounts, isTime, LEADING_COUNTS, leadingTime, SENTENCE } from './patterns';
 import { rightEdge, rowsOf } from './rows';
-import { isCounts, isTime, type Table } from './tableShape';
+import type { Table } from './tableShape';
 import type { Cell, Entry } from './types';
 import { carriesOn, joinedText, overlap } from './wrapping';
 
@@ -27,6 +27,7 @@ function unwrapped(column: Cell[], columnEnd: number, counts: Cell[]): Cell[] {
   const paragraphs: Cell[][] = [];
   column.forEach((cell, index) => {
     const starts = index === 0 || counts.slice(1).some((other) => Math.abs(other.y - cell.y) < cell.size / 2);
+    // With no typeface to go by, the words decide.
     const isCoaching = cell.font === '' && SENTENCE.test(cell.text) && !isCounts(cell);
     if (starts || isCoaching || !carriesOn(cell, column[index - 1], columnEnd)) paragraphs.push([]);
     paragraphs[paragraphs.length - 1].push(cell);
@@ -34,7 +35,7 @@ function unwrapped(column: Cell[], columnEnd: number, counts: Cell[]): Cell[] {
   return paragraphs.map((lines) => ({ ...lines[0], text: joinedText(lines) }));
 }
 
-function readActions(columns: Cell[][], move: Cell[] | undefined) {
+function actionCells(columns: Cell[][], move: Cell[] | undefined) {
   if (!move) return { actions: columns.flat(), others: [] };
   const [before, after] = [columns.slice(0, columns.indexOf(move)), columns.slice(columns.indexOf(move) + 1)];
   // An interval's work comes before its rest, and may be printed as a time.
@@ -49,14 +50,29 @@ function readActions(columns: Cell[][], move: Cell[] | undefined) {
   };
 }
 
-/** Sorts the cells of one timed row into what they say of the song and what they say to do. */
-export function tableEntry(cells: readonly Cell[], time: Cell, { countsX, exerciseX }: Table): Entry {
-  const columns = columnsOf(cells.filter((cell) => cell.x >= rightEdge(time)));
-  const fromCounts = ([top]: Cell[]) => rightEdge(top) > countsX + top.size / 2;
+const reaches = ([top]: Cell[], x: number) => rightEdge(top) > x + top.size / 2;
+
+/** Under its heading, or to the left of one that is centred. With none, it follows the counts. */
+function moveAmong(columns: Cell[][], { countsX, exerciseHeading: heading }: Table): Cell[] | undefined {
   const worded = columns.filter((column) => column.some(isWords) && !isLetter(column[0]));
-  const move = exerciseX === null ? worded.find(fromCounts) : worded.findLast(([top]) => top.x < exerciseX);
-  const music = columns.filter((column) => !fromCounts(column) && column[0].x < (move?.[0].x ?? Infinity));
-  const { actions, others } = readActions(
+  const afterCounts = worded.filter((column) => reaches(column, countsX));
+  if (!heading) return afterCounts[0];
+  const possible = countsX < rightEdge(heading) ? afterCounts : worded;
+  return (
+    possible.find(([top]) => overlap(top, heading)) ??
+    possible.findLast(([top]) => top.x < heading.x) ??
+    possible[0]
+  );
+}
+
+/** Sorts the cells of one timed row into what they say of the song and what they say to do. */
+export function tableEntry(cells: readonly Cell[], time: Cell, table: Table): Entry {
+  const columns = columnsOf(cells.filter((cell) => cell.x >= rightEdge(time)));
+  const move = moveAmong(columns, table);
+  const music = columns.filter(
+    (column) => !reaches(column, table.countsX) && column[0].x < (move?.[0].x ?? Infinity),
+  );
+  const { actions, others } = actionCells(
     columns.filter((column) => !music.includes(column)),
     move,
   );
@@ -64,7 +80,7 @@ export function tableEntry(cells: readonly Cell[], time: Cell, { countsX, exerci
     (cell) => cell.y > time.y && overlap(cell, time) && /\p{Ll}/u.test(cell.text),
   );
   return {
-    music: [time.text.replace(LEADING_CLOCK, ''), ...music.map(joinedText)].join('\t'),
+    music: [leadingTime(time.text).rest, ...music.map(joinedText)].join('\t'),
     actions: rowsOf(actions).map((row) => row.text),
     asides: [...others, coaching].map(joinedText).filter(Boolean),
   };

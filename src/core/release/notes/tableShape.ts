@@ -1,7 +1,7 @@
 import { groupsOf, mostCommon } from '../collections';
 import { cutAtColumn, cutAtMatch, spans } from './cutting';
 import { isTableHead, readSong } from './headings';
-import { CLOCK, clockMs, EIGHTS_ANYWHERE, LEADING_CLOCK, LEADING_COUNTS } from './patterns';
+import { CLOCK, EIGHTS_ANYWHERE, isCounts, isTime, leadingTime } from './patterns';
 import { rightEdge, rowOf } from './rows';
 import type { Cell, Row } from './types';
 
@@ -13,12 +13,9 @@ export interface Table {
   times: { index: number; cell: Cell }[];
   /** Where the column of counts begins; infinite if there is none. */
   countsX: number;
-  /** The middle of the exercise column's heading, if there is one. */
-  exerciseX: number | null;
+  exerciseHeading: Cell | undefined;
 }
 
-export const isTime = (cell: Cell): boolean => LEADING_CLOCK.test(cell.text);
-export const isCounts = (cell: Cell): boolean => LEADING_COUNTS.test(cell.text);
 const inLine = (a: Cell, b: Cell) => Math.abs(a.x - b.x) < 4 * a.size;
 
 function cutByContent(row: Row): Row {
@@ -50,12 +47,11 @@ function withCellsParted(pageRows: readonly Row[]): Row[] {
 
 /** A block's name is merged over several rows, so it lands anywhere among their lines. */
 function withoutBlockNames(rows: readonly Row[], times: readonly Cell[]): Row[] {
-  const msOf = ({ text }: Cell) => clockMs(LEADING_CLOCK.exec(text)?.[1] ?? '');
   const isBlockName = (cell: Cell) => {
     if (rightEdge(cell) > times[0].x || times.includes(cell)) return false;
     const [above, below] = [times.findLast(({ y }) => y < cell.y), times.find(({ y }) => y >= cell.y)];
     const isBeside = [above, below].some((time) => time && Math.abs(time.y - cell.y) < 1.5 * time.size);
-    return isBeside || (above && below && msOf(above) < msOf(below));
+    return isBeside || (above && below && leadingTime(above.text).ms < leadingTime(below.text).ms);
   };
   return rows.flatMap((row) => {
     const cells = isTableHead(row) ? row.cells : row.cells.filter((cell) => !isBlockName(cell));
@@ -88,11 +84,10 @@ export function findTable(pageRows: readonly Row[]): Table | null {
 
   const timeCells = times.map(({ cell }) => cell);
   const body = withoutBlockNames(rows, timeCells);
-  const heading = rows.find(isTableHead)?.cells.find((cell) => /exercise|move/i.test(cell.text));
   return {
     rows: body,
     times: timeCells.map((cell) => ({ cell, index: body.findIndex((row) => row.cells.includes(cell)) })),
     countsX: mostCommon(counts, (cell) => `${Math.round(cell.x)}`)?.x ?? Infinity,
-    exerciseX: heading ? heading.x + heading.width / 2 : null,
+    exerciseHeading: rows.find(isTableHead)?.cells.find((cell) => /exercise|move/i.test(cell.text)),
   };
 }
