@@ -204,3 +204,22 @@ test('the dev drawer loads the demo release', async ({ page }) => {
   await button(page, 'Load demo release').click();
   await expect(text(page, '0 of 32 lines learned')).toBeVisible({ timeout: 90_000 });
 });
+
+test('a release shows music that left the Library, and restores its deleted class', async ({ page }) => {
+  await page.goto('/');
+  await importRelease(page, [file('PUMP 9.zip', zipOf({ '01 Alpha.wav': tone(3), '02 Beta.wav': tone(4) }))]);
+  await goTo(page, 'Playlists');
+  await fromMenu(page, 'PUMP 9', 'Delete');
+  await button(page, 'Delete').click();
+  await goTo(page, 'Library');
+  await button(page, 'Options for Beta').click();
+  await button(page, 'Delete track').click();
+  await button(page, 'Delete').click();
+
+  await goTo(page, 'Learn');
+  await expect(text(page, '3 items missing')).toBeVisible();
+  expect(await readRecords(page, 'playlists')).toEqual([]);
+  await fromMenu(page, 'PUMP 9', 'Restore playlists');
+  await goTo(page, 'Playlists');
+  await expect(button(page, 'More for PUMP 9')).toBeVisible();
+});
