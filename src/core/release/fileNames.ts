@@ -18,7 +18,9 @@ export const pathParts = (path: string): string[] =>
   path.split(/[\\/]/).filter((part) => part !== '' && part !== '.');
 
 export function kindOf(path: string): FileKind {
-  const hidden = pathParts(path).some((part) => /^(\.(?!\.\.)|__MACOSX$|~\$|Icon\r$)/.test(part));
+  const hidden = pathParts(path).some((part) =>
+    /^(\.(?!\.\.)|__MACOSX$|~\$|Icon\r$|read[ _-]?me\.txt$)/i.test(part),
+  );
   return hidden ? 'litter' : (KINDS.find(({ ending }) => ending.test(path))?.kind ?? 'other');
 }
 

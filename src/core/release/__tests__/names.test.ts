@@ -97,3 +97,7 @@ test('fuzz: any name gives a well-formed code, and a program with letters in it'
     { seed: 13, numRuns: 3000 },
   );
 });
+
+test('a read-me is litter, but a song of that name is not', () => {
+  expect(['X 1/Read me.txt', 'X 1/Read Me.mp3'].map(kindOf)).toEqual(['litter', 'audio']);
+});

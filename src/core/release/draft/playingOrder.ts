@@ -4,12 +4,12 @@ import { NOT_CUT } from '../create';
 import { isPlaceholderTitle, pathParts, readTrackName, stemOf } from '../fileNames';
 import type { DraftAudio, FoundAudio } from './types';
 
-function describe({ file, title, artist, trackNumber, durationMs }: FoundAudio) {
+function describe({ file, title, artist, trackNumber, durationMs }: FoundAudio, amongNumbered: boolean) {
   const stem = stemOf(file.name);
   // An untagged file is titled after its name.
   const asNamed = stemOf(title) === stem.replace(/\s+/g, ' ').trim();
   const tagged = asNamed && (trackNumber === null || trackNumber === parseInt(stem, 10)) ? '' : title;
-  const name = readTrackName(stem, tagged);
+  const name = readTrackName(stem, tagged || (amongNumbered ? '' : stem));
   const inTag = readTrackName(tagged);
   const tagHasCode = sameCode(inTag.code, name.code) && name.title !== tagged;
   const titles = [tagHasCode ? inTag.title : tagged, name.title];
@@ -28,7 +28,9 @@ function describe({ file, title, artist, trackNumber, durationMs }: FoundAudio) 
 
 /** By the codes in the names, or else by the tags' numbers, or else by name. */
 export function inPlayingOrder(found: readonly FoundAudio[]): DraftAudio[] {
-  const files = found.map(describe);
+  // Among files with no numbers, "7 Rings" is a title.
+  const numbered = found.filter(({ file }) => readTrackName(stemOf(file.name)).code !== '');
+  const files = found.map((audio) => describe(audio, numbered.length * 2 >= found.length));
   const numbers = new Set(files.map(({ trackNumber }) => trackNumber));
   const tagsGiveOrder = files.length > 1 && numbers.size === files.length && !numbers.has(null);
   files.sort(

@@ -248,3 +248,13 @@ test('two files with one number and no notes are put to the user', async () => {
   const doubt = 'Another file has this number';
   expect(drafts[0].tracks.map((track) => track.doubt)).toEqual([null, doubt, doubt]);
 });
+
+test('among untagged files with no numbers, a title keeps its digits', async () => {
+  const { review } = await releaseDevice();
+  const { drafts } = await review({
+    'X 1/7 Rings.wav': tone(2),
+    'X 1/Alpha.wav': tone(3),
+    'X 1/Beta.wav': tone(4),
+  });
+  expect(drafts[0].tracks.map((track) => track.title)).toEqual(['7 Rings', 'Alpha', 'Beta']);
+});
