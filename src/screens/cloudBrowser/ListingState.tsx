@@ -14,7 +14,12 @@ export function ListingState({ id, listing }: { id: CloudId; listing: FolderList
   if (!error || isFetching) {
     return (
       <View className="min-h-[124px] grow items-center justify-center">
-        <ActivityIndicator size="large" color={colors.accent} aria-label="Reading the folder" />
+        <ActivityIndicator
+          size="large"
+          color={colors.accent}
+          accessible
+          accessibilityLabel="Reading the folder"
+        />
       </View>
     );
   }
