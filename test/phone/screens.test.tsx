@@ -1,0 +1,100 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { playLink } from '../../src/core/companions/playlists';
+import { colors } from '../../src/theme';
+import { filesOf, tone } from '../support/releases';
+import { find, launch, openLink, press, type } from './support/app';
+
+const MUSIC = {
+  '01 First Light.wav': tone(24),
+  '02 Heavy Weather.wav': tone(4),
+  '03 Last Mile.wav': tone(5),
+};
+const CODE = readFileSync('test/fixtures/v1/code.txt', 'utf8').trim();
+const NOTES =
+  'PUMP 108\n\n1. Warm-up - First Light\nWeight: Light bar\n0:00 Set position\n0:16 4x8 Deadlift 8x';
+
+async function launchWithPlaylist() {
+  const phone = await launch();
+  phone.picked = filesOf(MUSIC);
+  await press('Import music');
+  await screen.findByText('3 tracks imported');
+  await press('Back', 'New playlist');
+  await type('Name', 'Tue Pump');
+  await press('Add tracks', 'Select all', 'Add', 'Break', 'Edit 02 Heavy Weather');
+  await type('Equipment', 'Heavy bar');
+  await press('Stop', 'Done', 'Save');
+  return phone;
+}
+
+test('the library, the editor, sharing and settings', async () => {
+  await launchWithPlaylist();
+  await press('More for Tue Pump', 'Edit', 'Add format', 'Back');
+  await fireEventAsync(await find('Favourite'), 'valueChange', true);
+  await press('Save', 'More for Tue Pump', 'Share', 'Send nearby');
+  await screen.findByText('Tablet #202');
+  await press('Show QR code');
+  await find('QR code');
+  await press('Done', 'Back', 'Receive', 'Scan QR code');
+  await find('Camera view');
+  await openLink(CODE);
+  await press('Accept');
+  await screen.findByText('Playlists');
+  await press('Back', 'Settings', 'Import your music', 'Back');
+  await press('Connect Dropbox', 'Change Dropbox folder', 'Use this folder', 'Back');
+  await press('Library', 'Options for 01 First Light', 'Cancel', 'Import from cloud');
+  await screen.findByText('Run.mp3');
+});
+
+test('a class, from its first track to its end', async () => {
+  const { wait, device } = await launchWithPlaylist();
+  await press('Tue Pump', 'Play');
+  await wait(6000);
+  await screen.findByText('Heavy bar');
+  await press('Running order', 'Close', 'Touch lock');
+  await fireEventAsync(await find('Hold to unlock'), 'longPress');
+  await wait(20_000);
+  await find(/Seconds until the next track/);
+  await press('Notes', 'Return to class', 'Go now');
+  await wait(5000);
+  await screen.findByText('Stopped');
+  await press('Play');
+  await wait(1000);
+  device.ring();
+  await wait(100);
+  await screen.findAllByText(/call/);
+  await press('Back', 'Return to class', 'End class', 'End class');
+  await screen.findByText('Playlists');
+  expect(device.card).toBeNull();
+});
+
+test('a question waits for an open overlay, since iOS shows one modal at a time', async () => {
+  const { wait, ports } = await launchWithPlaylist();
+  await openLink(CODE);
+  await press('Accept', 'Tue Pump', 'Play');
+  await wait(500);
+  await press('Running order');
+  const other = (await ports.records.read('playlists')).find(({ name }) => name !== 'Tue Pump');
+  await openLink(playLink(other.id));
+  expect(screen.queryByText('End “Tue Pump”?')).toBeNull();
+  await press('Close');
+  await screen.findByText('End “Tue Pump”?');
+  await press('Keep teaching');
+});
+
+test('the hairline colour leaves the width of a border alone', async () => {
+  await launch();
+  expect(await find('Library')).toHaveStyle({ borderWidth: 1, borderColor: colors.hairline });
+});
+
+test('a release, from import to study', async () => {
+  const phone = await launch();
+  phone.picked = filesOf({ ...MUSIC, 'PUMP 108.txt': NOTES });
+  await press('Learn', 'Import release', 'Choose files', 'Prepare');
+  await find('Preparation progress');
+  phone.finishDecoding();
+  await press('Learn PUMP 108');
+  await screen.findByText(/Deadlift/);
+  await press('Re-sync', 'Close', 'Learning mode');
+  expect(screen.queryByText(/Deadlift/)).toBeNull();
+});
