@@ -7,8 +7,8 @@ import { colors } from '../../src/theme';
 const READING_MS = 3500;
 
 const STYLE = `
-  #root { height: calc(100% - 84px); }
-  #caption { position: fixed; inset: auto 0 0; height: 84px; z-index: 99999; display: grid; place-items: center;
+  body { padding-top: 84px; }
+  #caption { position: fixed; inset: 0 0 auto; height: 84px; z-index: 99999; display: grid; place-items: center;
     padding: 0 16px; text-align: center; font: 800 21px/26px Roboto, system-ui;
     background: ${colors.ink}; color: ${colors.page}; }
   .tap { position: fixed; z-index: 99999; width: 56px; height: 56px; translate: -50% -50%; pointer-events: none;

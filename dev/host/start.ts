@@ -24,6 +24,8 @@ function startApp(hasShareServer: boolean) {
     env: {
       ...process.env,
       EXPO_OFFLINE: '1',
+      // Otherwise the first import waits while the parsers are compiled.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',

@@ -76,7 +76,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       </Pressable>
       <View>
         <Switch
-          aria-label={row.title}
+          // A phone's switch drops `aria-label`.
+          accessibilityLabel={row.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { Notice, Notifier } from '../types/notice';
@@ -25,10 +25,10 @@ function NoticeCard({ props: { tone, title, detail, action }, isVisible, hide }:
       className="min-h-14 w-[92%] max-w-[460px] flex-row items-center gap-3 rounded-xl border border-edge bg-raised pl-4 pr-2"
     >
       <Icon name={ICONS[tone]} color={tone === 'error' ? 'trouble' : 'accent'} />
-      <View className="flex-1 py-3">
+      <Pressable tabIndex={-1} onPress={() => hide()} className="flex-1 py-3">
         <Txt look="row">{title}</Txt>
         {!!detail && <Txt look="detail">{detail}</Txt>}
-      </View>
+      </Pressable>
       {action && (
         <Button
           kind="plain"

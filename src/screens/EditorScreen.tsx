@@ -59,8 +59,8 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
     attempt('Could not save', async () => {
       if (editing.unsaved) await playlists.save(editing.draft);
       liftGuard();
-      // A format opened from its parent returns there, since the parent may have unsaved changes.
-      if (navigation.getState().routes.at(-2)?.name === 'Editor') navigation.goBack();
+      const opener = navigation.getState().routes.at(-2)?.name;
+      if (opener === 'Editor' || opener === 'Player') navigation.goBack();
       else navigation.popTo('Playlists');
     });
 

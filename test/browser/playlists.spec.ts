@@ -135,6 +135,19 @@ test('the editor reorders by drag, replaces in place, and keeps it all over a re
   ]);
 });
 
+test('the Player warns of missing tracks before class, and leads to the editor and back', async ({
+  page,
+}) => {
+  await importMusic(page, toneFiles(['Here'], 30));
+  const [here] = await readRecords(page, 'tracks');
+  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [here, aTrack('Gone')])] });
+  await button(page, 'Tue Pump').click();
+  await expect(text(page, '1 track missing')).toBeVisible();
+  for (const name of ['Edit playlist', 'Edit Gone', 'Remove', 'Save']) await button(page, name).click();
+  await expect(button(page, 'Play')).toBeVisible();
+  await expect(text(page, '1 track missing')).toBeHidden();
+});
+
 test('the editor names what is wrong, and asks before it drops changes', async ({ page }) => {
   await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [])] });
   await goTo(page, 'Playlists');

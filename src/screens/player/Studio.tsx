@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Txt } from '../../components/Txt';
 import type { ClassSnapshot } from '../../types/class';
 import { Countdown, StopStage } from './GapStage';
-import { InterruptionBanner } from './InterruptionBanner';
+import { TroubleBanner } from './TroubleBanner';
 import { RunningOrder } from './RunningOrder';
 import { StudioHeader } from './StudioHeader';
 import { Tools } from './Tools';
@@ -46,7 +46,7 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
     >
       <View className={`flex-1 px-4 ${gap}`}>
         <StudioHeader snapshot={snapshot} size={size} />
-        {snapshot.interruption && <InterruptionBanner reason={snapshot.interruption} />}
+        <TroubleBanner snapshot={snapshot} />
         <Stage snapshot={snapshot} size={size} />
         {!isNextBesideStage && upNext}
       </View>

@@ -77,7 +77,16 @@ export function Tools({ snapshot, withOrder, onLock }: ToolsProps) {
         />
       )}
       <Tool label="Lock" name="Touch lock" icon="lock-outline" onPress={onLock} />
-      <Tool label="End class" icon="flag-checkered" disabled={!isRunning(snapshot)} onPress={endClass} />
+      {isRunning(snapshot) ? (
+        <Tool label="End class" icon="flag-checkered" onPress={endClass} />
+      ) : (
+        <Tool
+          label="Edit"
+          name="Edit playlist"
+          icon="pencil-outline"
+          onPress={() => navigation.navigate('Editor', { playlistId: snapshot.playlistId })}
+        />
+      )}
       {showsOrder && (
         <Overlay title="Running order" onClose={hideOrder}>
           <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>

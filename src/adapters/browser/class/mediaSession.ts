@@ -13,6 +13,8 @@ const COMMANDS: Partial<Record<MediaSessionAction, (details: MediaSessionActionD
   seekto: ({ seekTime = 0 }) => ({ type: 'seek', positionMs: seekTime * 1000 }),
 };
 
+const askBeforeClosing = (event: Event) => event.preventDefault();
+
 export function createMediaSession(): AudioSession {
   const { mediaSession, locks } = navigator;
   let unlock: (() => void) | undefined;
@@ -40,6 +42,7 @@ export function createMediaSession(): AudioSession {
     whenFree: () => locks.request(LOCK, () => {}),
     show({ title, subtitle, detail, coverUri, durationMs, positionMs, playing }) {
       takeKeys(true);
+      addEventListener('beforeunload', askBeforeClosing);
       const artwork = coverUri ? [{ src: coverUri }] : [];
       mediaSession.metadata = new MediaMetadata({ title, artist: subtitle, album: detail, artwork });
       mediaSession.playbackState = playing ? 'playing' : 'paused';
@@ -47,6 +50,7 @@ export function createMediaSession(): AudioSession {
     },
     end() {
       takeKeys(false);
+      removeEventListener('beforeunload', askBeforeClosing);
       mediaSession.metadata = null;
       mediaSession.playbackState = 'none';
       mediaSession.setPositionState();

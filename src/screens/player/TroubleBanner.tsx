@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import { INTERRUPTION_TITLES } from '../../core/class/wording';
-import type { InterruptionReason } from '../../types/class';
+import type { ClassSnapshot, InterruptionReason } from '../../types/class';
+import { counted } from '../../utils/text';
 
 const ADVICE: Record<InterruptionReason, { icon: IconName; text: string }> = {
   call: { icon: 'phone-in-talk', text: 'Press Play once it is over.' },
@@ -11,8 +12,18 @@ const ADVICE: Record<InterruptionReason, { icon: IconName; text: string }> = {
   'player-lost': { icon: 'volume-off', text: 'Check the speaker, then press Play.' },
 };
 
-export function InterruptionBanner({ reason }: { reason: InterruptionReason }) {
-  const { icon, text } = ADVICE[reason];
+function troubleIn({ interruption, state, order }: ClassSnapshot) {
+  if (interruption) return { ...ADVICE[interruption], title: INTERRUPTION_TITLES[interruption] };
+  const missing = order.filter((track) => track.skipped === 'missing').length;
+  if (state !== 'idle' || missing === 0) return null;
+  const text = `The class will skip ${missing === 1 ? 'it' : 'them'}.`;
+  return { icon: 'music-note-off-outline' as const, title: `${counted(missing, 'track')} missing`, text };
+}
+
+export function TroubleBanner({ snapshot }: { snapshot: ClassSnapshot }) {
+  const trouble = troubleIn(snapshot);
+  if (!trouble) return null;
+  const { icon, title, text } = trouble;
   return (
     <View
       accessible
@@ -23,7 +34,7 @@ export function InterruptionBanner({ reason }: { reason: InterruptionReason }) {
       <Icon name={icon} size={26} color="trouble" />
       <View className="flex-1">
         <Txt look="row" maxFontSizeMultiplier={1.2}>
-          {INTERRUPTION_TITLES[reason]}
+          {title}
         </Txt>
         <Txt look="detail" maxFontSizeMultiplier={1.2}>
           {text}
