@@ -23,7 +23,7 @@ export function Callout({ text, tone = 'quiet', icon, children }: CalloutProps) 
           size={21}
           color={TONES[tone].ink}
         />
-        <Txt className="flex-1">{text}</Txt>
+        <Txt className="min-w-0 flex-1">{text}</Txt>
       </View>
       {children}
     </View>

@@ -10,7 +10,7 @@ export function PersonalNoteLine({ text }: { text: string }) {
   return (
     <View className="flex-row gap-1.5">
       <Icon name="pencil" size={17} color="accent" />
-      <Txt color="accent" className="flex-1">
+      <Txt color="accent" className="min-w-0 flex-1">
         {text}
       </Txt>
     </View>

@@ -48,7 +48,7 @@ export function Page({ title, label, onBack, actions, footer, fixed, wide, child
       {fixed ? (
         <View className={`${column} flex-1 gap-3`}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
           <View className={`${column} grow gap-6 pb-6 pt-1`}>{children}</View>
         </ScrollView>
       )}

@@ -58,7 +58,7 @@ export function PromptDialog({ prompt, visible, onAnswer, onDismiss }: PromptDia
               className="min-h-[52px] flex-row items-center gap-4 rounded-[10px] px-2 active:bg-raised"
             >
               {choice.icon && <Icon name={choice.icon} color={choice.danger ? 'trouble' : 'muted'} />}
-              <Txt look="row" color={choice.danger ? 'trouble' : 'ink'} className="flex-1">
+              <Txt look="row" color={choice.danger ? 'trouble' : 'ink'} className="min-w-0 flex-1">
                 {choice.label}
               </Txt>
             </Pressable>

@@ -43,7 +43,8 @@ export function Slider({ label, value, max, step, textOf, onSlide, onChange, qui
   return (
     <View
       accessible
-      role="slider"
+      // VoiceOver cannot move a view whose `role` is "slider".
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={0}

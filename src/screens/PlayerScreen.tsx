@@ -22,7 +22,12 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
   return (
     <Page title={title ?? 'Player'} onBack={navigation.goBack} fixed>
       {busy && (
-        <ActivityIndicator aria-label="Getting the class ready" color={colors.accent} className="flex-1" />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Getting the class ready"
+          color={colors.accent}
+          className="flex-1"
+        />
       )}
       {failure && <CannotPlay failure={failure} playlistId={playlistId} onRetry={retry} />}
       {!busy && !failure && <ClassOver snapshot={snapshot} />}

@@ -21,7 +21,7 @@ export function Working({ name, stage, fraction, detail }: WorkingProps) {
       </Txt>
       <ProgressLine label={name} fraction={fraction} />
       <View className="min-h-[84px] gap-1">
-        <Txt look="heading" numberOfLines={2} aria-live="polite">
+        <Txt look="heading" numberOfLines={2} accessibilityLiveRegion="polite">
           {stage}
         </Txt>
         <Txt color="muted" figures>

@@ -60,5 +60,3 @@ export function createCloudService(context: SyncContext & ImportContext) {
       imports.fetchRelease(accountOf(job.source).store, job, releaseId),
   };
 }
-
-export type CloudService = ReturnType<typeof createCloudService>;
