@@ -8,7 +8,9 @@ const CONTENT_WORDS =
 /** Words that can also be part of a program's name, as in "POWER ROW 12". */
 const VAGUE_WORDS = /(?<!\p{L})(mix|kit|final|print|app|row|en|express|format|class)(?!\p{L})/giu;
 
-const NUMBERED = /^(\p{L}[\p{L}\p{M}&'’. -]*?)[ #-]*(\d{1,3})(?!\d)/u;
+/** Some programs issue several kinds of class under one number, and print the kind after it. */
+const NUMBERED =
+  /^(\p{L}[\p{L}\p{M}&'’. -]*?(?: \d\p{L}(?= \d))?)[ #-]*(\d{1,3})(?!\d)(?:[ -]*(cardio|strength|athletic|plyo)\b)?/iu;
 
 const tidy = (text: string) => text.replace(/\s+/g, ' ').replace(/^[ .#|–-]+|[ .#|–-]+$/g, '');
 
@@ -33,8 +35,9 @@ export function readReleaseName(source: string): ReleaseName | null {
     .replace(/\((TM|R)\)/gi, '™')
     .replace(/_|[([][^)\]]*[)\]]|(?=Choreography)/g, ' ')
     .replace(CONTENT_WORDS, ' ');
-  const [, program, digits] = NUMBERED.exec(unmarked(text)) ?? [];
-  if (digits) return isName(program) ? { program: tidy(program), number: `${Number(digits)}` } : null;
+  const [, program, digits, kind = ''] = NUMBERED.exec(unmarked(text)) ?? [];
+  if (digits)
+    return isName(program) ? { program: tidy(`${program} ${kind}`), number: `${Number(digits)}` } : null;
   return isName(text) ? withoutNumber(tidy(text.replace(VAGUE_WORDS, ' '))) : null;
 }
 

@@ -10,6 +10,8 @@ test.each([
   ['PROGRAM™ 108', 'PROGRAM', '108'],
   ['Lift Strong - Release 07 (1).zip', 'Lift Strong', '7'],
   ['SH’AKE 41 Masterclass 1080p.mp4', 'SH’AKE', '41'],
+  ['FLINT 30 CARDIO', 'FLINT CARDIO', '30'],
+  ['THE RIDE 3D 12', 'THE RIDE 3D', '12'],
   ['POWER ROW 12', 'POWER ROW', '12'],
   ['DANCE MIX 3', 'DANCE MIX', '3'],
   ['PUMP 12-20270105T101500Z-001.zip', 'PUMP', '12'],
