@@ -1,5 +1,6 @@
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -27,6 +28,7 @@ interface FollowingListProps<Item> {
 
 /** How far down the list's height the current item rides, so that most of what shows is still to come. */
 const RIDING_HEIGHT = 0.25;
+const FIRST_SCREENFUL = 16;
 const SCROLL_KEYS = /^(Arrow(Up|Down)|Page(Up|Down)|Home|End)$/;
 
 /** Keeps the current item in view until the user scrolls, then holds still until they ask to come back. */
@@ -37,6 +39,7 @@ export function FollowingList<Item extends { id: string }>(props: FollowingListP
   const currentRow = useRef<View>(null);
   const [height, setHeight] = useState(0);
   const [held, setHeld] = useState(false);
+  const shownCount = useDeferredValue(Infinity, current + FIRST_SCREENFUL);
   const hold = () => setHeld(true);
   useImperativeHandle(ref, () => ({ hold }));
 
@@ -73,7 +76,7 @@ export function FollowingList<Item extends { id: string }>(props: FollowingListP
         <View ref={content} collapsable={false} className="pb-20">
           {header}
           <View role="list" aria-label={label}>
-            {items.map((item, index) => (
+            {items.slice(0, shownCount).map((item, index) => (
               <View
                 key={item.id}
                 ref={index === current ? currentRow : undefined}

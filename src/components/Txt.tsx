@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { colors, type Color } from '../theme';
 
@@ -19,7 +20,14 @@ export interface TxtProps extends TextProps {
   figures?: boolean;
 }
 
-export function Txt({ look = 'body', color, figures, className = '', style, ...rest }: TxtProps) {
+export const Txt = memo(function Txt({
+  look = 'body',
+  color,
+  figures,
+  className = '',
+  style,
+  ...rest
+}: TxtProps) {
   const quiet = look === 'detail' || look === 'label';
   return (
     <Text
@@ -33,4 +41,4 @@ export function Txt({ look = 'body', color, figures, className = '', style, ...r
       {...rest}
     />
   );
-}
+});

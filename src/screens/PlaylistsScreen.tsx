@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../components/Button';
@@ -6,6 +5,7 @@ import { Chips } from '../components/Chips';
 import { EmptyState } from '../components/EmptyState';
 import { SearchField } from '../components/Field';
 import { Page } from '../components/Page';
+import { RowList } from '../components/RowList';
 import type { PlaylistMatch } from '../core/playlist/search';
 import { usePlaylistActions } from '../hooks/usePlaylistActions';
 import { usePlaylistSearch } from '../hooks/usePlaylistSearch';
@@ -93,13 +93,11 @@ export function PlaylistsScreen({ navigation }: ScreenProps<'Playlists'>) {
       {matches.length === 0 ? (
         <NoMatches searching={query.trim() !== ''} archived={archived} />
       ) : (
-        <FlashList
+        <RowList
+          query={`${archived} ${query}`}
           data={matches}
-          drawDistance={80}
           keyExtractor={({ playlist }) => playlist.id}
           renderItem={({ item }) => <MatchRow {...item} />}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       )}
     </Page>

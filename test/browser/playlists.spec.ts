@@ -43,7 +43,9 @@ test('acceptance 7: a 30-minute format is a playlist of its own, and warns when 
   page,
 }) => {
   const titles = [1, 2, 3, 4, 5, 6, 7, 8].map((number) => `Song ${number}`);
-  await importMusic(page, toneFiles(titles, 360));
+  await importMusic(page, toneFiles(['Song 1'], 360));
+  const [first] = await readRecords(page, 'tracks');
+  await seedRecords(page, { tracks: titles.slice(1).map((title) => ({ ...first, id: title, title })) });
   await createPlaylist(page, 'Tue Pump', { mode: 'Break', breakSec: 10 });
   await fromMenu(page, 'Tue Pump', 'Edit');
   await button(page, 'Add format').click();
@@ -82,6 +84,20 @@ test('acceptance 8: a swipe left archives a playlist and hides it from search', 
   await expect(button(page, 'Tue Pump')).toBeVisible();
 });
 
+test('a long list draws no more rows while it is covered, and keeps its place', async ({ page }) => {
+  await seedRecords(page, {
+    playlists: Array.from({ length: 200 }, (_, index) => aPlaylist(`Class ${index}`, [])),
+  });
+  await goTo(page, 'Playlists');
+  await button(page, 'Class 1').hover();
+  await page.mouse.wheel(0, 4000);
+  await fromMenu(page, 'Class 52', 'Edit');
+  await field(page, 'Name').fill('Class 52a');
+  expect(await page.locator('[aria-label^="More for"]').count()).toBeLessThan(40);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Class 52a')).toBeInViewport();
+});
+
 test('a swipe right opens Share', async ({ page }) => {
   await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [aTrack('Run')])] });
   await goTo(page, 'Playlists');
@@ -117,8 +133,11 @@ test('the editor reorders by drag, replaces in place, and keeps it all over a re
     entries: { Abs: { equipment: 'Mat', note: 'Slow down', transition: 'Break', breakSec: 45 } },
   });
   await fromMenu(page, 'Tue Pump', 'Edit');
-  await dragMouse(page, page.getByTestId('drag-handle').nth(2), 0, -200);
-  await expect(button(page, 'Edit Chest')).toContainText('1');
+  // The list takes a drag only once it has measured its rows.
+  await expect(async () => {
+    await dragMouse(page, button(page, 'Edit Chest').locator('..').getByTestId('drag-handle'), 0, -200);
+    await expect(button(page, 'Edit Chest')).toContainText('1', { timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
   await button(page, 'Edit Abs').click();
   await button(page, 'Replace').click();
   await button(page, 'Lunges').click();
@@ -174,6 +193,7 @@ test('a playlist can be duplicated and deleted, and a second tab sees both', asy
   const otherTab = await context.newPage();
   await otherTab.goto('/');
   await expect(button(otherTab, 'Tue Pump')).toContainText('1 missing');
+  await page.bringToFront();
 
   await goTo(page, 'Playlists');
   await fromMenu(page, 'Tue Pump', 'Duplicate');

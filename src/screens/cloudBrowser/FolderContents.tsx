@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { RowList } from '../../components/RowList';
 import { useCloudFolder } from '../../hooks/cloud/useCloudFolder';
 import type { CloudChoice } from '../../types/cloud';
 import { counted } from '../../utils/text';
@@ -43,7 +43,7 @@ export function FolderContents({ purpose, onImport, ...place }: FolderContentsPr
       {!!items?.length && (
         <>
           <View className="flex-1">
-            <FlashList
+            <RowList
               data={items}
               extraData={ticked}
               keyExtractor={({ path }) => path}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { Page } from '../../components/Page';
+import { RowList } from '../../components/RowList';
 import { isPlayable } from '../../core/class/timeline';
 import { newFormat } from '../../core/playlist/formats';
 import { summarise } from '../../core/playlist/summary';
@@ -52,7 +52,7 @@ export function FormatPicker({ editing, onBack }: { editing: PlaylistDraft; onBa
       }
     >
       <Chips label="Length" options={LENGTHS} value={minutes} onChange={setMinutes} />
-      <FlashList
+      <RowList
         data={entries.filter(isPlayable)}
         extraData={ticked}
         keyExtractor={({ id }) => id}

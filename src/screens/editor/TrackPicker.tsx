@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldError, SearchField } from '../../components/Field';
 import { Page } from '../../components/Page';
+import { RowList } from '../../components/RowList';
 import { Txt } from '../../components/Txt';
 import { entryCountProblem } from '../../core/playlist/validate';
 import { useImportMusic } from '../../hooks/useImportMusic';
@@ -53,12 +53,11 @@ export function TrackChoice({ ticked, footer, onPress, ...page }: TrackChoicePro
       {shown.length === 0 ? (
         <EmptyState icon="magnify" title="Nothing found" text="Try another title, artist or album." />
       ) : (
-        <FlashList
+        <RowList
+          query={query}
           data={shown}
           extraData={ticked}
           keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <PickRow track={item} ticked={ticked?.has(item.id)} onPress={() => onPress(item)} />
           )}

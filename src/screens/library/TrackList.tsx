@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { View } from 'react-native';
+import { RowList } from '../../components/RowList';
 import { Txt } from '../../components/Txt';
 import type { Track } from '../../types/track';
 import { LibraryRow } from './LibraryRow';
@@ -13,15 +13,11 @@ interface TrackListProps {
   onToggle: (trackId: string) => void;
 }
 
-const FROM_THE_TOP = { disabled: true };
-/** Every row drawn out of sight is drawn again for each letter of a search. */
-const TWO_ROWS = 124;
-const idOf = ({ id }: Track) => id;
+/** Rows then change in place as a search narrows, and none is moved or mounted again. */
+const placeOf = (_track: Track, index: number) => String(index);
 
 export function TrackList({ tracks, query, selected, onToggle }: TrackListProps) {
-  const list = useRef<FlashListRef<Track>>(null);
   const hasRefusals = useHasRefusals();
-  useEffect(() => list.current?.scrollToTop(), [query, hasRefusals]);
   const renderItem = useCallback(
     ({ item }: { item: Track }) => (
       <LibraryRow track={item} selected={selected?.has(item.id)} onToggle={onToggle} />
@@ -35,15 +31,12 @@ export function TrackList({ tracks, query, selected, onToggle }: TrackListProps)
           {`No track matches “${query.trim()}”. Try fewer words, or import it.`}
         </Txt>
       )}
-      <FlashList
-        ref={list}
+      <RowList
+        query={`${hasRefusals} ${query}`}
         data={tracks}
-        keyExtractor={idOf}
-        drawDistance={TWO_ROWS}
+        keyExtractor={placeOf}
         renderItem={renderItem}
         ListHeaderComponent={Refusals}
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        keyboardShouldPersistTaps="handled"
       />
     </View>
   );
