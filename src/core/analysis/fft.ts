@@ -1,5 +1,7 @@
 // With no JIT, each array access and each operation costs about the same, so these loops spend few of both.
 
+type Parts = Float32Array | Float64Array;
+
 function bitReversals(size: number): Uint32Array {
   const order = new Uint32Array(size);
   for (let index = 1; index < size; index++) {
@@ -8,7 +10,7 @@ function bitReversals(size: number): Uint32Array {
   return order;
 }
 
-function joinPairs(values: Float32Array, size: number) {
+function joinPairs(values: Parts, size: number) {
   for (let index = 0; index < size; index += 2) {
     const even = values[index];
     const odd = values[index + 1];
@@ -19,15 +21,15 @@ function joinPairs(values: Float32Array, size: number) {
 
 /** Radix 4, for input in bit-reversed order. */
 function createButterflies(size: number) {
-  const cosines = new Float32Array(size);
-  const sines = new Float32Array(size);
+  const cosines = new Float64Array(size);
+  const sines = new Float64Array(size);
   for (let index = 0; index < size * 0.75; index++) {
     cosines[index] = Math.cos((2 * Math.PI * index) / size);
     sines[index] = -Math.sin((2 * Math.PI * index) / size);
   }
   const firstSpan = Math.round(Math.log2(size)) % 2 === 1 ? 2 : 1;
 
-  return (re: Float32Array, im: Float32Array) => {
+  return (re: Parts, im: Parts) => {
     if (firstSpan === 2) {
       joinPairs(re, size);
       joinPairs(im, size);
@@ -91,7 +93,7 @@ function createButterflies(size: number) {
 export function createFft(size: number) {
   const order = bitReversals(size);
   const butterflies = createButterflies(size);
-  return (re: Float32Array, im: Float32Array) => {
+  return (re: Parts, im: Parts) => {
     for (let index = 1; index < size; index++) {
       const other = order[index];
       if (other <= index) continue;
@@ -116,14 +118,14 @@ export function createPowerSpectrum(size: number) {
   const order = bitReversals(half);
   const butterflies = createButterflies(half);
   const angleAt = (index: number) => (2 * Math.PI * index) / size;
-  const window = Float32Array.from({ length: size }, (_, index) => (1 - Math.cos(angleAt(index))) / size);
-  const cosines = Float32Array.from({ length: half }, (_, index) => Math.cos(angleAt(index)));
-  const sines = Float32Array.from({ length: half }, (_, index) => -Math.sin(angleAt(index)));
-  const re = new Float32Array(half);
-  const im = new Float32Array(half);
-  const power = new Float32Array(half);
+  const window = Float64Array.from({ length: size }, (_, index) => (1 - Math.cos(angleAt(index))) / size);
+  const cosines = Float64Array.from({ length: half }, (_, index) => Math.cos(angleAt(index)));
+  const sines = Float64Array.from({ length: half }, (_, index) => -Math.sin(angleAt(index)));
+  const re = new Float64Array(half);
+  const im = new Float64Array(half);
+  const power = new Float64Array(half);
 
-  return (samples: Float32Array, start: number): Float32Array => {
+  return (samples: Float32Array, start: number): Float64Array => {
     for (let index = 0; index < half; index++) {
       const even = order[index] * 2;
       re[index] = samples[start + even] * window[even];

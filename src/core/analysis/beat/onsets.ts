@@ -52,7 +52,7 @@ export function createOnsetReader() {
   let frame = 0;
   const rowsIn = (frames: number) => Math.ceil(frames / FRAMES_PER_SPECTRUM);
 
-  function addFrame(power: Float32Array) {
+  function addFrame(power: Float64Array) {
     const { sqrt } = Math;
     const row = (rowsIn(frame + 1) - 1) * BAND_COUNT;
     let total = 0;

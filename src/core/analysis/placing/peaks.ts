@@ -16,7 +16,7 @@ export interface Recording {
 function* withPeaks(sound: Sound, tickReach: number, binReach: number): Steps<Recording> {
   const powerOf = createPowerSpectrum(SIZE);
   const samples = new Float32Array(SIZE);
-  const recent = Array.from({ length: tickReach * 2 + 1 }, () => new Float32Array(HOP));
+  const recent = Array.from({ length: tickReach * 2 + 1 }, () => new Float64Array(HOP));
   const peaks = Array.from({ length: HOP }, (): number[] => []);
   for (let tick = 0; tick * HOP + SIZE <= sound.length; tick++) {
     samples.set(sound.subarray(tick * HOP, tick * HOP + SIZE));

@@ -49,9 +49,16 @@ export function* popularShifts(track: Recording, video: Recording, passage: Stre
     }
   }
   let best: Shift[] = [];
+  // Sums of two neighbours slide along in variables, since with no JIT six reads a tick are most of the cost.
+  let [early, before, here, after] = [1, 2, 3, 4].map((at) => votes[at] + votes[at + 1]);
   for (let at = 3, least = 0, end = votes.length - 4; at < end; at++) {
     if (at % 16_384 === 0) yield;
-    const excess = excessAt(votes, at);
+    const late = votes[at + 2] + votes[at + 3];
+    const excess = here - ((early + late) >> 1);
+    early = before;
+    before = here;
+    here = after;
+    after = late;
     if (excess <= least || excess <= excessAt(votes, at - 1) || excess < excessAt(votes, at + 1)) continue;
     best = [...best, { shift: at - lead, excess }]
       .sort((a, b) => b.excess - a.excess)
