@@ -1,6 +1,7 @@
 import { toneFiles } from '../support/tones';
 import { button, chooseFiles, expect, goTo, readRecords, test, text } from './support/app';
 import { openPlayer, sounding, watchAudio } from './support/class';
+import { newCloudFolder, openConnected } from './support/cloud';
 import { importMusic, overwriteStoredFile } from './support/library';
 import { createPlaylist, field } from './support/playlists';
 import { DEMO_FILES, importRelease, prepareRelease } from './support/releases';
@@ -155,6 +156,24 @@ test('a release with no video learns from its music, and fetches the video from 
   await button(page, 'Learn TEMPO 8').click();
   await expect.poll(() => media(page)).toMatchObject([{ hasPicture: true }]);
   await expect(button(page, 'Missing')).toBeHidden();
+});
+
+test('missing notes come from a cloud folder, and re-sync accepts all at once', async ({ page }) => {
+  await openConnected(page, await newCloudFolder());
+  await importRelease(page, DEMO_FILES.music);
+  for (const name of ['Learn TEMPO 8', 'Missing', 'From the cloud', 'Up one folder', 'Releases', 'TEMPO 8']) {
+    await button(page, name).click();
+  }
+  await page.getByRole('checkbox', { name: 'Notes.pdf' }).click();
+  await button(page, 'Import 1 item').click();
+  await prepareRelease(page);
+  await button(page, 'Learn TEMPO 8').click();
+  await expect(currentLine(page)).toContainText('Set position');
+
+  await button(page, 'Re-sync').click();
+  await button(page, 'Accept all').click();
+  await expect(text(page, 'No line was found')).toBeVisible();
+  expect(await readRecords(page, 'corrections')).toMatchObject([{ startMs: expect.closeTo(13_091, -2) }]);
 });
 
 test('a video that cannot play says so, and the music and notes still work', async ({ page }) => {
