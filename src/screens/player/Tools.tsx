@@ -18,18 +18,16 @@ interface ToolProps {
   label: string;
   name?: string;
   icon: IconName;
-  disabled?: boolean;
   onPress: () => void;
 }
 
-function Tool({ label, name = label, icon, disabled, onPress }: ToolProps) {
+function Tool({ label, name = label, icon, onPress }: ToolProps) {
   return (
     <Pressable
       role="button"
       aria-label={name}
-      disabled={disabled}
       onPress={() => onPress()}
-      className={`h-[52px] flex-1 items-center justify-center gap-0.5 rounded-[10px] active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
+      className="h-[52px] flex-1 items-center justify-center gap-0.5 rounded-[10px] active:opacity-60"
     >
       <Icon name={icon} size={22} />
       <Txt look="custom" color="muted" numberOfLines={1} className="text-[12px] font-bold">
