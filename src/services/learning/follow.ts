@@ -5,7 +5,7 @@ import { clamp } from '../../utils/numbers';
 
 const JUMP_MS = 400;
 /** Sound takes a moment to start, so the music waits a little ahead of the picture. */
-const HEAD_START_MS = 40;
+const HEAD_START_MS = 60;
 /** Each whole step of drift changes the speed by one step. */
 const DRIFT_STEP_MS = 20;
 const RATE_STEP = 0.03;
