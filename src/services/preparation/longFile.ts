@@ -53,11 +53,6 @@ async function measure(
   const input = await openMedia(await job.files.open(uri));
   try {
     const streams = [...(await input.getAudioTracks()).keys()].slice(0, MOST_STREAMS);
-    // mediabunny reads a stream's whole index when first asked about it, so ask about one at a time.
-    for (const track of await input.getTracks()) {
-      await job.pause();
-      await track.getDurationFromMetadata();
-    }
     // An MP3's stated length can be a guess. Computing a video's would index every frame of it.
     const seconds =
       (role === 'video' && (await input.getDurationFromMetadata())) || (await input.computeDuration());
