@@ -17,3 +17,6 @@ export const useTable = <C extends Collection>(collection: C): Tables[C] =>
 
 export const useSetting = <K extends keyof Settings>(key: K): Settings[K] =>
   useStore(useServices().settings.store, (settings) => settings[key]);
+
+export const useHasCloud = (): boolean =>
+  [...useTable('connections').values()].some(({ connected }) => connected);

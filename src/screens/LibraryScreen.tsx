@@ -7,7 +7,7 @@ import { EmptyState } from '../components/EmptyState';
 import { SearchField } from '../components/Field';
 import { Page } from '../components/Page';
 import { useImportMusic } from '../hooks/useImportMusic';
-import { useServices, useTable } from '../hooks/useServices';
+import { useHasCloud, useServices, useTable } from '../hooks/useServices';
 import { useTrackSearch } from '../hooks/useTrackSearch';
 import { useWideLayout } from '../hooks/useWideLayout';
 import type { ScreenProps } from '../navigation/routes';
@@ -23,7 +23,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { library } = useServices();
   const importMusic = useImportMusic();
   const tracks = useTable('tracks');
-  const hasCloud = [...useTable('connections').values()].some(({ connected }) => connected);
+  const hasCloud = useHasCloud();
   const importing = useStore(library.importReport, (report) => report?.state === 'running');
   const wide = useWideLayout();
   const hasRefusals = useHasRefusals();

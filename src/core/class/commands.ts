@@ -6,7 +6,7 @@ import { followOrder, marked } from './skipping';
 import { indexAfter, indexBefore, isSounding, positionAt } from './snapshot';
 
 export const SEEK_STEP_MS = 15_000;
-const RESTART_AFTER_MS = 3000;
+export const RESTART_AFTER_MS = 3000;
 const SEEK_END_MARGIN_MS = 1000;
 
 function goToTrack(session: Session, index: number, now: number): Session {

@@ -9,7 +9,7 @@ import { summarise } from '../../core/playlist/summary';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useServices } from '../../hooks/useServices';
 import type { FormatMinutes } from '../../types/playlist';
-import { PickRow } from './PickRow';
+import { PickRow } from '../library/PickRow';
 import { TotalBar } from './TotalBar';
 import type { PlaylistDraft } from './usePlaylistDraft';
 import { useTicks } from './useTicks';

@@ -13,7 +13,7 @@ import type { Track } from '../../types/track';
 import { sumOf } from '../../utils/numbers';
 import { counted } from '../../utils/text';
 import { lengthText } from '../../utils/time';
-import { PickRow } from './PickRow';
+import { PickRow } from '../library/PickRow';
 import { useTicks } from './useTicks';
 
 interface TrackChoiceProps {

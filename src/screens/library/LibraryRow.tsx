@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
 import { usePrompts } from '../../hooks/usePrompts';
 import type { Track } from '../../types/track';
+import { PickRow } from './PickRow';
 import { TrackRow } from './TrackRow';
 import { useTrackActions } from './useTrackActions';
 
@@ -34,23 +34,7 @@ export const LibraryRow = memo(function LibraryRow({ track, selected, onToggle }
     ]);
 
   if (selected !== undefined) {
-    return (
-      <Pressable
-        role="checkbox"
-        aria-label={title}
-        aria-checked={selected}
-        onPress={() => onToggle(id)}
-        className="active:opacity-60"
-      >
-        <TrackRow track={track}>
-          <Icon
-            name={selected ? 'check-circle' : 'circle-outline'}
-            color={selected ? 'accent' : 'edge'}
-            size={26}
-          />
-        </TrackRow>
-      </Pressable>
-    );
+    return <PickRow track={track} ticked={selected} onPress={() => onToggle(id)} />;
   }
   return (
     <TrackRow track={track}>

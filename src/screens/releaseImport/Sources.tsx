@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../components/Row';
 import { Panel } from '../../components/Section';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useServices, useTable } from '../../hooks/useServices';
+import { useHasCloud, useServices } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 
 export function Sources({ releaseId }: { releaseId?: string }) {
   const navigation = useNavigation<Navigation>();
   const { releases } = useServices();
   const attempt = useAttempt();
-  const hasCloud = [...useTable('connections').values()].some((connection) => connection.connected);
+  const hasCloud = useHasCloud();
 
   const choose = (what: 'files' | 'folder') =>
     attempt(`The ${what} could not be opened`, async () => {

@@ -1,3 +1,4 @@
+import { RESTART_AFTER_MS } from '../../core/class/commands';
 import { trackLengthMs } from '../../core/learning/lines';
 import { toVideoTime } from '../../core/learning/videoTime';
 import { withUserWork } from '../../core/release/userWork';
@@ -10,7 +11,6 @@ import { createPlayback } from './playback';
 import { createWork } from './work';
 
 const SAVE_EVERY_MS = 5000;
-const RESTART_AFTER_MS = 3000;
 const LEFT_OUT_MS = 1000;
 
 export type StudyContext = Pick<Context, 'db' | 'now' | 'notify'> & {

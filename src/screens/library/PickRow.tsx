@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 import { Icon } from '../../components/Icon';
 import type { Track } from '../../types/track';
-import { TrackRow } from '../library/TrackRow';
+import { TrackRow } from './TrackRow';
 
 interface PickRowProps {
   track: Track;
