@@ -8,8 +8,6 @@ export default defineConfig({
   globalSetup: './test/browser/support/setup.ts',
   fullyParallel: true,
   workers: 2,
-  // Audio plays in real time, so a stalled machine can miss a moment. A retried test is reported as flaky.
-  retries: process.env.CI ? 2 : 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

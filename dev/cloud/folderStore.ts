@@ -1,17 +1,17 @@
 import { jsonOf, readingBy, textOf } from '../../src/adapters/common/cloud/answers';
-import { createApi, type StoreParts } from '../../src/adapters/common/cloud/api';
+import { createApi, type StoreNeeds } from '../../src/adapters/common/cloud/api';
 import type { CloudStore } from '../../src/ports/cloud';
 import type { CloudItem } from '../../src/types/cloud';
 
 /** A folder on this computer, which the hub serves at `url`. */
-export function createFolderStore(parts: Omit<StoreParts, 'token'>, url: string): CloudStore {
-  const call = createApi({ ...parts, token: async () => '' });
+export function createFolderStore(needs: Omit<StoreNeeds, 'token'>, url: string): CloudStore {
+  const call = createApi({ ...needs, token: async () => '' });
   const urlOf = (route: string, path: string) => `${url}/${route}?${new URLSearchParams({ path })}`;
   const open = (path: string, signal?: AbortSignal) => call({ url: urlOf('file', path), signal });
 
   return {
     list: (folder) => call({ url: urlOf('list', folder) }).then(jsonOf) as Promise<CloudItem[]>,
-    ...readingBy(open, parts.files),
+    ...readingBy(open, needs.files),
     async putJson(path, data) {
       await call({ url: urlOf('file', path), method: 'PUT', body: JSON.stringify(data) }).then(textOf);
     },

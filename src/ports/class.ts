@@ -18,7 +18,7 @@ export interface QueuePlayer {
   listen(listener: (report: PlayerReport) => void): void;
 }
 
-export type Refusal = 'call' | 'other-tab';
+export type SoundHolder = 'call' | 'other-tab';
 
 export interface SessionListener {
   onCommand(command: ClassCommand): void;
@@ -30,7 +30,7 @@ export interface SessionListener {
 /** The system's side of playing: the right to make sound, the lock screen and the headset. */
 export interface AudioSession {
   /** Takes the sound before each start, or says why it cannot be had. */
-  claim(): Promise<Refusal | null>;
+  claim(): Promise<SoundHolder | null>;
   show(card: NowPlaying): void;
   /** Clears the lock screen and gives the sound back. */
   end(): void;

@@ -1,10 +1,10 @@
 import axios from 'axios';
 import { toReport } from '../core/share/report';
-import type { Context } from './context';
+import type { CommonNeeds } from './needs';
 
 const MOST_PER_LAUNCH = 20;
 
-type Needs = Pick<Context, 'settings' | 'shareUrl' | 'build' | 'onUncaughtError'>;
+type Needs = Pick<CommonNeeds, 'settings' | 'shareUrl' | 'build' | 'onUncaughtError'>;
 
 export function createDiagnostics({ settings, shareUrl, build, onUncaughtError }: Needs) {
   const sent = new Set<string>();

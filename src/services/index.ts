@@ -18,13 +18,13 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     openDatabase(ports.records, now),
     openSettings(ports.preferences),
   ]);
-  const context = { ...ports, db, settings, notify, now };
-  const diagnostics = createDiagnostics(context);
-  const playlists = createPlaylistService(context);
-  const library = createLibraryService({ ...context, diagnostics });
-  const liveClass = createClassService({ ...context, diagnostics, library });
+  const needs = { ...ports, db, settings, notify, now };
+  const diagnostics = createDiagnostics(needs);
+  const playlists = createPlaylistService(needs);
+  const library = createLibraryService({ ...needs, diagnostics });
+  const liveClass = createClassService({ ...needs, diagnostics, library });
 
-  const core = { ...context, diagnostics, library, liveClass };
+  const core = { ...needs, diagnostics, library, liveClass };
   const releases = createReleaseService(core);
   return {
     db,

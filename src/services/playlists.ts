@@ -6,9 +6,9 @@ import type { Playlist } from '../types/playlist';
 import type { Tables } from '../types/records';
 import { UserError } from '../utils/errors';
 import { newId } from '../utils/ids';
-import type { Context } from './context';
+import type { CommonNeeds } from './needs';
 
-export function createPlaylistService({ db }: Pick<Context, 'db'>) {
+export function createPlaylistService({ db }: Pick<CommonNeeds, 'db'>) {
   const withStored = <T>(id: string, change: (batch: Batch, stored: Playlist, all: Playlist[]) => T) =>
     db.write((batch, { playlists }) => {
       const stored = playlists.get(id);

@@ -1,6 +1,6 @@
 import type { RefusalReason } from '../../types/library';
 import { UserError } from '../../utils/errors';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../../types/limits';
 
 const MESSAGES = {
   empty: 'The file is empty. If it is in a cloud folder, download it first.',

@@ -1,6 +1,6 @@
 import type { Playlist } from '../../types/playlist';
 import { nameKey } from '../../utils/text';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../../types/limits';
 
 type Named = Pick<Playlist, 'id' | 'name'>;
 

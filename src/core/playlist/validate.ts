@@ -1,6 +1,6 @@
 import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import { counted } from '../../utils/text';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../../types/limits';
 import { nameProblem } from './names';
 
 export function secondsProblem(seconds: number, { min, max }: { min: number; max: number }): string | null {

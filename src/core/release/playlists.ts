@@ -2,7 +2,7 @@ import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import type { Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
 import { derivedId } from '../../utils/ids';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../../types/limits';
 import { newEntry, newPlaylist, referenceTo } from '../playlist/create';
 import { freeName, withSuffix } from '../playlist/names';
 import { findEntry, mergeEntries } from './entries';

@@ -1,6 +1,6 @@
 import type { ArchiveEntry } from '../../types/documents';
 import { sumOf } from '../../utils/numbers';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../../types/limits';
 import { kindOf } from './fileNames';
 
 /** Room for litter beside a release's own files. An archive's list need not be read past this. */

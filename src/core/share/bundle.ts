@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { UserError } from '../../utils/errors';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../../types/limits';
 import { nameProblem } from '../playlist/names';
 
 export const BUNDLE_VERSION = 1;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SYNCED_COLLECTIONS, type Records, type SyncedCollection, type Tables } from '../../types/records';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../../types/limits';
 
 export type SyncPart = SyncedCollection | 'tombstones';
 export type SyncState = Pick<Tables, SyncPart>;

@@ -6,7 +6,7 @@ import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
 import { SecondsField } from '../../components/SecondsField';
 import { Txt } from '../../components/Txt';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import { noteProblem } from '../../core/playlist/validate';
 import type { PlaylistEntry, ResolvedEntry } from '../../types/playlist';
 import { MODES } from './TransitionsSection';

@@ -5,7 +5,7 @@ import { SecondsField } from '../../components/SecondsField';
 import { Panel, Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
 import { gapAfter } from '../../core/class/timeline';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import { usualGap } from '../../core/playlist/summary';
 import { secondsProblem } from '../../core/playlist/validate';
 import type { BetweenMode, Playlist, ResolvedEntry } from '../../types/playlist';

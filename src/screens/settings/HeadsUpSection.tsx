@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { SecondsField } from '../../components/SecondsField';
 import { Panel, Section } from '../../components/Section';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import { secondsProblem } from '../../core/playlist/validate';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useServices, useSetting } from '../../hooks/useServices';

@@ -1,7 +1,7 @@
 import { featuredIndex, nextTrack } from '../../core/class/snapshot';
 import type { ClassSnapshot, ClassTrack } from '../../types/class';
 import type { Notice } from '../../types/notice';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Runner } from './runner';
 
 function skipNotice(tracks: ClassTrack[]): Notice {
@@ -16,7 +16,7 @@ function skipNotice(tracks: ClassTrack[]): Notice {
 const headsUpIndex = (snapshot: ClassSnapshot | null) => (snapshot?.headsUp ? snapshot.index : null);
 
 /** Tells the instructor, once, of each track that is passed over and of each heads-up. */
-export function announce({ notify, vibrate }: Pick<Context, 'notify' | 'vibrate'>, { store }: Runner) {
+export function announce({ notify, vibrate }: Pick<CommonNeeds, 'notify' | 'vibrate'>, { store }: Runner) {
   const told = new Set<number>();
   let hasVibrated = false;
 

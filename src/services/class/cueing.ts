@@ -4,7 +4,7 @@ import { planClass } from '../../core/class/timeline';
 import { resolveEntries } from '../../core/playlist/resolve';
 import type { ClassPlan, ResumePoint } from '../../types/class';
 import { messageOf, UserError } from '../../utils/errors';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { LibraryService } from '../library';
 import { readyPlan, type ClassFiles } from './media';
 import type { Runner } from './runner';
@@ -23,13 +23,13 @@ export class CueError extends UserError {
   }
 }
 
-export type CueContext = Pick<Context, 'db' | 'notify'> & {
+export type CueNeeds = Pick<CommonNeeds, 'db' | 'notify'> & {
   files: ClassFiles;
   library: Pick<LibraryService, 'checkFiles'>;
 };
 
 /** Turns a playlist, or what a killed app left, into a class that is ready and silent. */
-export function createCueing({ db, files, library, notify }: CueContext, runner: Runner) {
+export function createCueing({ db, files, library, notify }: CueNeeds, runner: Runner) {
   let cuedJson = '';
 
   function planOf(playlistId: string): ClassPlan | undefined {

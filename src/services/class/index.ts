@@ -1,32 +1,32 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { isRunning, isSounding } from '../../core/class/snapshot';
-import type { Refusal } from '../../ports/class';
+import type { SoundHolder } from '../../ports/class';
 import type { ClassCommand, ClassSnapshot } from '../../types/class';
 import { messageOf, UserError } from '../../utils/errors';
 import { createSerialQueue } from '../../utils/serial';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import { announce } from './announce';
-import { createCueing, type CueContext } from './cueing';
+import { createCueing, type CueNeeds } from './cueing';
 import { settleInStop } from './drive';
 import { lookAhead } from './lookAhead';
-import { keepResumePoint, type ResumeContext } from './resume';
+import { keepResumePoint, type ResumeNeeds } from './resume';
 import { createRunner } from './runner';
 
 const RECENT_PLAYLISTS = 12;
 const START_JOBS_WITHIN_MS = 2000;
 
-const REFUSALS: Record<Refusal, string> = {
+const WHY_TAKEN: Record<SoundHolder, string> = {
   call: 'A call or another app has the sound. Press Play when it has finished.',
   'other-tab': 'A class is on in another tab. End it there first.',
 };
 
-type ClassContext = CueContext & ResumeContext & Pick<Context, 'vibrate'>;
+type ClassNeeds = CueNeeds & ResumeNeeds & Pick<CommonNeeds, 'vibrate'>;
 
-export function createClassService(context: ClassContext) {
-  const { player, audioSession, db, settings, notify, diagnostics } = context;
-  const runner = createRunner(context);
-  const cueing = createCueing(context, runner);
-  const resumePoint = keepResumePoint(context, runner);
+export function createClassService(needs: ClassNeeds) {
+  const { player, audioSession, db, settings, notify, diagnostics } = needs;
+  const runner = createRunner(needs);
+  const cueing = createCueing(needs, runner);
+  const resumePoint = keepResumePoint(needs, runner);
   const inTurn = createSerialQueue();
   const startJobs = new Set<() => Promise<void>>();
   const snapshot = runner.store.getState;
@@ -56,7 +56,7 @@ export function createClassService(context: ClassContext) {
 
     if (!running()) await makeWay();
     const refusal = await audioSession.claim();
-    if (refusal) throw new UserError(REFUSALS[refusal]);
+    if (refusal) throw new UserError(WHY_TAKEN[refusal]);
     runner.dispatchNow({ command: { type: 'play' } });
     if (!running()) audioSession.end();
     else if (before.state === 'idle') recordAsRecent(before.playlistId);
@@ -72,8 +72,8 @@ export function createClassService(context: ClassContext) {
       notify({ tone: 'error', title: 'The music cannot start', detail: messageOf(error) });
     });
 
-  lookAhead(context, runner);
-  announce(context, runner);
+  lookAhead(needs, runner);
+  announce(needs, runner);
   player.listen((seen) => {
     runner.dispatch({ seen });
     settleInStop(player, snapshot(), seen);

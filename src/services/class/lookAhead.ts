@@ -1,7 +1,7 @@
 import { isSounding } from '../../core/class/snapshot';
 import type { ClassSnapshot } from '../../types/class';
-import type { CueContext } from './cueing';
-import type { Runner, RunnerContext } from './runner';
+import type { CueNeeds } from './cueing';
+import type { Runner, RunnerNeeds } from './runner';
 
 const momentOf = (snapshot: ClassSnapshot | null) =>
   snapshot && isSounding(snapshot) ? `${snapshot.index} ${snapshot.part} ${snapshot.headsUp}` : null;
@@ -10,7 +10,7 @@ const tracksAhead = ({ order, index }: ClassSnapshot) =>
   order.flatMap(({ trackId, skipped }, at) => (trackId && at > index && !skipped ? [{ trackId, at }] : []));
 
 /** Finds a file that has vanished before the player reaches it, so that skipping it costs no silence. */
-export function lookAhead({ library, diagnostics }: CueContext & RunnerContext, runner: Runner) {
+export function lookAhead({ library, diagnostics }: CueNeeds & RunnerNeeds, runner: Runner) {
   async function check(asked: ClassSnapshot) {
     const gone = await library.checkFiles(tracksAhead(asked).map(({ trackId }) => trackId));
     const indexes = tracksAhead(runner.store.getState() ?? asked)

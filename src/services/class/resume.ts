@@ -4,19 +4,19 @@ import { placeAt } from '../../core/class/session';
 import { isRunning, isSounding } from '../../core/class/snapshot';
 import type { ClassPlace, ClassPlan, ClassSnapshot, ResumePoint } from '../../types/class';
 import { createSerialQueue } from '../../utils/serial';
-import type { Context } from '../context';
-import type { Runner, RunnerContext } from './runner';
+import type { CommonNeeds } from '../needs';
+import type { Runner, RunnerNeeds } from './runner';
 
 // Apart, because the plan is large and rarely changes while the place is written every few seconds.
 const PLAN_KEY = 'eightahead.class.plan';
 const PLACE_KEY = 'eightahead.class.place';
 const SAVE_EVERY_MS = 3000;
 
-export type ResumeContext = Pick<Context, 'preferences'> & RunnerContext;
+export type ResumeNeeds = Pick<CommonNeeds, 'preferences'> & RunnerNeeds;
 
 /** Keeps on disk where the running class is, and offers what the last run of the app left there. */
-export function keepResumePoint(context: ResumeContext, { store }: Runner) {
-  const { preferences, audioSession, now, diagnostics } = context;
+export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
+  const { preferences, audioSession, now, diagnostics } = needs;
   const offer = createStore<ResumePoint | null>(() => null);
   const inTurn = createSerialQueue();
   const write = (job: () => Promise<void>) => inTurn(job).catch(diagnostics.report);

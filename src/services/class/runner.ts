@@ -4,17 +4,17 @@ import { cueSession, type Session } from '../../core/class/session';
 import { isRunning, isSounding } from '../../core/class/snapshot';
 import { nowPlaying } from '../../core/class/wording';
 import type { ClassPlace, ClassSnapshot } from '../../types/class';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import { drive } from './drive';
 import type { ReadyPlan } from './media';
 
-export type RunnerContext = Pick<Context, 'player' | 'audioSession' | 'settings' | 'now'> & {
+export type RunnerNeeds = Pick<CommonNeeds, 'player' | 'audioSession' | 'settings' | 'now'> & {
   diagnostics: Pick<Diagnostics, 'report'>;
 };
 
 /** Runs the state machine against the player. All of it is synchronous, so nothing comes between the two. */
-export function createRunner({ player, audioSession, settings, now, diagnostics }: RunnerContext) {
+export function createRunner({ player, audioSession, settings, now, diagnostics }: RunnerNeeds) {
   const store = createStore<ClassSnapshot | null>(() => null);
   let session: Session | null = null;
   /** What the player is known to be doing. */

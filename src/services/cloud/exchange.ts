@@ -22,7 +22,7 @@ const PROBLEMS = {
   unsent: 'A playlist or note is too long to sync, and stays on this device.',
 };
 
-interface ExchangeParts {
+interface ExchangeNeeds {
   db: Database;
   store: CloudStore;
   folderPath: string;
@@ -35,7 +35,7 @@ interface ExchangeParts {
  * The database is the queue, since whatever the file lacks is found again by comparing the two.
  * A round gives what it had to leave out, in words, or null.
  */
-export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeParts) {
+export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeNeeds) {
   const folder = joinPath(folderPath, SYNC_FOLDER);
   const takenIn = new Map<string, { version: string | null; own: SyncState | null }>();
   let lastSent: { text: string; state: SyncState } | undefined;

@@ -2,7 +2,7 @@ import { failedAs } from '../../core/cloud/errors';
 import { joinPath, lastNameOf } from '../../core/cloud/paths';
 import { Unfit } from '../../core/library/refusals';
 import { importSummary } from '../../core/library/summary';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import { STAGING_FOLDER } from '../../core/release/identity';
 import type { CloudStore } from '../../ports/cloud';
 import type { CloudChoice, DownloadProgress } from '../../types/cloud';
@@ -11,7 +11,7 @@ import { UserError } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { sumOf } from '../../utils/numbers';
 import { DiskFullError, throwIfAborted } from '../../utils/transfer';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import type { LibraryService } from '../library';
 import { refusalFor } from '../library/failures';
@@ -21,7 +21,7 @@ import { filesAmong, type FoundFile } from './contents';
 const DOWNLOADS = 'downloads';
 const PROGRESS_STEPS = 500;
 
-export type ImportContext = Pick<Context, 'files' | 'notify'> & {
+export type ImportNeeds = Pick<CommonNeeds, 'files' | 'notify'> & {
   library: Pick<LibraryService, 'addFile'>;
   releases: Pick<ReleaseService, 'read'>;
   diagnostics: Pick<Diagnostics, 'report'>;
@@ -32,7 +32,7 @@ export interface ImportJob extends CloudChoice {
   onProgress(progress: DownloadProgress): void;
 }
 
-export function createImports({ files, library, releases, notify, diagnostics }: ImportContext) {
+export function createImports({ files, library, releases, notify, diagnostics }: ImportNeeds) {
   // What a kill left behind. The lock waits for another tab's import.
   files.withLock(DOWNLOADS, 'exclusive', () => files.remove(DOWNLOADS)).catch(diagnostics.report);
 

@@ -1,13 +1,13 @@
 import { CLOUD_IDS, type CloudId, type CloudPurpose } from '../../types/cloud';
 import { UserError } from '../../utils/errors';
 import { contentsOf } from './contents';
-import { createImports, type ImportContext, type ImportJob } from './imports';
-import { createSync, type SyncContext } from './sync';
+import { createImports, type ImportNeeds, type ImportJob } from './imports';
+import { createSync, type SyncNeeds } from './sync';
 
-export function createCloudService(context: SyncContext & ImportContext) {
-  const { db, settings, cloudAccounts } = context;
-  const { restart, ...sync } = createSync(context);
-  const imports = createImports(context);
+export function createCloudService(needs: SyncNeeds & ImportNeeds) {
+  const { db, settings, cloudAccounts } = needs;
+  const { restart, ...sync } = createSync(needs);
+  const imports = createImports(needs);
 
   function accountOf(id: CloudId) {
     const account = cloudAccounts[id];

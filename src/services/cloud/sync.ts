@@ -7,7 +7,7 @@ import { messageOf } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { createSerialQueue } from '../../utils/serial';
 import type { ClassService } from '../class';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import { createExchange } from './exchange';
 import { createSchedule } from './schedule';
@@ -16,8 +16,8 @@ const DEVICE_KEY = 'eightahead.deviceId';
 // Progress changes all through a study session, so it waits for the next round.
 const URGENT_PARTS = SYNC_PARTS.filter((part) => part !== 'progress');
 
-export type SyncContext = Pick<
-  Context,
+export type SyncNeeds = Pick<
+  CommonNeeds,
   'db' | 'settings' | 'preferences' | 'now' | 'cloudAccounts' | 'onChanceToSync'
 > & {
   liveClass: Pick<ClassService, 'whenIdle'>;
@@ -25,8 +25,8 @@ export type SyncContext = Pick<
 };
 
 /** Keeps one schedule of sync going for each connection that is stored. */
-export function createSync(context: SyncContext) {
-  const { db, settings, preferences, liveClass, diagnostics } = context;
+export function createSync(needs: SyncNeeds) {
+  const { db, settings, preferences, liveClass, diagnostics } = needs;
   const activity = createStore<Partial<Record<CloudId, SyncActivity>>>(() => ({}));
   const links = new Map<CloudId, ReturnType<typeof startLink>>();
   const inTurn = createSerialQueue();
@@ -52,12 +52,12 @@ export function createSync(context: SyncContext) {
         if (connection && !signal.aborted) batch.put('connections', { ...connection, ...outcome });
       });
 
-    const schedule = createSchedule(context.now, async () => {
+    const schedule = createSchedule(needs.now, async () => {
       try {
         await whenAllowed();
         show('syncing');
         const error = await exchange(await deviceId());
-        await record({ error, lastSync: new Date(context.now()).toISOString() });
+        await record({ error, lastSync: new Date(needs.now()).toISOString() });
         show();
       } catch (error) {
         if (!(error instanceof CloudError || signal.aborted)) diagnostics.report(error);
@@ -82,7 +82,7 @@ export function createSync(context: SyncContext) {
       const connection = db.tables.getState().connections.get(id);
       const switchedOn = id !== 'platformDrive' || settings.store.getState().syncPlatformDrive;
       const folderPath = connection?.connected && switchedOn ? connection.folderPath : undefined;
-      const store = context.cloudAccounts[id]?.store;
+      const store = needs.cloudAccounts[id]?.store;
       if (!store || links.get(id)?.folderPath === folderPath) continue;
       links.get(id)?.stop();
       if (folderPath !== undefined) links.set(id, startLink(id, store, folderPath));
@@ -95,7 +95,7 @@ export function createSync(context: SyncContext) {
     if (tables.connections !== before.connections) followConnections();
     if (URGENT_PARTS.some((part) => tables[part] !== before[part])) links.forEach((link) => link.soon());
   });
-  context.onChanceToSync(() => links.forEach((link) => link.now()));
+  needs.onChanceToSync(() => links.forEach((link) => link.now()));
 
   return {
     activity,

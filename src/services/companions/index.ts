@@ -4,11 +4,11 @@ import { activityAt, staleAt } from '../../core/companions/activity';
 import { widgetPlaylists } from '../../core/companions/playlists';
 import type { HomeWidget, LiveActivity } from '../../ports/companions';
 import type { WatchStatus } from '../../types/companions';
-import { onMusicChange, type CompanionContext } from './context';
+import { onMusicChange, type CompanionNeeds } from './needs';
 import { createFeed } from './feed';
 import { serveWatch } from './watch';
 
-function serveActivity({ liveClass, now, diagnostics }: CompanionContext, activity: LiveActivity) {
+function serveActivity({ liveClass, now, diagnostics }: CompanionNeeds, activity: LiveActivity) {
   let trustedUntil = 0;
   let resumptions = 0;
 
@@ -32,18 +32,18 @@ function serveActivity({ liveClass, now, diagnostics }: CompanionContext, activi
   void update();
 }
 
-function serveWidget(context: CompanionContext, widget: HomeWidget) {
-  const { db, diagnostics } = context;
+function serveWidget(needs: CompanionNeeds, widget: HomeWidget) {
+  const { db, diagnostics } = needs;
   const update = createFeed(() => widgetPlaylists(db.tables.getState()), widget.show, diagnostics.report);
-  onMusicChange(context, update);
+  onMusicChange(needs, update);
   void update();
 }
 
-export function createCompanionService(context: CompanionContext) {
-  const { liveActivity, homeWidget, watch } = context;
+export function createCompanionService(needs: CompanionNeeds) {
+  const { liveActivity, homeWidget, watch } = needs;
   const watchStatus = createStore<WatchStatus>(() => (watch ? 'unpaired' : 'unsupported'));
-  if (liveActivity) serveActivity(context, liveActivity);
-  if (homeWidget) serveWidget(context, homeWidget);
-  if (watch) serveWatch(context, watch, (status) => watchStatus.setState(status, true));
+  if (liveActivity) serveActivity(needs, liveActivity);
+  if (homeWidget) serveWidget(needs, homeWidget);
+  if (watch) serveWatch(needs, watch, (status) => watchStatus.setState(status, true));
   return { watchStatus, hasWidget: homeWidget !== null };
 }

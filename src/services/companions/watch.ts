@@ -3,13 +3,13 @@ import { startsLap, watchClassAt } from '../../core/companions/watch';
 import type { Watch, WatchListener } from '../../ports/companions';
 import type { WatchCommand, WatchRefusal, WatchState } from '../../types/companions';
 import { messageOf } from '../../utils/errors';
-import { onMusicChange, type CompanionContext } from './context';
+import { onMusicChange, type CompanionNeeds } from './needs';
 import { createFeed } from './feed';
 import { createWatchCommands } from './watchCommands';
 
-export function serveWatch(context: CompanionContext, watch: Watch, onStatus: WatchListener['onStatus']) {
-  const { liveClass, db, settings, now, diagnostics } = context;
-  const obey = createWatchCommands(context);
+export function serveWatch(needs: CompanionNeeds, watch: Watch, onStatus: WatchListener['onStatus']) {
+  const { liveClass, db, settings, now, diagnostics } = needs;
+  const obey = createWatchCommands(needs);
   let refusal: WatchRefusal | null = null;
   // A time, so that the ids of heads-ups differ from those that the watch had before a restart.
   let lap = now();
@@ -38,7 +38,7 @@ export function serveWatch(context: CompanionContext, watch: Watch, onStatus: Wa
     void update();
   });
   settings.store.subscribe(update);
-  onMusicChange(context, update);
+  onMusicChange(needs, update);
   // In this order, so that there is an answer ready for the watch's first question.
   update()
     .then(() => watch.listen({ onCommand, onStatus }))

@@ -2,13 +2,13 @@ import { isSounding } from '../../core/class/snapshot';
 import { placeOf } from '../../core/companions/watch';
 import type { WatchCommand } from '../../types/companions';
 import { UserError } from '../../utils/errors';
-import type { CompanionContext } from './context';
+import type { CompanionNeeds } from './needs';
 
 /** By then the instructor has done something else about it. A watch takes its time from its phone. */
 const LATE_MS = 4000;
 
 /** Its function rejects with what the watch should say. */
-export function createWatchCommands({ liveClass, now }: CompanionContext) {
+export function createWatchCommands({ liveClass, now }: CompanionNeeds) {
   const snapshot = liveClass.store.getState;
   let lastSentAt = -Infinity;
 

@@ -1,8 +1,8 @@
 import type { Deck, DeckEvent } from '../../ports/learning';
 import type { ClassService } from '../class';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 
-export type DeckContext = Pick<Context, 'openDeck'> & {
+export type DeckNeeds = Pick<CommonNeeds, 'openDeck'> & {
   liveClass: Pick<ClassService, 'isRunning' | 'beforeStart'>;
 };
 
@@ -16,7 +16,7 @@ interface SlotUser {
 }
 
 /** A video player upsets a class's sound and lock screen even by being released, so none lives during one. */
-export function createDeckSlots({ openDeck, liveClass }: DeckContext) {
+export function createDeckSlots({ openDeck, liveClass }: DeckNeeds) {
   const filled = new Set<DeckSlot>();
   let released: Promise<unknown> = Promise.resolve();
 

@@ -1,8 +1,8 @@
 import type { Release } from '../../types/release';
-import { createDeckSlots, type DeckContext } from './decks';
-import { createStudy, type StudyContext } from './study';
+import { createDeckSlots, type DeckNeeds } from './decks';
+import { createStudy, type StudyNeeds } from './study';
 
-export function createLearningService(context: DeckContext & StudyContext) {
-  const deckSlot = createDeckSlots(context);
-  return { deckSlot, study: (release: Release) => createStudy(context, deckSlot, release) };
+export function createLearningService(needs: DeckNeeds & StudyNeeds) {
+  const deckSlot = createDeckSlots(needs);
+  return { deckSlot, study: (release: Release) => createStudy(needs, deckSlot, release) };
 }

@@ -4,7 +4,7 @@ import { toVideoTime } from '../../core/learning/videoTime';
 import { withUserWork } from '../../core/release/userWork';
 import type { Release, WorkedTrack } from '../../types/release';
 import { clamp } from '../../utils/numbers';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import type { DeckSlots } from './decks';
 import { createPlayback } from './playback';
@@ -13,14 +13,14 @@ import { createWork } from './work';
 const SAVE_EVERY_MS = 5000;
 const LEFT_OUT_MS = 1000;
 
-export type StudyContext = Pick<Context, 'db' | 'now' | 'notify'> & {
-  files: Pick<Context['files'], 'uriOf'>;
+export type StudyNeeds = Pick<CommonNeeds, 'db' | 'now' | 'notify'> & {
+  files: Pick<CommonNeeds['files'], 'uriOf'>;
   diagnostics: Pick<Diagnostics, 'report'>;
 };
 
 /** One sitting with a release that has tracks, from where it was left. It does nothing until it is opened. */
 export function createStudy(
-  { db, files, now, notify, diagnostics }: StudyContext,
+  { db, files, now, notify, diagnostics }: StudyNeeds,
   slots: DeckSlots,
   release: Release,
 ) {

@@ -1,15 +1,15 @@
 import { Unfit } from '../../core/library/refusals';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import type { LibraryPorts } from '../../ports/library';
 import type { ByteSource, IncomingFile } from '../../types/files';
 import type { Refusal, TrackTags } from '../../types/library';
 import { throwIfAborted } from '../../utils/transfer';
 import { lend, refusalFor, unreadable } from './failures';
-import { measure, type Sound } from './measure';
+import { measure, type Measured } from './measure';
 import { readTags, type Cover } from './tags';
 
 /** A file that is fit to become a track. */
-export interface Examined extends Sound {
+export interface Examined extends Measured {
   file: IncomingFile;
   source: ByteSource;
   tags: TrackTags;

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import type { IncomingFile } from '../../types/files';
 import type { Admission, ImportReport, Refusal } from '../../types/library';
 import type { TrackSource } from '../../types/track';

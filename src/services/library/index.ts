@@ -1,23 +1,23 @@
 import { importSummary } from '../../core/library/summary';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import { createImportQueue } from './importQueue';
 import { createIntake } from './intake';
-import { createShelf } from './shelf';
+import { createTrackFiles } from './trackFiles';
 import { createUpkeep } from './upkeep';
 
-type Needs = Pick<Context, 'db' | 'records' | 'files' | 'picker' | 'sha256' | 'canPlay' | 'notify'> & {
+type Needs = Pick<CommonNeeds, 'db' | 'records' | 'files' | 'picker' | 'sha256' | 'canPlay' | 'notify'> & {
   diagnostics: Pick<Diagnostics, 'report'>;
 };
 
-export function createLibraryService(context: Needs) {
-  const { files, picker, notify, diagnostics } = context;
-  const shelf = createShelf(context);
-  const intake = createIntake(context, shelf);
+export function createLibraryService(needs: Needs) {
+  const { files, picker, notify, diagnostics } = needs;
+  const trackFiles = createTrackFiles(needs);
+  const intake = createIntake(needs, trackFiles);
   return {
     ...intake,
     ...createImportQueue(intake.addFile, (report) => notify(importSummary(report))),
-    ...createUpkeep(context, shelf, (error) => diagnostics.report(error)),
+    ...createUpkeep(needs, trackFiles, (error) => diagnostics.report(error)),
     pickMusic: () => picker.pickFiles('audio'),
     uriOf: (path: string) => files.uriOf(path),
   };

@@ -2,10 +2,10 @@ import type { IncomingFile } from '../../types/files';
 import type { Admission, Inspection, Refusal, TrackTags } from '../../types/library';
 import type { Track, TrackSource } from '../../types/track';
 import { UserError } from '../../utils/errors';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import { examine, type Examined } from './examine';
 import { fingerprint } from './fingerprint';
-import { TRACKS, type Shelf, type Stored } from './shelf';
+import { TRACKS, type TrackFiles, type Stored } from './trackFiles';
 
 export interface AddOptions {
   source: TrackSource;
@@ -30,16 +30,19 @@ const withAudio = (track: Track, audio: Audio): Admission => ({
 });
 
 /** One file's way into the library: examine, fingerprint, store, record. */
-export function createIntake(context: Pick<Context, 'db' | 'files' | 'sha256' | 'canPlay'>, shelf: Shelf) {
+export function createIntake(
+  needs: Pick<CommonNeeds, 'db' | 'files' | 'sha256' | 'canPlay'>,
+  trackFiles: TrackFiles,
+) {
   async function bringIn(examined: Examined, { signal, onProgress }: Partial<AddOptions>, admit: Admit) {
     const { source, format, durationMs, file, tags } = examined;
     const half = (from: number) => ({
       signal,
       onProgress: (bytes: number) => onProgress?.(from + Math.min(1, bytes / source.size) / 2),
     });
-    const id = await fingerprint(source, context.sha256, half(0));
-    return shelf.keep(examined, `${TRACKS}/${id}.${format.container}`, half(0.5), (stored) =>
-      context.db.write((batch, { tracks }) => {
+    const id = await fingerprint(source, needs.sha256, half(0));
+    return trackFiles.keep(examined, `${TRACKS}/${id}.${format.container}`, half(0.5), (stored) =>
+      needs.db.write((batch, { tracks }) => {
         const admission = admit(tracks, { ...stored, durationMs, fileName: file.name }, id, tags);
         if (admission.kind !== 'known') batch.put('tracks', admission.track);
         return admission;
@@ -48,12 +51,12 @@ export function createIntake(context: Pick<Context, 'db' | 'files' | 'sha256' | 
   }
 
   const take = (file: IncomingFile, options: Partial<AddOptions>, admit: Admit) =>
-    examine(context, file, options.signal, (examined) => bringIn(examined, options, admit));
+    examine(needs, file, options.signal, (examined) => bringIn(examined, options, admit));
 
   return {
     /** Tags and true length. Stores nothing. */
     inspect: (file: IncomingFile): Promise<Inspection | Refusal> =>
-      examine(context, file, undefined, ({ tags, durationMs }): Inspection => ({
+      examine(needs, file, undefined, ({ tags, durationMs }): Inspection => ({
         kind: 'audio',
         ...tags,
         durationMs,

@@ -3,7 +3,7 @@ import { findAiffSound } from '../../core/library/aiff';
 import { m4aIsCutShort, mp3LengthHeader, readOpening, type Opening } from '../../core/library/container';
 import { flacIsWhole } from '../../core/library/flac';
 import { Unfit } from '../../core/library/refusals';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import type { ByteSource } from '../../types/files';
 import type { AudioFormat, Codec, Container } from '../../types/library';
 import { messageOf } from '../../utils/errors';
@@ -11,7 +11,7 @@ import { openMedia } from '../../utils/media';
 import { isOutsideFailure } from './failures';
 import { aiffAsWav, repacked, type Rewrite } from './rewrite';
 
-export interface Sound {
+export interface Measured {
   /** Of the file as it came. */
   container: Container;
   /** Of the file as it will be stored. */
@@ -63,7 +63,7 @@ async function measureInput(
   source: ByteSource,
   opening: Opening,
   container: Container,
-): Promise<Sound> {
+): Promise<Measured> {
   const { EncodedPacketSink } = await import('mediabunny');
   const { track, codec } = await audioTrackOf(input);
   const packets = new EncodedPacketSink(track);
@@ -83,7 +83,7 @@ async function measureInput(
   return misleads ? { ...sound, rewrite: repacked(source, 'mp3') } : sound;
 }
 
-async function measureAiff(source: ByteSource, start: number): Promise<Sound> {
+async function measureAiff(source: ByteSource, start: number): Promise<Measured> {
   const sound = await findAiffSound(source, start);
   return {
     container: 'aiff',
@@ -94,7 +94,7 @@ async function measureAiff(source: ByteSource, start: number): Promise<Sound> {
 }
 
 /** Finds what sound a file holds and how long it truly lasts. */
-export async function measure(source: ByteSource): Promise<Sound> {
+export async function measure(source: ByteSource): Promise<Measured> {
   const opening = await readOpening(source);
   const { container, start } = opening;
   if (container === 'foreign') throw new Unfit('unplayable');

@@ -1,11 +1,11 @@
 import type { Track } from '../../types/track';
-import type { Context } from '../context';
-import { pathsOf, type Shelf } from './shelf';
+import type { CommonNeeds } from '../needs';
+import { pathsOf, type TrackFiles } from './trackFiles';
 
 /** Keeps the records and the files in step. */
 export function createUpkeep(
-  { db, files }: Pick<Context, 'db' | 'files'>,
-  shelf: Shelf,
+  { db, files }: Pick<CommonNeeds, 'db' | 'files'>,
+  trackFiles: TrackFiles,
   report: (error: unknown) => void,
 ) {
   /** Gives those of the tracks whose file is gone or empty, and brings each one's `missing` up to date. */
@@ -34,7 +34,7 @@ export function createUpkeep(
   let swept = false;
 
   async function compareWithFiles() {
-    const present = new Set(await shelf.list());
+    const present = new Set(await trackFiles.list());
     const tracks = [...db.tables.getState().tracks.values()];
     const doubtful = tracks.filter(({ missing, fileUri }) => missing === present.has(fileUri));
     await checkFiles(doubtful.map(({ id }) => id));
@@ -42,7 +42,7 @@ export function createUpkeep(
     if (swept) return;
     swept = true;
     for (const path of tracks.flatMap(pathsOf)) present.delete(path);
-    if (present.size > 0) await shelf.removeUnused([...present]);
+    if (present.size > 0) await trackFiles.removeUnused([...present]);
   }
 
   return {
@@ -60,7 +60,7 @@ export function createUpkeep(
         trackIds.forEach((id) => batch.remove('tracks', id));
         return trackIds.flatMap((id) => tracks.get(id) ?? []);
       });
-      await shelf.removeUnused(removed.flatMap(pathsOf)).catch(report);
+      await trackFiles.removeUnused(removed.flatMap(pathsOf)).catch(report);
     },
   };
 }

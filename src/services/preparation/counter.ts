@@ -9,7 +9,7 @@ import {
 import { lengthOf, type Stretch } from '../../core/analysis/sound';
 import { clamp } from '../../utils/numbers';
 import { findCounter, framesAt, timesFrom, type Counter } from './findCounter';
-import type { Job } from './job';
+import type { Preparation } from './job';
 import type { LongFile } from './longFile';
 import { withShares, type Report } from './progress';
 
@@ -18,7 +18,7 @@ const CLOSER_STEPS_MS = [700, 70];
 const ACROSS_A_TICK = { stepMs: 70, count: 32 };
 
 async function readAt(
-  job: Job,
+  job: Preparation,
   video: LongFile,
   { strip, read }: Counter,
   timesMs: number[],
@@ -34,7 +34,7 @@ async function readAt(
 
 /** Reads closely across a tick near a run's start, then ever more closely around both its ends. */
 async function measureRun(
-  job: Job,
+  job: Preparation,
   video: LongFile,
   counter: Counter,
   group: Reading[],
@@ -70,7 +70,12 @@ async function measureRun(
   return { ...run, fromMs: await edgeFrom(group[0], -1), toMs: await edgeFrom(group[group.length - 1], 1) };
 }
 
-async function readRuns(job: Job, video: LongFile, stretch: Stretch, report: Report): Promise<CounterRun[]> {
+async function readRuns(
+  job: Preparation,
+  video: LongFile,
+  stretch: Stretch,
+  report: Report,
+): Promise<CounterRun[]> {
   const [[, reportSearch], [, reportSweep], [, reportRuns]] = withShares([2, 5, 3], Number, report);
   const counter = await findCounter(job, video, stretch, reportSearch);
   if (!counter) return [];
@@ -87,7 +92,7 @@ async function readRuns(job: Job, video: LongFile, stretch: Stretch, report: Rep
 
 /** The runs of the on-screen counter that lie in a stretch of the video; none if it has no readable counter. */
 export async function readCounter(
-  job: Job,
+  job: Preparation,
   video: LongFile,
   stretch: Stretch,
   report: Report,

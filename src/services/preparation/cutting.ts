@@ -6,7 +6,7 @@ import { UserError } from '../../utils/errors';
 import { derivedId } from '../../utils/ids';
 import { mediaTarget } from '../../utils/media';
 import { DiskFullError } from '../../utils/transfer';
-import type { Job } from './job';
+import type { Preparation } from './job';
 
 const SECONDS_AT_ONCE = 1;
 
@@ -18,7 +18,7 @@ interface Cut extends Stretch {
 }
 
 /** Copies the packets as they are, with those before the cut that a decoder needs in order to start cleanly. */
-async function writeCut(job: Job, { input, stream, fromMs, toMs }: Cut, path: string) {
+async function writeCut(job: Preparation, { input, stream, fromMs, toMs }: Cut, path: string) {
   const media = await import('mediabunny');
   const writer = await job.files.create(path);
   try {
@@ -62,7 +62,7 @@ async function writeCut(job: Job, { input, stream, fromMs, toMs }: Cut, path: st
 }
 
 /** Makes a library track of part of a long file, unless it has been made before. */
-export async function cutTrack(job: Job, cut: Cut, tags: TrackTags): Promise<Track> {
+export async function cutTrack(job: Preparation, cut: Cut, tags: TrackTags): Promise<Track> {
   const { uri, stream, fromMs, toMs } = cut;
   async function add(): Promise<Track> {
     const path = `${job.scratchFolder}/cut-${derivedId(uri, stream, fromMs, toMs)}`;

@@ -3,7 +3,7 @@ import { learnCounter, type CounterReader } from '../../core/analysis/counter/re
 import { stripAround } from '../../core/analysis/counter/strip';
 import { lengthOf, type Stretch } from '../../core/analysis/sound';
 import type { FrameRequest, GreyFrame } from '../../types/media';
-import type { Job } from './job';
+import type { Preparation } from './job';
 import type { LongFile } from './longFile';
 import type { Report } from './progress';
 
@@ -23,7 +23,7 @@ export const timesFrom = (fromMs: number, stepMs: number, count: number): number
 
 /** Fewer than asked for where times fall outside the video or on the same frame. */
 export async function framesAt(
-  job: Job,
+  job: Preparation,
   video: LongFile,
   timesMs: number[],
   view: Counter['strip'],
@@ -39,7 +39,7 @@ export async function framesAt(
   return frames;
 }
 
-async function survey(job: Job, video: LongFile, fromMs: number): Promise<Counter | undefined> {
+async function survey(job: Preparation, video: LongFile, fromMs: number): Promise<Counter | undefined> {
   const secondsFrom = (startMs: number) => timesFrom(startMs, 1000, SURVEY.frames);
   const pictures = await framesAt(job, video, secondsFrom(fromMs), WHOLE_PICTURE);
   if (pictures.length < SURVEY.frames) return;
@@ -56,7 +56,7 @@ async function survey(job: Job, video: LongFile, fromMs: number): Promise<Counte
 }
 
 export async function findCounter(
-  job: Job,
+  job: Preparation,
   video: LongFile,
   stretch: Stretch,
   report: Report,

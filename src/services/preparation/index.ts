@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { PreparationProgress } from '../../types/preparation';
 import { messageOf, UserError } from '../../utils/errors';
-import { createJob, type Needs } from './job';
+import { createPreparation, type Needs } from './job';
 import { prepare } from './prepare';
 import { createProgress, STARTING } from './progress';
 
@@ -29,7 +29,7 @@ export function createPreparationService(needs: Needs) {
     try {
       await inTurn(signal, async () => {
         show(STARTING);
-        const job = createJob(needs, releaseId, signal, createProgress(show, now));
+        const job = createPreparation(needs, releaseId, signal, createProgress(show, now));
         await prepare(job);
         if (job.unreadable.size === 0) return;
         const detail = `This device could not decode ${[...job.unreadable.keys()].join(', ')}. The rest is ready.`;

@@ -2,7 +2,7 @@ import { releaseFolder } from '../../core/release/identity';
 import { UserError } from '../../utils/errors';
 import { DiskFullError } from '../../utils/transfer';
 import type { ClassService } from '../class';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import type { LibraryService } from '../library';
 import type { ReleaseService } from '../releases';
@@ -10,7 +10,7 @@ import { createPacer } from './pacer';
 import type { Progress } from './progress';
 import { savedSteps } from './savedSteps';
 
-export interface Needs extends Pick<Context, 'db' | 'files' | 'decoder' | 'notify' | 'now'> {
+export interface Needs extends Pick<CommonNeeds, 'db' | 'files' | 'decoder' | 'notify' | 'now'> {
   library: Pick<LibraryService, 'addFile' | 'removeTracks'>;
   releases: Pick<ReleaseService, 'update'>;
   liveClass: Pick<ClassService, 'isRunning' | 'whenIdle'>;
@@ -18,7 +18,7 @@ export interface Needs extends Pick<Context, 'db' | 'files' | 'decoder' | 'notif
 }
 
 /** What every step of one release's preparation works with. */
-export function createJob(needs: Needs, releaseId: string, signal: AbortSignal, progress: Progress) {
+export function createPreparation(needs: Needs, releaseId: string, signal: AbortSignal, progress: Progress) {
   const scratchFolder = `${releaseFolder(releaseId)}/scratch`;
   /** What could not be read, in words, and the file that it is in. */
   const unreadable = new Map<string, string>();
@@ -62,4 +62,4 @@ export function createJob(needs: Needs, releaseId: string, signal: AbortSignal, 
   };
 }
 
-export type Job = ReturnType<typeof createJob>;
+export type Preparation = ReturnType<typeof createPreparation>;

@@ -1,9 +1,9 @@
 import { findMusicOnly } from '../../core/analysis/placing/streams';
 import { SAMPLES_PER_MS, type Sound, type Stretch } from '../../core/analysis/sound';
 import { findSilences } from '../../core/analysis/splitting/silences';
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import { openMedia } from '../../utils/media';
-import type { Job } from './job';
+import type { Preparation } from './job';
 import { decodeSound } from './tracks';
 
 /** The most decoding that a kill can waste. */
@@ -26,7 +26,7 @@ export interface LongFile {
 
 /** A few excerpts, end to end. A stream that cannot be decoded gives silence. */
 async function sampleOf(
-  job: Job,
+  job: Preparation,
   { uri, name, durationMs }: Pick<LongFile, 'uri' | 'name' | 'durationMs'>,
   stream: number,
 ): Promise<Sound> {
@@ -46,7 +46,7 @@ async function sampleOf(
 }
 
 async function measure(
-  job: Job,
+  job: Preparation,
   uri: string,
   role: LongFile['role'],
 ): Promise<Pick<LongFile, 'durationMs' | 'streams'>> {
@@ -62,7 +62,11 @@ async function measure(
   }
 }
 
-export const openLongFile = (job: Job, uri: string, role: LongFile['role']): Promise<LongFile | null> =>
+export const openLongFile = (
+  job: Preparation,
+  uri: string,
+  role: LongFile['role'],
+): Promise<LongFile | null> =>
   job.attempt(uri, NAMES[role], () =>
     job.savedWith(uri).json(['outline'], async () => {
       await job.pause();
@@ -76,7 +80,7 @@ export const openLongFile = (job: Job, uri: string, role: LongFile['role']): Pro
 
 /** A piece that cannot be decoded is left silent. */
 export async function soundOfStream(
-  job: Job,
+  job: Preparation,
   { uri, name, durationMs }: LongFile,
   stream: number,
 ): Promise<Sound> {
@@ -96,7 +100,7 @@ export async function soundOfStream(
   return sound;
 }
 
-export const silencesOf = (job: Job, file: LongFile, stream: number): Promise<Stretch[]> =>
+export const silencesOf = (job: Preparation, file: LongFile, stream: number): Promise<Stretch[]> =>
   job
     .savedWith(file.uri)
     .json(['silences', stream], async () => job.run(findSilences(await soundOfStream(job, file, stream))));

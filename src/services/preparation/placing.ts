@@ -8,7 +8,7 @@ import type { Steps } from '../../core/analysis/steps';
 import type { ReleaseTrack } from '../../types/release';
 import type { Track } from '../../types/track';
 import { readCounter } from './counter';
-import type { Job } from './job';
+import type { Preparation } from './job';
 import { silencesOf, soundOfStream, type LongFile } from './longFile';
 import { withShares } from './progress';
 import { nameOf, soundOfTrack } from './tracks';
@@ -23,7 +23,7 @@ export const placementOf = (place: Place | null, likelyStartMs: number | null = 
 });
 
 /** Compares tracks with the video's sound, which is decoded only for a comparison not made before. */
-function createListener(job: Job, video: LongFile) {
+function createListener(job: Preparation, video: LongFile) {
   let held: { stream: number; recording: Recording } | undefined;
   return <Result>(
     stream: number,
@@ -50,7 +50,7 @@ function createListener(job: Job, video: LongFile) {
  * of the video. `audio` holds each track's library track, if that can be decoded.
  */
 export async function placeTracks(
-  job: Job,
+  job: Preparation,
   video: LongFile,
   tracks: readonly ReleaseTrack[],
   audio: readonly (Track | undefined)[],

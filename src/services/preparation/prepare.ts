@@ -1,7 +1,7 @@
 import { moveNotesToBeats } from '../../core/analysis/beat/lines';
 import type { ChoreoLine, Release, ReleaseTrack } from '../../types/release';
 import { sumOf } from '../../utils/numbers';
-import type { Job } from './job';
+import type { Preparation } from './job';
 import { openLongFile, type LongFile } from './longFile';
 import { placementOf, placeTracks } from './placing';
 import { isVideoOnly, splitTracks } from './splitting';
@@ -34,7 +34,7 @@ function costsOf({ tracks }: Release, video: LongFile | null, sources: LongFile[
   };
 }
 
-async function analyse(job: Job, release: Release): Promise<Release> {
+async function analyse(job: Preparation, release: Release): Promise<Release> {
   const video = release.videoUri === null ? null : await openLongFile(job, release.videoUri, 'video');
   const opened = isVideoOnly(release) ? [video] : [];
   for (const uri of release.mixUris) opened.push(await openLongFile(job, uri, 'mix'));
@@ -63,7 +63,7 @@ async function analyse(job: Job, release: Release): Promise<Release> {
 }
 
 /** Parts that were cut before and now are cut otherwise, unless the user has put them in a playlist. */
-function outdatedCuts(job: Job, before: Release): string[] {
+function outdatedCuts(job: Preparation, before: Release): string[] {
   const { releases, playlists } = job.db.tables.getState();
   const users = [
     ...[...releases.values()].flatMap(({ tracks }) => tracks),
@@ -76,7 +76,7 @@ function outdatedCuts(job: Job, before: Release): string[] {
 }
 
 /** Goes round again, on its saved steps, if the release was changed meanwhile. */
-export async function prepare(job: Job): Promise<void> {
+export async function prepare(job: Preparation): Promise<void> {
   for (;;) {
     const release = job.db.tables.getState().releases.get(job.releaseId);
     if (!release || release.prepared) return;

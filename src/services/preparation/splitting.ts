@@ -9,7 +9,7 @@ import type { Release, ReleaseTrack } from '../../types/release';
 import { openMedia, readMetadata } from '../../utils/media';
 import { readCounter } from './counter';
 import { cutTrack } from './cutting';
-import type { Job } from './job';
+import type { Preparation } from './job';
 import { silencesOf, type LongFile } from './longFile';
 import { placementOf } from './placing';
 import { withShares, type Report } from './progress';
@@ -33,7 +33,7 @@ const withoutCut = (track: ReleaseTrack): ReleaseTrack => ({
 export const isVideoOnly = ({ mixUris, tracks }: Release): boolean =>
   mixUris.length === 0 && (!tracks.some(hasOwnAudio) || tracks.some(({ cutFrom }) => cutFrom === 'video'));
 
-async function chaptersOf(job: Job, uri: string): Promise<Chapter[]> {
+async function chaptersOf(job: Preparation, uri: string): Promise<Chapter[]> {
   const source = await job.files.open(uri);
   try {
     const { container } = await readOpening(source);
@@ -45,7 +45,7 @@ async function chaptersOf(job: Job, uri: string): Promise<Chapter[]> {
   }
 }
 
-async function partsIn(job: Job, file: LongFile, listed: Listed[]): Promise<Part[]> {
+async function partsIn(job: Preparation, file: LongFile, listed: Listed[]): Promise<Part[]> {
   const { uri, durationMs, role } = file;
   const silences = await silencesOf(job, file, file.musicOnlyStream ?? 0);
   const whole = { fromMs: 0, toMs: durationMs };
@@ -59,7 +59,7 @@ async function partsIn(job: Job, file: LongFile, listed: Listed[]): Promise<Part
 
 /** Cuts each part out and gives it to its track, or to a new one at the end. */
 async function withParts(
-  job: Job,
+  job: Preparation,
   release: Release,
   before: ReleaseTrack[],
   file: LongFile & { input: Input; parts: Part[] },
@@ -106,7 +106,11 @@ async function withParts(
 }
 
 /** The release's tracks, with music from `sources` for those that have none of their own. */
-export async function splitTracks(job: Job, release: Release, sources: LongFile[]): Promise<ReleaseTrack[]> {
+export async function splitTracks(
+  job: Preparation,
+  release: Release,
+  sources: LongFile[],
+): Promise<ReleaseTrack[]> {
   let tracks = release.tracks
     .filter((track) => !isUnlisted(track))
     .map((track) => (track.cutFrom === sources[0].role ? withoutCut(track) : track));

@@ -2,11 +2,11 @@ import { createBeatFinder, type BeatGrid } from '../../core/analysis/beat';
 import { createSoundMaker, joinSounds, type Sound } from '../../core/analysis/sound';
 import { SAMPLE_RATE, type SoundRequest } from '../../types/media';
 import type { Track } from '../../types/track';
-import type { Job } from './job';
+import type { Preparation } from './job';
 import { withShares } from './progress';
 
 export async function decodeSound(
-  job: Job,
+  job: Preparation,
   uri: string,
   request?: SoundRequest,
   onChunk?: (chunk: Float32Array, decodedMs: number) => void | Promise<void>,
@@ -24,13 +24,13 @@ export async function decodeSound(
   return joinSounds(pieces);
 }
 
-export const soundOfTrack = (job: Job, { fileUri }: Track, make = () => decodeSound(job, fileUri)) =>
+export const soundOfTrack = (job: Preparation, { fileUri }: Track, make = () => decodeSound(job, fileUri)) =>
   job.scratch.sound(['sound', fileUri], make);
 
 export const nameOf = ({ title }: { title: string }): string => `“${title}”`;
 
 /** By library track. With `keepSound`, the one decoding also serves the search in the video. */
-export async function findBeats(job: Job, tracks: readonly Track[], keepSound: boolean) {
+export async function findBeats(job: Preparation, tracks: readonly Track[], keepSound: boolean) {
   const grids = new Map<string, BeatGrid>();
   for (const [track, report] of withShares(tracks, (each) => each.durationMs, job.progress.of('beat'))) {
     const grid = await job.attempt(track.fileUri, nameOf(track), () =>

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import { groupsOf } from '../../core/release/collections';
 import { homeOf } from '../../core/release/draft/grouping';
 import type { FileProblem, Found, StagedFile } from '../../core/release/draft/types';

@@ -1,9 +1,9 @@
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import type { LibraryService } from '../library';
 
 export interface Needs extends Pick<
-  Context,
+  CommonNeeds,
   'db' | 'records' | 'files' | 'picker' | 'sha256' | 'openArchive' | 'readPdf' | 'now'
 > {
   library: Pick<LibraryService, 'inspect' | 'addFile' | 'removeTracks'>;

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../core/limits';
+import { LIMITS } from '../../types/limits';
 import type { Found, SampledFile } from '../../core/release/draft/types';
 import { kindOf } from '../../core/release/fileNames';
 import { readPdfNotes } from '../../core/release/notes/pdf';

@@ -5,19 +5,19 @@ import { toBundle, toPlaylist } from '../../core/share/convert';
 import { findShareLink } from '../../core/share/links';
 import { readCode } from '../../core/share/qr';
 import { UserError } from '../../utils/errors';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import { createLinkClient } from './linkClient';
 import { linkEntries, linkUp } from './linkUp';
 import { createNearby } from './nearby';
 
 type Needs = Pick<
-  Context,
+  CommonNeeds,
   'db' | 'now' | 'shareUrl' | 'isOnline' | 'nearby' | 'openShareSheet' | 'prepareScanner'
 > & { diagnostics: Diagnostics };
 
-export function createShareService(context: Needs) {
-  const { db, now, shareUrl, isOnline, nearby, openShareSheet, prepareScanner, diagnostics } = context;
+export function createShareService(needs: Needs) {
+  const { db, now, shareUrl, isOnline, nearby, openShareSheet, prepareScanner, diagnostics } = needs;
   const links = shareUrl ? createLinkClient(shareUrl, isOnline) : undefined;
 
   const linkWaitingEntries = () => void db.write(linkUp).catch(diagnostics.report);

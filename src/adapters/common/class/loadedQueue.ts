@@ -1,5 +1,5 @@
 import type { PlayerReport } from '../../../core/class/observations';
-import type { Playlist, PlaylistHost, PlaylistStatus } from './playlist';
+import type { ExpoPlaylist, PlaylistHost, PlaylistStatus } from './playlist';
 import { judgeStall, POLL_MS } from './stall';
 
 const STATUS_INTERVAL_MS = 200;
@@ -11,7 +11,7 @@ export function loadQueue(
   listener: (report: PlayerReport) => void,
 ) {
   const uris = [...sources];
-  const playlist = host.open({ sources, updateInterval: STATUS_INTERVAL_MS }) as Playlist;
+  const playlist = host.open({ sources, updateInterval: STATUS_INTERVAL_MS }) as ExpoPlaylist;
   let stage: 'seeking' | 'ready' | 'over' = startMs > 0 ? 'seeking' : 'ready';
   let last: { item: number; positionMs: number } | undefined;
   let volume = 1;

@@ -4,7 +4,7 @@ import type { AudioPlaylist, AudioPlaylistStatus } from 'expo-audio';
 export type PlaylistStatus = AudioPlaylistStatus & { error?: unknown };
 
 /** Every platform has `currentStatus`, though expo-audio's types leave it out. */
-export type Playlist = AudioPlaylist & { readonly currentStatus: PlaylistStatus };
+export type ExpoPlaylist = AudioPlaylist & { readonly currentStatus: PlaylistStatus };
 
 /** Platforms differ in how a playlist is made safe, how it is freed and how it fails. */
 export interface PlaylistHost {

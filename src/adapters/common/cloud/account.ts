@@ -1,5 +1,5 @@
 import type { CloudAccount, CloudStore } from '../../../ports/cloud';
-import type { StoreParts } from './api';
+import type { StoreNeeds } from './api';
 import { createTokens, type Grant, type Secret } from './tokens';
 
 export interface Provider {
@@ -7,22 +7,22 @@ export interface Provider {
   tokenUrl: string;
   scopes: string[];
   extraParams?: Record<string, string>;
-  createStore(parts: StoreParts): CloudStore;
+  createStore(needs: StoreNeeds): CloudStore;
 }
 
-interface AccountParts extends Omit<StoreParts, 'token'> {
+interface AccountNeeds extends Omit<StoreNeeds, 'token'> {
   clientId: string;
   secret: Secret;
   /** Null when the user backs out. */
   signIn(): Promise<Grant | null>;
 }
 
-export function createAccount(provider: Provider, parts: AccountParts): CloudAccount {
-  const tokens = createTokens({ ...parts, tokenUrl: provider.tokenUrl });
+export function createAccount(provider: Provider, needs: AccountNeeds): CloudAccount {
+  const tokens = createTokens({ ...needs, tokenUrl: provider.tokenUrl });
   return {
-    store: provider.createStore({ ...parts, token: tokens.token }),
+    store: provider.createStore({ ...needs, token: tokens.token }),
     async connect() {
-      const grant = await parts.signIn();
+      const grant = await needs.signIn();
       if (grant) await tokens.accept(grant);
       return grant !== null;
     },

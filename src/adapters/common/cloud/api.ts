@@ -6,7 +6,7 @@ import type { Answer, Http, HttpRequest } from './http';
 /** Gives an access token, and a new one when handed the one that the service has just turned down. */
 export type TokenSource = (turnedDown?: string) => Promise<string>;
 
-export interface StoreParts {
+export interface StoreNeeds {
   http: Http;
   token: TokenSource;
   files: Pick<FileStore, 'create'>;
@@ -29,7 +29,7 @@ const BY_STATUS: Record<number, CloudFailure | undefined> = {
 };
 
 /** Calls a service, renewing the token once and waiting out short rate limits. */
-export function createApi({ http, token }: StoreParts, readFailure?: FailureReader) {
+export function createApi({ http, token }: StoreNeeds, readFailure?: FailureReader) {
   return async ({ anonymous, ...request }: HttpRequest & { anonymous?: boolean }): Promise<Answer> => {
     let bearer = anonymous ? null : await token();
     let renewed = false;

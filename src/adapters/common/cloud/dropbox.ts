@@ -3,7 +3,7 @@ import { failedAs, onFailure } from '../../../core/cloud/errors';
 import { joinPath } from '../../../core/cloud/paths';
 import type { CloudStore } from '../../../ports/cloud';
 import { readingBy, replyOf, textOf } from './answers';
-import { createApi, type StoreParts } from './api';
+import { createApi, type StoreNeeds } from './api';
 
 const listing = z.object({
   entries: z.array(
@@ -28,8 +28,8 @@ function readFailure(status: number, body: string) {
 /** The top folder is "", and every other path starts with a slash. */
 const pathOf = (path: string) => path && `/${path}`;
 
-export function createDropboxStore(parts: StoreParts, urls: { api: string; content: string }): CloudStore {
-  const call = createApi(parts, readFailure);
+export function createDropboxStore(needs: StoreNeeds, urls: { api: string; content: string }): CloudStore {
+  const call = createApi(needs, readFailure);
 
   async function listPage(route: string, argument: object) {
     const answer = await call({
@@ -71,7 +71,7 @@ export function createDropboxStore(parts: StoreParts, urls: { api: string; conte
         version: rev ?? null,
       }));
     },
-    ...readingBy(open, parts.files),
+    ...readingBy(open, needs.files),
     async putJson(path, data) {
       await call({
         url: contentUrl('upload', { path: pathOf(path), mode: 'overwrite', mute: true }),

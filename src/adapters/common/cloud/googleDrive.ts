@@ -5,7 +5,7 @@ import type { CloudStore } from '../../../ports/cloud';
 import type { CloudItem } from '../../../types/cloud';
 import { newId } from '../../../utils/ids';
 import { readingBy, replyOf, textOf } from './answers';
-import { createApi, type StoreParts } from './api';
+import { createApi, type StoreNeeds } from './api';
 
 /** Documents of these types live only in Google's editors and have no bytes. */
 const GOOGLE_TYPE = 'application/vnd.google-apps.';
@@ -37,8 +37,8 @@ function readFailure(status: number, body: string) {
 
 const quoted = (text: string) => `'${text.replace(/['\\]/g, '\\$&')}'`;
 
-export function createGoogleDriveStore(parts: StoreParts, urls: { api: string; upload: string }): CloudStore {
-  const call = createApi(parts, readFailure);
+export function createGoogleDriveStore(needs: StoreNeeds, urls: { api: string; upload: string }): CloudStore {
+  const call = createApi(needs, readFailure);
 
   /** Oldest first, so that every device picks the same one of two with one name. */
   async function childrenOf(parentIds: string[], name?: string) {
@@ -113,7 +113,7 @@ export function createGoogleDriveStore(parts: StoreParts, urls: { api: string; u
       }
       return [...items.values()];
     },
-    ...readingBy(open, parts.files),
+    ...readingBy(open, needs.files),
     async putJson(path, data) {
       const parentIds = await folderIds(parentOf(path), { create: true });
       const id = await fileId(parentIds, path);

@@ -4,7 +4,7 @@ import { joinPath, namesOf } from '../../../core/cloud/paths';
 import type { CloudStore } from '../../../ports/cloud';
 import type { CloudItem } from '../../../types/cloud';
 import { readingBy, replyOf, textOf } from './answers';
-import { createApi, type StoreParts } from './api';
+import { createApi, type StoreNeeds } from './api';
 
 const listing = z.object({
   value: z.array(
@@ -21,8 +21,8 @@ const listing = z.object({
 
 const downloadable = z.object({ '@microsoft.graph.downloadUrl': z.string() });
 
-export function createOneDriveStore(parts: StoreParts, urls: { api: string }): CloudStore {
-  const call = createApi(parts);
+export function createOneDriveStore(needs: StoreNeeds, urls: { api: string }): CloudStore {
+  const call = createApi(needs);
   const urlOf = (path: string) => `${urls.api}/root:/${namesOf(path).map(encodeURIComponent).join('/')}`;
 
   async function listWhole(folder: string) {
@@ -50,7 +50,7 @@ export function createOneDriveStore(parts: StoreParts, urls: { api: string }): C
 
   return {
     list: (folder) => listWhole(folder).catch(onFailure('not-found', [])),
-    ...readingBy(open, parts.files),
+    ...readingBy(open, needs.files),
     async putJson(path, data) {
       await call({
         url: `${urlOf(path)}:/content`,

@@ -2,7 +2,7 @@ import { UserError } from '../../../utils/errors';
 import type { Provider } from './account';
 import type { Grant } from './tokens';
 
-interface SignInParts {
+interface SignInNeeds {
   clientId: string;
   redirectUri: string;
   responseType?: 'code' | 'token';
@@ -10,8 +10,8 @@ interface SignInParts {
   showPage(url: string): Promise<string | null>;
 }
 
-export async function signIn(provider: Provider, parts: SignInParts): Promise<Grant | null> {
-  const { clientId, redirectUri, responseType = 'code', showPage } = parts;
+export async function signIn(provider: Provider, needs: SignInNeeds): Promise<Grant | null> {
+  const { clientId, redirectUri, responseType = 'code', showPage } = needs;
   const { scopes, extraParams, authorizeUrl } = provider;
   const { AuthRequest } = await import('expo-auth-session');
   const usePKCE = responseType === 'code';

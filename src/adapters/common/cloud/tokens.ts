@@ -15,7 +15,7 @@ export interface Secret {
 /** What a sign-in page hands back: a code to exchange or, where no refresh is allowed, the token itself. */
 export type Grant = { code: string; code_verifier: string; redirect_uri: string } | { access_token: string };
 
-interface TokenParts {
+interface TokenNeeds {
   http: Http;
   tokenUrl: string;
   clientId: string;
@@ -24,7 +24,7 @@ interface TokenParts {
 
 const issued = z.object({ access_token: z.string(), refresh_token: z.string().optional() });
 
-export function createTokens({ http, tokenUrl, clientId, secret }: TokenParts) {
+export function createTokens({ http, tokenUrl, clientId, secret }: TokenNeeds) {
   // In turn, so that calls share one refresh, and none can store a token after `forget`.
   const inTurn = createSerialQueue();
   let accessToken: string | null = null;

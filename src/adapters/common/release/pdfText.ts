@@ -1,5 +1,5 @@
 import type { getDocument, PDFDocumentProxy } from 'unpdf/pdfjs';
-import { LIMITS } from '../../../core/limits';
+import { LIMITS } from '../../../types/limits';
 import type { PdfPage, PdfText } from '../../../types/documents';
 
 async function readPage(document: PDFDocumentProxy, number: number): Promise<PdfPage> {

@@ -3,12 +3,12 @@ import { CloudError } from '../../../core/cloud/errors';
 import type { CloudAccount } from '../../../ports/cloud';
 import { createSerialQueue } from '../../../utils/serial';
 import type { Provider } from '../../common/cloud/account';
-import type { StoreParts, TokenSource } from '../../common/cloud/api';
+import type { StoreNeeds, TokenSource } from '../../common/cloud/api';
 
 /** Google lets no browser sign-in return to an Android app. Play services sign in instead, and keep the tokens. */
 export function createAndroidGoogleAccount(
   provider: Provider,
-  parts: Omit<StoreParts, 'token'>,
+  needs: Omit<StoreNeeds, 'token'>,
   loadLibrary: () => Promise<{ GoogleSignin: typeof GoogleSignin }>,
 ): CloudAccount {
   // The library fails a call that overlaps another.
@@ -43,7 +43,7 @@ export function createAndroidGoogleAccount(
     });
 
   return {
-    store: provider.createStore({ ...parts, token }),
+    store: provider.createStore({ ...needs, token }),
     async connect() {
       // Otherwise Google reuses the last account and its consent without asking.
       await disconnect();

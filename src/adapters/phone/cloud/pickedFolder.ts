@@ -6,7 +6,7 @@ import type { Secret } from '../../common/cloud/tokens';
 import { readThrough, type DeviceFiles } from './deviceFiles';
 import { waitFor } from './patience';
 
-interface PickedFolderParts extends DeviceFiles {
+interface PickedFolderNeeds extends DeviceFiles {
   pickFolder(): Promise<{ uri: string }>;
   /** Keeps the folder's URI. */
   secret: Secret;
@@ -17,7 +17,7 @@ const lost = () => new CloudError('refused', { message: 'The sync folder is gone
 
 export function createPickedFolderAccount(
   folders: PickedFolderModule,
-  { pickFolder, secret, ...device }: PickedFolderParts,
+  { pickFolder, secret, ...device }: PickedFolderNeeds,
   patienceMs = 60_000,
 ): CloudAccount {
   const patiently = <T>(job: Promise<T>) => waitFor(job, patienceMs);

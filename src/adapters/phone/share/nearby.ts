@@ -13,7 +13,7 @@ const DENIED_CODES: Record<string, number> = { DNSSD: -65570, NsdManager: 7 };
 
 type Tcp = Pick<typeof TcpSockets, 'createServer' | 'createConnection'>;
 
-interface Parts {
+interface NearbyNeeds {
   tcp: Tcp;
   createZeroconf: () => Zeroconf;
   deviceName: string;
@@ -39,7 +39,12 @@ function wrap(socket: ReturnType<Tcp['createConnection']>): NearbySocket {
   };
 }
 
-export function createPhoneNearby({ tcp, createZeroconf, deviceName, settingPath }: Parts): NearbyNetwork {
+export function createPhoneNearby({
+  tcp,
+  createZeroconf,
+  deviceName,
+  settingPath,
+}: NearbyNeeds): NearbyNetwork {
   const denied = () =>
     new UserError(
       `EightAhead is not allowed on the local network. Turn it on in ${settingPath}, then retry.`,

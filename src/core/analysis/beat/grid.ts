@@ -11,7 +11,7 @@ import { meanOf } from './series';
 import { splice, type Run } from './splice';
 import { findSections } from './tempo';
 
-/** A section's ends are only rough, so each is followed this far into its neighbours. */
+/** A span's ends are only rough, so each is followed this far into its neighbours. */
 const OVERLAP_FRAMES = 8 * FRAME_RATE;
 /** As a share of the usual rise: about 50 dB down. */
 const SILENT = 0.05;
@@ -59,11 +59,11 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
 
   let whole: Run = { beats: [], downbeats: [] };
   const spans: Span[] = [];
-  for (const section of yield* atBeatLevel(yield* findSections(pulse))) {
+  for (const span of yield* atBeatLevel(yield* findSections(pulse))) {
     const clock = {
-      from: Math.max(soundFrom, section.from - OVERLAP_FRAMES),
-      to: Math.min(soundTo, section.to + OVERLAP_FRAMES),
-      period: yield* sharpenPeriod(pulse.all, section),
+      from: Math.max(soundFrom, span.from - OVERLAP_FRAMES),
+      to: Math.min(soundTo, span.to + OVERLAP_FRAMES),
+      period: yield* sharpenPeriod(pulse.all, span),
     };
     const runs: number[][] = [];
     for (const beats of yield* trackBeats(pulse.all, clock)) {

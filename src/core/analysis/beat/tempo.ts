@@ -23,7 +23,7 @@ const LEAST_CLARITY = 0.02;
 const CHANCE_CLARITY = 0.2;
 
 /** Frames with one tempo. */
-export interface Section {
+export interface TempoSpan {
   from: number;
   to: number;
   period: number;
@@ -66,7 +66,7 @@ function changeCost(from: number, to: number): number {
 }
 
 /** Stretches with no beat are left out, unless a neighbour's tempo can run through them. */
-export function* findSections(pulse: Pulse): Steps<Section[]> {
+export function* findSections(pulse: Pulse): Steps<TempoSpan[]> {
   const correlations = yield* correlate(pulse);
   const evidence: Float32Array[] = [];
   for (const lags of correlations) {

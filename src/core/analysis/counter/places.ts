@@ -1,6 +1,6 @@
 import { median } from '../median';
 import type { Place } from '../placing/hear';
-import { matchSections, MOST_TALK_MS, type Expected, type Section } from '../sections';
+import { matchPassages, MOST_TALK_MS, type Expected, type Passage } from '../passages';
 import type { Steps } from '../steps';
 import type { CounterRun } from './runs';
 
@@ -9,7 +9,7 @@ const AT_ONCE_MS = 2000;
 const FROM_THE_TOP_MS = { least: -700, most: 1400 };
 
 /** A counter that jumps ahead, not back to a start, shows an edit inside one track. */
-function sectionsOf(runs: readonly CounterRun[], videoMs: number): (Section & { runs: CounterRun[] })[] {
+function passagesOf(runs: readonly CounterRun[], videoMs: number): (Passage & { runs: CounterRun[] })[] {
   const groups: CounterRun[][] = [];
   for (const [index, run] of runs.entries()) {
     const before = runs[index - 1];
@@ -36,11 +36,11 @@ export function* placeByCounter(
   tracks: readonly Expected[],
   videoMs: number,
 ): Steps<(Place | null)[]> {
-  const matches = yield* matchSections(sectionsOf(runs, videoMs), tracks);
+  const matches = yield* matchPassages(passagesOf(runs, videoMs), tracks);
   const lateness = matches.map((match, index) => {
     if (!match) return NaN;
-    const [{ fromMs, zeroMs }] = match.section.runs;
-    return fromMs - zeroMs + (tracks[index].lengthMs ?? match.section.trackMs);
+    const [{ fromMs, zeroMs }] = match.passage.runs;
+    return fromMs - zeroMs + (tracks[index].lengthMs ?? match.passage.trackMs);
   });
   const isFromTheTop = (lateMs: number) => lateMs >= FROM_THE_TOP_MS.least && lateMs <= FROM_THE_TOP_MS.most;
   // Time left may be rounded up or down. Tracks that are played in full show which.
@@ -48,11 +48,11 @@ export function* placeByCounter(
 
   return matches.map((match, index) => {
     if (!match) return null;
-    const [first] = match.section.runs;
+    const [first] = match.passage.runs;
     const missedMs = isFromTheTop(lateness[index]) ? 0 : lateness[index] - roundingMs;
     const zeroAtMs = first.direction > 0 ? 0 : first.zeroMs - first.fromMs + missedMs;
     const endMs = match.exact ? Infinity : (tracks[index].lengthMs ?? Infinity);
-    const spans = match.section.runs.map(({ fromMs, toMs, zeroMs }) => {
+    const spans = match.passage.runs.map(({ fromMs, toMs, zeroMs }) => {
       const videoStartMs = zeroMs - zeroAtMs;
       return {
         fromMs: fromMs - videoStartMs < AT_ONCE_MS ? Math.max(0, -videoStartMs) : fromMs - videoStartMs,

@@ -1,5 +1,5 @@
 import { sumOf } from '../../../utils/numbers';
-import { SAME_LENGTH_MS } from '../sections';
+import { SAME_LENGTH_MS } from '../passages';
 import { lengthOf, overlapOf, type Stretch } from '../sound';
 
 /** What each join can add: tracks may be faded into each other, or have a pause between them. */

@@ -1,12 +1,12 @@
 import { placeByCounter } from '../counter/places';
 import type { CounterRun } from '../counter/runs';
 import { collide, extentOf } from '../placing/arrange';
-import { matchSections, MOST_TALK_MS, type Section } from '../sections';
+import { matchPassages, MOST_TALK_MS, type Passage } from '../passages';
 import type { Stretch } from '../sound';
 import type { Steps } from '../steps';
 import type { Chapter } from './chapters';
 import { startsByLength } from './lengths';
-import { sectionsBetween, SHORTEST_TRACK_MS, silentShare } from './silences';
+import { passagesBetween, SHORTEST_TRACK_MS, silentShare } from './silences';
 
 /** What shows where the tracks of a long file lie. */
 export interface Clues {
@@ -31,11 +31,11 @@ export interface Part extends Stretch {
   missedMs?: number;
 }
 
-function* partsOf(sections: Section[], listed: readonly Listed[]): Steps<Part[]> {
-  const matches = yield* matchSections(sections, listed);
-  return sections.map((section) => {
-    const { fromMs, toMs, title, trackMs } = section;
-    const index = matches.findIndex((match) => match?.section === section);
+function* partsOf(passages: Passage[], listed: readonly Listed[]): Steps<Part[]> {
+  const matches = yield* matchPassages(passages, listed);
+  return passages.map((passage) => {
+    const { fromMs, toMs, title, trackMs } = passage;
+    const index = matches.findIndex((match) => match?.passage === passage);
     // Only a counter can tell which end of a shortened track is missing.
     const isWhole = matches[index]?.exact || (index >= 0 && trackMs >= (listed[index].lengthMs ?? 0));
     return { fromMs, toMs, title, id: isWhole ? listed[index].id : null };
@@ -58,12 +58,12 @@ function byChapters(
   spareMs: number,
 ): Steps<Part[]> {
   const shortestMs = Math.min(SHORTEST_TRACK_MS, ...listed.map(({ lengthMs }) => (lengthMs ?? Infinity) / 2));
-  const sections = chapters.map(({ startMs, title }, index) => {
+  const passages = chapters.map(({ startMs, title }, index) => {
     const toMs = Math.min(durationMs, chapters[index + 1]?.startMs ?? Infinity);
     return { fromMs: startMs, toMs, trackMs: toMs - startMs, spareMs, title };
   });
   return partsOf(
-    sections.filter(({ trackMs }) => trackMs >= shortestMs),
+    passages.filter(({ trackMs }) => trackMs >= shortestMs),
     listed,
   );
 }
@@ -88,7 +88,7 @@ function byLengths({ silences, durationMs }: Clues, listed: readonly Listed[]): 
 
 function bySilences({ silences, durationMs }: Clues, listed: readonly Listed[]): Steps<Part[]> {
   return partsOf(
-    sectionsBetween(
+    passagesBetween(
       silences,
       durationMs,
       listed.flatMap(({ lengthMs }) => lengthMs ?? []),

@@ -1,6 +1,6 @@
 import { sumOf } from '../../../utils/numbers';
 import { quantile } from '../median';
-import { SAME_LENGTH_MS, type Section } from '../sections';
+import { SAME_LENGTH_MS, type Passage } from '../passages';
 import { lengthOf, overlapOf, SAMPLES_PER_MS, type Sound, type Stretch } from '../sound';
 import type { Steps } from '../steps';
 
@@ -48,11 +48,11 @@ export function* findSilences(sound: Sound): Steps<Stretch[]> {
 }
 
 /** The stretches of sound between silences. A song can fall silent too, which `lengthsMs` may show. */
-export function sectionsBetween(
+export function passagesBetween(
   silences: readonly Stretch[],
   durationMs: number,
   lengthsMs: readonly number[],
-): Section[] {
+): Passage[] {
   const opening = silences.find(({ fromMs }) => fromMs === 0) ?? { fromMs: 0, toMs: 0 };
   const closing = silences.find(({ toMs }) => toMs > durationMs - BLOCK_MS) ?? {
     fromMs: durationMs,
@@ -76,13 +76,13 @@ export function sectionsBetween(
     lengthsMs.some(
       (lengthMs) => Math.abs(trackMs + hiddenMs / 2 - lengthMs) <= hiddenMs / 2 + SAME_LENGTH_MS,
     );
-  const sections: Section[] = [];
+  const passages: Passage[] = [];
   for (let first = 0, last = 1; last < gaps.length; first = last++) {
     const whole = gaps.slice(last, last + 3).findIndex((gap) => isWholeTrack(between(gaps[first], gap)));
     last += Math.max(0, whole);
-    sections.push(between(gaps[first], gaps[last]));
+    passages.push(between(gaps[first], gaps[last]));
   }
-  return sections.filter(({ trackMs }) => trackMs > 0);
+  return passages.filter(({ trackMs }) => trackMs > 0);
 }
 
 export const silentShare = (stretch: Stretch, silences: readonly Stretch[]): number =>

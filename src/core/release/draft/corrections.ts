@@ -1,4 +1,4 @@
-import { LIMITS } from '../../limits';
+import { LIMITS } from '../../../types/limits';
 import { compactKey, releaseIdOf, releaseTitle } from '../identity';
 import type { DraftAudio, DraftTrack, ReleaseDraft } from './types';
 import { trackOfFile } from './withMusic';

@@ -1,5 +1,5 @@
 import type { PrintedLine } from '../../../types/release';
-import { LIMITS } from '../../limits';
+import { LIMITS } from '../../../types/limits';
 import { AMOUNT, EIGHTS_ANYWHERE, LEADING_COUNTS } from './patterns';
 import type { Entry } from './types';
 

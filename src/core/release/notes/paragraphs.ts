@@ -1,4 +1,4 @@
-import { LIMITS } from '../../limits';
+import { LIMITS } from '../../../types/limits';
 import { isTableHead, readSong } from './headings';
 import { rightEdge } from './rows';
 import type { Cell, FlowRow, Row } from './types';

@@ -2,7 +2,7 @@ import type { PdfText } from '../../../types/documents';
 import { UserError } from '../../../utils/errors';
 import { sumOf } from '../../../utils/numbers';
 import { counted } from '../../../utils/text';
-import { LIMITS } from '../../limits';
+import { LIMITS } from '../../../types/limits';
 import { readColumns } from './columns';
 import { isFormatsPage, readFormats } from './formats';
 import { nameInNotes, withoutMargins } from './margins';

@@ -1,5 +1,5 @@
 import type { TextRun } from '../../../types/documents';
-import { LIMITS } from '../../limits';
+import { LIMITS } from '../../../types/limits';
 import type { Cell, Row } from './types';
 
 // In multiples of the type size.

@@ -8,7 +8,7 @@ const LATEST_FIRST_LINE_MS = 45_000;
 const ROWS_IN_A_HEADER = 30;
 
 /** One track's rows. */
-export interface Section {
+export interface TrackText {
   heading: FlowRow | undefined;
   rows: FlowRow[];
 }
@@ -39,7 +39,7 @@ function startsAgain(times: readonly number[], order: number): boolean {
 }
 
 /** A track begins at its heading, at its song's name, or where the times start again. */
-export function splitIntoSections(rows: readonly FlowRow[]): Section[] {
+export function splitIntoSections(rows: readonly FlowRow[]): TrackText[] {
   const timedAt = rows.flatMap((row, index) => (row.timed ? [index] : []));
   const times = rows.flatMap((row) => row.timed?.ms ?? []);
   const starts: { index: number; heading?: FlowRow }[] = [];

@@ -8,7 +8,7 @@ import { isFormatHeading } from './formats';
 import { isTableHead, readHeading, readSong } from './headings';
 import { readFocus, readWeight, startsWithLabel } from './paragraphs';
 import { LEADING_COUNTS } from './patterns';
-import { splitIntoSections, type Section } from './sections';
+import { splitIntoSections, type TrackText } from './sections';
 import type { FlowRow, Notes, NotesTrack } from './types';
 
 /** The rows that carry on the entry at `index`. After an interruption, only a row with counts takes it up. */
@@ -31,7 +31,7 @@ function runOnRows(rows: readonly FlowRow[], index: number): string[] {
   return following;
 }
 
-function readSection({ heading, rows }: Section): NotesTrack {
+function readSection({ heading, rows }: TrackText): NotesTrack {
   const named = heading && readHeading(heading);
   const [song] = rows.flatMap((row) => (row.timed ? [] : (readSong(row) ?? [])));
   const lines = rows.flatMap(({ timed }, index): PrintedLine[] =>

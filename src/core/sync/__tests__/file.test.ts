@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import v1 from '../../../../test/fixtures/v1/sync.json';
-import { LIMITS } from '../../limits';
+import { LIMITS } from '../../../types/limits';
 import { readSyncFile, writeSyncFile } from '../file';
 import { merge } from '../merge';
 import { NO_RECORDS } from '../schemas';

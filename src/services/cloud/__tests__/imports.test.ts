@@ -3,7 +3,7 @@ import { createDrive } from '../../../../test/cloud/servers/drive';
 import { incomingFile } from '../../../../test/fakes/memoryFiles';
 import { toneFiles } from '../../../../test/support/tones';
 import { CloudError } from '../../../core/cloud/errors';
-import { LIMITS } from '../../../core/limits';
+import { LIMITS } from '../../../types/limits';
 import { createLibraryService } from '../../library';
 
 const TONES = toneFiles(['One', 'Two', 'Zed'], 1);

@@ -6,7 +6,7 @@ import { fixtureBytes, TONE_FILES } from '../../../../test/support/audioFixtures
 import { fixture, openLibrary } from '../../../../test/support/library';
 import { mp3LengthHeader, readOpening } from '../../../core/library/container';
 import { flacIsWhole } from '../../../core/library/flac';
-import { LIMITS } from '../../../core/limits';
+import { LIMITS } from '../../../types/limits';
 import { encodeWav } from '../../../utils/wav';
 
 const firstPart = (name, share) => {

@@ -2,7 +2,7 @@ import { incomingFile } from '../../../../test/fakes/memoryFiles';
 import { fixtureBytes } from '../../../../test/support/audioFixtures';
 import { fixture, openLibrary } from '../../../../test/support/library';
 import { toneFile } from '../../../../test/support/tones';
-import { LIMITS } from '../../../core/limits';
+import { LIMITS } from '../../../types/limits';
 import { encodeWav } from '../../../utils/wav';
 
 const tone = (hertz) => incomingFile(`${hertz}.wav`, toneFile('', 1, hertz).buffer);

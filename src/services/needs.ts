@@ -4,7 +4,7 @@ import type { Notifier } from '../types/notice';
 import type { SettingsService } from './settings';
 
 /** What every service can draw on. Each picks the parts it uses. */
-export interface Context extends Ports {
+export interface CommonNeeds extends Ports {
   db: Database;
   settings: SettingsService;
   notify: Notifier;

@@ -1,7 +1,7 @@
 import type { Transfer } from '../../ports/library';
 import type { Track } from '../../types/track';
 import { throwIfAborted } from '../../utils/transfer';
-import type { Context } from '../context';
+import type { CommonNeeds } from '../needs';
 import type { Examined } from './examine';
 import { idFromHash } from './fingerprint';
 
@@ -13,7 +13,11 @@ const LOCK = 'library';
 export type Stored = Pick<Track, 'fileUri' | 'coverUri'>;
 
 /** The library's files. Each is named after its content, and stays for as long as a track refers to it. */
-export function createShelf({ files, records, sha256 }: Pick<Context, 'files' | 'records' | 'sha256'>) {
+export function createTrackFiles({
+  files,
+  records,
+  sha256,
+}: Pick<CommonNeeds, 'files' | 'records' | 'sha256'>) {
   const storeOnce = (path: string, size: number | null, store: () => Promise<void>) =>
     files.withLock(path, 'exclusive', async () => {
       const present = await files.sizeOf(path);
@@ -84,4 +88,4 @@ export function createShelf({ files, records, sha256 }: Pick<Context, 'files' | 
 export const pathsOf = ({ fileUri, coverUri }: Stored): string[] =>
   coverUri ? [fileUri, coverUri] : [fileUri];
 
-export type Shelf = ReturnType<typeof createShelf>;
+export type TrackFiles = ReturnType<typeof createTrackFiles>;
