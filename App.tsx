@@ -11,6 +11,7 @@ import { PromptHost } from './src/hooks/usePrompts';
 import { ServicesContext } from './src/hooks/useServices';
 import { RootStack } from './src/navigation/RootStack';
 import type { Ports } from './src/ports';
+import { ScreenOnForJobs } from './src/screens/jobs/ScreenOnForJobs';
 import { startServices, type Services } from './src/services';
 import { colors } from './src/theme';
 import { messageOf } from './src/utils/errors';
@@ -50,6 +51,7 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
           {services && (
             <ServicesContext value={services}>
               <RootStack />
+              <ScreenOnForJobs />
               {Extra && <Extra />}
             </ServicesContext>
           )}

@@ -6,9 +6,9 @@ import { useServices } from './useServices';
 export function useAttempt() {
   const { notify, diagnostics } = useServices();
   return useCallback(
-    async (failureTitle: string, job: () => unknown): Promise<boolean> => {
+    async (failureTitle: string, work: () => unknown): Promise<boolean> => {
       try {
-        await job();
+        await work();
         return true;
       } catch (error) {
         notify({ tone: 'error', title: failureTitle, detail: messageOf(error) });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashGuard } from '../components/CrashGuard';
 import { useServices } from '../hooks/useServices';
+import { JobBar } from '../screens/jobs/JobBar';
 import { ClassBar } from '../screens/player/ClassBar';
 import type { Routes } from './routes';
 
@@ -17,6 +18,7 @@ export function ScreenFrame({ name, children }: { name: keyof Routes; children: 
       <CrashGuard onCrash={diagnostics.report} onBack={name === 'Start' ? undefined : navigation.goBack}>
         {children}
       </CrashGuard>
+      {!isStage && <JobBar screen={name} />}
       {!isStage && <ClassBar />}
     </View>
   );

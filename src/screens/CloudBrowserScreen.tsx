@@ -8,21 +8,18 @@ import { Page } from '../components/Page';
 import { namesOf, parentOf } from '../core/cloud/paths';
 import { CLOUD_LOOKS } from '../hooks/cloud/useCloudConnection';
 import { useCloudImport } from '../hooks/cloud/useCloudImport';
-import { usePrompts } from '../hooks/usePrompts';
 import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
 import type { CloudId } from '../types/cloud';
-import { Downloading } from './cloudBrowser/Downloading';
 import { FolderContents } from './cloudBrowser/FolderContents';
 import { ImportOutcome } from './cloudBrowser/ImportOutcome';
+import { JobView } from './jobs/JobView';
 
 export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrowser'>) {
   const { purpose, releaseId } = route.params;
   const { available } = useServices().cloud;
-  const prompts = usePrompts();
   const connections = useTable('connections');
-  const job = useCloudImport(route.params);
-  const { stage } = job.state;
+  const { kind, running, complete, outcome, start, cancel, dismiss } = useCloudImport(route.params);
 
   const connected = available.flatMap((each) => connections.get(each) ?? []);
   const [place, setPlace] = useState<{ id?: CloudId; folder?: string }>({});
@@ -32,36 +29,33 @@ export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrow
   const open = (next: string) => setPlace({ id, folder: next });
   const isBelowHome = namesOf(folder).length > namesOf(home).length;
 
-  usePreventRemove(stage === 'running' || isBelowHome, async ({ data: { action } }) => {
-    if (stage === 'running') {
-      const question = { title: 'Stop the import?', cancelLabel: 'Keep going' };
-      if (await prompts.confirm({ ...question, action: { label: 'Stop', danger: true } }))
-        navigation.dispatch(action);
-    } else if (action.type === 'GO_BACK' || action.type === 'POP') open(parentOf(folder));
+  usePreventRemove(isBelowHome && !running, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') open(parentOf(folder));
     else navigation.dispatch(action);
   });
 
   useEffect(() => {
-    if (stage !== 'done') return;
+    if (!complete) return;
     const leave = () =>
       purpose === 'music' ? navigation.popTo('Library') : navigation.popTo('ReleaseImport', { releaseId });
     // The Player may have been opened on top in the meantime, and must not be closed under the user.
     if (!navigation.isFocused()) return navigation.addListener('focus', leave);
     leave();
-  }, [stage, purpose, releaseId, navigation]);
+  }, [complete, purpose, releaseId, navigation]);
 
   return (
     <Page
       label={purpose === 'music' ? 'Import music' : 'Import release'}
       title="Cloud folders"
       onBack={navigation.goBack}
+      footer={running && <Button label="Cancel" onPress={cancel} />}
       fixed
     >
-      {stage === 'running' && <Downloading job={job} />}
-      <ImportOutcome state={job.state} onClose={job.cancel} />
+      {running && <JobView kind={kind} />}
+      {outcome && <ImportOutcome outcome={outcome} onClose={dismiss} />}
       {id ? (
         // Hidden and not removed, so that the ticks are still there after a cancel or a failure.
-        <View className="flex-1 gap-3" style={stage === 'running' && { display: 'none' }}>
+        <View className="flex-1 gap-3" style={running && { display: 'none' }}>
           {connected.length > 1 && (
             <Chips
               label="Service"
@@ -76,7 +70,7 @@ export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrow
             folder={folder}
             purpose={purpose}
             onOpen={open}
-            onImport={job.start}
+            onImport={start}
           />
         </View>
       ) : (

@@ -1,30 +1,30 @@
 import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '../components/Button';
 import { Chips } from '../components/Chips';
 import { EmptyState } from '../components/EmptyState';
 import { SearchField } from '../components/Field';
 import { Page } from '../components/Page';
 import { useImportMusic } from '../hooks/useImportMusic';
+import { useJobRunning } from '../hooks/useJob';
 import { useHasCloud, useServices, useTable } from '../hooks/useServices';
 import { useTrackSearch } from '../hooks/useTrackSearch';
 import { useWideLayout } from '../hooks/useWideLayout';
 import type { ScreenProps } from '../navigation/routes';
 import { counted } from '../utils/text';
 import { GuideLink } from './guide/GuideLink';
-import { ImportProgress } from './library/ImportProgress';
+import { JobView } from './jobs/JobView';
 import { useHasRefusals } from './library/Refusals';
 import { SelectionBar } from './library/SelectionBar';
 import { TrackList } from './library/TrackList';
 import { useSelection } from './library/useSelection';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
-  const { library } = useServices();
+  const { library, jobs } = useServices();
   const importMusic = useImportMusic();
   const tracks = useTable('tracks');
   const hasCloud = useHasCloud();
-  const importing = useStore(library.importReport, (report) => report?.state === 'running');
+  const importing = useJobRunning('musicImport');
   const wide = useWideLayout();
   const hasRefusals = useHasRefusals();
   const { selected, select, toggle } = useSelection();
@@ -70,7 +70,15 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
     );
   }
 
-  const restingFooter = importing ? <ImportProgress /> : importBar;
+  const importProgress = (
+    <View className="flex-row items-center gap-4">
+      <View className="flex-1">
+        <JobView kind="musicImport" compact />
+      </View>
+      <Button label="Cancel" name="Cancel import" onPress={() => jobs.cancel('musicImport')} />
+    </View>
+  );
+  const restingFooter = importing ? importProgress : importBar;
   return (
     <Page
       title="Library"

@@ -1,38 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
 import { Txt } from '../components/Txt';
-import { STAGE_LABELS } from '../core/analysis/stages';
 import { releaseTitle } from '../core/release/identity';
+import { useWatchJob } from '../hooks/useJob';
 import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
-import type { PreparationProgress } from '../types/preparation';
-import { counted } from '../utils/text';
-import { Working } from './learn/Working';
-
-function timeLeft({ secondsLeft, waitingForClass }: Partial<PreparationProgress>): string {
-  if (waitingForClass) return 'Waiting while the class plays';
-  if (typeof secondsLeft !== 'number') return 'Working out the time left';
-  const seconds = 5 * Math.max(1, Math.ceil(secondsLeft / 5));
-  return `About ${seconds < 60 ? counted(seconds, 'second') : counted(Math.round(seconds / 60), 'minute')} left`;
-}
+import { JobView } from './jobs/JobView';
 
 export function PreparationScreen({ navigation, route }: ScreenProps<'Preparation'>) {
   const { releaseId } = route.params;
-  const { preparation } = useServices();
+  const { preparation, jobs } = useServices();
   const release = useTable('releases').get(releaseId);
-  const jobs = useStore(preparation.store);
   const focused = useIsFocused();
-  const progress = jobs[releaseId];
+  const [failure, setFailure] = useState<string | null>(null);
   const finished = !release || release.prepared;
-  const nextId = Object.keys(jobs).find((id) => id !== releaseId && jobs[id]?.error === null);
+  const nextId = useStore(
+    jobs.store,
+    (all) => all.find((job) => job.kind === 'preparation' && job.releaseId !== releaseId)?.releaseId,
+  );
+  useWatchJob('preparation', releaseId);
 
+  const start = useCallback(
+    () => preparation.start(releaseId).then((end) => setFailure(end.state === 'failed' ? end.message : null)),
+    [preparation, releaseId],
+  );
   useEffect(() => {
-    if (!finished) void preparation.start(releaseId);
-  }, [finished, preparation, releaseId]);
+    if (!finished) void start();
+  }, [finished, start]);
 
   useEffect(() => {
     // Not while the Player, say, lies over this screen.
@@ -42,8 +40,13 @@ export function PreparationScreen({ navigation, route }: ScreenProps<'Preparatio
   }, [finished, focused, navigation, nextId]);
 
   function cancel() {
-    for (const id of Object.keys(jobs)) void preparation.cancel(id);
+    for (const job of jobs.store.getState()) if (job.releaseId) void preparation.cancel(job.releaseId);
     navigation.popTo('Learn');
+  }
+
+  function tryAgain() {
+    setFailure(null);
+    void start();
   }
 
   return (
@@ -51,19 +54,14 @@ export function PreparationScreen({ navigation, route }: ScreenProps<'Preparatio
       label="Preparing"
       title={release ? releaseTitle(release) : 'Release'}
       onBack={navigation.goBack}
-      footer={!progress?.error && <Button label="Cancel" onPress={cancel} />}
+      footer={!failure && <Button label="Cancel" onPress={cancel} />}
     >
-      {progress?.error ? (
-        <EmptyState icon="alert-circle-outline" title="Preparation stopped" text={progress.error}>
-          <Button label="Try again" kind="filled" onPress={() => preparation.start(releaseId)} />
+      {failure ? (
+        <EmptyState icon="alert-circle-outline" title="Preparation stopped" text={failure}>
+          <Button label="Try again" kind="filled" onPress={tryAgain} />
         </EmptyState>
       ) : (
-        <Working
-          name="Preparation progress"
-          stage={progress ? STAGE_LABELS[progress.stage] : finished ? 'Ready' : 'Starting'}
-          fraction={finished ? 1 : (progress?.fraction ?? 0)}
-          detail={finished ? '' : timeLeft(progress ?? {})}
-        />
+        <JobView kind="preparation" releaseId={releaseId} />
       )}
       <Txt look="detail" className="text-center">
         This happens once, on this device. If it is stopped, it goes on from the last finished step.

@@ -9,24 +9,33 @@ import { Section } from '../components/Section';
 import { Txt } from '../components/Txt';
 import { releaseNameProblem } from '../core/release/draft/corrections';
 import { releaseTitle } from '../core/release/identity';
+import { useJobRunning, useWatchJob } from '../hooks/useJob';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
-import { Working } from './learn/Working';
+import { JobView } from './jobs/JobView';
 import { Accepted } from './releaseImport/Accepted';
 import { DraftReview } from './releaseImport/DraftReview';
 import { Problems } from './releaseImport/Problems';
 import { Sources } from './releaseImport/Sources';
 
 export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseImport'>) {
-  const { releases, preparation } = useServices();
-  const { activity, drafts, problems, failure } = useStore(releases.store);
-  const target = useTable('releases').get(route.params?.releaseId ?? '');
+  const { releases, preparation, jobs } = useServices();
+  const { targetId, drafts, problems, failure } = useStore(releases.store);
+  const working = useJobRunning('releaseImport');
+  // Drafts may be waiting from an import that was left running.
+  const target = useTable('releases').get((drafts.length > 0 ? targetId : route.params?.releaseId) ?? '');
   const [corrected, setCorrected] = useState(false);
   const [savedId, setSavedId] = useState<string>();
   const focused = useIsFocused();
-  useLeaveGuard(corrected && drafts.length > 0);
-  useEffect(() => () => void releases.discard(), [releases]);
+  useLeaveGuard(corrected && drafts.length > 0 && !working);
+  useWatchJob('releaseImport');
+  useEffect(
+    () => () => {
+      if (!jobs.store.getState().some(({ kind }) => kind === 'releaseImport')) void releases.discard();
+    },
+    [jobs, releases],
+  );
   useEffect(() => {
     // `replace` acts on the topmost screen, which may be the Player by now.
     if (savedId && focused) navigation.replace('Preparation', { releaseId: savedId });
@@ -41,19 +50,14 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
   }
 
   const heading = { title: target ? 'Add files' : 'Import release', label: target && releaseTitle(target) };
-  if (activity) {
+  if (working) {
     return (
       <Page
         {...heading}
         onBack={navigation.goBack}
-        footer={<Button label="Cancel" onPress={releases.cancel} />}
+        footer={<Button label="Cancel" onPress={() => jobs.cancel('releaseImport')} />}
       >
-        <Working
-          name="Import progress"
-          stage={activity.label}
-          fraction={activity.fraction}
-          detail="Keep EightAhead open until this is done."
-        />
+        <JobView kind="releaseImport" />
       </Page>
     );
   }

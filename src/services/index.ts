@@ -5,6 +5,7 @@ import { createClassService } from './class';
 import { createCloudService } from './cloud';
 import { createCompanionService } from './companions';
 import { createDiagnostics } from './diagnostics';
+import { createJobs } from './jobs';
 import { createLearningService } from './learning';
 import { createLibraryService } from './library';
 import { createPlaylistService } from './playlists';
@@ -20,17 +21,19 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
   ]);
   const needs = { ...ports, db, settings, notify, now };
   const diagnostics = createDiagnostics(needs);
+  const jobs = createJobs({ ...needs, diagnostics });
   const playlists = createPlaylistService(needs);
-  const library = createLibraryService({ ...needs, diagnostics });
+  const library = createLibraryService({ ...needs, diagnostics, jobs });
   const liveClass = createClassService({ ...needs, diagnostics, library });
 
-  const core = { ...needs, diagnostics, library, liveClass };
+  const core = { ...needs, diagnostics, jobs, library, liveClass };
   const releases = createReleaseService(core);
   return {
     db,
     settings,
     notify,
     diagnostics,
+    jobs,
     playlists,
     library,
     liveClass,

@@ -35,13 +35,3 @@ export interface CloudChoice {
   folder: string;
   items: CloudItem[];
 }
-
-export interface DownloadProgress {
-  /** The file on its way, which is `number` of `count`. */
-  name: string;
-  number: number;
-  count: number;
-  /** Of all the files. */
-  bytes: number;
-  totalBytes: number;
-}

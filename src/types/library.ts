@@ -43,12 +43,8 @@ export interface Inspection extends TrackTags {
 }
 
 export interface ImportReport {
-  total: number;
-  /** Counts a file that is being copied by the share of it that is in. */
-  done: number;
   added: number;
   known: number;
   restored: number;
   refusals: Refusal[];
-  state: 'running' | 'finished' | 'cancelled';
 }

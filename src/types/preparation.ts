@@ -1,5 +1,4 @@
-export type PreparationStage =
-  'queued' | 'opening' | 'splitting' | 'beat' | 'decoding' | 'placing' | 'counter';
+export type PreparationStage = 'opening' | 'splitting' | 'beat' | 'decoding' | 'placing' | 'counter';
 
 export interface PreparationProgress {
   stage: PreparationStage;
@@ -8,6 +7,4 @@ export interface PreparationProgress {
   /** Null until enough has been done to tell. */
   secondsLeft: number | null;
   waitingForClass: boolean;
-  /** Why the job stopped. Starting again goes on from the last finished step. */
-  error: string | null;
 }

@@ -4,6 +4,7 @@ import { CloudError } from '../../src/core/cloud/errors';
 import { joinPath } from '../../src/core/cloud/paths';
 import { openDatabase } from '../../src/database';
 import { createCloudService } from '../../src/services/cloud';
+import { createJobs } from '../../src/services/jobs';
 import { createLibraryService } from '../../src/services/library';
 import { openSettings } from '../../src/services/settings';
 import { throwIfAborted } from '../../src/utils/transfer';
@@ -71,6 +72,7 @@ export async function startDevice(
       },
     },
   };
+  device.jobs = createJobs(device);
   const cloud = createCloudService({ ...device, library: createLibraryService(device) });
   const all = (collection) => [...device.db.tables.getState()[collection].values()];
   const put = (collection, record) => device.db.write((batch) => batch.put(collection, record));

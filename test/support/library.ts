@@ -1,4 +1,5 @@
 import { openDatabase } from '../../src/database';
+import { createJobs } from '../../src/services/jobs';
 import { createLibraryService } from '../../src/services/library';
 import { createMemoryLibraryPorts, incomingFile } from '../fakes/memoryFiles';
 import { createMemoryRecords } from '../fakes/memoryRecords';
@@ -12,15 +13,18 @@ export async function openLibrary(ports = {}) {
   const reported = [];
   const context = { records: createMemoryRecords(), ...createMemoryLibraryPorts(), ...ports };
   const db = await openDatabase(context.records, () => 0);
-  const library = createLibraryService({
+  const needs = {
     ...context,
     db,
     notify: (notice) => notices.push(notice),
     diagnostics: { report: (error) => reported.push(error) },
-  });
+  };
+  const jobs = createJobs(needs);
+  const library = createLibraryService({ ...needs, jobs });
   return {
     ...context,
     db,
+    jobs,
     library,
     notices,
     reported,

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createReleasePorts } from '../../src/adapters/browser/release';
 import { openDatabase } from '../../src/database';
+import { createJobs } from '../../src/services/jobs';
 import { createLibraryService } from '../../src/services/library';
 import { createReleaseService } from '../../src/services/releases';
 import { createMemoryLibraryPorts, incomingFile } from '../fakes/memoryFiles';
@@ -44,6 +45,7 @@ export async function releaseDevice({ records = createMemoryRecords(), files } =
     notify() {},
     diagnostics: { report: (error) => reported.push(error) },
   };
+  context.jobs = createJobs(context);
   const releases = createReleaseService({ ...context, library: createLibraryService(context) });
   const all = (collection) => [...context.db.tables.getState()[collection].values()];
 

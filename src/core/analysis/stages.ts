@@ -1,7 +1,6 @@
 import type { PreparationStage } from '../../types/preparation';
 
 export const STAGE_LABELS: Record<PreparationStage, string> = {
-  queued: 'Waiting for another release',
   opening: 'Opening the files',
   splitting: 'Splitting the music into tracks',
   beat: 'Finding the beat',

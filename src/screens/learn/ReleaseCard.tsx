@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Badge } from '../../components/Badge';
 import { Txt } from '../../components/Txt';
 import { releaseTitle } from '../../core/release/identity';
 import { missingSummary } from '../../core/release/missing';
 import { learnedCount } from '../../core/release/userWork';
-import { useServices, useTable } from '../../hooks/useServices';
+import { useJob } from '../../hooks/useJob';
+import { useTable } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 import type { Release } from '../../types/release';
 import { counted } from '../../utils/text';
@@ -27,14 +27,12 @@ function Tile({ program, number }: Release) {
 export function ReleaseCard({ release, children }: { release: Release; children?: ReactNode }) {
   const navigation = useNavigation<Navigation>();
   const { id, prepared, tracks } = release;
-  const percent = useStore(useServices().preparation.store, (jobs) =>
-    jobs[id]?.error === null ? Math.floor(jobs[id].fraction * 100) : null,
-  );
+  const job = useJob('preparation', id);
   const { learned, total } = learnedCount(release, useTable('learned'));
 
   const size = tracks.length > 0 ? counted(tracks.length, 'track') : 'No tracks yet';
   const detail = prepared && total > 0 ? `${size} · ${learned} of ${counted(total, 'line')} learned` : size;
-  const state = prepared ? null : percent === null ? 'Not prepared' : `Preparing ${percent}%`;
+  const state = prepared ? null : job ? `Preparing ${Math.floor(job.fraction * 100)}%` : 'Not prepared';
   const missing = missingSummary(release.missingItems);
   const voice = tracks.some((track) => track.hasCoachVoice) ? 'Has the coach’s voice' : null;
 

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Txt } from '../../components/Txt';
+import { useJobRunning } from '../../hooks/useJob';
 import { useServices } from '../../hooks/useServices';
 import type { Refusal } from '../../types/library';
 import { counted } from '../../utils/text';
@@ -20,14 +21,14 @@ function namesByMessage(refusals: Refusal[]): [string, string[]][] {
 }
 
 export const useHasRefusals = (): boolean =>
-  useStore(useServices().library.importReport, (report) => !!report?.refusals.length);
+  useStore(useServices().library.importReport, (report) => report.refusals.length > 0);
 
 export function Refusals() {
   const { library } = useServices();
-  const refusals = useStore(library.importReport, (report) => report?.refusals);
-  const importing = useStore(library.importReport, (report) => report?.state === 'running');
+  const refusals = useStore(library.importReport, (report) => report.refusals);
+  const importing = useJobRunning('musicImport');
   const [most, setMost] = useState(SHOWN_AT_FIRST);
-  if (!refusals?.length) return null;
+  if (refusals.length === 0) return null;
   const groups = namesByMessage(refusals);
   return (
     <View className="pb-2">

@@ -12,7 +12,7 @@ import { TouchLock } from './TouchLock';
 import { TrackStage } from './TrackStage';
 import { Transport, Volume } from './Transport';
 import { UpNext } from './UpNext';
-import { useScreenOn } from './useScreenOn';
+import { useScreenOn } from '../../hooks/useScreenOn';
 import { useStudioLayout } from './useStudioLayout';
 import { useTransportKeys } from './useTransportKeys';
 

@@ -1,85 +1,85 @@
+import { createStore } from 'zustand/vanilla';
 import { failedAs } from '../../core/cloud/errors';
 import { joinPath, lastNameOf } from '../../core/cloud/paths';
+import { sizeText } from '../../core/cloud/sizeText';
 import { Unfit } from '../../core/library/refusals';
-import { importSummary } from '../../core/library/summary';
+import { importSummary, NOTHING_IMPORTED, withResult } from '../../core/library/summary';
 import { LIMITS } from '../../types/limits';
 import { STAGING_FOLDER } from '../../core/release/identity';
 import type { CloudStore } from '../../ports/cloud';
-import type { CloudChoice, DownloadProgress } from '../../types/cloud';
-import type { ImportReport, Refusal } from '../../types/library';
+import type { CloudChoice } from '../../types/cloud';
+import type { Job, JobKind, JobOrder, JobOutcome } from '../../types/job';
+import type { Refusal } from '../../types/library';
 import { UserError } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { sumOf } from '../../utils/numbers';
 import { DiskFullError, throwIfAborted } from '../../utils/transfer';
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
+import type { Jobs } from '../jobs';
 import type { LibraryService } from '../library';
 import { refusalFor } from '../library/failures';
 import type { ReleaseService } from '../releases';
 import { filesAmong, type FoundFile } from './contents';
 
 const DOWNLOADS = 'downloads';
-const PROGRESS_STEPS = 500;
 
 export type ImportNeeds = Pick<CommonNeeds, 'files' | 'notify'> & {
   library: Pick<LibraryService, 'addFile'>;
   releases: Pick<ReleaseService, 'read'>;
   diagnostics: Pick<Diagnostics, 'report'>;
+  jobs: Pick<Jobs, 'run'>;
 };
 
-export interface ImportJob extends CloudChoice {
-  signal: AbortSignal;
-  onProgress(progress: DownloadProgress): void;
-}
+export function createImports({ files, library, releases, notify, diagnostics, jobs }: ImportNeeds) {
+  /** How the last download of each kind ended, with the files that it left out. */
+  const outcomes = createStore<Partial<Record<JobKind, JobOutcome<Refusal[]>>>>(() => ({}));
 
-export function createImports({ files, library, releases, notify, diagnostics }: ImportNeeds) {
+  async function run(order: JobOrder, work: (job: Job) => Promise<Refusal[]>) {
+    outcomes.setState({ [order.kind]: undefined });
+    const outcome = await jobs.run(order, (job) => {
+      job.report({ step: 'Reading the folders', fraction: 0 });
+      return work(job);
+    });
+    outcomes.setState({ [order.kind]: outcome });
+    return outcome;
+  }
+
   // What a kill left behind. The lock waits for another tab's import.
   files.withLock(DOWNLOADS, 'exclusive', () => files.remove(DOWNLOADS)).catch(diagnostics.report);
 
   /** Gives a function that downloads the next of `found`, and reports progress through them all. */
-  function downloaderOf(store: CloudStore, found: FoundFile[], { signal, onProgress }: ImportJob) {
+  function downloaderOf(store: CloudStore, found: FoundFile[], { signal, report }: Job) {
     const totalBytes = sumOf(found, ({ size }) => size);
     let number = 0;
     let bytesBefore = 0;
     return async ({ name, folder, size, path }: FoundFile, destination: string) => {
       throwIfAborted(signal);
-      const progress = { name, number: ++number, count: found.length, bytes: bytesBefore, totalBytes };
+      const [step, from] = [`File ${++number} of ${found.length}`, bytesBefore];
       bytesBefore += size;
-      let shown = 0;
-      onProgress(progress);
-      await store.download(path, destination, {
-        signal,
-        onProgress(bytes) {
-          if (bytes < size && bytes - shown < totalBytes / PROGRESS_STEPS) return;
-          shown = bytes;
-          onProgress({ ...progress, bytes: progress.bytes + bytes });
-        },
-      });
+      function onProgress(bytes: number) {
+        const detail = `${sizeText(from + bytes)} of ${sizeText(totalBytes)} · ${name}`;
+        report({ step, detail, fraction: (from + bytes) / (totalBytes || 1) });
+      }
+      onProgress(0);
+      await store.download(path, destination, { signal, onProgress });
       return { ...(await files.asIncoming(destination)), name, folder };
     };
   }
 
   /** One file at a time, so little spare space is needed and a failure keeps the tracks before it. */
-  async function importMusic(store: CloudStore, job: ImportJob): Promise<Refusal[]> {
-    const { signal, source } = job;
-    const found = await filesAmong(store, job.items, {
+  async function importMusic(store: CloudStore, { source, items }: CloudChoice, job: Job) {
+    const { signal } = job;
+    const found = await filesAmong(store, items, {
       purpose: 'music',
       limit: LIMITS.filesPerImport,
       signal,
     });
     const fitting = found.filter(({ size }) => size <= LIMITS.audioBytes);
-    const refusals = found
+    let report = found
       .filter(({ size }) => size > LIMITS.audioBytes)
-      .map(({ name }) => refusalFor(name, new Unfit('too-large')));
-    const report: ImportReport = {
-      total: found.length,
-      done: refusals.length,
-      added: 0,
-      known: 0,
-      restored: 0,
-      refusals,
-      state: 'finished',
-    };
+      .map(({ name }) => refusalFor(name, new Unfit('too-large')))
+      .reduce(withResult, NOTHING_IMPORTED);
     const download = downloaderOf(store, fitting, job);
 
     async function importOne(file: FoundFile) {
@@ -97,21 +97,19 @@ export function createImports({ files, library, releases, notify, diagnostics }:
     try {
       for (const file of fitting) {
         const result = await files.withLock(DOWNLOADS, 'shared', () => importOne(file));
-        if (result.kind !== 'refused') report[result.kind]++;
-        else if (result.reason === 'disk-full') throw new DiskFullError();
-        else refusals.push(result);
-        report.done++;
+        if (result.kind === 'refused' && result.reason === 'disk-full') throw new DiskFullError();
+        report = withResult(report, result);
       }
-      return refusals;
+      return report.refusals;
     } finally {
-      if (signal.aborted) report.state = 'cancelled';
-      if (report.done > 0) notify(importSummary(report));
+      if (report !== NOTHING_IMPORTED) notify(importSummary(report, { cancelled: signal.aborted }));
     }
   }
 
   /** Ends once the release service has the files. It shows them for review, and removes them afterwards. */
-  async function fetchRelease(store: CloudStore, job: ImportJob, releaseId?: string): Promise<void> {
-    const { signal, source, items } = job;
+  async function fetchRelease(store: CloudStore, choice: CloudChoice, job: Job, releaseId?: string) {
+    const { source, items, folder } = choice;
+    const { signal } = job;
     const found = await filesAmong(store, items, { purpose: 'release', limit: LIMITS.releaseFiles, signal });
     if (sumOf(found, ({ size }) => size) > LIMITS.releaseBytes) {
       throw new UserError(
@@ -119,7 +117,7 @@ export function createImports({ files, library, releases, notify, diagnostics }:
       );
     }
     // Loose files take the name of the folder they are in, which often names the release.
-    const top = items.every(({ isFolder }) => isFolder) ? '' : lastNameOf(job.folder);
+    const top = items.every(({ isFolder }) => isFolder) ? '' : lastNameOf(folder);
     const download = downloaderOf(store, found, job);
     const staging = `${STAGING_FOLDER}/${newId()}`;
     // The lock keeps another tab's sweep away.
@@ -138,7 +136,16 @@ export function createImports({ files, library, releases, notify, diagnostics }:
         throw error;
       }
     });
+    return [];
   }
 
-  return { importMusic, fetchRelease };
+  return {
+    outcomes,
+    importMusic: (store: CloudStore, choice: CloudChoice) =>
+      run({ kind: 'musicDownload', title: 'Downloading music' }, (job) => importMusic(store, choice, job)),
+    fetchRelease: (store: CloudStore, choice: CloudChoice, releaseId?: string) =>
+      run({ kind: 'releaseDownload', title: 'Downloading a release', releaseId }, (job) =>
+        fetchRelease(store, choice, job, releaseId),
+      ),
+  };
 }

@@ -1,7 +1,7 @@
-import { CLOUD_IDS, type CloudId, type CloudPurpose } from '../../types/cloud';
+import { CLOUD_IDS, type CloudChoice, type CloudId, type CloudPurpose } from '../../types/cloud';
 import { UserError } from '../../utils/errors';
 import { contentsOf } from './contents';
-import { createImports, type ImportNeeds, type ImportJob } from './imports';
+import { createImports, type ImportNeeds } from './imports';
 import { createSync, type SyncNeeds } from './sync';
 
 export function createCloudService(needs: SyncNeeds & ImportNeeds) {
@@ -55,8 +55,9 @@ export function createCloudService(needs: SyncNeeds & ImportNeeds) {
 
     list: (id: CloudId, folder: string, purpose: CloudPurpose) =>
       contentsOf(accountOf(id).store, folder, purpose),
-    importMusic: (job: ImportJob) => imports.importMusic(accountOf(job.source).store, job),
-    fetchRelease: (job: ImportJob, releaseId?: string) =>
-      imports.fetchRelease(accountOf(job.source).store, job, releaseId),
+    importOutcomes: imports.outcomes,
+    importMusic: (choice: CloudChoice) => imports.importMusic(accountOf(choice.source).store, choice),
+    fetchRelease: (choice: CloudChoice, releaseId?: string) =>
+      imports.fetchRelease(accountOf(choice.source).store, choice, releaseId),
   };
 }

@@ -1,19 +1,14 @@
 import { Unfit } from '../../core/library/refusals';
 import type { ByteSource } from '../../types/files';
 import type { Refusal } from '../../types/library';
-import { messageOf, UserError } from '../../utils/errors';
+import { isOffline, messageOf, UserError } from '../../utils/errors';
 import { DiskFullError, throwIfAborted } from '../../utils/transfer';
 
 class Unreadable extends UserError {}
 
-const nameOf = (error: unknown) => (error as Error | null)?.name;
-
-/** A browser fetches each parser when it first needs it. */
-const isOffline = (error: unknown) => nameOf(error) === 'AsyncRequireError';
-
 /** Whether a parser failed for a reason that says nothing about the file's content. */
 export const isOutsideFailure = (error: unknown): boolean =>
-  error instanceof Unreadable || nameOf(error) === 'AbortError' || isOffline(error);
+  error instanceof Unreadable || (error as Error | null)?.name === 'AbortError' || isOffline(error);
 
 export function unreadable(cause: unknown): never {
   if (cause instanceof UserError) throw cause;
@@ -38,8 +33,5 @@ export function refusalFor(fileName: string, error: unknown): Refusal {
   if (error instanceof DiskFullError) {
     return { ...refused, reason: 'disk-full', message: new DiskFullError().message };
   }
-  const message = isOffline(error)
-    ? 'Part of the app could not be loaded. Go online and try again.'
-    : messageOf(error);
-  return { ...refused, reason: 'failed', message };
+  return { ...refused, reason: 'failed', message: messageOf(error) };
 }

@@ -1,6 +1,6 @@
-import { importSummary } from '../../core/library/summary';
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
+import type { Jobs } from '../jobs';
 import { createImportQueue } from './importQueue';
 import { createIntake } from './intake';
 import { createTrackFiles } from './trackFiles';
@@ -8,15 +8,16 @@ import { createUpkeep } from './upkeep';
 
 type Needs = Pick<CommonNeeds, 'db' | 'records' | 'files' | 'picker' | 'sha256' | 'canPlay' | 'notify'> & {
   diagnostics: Pick<Diagnostics, 'report'>;
+  jobs: Pick<Jobs, 'run'>;
 };
 
 export function createLibraryService(needs: Needs) {
-  const { files, picker, notify, diagnostics } = needs;
+  const { files, picker, diagnostics } = needs;
   const trackFiles = createTrackFiles(needs);
   const intake = createIntake(needs, trackFiles);
   return {
     ...intake,
-    ...createImportQueue(intake.addFile, (report) => notify(importSummary(report))),
+    ...createImportQueue(needs, intake.addFile),
     ...createUpkeep(needs, trackFiles, (error) => diagnostics.report(error)),
     pickMusic: () => picker.pickFiles('audio'),
     uriOf: (path: string) => files.uriOf(path),

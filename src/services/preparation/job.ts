@@ -1,13 +1,15 @@
 import { releaseFolder } from '../../core/release/identity';
+import type { Job } from '../../types/job';
 import { UserError } from '../../utils/errors';
 import { DiskFullError } from '../../utils/transfer';
 import type { ClassService } from '../class';
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
+import type { Jobs } from '../jobs';
+import { createPacer } from '../jobs/pacer';
 import type { LibraryService } from '../library';
 import type { ReleaseService } from '../releases';
-import { createPacer } from './pacer';
-import type { Progress } from './progress';
+import { createProgress } from './progress';
 import { savedSteps } from './savedSteps';
 
 export interface Needs extends Pick<CommonNeeds, 'db' | 'files' | 'decoder' | 'notify' | 'now'> {
@@ -15,10 +17,13 @@ export interface Needs extends Pick<CommonNeeds, 'db' | 'files' | 'decoder' | 'n
   releases: Pick<ReleaseService, 'update'>;
   liveClass: Pick<ClassService, 'isRunning' | 'whenIdle'>;
   diagnostics: Pick<Diagnostics, 'report'>;
+  jobs: Pick<Jobs, 'run' | 'cancel'>;
 }
 
-/** What every step of one release's preparation works with. */
-export function createPreparation(needs: Needs, releaseId: string, signal: AbortSignal, progress: Progress) {
+/** The job of preparing one release, with all that its steps work with. */
+export function createPreparation(needs: Needs, releaseId: string, job: Job) {
+  const { signal } = job;
+  const progress = createProgress(job, needs.now);
   const scratchFolder = `${releaseFolder(releaseId)}/scratch`;
   /** What could not be read, in words, and the file that it is in. */
   const unreadable = new Map<string, string>();

@@ -1,17 +1,19 @@
+import { STAGE_LABELS } from '../../core/analysis/stages';
+import type { Job } from '../../types/job';
 import type { PreparationProgress, PreparationStage } from '../../types/preparation';
 import { clamp, sumOf } from '../../utils/numbers';
+import { counted } from '../../utils/text';
 
 const SHOW_EVERY_MS = 250;
 /** Saved steps fly past at the start, and a decoder is slow to load: they say nothing of the pace. */
 const SETTLING_MS = 1000;
 const ENOUGH_TO_TELL = { ms: 1500, fraction: 0.04 };
 
-export const STARTING: PreparationProgress = {
+const STARTING: PreparationProgress = {
   stage: 'opening',
   fraction: 0,
   secondsLeft: null,
   waitingForClass: false,
-  error: null,
 };
 
 /** Takes how far one stage has come, from 0 to 1. */
@@ -30,7 +32,22 @@ export function withShares<Item>(
   });
 }
 
-export function createProgress(show: (progress: PreparationProgress) => void, now: () => number) {
+function timeLeft({ secondsLeft, waitingForClass }: PreparationProgress): string {
+  if (waitingForClass) return 'Waiting while the class plays';
+  if (secondsLeft === null) return 'Working out the time left';
+  const seconds = 5 * Math.max(1, Math.ceil(secondsLeft / 5));
+  return `About ${seconds < 60 ? counted(seconds, 'second') : counted(Math.round(seconds / 60), 'minute')} left`;
+}
+
+export function createProgress(job: Job, now: () => number) {
+  const show = (progress: PreparationProgress) =>
+    job.report({
+      step: STAGE_LABELS[progress.stage],
+      fraction: progress.fraction,
+      detail: timeLeft(progress),
+    });
+  show(STARTING);
+
   let state = STARTING;
   let shownAt = 0;
   let paceFrom = { at: 0, fraction: 0 };
@@ -82,5 +99,3 @@ export function createProgress(show: (progress: PreparationProgress) => void, no
     },
   };
 }
-
-export type Progress = ReturnType<typeof createProgress>;

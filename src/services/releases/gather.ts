@@ -4,11 +4,12 @@ import { homeOf } from '../../core/release/draft/grouping';
 import type { FileProblem, Found, StagedFile } from '../../core/release/draft/types';
 import { kindOf, pathParts } from '../../core/release/fileNames';
 import { sizeProblem } from '../../core/release/screening';
+import type { Job } from '../../types/job';
 import { UserError } from '../../utils/errors';
 import { counted } from '../../utils/text';
 import { throwIfAborted } from '../../utils/transfer';
 import { refusalFor } from '../library/failures';
-import type { Job, Needs } from './needs';
+import type { Needs } from './needs';
 import { readFile } from './readFile';
 import { sampleOf } from './sample';
 import { unpack } from './unpack';
@@ -49,7 +50,7 @@ export async function gather(needs: Needs, incoming: readonly StagedFile[], stag
     if (archive.path) await needs.files.remove(archive.path);
   }
   for (const [index, file] of files.entries()) {
-    job.report(`Reading ${file.name}`, index / files.length);
+    job.report({ step: `Reading ${file.name}`, fraction: index / files.length });
     await attempt(file, async () =>
       found.push(await readFile(needs, { ...file, sample: await sampleOf(needs, file) })),
     );

@@ -4,18 +4,18 @@ import { draftOf } from '../../core/release/draft/draftOf';
 import type { FileProblem, ReleaseDraft, StagedFile } from '../../core/release/draft/types';
 import { understand } from '../../core/release/draft/understand';
 import { releaseIdOf } from '../../core/release/identity';
+import type { Job, JobOrder } from '../../types/job';
+import type { Notice } from '../../types/notice';
 import type { TrackSource } from '../../types/track';
 import { UserError } from '../../utils/errors';
-import { createSerialQueue } from '../../utils/serial';
-import { refusalFor } from '../library/failures';
 import { gather } from './gather';
-import type { Job, Needs } from './needs';
+import type { Needs } from './needs';
 import { saveDraft } from './saveDraft';
 import type { Storage } from './storage';
 
 interface ImportState {
-  /** What is being unpacked, read or copied. */
-  activity: { label: string; fraction: number } | null;
+  /** The stored release that the user chose to add these files to. */
+  targetId?: string;
   drafts: ReleaseDraft[];
   /** Files that were left out. */
   problems: FileProblem[];
@@ -23,59 +23,43 @@ interface ImportState {
   failure: string | null;
 }
 
-const IDLE: ImportState = { activity: null, drafts: [], problems: [], failure: null };
-const SMALLEST_STEP = 0.005;
+const IDLE: ImportState = { drafts: [], problems: [], failure: null };
+const READY_TO_CHECK: Notice = {
+  tone: 'info',
+  title: 'The release has been read',
+  detail: 'Check it under Learn, Import release.',
+};
 
 /** One import at a time: read files, let the user correct what was understood, save. */
 export function createImporter(needs: Needs, storage: Storage) {
   const store = createStore<ImportState>(() => IDLE);
-  const inTurn = createSerialQueue();
-  const jobs = new Set<AbortController>();
   let session: (ReturnType<Storage['claimStaging']> & { source: TrackSource }) | null = null;
 
-  function report(label: string, fraction: number) {
-    const shown = store.getState().activity;
-    if (shown?.label !== label || fraction - shown.fraction >= SMALLEST_STEP)
-      store.setState({ activity: { label, fraction } });
-  }
-
   async function endSession() {
-    await session?.giveUp();
+    const ending = session;
     session = null;
+    await ending?.giveUp();
   }
 
-  function run(label: string, work: (job: Job) => Promise<void>): Promise<void> {
-    const job = new AbortController();
-    jobs.add(job);
-    store.setState({ activity: { label, fraction: 0 }, failure: null });
-    return inTurn(async () => {
-      let failure: string | null = null;
-      try {
-        await work({ signal: job.signal, report });
-      } catch (error) {
-        if (!job.signal.aborted) failure = refusalFor('', error).message;
-        if (failure && !(error instanceof UserError)) needs.diagnostics.report(error);
-      }
-      if (store.getState().drafts.length === 0) await endSession();
-      jobs.delete(job);
-      store.setState({ activity: null, failure });
-    });
+  async function run(order: Partial<JobOrder>, work: (job: Job) => Promise<void>): Promise<void> {
+    store.setState({ failure: null });
+    const outcome = await needs.jobs.run(
+      { kind: 'releaseImport', title: 'Importing a release', ...order },
+      (job) => work(job).finally(() => store.getState().drafts.length === 0 && endSession()),
+    );
+    if (outcome.state === 'failed') store.setState({ failure: outcome.message });
   }
-
-  const cancel = () => jobs.forEach((job) => job.abort());
 
   return {
     store,
-
-    /** Stops the unpacking, reading or copying. What was understood before stays. */
-    cancel,
 
     /** Works out what the files hold, together with those read before. Failures go to the store. */
     read: (
       incoming: StagedFile[],
       { releaseId, source = 'local' }: { releaseId?: string; source?: TrackSource } = {},
     ) =>
-      run('Reading the files', async (job) => {
+      run({ releaseId, whenDone: READY_TO_CHECK }, async (job) => {
+        store.setState({ targetId: releaseId });
         session ??= { ...storage.claimStaging(), source };
         for (const { path } of incoming) if (path) session.hold(path);
         const { found, problems } = await gather(needs, incoming, session.folder, job);
@@ -102,7 +86,7 @@ export function createImporter(needs: Needs, storage: Storage) {
     /** Gives the ids of the releases that were stored. A draft that could not be stays, with the failure. */
     async save(): Promise<string[]> {
       const saved: string[] = [];
-      await run('Copying the files', async (job) => {
+      await run({ releaseId: store.getState().targetId }, async (job) => {
         const { drafts } = store.getState();
         const [problem] = drafts.flatMap((draft) => releaseNameProblem(draft, drafts) ?? []);
         if (problem) throw new UserError(problem);
@@ -115,12 +99,10 @@ export function createImporter(needs: Needs, storage: Storage) {
     },
 
     /** Forgets the import, and removes what it had unpacked. */
-    discard(): Promise<void> {
-      cancel();
-      return inTurn(async () => {
-        store.setState(({ activity }) => ({ ...IDLE, activity }));
-        await endSession();
-      });
+    async discard(): Promise<void> {
+      await needs.jobs.cancel('releaseImport');
+      store.setState(IDLE, true);
+      await endSession();
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
+import type { Jobs } from '../jobs';
 import type { LibraryService } from '../library';
 
 export interface Needs extends Pick<
@@ -8,10 +9,5 @@ export interface Needs extends Pick<
 > {
   library: Pick<LibraryService, 'inspect' | 'addFile' | 'removeTracks'>;
   diagnostics: Pick<Diagnostics, 'report'>;
-}
-
-/** A step of an import that can be watched and cancelled. */
-export interface Job {
-  signal: AbortSignal;
-  report(label: string, fraction: number): void;
+  jobs: Pick<Jobs, 'run' | 'cancel'>;
 }

@@ -2,11 +2,12 @@ import { codeParts } from '../../core/release/codes';
 import { finishDraft, titleOf } from '../../core/release/draft/finish';
 import type { DraftAudio, ReleaseDraft, SampledFile } from '../../core/release/draft/types';
 import { classPlaylistId, releaseFolder, releaseIdOf, releaseTitle } from '../../core/release/identity';
+import type { Job } from '../../types/job';
 import type { TrackSource } from '../../types/track';
 import { UserError } from '../../utils/errors';
 import { sumOf } from '../../utils/numbers';
 import { throwIfAborted } from '../../utils/transfer';
-import type { Job, Needs } from './needs';
+import type { Needs } from './needs';
 import { putAbsentPlaylists, putRelease } from './records';
 import type { Storage } from './storage';
 
@@ -21,7 +22,8 @@ export async function saveDraft(
   const sizes = [draft.video, ...draft.mixes, ...draft.tracks.map((track) => track.audio)];
   const total = sumOf(sizes, (item) => item?.file?.size ?? 0) || 1;
   let done = 0;
-  const show = (file: SampledFile, bytes: number) => report(`Copying ${file.name}`, (done + bytes) / total);
+  const show = (file: SampledFile, bytes: number) =>
+    report({ step: `Copying ${file.name}`, fraction: (done + bytes) / total });
 
   const moves: { from: string; to: string }[] = [];
   async function storeLarge(role: 'video' | 'mix', file: SampledFile): Promise<string> {

@@ -1,12 +1,13 @@
 import type { StagedFile } from '../../core/release/draft/types';
 import { kindOf, pathParts, stemOf } from '../../core/release/fileNames';
 import { archiveProblem, sizeProblem } from '../../core/release/screening';
+import type { Job } from '../../types/job';
 import { UserError } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { sumOf } from '../../utils/numbers';
 import { throwIfAborted } from '../../utils/transfer';
 import { isOutsideFailure } from '../library/failures';
-import type { Job, Needs } from './needs';
+import type { Needs } from './needs';
 
 /** A release's archive may hold its music as another, and no deeper. */
 const DEEPEST = 2;
@@ -25,7 +26,8 @@ export async function unpack(
     if (depth > DEEPEST)
       throw new UserError('It holds archives inside archives. Unpack it, then choose the folder.');
     const transfer = (verb: string, done: number, total: number) => {
-      const onProgress = (bytes: number) => report(`${verb} ${zip.name}`, (done + bytes) / (total || 1));
+      const onProgress = (bytes: number) =>
+        report({ step: `${verb} ${zip.name}`, fraction: (done + bytes) / (total || 1) });
       onProgress(0);
       return { signal, onProgress };
     };

@@ -31,7 +31,7 @@ export async function preparingDevice(earlier) {
     picture: ({ timesMs }) => timesMs.map(() => null),
     onDecode() {},
     release: () => base.all('releases')[0],
-    progress: () => device.preparation.store.getState()[device.release().id],
+    progress: () => base.jobs.store.getState().find(({ kind }) => kind === 'preparation'),
     audioOf: ({ trackId }) => base.db.tables.getState().tracks.get(trackId),
     startClass: () => (endClass = () => {}),
     endClass() {
@@ -48,7 +48,7 @@ export async function preparingDevice(earlier) {
     },
     async prepare() {
       device.decoded.length = 0;
-      await device.preparation.start(device.release().id);
+      device.outcome = await device.preparation.start(device.release().id);
       return device.release();
     },
   };

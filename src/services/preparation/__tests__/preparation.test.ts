@@ -32,7 +32,7 @@ async function imported({ titles = Object.keys(SONGS), video = VIDEO } = {}) {
 it('places the tracks, finds their tempo and moves their lines, once', async () => {
   const device = await imported();
   const seen = [];
-  device.preparation.store.subscribe(() => seen.push(device.progress()));
+  device.jobs.store.subscribe(() => seen.push(device.progress()));
   const release = await device.prepare();
 
   expect(release.prepared).toBe(true);
@@ -44,7 +44,13 @@ it('places the tracks, finds their tempo and moves their lines, once', async () 
   expect(seen.map(({ fraction }) => fraction)).toEqual(
     seen.map(({ fraction }) => fraction).sort((a, b) => a - b),
   );
-  expect([...new Set(seen.map(({ stage }) => stage))]).toEqual(['opening', 'beat', 'decoding', 'placing']);
+  expect([...new Set(seen.map(({ step }) => step))]).toEqual([
+    'Waiting to start',
+    'Opening the files',
+    'Finding the beat',
+    'Decoding the sound',
+    'Finding the tracks in the video',
+  ]);
   expect([...device.files.contents.keys()].filter((path) => path.includes('scratch'))).toEqual([]);
 
   expect(await device.prepare()).toBe(release);
@@ -91,7 +97,7 @@ it.each(['ends', 'is cancelled'])('does nothing while a class plays, until the w
   const device = await imported();
   device.onDecode = (what) => what === 'Bravo' && device.startClass();
   const preparing = device.prepare();
-  while (!device.progress().waitingForClass) await settle();
+  while (device.progress().detail !== 'Waiting while the class plays') await settle();
   await settle();
   expect(device.decoded).toEqual(['Alpha', 'Bravo']);
 
@@ -147,7 +153,7 @@ it('stops with the cause on a full disk, and finishes once there is room', async
   const device = await imported();
   device.files.full = true;
   expect((await device.prepare()).prepared).toBe(false);
-  expect(device.progress().error).toMatch(/not enough free space/);
+  expect(device.outcome.message).toMatch(/not enough free space/);
 
   device.files.full = false;
   expect((await device.prepare()).prepared).toBe(true);

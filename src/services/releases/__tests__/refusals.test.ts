@@ -103,8 +103,8 @@ describe.each([
     'cancelled at “%s” leaves nothing',
     async (step) => {
       const device = await releaseDevice();
-      const { releases } = device;
-      releases.store.subscribe(({ activity }) => activity?.label.match(step) && releases.cancel());
+      const { releases, jobs } = device;
+      jobs.store.subscribe(([job]) => job?.step.match(step) && jobs.cancel('releaseImport'));
       await releases.read(filesOf(contents));
       expect([await releases.save(), releases.store.getState().failure]).toEqual([[], null]);
       await releases.discard();
@@ -137,8 +137,8 @@ describe.each([
     const killed = await releaseDevice();
     const { files } = await releaseDevice();
     await killed.review(contents);
-    const stop = killed.releases.store.subscribe(({ activity }) => {
-      if (!activity?.label.startsWith('Copying 01')) return;
+    const stop = killed.jobs.store.subscribe(([job]) => {
+      if (!job?.step.startsWith('Copying 01')) return;
       killed.files.contents.forEach((bytes, path) => files.contents.set(path, bytes));
       stop();
     });

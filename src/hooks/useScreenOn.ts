@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useSyncExternalStore } from 'react';
+import { useId, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 function onAppState(listener: () => void) {
@@ -10,5 +10,5 @@ function onAppState(listener: () => void) {
 /** A browser drops the wake lock when its tab is hidden, so each return takes a new one. */
 export function useScreenOn() {
   const appState = useSyncExternalStore(onAppState, () => AppState.currentState);
-  useKeepAwake(`player-${appState}`, { suppressDeactivateWarnings: true });
+  useKeepAwake(`${useId()}-${appState}`, { suppressDeactivateWarnings: true });
 }
