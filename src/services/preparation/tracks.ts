@@ -34,7 +34,7 @@ export async function findBeats(job: Preparation, tracks: readonly Track[], keep
   const grids = new Map<string, BeatGrid>();
   for (const [track, report] of withShares(tracks, (each) => each.durationMs, job.progress.of('beat'))) {
     const grid = await job.attempt(track.fileUri, nameOf(track), () =>
-      job.saved.json(['beat', track.fileUri], async () => {
+      job.saved.json(['grid', track.fileUri], async () => {
         const finder = createBeatFinder();
         const sound = await decodeSound(job, track.fileUri, {}, (chunk, decodedMs) => {
           report(decodedMs / track.durationMs);

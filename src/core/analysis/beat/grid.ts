@@ -16,6 +16,7 @@ const OVERLAP_FRAMES = 8 * FRAME_RATE;
 /** As a share of the usual rise: about 50 dB down. */
 const SILENT = 0.05;
 const SAME_BPM = 0.5;
+const SURE_CLARITY = 0.2;
 
 interface Span {
   frames: number;
@@ -25,6 +26,8 @@ interface Span {
 export interface BeatGrid {
   /** Of the tempo that lasts longest; null when the sound has no beat. */
   bpm: number | null;
+  /** Whether the beats can be relied on to place lines, counts or cuts. If not, they are a best guess. */
+  sure: boolean;
   beatsMs: number[];
   /** The beats that start a bar. */
   downbeatsMs: number[];
@@ -59,7 +62,9 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
 
   let whole: Run = { beats: [], downbeats: [] };
   const spans: Span[] = [];
+  let clarity = 0;
   for (const span of yield* atBeatLevel(yield* findSections(pulse))) {
+    clarity += (span.clarity * (span.to - span.from)) / rise.length;
     const clock = {
       from: Math.max(soundFrom, span.from - OVERLAP_FRAMES),
       to: Math.min(soundTo, span.to + OVERLAP_FRAMES),
@@ -83,6 +88,7 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
       .map((frame) => Math.max(0, Math.round((frame * 1000) / FRAME_RATE)));
   return {
     bpm: yield* mainBpm(spans),
+    sure: clarity >= SURE_CLARITY,
     beatsMs: inMs(whole.beats),
     downbeatsMs: inMs(whole.downbeats),
   };

@@ -43,7 +43,7 @@ interface NotedTrack<Line> {
 }
 
 function fitTrack<Line extends TimedLine>({ lines, grid }: NotedTrack<Line>, droppedMs: number) {
-  if (!grid || grid.beatsMs.length < 2 || lines.length === 0) return { lines, cost: 0 };
+  if (!grid?.sure || grid.beatsMs.length < 2 || lines.length === 0) return { lines, cost: 0 };
   const { timeOf, beatsNear, startsBar } = createRuler(grid);
   const weaknessOf = (beat: number) => (startsBar(beat) ? 0 : startsBar(beat + 2) ? MID_BAR : WEAK_BEAT);
   const near = lines.map(({ startMs }) => beatsNear(startMs, FURTHEST_MOVE_MS));

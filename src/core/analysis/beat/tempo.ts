@@ -27,6 +27,7 @@ export interface TempoSpan {
   from: number;
   to: number;
   period: number;
+  clarity: number;
   /** How like itself the pulse is, a number of frames later. */
   likeness: (lag: number) => number;
 }
@@ -86,6 +87,7 @@ export function* findSections(pulse: Pulse): Steps<TempoSpan[]> {
       from: start * HOP,
       to: Math.min(end * HOP, pulse.all.length),
       period: PERIODS[tempo],
+      clarity,
       likeness: (lag: number) => sumOf(own, (lags) => peakAt(lags, lag)) / own.length,
     };
   });

@@ -19,6 +19,7 @@ function expectToFollow(music, allowed = 1) {
   const grid = find(music.samples);
   expect(errors(grid.beatsMs, music.beatsMs)).toBeLessThanOrEqual(allowed);
   expect(errors(grid.downbeatsMs, music.downbeatsMs)).toBeLessThanOrEqual(allowed);
+  expect(grid.sure).toBe(true);
   return grid;
 }
 
@@ -113,5 +114,5 @@ test.each([
   ['noise', sound(30, createNoise())],
   ['a held note', sound(20, (at) => Math.sin((2 * Math.PI * 440 * at) / SAMPLE_RATE))],
 ])('hears no beat in %s', (_, samples) => {
-  expect(find(samples)).toEqual({ bpm: null, beatsMs: [], downbeatsMs: [] });
+  expect(find(samples)).toEqual({ bpm: null, sure: false, beatsMs: [], downbeatsMs: [] });
 });

@@ -10,6 +10,7 @@ function gridOf(periodMs = 400, firstDownbeat = 0) {
   const beatsMs = Array.from({ length: 120_000 / periodMs }, (_, beat) => 300 + beat * periodMs);
   return {
     bpm: 60_000 / periodMs,
+    sure: true,
     beatsMs,
     downbeatsMs: beatsMs.filter((_, beat) => beat % 4 === firstDownbeat),
   };
@@ -66,7 +67,13 @@ test('an intro may outlast its counts', () => {
 
 test('lines stay as printed where there is no beat', () => {
   expect(move('0, 500')).toEqual([300, 500_000]);
-  expect(move('0 4x8, 13 4x8', { bpm: null, beatsMs: [], downbeatsMs: [] })).toEqual([0, 13_000]);
+  expect(move('0 4x8, 13 4x8', { bpm: null, sure: false, beatsMs: [], downbeatsMs: [] })).toEqual([
+    0, 13_000,
+  ]);
+});
+
+test('lines neither move to a beat that is a guess, nor are questioned by it', () => {
+  expect(move('0 4x8, 16 4x8, 26 4x8', { ...gridOf(), sure: false })).toEqual([0, 16_000, 26_000]);
 });
 
 test.each([
