@@ -17,6 +17,7 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
   let attached = null;
   let isClaimed = false;
   let resumable = [];
+  let areMediaServicesDown = false;
 
   const tell = (name, event, options) =>
     device.deliver(() => listeners[name]?.forEach((on) => on(event)), options);
@@ -42,16 +43,28 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
     card: null,
     mode: null,
     inCall: false,
+    isSpeakerphoneOn: false,
     isRerouting: false,
     reroutedAt: 0,
 
     audio: {
       createAudioPlaylist: (options) => createFakePlaylist(device, options),
-      setAudioModeAsync: async (mode) => void (device.mode = mode),
+      async setAudioModeAsync(mode) {
+        device.mode = mode;
+        device.isSpeakerphoneOn = platform === 'android';
+      },
     },
     session: {
-      attach: (playlist) => void (attached = playlist),
-      claim: () => !device.inCall && (isClaimed = true),
+      attach(playlist, seeksInFlac) {
+        attached = Object.assign(playlist, { seeksInFlac });
+        if (areMediaServicesDown) playlist.die();
+      },
+      isPlayerLost: () => attached.isDead,
+      claim() {
+        if (device.inCall) return false;
+        device.isSpeakerphoneOn = false;
+        return (isClaimed = true);
+      },
       show: (card) => void (device.card = card),
       end() {
         device.card = null;
@@ -104,7 +117,18 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
     remote: (command) => isClaimed && tell('onCommand', command),
     remindWhileWaiting: () => tell('onWaiting', {}),
     dropSpeaker: () => takeSound('output-lost'),
-    resetMediaServices: () => takeSound('reset'),
+    connectSpeaker: () => isClaimed && tell('onSoundBack', {}, { mayRepeat: true }),
+    /** The items fail at once. iOS says so after `noticeAfterMs`, and again when it is back. */
+    resetMediaServices({ noticeAfterMs = 0, downForMs = 0 } = {}) {
+      const notice = (areDown) => () => {
+        areMediaServicesDown = areDown;
+        device.playlists.forEach((playlist) => playlist.die());
+        tell('onInterruption', { reason: 'player-lost' });
+      };
+      device.playlists.forEach((playlist) => playlist.die());
+      clock.after(noticeAfterMs, notice(true));
+      clock.after(noticeAfterMs + downForMs, notice(false));
+    },
     /** A speaker takes over, and nothing moves until it has. */
     reroute(forMs) {
       const set = (isRerouting) => {
@@ -119,9 +143,10 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
       resumable = [...device.playlists].filter(
         ({ isRegistered, currentStatus }) => isRegistered && currentStatus.playing,
       );
-      takeSound('call');
+      takeSound(platform === 'ios' ? 'other-audio' : 'call');
     },
     hangUp() {
+      if (device.inCall && isClaimed) tell('onSoundBack', {});
       device.inCall = false;
       // expo-audio resumes every playlist that it still knows of.
       if (platform !== 'web') resumable.splice(0).forEach((playlist) => playlist.play());

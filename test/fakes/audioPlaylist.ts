@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 const LOAD_MS = 30;
+const FLAC_MISS_SHARE = 0.05;
 export const BROWSER_TRANSITION_MS = 100;
 
 /** expo-audio's playlist, with the quirks that its Swift, Kotlin and browser sources show. */
@@ -109,6 +110,16 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
   const playlist = {
     volume: 1,
     isRegistered: true,
+    isDead: false,
+    /** iOS has restarted its media services, so each item fails and is dropped. */
+    die() {
+      quieten();
+      tasks.splice(0).forEach(clock.cancel);
+      playlist.isDead = true;
+      index = uris.length - 1;
+      runOut();
+      emit();
+    },
     followRoute: () => (device.isRerouting ? quieten() : startIfAble()),
     get currentStatus() {
       return whileHeld(status)();
@@ -129,6 +140,8 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
     }),
     seekTo: whileHeld((seconds) => {
       assert(!sound, 'The start of the file was heard before the seek');
+      if (platform === 'ios' && uris[index].endsWith('.flac') && !playlist.seeksInFlac)
+        seconds *= 1 - FLAC_MISS_SHARE;
       const landing = platform === 'ios' ? Math.floor(seconds * 40) * 25 : Math.round(seconds * 1000);
       if (platform === 'web') return Promise.resolve((positionMs = landing));
       return new Promise((resolve) => clock.after(LOAD_MS + 5, () => resolve((positionMs = landing))));

@@ -12,6 +12,8 @@ export function createFakeVideoPlayer(source, streams = []) {
     currentTime: 0,
     duration: 1000,
     playbackRate: 1,
+    preservesPitch: false,
+    allowsExternalPlayback: true,
     availableVideoTracks: [],
     availableAudioTracks: [],
     audioTrack: null,

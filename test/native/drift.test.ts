@@ -92,16 +92,20 @@ describe('the class session', () => {
   );
   const without = (declaration, word) => shapeOf(declaration).filter((each) => each !== word);
 
-  test('has the card, commands and reasons of its bridge in Swift', () => {
+  test('has the card, commands and reasons of its bridge in Swift, which cannot tell a call', () => {
     expect(nativeShapes(sourceOf(/LockScreen\.swift/)).SessionCard).toEqual(shapeOf(SessionCard));
     expect(namesIn(sourceOf(/LockScreen\.swift/), /named: "(\w+)"/g)).toEqual(shapeOf(SessionCommand));
-    expect(namesIn(sourceOf(/SoundClaim\.swift/), /"([\w-]+)"/g)).toEqual(shapeOf(SessionInterruption));
+    expect(namesIn(sourceOf(/class-session.*swift/), /(?:onLost\?|interrupt)\("([\w-]+)"/g)).toEqual(
+      without(SessionInterruption, 'call'),
+    );
   });
 
-  test('has them in Kotlin, where media3 settles a toggle and there is no reset', () => {
+  test('has them in Kotlin, where no player is lost', () => {
     const player = sourceOf(/CardPlayer\.kt/);
     expect(nativeShapes(player).SessionCard).toEqual(shapeOf(SessionCard));
-    expect(namesIn(player, /(?:"type" to|\)|else) "(\w+)"/g)).toEqual(without(SessionCommand, 'toggle'));
-    expect(namesIn(sourceOf(/SoundClaim\.kt/), /"([\w-]+)"/g)).toEqual(without(SessionInterruption, 'reset'));
+    expect(namesIn(player, /(?:"type" to|\)|else) "(\w+)"/g)).toEqual(shapeOf(SessionCommand));
+    expect(namesIn(sourceOf(/SoundClaim\.kt/), /"([a-z-]+)"/g)).toEqual(
+      without(SessionInterruption, 'player-lost'),
+    );
   });
 });

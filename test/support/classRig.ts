@@ -9,8 +9,8 @@ import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createMemoryPreferences, createMemoryRecords } from '../fakes/memoryRecords';
 import { aPlaylist, aTrack } from './records';
 
-function playbackOn({ platform, audio, session }) {
-  if (platform !== 'web') return createPhonePlayback(audio, session, platform);
+function playbackOn({ platform, audio, session, clock }) {
+  if (platform !== 'web') return createPhonePlayback(audio, session, platform, () => clock.now);
   return {
     player: createBrowserPlayer(audio.createAudioPlaylist),
     audioSession: { ...session, claim: async () => null, whenFree: async () => {}, listen() {} },

@@ -22,6 +22,11 @@ export function createDeck(
   let target: { ms: number; since: number } | null = null;
   let firstStream: AudioTrack | undefined;
 
+  // Android's default lets the pitch follow each small change of rate that keeps the music with the picture.
+  player.preservesPitch = true;
+  // Otherwise AirPlay hands a TV one file as a video, and the picture and the music are two.
+  player.allowsExternalPlayback = false;
+
   function seek(ms: number) {
     target = { ms, since: Date.now() };
     waiting = true;

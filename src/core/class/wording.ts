@@ -26,7 +26,7 @@ export const STATE_NAMES: Record<ClassState, string> = {
 
 export const INTERRUPTION_TITLES: Record<InterruptionReason, string> = {
   call: 'Paused for a call',
-  'other-audio': 'Paused by an alarm or another app',
+  'other-audio': 'Paused for a call or another app',
   'output-lost': 'Speaker disconnected',
   'player-lost': 'The sound was lost',
 };

@@ -35,7 +35,7 @@ export function createPhone() {
   const decoding = new Promise((resolve) => (phone.finishDecoding = resolve));
   phone.ports = {
     ...library,
-    ...createPhonePlayback(device.audio, device.session, Platform.OS),
+    ...createPhonePlayback(device.audio, device.session, Platform.OS, () => clock.now),
     ...quietSharePorts,
     records: createMemoryRecords(),
     preferences: createMemoryPreferences(),

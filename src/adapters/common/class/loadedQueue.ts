@@ -11,7 +11,7 @@ export function loadQueue(
   listener: (report: PlayerReport) => void,
 ) {
   const uris = [...sources];
-  const playlist = host.open({ sources, updateInterval: STATUS_INTERVAL_MS }) as ExpoPlaylist;
+  const playlist = host.open({ sources, updateInterval: STATUS_INTERVAL_MS }, startMs) as ExpoPlaylist;
   let stage: 'seeking' | 'ready' | 'over' = startMs > 0 ? 'seeking' : 'ready';
   let last: { item: number; positionMs: number } | undefined;
   let volume = 1;

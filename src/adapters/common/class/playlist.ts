@@ -8,7 +8,7 @@ export type ExpoPlaylist = AudioPlaylist & { readonly currentStatus: PlaylistSta
 
 /** Platforms differ in how a playlist is made safe, how it is freed and how it fails. */
 export interface PlaylistHost {
-  open(options: { sources: string[]; updateInterval: number }): AudioPlaylist;
+  open(options: { sources: string[]; updateInterval: number }, startMs: number): AudioPlaylist;
   close(playlist: AudioPlaylist): void;
   /** A browser sends no word of a bad file or of being paused, so both must be read from the status. */
   faultsAreSilent: boolean;

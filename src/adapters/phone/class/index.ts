@@ -1,11 +1,17 @@
 import * as audio from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import { classSession } from '../../../../native/class-session';
 import type { ClassPorts } from '../../../ports/class';
 import { createPhonePlayback } from './playback';
 
+function vibrate() {
+  // Android's haptics last 60 ms at a quarter of the motor's strength, which nobody feels while teaching.
+  if (Platform.OS === 'android') Vibration.vibrate([0, 400, 150, 400]);
+  else void notificationAsync(NotificationFeedbackType.Warning);
+}
+
 export const createClassPorts = (): ClassPorts => ({
-  ...createPhonePlayback(audio, classSession, Platform.OS),
-  vibrate: () => void notificationAsync(NotificationFeedbackType.Warning),
+  ...createPhonePlayback(audio, classSession, Platform.OS, Date.now),
+  vibrate,
 });

@@ -1,24 +1,42 @@
 import type * as ExpoAudio from 'expo-audio';
 import type { ClassSession } from '../../../../native/class-session';
-import type { AudioSession, ClassPorts } from '../../../ports/class';
+import type { AudioSession, ClassPorts, QueuePlayer } from '../../../ports/class';
 import { createQueuePlayer } from '../../common/class/queuePlayer';
+
+/** Speakers and cars send Play by themselves this soon after they connect, or after a call. */
+const AUTOMATIC_PLAY_MS = 2000;
 
 export function createPhonePlayback(
   audio: Pick<typeof ExpoAudio, 'createAudioPlaylist' | 'setAudioModeAsync'>,
   session: ClassSession,
   platform: string,
+  now: () => number,
 ): Omit<ClassPorts, 'vibrate'> {
-  const player = createQueuePlayer({
-    open(options) {
+  let shown: 'nothing' | 'playing' | 'held' = 'nothing';
+  let soundBackAt = -Infinity;
+  let droppedAt = -Infinity;
+
+  const queue = createQueuePlayer({
+    open(options, startMs) {
       const playlist = audio.createAudioPlaylist(options);
       // On a phone this only unregisters it, so that expo-audio cannot resume it after a call.
       playlist.destroy();
-      session.attach(playlist);
+      session.attach(playlist, startMs > 0 && /\.flac$/.test(options.sources[0]));
       return playlist;
     },
     close: (playlist) => playlist.release(),
     faultsAreSilent: false,
   });
+
+  const player: QueuePlayer = {
+    ...queue,
+    listen: (listener) =>
+      queue.listen((report) => {
+        // A dead playlist drops its items as if their files were bad.
+        if (!session.isPlayerLost()) listener(report);
+        else if (shown === 'playing') listener({ type: 'interruption', reason: 'player-lost' });
+      }),
+  };
 
   let modeIsSet = false;
   const audioSession: AudioSession = {
@@ -34,18 +52,32 @@ export function createPhonePlayback(
         interruptionMode: platform === 'ios' ? 'doNotMix' : 'mixWithOthers',
       });
       modeIsSet = true;
+      // A call may have come meanwhile. The claim also turns Android's speakerphone off again.
       return audioSession.claim();
     },
-    show: (card) => session.show(card),
-    end: () => session.end(),
+    show(card) {
+      shown = card.playing ? 'playing' : 'held';
+      if (card.playing) soundBackAt = -Infinity;
+      session.show(card);
+    },
+    end() {
+      shown = 'nothing';
+      session.end();
+    },
     whenFree: async () => {},
     listen({ onCommand, onInterruption, onWaiting }) {
-      session.addListener('onCommand', onCommand);
-      session.addListener('onWaiting', onWaiting);
-      session.addListener('onItemFailed', ({ uri }) => player.fail(uri));
-      session.addListener('onInterruption', ({ reason }) => {
-        onInterruption(reason === 'reset' ? 'player-lost' : reason);
+      session.addListener('onSoundBack', () => {
+        if (shown === 'held') soundBackAt = now();
       });
+      session.addListener('onCommand', (command) => {
+        const isAutomatic = command.type === 'play' && now() - soundBackAt <= AUTOMATIC_PLAY_MS;
+        // Only the first is dropped, though a speaker can be reported twice as it connects.
+        if (isAutomatic && now() - droppedAt > 2 * AUTOMATIC_PLAY_MS) droppedAt = now();
+        else onCommand(command);
+      });
+      session.addListener('onWaiting', onWaiting);
+      session.addListener('onItemFailed', ({ uri }) => queue.fail(uri));
+      session.addListener('onInterruption', ({ reason }) => onInterruption(reason));
     },
   };
 

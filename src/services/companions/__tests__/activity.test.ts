@@ -59,7 +59,7 @@ test('says why the music is held', () =>
     await rig.startClass(TRACKS);
     rig.device.ring();
     await rig.wait(1000);
-    expect(rig.activity()).toMatchObject({ status: 'Paused for a call', countdown: null });
+    expect(rig.activity()).toMatchObject({ status: 'Paused for a call or another app', countdown: null });
   }));
 
 test('turns into a timetable while updates are withheld, and catches up when the app is back', () =>
