@@ -2,6 +2,8 @@ import escapeHtml from 'escape-html';
 import type { ShareBundle } from '../src/core/share/bundle';
 import { appLinkFor, LINK_DAYS, LINK_GONE } from '../src/core/share/links';
 
+export const HTML = 'text/html; charset=utf-8';
+
 const page = (title: string, body: string) => `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -24,6 +26,9 @@ const page = (title: string, body: string) => `<!doctype html>
 </html>`;
 
 export const gonePage = page(LINK_GONE, `<p>Links last ${LINK_DAYS} days. Ask the sender for a new one.</p>`);
+
+export const troublePage = (text: string) =>
+  page('The playlist did not load', `<p>${escapeHtml(text)}</p><a href="">Retry</a>`);
 
 export function playlistPage(id: string, { playlist }: ShareBundle, webAppUrl?: string): string {
   const tracks = playlist.entries.map(

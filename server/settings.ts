@@ -9,9 +9,10 @@ const schema = z
     HOST: z.string().optional(),
     PUBLIC_URL: address.optional(),
     WEB_APP_URL: address.optional(),
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: z.string().default('loopback,uniquelocal'),
     WRITES_PER_MINUTE: z.coerce.number().int().positive().default(30),
     READS_PER_MINUTE: z.coerce.number().int().positive().default(600),
+    MEGABYTES_PER_DAY: z.coerce.number().positive().default(20),
     NODE_ENV: z.string().optional(),
   })
   .refine((settings) => settings.NODE_ENV !== 'production' || settings.PUBLIC_URL, {

@@ -1,13 +1,14 @@
 import cors from '@fastify/cors';
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import Fastify, { type FastifyError } from 'fastify';
-import { createHmac, randomBytes } from 'node:crypto';
 import { BUNDLE_BYTES, TOO_BIG } from '../src/core/share/bundle';
-import { addRoutes } from './routes';
+import { addLimits } from './limits';
+import { HTML, troublePage } from './page';
+import { addRoutes, PAGE_ROUTE } from './routes';
 import type { ServerSettings } from './settings';
 import { openStorage, type Storage } from './storage';
 
 const PURGE_EVERY_MS = 3_600_000;
+const TROUBLE = 'The share server is having trouble. Try again in a moment.';
 
 const HEADERS = {
   'cache-control': 'no-store',
@@ -18,6 +19,11 @@ const HEADERS = {
 
 type Log = (error: Error) => void;
 
+function refusalFor({ statusCode = 500, message }: FastifyError) {
+  if (statusCode >= 500) return { status: 503, text: TROUBLE };
+  return { status: statusCode, text: statusCode === 413 ? TOO_BIG : message };
+}
+
 // Fastify's request log stays off: it would hold callers' addresses and link ids.
 async function createApp(storage: Storage, settings: ServerSettings, log: Log) {
   const app = Fastify({
@@ -27,25 +33,16 @@ async function createApp(storage: Storage, settings: ServerSettings, log: Log) {
     trustProxy: settings.TRUSTED_PROXIES,
   });
   app.addHook('onRequest', async (_request, reply) => void reply.headers(HEADERS));
-  app.setErrorHandler<FastifyError>((error, _request, reply) => {
-    const { statusCode = 500, message } = error;
-    if (statusCode < 500)
-      return reply.code(statusCode).send({ error: statusCode === 413 ? TOO_BIG : message });
-    log(error);
-    return reply.code(503).send({ error: 'The share server is having trouble. Try again in a moment.' });
+  app.setErrorHandler<FastifyError>((error, { routeOptions }, reply) => {
+    const { status, text } = refusalFor(error);
+    if (status === 503) log(error);
+    reply.code(status);
+    if (routeOptions.url === PAGE_ROUTE) return reply.type(HTML).send(troublePage(text));
+    return reply.send({ error: text });
   });
 
-  const secret = randomBytes(32);
   await app.register(cors);
-  await app.register(rateLimit, {
-    max: settings.READS_PER_MINUTE,
-    keyGenerator: ({ ip }) => createHmac('sha256', secret).update(normalizeIP(ip)).digest('base64'),
-    errorResponseBuilder: (_request, { statusCode, after }) => ({
-      statusCode,
-      message: `Too many requests. Try again in ${after}.`,
-    }),
-  });
-  addRoutes(app, storage, settings);
+  addRoutes(app, storage, await addLimits(app, settings), settings);
   return app;
 }
 

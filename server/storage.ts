@@ -6,9 +6,11 @@ import type { ShareBundle } from '../src/core/share/bundle';
 import { LINK_DAYS } from '../src/core/share/links';
 import type { ErrorReport } from '../src/core/share/report';
 
-// Together they stay under the app's 10 s, so it hears the reason instead of timing out.
+// A connection and a statement together stay under the app's 10 s, so it hears the reason for a failure.
 const CONNECT_MS = 4000;
-const QUERY_MS = 5000;
+const STATEMENT_MS = 4000;
+/** For a database that has gone silent. The driver only stops waiting, and cannot stop the statement. */
+const SILENCE_MS = 5000;
 const PURGE_BATCH = 5000;
 const ID = /^[0-9a-f]{32}$/;
 
@@ -36,15 +38,35 @@ export async function openStorage(databaseUrl: string, onTrouble: (error: Error)
   const connection = { connectionString: databaseUrl, connectionTimeoutMillis: CONNECT_MS };
   await migrate(connection);
 
-  const pool = new Pool({ ...connection, query_timeout: QUERY_MS });
+  const pool = new Pool({
+    ...connection,
+    query_timeout: SILENCE_MS,
+    // The driver's own option goes as a start-up parameter, which PgBouncer refuses.
+    onConnect: (client) => client.query(`SET statement_timeout = ${STATEMENT_MS}`),
+  });
   // The pool drops a connection that was cut, and opens another for the next query.
   pool.on('error', onTrouble);
+
+  /** Commits only once the statement has answered, so that one which was given up on stores nothing. */
+  async function write(text: string, values: unknown[]) {
+    const client = (await pool.connect()).on('error', onTrouble);
+    let failed = true;
+    try {
+      await client.query('BEGIN');
+      await client.query(text, values);
+      await client.query('COMMIT');
+      failed = false;
+    } finally {
+      // Closing a failed connection rolls its transaction back.
+      client.off('error', onTrouble).release(failed);
+    }
+  }
 
   return {
     async saveLink(bundle: ShareBundle): Promise<string> {
       // Hexadecimal, since chat apps drop a trailing "-" and read "_" as emphasis.
       const id = randomBytes(16).toString('hex');
-      await pool.query(
+      await write(
         'INSERT INTO links (id, bundle, expires_at) VALUES ($1, $2, now() + make_interval(days => $3))',
         [id, JSON.stringify(bundle), LINK_DAYS],
       );
@@ -62,7 +84,7 @@ export async function openStorage(databaseUrl: string, onTrouble: (error: Error)
     },
 
     saveReport: (report: ErrorReport) =>
-      pool.query(
+      write(
         `INSERT INTO error_reports (report) VALUES ($1)
          ON CONFLICT (day, report) DO UPDATE SET times = error_reports.times + 1`,
         [report],

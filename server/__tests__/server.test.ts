@@ -1,3 +1,4 @@
+import { Client } from 'pg';
 import { aBundle, fullBundle, minimalBundle, TRICKY_NAME } from '../../test/support/bundles';
 import { createThrowAwayDatabase } from '../../test/support/database';
 import { postJson, spawnShareServer, untilHealthy } from '../../test/support/shareServer';
@@ -110,26 +111,70 @@ test('the server recovers when its database connections are cut', async () => {
   expect((await resolve(id)).status).toBe(200);
 });
 
-test('a database failure gives 503 and tells nothing of the database', async () => {
+test('a database failure gives 503, as a page where one was asked for, and tells nothing of the database', async () => {
+  const { url } = await create(fullBundle);
   await database.sql('ALTER TABLE links RENAME TO away');
-  const result = await outcome(await postJson(`${server.url}/share`, fullBundle));
+  const [result, page] = [await outcome(await postJson(`${server.url}/share`, fullBundle)), await fetch(url)];
   await database.sql('ALTER TABLE away RENAME TO links');
   expect(result).toEqual([503, { error: 'The share server is having trouble. Try again in a moment.' }]);
+  expect([page.status, page.headers.get('content-type')]).toEqual([503, 'text/html; charset=utf-8']);
+  expect(await page.text()).toMatch(/having trouble.*Retry/);
 });
 
-test('writes and reads are limited, and a forwarding header counts only from a trusted proxy', async () => {
+test('while the table is locked, connections do not pile up, and no refused link is stored afterwards', async () => {
+  const [{ url }, before] = [await start(), await countLinks()];
+  const locker = new Client(database.url);
+  await locker.connect();
+  await locker.query('BEGIN; LOCK links');
+  const statuses = [];
+  for (let wave = 0; wave < 2; wave++) {
+    const calls = Array.from({ length: 10 }, () => postJson(`${url}/share`, minimalBundle));
+    statuses.push(...(await Promise.all(calls)).map(({ status }) => status));
+  }
+  const waiting = await database.sql(
+    `SELECT pid FROM pg_locks WHERE relation = 'links'::regclass AND NOT granted`,
+  );
+  await locker.end();
+
+  expect(statuses).toEqual(Array(20).fill(503));
+  expect(waiting).toEqual([]);
+  expect(await countLinks()).toBe(before);
+});
+
+test('writes and reads are limited for each caller, who is named only by a trusted proxy', async () => {
   const limits = { WRITES_PER_MINUTE: 1, READS_PER_MINUTE: 1 };
-  const [direct, proxied] = await Promise.all([
+  const [proxied, direct] = await Promise.all([
     start(limits),
-    start({ ...limits, TRUSTED_PROXIES: 'loopback' }),
+    start({ ...limits, TRUSTED_PROXIES: '10.0.0.1' }),
   ]);
-  const { id } = await create(fullBundle, direct);
+  const { id, url } = await create(fullBundle, direct);
   expect((await create(fullBundle, direct)).error).toMatch(/^Too many requests. Try again in/);
 
-  const readAs = async (caller, { url }) =>
-    (await fetch(`${url}/share/${id}`, { headers: { 'x-forwarded-for': caller } })).status;
-  expect([await readAs('192.0.2.1', direct), await readAs('192.0.2.2', direct)]).toEqual([200, 429]);
-  expect([await readAs('192.0.2.1', proxied), await readAs('192.0.2.2', proxied)]).toEqual([200, 200]);
+  async function readsAt(at, ...forwardedFor) {
+    const statuses = [];
+    for (const hops of forwardedFor)
+      statuses.push((await fetch(`${at.url}/share/${id}`, { headers: { 'x-forwarded-for': hops } })).status);
+    return statuses;
+  }
+  expect(await readsAt(direct, '192.0.2.1', '192.0.2.2')).toEqual([200, 429]);
+  expect(await (await fetch(url)).text()).toMatch(/^<!doctype html>.*Too many requests/s);
+  expect(await readsAt(proxied, '192.0.2.1', '192.0.2.2', '192.0.2.2, 172.17.0.1')).toEqual([200, 200, 429]);
+  // A public address is the caller, whatever it says that it forwards.
+  expect(await readsAt(proxied, '192.0.2.3, 192.0.2.9', '192.0.2.4, 192.0.2.9')).toEqual([200, 429]);
+});
+
+test('a caller can store 20 MB a day, and others are not held up by it', async () => {
+  const roomy = await start({ WRITES_PER_MINUTE: 1000 });
+  const big = aBundle({ entries: Array(125).fill({ title: 'x'.repeat(2000), artist: '', durationMs: 1 }) });
+  const postAs = (caller) => postJson(`${roomy.url}/share`, big, { 'x-forwarded-for': caller });
+  const fitting = Math.floor((20 * 1024 ** 2) / JSON.stringify(big).length);
+  const before = await countLinks();
+
+  for (let count = 1; count < fitting; count++) await postAs('192.0.2.1');
+  const last = await Promise.all([postAs('192.0.2.1'), postAs('192.0.2.1')]);
+  expect(last.map(({ status }) => status).sort()).toEqual([201, 429]);
+  expect(await countLinks()).toBe(before + fitting);
+  expect((await postAs('192.0.2.2')).status).toBe(201);
 });
 
 test('error reports are counted by day, and cannot carry free text', async () => {

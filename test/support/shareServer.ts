@@ -23,8 +23,12 @@ export async function spawnShareServer(settings) {
   };
 }
 
-export const postJson = (url, body) =>
-  fetch(url, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) });
+export const postJson = (url, body, headers = {}) =>
+  fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
 
 export async function untilHealthy({ url }) {
   const signal = AbortSignal.timeout(20_000);
