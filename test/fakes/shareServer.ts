@@ -6,7 +6,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 /**
  * A share server on loopback that keeps bundles in a map. Its switches are `delayMs`, `offline`,
- * and `refusal`, which is `{ status, error }`.
+ * `refusal`, which is `{ status, error }`, and `pageStatus`, with which a web page answers in its place.
  */
 export async function startFakeShareServer() {
   const fake = { bundles: new Map(), reports: [], delayMs: 0, offline: false, refusal: null };
@@ -28,6 +28,7 @@ export async function startFakeShareServer() {
 
   const server = createServer(async (request, response) => {
     if (fake.offline) return request.destroy();
+    if (fake.pageStatus) return response.writeHead(fake.pageStatus).end('<html>Welcome</html>');
     const [status, body] = await answer(request);
     await delay(fake.delayMs, null, { ref: false });
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));

@@ -42,6 +42,7 @@ const bundleSchema = z.object({
     beeps: z.boolean().optional(),
     singlePlay: z.boolean().optional(),
     singlePlayContinue: z.boolean().optional(),
+    formatMinutes: z.literal([45, 30]).optional(),
   }),
   createdAt: z.iso.datetime({ offset: true }),
 });

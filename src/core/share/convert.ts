@@ -21,6 +21,7 @@ export function toBundle(playlist: Playlist, entries: readonly ResolvedEntry[], 
       beeps,
       singlePlay,
       singlePlayContinue,
+      formatMinutes: playlist.formatMinutes ?? undefined,
     },
     createdAt: new Date(nowMs).toISOString(),
   };

@@ -7,7 +7,7 @@ import { codeLinkFor } from './links';
 /** What a version 25 code at level L holds after the link's prefix. Cameras struggle with denser ones. */
 const PAYLOAD_LETTERS = 1820;
 
-// Records travel as arrays in this order, which is part of the format.
+// Records travel as arrays in this order, which is part of the format. A new field goes last.
 const BUNDLE_FIELDS = ['version', 'createdAt', 'playlist'];
 const PLAYLIST_FIELDS = [
   'name',
@@ -17,6 +17,7 @@ const PLAYLIST_FIELDS = [
   'beeps',
   'singlePlay',
   'singlePlayContinue',
+  'formatMinutes',
 ];
 const ENTRY_FIELDS = ['title', 'artist', 'durationMs', 'equipment', 'transition', 'breakOverrideSec'];
 

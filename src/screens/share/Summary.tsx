@@ -6,14 +6,15 @@ import { counted } from '../../utils/text';
 import { lengthText } from '../../utils/time';
 
 export function Summary({ bundle }: { bundle: ShareBundle }) {
-  const { name, entries } = bundle.playlist;
+  const { name, entries, formatMinutes } = bundle.playlist;
   const length = lengthText(sumOf(entries, (entry) => entry.durationMs));
+  const format = formatMinutes ? `${formatMinutes}-minute format · ` : '';
   return (
     <View className="gap-1">
       <Txt look="heading" role="heading" aria-level={2}>
         {name}
       </Txt>
-      <Txt color="muted">{`${counted(entries.length, 'track')} · ${length} of music`}</Txt>
+      <Txt color="muted">{`${format}${counted(entries.length, 'track')} · ${length} of music`}</Txt>
     </View>
   );
 }

@@ -1,5 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { UserError } from '../../utils/errors';
 import type { Offer, Receiver } from './nearby';
+
+const WITHDRAWN = 'The sender stopped waiting. Ask them to send the playlist again.';
 
 interface InboxState {
   offer: (Offer & { number: number }) | null;
@@ -23,6 +26,7 @@ export function createInbox() {
       show(offer);
       return true;
     },
+    onWithdrawn: () => store.setState({ offer: null, transferFailure: new UserError(WITHDRAWN) }),
     onFailure: (transferFailure) => store.setState({ transferFailure }),
   };
 

@@ -17,6 +17,8 @@ export interface Offer {
 export interface Receiver {
   /** Returns false while the user is busy with another playlist. */
   onOffer(offer: Offer): boolean;
+  /** The sender of the offer that was taken has stopped waiting for its answer. */
+  onWithdrawn(): void;
   onFailure(error: Error): void;
 }
 
@@ -64,11 +66,24 @@ export function createNearby(network: NearbyNetwork) {
       return answer;
     },
 
-    async listen({ onOffer, onFailure }: Receiver) {
+    async listen({ onOffer, onWithdrawn, onFailure }: Receiver) {
       const unanswered = new Set<NearbySocket>();
+      let deadline: ReturnType<typeof setTimeout> | undefined;
 
       function answer(socket: NearbySocket, word: NearbyAnswer) {
         if (unanswered.delete(socket)) socket.close(toFrame(word));
+      }
+
+      function watchSender(socket: NearbySocket) {
+        function withdraw() {
+          if (!unanswered.delete(socket)) return;
+          socket.close();
+          onWithdrawn();
+        }
+        socket.onClose(withdraw);
+        // A sender that has left the Wi-Fi gives up unheard.
+        clearTimeout(deadline);
+        deadline = setTimeout(withdraw, DECISION_MS);
       }
 
       async function takeCall(socket: NearbySocket) {
@@ -78,7 +93,8 @@ export function createNearby(network: NearbyNetwork) {
         try {
           const bundle = readBundle(await nextFrame(socket, TRANSFER_MS, reader));
           const taken = unanswered.has(socket) && onOffer({ bundle, answer: (word) => answer(socket, word) });
-          if (!taken) answer(socket, 'busy');
+          if (taken) watchSender(socket);
+          else answer(socket, 'busy');
         } catch (error) {
           // Other software probes open ports, and that is no news to the user.
           if (reader.isMarked() && unanswered.has(socket)) onFailure(error as Error);
@@ -90,6 +106,7 @@ export function createNearby(network: NearbyNetwork) {
       return {
         name: listener.name,
         stop() {
+          clearTimeout(deadline);
           for (const socket of unanswered) answer(socket, 'declined');
           listener.stop();
         },

@@ -30,6 +30,7 @@ export const anyBundle = fc.record({
       beeps: fc.boolean(),
       singlePlay: fc.boolean(),
       singlePlayContinue: fc.boolean(),
+      formatMinutes: fc.constantFrom(45, 30),
     },
     { requiredKeys: ['name', 'entries'] },
   ),

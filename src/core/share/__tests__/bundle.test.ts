@@ -35,6 +35,11 @@ test('a bundle of version 1 opens with all that it holds', () => {
   expect(bundleOf(unmatched(read(fullBundle))).playlist).toEqual(fullBundle.playlist);
 });
 
+test('a format keeps its minutes', () => {
+  const format = aPlaylist('Pump 30', [aTrack('Run')], { formatMinutes: 30 });
+  expect(unmatched(bundleOf(format))).toMatchObject({ formatMinutes: 30, parentId: null });
+});
+
 test('notes, paths and ids stay behind', () => {
   const track = aTrack('Run', { id: 'secret-id', fileUri: 'secret/path', fileName: 'secret.mp3' });
   const playlist = aPlaylist('Pump', [track], { id: 'secret-playlist' });

@@ -27,10 +27,19 @@ test('acceptance 10: offline, nothing is sent and the message names the other pa
   expect(server.bundles.size).toBe(0);
 });
 
-test('Wi-Fi with no internet reads the same', async () => {
-  server.offline = true;
-  await expect(share.createLink(fullBundle)).rejects.toThrow(NEEDS_INTERNET);
-  await expect(share.open('eightahead://share/abc')).rejects.toThrow(NEEDS_INTERNET);
+test.each([
+  ['a server that is down', { offline: true }, /^The share server could not be reached/],
+  ['a proxy whose server is down', { pageStatus: 502 }, /^The share server could not be reached/],
+  ['a 404 that is not the server’s', { pageStatus: 404 }, /^The share server could not be reached/],
+  ['a Wi-Fi sign-in page', { pageStatus: 200 }, /^Needs internet.*sign in/],
+  ['a Wi-Fi sign-in page that says so', { pageStatus: 511 }, /^Needs internet.*sign in/],
+])('%s is named, and can be retried', async (_, switches, message) => {
+  Object.assign(server, switches);
+  for (const call of [() => share.createLink(fullBundle), () => share.open('eightahead://share/abc')]) {
+    const failure = await call().catch((error) => error);
+    expect(failure).toBeInstanceOf(PassingError);
+    expect(failure.message).toMatch(message);
+  }
 });
 
 test('a slow call times out, and a retry can succeed', async () => {

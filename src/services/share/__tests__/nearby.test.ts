@@ -77,13 +77,33 @@ test('leaving Receive declines, withdraws the name and closes the port', async (
   await expect(send(fullBundle)).rejects.toThrow('iPad could not be reached');
 });
 
-test('a sender who stops waiting leaves the receiver free to answer', async () => {
+test('a sender who stops waiting takes the offer back, and can send it again', async () => {
   const controller = new AbortController();
   const sending = send(fullBundle, controller.signal);
-  const { answer } = await nextOffer();
+  await nextOffer();
+  const withdrawn = new Promise((resolve) => inbox.store.subscribe(resolve));
   controller.abort();
   await expect(sending).rejects.toThrow('before iPad answered');
-  expect(() => answer('accepted')).not.toThrow();
+  expect(await withdrawn).toMatchObject({
+    offer: null,
+    transferFailure: { message: expect.stringMatching(/stopped waiting/) },
+  });
+
+  const again = send(fullBundle);
+  (await nextOffer()).answer('accepted');
+  expect(await again).toBe('accepted');
+});
+
+test('an offer ends with the sender’s patience, though no word of that arrives', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  net
+    .connect(target)
+    .resume()
+    .write(toFrame(JSON.stringify(fullBundle)));
+  await nextOffer();
+  jest.advanceTimersByTime(5 * 60_000);
+  jest.useRealTimers();
+  expect(inbox.store.getState().offer).toBeNull();
 });
 
 test.each([
