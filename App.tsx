@@ -7,6 +7,7 @@ import './global.css';
 import { Button } from './src/components/Button';
 import { EmptyState } from './src/components/EmptyState';
 import { showToast, Toasts } from './src/components/Toasts';
+import { TouchGuard } from './src/components/touchGuard';
 import { PromptHost } from './src/hooks/usePrompts';
 import { ServicesContext } from './src/hooks/useServices';
 import { RootStack } from './src/navigation/RootStack';
@@ -48,25 +49,27 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
         <SafeAreaProvider>
           <StatusBar style="light" />
-          {services && (
-            <ServicesContext value={services}>
-              <RootStack />
-              <ScreenOnForJobs />
-              {Extra && <Extra />}
-            </ServicesContext>
-          )}
-          {failure !== undefined && (
-            <EmptyState
-              icon="database-alert-outline"
-              title="Your library could not be opened"
-              text={`Nothing has been changed. ${failure}`}
-            >
-              <Button label="Try again" kind="filled" onPress={launch} />
-            </EmptyState>
-          )}
-          {ports.PdfHost && <ports.PdfHost />}
-          <PromptHost />
-          <Toasts />
+          <TouchGuard>
+            {services && (
+              <ServicesContext value={services}>
+                <RootStack />
+                <ScreenOnForJobs />
+                {Extra && <Extra />}
+              </ServicesContext>
+            )}
+            {failure !== undefined && (
+              <EmptyState
+                icon="database-alert-outline"
+                title="Your library could not be opened"
+                text={`Nothing has been changed. ${failure}`}
+              >
+                <Button label="Try again" kind="filled" onPress={launch} />
+              </EmptyState>
+            )}
+            {ports.PdfHost && <ports.PdfHost />}
+            <PromptHost />
+            <Toasts />
+          </TouchGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, Pressable, Switch, View } from 'react-native';
 import { colors, type Color } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { isStrayTouch } from './touchGuard';
 import { Txt } from './Txt';
 
 interface RowProps {
@@ -79,7 +80,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
           // A phone's switch drops `aria-label`.
           accessibilityLabel={row.title}
           value={value}
-          onValueChange={onChange}
+          onValueChange={(isOn) => (isStrayTouch() ? undefined : onChange(isOn))}
           disabled={disabled}
           trackColor={{ false: colors.edge, true: colors.accent }}
           thumbColor={colors.ink}

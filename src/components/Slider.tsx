@@ -1,8 +1,9 @@
 import PlatformSlider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { colors } from '../theme';
 import { clamp } from '../utils/numbers';
+import { isStrayTouch } from './touchGuard';
 
 interface SliderProps {
   label: string;
@@ -32,6 +33,9 @@ const KEY_STEPS: Record<string, number> = {
 export function Slider({ label, value, max, step, textOf, onSlide, onChange, quiet }: SliderProps) {
   // A value that moves by itself would pull the thumb from under the finger.
   const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
+  const isStray = useRef(false);
+  // The native thumb follows even a stray touch, and only a new slider puts it back.
+  const [strayCount, setStrayCount] = useState(0);
   const move = (steps: number) => onChange(clamp(value + steps * step, 0, max));
 
   function onKeyDown(event: KeyboardEvent) {
@@ -58,15 +62,20 @@ export function Slider({ label, value, max, step, textOf, onSlide, onChange, qui
     >
       <View aria-hidden>
         <PlatformSlider
+          key={strayCount}
           value={max > 0 ? (grabbedAt ?? value) / max : 0}
           tapToSeek
           minimumTrackTintColor={quiet ? colors.muted : colors.accent}
           maximumTrackTintColor={colors.edge}
           thumbTintColor={colors.ink}
           style={{ height: 44 }}
-          onSlidingStart={() => setGrabbedAt(value)}
+          onSlidingStart={() => {
+            isStray.current = isStrayTouch();
+            if (!isStray.current) setGrabbedAt(value);
+          }}
           onValueChange={(fraction) => grabbedAt !== null && onSlide?.(fraction * max)}
           onSlidingComplete={(fraction) => {
+            if (isStray.current) return setStrayCount(strayCount + 1);
             setGrabbedAt(null);
             onChange(fraction * max);
           }}
