@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
 import { cp, mkdir, readdir, rename, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { joinPath } from '../../src/core/cloud/paths';
+import { joinPath, lastNameOf } from '../../src/core/cloud/paths';
 import { SYNC_FILE_MB } from '../../src/core/sync/file';
 import type { CloudItem } from '../../src/types/cloud';
 import { demoTracks } from '../library/demoTracks';
@@ -26,22 +26,20 @@ export const cloudFolder: FastifyPluginAsync<{ dataFolder: string }> = async (hu
   const onDisk = (path: string) => join(root, join('/', path));
   if (!existsSync(root)) await addDemoContent(root);
 
-  hub.get<AtPath>('/list', async ({ query }): Promise<CloudItem[]> => {
+  async function itemAt(path: string): Promise<CloudItem> {
+    const facts = await stat(onDisk(path));
+    const version = `${facts.mtimeMs}/${facts.ino}`;
+    return { name: lastNameOf(path), path, isFolder: facts.isDirectory(), size: facts.size, version };
+  }
+
+  hub.get<AtPath>('/list', async ({ query }) => {
     const names = existsSync(onDisk(query.path)) ? await readdir(onDisk(query.path)) : [];
-    return Promise.all(
-      names.map(async (name) => {
-        const path = joinPath(query.path, name);
-        const facts = await stat(onDisk(path));
-        return {
-          name,
-          path,
-          isFolder: facts.isDirectory(),
-          size: facts.size,
-          version: `${facts.mtimeMs}/${facts.ino}`,
-        };
-      }),
-    );
+    return Promise.all(names.map((name) => itemAt(joinPath(query.path, name))));
   });
+
+  hub.get<AtPath>('/item', ({ query }, reply) =>
+    existsSync(onDisk(query.path)) ? itemAt(query.path) : reply.code(404).send(),
+  );
 
   hub.get<AtPath>('/file', ({ query }, reply) => {
     const file = onDisk(query.path);

@@ -10,3 +10,18 @@ export class DiskFullError extends UserError {
 export function throwIfAborted(signal?: AbortSignal): void {
   if (signal?.aborted) throw new DOMException('Cancelled.', 'AbortError');
 }
+
+/** Waits, but fails at once on a cancel. */
+export async function pause(ms: number, signal?: AbortSignal): Promise<void> {
+  throwIfAborted(signal);
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(end, ms);
+    signal?.addEventListener('abort', end);
+    function end() {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', end);
+      resolve();
+    }
+  });
+  throwIfAborted(signal);
+}

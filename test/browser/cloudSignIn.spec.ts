@@ -33,6 +33,11 @@ for (const responseType of ['code', 'token']) {
       [service.url, CLIENT_ID, responseType],
     );
 
+    service.grantedScope = 'https://www.googleapis.com/auth/drive.file';
+    await expect(page.evaluate(() => window.account.connect())).rejects.toThrow('tick every box');
+    expect(service.asked.get('prompt')).toBe('select_account');
+    service.grantedScope = undefined;
+
     for (const declines of [true, false]) {
       service.userDeclines = declines;
       expect(await page.evaluate(() => window.account.connect())).toBe(!declines);

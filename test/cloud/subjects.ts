@@ -20,22 +20,23 @@ async function signInAt(url) {
 
 // Each of these gives an adapter's `account` and `files`, and the `remote` side with its `drive` and switches.
 
-export async function overHttp(dialect, patienceMs) {
+export async function overHttp(dialect, patienceMs, registered = {}) {
   const remote = await startService(dialect);
-  const parts = {
+  const needs = {
     files: createMemoryFiles(),
     secret: createMemorySecret(),
     signIn: () => signInAt(remote.url),
   };
   const provider = {
+    ...registered,
     tokenUrl: `${remote.url}/token`,
     createStore: (own) => dialect.createStore(own, remote.url),
   };
   const restart = () =>
-    createAccount(provider, { ...parts, http: createHttp(patienceMs), clientId: CLIENT_ID });
+    createAccount(provider, { ...needs, http: createHttp(patienceMs), firstWaitMs: 1, clientId: CLIENT_ID });
   const withdrawAccess = () =>
     [remote.accessTokens, remote.refreshTokens].forEach((tokens) => tokens.clear());
-  return { ...parts, remote, account: restart(), restart, withdrawAccess };
+  return { ...needs, remote, account: restart(), restart, withdrawAccess };
 }
 
 function onDevice() {

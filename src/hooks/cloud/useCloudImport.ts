@@ -11,16 +11,21 @@ export function useCloudImport({ purpose, releaseId }: Routes['CloudBrowser']) {
   const kind = purpose === 'music' ? 'musicDownload' : 'releaseDownload';
   const outcome = useStore(cloud.importOutcomes, (all) => all[kind]);
   const [outcomeOnOpening] = useState(outcome);
+  const [closed, setClosed] = useState<typeof outcome>();
   useWatchJob(kind);
+  const allCameIn = outcome !== outcomeOnOpening && outcome?.state === 'done' && outcome.value.length === 0;
   return {
     kind,
     outcome,
     running: useJobRunning(kind),
-    /** Everything came in while this screen was open. */
-    complete: outcome !== outcomeOnOpening && outcome?.state === 'done' && outcome.value.length === 0,
+    /** Everything came in while this screen was open, or the user has read what was left out. */
+    complete: allCameIn || (closed !== outcomeOnOpening && closed?.state === 'done'),
     start: (choice: CloudChoice) =>
       purpose === 'music' ? cloud.importMusic(choice) : cloud.fetchRelease(choice, releaseId),
     cancel: () => jobs.cancel(kind),
-    dismiss: () => cloud.importOutcomes.setState({ [kind]: undefined }),
+    dismiss() {
+      setClosed(outcome);
+      cloud.importOutcomes.setState({ [kind]: undefined });
+    },
   } as const;
 }

@@ -3,12 +3,24 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { RowList } from '../../components/RowList';
+import { Txt } from '../../components/Txt';
+import { suits } from '../../core/cloud/purposes';
 import { useCloudFolder } from '../../hooks/cloud/useCloudFolder';
-import type { CloudChoice } from '../../types/cloud';
+import type { CloudChoice, CloudItem } from '../../types/cloud';
 import { counted } from '../../utils/text';
 import { ItemRow } from './ItemRow';
 import { ListingState } from './ListingState';
 import { PathBar, type FolderPlace } from './PathBar';
+
+const MOST_NAMED = 10;
+
+/** Music can lie among them under an unusual name, so none is passed over in silence. */
+function OtherFiles({ files }: { files: CloudItem[] }) {
+  if (files.length === 0) return null;
+  const names = files.slice(0, MOST_NAMED).map(({ name }) => name);
+  const more = files.length > MOST_NAMED ? ` and ${files.length - MOST_NAMED} more` : '';
+  return <Txt look="detail" className="py-2">{`Not taken for music: ${names.join(', ')}${more}`}</Txt>;
+}
 
 interface FolderContentsProps extends FolderPlace {
   purpose: 'music' | 'release';
@@ -17,9 +29,11 @@ interface FolderContentsProps extends FolderPlace {
 
 export function FolderContents({ purpose, onImport, ...place }: FolderContentsProps) {
   const { id, folder, onOpen } = place;
-  const listing = useCloudFolder(id, folder, purpose);
+  // A release can use any file, so its listing is the whole folder.
+  const listing = useCloudFolder(id, folder, 'release');
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
-  const items = listing.data;
+  const items = listing.data?.filter((item) => suits(purpose, item));
+  const others = <OtherFiles files={listing.data?.filter((item) => !suits(purpose, item)) ?? []} />;
 
   function tick(path: string) {
     const next = new Set(ticked);
@@ -38,6 +52,7 @@ export function FolderContents({ purpose, onImport, ...place }: FolderContentsPr
           text="Put your files in this folder, or look in another."
         >
           <Button label="Look again" busy={listing.isFetching} onPress={listing.refetch} />
+          {others}
         </EmptyState>
       )}
       {!!items?.length && (
@@ -46,6 +61,7 @@ export function FolderContents({ purpose, onImport, ...place }: FolderContentsPr
             <RowList
               data={items}
               extraData={ticked}
+              ListFooterComponent={others}
               keyExtractor={({ path }) => path}
               renderItem={({ item }) => (
                 <ItemRow

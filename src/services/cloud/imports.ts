@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { failedAs } from '../../core/cloud/errors';
 import { joinPath, lastNameOf } from '../../core/cloud/paths';
 import { sizeText } from '../../core/cloud/sizeText';
 import { Unfit } from '../../core/library/refusals';
@@ -20,7 +19,7 @@ import type { Jobs } from '../jobs';
 import type { LibraryService } from '../library';
 import { refusalFor } from '../library/failures';
 import type { ReleaseService } from '../releases';
-import { filesAmong, type FoundFile } from './contents';
+import { filesAmong, leaveOut, type FoundFile } from './contents';
 
 const DOWNLOADS = 'downloads';
 
@@ -70,7 +69,7 @@ export function createImports({ files, library, releases, notify, diagnostics, j
   /** One file at a time, so little spare space is needed and a failure keeps the tracks before it. */
   async function importMusic(store: CloudStore, { source, items }: CloudChoice, job: Job) {
     const { signal } = job;
-    const found = await filesAmong(store, items, {
+    const { found, refusals } = await filesAmong(store, items, {
       purpose: 'music',
       limit: LIMITS.filesPerImport,
       signal,
@@ -79,6 +78,7 @@ export function createImports({ files, library, releases, notify, diagnostics, j
     let report = found
       .filter(({ size }) => size > LIMITS.audioBytes)
       .map(({ name }) => refusalFor(name, new Unfit('too-large')))
+      .concat(refusals)
       .reduce(withResult, NOTHING_IMPORTED);
     const download = downloaderOf(store, fitting, job);
 
@@ -87,8 +87,7 @@ export function createImports({ files, library, releases, notify, diagnostics, j
       try {
         return await library.addFile(await download(file, path), { source, signal });
       } catch (error) {
-        if (failedAs(error, 'not-found')) return refusalFor(file.name, error);
-        throw error;
+        return leaveOut(file)(error);
       } finally {
         await files.remove(path);
       }
@@ -110,7 +109,11 @@ export function createImports({ files, library, releases, notify, diagnostics, j
   async function fetchRelease(store: CloudStore, choice: CloudChoice, job: Job, releaseId?: string) {
     const { source, items, folder } = choice;
     const { signal } = job;
-    const found = await filesAmong(store, items, { purpose: 'release', limit: LIMITS.releaseFiles, signal });
+    const { found, refusals } = await filesAmong(store, items, {
+      purpose: 'release',
+      limit: LIMITS.releaseFiles,
+      signal,
+    });
     if (sumOf(found, ({ size }) => size) > LIMITS.releaseBytes) {
       throw new UserError(
         `A release can be at most ${LIMITS.releaseBytes / 1024 ** 3} GB. Choose fewer files.`,
@@ -127,16 +130,19 @@ export function createImports({ files, library, releases, notify, diagnostics, j
         for (const file of found) {
           // iOS tells a file's kind by its extension. The rest of a remote name stays out of the path.
           const path: string = `${staging}/${staged.length}${/\.\w{1,5}$/.exec(file.name)?.[0] ?? ''}`;
-          staged.push({ ...(await download(file, path)), folder: joinPath(top, file.folder), path });
+          const result = await download(file, path).catch(leaveOut(file));
+          if ('reason' in result) refusals.push(result);
+          else staged.push({ ...result, folder: joinPath(top, file.folder), path });
         }
         throwIfAborted(signal);
+        if (staged.length === 0) throw new UserError(`${refusals[0].fileName}: ${refusals[0].message}`);
         void releases.read(staged, { releaseId, source });
       } catch (error) {
         await files.remove(staging);
         throw error;
       }
     });
-    return [];
+    return refusals;
   }
 
   return {

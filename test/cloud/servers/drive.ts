@@ -1,4 +1,7 @@
-/** Files and folders in memory, behind every fake service. Names need not be unique. */
+/**
+ * Files and folders in memory, behind every fake service. Names need not be unique.
+ * A test can mark one as `withheld` from download, or a folder as `readOnly`.
+ */
 export function createDrive() {
   const root = { id: 'root', name: '', parent: null, bytes: null, revision: 0 };
   const nodes = [root];
@@ -21,12 +24,15 @@ export function createDrive() {
     fill,
     childrenOf,
     byId: (id) => nodes.find((node) => node.id === id),
-    at: (path) => namesOf(path).reduce((parent, name) => parent && childOf(parent, name), root),
-    put: (path, content) =>
+    at: (path, top = root) => namesOf(path).reduce((parent, name) => parent && childOf(parent, name), top),
+    put: (path, content, top = root) =>
       fill(
-        namesOf(path).reduce((parent, name) => childOf(parent, name) ?? add(parent, name), root),
+        namesOf(path).reduce((parent, name) => childOf(parent, name) ?? add(parent, name), top),
         content,
       ),
+    /** A folder of someone else's, which no path from the top reaches. */
+    foreignFolder: (name) => add(null, name),
+    addShortcut: (parent, name, target) => Object.assign(add(parent, name), { target }),
     remove: (node) => nodes.splice(nodes.indexOf(node), 1),
   };
 }

@@ -3,7 +3,7 @@ import { PAGE_SIZE } from './service';
 
 const failure = (status, summary, error) => [status, { error_summary: `${summary}/..`, error }];
 const NOT_FOUND = failure(409, 'path/not_found', { '.tag': 'path', path: { '.tag': 'not_found' } });
-const refusedUpload = (reason) =>
+export const refusedUpload = (reason) =>
   failure(409, `path/${reason}`, { '.tag': 'path', reason: { '.tag': reason } });
 const badInput = (why) => [400, `Error in call to API function: ${why}`];
 
@@ -33,7 +33,7 @@ function listFrom(drive, path, start) {
 }
 
 export const dropbox = {
-  createStore: (parts, url) => createDropboxStore(parts, { api: `${url}/api`, content: `${url}/content` }),
+  createStore: (needs, url) => createDropboxStore(needs, { api: `${url}/api`, content: `${url}/content` }),
   expired: failure(401, 'expired_access_token', { '.tag': 'expired_access_token' }),
   missingScope: failure(401, 'missing_scope', { '.tag': 'missing_scope' }),
   rateLimited: failure(429, 'too_many_requests', { reason: { '.tag': 'too_many_requests' }, retry_after: 1 }),
@@ -53,7 +53,10 @@ export const dropbox = {
         return service.cursorResets-- > 0
           ? failure(409, 'reset', { '.tag': 'reset' })
           : listFrom(drive, ...JSON.parse(cursor));
+      case '/api/files/get_metadata':
+        return drive.at(path) ? [200, entryOf(drive.at(path))] : NOT_FOUND;
       case '/content/files/download':
+        if (drive.at(path)?.withheld) return failure(409, 'unsupported_file', { '.tag': 'unsupported_file' });
         return drive.at(path) ? [200, drive.at(path).bytes] : NOT_FOUND;
       case '/content/files/upload':
         if (headers['content-type'] !== 'application/octet-stream') return badInput('bad Content-Type');

@@ -1,21 +1,34 @@
 import { createOneDriveStore } from '../../../src/adapters/common/cloud/oneDrive';
 import { PAGE_SIZE } from './service';
 
-const ADDRESS = /^\/drive\/root(?:(\/children)|:(\/[^:]+)(?::\/(children|content))?)$/;
+const ADDRESS =
+  /^\/(?:me\/drive\/root|drives\/other\/items\/(\w+))(?:(\/children)|:(\/[^:]+)(?::\/(children|content))?)?$/;
 
 const failure = (status, code) => [status, { error: { code, message: code, innerError: {} } }];
 
-const itemOf = ({ id, name, bytes, revision }, url) => ({
-  id,
-  name,
-  size: bytes?.length ?? 0,
-  ...(bytes
-    ? { file: {}, cTag: `"c:{${id}},${revision}"`, '@microsoft.graph.downloadUrl': `${url}/download/${id}` }
-    : { folder: {} }),
-});
+function itemOf({ id, name, bytes, revision, target, withheld }, url) {
+  if (target) {
+    const { size, file, folder } = itemOf(target, url);
+    return {
+      id,
+      name,
+      remoteItem: { id: target.id, size, file, folder, parentReference: { driveId: 'other' } },
+    };
+  }
+  if (!bytes) return { id, name, size: 0, folder: {} };
+  const downloadUrl = withheld ? undefined : `${url}/download/${id}`;
+  return {
+    id,
+    name,
+    size: bytes.length,
+    file: {},
+    cTag: `"c:{${id}},${revision}"`,
+    '@microsoft.graph.downloadUrl': downloadUrl,
+  };
+}
 
 export const oneDrive = {
-  createStore: (parts, url) => createOneDriveStore(parts, { api: `${url}/drive` }),
+  createStore: (needs, url) => createOneDriveStore(needs, { api: url }),
   rotatesRefreshToken: true,
   expired: failure(401, 'InvalidAuthenticationToken'),
   missingScope: failure(403, 'accessDenied'),
@@ -26,20 +39,25 @@ export const oneDrive = {
     if (id) return headers.authorization ? [401, ''] : [200, drive.byId(id).bytes];
   },
 
-  answer({ method, url, body }, { drive, full, url: base }) {
-    const [address, ofRoot, encoded = '', action] = ADDRESS.exec(url.pathname) ?? [];
+  answer({ method, url, headers, body }, { drive, full, url: base }) {
+    const [address, topId = 'root', ofTop, encoded = '', action] = ADDRESS.exec(url.pathname) ?? [];
     if (!address) return failure(400, 'invalidRequest');
     const path = decodeURIComponent(encoded);
+    const top = drive.byId(topId);
+    if (top.withheld) return failure(403, 'accessDenied');
     if (method === 'PUT' && action === 'content') {
-      return full ? failure(507, 'quotaLimitReached') : [201, itemOf(drive.put(path, body), base)];
+      if (top.readOnly) return failure(403, 'accessDenied');
+      return full ? failure(507, 'quotaLimitReached') : [201, itemOf(drive.put(path, body, top), base)];
     }
 
-    const node = drive.at(path);
+    const node = drive.at(path, top);
     if (!node) return failure(404, 'itemNotFound');
     if (action === 'content') return [302, '', { Location: `${base}/download/${node.id}` }];
-    if (!action && !ofRoot) return [200, itemOf(node, base)];
+    if (!action && !ofTop) return [200, itemOf(node, base)];
 
-    const all = drive.childrenOf(node);
+    const all = drive
+      .childrenOf(node)
+      .filter(({ target }) => !target || headers.prefer === 'Include-Feature=AddToOneDrive');
     const start = Number(url.searchParams.get('$skiptoken'));
     const end = start + PAGE_SIZE;
     const next = end < all.length ? `${base}${url.pathname}?$skiptoken=${end}` : undefined;

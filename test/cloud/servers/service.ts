@@ -10,7 +10,7 @@ const CROSS_ORIGIN = {
   'Cross-Origin-Opener-Policy': 'same-origin',
   'Access-Control-Allow-Origin': '*',
   'Access-Control-Allow-Methods': '*',
-  'Access-Control-Allow-Headers': 'Authorization, Content-Type',
+  'Access-Control-Allow-Headers': 'Authorization, *',
 };
 
 export const challengeOf = (verifier) => createHash('sha256').update(verifier).digest('base64url');
@@ -21,7 +21,6 @@ export const challengeOf = (verifier) => createHash('sha256').update(verifier).d
  */
 export async function startService(dialect) {
   let issued = 0;
-  let asked;
   const service = {
     url: '',
     drive: createDrive(),
@@ -32,14 +31,21 @@ export async function startService(dialect) {
     nextReplies: [],
     silent: false,
     full: false,
+    /** The query of the last sign-in. */
+    asked: null,
     userDeclines: false,
-    /** "drop" or "stall" halfway through a file's content. */
-    halfway: null,
+    /** What the user ticked on the consent page, if the service is to say so. */
+    grantedScope: undefined,
+    /** For each answer with a file's content: "drop" or "stall" halfway, end it "short", or null. */
+    nextFaults: [],
+    ignoresRanges: false,
+    /** The length of each answer with a file's content. */
+    contentLengths: [],
     stop: () => server.close().closeAllConnections(),
   };
 
   function authorize(query) {
-    asked = query;
+    service.asked = query;
     const back = (answer) => [
       302,
       '',
@@ -48,7 +54,8 @@ export async function startService(dialect) {
     if (service.userDeclines) return back('?error=access_denied');
     if (query.get('response_type') === 'code') return back('?code=the-code');
     service.accessTokens.add('access-for-an-hour');
-    return back('#access_token=access-for-an-hour');
+    const scope = service.grantedScope ?? query.get('scope') ?? '';
+    return back(`#${new URLSearchParams({ access_token: 'access-for-an-hour', scope })}`);
   }
 
   function issueTokens(form) {
@@ -57,12 +64,17 @@ export async function startService(dialect) {
       ? service.refreshTokens.has(form.get('refresh_token'))
       : form.get('grant_type') === 'authorization_code' &&
         form.get('code') === 'the-code' &&
-        form.get('redirect_uri') === asked.get('redirect_uri') &&
-        challengeOf(form.get('code_verifier')) === asked.get('code_challenge');
+        form.get('redirect_uri') === service.asked.get('redirect_uri') &&
+        challengeOf(form.get('code_verifier')) === service.asked.get('code_challenge');
     if (!valid || form.get('client_id') !== CLIENT_ID) return [400, { error: 'invalid_grant' }];
 
     if (isRefresh) service.refreshes++;
-    const tokens = { access_token: `access-${++issued}`, token_type: 'bearer', expires_in: 3600 };
+    const tokens = {
+      access_token: `access-${++issued}`,
+      token_type: 'bearer',
+      expires_in: 3600,
+      scope: service.grantedScope,
+    };
     service.accessTokens.add(tokens.access_token);
     if (isRefresh && !dialect.rotatesRefreshToken) return [200, tokens];
     service.refreshTokens = new Set([`refresh-${issued}`]);
@@ -82,6 +94,23 @@ export async function startService(dialect) {
     );
   }
 
+  function sendContent(response, content, range) {
+    const [, first, last] = (!service.ignoresRanges && /^bytes=(\d+)-(\d+)$/.exec(range)) || [];
+    if (first >= content.length) return response.writeHead(416, CROSS_ORIGIN).end();
+    const bytes = first ? content.subarray(Number(first), Number(last) + 1) : content;
+    const half = bytes.subarray(0, bytes.length / 2);
+    const fault = service.nextFaults.shift();
+    service.contentLengths.push(bytes.length);
+    // Like Google Drive, it lets no browser read Content-Range.
+    response.writeHead(first ? 206 : 200, {
+      ...CROSS_ORIGIN,
+      ...(fault !== 'short' && { 'Content-Length': bytes.length }),
+      ...(first && { 'Content-Range': `bytes ${first}-${last}/${content.length}` }),
+    });
+    if (!fault || fault === 'short') response.end(fault ? half : bytes);
+    else response.write(half, () => fault === 'drop' && response.destroy());
+  }
+
   const server = createServer(async (incoming, response) => {
     const { method, headers } = incoming;
     const request = {
@@ -92,14 +121,9 @@ export async function startService(dialect) {
     };
     if (service.silent) return;
     const [status, body, extraHeaders] = replyTo(request);
-    const isContent = Buffer.isBuffer(body);
-    const bytes = isContent ? body : Buffer.from(typeof body === 'string' ? body : JSON.stringify(body));
-    response.writeHead(status, { 'Content-Length': bytes.length, ...CROSS_ORIGIN, ...extraHeaders });
-    if (!isContent || !service.halfway) return void response.end(bytes);
-    response.write(
-      bytes.subarray(0, bytes.length / 2),
-      () => service.halfway === 'drop' && response.destroy(),
-    );
+    if (Buffer.isBuffer(body)) return void sendContent(response, body, headers.range);
+    response.writeHead(status, { ...CROSS_ORIGIN, ...extraHeaders });
+    response.end(typeof body === 'string' ? body : JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   service.url = `http://127.0.0.1:${server.address().port}`;

@@ -1,7 +1,5 @@
 import type { z } from 'zod';
-import { CloudError, onFailure, type CloudFailure } from '../../../core/cloud/errors';
-import type { CloudStore } from '../../../ports/cloud';
-import type { FileStore, FileWriter, Transfer } from '../../../ports/library';
+import { CloudError, type CloudFailure } from '../../../core/cloud/errors';
 import type { Answer } from './http';
 
 export async function textOf(answer: Answer): Promise<string> {
@@ -32,37 +30,3 @@ export async function replyOf<T>(answer: Answer, schema: z.ZodType<T>): Promise<
   if (!reply.success) throw new CloudError('unexpected');
   return reply.data;
 }
-
-async function saveTo(
-  answer: Answer,
-  files: Pick<FileStore, 'create'>,
-  destination: string,
-  transfer?: Transfer,
-): Promise<void> {
-  let writer: FileWriter | undefined;
-  try {
-    writer = await files.create(destination);
-    let bytesDone = 0;
-    for (let part; (part = await answer.read());) {
-      await writer.write(part);
-      bytesDone += part.length;
-      transfer?.onProgress?.(bytesDone);
-    }
-    await writer.close();
-  } catch (error) {
-    await writer?.abort();
-    throw error;
-  } finally {
-    answer.close();
-  }
-}
-
-/** The reading half of a store, given its way to ask for a file's content. */
-export const readingBy = (
-  open: (path: string, signal?: AbortSignal) => Promise<Answer>,
-  files: Pick<FileStore, 'create'>,
-): Pick<CloudStore, 'download' | 'getJson'> => ({
-  download: async (path, destination, transfer) =>
-    saveTo(await open(path, transfer?.signal), files, destination, transfer),
-  getJson: (path) => open(path).then(jsonOf, onFailure('not-found', undefined)),
-});

@@ -23,5 +23,5 @@ export async function signIn(provider: Provider, needs: SignInNeeds): Promise<Gr
   if (result.error) throw new UserError(result.error.message);
   return request.codeVerifier
     ? { code: result.params.code, code_verifier: request.codeVerifier, redirect_uri: redirectUri }
-    : { access_token: result.params.access_token };
+    : { access_token: result.params.access_token, scope: result.params.scope };
 }

@@ -12,22 +12,37 @@ export interface Secret {
   remove(): Promise<void>;
 }
 
+const issued = z.object({
+  access_token: z.string(),
+  refresh_token: z.string().optional(),
+  /** May be left out when all that was asked for is granted. */
+  scope: z.string().optional(),
+});
+
+type Issued = z.infer<typeof issued>;
+
 /** What a sign-in page hands back: a code to exchange or, where no refresh is allowed, the token itself. */
-export type Grant = { code: string; code_verifier: string; redirect_uri: string } | { access_token: string };
+export type Grant = { code: string; code_verifier: string; redirect_uri: string } | Issued;
 
 interface TokenNeeds {
   http: Http;
   tokenUrl: string;
   clientId: string;
   secret: Secret;
+  /** Throws if they are too few. */
+  checkScopes(granted: string[]): void;
 }
 
-const issued = z.object({ access_token: z.string(), refresh_token: z.string().optional() });
-
-export function createTokens({ http, tokenUrl, clientId, secret }: TokenNeeds) {
+export function createTokens({ http, tokenUrl, clientId, secret, checkScopes }: TokenNeeds) {
   // In turn, so that calls share one refresh, and none can store a token after `forget`.
   const inTurn = createSerialQueue();
   let accessToken: string | null = null;
+
+  async function keep(tokens: Issued): Promise<string> {
+    if (tokens.scope !== undefined) checkScopes(tokens.scope.split(' '));
+    if (tokens.refresh_token) await secret.write(tokens.refresh_token);
+    return tokens.access_token;
+  }
 
   async function request(fields: Record<string, string>): Promise<string> {
     const answer = await http({
@@ -40,9 +55,7 @@ export function createTokens({ http, tokenUrl, clientId, secret }: TokenNeeds) {
       await textOf(answer);
       throw new CloudError(answer.status === 400 || answer.status === 401 ? 'refused' : 'busy');
     }
-    const tokens = await replyOf(answer, issued);
-    if (tokens.refresh_token) await secret.write(tokens.refresh_token);
-    return tokens.access_token;
+    return keep(await replyOf(answer, issued));
   }
 
   const token: TokenSource = (turnedDown) =>
@@ -58,10 +71,9 @@ export function createTokens({ http, tokenUrl, clientId, secret }: TokenNeeds) {
     token,
     accept: (grant: Grant) =>
       inTurn(async () => {
-        accessToken =
-          'code' in grant
-            ? await request({ grant_type: 'authorization_code', ...grant })
-            : grant.access_token;
+        accessToken = await ('code' in grant
+          ? request({ grant_type: 'authorization_code', ...grant })
+          : keep(grant));
       }),
     forget: () =>
       inTurn(() => {

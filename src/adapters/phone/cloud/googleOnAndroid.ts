@@ -2,7 +2,7 @@ import type { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { CloudError } from '../../../core/cloud/errors';
 import type { CloudAccount } from '../../../ports/cloud';
 import { createSerialQueue } from '../../../utils/serial';
-import type { Provider } from '../../common/cloud/account';
+import { requireScopes, type Provider } from '../../common/cloud/account';
 import type { StoreNeeds, TokenSource } from '../../common/cloud/api';
 
 /** Google lets no browser sign-in return to an Android app. Play services sign in instead, and keep the tokens. */
@@ -24,15 +24,18 @@ export function createAndroidGoogleAccount(
   async function newToken(turnedDown?: string) {
     const google = await configured();
     if (turnedDown) await google.clearCachedAccessToken(turnedDown);
-    const signedIn = (await google.signInSilently()).type === 'success';
-    return signedIn ? (await google.getTokens()).accessToken : null;
+    const { data: user } = await google.signInSilently();
+    if (!user) throw new CloudError('refused');
+    requireScopes(provider, user.scopes);
+    return (await google.getTokens()).accessToken;
   }
 
   const token: TokenSource = (turnedDown) =>
     inTurn(async () => {
       if (accessToken && accessToken !== turnedDown) return accessToken;
-      accessToken = await newToken(turnedDown).catch(() => Promise.reject(new CloudError('unreachable')));
-      if (!accessToken) throw new CloudError('refused');
+      accessToken = await newToken(turnedDown).catch((error) => {
+        throw error instanceof CloudError ? error : new CloudError('unreachable');
+      });
       return accessToken;
     });
 
@@ -49,7 +52,9 @@ export function createAndroidGoogleAccount(
       await disconnect();
       const google = await configured();
       await google.hasPlayServices();
-      return (await google.signIn()).type === 'success';
+      const { data: user } = await google.signIn();
+      if (user) requireScopes(provider, user.scopes);
+      return !!user;
     },
     disconnect,
   };

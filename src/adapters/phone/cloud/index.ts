@@ -28,7 +28,7 @@ function secretOf(id: CloudId): Secret {
 }
 
 export function createCloudPorts(files: FileStore): CloudPorts {
-  const parts = { http: createHttp(), files };
+  const needs = { http: createHttp(), files };
 
   function account(
     id: CloudId,
@@ -42,7 +42,7 @@ export function createCloudPorts(files: FileStore): CloudPorts {
       return result.type === 'success' ? result.url : null;
     }
     return createAccount(provider, {
-      ...parts,
+      ...needs,
       clientId,
       secret: secretOf(id),
       signIn: () => signIn(provider, { clientId, redirectUri, showPage }),
@@ -59,7 +59,7 @@ export function createCloudPorts(files: FileStore): CloudPorts {
     if (!process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID) return undefined;
     return createAndroidGoogleAccount(
       GOOGLE_DRIVE,
-      parts,
+      needs,
       () => import('@react-native-google-signin/google-signin'),
     );
   }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { startDevice } from '../../../../test/cloud/device';
 import { createDrive } from '../../../../test/cloud/servers/drive';
 import { incomingFile } from '../../../../test/fakes/memoryFiles';
@@ -17,6 +18,9 @@ const allOf = async (folder, purpose) => ({
   folder,
   items: await device.cloud.list('dropbox', folder, purpose),
 });
+
+const withhold = (pattern) =>
+  (device.store.before = (_call, path) => pattern.test(path) && Promise.reject(new CloudError('withheld')));
 
 beforeEach(async () => {
   drive = createDrive();
@@ -58,6 +62,19 @@ describe('music', () => {
     expect([titles().length, strayFiles()]).toEqual([3, []]);
   });
 
+  test('that is withheld, in a closed folder or of a kind that cannot play is named too', async () => {
+    for (const name of ['Closed/a.mp3', 'locked.mp3']) drive.put(`Gym/${name}`, 'x');
+    drive.put('Gym/Old/tone.wma', readFileSync('test/fixtures/audio/tone.wma'));
+    withhold(/Closed|locked/);
+
+    expect((await device.cloud.importMusic(await allOf('Gym', 'music'))).value).toMatchObject([
+      { fileName: 'Closed' },
+      { fileName: 'tone.wma', reason: 'unplayable' },
+      { fileName: 'locked.mp3', message: expect.stringContaining('does not let this be downloaded') },
+    ]);
+    expect([titles().length, strayFiles()]).toEqual([3, []]);
+  });
+
   test.each([
     ['a cancel', () => void device.jobs.cancel('musicDownload'), 'cancelled'],
     ['an outage', () => Promise.reject(new CloudError('unreachable')), 'could not be reached'],
@@ -91,6 +108,16 @@ describe('a release', () => {
       expect(target).toEqual({ releaseId: 'known', source: 'dropbox' });
     },
   );
+
+  test('goes on without a file that is withheld, and stops only if all are', async () => {
+    withhold(/\.pdf/);
+    const { value } = await device.cloud.fetchRelease(await allOf('Gym', 'release'));
+    expect(value).toMatchObject([{ fileName: 'notes.pdf' }]);
+
+    withhold(/\.(pdf|wav)/);
+    expect((await device.cloud.fetchRelease(await allOf('Gym', 'release'))).message).toMatch(/^One.wav: /);
+    expect(device.releases.read.mock.calls.map(([staged]) => staged.length)).toEqual([3]);
+  });
 
   test('leaves nothing behind when it is cancelled', async () => {
     device.store.before = (_call, path) =>
