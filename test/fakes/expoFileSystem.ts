@@ -3,11 +3,19 @@ import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 /**
- * The calls of expo-file-system that the app makes, on a real folder, refusing what its Swift and Kotlin refuse.
- * `device` holds the switches: `freeBytes`, `streamsOnly` (paths that open no handle) and `beforeCopy`.
+ * The calls of expo-file-system and native/device-files that the app makes, on a real folder, refusing what their
+ * Swift and Kotlin refuse. `device` holds the switches: `freeBytes`, `streamsOnly` (paths that open no handle),
+ * `inCloud` (by path, the bytes that iCloud has not downloaded) and `beforeCopy`.
  */
 export function createExpoFileSystem(documents) {
-  const device = { freeBytes: Infinity, streamsOnly: [], beforeCopy: async () => {}, handles: new Set() };
+  const device = {
+    freeBytes: Infinity,
+    streamsOnly: [],
+    inCloud: new Map(),
+    beforeCopy: async () => {},
+    handles: new Set(),
+    outOfBackup: new Set(),
+  };
 
   function needRoom(size) {
     if (size > device.freeBytes) throw new Error('Auf dem Volume ist nicht genügend Speicherplatz.');
@@ -19,6 +27,9 @@ export function createExpoFileSystem(documents) {
     }
     get uri() {
       return pathToFileURL(this.path).href;
+    }
+    get name() {
+      return path.basename(this.path);
     }
     get stats() {
       return fs.statSync(this.path, { throwIfNoEntry: false });
@@ -59,13 +70,8 @@ export function createExpoFileSystem(documents) {
     create() {
       fs.writeFileSync(this.path, '', { flag: 'wx' });
     }
-    async copy(target) {
-      target.create();
-      await device.beforeCopy();
-      needRoom(this.size);
-      fs.copyFileSync(this.path, target.path);
-    }
-    async move(target, { overwrite } = {}) {
+    async move(destination, { overwrite } = {}) {
+      const target = destination instanceof Directory ? new File(destination, this.name) : destination;
       if (target.exists && !overwrite) throw new Error('Destination already exists');
       fs.renameSync(this.path, target.path);
       this.path = target.path;
@@ -96,11 +102,22 @@ export function createExpoFileSystem(documents) {
     }
   }
 
-  const Paths = {
-    document: new Directory(pathToFileURL(documents).href),
-    get availableDiskSpace() {
-      return device.freeBytes;
+  const native = {
+    async copy(fromUri, toUri) {
+      const [source, target] = [new File(fromUri), new File(toUri)];
+      target.create();
+      await device.beforeCopy();
+      if (device.inCloud.has(source.path)) fs.writeFileSync(source.path, device.inCloud.get(source.path));
+      device.inCloud.delete(source.path);
+      needRoom(source.size);
+      fs.copyFileSync(source.path, target.path);
     },
+    freeBytes: () => device.freeBytes,
+    sizeInCloud: (uri) => device.inCloud.get(fileURLToPath(uri))?.length ?? null,
+    leaveOutOfBackup: (uri) => void device.outOfBackup.add(fs.realpathSync(fileURLToPath(uri))),
   };
-  return { device, Directory, File, Paths, FileMode: { ReadOnly: 'r', WriteOnly: 'w' } };
+
+  const document = new Directory(pathToFileURL(documents).href);
+  const Paths = { document, cache: new Directory(document, '../Caches') };
+  return { device, native, Directory, File, Paths, FileMode: { ReadOnly: 'r', WriteOnly: 'w' } };
 }

@@ -86,6 +86,14 @@ test.each([
   expect(namesIn(source, /"(on[A-Z]\w+)"/g)).toEqual(membersOf(events));
 });
 
+test('DeviceFiles has the functions of its bridge, the optional ones on iOS alone', () => {
+  const { members } = declarationsIn('native/device-files/index.ts').DeviceFiles;
+  const named = (some) => some.map(({ name }) => name.text).sort();
+  const functionsIn = (pattern) => namesIn(sourceOf(pattern), /Function\("(\w+)"\)/g);
+  expect(functionsIn(/DeviceFilesModule\.swift/)).toEqual(named(members));
+  expect(functionsIn(/DeviceFilesModule\.kt/)).toEqual(named(members.filter((each) => !each.questionToken)));
+});
+
 describe('the class session', () => {
   const { SessionCard, SessionCommand, SessionInterruption } = declarationsIn(
     'native/class-session/index.ts',

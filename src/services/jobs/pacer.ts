@@ -1,13 +1,9 @@
-import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
 import type { Steps } from '../../core/analysis/steps';
+import { letOthersRun } from '../../utils/serial';
 import { throwIfAborted } from '../../utils/transfer';
 import type { ClassService } from '../class';
 
 const SLICE_MS = 10;
-
-/** React's scheduler, because a timer waits a whole frame on a phone and a whole second in a hidden tab. */
-const letOthersRun = () =>
-  new Promise<void>((resolve) => unstable_scheduleCallback(unstable_LowPriority, () => resolve()));
 
 /** Cuts long work into slices, between which the screen is served, a class is waited for and a cancel is obeyed. */
 export function createPacer(

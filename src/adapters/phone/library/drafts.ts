@@ -1,11 +1,14 @@
 import type * as ExpoFileSystem from 'expo-file-system';
+import type { DeviceFiles } from '../../../../native/device-files';
 import type { Transfer } from '../../../ports/library';
 import type { IncomingFile } from '../../../types/files';
 import { messageOf } from '../../../utils/errors';
 import { newId } from '../../../utils/ids';
 import { DiskFullError, throwIfAborted } from '../../../utils/transfer';
 
-export type FileSystem = Pick<typeof ExpoFileSystem, 'Directory' | 'File' | 'FileMode' | 'Paths'>;
+export type FileSystem = Pick<typeof ExpoFileSystem, 'Directory' | 'File' | 'FileMode' | 'Paths'> & {
+  native: DeviceFiles;
+};
 type File = ExpoFileSystem.File;
 
 const PROGRESS_MS = 250;
@@ -15,26 +18,33 @@ export function discard(entry: File | ExpoFileSystem.Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** Files that are still being written. Each run of the app has a folder of them, and removes those of earlier runs. */
-export function createDrafts({ Directory, File, Paths }: FileSystem) {
-  const all = new Directory(Paths.document, 'drafts');
-  const own = new Directory(all, newId());
+export function discardLeftovers(folder: ExpoFileSystem.Directory): void {
   try {
-    discard(all);
+    discard(folder);
   } catch {
     // Tried again at the next start.
   }
+}
+
+export const isOnlyInCloud = (native: Pick<DeviceFiles, 'sizeInCloud'>, uri: string): boolean =>
+  typeof native.sizeInCloud?.(uri) === 'number';
+
+/** Files that are still being written. Each run of the app has a folder of them, and removes those of earlier runs. */
+export function createDrafts({ Directory, File, Paths, native }: FileSystem) {
+  const all = new Directory(Paths.document, 'drafts');
+  const own = new Directory(all, newId());
+  discardLeftovers(all);
 
   function next(): File {
     own.create({ intermediates: true, idempotent: true });
+    native.leaveOutOfBackup?.(all.uri);
     return new File(own, newId());
   }
 
   /** iOS words its errors in the user's language, so the free space is asked for too. */
   function named(error: unknown, bytesNeeded = 0): unknown {
     const full =
-      /ENOSPC|No space left/i.test(messageOf(error)) ||
-      Paths.availableDiskSpace < bytesNeeded + LAST_FREE_BYTES;
+      /ENOSPC|No space left/i.test(messageOf(error)) || native.freeBytes() < bytesNeeded + LAST_FREE_BYTES;
     return full ? new DiskFullError() : error;
   }
 
@@ -45,7 +55,7 @@ export function createDrafts({ Directory, File, Paths }: FileSystem) {
     const copying = (async () => {
       try {
         draft = next();
-        await new File(file.content as string).copy(draft);
+        await native.copy(file.content as string, draft.uri);
       } catch (error) {
         const failure = named(error, file.size - (draft?.size ?? 0));
         if (draft) discard(draft);

@@ -2,17 +2,26 @@ import type { File as StoredFile, FileHandle } from 'expo-file-system';
 import type { FileStore, FileWriter } from '../../../ports/library';
 import type { ByteSource, IncomingFile } from '../../../types/files';
 import { createLocks } from '../../../utils/locks';
-import { createDrafts, discard, type FileSystem } from './drafts';
+import { createDrafts, discard, isOnlyInCloud, type FileSystem } from './drafts';
 import { readerOf } from './reader';
 
+/** The records and the music. Videos and working files would fill the user's iCloud. */
+const BACKED_UP = ['SQLite', 'tracks', 'covers'];
+
 export function createPhoneFiles(fileSystem: FileSystem): FileStore {
-  const { Directory, File, FileMode, Paths } = fileSystem;
+  const { Directory, File, FileMode, Paths, native } = fileSystem;
   const drafts = createDrafts(fileSystem);
   const fileAt = (path: string) => new File(Paths.document, path);
+
+  function setBackup({ name, uri }: { name: string; uri: string }) {
+    if (!BACKED_UP.includes(name)) native.leaveOutOfBackup?.(uri);
+  }
+  Paths.document.list().forEach(setBackup);
 
   async function place(file: StoredFile, path: string) {
     const target = fileAt(path);
     target.parentDirectory.create({ intermediates: true, idempotent: true });
+    setBackup(new Directory(Paths.document, path.split('/')[0]));
     await file.move(target, { overwrite: true });
   }
 
@@ -68,13 +77,19 @@ export function createPhoneFiles(fileSystem: FileSystem): FileStore {
   const read = (file: StoredFile, onClose?: () => void) =>
     readerOf(() => file.open(FileMode.ReadOnly), onClose);
 
+  async function openCopy(file: IncomingFile): Promise<ByteSource> {
+    const copy = await drafts.copyOf(file);
+    return read(copy, () => discard(copy));
+  }
+
   async function openIncoming(file: IncomingFile): Promise<ByteSource> {
+    const uri = file.content as string;
+    if (isOnlyInCloud(native, uri)) return openCopy(file);
     try {
-      return read(new File(file.content as string));
+      return read(new File(uri));
     } catch {
       // Some Android apps hand a file over only as a stream, which can be copied but not searched.
-      const copy = await drafts.copyOf(file);
-      return read(copy, () => discard(copy));
+      return openCopy(file);
     }
   }
 

@@ -1,13 +1,13 @@
-import type { getDocumentAsync } from 'expo-document-picker';
-import type { Directory } from 'expo-file-system';
+import type * as DocumentPicker from 'expo-document-picker';
+import type { Directory as Folder } from 'expo-file-system';
 import type { FilePicker } from '../../../ports/library';
 import type { IncomingFile } from '../../../types/files';
 import { messageOf } from '../../../utils/errors';
+import { newId } from '../../../utils/ids';
+import { discardLeftovers, type FileSystem } from './drafts';
 
-interface Pickers {
-  Directory: typeof Directory;
-  getDocumentAsync: typeof getDocumentAsync;
-}
+/** iCloud can list a file that it has not downloaded as ".<name>.icloud". */
+const PLACEHOLDER = /^(file:.*\/)\.([^/]+)\.icloud$/;
 
 /** On Android the last part of the address is a document id, such as "primary:Music/Run.mp3". */
 function nameIn(uri: string): string {
@@ -15,16 +15,33 @@ function nameIn(uri: string): string {
   return uri.startsWith('content:') ? last.replace(/^[^/:]*:/, '').replace(/.*\//, '') : last;
 }
 
-export function createPhonePicker({ Directory, getDocumentAsync }: Pickers): FilePicker {
-  function filesUnder(directory: Directory, folder: string): IncomingFile[] {
+export function createPhonePicker(
+  { Directory, File, Paths, native }: FileSystem,
+  getDocumentAsync: typeof DocumentPicker.getDocumentAsync,
+  platform: string,
+): FilePicker {
+  const kept = new Directory(Paths.cache, 'picked');
+  discardLeftovers(kept);
+
+  /** iOS hands over copies in an inbox, which it empties after about a minute. */
+  async function outOfInbox(uri: string): Promise<string> {
+    const folder = new Directory(kept, newId());
+    folder.create({ intermediates: true });
+    const file = new File(uri);
+    await file.move(folder);
+    return file.uri;
+  }
+
+  function filesUnder(directory: Folder, folder: string): IncomingFile[] {
     const names = directory.info().files ?? [];
     return directory.list().flatMap((entry, index) => {
+      const uri = entry.uri.replace(PLACEHOLDER, '$1$2');
       // A cloud app's ids hold no name. Its names come in the order of its files.
-      const guess = nameIn(entry.uri);
-      const name = entry.uri.startsWith('file:') || names.includes(guess) ? guess : (names[index] ?? guess);
+      const guess = nameIn(uri);
+      const name = uri.startsWith('file:') || names.includes(guess) ? guess : (names[index] ?? guess);
       return entry instanceof Directory
         ? filesUnder(entry, `${folder}/${name}`)
-        : { name, folder, size: entry.size, content: entry.uri };
+        : { name, folder, size: native.sizeInCloud?.(uri) ?? entry.size, content: uri };
     });
   }
 
@@ -36,7 +53,11 @@ export function createPhonePicker({ Directory, getDocumentAsync }: Pickers): Fil
         // The picker's own copy shows no progress, cannot be cancelled and doubles the space needed.
         copyToCacheDirectory: false,
       });
-      return (assets ?? []).map(({ name, size = 0, uri }) => ({ name, folder: '', size, content: uri }));
+      return Promise.all(
+        (assets ?? []).map(async ({ name, size = 0, uri }) => {
+          return { name, folder: '', size, content: platform === 'ios' ? await outOfInbox(uri) : uri };
+        }),
+      );
     },
 
     async pickFolder() {

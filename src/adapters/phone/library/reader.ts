@@ -1,5 +1,6 @@
 import type { FileHandle } from 'expo-file-system';
 import type { ByteSource } from '../../../types/files';
+import { letOthersRun } from '../../../utils/serial';
 
 const BUSY_MS = 12;
 
@@ -23,7 +24,7 @@ export function readerOf(openHandle: () => FileHandle, onClose?: () => void): By
     async read(offset, length) {
       // Reads are synchronous, so a parser would otherwise hold the screen still until the file ends.
       if (Date.now() - restedAt > BUSY_MS) {
-        await new Promise((resume) => setTimeout(resume, 0));
+        await letOthersRun();
         restedAt = Date.now();
       }
       // Seeking in a closed handle ends the app on iOS.

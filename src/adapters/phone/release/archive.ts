@@ -1,26 +1,30 @@
 import type * as ZipArchive from 'react-native-zip-archive';
+import type { DeviceFiles } from '../../../../native/device-files';
 import type { FileStore } from '../../../ports/library';
 import type { ReleasePorts } from '../../../ports/release';
 import { DiskFullError, throwIfAborted } from '../../../utils/transfer';
+import { isOnlyInCloud } from '../library/drafts';
 
 const PROGRESS_MS = 250;
 
-interface Native extends Pick<typeof ZipArchive, 'listContents' | 'unzip'> {
-  freeBytes(): number;
-}
+type Zip = Pick<typeof ZipArchive, 'listContents' | 'unzip'>;
 
 /** The library takes a plain path, and does not decode a URI. */
 const pathOf = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
-export function createPhoneArchives(files: FileStore, native: Native): ReleasePorts['openArchive'] {
+export function createPhoneArchives(
+  files: FileStore,
+  zip: Zip,
+  native: DeviceFiles,
+): ReleasePorts['openArchive'] {
   return async (file, scratchFolder, transfer) => {
     let uri = file.content as string;
-    // Nor can it read the content: address that Android's picker gives.
-    if (!uri.startsWith('file:')) {
+    // Nor can it read the content: address that Android's picker gives, or download a file.
+    if (!uri.startsWith('file:') || isOnlyInCloud(native, uri)) {
       await files.copyIn(file, `${scratchFolder}/archive.zip`, transfer);
       uri = await files.uriOf(`${scratchFolder}/archive.zip`);
     }
-    const listed = await native.listContents(pathOf(uri));
+    const listed = await zip.listContents(pathOf(uri));
     const outlet = `${scratchFolder}/entry`;
 
     /** The one file in the outlet. Each platform spells an entry's name in its own way. */
@@ -53,7 +57,7 @@ export function createPhoneArchives(files: FileStore, native: Native): ReleasePo
         signal?.addEventListener('abort', stop);
         try {
           const target = pathOf(await files.uriOf(outlet));
-          await native.unzip(pathOf(uri), target, { entries: [entry.path], signal: unpacking.signal });
+          await zip.unzip(pathOf(uri), target, { entries: [entry.path], signal: unpacking.signal });
         } finally {
           clearInterval(watching);
           signal?.removeEventListener('abort', stop);

@@ -1,7 +1,7 @@
-import { Paths } from 'expo-file-system';
 import { View } from 'react-native';
 import { listContents, unzip } from 'react-native-zip-archive';
 import { useStore } from 'zustand';
+import { deviceFiles } from '../../../../native/device-files';
 import type { FileStore } from '../../../ports/library';
 import type { ReleasePorts } from '../../../ports/release';
 import { createPhoneArchives } from './archive';
@@ -30,11 +30,7 @@ export function createReleasePorts(files: FileStore): ReleasePorts {
     );
   }
   return {
-    openArchive: createPhoneArchives(files, {
-      listContents,
-      unzip,
-      freeBytes: () => Paths.availableDiskSpace,
-    }),
+    openArchive: createPhoneArchives(files, { listContents, unzip }, deviceFiles),
     readPdf: jobs.read,
     PdfHost,
   };

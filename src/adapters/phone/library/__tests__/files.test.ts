@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { createClock } from '../../../../../test/fakes/clock';
 import { createExpoFileSystem } from '../../../../../test/fakes/expoFileSystem';
 import { fixtureBytes, TONE_FILES } from '../../../../../test/support/audioFixtures';
 import { fixture, openLibrary } from '../../../../../test/support/library';
@@ -109,6 +110,72 @@ test('a file that comes only as a stream is read from a passing copy', async () 
   expect(stored()).toEqual([]);
 });
 
+test('a file that comes only as a stream is stored whole', async () => {
+  const { files, device } = phone();
+  device.streamsOnly.push(path.join(root, 'tone.mp3'));
+  const { track } = await (await openLibrary({ files })).add({ ...picked('tone.mp3'), size: 0 });
+  expect(await files.sizeOf(track.fileUri)).toBe(fixtureBytes('tone.mp3').length);
+});
+
+test('a slow read goes on while timers stand still, as they do on a locked Android phone', async () => {
+  const source = await phone().files.open(picked('tone.wav'));
+  await new Promise((resolve) => setTimeout(resolve, 20));
+  expect(await createClock().during(() => source.read(8, 4))).toHaveLength(4);
+  source.close();
+});
+
+test('only records, music and covers are left in a backup, of old files and new', async () => {
+  for (const folder of ['SQLite', 'releases/old']) {
+    fs.mkdirSync(path.join(root, 'Documents', folder), { recursive: true });
+  }
+  const { files, device } = phone();
+  await (await openLibrary({ files })).add(picked('tone.mp3'));
+  await files.write('breaks/10.wav', Uint8Array.of(1));
+  const leftOut = [...device.outOfBackup].map((folder) => path.basename(folder));
+  const folders = fs.readdirSync(path.join(root, 'Documents'));
+  expect(folders.filter((name) => !leftOut.includes(name)).sort()).toEqual(['SQLite', 'covers', 'tracks']);
+});
+
+describe('picked files', () => {
+  function pick(platform) {
+    const { content: uri, ...asset } = picked('tone.mp3');
+    const expo = phone();
+    return createPhonePicker(expo, async () => ({ assets: [{ ...asset, uri }] }), platform).pickFiles(
+      'audio',
+    );
+  }
+
+  test('outlast the inbox that iOS empties, but not the next start', async () => {
+    const [file] = await pick('ios');
+    fs.rmSync(path.join(root, 'tone.mp3'), { force: true });
+    const { add } = await openLibrary({ files: phone().files });
+    expect(await add(file)).toMatchObject({ kind: 'added', track: { fileName: 'tone.mp3' } });
+    createPhonePicker(phone(), null, 'ios');
+    expect(fs.existsSync(new URL(file.content))).toBe(false);
+  });
+
+  test('are left where they are on Android, since they are the user’s own', async () => {
+    await pick('android');
+    expect(fs.existsSync(path.join(root, 'tone.mp3'))).toBe(true);
+  });
+
+  test.each(['.tone.mp3.icloud', 'tone.mp3'])(
+    'are downloaded when iCloud lists one as %s',
+    async (listed) => {
+      const expo = phone();
+      const bytes = fixtureBytes('tone.mp3');
+      fs.mkdirSync(path.join(root, 'LIFT 12'));
+      fs.writeFileSync(path.join(root, 'LIFT 12', listed), '');
+      expo.device.inCloud.set(path.join(root, 'LIFT 12', 'tone.mp3'), bytes);
+      expo.Directory.pickDirectoryAsync = async () => new expo.Directory(expo.Paths.document, '../LIFT 12');
+
+      const [file] = await createPhonePicker(expo, null, 'ios').pickFolder();
+      expect(file).toMatchObject({ name: 'tone.mp3', folder: 'LIFT 12', size: bytes.length });
+      expect(await (await openLibrary({ files: expo.files })).add(file)).toMatchObject({ kind: 'added' });
+    },
+  );
+});
+
 test('reading goes on when the system closes the descriptor', async () => {
   const { files, device } = phone();
   const source = await files.open(picked('tone.wav'));
@@ -118,12 +185,10 @@ test('reading goes on when the system closes the descriptor', async () => {
 });
 
 test('the pickers give names and folders, and nothing on cancel', async () => {
-  const { files, Directory, Paths } = phone();
+  const expo = phone();
+  const { files, Directory, Paths } = expo;
   await files.write('LIFT 12/Music/01 100% Noël.mp3', Uint8Array.of(1));
-  const picker = createPhonePicker({
-    Directory,
-    getDocumentAsync: async () => ({ canceled: true, assets: null }),
-  });
+  const picker = createPhonePicker(expo, async () => ({ canceled: true, assets: null }), 'ios');
   Directory.pickDirectoryAsync = async () => new Directory(Paths.document, 'LIFT 12');
   expect(await picker.pickFolder()).toMatchObject([
     { name: '01 100% Noël.mp3', folder: 'LIFT 12/Music', size: 1 },

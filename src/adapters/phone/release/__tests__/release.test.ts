@@ -15,7 +15,7 @@ function phone(overrides) {
   files.copyIn = (_, path) => files.write(path, ZIP);
   const contentsAt = (path) =>
     unzipSync(path === '/In box/a.zip' ? ZIP : files.contents.get(path.replace(DOCUMENTS, '')));
-  const open = createPhoneArchives(files, {
+  const native = {
     freeBytes: () => Infinity,
     listContents: async (source) =>
       Object.entries(contentsAt(source)).map(([path, { length }]) => ({
@@ -26,15 +26,17 @@ function phone(overrides) {
       })),
     unzip: (source, target, { entries: [path] }) =>
       files.write(`${target.replace(DOCUMENTS, '')}/${path}`, contentsAt(source)[path]),
+    sizeInCloud: (uri) => (uri.includes('iCloud') ? ZIP.length : null),
     ...overrides?.(files),
-  });
+  };
+  const open = createPhoneArchives(files, native, native);
   return {
     files,
     open: (content = 'file:///In%20box/a.zip') => open({ name: 'a.zip', content }, 'scratch', {}),
   };
 }
 
-test.each(['file:///In%20box/a.zip', 'content://downloads/7'])(
+test.each(['file:///In%20box/a.zip', 'content://downloads/7', 'file:///iCloud/a.zip'])(
   'an archive at %s unpacks one entry and leaves no more',
   async (uri) => {
     const { files, open } = phone();
