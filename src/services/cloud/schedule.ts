@@ -11,7 +11,7 @@ export function createSchedule(now: () => number, round: () => Promise<void>) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   /** `stopped` is for good, and follows a refusal too. */
   let state: 'resting' | 'running' | 'stopped' = 'resting';
-  let changedMeanwhile = false;
+  let nextInMs = POLL_MS;
   let failures = 0;
   let heldUntil = 0;
 
@@ -19,7 +19,10 @@ export function createSchedule(now: () => number, round: () => Promise<void>) {
     if (state === 'stopped') return;
     state = 'resting';
     clearTimeout(timer);
-    timer = setTimeout(run, Math.max(ms, Math.min(heldUntil - now(), LONGEST_HOLD_MS)));
+    const waitMs = Math.max(ms, Math.min(heldUntil - now(), LONGEST_HOLD_MS));
+    // Android stops even a timer of no length as the phone locks, which is the last chance to send an edit.
+    if (waitMs > 0) timer = setTimeout(run, waitMs);
+    else void run();
   }
 
   function stop() {
@@ -29,12 +32,12 @@ export function createSchedule(now: () => number, round: () => Promise<void>) {
 
   async function run() {
     state = 'running';
-    changedMeanwhile = false;
+    nextInMs = POLL_MS;
     heldUntil = 0;
     try {
       await round();
       failures = 0;
-      runIn(changedMeanwhile ? SETTLE_MS : POLL_MS);
+      runIn(nextInMs);
     } catch (error) {
       if (failedAs(error, 'refused')) return stop();
       if (error instanceof CloudError && error.waitMs > 0) heldUntil = now() + error.waitMs;
@@ -43,7 +46,7 @@ export function createSchedule(now: () => number, round: () => Promise<void>) {
   }
 
   function ask(ms: number) {
-    changedMeanwhile = true;
+    nextInMs = Math.min(nextInMs, ms);
     if (state === 'resting') runIn(ms);
   }
 
