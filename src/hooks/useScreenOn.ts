@@ -1,14 +1,29 @@
-import { useKeepAwake } from 'expo-keep-awake';
-import { useId, useSyncExternalStore } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { createSerialQueue } from '../utils/serial';
 
-function onAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+const inTurn = createSerialQueue();
+let holders = 0;
 
-/** A browser drops the wake lock when its tab is hidden, so each return takes a new one. */
+/**
+ * A browser drops the lock with a hidden tab, and Android with a destroyed screen, while expo-keep-awake still
+ * counts it as held. So the app has one lock, and lets go of it before taking it. Both calls fail when there is
+ * no screen to keep on.
+ */
+const renewLock = () =>
+  inTurn(async () => {
+    await deactivateKeepAwake().catch(() => {});
+    if (holders > 0) await activateKeepAwakeAsync().catch(() => {});
+  });
+
 export function useScreenOn() {
-  const appState = useSyncExternalStore(onAppState, () => AppState.currentState);
-  useKeepAwake(`${useId()}-${appState}`, { suppressDeactivateWarnings: true });
+  useEffect(() => {
+    if (++holders === 1) void renewLock();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && renewLock());
+    return () => {
+      subscription.remove();
+      if (--holders === 0) void renewLock();
+    };
+  }, []);
 }

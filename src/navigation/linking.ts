@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
 import { APP_PREFIX } from '../core/share/links';
 import type { Routes } from './routes';
@@ -16,8 +17,17 @@ const shared = { prefixes: [APP_PREFIX], config: { initialRouteName: 'Start' as 
 
 const phone: LinkingOptions<Routes> = {
   ...shared,
-  // The navigator's own gives up after 150 ms, which a cold start can outlast.
-  getInitialURL: () => Linking.getInitialURL(),
+  // React Native's own gives the link that first opened the app, however many have come since.
+  getInitialURL: getLinkingURL,
+  // A link that has been followed is forgotten, since the system can build the screen again without one.
+  subscribe(follow) {
+    clearInitialURL();
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      clearInitialURL();
+      follow(url);
+    });
+    return () => subscription.remove();
+  },
   getStateFromPath(path) {
     const route = routeFor(path);
     return route && { routes: [START, route] };

@@ -63,6 +63,37 @@ test('the Android project', async (t) => {
     assert.ok(AndroidConfig.Scheme.hasScheme('eightahead', { manifest: manifests[0] }));
   });
 
+  await t.test('forgets the old link that Android hands to an app it brings back', () => {
+    const activity = read(folder, 'app/src/main/java/app/eightahead/MainActivity.kt');
+    assert.match(activity, /intent\.setData\(null\)[^]*super\.onCreate\(/);
+  });
+
+  await t.test('backs up and transfers the database, and nothing else', async () => {
+    const rulesIn = async (attribute) => {
+      const name = manifests[0].application[0].$[`android:${attribute}`].replace('@', '');
+      const rules = await XML.readXMLAsync({ path: join(folder, `app/src/main/res/${name}.xml`) });
+      return JSON.parse(JSON.stringify(rules));
+    };
+    const records = { include: [{ $: { domain: 'file', path: 'SQLite' } }] };
+    assert.deepEqual(await rulesIn('fullBackupContent'), { 'full-backup-content': records });
+    assert.deepEqual(await rulesIn('dataExtractionRules'), {
+      'data-extraction-rules': { 'cloud-backup': [records], 'device-transfer': [records] },
+    });
+    const sqlite = read('node_modules/expo-sqlite/android/src/main/java/expo/modules/sqlite/SQLiteModule.kt');
+    assert.match(sqlite, /filesDir.*"SQLite"/);
+  });
+
+  await t.test('needs no camera, and gives its scanner no way to report usage', () => {
+    const optional = manifests[0]['uses-feature'].filter((each) => each.$['android:required'] === 'false');
+    assert.deepEqual(optional.map(nameOf), ['android.hardware.camera', 'android.hardware.camera.autofocus']);
+    const uploaders = declared('service').find((each) => nameOf(each).endsWith('.TransportBackendDiscovery'));
+    assert.equal(uploaders.$['tools:node'], 'remove');
+  });
+
+  await t.test('gives Gradle room for a release build', () => {
+    assert.match(read(folder, 'gradle.properties'), /^org\.gradle\.jvmargs=.*MaxMetaspaceSize=2g$/m);
+  });
+
   await t.test('links every local module, and each class that is named is defined', () => {
     const linked = projects.flatMap(({ modules }) => modules.map((each) => each.classifier));
     for (const name of ['expo.modules.audio.AudioModule', ...localModules('android')]) {

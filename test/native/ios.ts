@@ -22,6 +22,39 @@ test('the iOS project', async (t) => {
     assert.deepEqual(info.UIBackgroundModes, ['audio']);
   });
 
+  await t.test('starts from a scene, as apps built with Xcode 27 must', () => {
+    const { UISceneConfigurations: scenes } = info.UIApplicationSceneManifest;
+    assert.equal(
+      scenes.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName,
+      'EXExpoAppSceneDelegate',
+    );
+    const delegate = read(folder, 'EightAhead/AppDelegate.swift');
+    assert.match(delegate, /ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(delegate, /startReactNative/);
+  });
+
+  await t.test('declares its use of the app group and of free space, in the app and the extension', () => {
+    const manifest = list('EightAhead/PrivacyInfo.xcprivacy');
+    const reasons = manifest.NSPrivacyAccessedAPITypes.flatMap(
+      (type) => type.NSPrivacyAccessedAPITypeReasons,
+    );
+    assert.deepEqual([manifest.NSPrivacyTracking, reasons.sort()], [false, ['1C8F.1', 'CA92.1', 'E174.1']]);
+    for (const name of ['EightAhead', 'ExpoWidgetsTarget']) {
+      const [, { buildPhases }] = IOSConfig.Target.findNativeTargetByName(project, name);
+      const { PBXResourcesBuildPhase: phases } = project.hash.project.objects;
+      const resources = buildPhases.flatMap(({ value }) => phases[value]?.files ?? []);
+      assert.equal(
+        resources.filter(({ comment }) => comment.startsWith('PrivacyInfo.xcprivacy')).length,
+        1,
+        name,
+      );
+    }
+  });
+
+  await t.test('has no CallKit, which Apple does not accept in China', () => {
+    for (const path of nativeFiles(/\.(swift|podspec)$/)) assert.doesNotMatch(read(path), /CallKit/, path);
+  });
+
   await t.test('asks only for the camera and the local network', () => {
     const asked = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
     assert.deepEqual(asked.sort(), ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);

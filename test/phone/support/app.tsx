@@ -3,6 +3,7 @@ import { format } from 'node:util';
 import { Dimensions, Linking, Modal, Platform } from 'react-native';
 import { createApp } from '../../../App';
 import { createPhone } from './ports';
+import { links } from './system';
 
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 /** Here no view has a native one behind it, and real timers fire between steps. */
@@ -63,15 +64,19 @@ export async function press(...names) {
 export const type = async (label, text) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
-export const openLink = (url) => act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+export const openLink = (url) =>
+  act(async () => {
+    links.newest = url;
+    Linking.addEventListener.mock.lastCall[1]({ url });
+  });
 
 /** Text outside a `Text` and anything on the console fail the test. */
-export async function launch() {
+export async function launch(firstWords = 'EightAhead') {
   Dimensions.set({ window: WINDOW, screen: WINDOW });
   const phone = createPhone();
-  const App = createApp(phone.ports);
-  render(<App />);
-  await screen.findByText('EightAhead');
+  phone.App = createApp(phone.ports);
+  render(<phone.App />);
+  await screen.findByText(firstWords);
   phone.wait = async (ms) => {
     await act(() => phone.clock.advance(ms));
     await layOut();

@@ -8,6 +8,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-linking', () => jest.requireActual('./system').links);
+jest.mock('expo-keep-awake', () => jest.requireActual('./system').keepAwake);
 jest.mock('expo-video', () => ({ VideoView: 'VideoView' }));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
