@@ -1,52 +1,48 @@
+import { isAuthored, stampAfter } from '../core/sync/stamps';
 import type { RecordChange } from '../ports/records';
 import {
-  SYNCED_COLLECTIONS,
+  SCHEMAS,
   type Collection,
+  type LocalCollection,
   type Records,
   type SyncedCollection,
   type Tables,
+  type Unstamped,
 } from '../types/records';
 
-/** `updatedAt` is stamped on synced records. Only sync passes its own, to keep another device's. */
+/** A writer has to say which kind of fact it stores. */
 export interface Batch {
-  put<C extends Collection>(
-    collection: C,
-    record: Omit<Records[C], 'updatedAt'> & { id: string },
-    updatedAt?: string,
-  ): void;
-  remove(collection: Collection, id: string, updatedAt?: string): void;
+  /** What the user has just done, and nothing else. It is stamped now, syncs and goes into a backup. */
+  author<C extends SyncedCollection>(collection: C, record: Unstamped<Records[C]>): void;
+  /** What the app has worked out for other devices to see. It never replaces what a user authored. */
+  derive<C extends SyncedCollection>(collection: C, record: Unstamped<Records[C]>): void;
+  /** A record that keeps the stamp it has, such as one from another device or a backup. */
+  copy<C extends SyncedCollection>(collection: C, record: Records[C]): void;
+  /** A fact about this device alone. */
+  keep<C extends LocalCollection>(collection: C, record: Records[C]): void;
+  forget(collection: LocalCollection, id: string): void;
 }
-
-const isSynced = (collection: Collection): collection is SyncedCollection =>
-  (SYNCED_COLLECTIONS as readonly Collection[]).includes(collection);
 
 export function createBatch(tables: Tables, nowMs: number): { batch: Batch; changes: RecordChange[] } {
   const changes: RecordChange[] = [];
 
-  // Later than the version being replaced, so an edit wins even on a device whose clock is behind.
-  function stamp(collection: SyncedCollection, id: string): string {
-    const seen = tables[collection].get(id) ?? tables.tombstones.get(`${collection}/${id}`);
-    return new Date(Math.max(nowMs, seen ? Date.parse(seen.updatedAt) + 1 : 0)).toISOString();
+  // Checked here, so that nothing is stored which the next start or another device would refuse.
+  function store(collection: Collection, record: object) {
+    const value = SCHEMAS[collection].parse(record);
+    changes.push({ collection, id: value.id, value });
   }
 
   const batch: Batch = {
-    put(collection, record, updatedAt) {
-      const { id } = record;
-      if (!isSynced(collection)) {
-        changes.push({ collection, id, value: record });
-        return;
-      }
-      changes.push(
-        { collection, id, value: { ...record, updatedAt: updatedAt ?? stamp(collection, id) } },
-        { collection: 'tombstones', id: `${collection}/${id}`, value: null },
-      );
+    author(collection, record) {
+      store(collection, { ...record, updatedAt: stampAfter(tables[collection].get(record.id), nowMs) });
     },
-    remove(collection, id, updatedAt) {
-      changes.push({ collection, id, value: null });
-      if (!isSynced(collection)) return;
-      const tombstone = { id: `${collection}/${id}`, updatedAt: updatedAt ?? stamp(collection, id) };
-      changes.push({ collection: 'tombstones', id: tombstone.id, value: tombstone });
+    derive(collection, record) {
+      const replaced = tables[collection].get(record.id);
+      if (!isAuthored(replaced)) store(collection, { ...record, updatedAt: stampAfter(replaced, 0) });
     },
+    copy: store,
+    keep: store,
+    forget: (collection, id) => void changes.push({ collection, id, value: null }),
   };
   return { batch, changes };
 }

@@ -1,18 +1,23 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { PLAYLIST_SOURCES, visiblePlaylists } from '../core/playlist/assemble';
 import type { RecordChange, RecordStore } from '../ports/records';
-import { COLLECTIONS, type Collection, type Tables } from '../types/records';
+import type { Collection, StoredTables, Tables } from '../types/records';
 import { createSerialQueue } from '../utils/serial';
+import { DiskFullError } from '../utils/transfer';
 import { createBatch, type Batch } from './batch';
-import { migrate } from './migrations';
+import { upgradeOf, versionOf } from './migrations';
+import { createReader } from './reader';
 
 export interface Database {
-  /** What is stored. A table is replaced, never changed, and only once its write has succeeded. */
+  /** A table is replaced, never changed, and only once its write has succeeded. */
   tables: Omit<StoreApi<Tables>, 'setState'>;
   /** `build` runs after every earlier write and sees their result. If it throws, nothing is written. */
   write<T>(build: (batch: Batch, tables: Tables) => T): Promise<T>;
+  /** How many damaged records were set aside as it opened. */
+  setAsideCount: number;
 }
 
-function changedTables(tables: Tables, changes: RecordChange[]): Partial<Tables> {
+function changedTables(tables: StoredTables, changes: RecordChange[]): Partial<StoredTables> {
   const changed: Record<string, Map<string, object>> = {};
   for (const { collection, id, value } of changes) {
     const stored: ReadonlyMap<string, object> | undefined = tables[collection as Collection];
@@ -24,36 +29,48 @@ function changedTables(tables: Tables, changes: RecordChange[]): Partial<Tables>
   return changed;
 }
 
-async function readTables(store: RecordStore): Promise<Tables> {
-  const tables = await Promise.all(
-    COLLECTIONS.map(async (collection) => {
-      const records = (await store.read(collection)) as { id: string }[];
-      return [collection, new Map(records.map((record) => [record.id, record]))];
-    }),
-  );
-  return Object.fromEntries(tables) as Tables;
+function withChanges(tables: StoredTables & Partial<Tables>, changes: RecordChange[]): Tables {
+  const next = { ...tables, ...changedTables(tables, changes) };
+  const unchanged = PLAYLIST_SOURCES.every((source) => next[source] === tables[source]);
+  return { ...next, playlists: (unchanged && tables.playlists) || visiblePlaylists(next) };
 }
 
 export async function openDatabase(store: RecordStore, now: () => number): Promise<Database> {
   const inTurn = createSerialQueue();
+  const reader = createReader(store);
+  /** An upgrade or repair that found the disk full goes with the next write, so that classes still play. */
+  let owed: RecordChange[] = [];
+
+  async function save(changes: RecordChange[]) {
+    await store.write([...owed, ...changes]);
+    owed = [];
+  }
+
   const opening = inTurn(async () => {
-    await migrate(store);
-    const stored = await readTables(store);
-    return createStore<Tables>(() => stored);
+    const [version, stored] = await Promise.all([versionOf(store), reader.readTables()]);
+    const upgrade = await upgradeOf(version, stored, reader);
+    owed = [...reader.repairs(), ...upgrade];
+    try {
+      if (owed.length > 0) await save([]);
+    } catch (error) {
+      if (!(error instanceof DiskFullError)) throw error;
+    }
+    return createStore(() => withChanges(stored, upgrade));
   });
   const apply = async (changes: RecordChange[]) =>
-    (await opening).setState((tables) => changedTables(tables, changes));
+    (await opening).setState((tables) => withChanges(tables, changes));
   store.onForeignWrite?.((changes) => void inTurn(() => apply(changes)));
 
   const tables = await opening;
   return {
     tables,
+    setAsideCount: reader.damaged.size,
     write: (build) =>
       inTurn(async () => {
         const { batch, changes } = createBatch(tables.getState(), now());
         const result = build(batch, tables.getState());
         if (changes.length > 0) {
-          await store.write(changes);
+          await save(changes);
           await apply(changes);
         }
         return result;

@@ -1,26 +1,55 @@
+import { z } from 'zod';
+import { newerIn } from '../core/sync/merge';
+import { tablesOf } from '../core/sync/tables';
+import { fromVersion1, VERSION_1 } from '../core/sync/version1';
 import type { RecordChange, RecordStore } from '../ports/records';
+import type { StoredTables } from '../types/records';
 import { UserError } from '../utils/errors';
+import type { Reader } from './reader';
 
-/** Reads records of one version and returns the changes that make them the next. */
-export type Migration = (store: Pick<RecordStore, 'read'>) => Promise<RecordChange[]>;
+const VERSION = 2;
 
-/** The migration at index 0 takes version 1 to 2. */
-const MIGRATIONS: readonly Migration[] = [];
-
-const versionChange = (version: number): RecordChange => ({
-  collection: 'meta',
-  id: 'schema',
-  value: { id: 'schema', version },
+const stored = <T extends { id: string }>(collection: string, value: T) => ({
+  collection,
+  id: value.id,
+  value,
 });
+const removed = (collection: string, id: string) => ({ collection, id, value: null });
 
-export async function migrate(store: RecordStore, migrations = MIGRATIONS): Promise<void> {
-  const latest = migrations.length + 1;
-  const [schema] = (await store.read('meta')) as ({ version: number } | undefined)[];
-  if (!schema) return store.write([versionChange(latest)]);
-  if (schema.version > latest) {
+/** Without a version, the database is new or has lost that record, and upgrading it harms neither. */
+export async function versionOf(store: RecordStore): Promise<number> {
+  const [meta] = await store.read('meta');
+  const version = z.object({ version: z.number() }).safeParse(meta).data?.version ?? 1;
+  if (version > VERSION) {
     throw new UserError('Your library was saved by a newer EightAhead. Update the app to open it.');
   }
-  for (let version = schema.version; version < latest; version++) {
-    await store.write([...(await migrations[version - 1](store)), versionChange(version + 1)]);
-  }
+  return version;
+}
+
+/** The changes that bring the database to today's version. */
+export async function upgradeOf(
+  version: number,
+  tables: StoredTables,
+  { read }: Reader,
+): Promise<RecordChange[]> {
+  // Read in any case, since a browser tab that was left open can still run version 1.
+  const [playlists, tombstones] = await Promise.all([
+    read('playlists', VERSION_1.playlists),
+    read('tombstones', VERSION_1.tombstones),
+  ]);
+  if (version === VERSION && playlists.size + tombstones.size === 0) return [];
+
+  const upgraded = fromVersion1({
+    playlists: [...playlists.values()],
+    tombstones: [...tombstones.values()],
+    corrections: [...(await read('corrections', VERSION_1.corrections)).values()],
+  });
+  const releases = version === 1 ? [...tables.releases.values()] : [];
+  return [
+    ...newerIn(tablesOf(upgraded), tables).map(({ collection, record }) => stored(collection, record)),
+    ...[...playlists.keys()].map((id) => removed('playlists', id)),
+    ...[...tombstones.keys()].map((id) => removed('tombstones', id)),
+    ...releases.map((release) => stored('releases', { videoAtUpgrade: release.videoUri, ...release })),
+    stored('meta', { id: 'schema', version: VERSION }),
+  ];
 }

@@ -8,7 +8,7 @@ import { useServices } from './useServices';
 export const useMusic = (): Music =>
   useStore(
     useServices().db.tables,
-    useShallow(({ playlists, tracks, releases }) => ({ playlists, tracks, releases })),
+    useShallow(({ playlists, tracks, songChoices }) => ({ playlists, tracks, songChoices })),
   );
 
 export function useEntries({ parentId, entries }: Playlist): ResolvedEntry[] {

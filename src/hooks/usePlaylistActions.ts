@@ -19,7 +19,7 @@ export function usePlaylistActions() {
 
     const restore = ({ id }: Playlist) =>
       attempt('Could not restore', async () => {
-        notify({ tone: 'success', title: `Restored ${await playlists.restore(id)}` });
+        notify({ tone: 'success', title: `Restored ${await playlists.unarchive(id)}` });
       });
 
     const archive = (playlist: Playlist) =>

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { Services } from '../services';
-import type { Collection, Tables } from '../types/records';
+import type { Tables } from '../types/records';
 import type { Settings } from '../types/settings';
 
 export const ServicesContext = createContext<Services | null>(null);
@@ -12,8 +12,8 @@ export function useServices(): Services {
   return services;
 }
 
-export const useTable = <C extends Collection>(collection: C): Tables[C] =>
-  useStore(useServices().db.tables, (tables) => tables[collection]);
+export const useTable = <Name extends keyof Tables>(name: Name): Tables[Name] =>
+  useStore(useServices().db.tables, (tables) => tables[name]);
 
 export const useSetting = <K extends keyof Settings>(key: K): Settings[K] =>
   useStore(useServices().settings.store, (settings) => settings[key]);

@@ -25,8 +25,9 @@ export function useStudy(release: Release): Study {
 export function useUserWork(): UserWork {
   const notes = useTable('notes');
   const learned = useTable('learned');
+  const wordings = useTable('wordings');
   const corrections = useTable('corrections');
-  return useMemo(() => ({ notes, learned, corrections }), [notes, learned, corrections]);
+  return useMemo(() => ({ notes, learned, wordings, corrections }), [notes, learned, wordings, corrections]);
 }
 
 /** Plays a bundled video. Null while a class runs, or if it cannot play. */

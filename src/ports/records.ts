@@ -7,6 +7,8 @@ export interface RecordChange {
 
 export interface RecordStore {
   read(collection: string): Promise<unknown[]>;
+  /** Slower, for when a damaged record cannot tell its own id. */
+  readWithIds(collection: string): Promise<[id: string, value: unknown][]>;
   /** Stores all of the changes or none. */
   write(changes: RecordChange[]): Promise<void>;
   /** Reports what another browser tab has written. */

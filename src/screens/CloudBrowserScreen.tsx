@@ -23,8 +23,8 @@ export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrow
 
   const connected = available.flatMap((each) => connections.get(each) ?? []);
   const [place, setPlace] = useState<{ id?: CloudId; folder?: string }>({});
-  const { id, folderPath: home = '' } =
-    connected.find((each) => each.id === place.id) ?? connected.at(0) ?? {};
+  const { id, folderPath } = connected.find((each) => each.id === place.id) ?? connected.at(0) ?? {};
+  const home = folderPath ?? '';
   const folder = place.folder ?? home;
   const open = (next: string) => setPlace({ id, folder: next });
   const isBelowHome = namesOf(folder).length > namesOf(home).length;

@@ -2,12 +2,20 @@ import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useAttempt } from '../hooks/useAttempt';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { usePrompts } from '../hooks/usePrompts';
 import { useServices } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
 import { EditorForm, type EditorStep } from './editor/EditorForm';
 import { FormatPicker } from './editor/FormatPicker';
 import { TrackChoice, TrackPicker } from './editor/TrackPicker';
 import { usePlaylistDraft, type PlaylistDraft } from './editor/usePlaylistDraft';
+
+const DELETED_MEANWHILE = {
+  title: 'Keep this playlist?',
+  message: 'It was deleted on another device or tab while you were editing it.',
+  cancelLabel: 'Let it go',
+  action: { label: 'Keep' },
+};
 
 function StepPage({
   step,
@@ -50,6 +58,7 @@ function StepPage({
 export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   const { playlists } = useServices();
   const attempt = useAttempt();
+  const prompts = usePrompts();
   const editing = usePlaylistDraft(route.params.playlistId);
   const [step, setStep] = useState<EditorStep | null>(null);
   const endStep = () => setStep(null);
@@ -57,7 +66,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
 
   const save = () =>
     attempt('Could not save', async () => {
-      if (editing.unsaved) await playlists.save(editing.draft);
+      if (editing.unsaved) await playlists.save(editing.draft, editing.opened);
+      if (playlists.isDeleted(editing.draft.id) && (await prompts.confirm(DELETED_MEANWHILE))) {
+        await playlists.undelete([editing.draft.id]);
+      }
       liftGuard();
       const opener = navigation.getState().routes.at(-2)?.name;
       if (opener === 'Editor' || opener === 'Player') navigation.goBack();

@@ -13,7 +13,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { GuideLink } from './guide/GuideLink';
 import { PlaylistRow } from './playlists/PlaylistRow';
 import { SwipeRow } from './playlists/SwipeRow';
-import { TiedMatchCallout } from './receive/TiedMatchCallout';
+import { TiedMatchCallout } from './playlists/TiedMatchCallout';
 
 const FILTERS = [
   { value: false, label: 'Active' },

@@ -1,6 +1,7 @@
 import { openDatabase } from '../database';
 import type { Ports } from '../ports';
 import type { Notifier } from '../types/notice';
+import { counted } from '../utils/text';
 import { createClassService } from './class';
 import { createCloudService } from './cloud';
 import { createCompanionService } from './companions';
@@ -19,10 +20,22 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     openDatabase(ports.records, now),
     openSettings(ports.preferences),
   ]);
+  const damaged = [
+    db.setAsideCount > 0 && counted(db.setAsideCount, 'damaged record'),
+    settings.wereSetAside && 'your damaged settings',
+  ].filter(Boolean);
+  if (damaged.length > 0) {
+    notify({
+      tone: 'error',
+      title: `Set aside ${damaged.join(' and ')}`,
+      detail: 'Everything else is as you left it.',
+    });
+  }
+
   const needs = { ...ports, db, settings, notify, now };
   const diagnostics = createDiagnostics(needs);
   const jobs = createJobs({ ...needs, diagnostics });
-  const playlists = createPlaylistService(needs);
+  const playlists = createPlaylistService({ ...needs, diagnostics });
   const library = createLibraryService({ ...needs, diagnostics, jobs });
   const liveClass = createClassService({ ...needs, diagnostics, library });
 

@@ -1,69 +1,106 @@
-import { followReorder, formatsOf, standAlone } from '../core/playlist/formats';
+import { songKey, unsettledSongs } from '../core/library/match';
+import { assemblePlaylists, baseOf } from '../core/playlist/assemble';
+import { entryEditsBetween, playlistEdit, playlistEditsBetween } from '../core/playlist/edits';
 import { freeName, withSuffix } from '../core/playlist/names';
 import { playlistProblem } from '../core/playlist/validate';
 import type { Batch } from '../database/batch';
-import type { Playlist } from '../types/playlist';
+import type { Playlist, PlaylistEdit } from '../types/playlist';
 import type { Tables } from '../types/records';
+import type { Song } from '../types/track';
 import { UserError } from '../utils/errors';
 import { newId } from '../utils/ids';
+import type { Diagnostics } from './diagnostics';
 import type { CommonNeeds } from './needs';
 
-export function createPlaylistService({ db }: Pick<CommonNeeds, 'db'>) {
-  const withStored = <T>(id: string, change: (batch: Batch, stored: Playlist, all: Playlist[]) => T) =>
-    db.write((batch, { playlists }) => {
-      const stored = playlists.get(id);
-      if (!stored) throw new UserError('This playlist has been deleted.');
-      return change(batch, stored, [...playlists.values()]);
-    });
+type Needs = Pick<CommonNeeds, 'db' | 'now'> & { diagnostics: Pick<Diagnostics, 'report'> };
 
-  function store(batch: Batch, draft: Playlist, playlists: Tables['playlists']) {
-    const problem = playlistProblem(draft, playlists.values());
+function existing(id: string, { playlists }: Tables): Playlist {
+  const playlist = playlists.get(id);
+  if (!playlist) throw new UserError('This playlist has been deleted.');
+  return playlist;
+}
+
+export function createPlaylistService({ db, now, diagnostics }: Needs) {
+  const set = (id: string, change: PlaylistEdit['set']) =>
+    db.write((batch, tables) => batch.author('playlistEdits', playlistEdit(existing(id, tables).id, change)));
+
+  function store(batch: Batch, tables: Tables, typed: Playlist, opened: Playlist) {
+    const draft = { ...typed, name: typed.name.trim() };
+    const isNew = !baseOf(draft.id, tables);
+    const problem = playlistProblem(
+      draft,
+      isNew || draft.name !== opened.name ? tables.playlists.values() : [],
+    );
     if (problem) throw new UserError(problem);
-    batch.put('playlists', { ...draft, name: draft.name.trim() });
+    if (isNew) return batch.author('playlistBases', draft);
 
-    const before = playlists.get(draft.id) ?? draft;
-    for (const format of formatsOf(draft.id, playlists.values())) {
-      const reordered = followReorder(format, before, draft);
-      if (reordered !== format) batch.put('playlists', reordered);
-    }
+    const parent = tables.playlists.get(draft.parentId ?? '');
+    const lastTurn = [...tables.entryEdits.values()].reduce(
+      (last, { add }) => Math.max(last, add?.turn ?? 0),
+      now(),
+    );
+    for (const edit of playlistEditsBetween(opened, draft, parent)) batch.author('playlistEdits', edit);
+    for (const edit of entryEditsBetween(opened, draft, lastTurn + 1)) batch.author('entryEdits', edit);
   }
 
+  // Once a song has been found by name it keeps that track, so that importing a namesake cannot silence it.
+  const settleClearMatches = () =>
+    db
+      .write((batch, tables) => {
+        for (const { song, matches } of unsettledSongs(tables)) {
+          if (matches.length === 1) batch.keep('songChoices', { id: songKey(song), trackId: matches[0].id });
+        }
+      })
+      .catch(diagnostics.report);
+  db.tables.subscribe((tables, before) => {
+    if (tables.tracks !== before.tracks || tables.playlists !== before.playlists) void settleClearMatches();
+  });
+
   return {
-    save: (draft: Playlist) => db.write((batch, { playlists }) => store(batch, draft, playlists)),
+    /** Stores only how `draft` differs from `opened`, so that what was changed elsewhere meanwhile holds. */
+    save: (draft: Playlist, opened = draft) =>
+      db.write((batch, tables) => store(batch, tables, draft, opened)),
 
     /** Saves the parent too, since the format refers to its entries. */
-    addFormat: (parent: Playlist, format: Playlist) =>
-      db.write((batch, { playlists }) => {
-        store(batch, parent, playlists);
-        batch.put('playlists', { ...format, name: freeName(format, [...playlists.values(), parent]) });
+    addFormat: (format: Playlist, parent: Playlist, opened = parent) =>
+      db.write((batch, tables) => {
+        store(batch, tables, parent, opened);
+        batch.author('playlistBases', format);
       }),
 
-    setFavourite: (id: string, favourite: boolean) =>
-      withStored(id, (batch, stored) => batch.put('playlists', { ...stored, favourite })),
-
-    archive: (id: string) =>
-      withStored(id, (batch, stored) => batch.put('playlists', { ...stored, archived: true })),
+    setFavourite: (id: string, favourite: boolean) => set(id, { favourite }),
+    archive: (id: string) => set(id, { archived: true }),
 
     /** Gives the name it came back under. */
-    restore: (id: string) =>
-      withStored(id, (batch, stored, all) => {
-        const name = freeName(stored, all);
-        batch.put('playlists', { ...stored, name, archived: false });
-        return name;
-      }),
+    async unarchive(id: string) {
+      await set(id, { archived: false });
+      return existing(id, db.tables.getState()).name;
+    },
 
     /** Gives the copy's id. */
     duplicate: (id: string) =>
-      withStored(id, (batch, stored, all) => {
-        const copy = { ...stored, id: newId(), name: withSuffix(stored.name, ' copy') };
-        batch.put('playlists', { ...copy, name: freeName(copy, all), favourite: false, archived: false });
+      db.write((batch, tables) => {
+        const original = existing(id, tables);
+        const copy = { ...original, id: newId(), name: withSuffix(original.name, ' copy') };
+        const name = freeName(copy, tables.playlists.values());
+        batch.author('playlistBases', { ...copy, name, favourite: false, archived: false });
         return copy.id;
       }),
 
-    remove: (id: string) =>
-      withStored(id, (batch, stored, all) => {
-        batch.remove('playlists', id);
-        for (const format of formatsOf(id, all)) batch.put('playlists', standAlone(format, stored));
-      }),
+    remove: (id: string) => set(id, { deleted: true }),
+
+    isDeleted: (id: string): boolean =>
+      assemblePlaylists(db.tables.getState()).some(
+        ({ playlist, state }) => playlist.id === id && state === 'deleted',
+      ),
+
+    undelete: (ids: readonly string[]) =>
+      db.write((batch) =>
+        ids.forEach((id) => batch.author('playlistEdits', playlistEdit(id, { deleted: false }))),
+      ),
+
+    /** Settles which of several equal tracks plays a song on this device. */
+    chooseTrack: (song: Song, trackId: string) =>
+      db.write((batch) => batch.keep('songChoices', { id: songKey(song), trackId })),
   };
 }

@@ -1,31 +1,33 @@
 import { createStore } from 'zustand/vanilla';
 import type { Preferences } from '../ports/records';
-import type { Settings } from '../types/settings';
+import { settingsSchema, type Settings } from '../types/settings';
+import { jsonIn } from '../utils/json';
 import { createSerialQueue } from '../utils/serial';
 
 const KEY = 'eightahead.settings';
-const DEFAULTS: Settings = {
-  headsUpSec: 20,
-  syncPlatformDrive: false,
-  diagnosticsOptIn: false,
-  recentPlaylistIds: [],
-};
+
+const settingsIn = (text: string | null) => settingsSchema.safeParse(jsonIn(text ?? '{}')).data;
 
 export async function openSettings(preferences: Preferences) {
-  const read = async (): Promise<Settings> => ({
-    ...DEFAULTS,
-    ...(JSON.parse((await preferences.getItem(KEY)) ?? '{}') as Partial<Settings>),
-  });
-  const stored = await read();
-  const store = createStore<Settings>(() => stored);
+  const text = await preferences.getItem(KEY);
+  const stored = settingsIn(text);
+  if (!stored) {
+    // On a full disk they stay where they are, and the next start tries again.
+    await preferences
+      .setItem(`${KEY}.setAside`, text ?? '')
+      .then(() => preferences.removeItem(KEY))
+      .catch(() => undefined);
+  }
+  const store = createStore<Settings>(() => stored ?? settingsSchema.parse({}));
   const inTurn = createSerialQueue();
 
   return {
     store,
+    wereSetAside: !stored,
     change: (changes: Partial<Settings>) =>
       inTurn(async () => {
         // Read again, since another browser tab may have changed a different setting.
-        const next = { ...(await read()), ...changes };
+        const next = { ...(settingsIn(await preferences.getItem(KEY)) ?? store.getState()), ...changes };
         await preferences.setItem(KEY, JSON.stringify(next));
         store.setState(next);
       }),

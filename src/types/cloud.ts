@@ -1,17 +1,21 @@
-import type { TrackSource } from './track';
+import { z } from 'zod';
+import { trackSource } from './track';
 
-export type CloudId = Exclude<TrackSource, 'local'>;
+const cloudId = trackSource.exclude(['local']);
 
-export const CLOUD_IDS: readonly CloudId[] = ['platformDrive', 'dropbox', 'googleDrive', 'oneDrive'];
+export const CLOUD_IDS = cloudId.options;
 
-export interface CloudConnection {
-  id: CloudId;
-  connected: boolean;
-  /** Holds the sync files, and is where browsing starts. */
-  folderPath: string;
-  lastSync: string | null;
-  error: string | null;
-}
+export const connectionSchema = z.object({
+  id: cloudId,
+  connected: z.boolean(),
+  /** Holds the sync files, and is where browsing starts. Null, and nothing syncs, until the user confirms one. */
+  folderPath: z.string().nullable(),
+  lastSync: z.string().nullable(),
+  error: z.string().nullable(),
+});
+
+export type CloudId = z.infer<typeof cloudId>;
+export type CloudConnection = z.infer<typeof connectionSchema>;
 
 export interface CloudItem {
   name: string;

@@ -1,39 +1,29 @@
-/**
- * The user's own work on a release is kept apart from the release, under the id of its track or line.
- * It then survives preparing again, and syncs one line at a time.
- */
-export interface PersonalNote {
-  id: string;
-  releaseId: string;
-  text: string;
-  updatedAt: string;
-}
+// The user's own work on a release is kept apart from the release, under the id of its track or line.
+// It then survives preparing again, and syncs one line at a time.
+import { z } from 'zod';
+import { reference, stamped, text, time } from './fields';
 
-export interface LearnedMark {
-  id: string;
-  releaseId: string;
-  learned: boolean;
-  updatedAt: string;
-}
+export const personalNoteSchema = stamped({ releaseId: reference, text });
 
-/** A null field keeps what preparation found. */
-export interface Correction {
-  id: string;
-  releaseId: string;
-  /** A line's text. */
-  text: string | null;
-  /** A line's time in its track, or a track's start in the video. */
-  startMs: number | null;
+export const learnedMarkSchema = stamped({ releaseId: reference, learned: z.boolean() });
+
+/** A line as the user reworded it. Null keeps what is printed. */
+export const wordingSchema = stamped({ releaseId: reference, text: text.nullable() });
+
+export const correctionSchema = stamped({
+  releaseId: reference,
+  /** A line's time in its track, or a track's start in the video. Null keeps what preparation found. */
+  startMs: z.number().nullable(),
   /** A track that the user chose to learn without the video. */
-  skipped: boolean;
-  updatedAt: string;
-}
+  skipped: z.boolean(),
+});
 
-export interface LearningProgress {
-  /** The release's id. */
-  id: string;
-  trackId: string;
-  positionMs: number;
-  lastOpened: string;
-  updatedAt: string;
-}
+/** Its id is the release's. */
+export const learningProgressSchema = stamped({
+  trackId: reference,
+  positionMs: z.number(),
+  lastOpened: time,
+});
+
+export type Correction = z.infer<typeof correctionSchema>;
+export type LearningProgress = z.infer<typeof learningProgressSchema>;

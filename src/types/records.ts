@@ -1,46 +1,65 @@
-import type { CloudConnection } from './cloud';
-import type { Correction, LearnedMark, LearningProgress, PersonalNote } from './learning';
-import type { Playlist } from './playlist';
-import type { Release } from './release';
-import type { Track } from './track';
+import type { z } from 'zod';
+import { connectionSchema } from './cloud';
+import {
+  correctionSchema,
+  learnedMarkSchema,
+  learningProgressSchema,
+  personalNoteSchema,
+  wordingSchema,
+} from './learning';
+import {
+  entryEditSchema,
+  forwardSchema,
+  playlistEditSchema,
+  playlistSchema,
+  releasePlaylistSchema,
+  songChoiceSchema,
+  type Playlist,
+} from './playlist';
+import { namedReleaseSchema, releaseSchema } from './release';
+import { trackSchema } from './track';
 
-export interface SyncedRecords {
-  playlists: Playlist;
-  notes: PersonalNote;
-  learned: LearnedMark;
-  corrections: Correction;
-  progress: LearningProgress;
+/** These sync and go into a backup. The newest `updatedAt` of each record wins. */
+const SYNCED = {
+  /** Each playlist as it was first made. What the user does to it afterwards is an edit. */
+  playlistBases: playlistSchema,
+  playlistEdits: playlistEditSchema,
+  entryEdits: entryEditSchema,
+  forwards: forwardSchema,
+  notes: personalNoteSchema,
+  learned: learnedMarkSchema,
+  wordings: wordingSchema,
+  corrections: correctionSchema,
+  progress: learningProgressSchema,
+};
+
+/** These never leave the device. */
+const LOCAL = {
+  tracks: trackSchema,
+  songChoices: songChoiceSchema,
+  releases: releaseSchema,
+  releasePlaylists: releasePlaylistSchema,
+  /** Releases that a restored backup named, until they are imported. */
+  awaitedReleases: namedReleaseSchema,
+  connections: connectionSchema,
+};
+
+const ALL = { ...SYNCED, ...LOCAL };
+
+export type SyncedCollection = keyof typeof SYNCED;
+export type LocalCollection = keyof typeof LOCAL;
+export type Collection = keyof typeof ALL;
+export type Records = { [C in Collection]: z.infer<(typeof ALL)[C]> };
+export type Unstamped<T> = Omit<T, 'updatedAt'> & { id: string };
+
+export const SCHEMAS: { [C in Collection]: z.ZodType<Records[C]> } = ALL;
+export const COLLECTIONS = Object.keys(ALL) as Collection[];
+export const SYNCED_COLLECTIONS = Object.keys(SYNCED) as SyncedCollection[];
+
+export type StoredTables = { [C in Collection]: ReadonlyMap<string, Records[C]> };
+export type SyncedTables = Pick<StoredTables, SyncedCollection>;
+
+export interface Tables extends StoredTables {
+  /** As the user sees them: worked out from bases and edits, without the deleted and the hidden. */
+  playlists: ReadonlyMap<string, Playlist>;
 }
-
-export interface Tombstone {
-  /** `<collection>/<record id>` */
-  id: string;
-  updatedAt: string;
-}
-
-export interface Records extends SyncedRecords {
-  tracks: Track;
-  releases: Release;
-  connections: CloudConnection;
-  tombstones: Tombstone;
-}
-
-export type Collection = keyof Records;
-export type SyncedCollection = keyof SyncedRecords;
-export type Tables = { [C in Collection]: ReadonlyMap<string, Records[C]> };
-
-export const SYNCED_COLLECTIONS: readonly SyncedCollection[] = [
-  'playlists',
-  'notes',
-  'learned',
-  'corrections',
-  'progress',
-];
-
-export const COLLECTIONS: readonly Collection[] = [
-  ...SYNCED_COLLECTIONS,
-  'tracks',
-  'releases',
-  'connections',
-  'tombstones',
-];

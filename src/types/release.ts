@@ -1,100 +1,115 @@
-import type { FormatMinutes } from './playlist';
+import { z } from 'zod';
+import { id } from './fields';
+import { formatMinutes } from './playlist';
 
 /** One timed line, as the notes print it. */
-export interface PrintedLine {
+const printedLineSchema = z.object({
   /** From the track's 0:00. */
-  printedMs: number;
+  printedMs: z.number(),
   /** The move. */
-  text: string;
+  text: z.string(),
   /** The part of the song, such as "V1". */
-  part: string;
+  part: z.string(),
   /** The lyric or sound to listen for. */
-  cue: string;
+  cue: z.string(),
   /** Such as "4x8" or "1½x8". */
-  counts: string;
+  counts: z.string(),
   /** Such as "8x". */
-  reps: string;
+  reps: z.string(),
   /** What is printed under or after the move, a line for each printed line. */
-  detail: string;
-}
+  detail: z.string(),
+});
 
-export interface ChoreoLine extends PrintedLine {
+const choreoLineSchema = printedLineSchema.extend({
   /** Derived from the notes, so two devices that import them agree. */
-  id: string;
+  id,
   /** From the track's 0:00. On the beat once the release is prepared. */
-  startMs: number;
+  startMs: z.number(),
   /** Where the music puts this line, when that is more than a second from `startMs`. */
-  resyncMs: number | null;
-}
+  resyncMs: z.number().nullable(),
+});
 
 /** A stretch of a track, in the music's time, with where the track's 0:00 would fall in the video. */
-export interface VideoSpan {
-  fromMs: number;
-  toMs: number;
-  videoStartMs: number;
-}
+const videoSpanSchema = z.object({
+  fromMs: z.number(),
+  toMs: z.number(),
+  videoStartMs: z.number(),
+});
 
-export interface ReleaseTrack {
+const releaseTrackSchema = z.object({
   /** Derived from the release, the code and the title. */
-  id: string;
+  id,
   /** The library track that holds its audio. */
-  trackId: string | null;
+  trackId: z.string().nullable(),
   /** Without a leading zero, such as "3A". */
-  code: string;
+  code: z.string(),
   /** Its place in the class, such as "Squats". */
-  slot: string;
-  title: string;
-  artist: string;
+  slot: z.string(),
+  title: z.string(),
+  artist: z.string(),
   /** Of its audio, or else as printed. */
-  durationMs: number | null;
-  printedLengthMs: number | null;
-  weight: string;
-  focus: string;
+  durationMs: z.number().nullable(),
+  printedLengthMs: z.number().nullable(),
+  weight: z.string(),
+  focus: z.string(),
   /** A bonus, alternative or express track, which the full class leaves out. */
-  extra: boolean;
+  extra: z.boolean(),
   /** Set when preparation cut its audio out of a longer file. */
-  cutFrom: 'mix' | 'video' | null;
-  hasCoachVoice: boolean;
+  cutFrom: z.enum(['mix', 'video']).nullable(),
+  hasCoachVoice: z.boolean(),
   /** How much of its opening a track cut from the video lacks. Its 0:00 is where its audio begins. */
-  missedMs: number;
+  missedMs: z.number(),
   /** Where the track's 0:00 falls in the video; null when it was not found. */
-  videoStartMs: number | null;
+  videoStartMs: z.number().nullable(),
   /** Milliseconds of video per millisecond of music. */
-  videoRate: number;
+  videoRate: z.number(),
   /** What the video holds of the track: several when its edit differs. */
-  videoSpans: VideoSpan[];
+  videoSpans: z.array(videoSpanSchema),
   /** For a track that was not found, the best place to look. */
-  likelyStartMs: number | null;
-  lines: ChoreoLine[];
-}
+  likelyStartMs: z.number().nullable(),
+  lines: z.array(choreoLineSchema),
+});
 
-export interface ReleaseFormat {
-  minutes: FormatMinutes;
+const releaseFormatSchema = z.object({
+  minutes: formatMinutes,
   /** Ids of release tracks. */
-  tracks: string[];
-}
+  tracks: z.array(z.string()),
+});
 
-export interface ReleaseName {
-  program: string;
+const releaseNameSchema = z.object({
+  program: z.string(),
   /** Or the name that stands in its place. May be empty. */
-  number: string;
-}
+  number: z.string(),
+});
 
-export interface Release extends ReleaseName {
+export const namedReleaseSchema = releaseNameSchema.extend({
   /** Derived from program and number. */
-  id: string;
+  id,
+});
+
+export const releaseSchema = namedReleaseSchema.extend({
   /** Relative to the file store. It changes when the content does. */
-  videoUri: string | null;
+  videoUri: z.string().nullable(),
+  /** Its `videoUri` when version 1 was upgraded. A start that was set in version 1 belongs to that video. */
+  videoAtUpgrade: z.string().nullable().optional(),
   /** Long audio files that each hold several tracks, in playing order. */
-  mixUris: string[];
+  mixUris: z.array(z.string()),
   /** Index among the video's audio streams of the one without the coach. */
-  musicOnlyStream: number | null;
-  prepared: boolean;
-  tracks: ReleaseTrack[];
-  formats: ReleaseFormat[];
-  missingItems: string[];
-  importedAt: string;
-}
+  musicOnlyStream: z.number().nullable(),
+  prepared: z.boolean(),
+  tracks: z.array(releaseTrackSchema),
+  formats: z.array(releaseFormatSchema),
+  missingItems: z.array(z.string()),
+  importedAt: z.string(),
+});
+
+export type PrintedLine = z.infer<typeof printedLineSchema>;
+export type ChoreoLine = z.infer<typeof choreoLineSchema>;
+export type VideoSpan = z.infer<typeof videoSpanSchema>;
+export type ReleaseTrack = z.infer<typeof releaseTrackSchema>;
+export type ReleaseFormat = z.infer<typeof releaseFormatSchema>;
+export type ReleaseName = z.infer<typeof releaseNameSchema>;
+export type Release = z.infer<typeof releaseSchema>;
 
 /** A line with the user's corrections applied. */
 export interface WorkedLine extends ChoreoLine {

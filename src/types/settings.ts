@@ -1,7 +1,12 @@
-export interface Settings {
-  headsUpSec: number;
-  syncPlatformDrive: boolean;
-  diagnosticsOptIn: boolean;
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+export const settingsSchema = z.object({
+  headsUpSec: z.number().min(LIMITS.headsUpSec.min).max(LIMITS.headsUpSec.max).default(20),
+  syncPlatformDrive: z.boolean().default(false),
+  diagnosticsOptIn: z.boolean().default(false),
   /** Most recently taught first. */
-  recentPlaylistIds: string[];
-}
+  recentPlaylistIds: z.array(z.string()).default([]),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;

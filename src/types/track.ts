@@ -1,26 +1,36 @@
-export type TrackSource = 'local' | 'platformDrive' | 'dropbox' | 'googleDrive' | 'oneDrive';
+import { z } from 'zod';
+import { id, text } from './fields';
+import { LIMITS } from './limits';
+
+export const trackSource = z.enum(['local', 'platformDrive', 'dropbox', 'googleDrive', 'oneDrive']);
 
 /** What names a song wherever its audio is not at hand. */
-export interface Song {
-  title: string;
+export const songSchema = z.object({
+  title: text,
   /** Empty when unknown. */
-  artist: string;
-  durationMs: number;
-}
+  artist: text,
+  durationMs: z.number().min(0).max(LIMITS.audioMs),
+});
 
-export interface Track extends Song {
+export const trackSchema = songSchema.extend({
   /** Derived from the file's content, so two devices that import it agree. */
-  id: string;
-  album: string;
+  id,
+  album: z.string(),
   /** Only on later discs of an album. */
-  discNumber?: number;
-  trackNumber: number | null;
+  discNumber: z.number().optional(),
+  trackNumber: z.number().nullable(),
   /** Relative to the file store, because iOS moves the app's folder on an update. */
-  fileUri: string;
-  coverUri: string | null;
+  fileUri: z.string(),
+  coverUri: z.string().nullable(),
   /** The name the file had when it was imported. */
-  fileName: string;
-  source: TrackSource;
-  bpm: number | null;
-  missing: boolean;
-}
+  fileName: z.string(),
+  source: trackSource,
+  /** Whether only a release brought it, so that it may go with the release. Version 1 did not record this. */
+  cameWithRelease: z.boolean().optional(),
+  bpm: z.number().nullable(),
+  missing: z.boolean(),
+});
+
+export type TrackSource = z.infer<typeof trackSource>;
+export type Song = z.infer<typeof songSchema>;
+export type Track = z.infer<typeof trackSchema>;

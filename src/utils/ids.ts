@@ -7,3 +7,6 @@ export const newId = (): string => v4({ random: Uint8Array.from({ length: 16 }, 
 
 /** The same parts give the same id on every device. */
 export const derivedId = (...parts: (string | number)[]): string => v5(JSON.stringify(parts), NAMESPACE);
+
+export const byId = <T extends { id: string }>(items: readonly T[]): Map<string, T> =>
+  new Map(items.map((item) => [item.id, item]));

@@ -1,15 +1,17 @@
 import { aPlaylist, aTrack } from '../support/records';
 import { APP_URL } from './support/addresses';
-import { button, expect, goTo, readRecords, seedRecords, test, text } from './support/app';
+import { button, expect, goTo, readPlaylists, seedRecords, test, text } from './support/app';
 import { cueClass, expectToHear, openPlayer, sounding } from './support/class';
 import { field, fromMenu } from './support/playlists';
 
 test('a screen that throws does not stop the music', async ({ page }) => {
   await cueClass(page, { One: 100 });
-  await seedRecords(page, { playlists: [aPlaylist('Broken', [], { archived: true, entries: null })] });
+  await seedRecords(page, { playlistBases: [aPlaylist('Noël', [], { archived: true })] });
   await openPlayer(page, 'Tue Pump');
   await button(page, 'Play').click();
   await expectToHear(page, 100);
+  // Playlists strips the accents from every name, for its search.
+  await page.evaluate('String.prototype.normalize = null');
   await goTo(page, 'Playlists');
   await expect(text(page, 'This screen could not be shown')).toBeVisible();
   const [{ position }] = await sounding(page);
@@ -20,10 +22,13 @@ test('a screen that throws does not stop the music', async ({ page }) => {
 
 test('a database that cannot be opened gives an error, not an empty library', async ({ page }) => {
   await page.goto('/');
-  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [])], meta: [{ id: 'schema', version: 999 }] });
+  await seedRecords(page, {
+    playlistBases: [aPlaylist('Tue Pump', [])],
+    meta: [{ id: 'schema', version: 999 }],
+  });
   await expect(text(page, 'saved by a newer EightAhead')).toBeVisible();
   await expect(button(page, 'Import music')).toBeHidden();
-  expect(await readRecords(page, 'playlists')).toHaveLength(1);
+  expect(await readPlaylists(page)).toHaveLength(1);
 });
 
 test('a save on a full disk says so, and loses neither the saved playlist nor the edit', async ({
@@ -37,7 +42,7 @@ test('a save on a full disk says so, and loses neither the saved playlist nor th
   const playlist = aPlaylist('Tue Pump', Array(200).fill(aTrack('Run')));
   for (const entry of playlist.entries)
     entry.note = Array.from({ length: 55 }, () => crypto.randomUUID()).join('');
-  await seedRecords(page, { playlists: [playlist] });
+  await seedRecords(page, { playlistBases: [playlist] });
   await browser.send('Storage.overrideQuotaForOrigin', { origin: APP_URL, quotaSize: 1 });
 
   await goTo(page, 'Playlists');
@@ -45,7 +50,7 @@ test('a save on a full disk says so, and loses neither the saved playlist nor th
   await field(page, 'Name').fill('Wed Pump');
   await button(page, 'Save').click();
   await expect(text(page, 'not enough free space')).toBeVisible();
-  expect(await readRecords(page, 'playlists')).toEqual([playlist]);
+  expect(await readPlaylists(page)).toEqual([playlist]);
 
   await browser.send('Storage.overrideQuotaForOrigin', { origin: APP_URL });
   await button(page, 'Save').click();
@@ -56,7 +61,7 @@ test('a kill in the middle of a save keeps all of the batch or none', async ({ p
   await page.goto('/');
   const parent = aPlaylist('Tue Pump', [], { id: 'a' });
   const saved = [parent, aPlaylist('Short', [], { id: 'b', parentId: 'a', formatMinutes: 30 })];
-  await seedRecords(page, { playlists: saved });
+  await seedRecords(page, { playlistBases: saved });
   await goTo(page, 'Playlists');
   // Holds the transaction open after its first change, so that the reload lands inside it.
   await page.evaluate(() => {
@@ -73,5 +78,5 @@ test('a kill in the middle of a save keeps all of the batch or none', async ({ p
   await page.waitForFunction('window.writing');
   await page.reload();
   await expect(button(page, 'Tue Pump')).toBeVisible();
-  expect(await readRecords(page, 'playlists')).toEqual(saved);
+  expect(await readPlaylists(page)).toEqual(saved);
 });

@@ -171,7 +171,7 @@ test('a track whose file has gone is marked, and can be relinked or imported aga
 
 test('deleting asks first and names the playlists it touches', async ({ page }) => {
   await importMusic(page, toneFiles(['Run', 'Walk', 'Jog'], 1));
-  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [await trackNamed(page, 'Run')])] });
+  await seedRecords(page, { playlistBases: [aPlaylist('Tue Pump', [await trackNamed(page, 'Run')])] });
   await goTo(page, 'Library');
   await askToDelete(page, 'Run');
   await expect(text(page, 'missing from 1 playlist: Tue Pump')).toBeVisible();
@@ -191,7 +191,7 @@ test('deleting asks first and names the playlists it touches', async ({ page }) 
 test('a track of the running class cannot be deleted', async ({ page }) => {
   await importMusic(page, [toneFile('Run', 120)]);
   await seedRecords(page, {
-    playlists: [aPlaylist('Tue Pump', [await trackNamed(page, 'Run')], { favourite: true })],
+    playlistBases: [aPlaylist('Tue Pump', [await trackNamed(page, 'Run')], { favourite: true })],
   });
   await goTo(page);
   await text(page, 'Tue Pump').first().click();

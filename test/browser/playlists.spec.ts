@@ -1,6 +1,6 @@
 import { aPlaylist, aTrack } from '../support/records';
 import { toneFiles } from '../support/tones';
-import { button, expect, goTo, readRecords, seedRecords, test, text } from './support/app';
+import { button, expect, goTo, readPlaylists, readRecords, seedRecords, test, text } from './support/app';
 import { importMusic } from './support/library';
 import { createPlaylist, field, fromMenu, radio } from './support/playlists';
 
@@ -30,7 +30,7 @@ async function dragFinger(page, from, right, down) {
   await touch('touchEnd', []);
 }
 
-const storedEntries = async (page) => (await readRecords(page, 'playlists'))[0].entries;
+const storedEntries = async (page) => (await readPlaylists(page))[0].entries;
 
 test.beforeEach(({ page }) => page.goto('/'));
 
@@ -69,7 +69,9 @@ test('acceptance 7: a 30-minute format is a playlist of its own, and warns when 
 });
 
 test('acceptance 8: a swipe left archives a playlist and hides it from search', async ({ page }) => {
-  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [aTrack('Déjà Vu')]), aPlaylist('Yoga', [])] });
+  await seedRecords(page, {
+    playlistBases: [aPlaylist('Tue Pump', [aTrack('Déjà Vu')]), aPlaylist('Yoga', [])],
+  });
   await goTo(page, 'Playlists');
   await page.getByRole('searchbox').fill('deja');
   await expect(button(page, 'Yoga')).toBeHidden();
@@ -86,7 +88,7 @@ test('acceptance 8: a swipe left archives a playlist and hides it from search', 
 
 test('a long list draws no more rows while it is covered, and keeps its place', async ({ page }) => {
   await seedRecords(page, {
-    playlists: Array.from({ length: 200 }, (_, index) => aPlaylist(`Class ${index}`, [])),
+    playlistBases: Array.from({ length: 200 }, (_, index) => aPlaylist(`Class ${index}`, [])),
   });
   await goTo(page, 'Playlists');
   await button(page, 'Class 1').hover();
@@ -99,7 +101,7 @@ test('a long list draws no more rows while it is covered, and keeps its place', 
 });
 
 test('a swipe right opens Share', async ({ page }) => {
-  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [aTrack('Run')])] });
+  await seedRecords(page, { playlistBases: [aPlaylist('Tue Pump', [aTrack('Run')])] });
   await goTo(page, 'Playlists');
   await dragMouse(page, button(page, 'Tue Pump'), 140, 0);
   await expect(button(page, 'Create link')).toBeVisible();
@@ -110,11 +112,11 @@ test.describe('by touch', () => {
 
   test('case 4: scrolling 20 degrees off vertical archives nothing', async ({ page }) => {
     await seedRecords(page, {
-      playlists: Array.from({ length: 60 }, (_, index) => aPlaylist(`Class ${index}`, [])),
+      playlistBases: Array.from({ length: 60 }, (_, index) => aPlaylist(`Class ${index}`, [])),
     });
     await goTo(page, 'Playlists');
     const archived = async () =>
-      (await readRecords(page, 'playlists')).filter((playlist) => playlist.archived).map(({ name }) => name);
+      (await readPlaylists(page)).filter((playlist) => playlist.archived).map(({ name }) => name);
     await dragFinger(page, await centreOf(button(page, 'Class 0')), -140, 0);
     await expect.poll(archived).toEqual(['Class 0']);
 
@@ -159,7 +161,7 @@ test('the Player warns of missing tracks before class, and leads to the editor a
 }) => {
   await importMusic(page, toneFiles(['Here'], 30));
   const [here] = await readRecords(page, 'tracks');
-  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [here, aTrack('Gone')])] });
+  await seedRecords(page, { playlistBases: [aPlaylist('Tue Pump', [here, aTrack('Gone')])] });
   await button(page, 'Tue Pump').click();
   await expect(text(page, '1 track missing')).toBeVisible();
   for (const name of ['Edit playlist', 'Edit Gone', 'Remove', 'Save']) await button(page, name).click();
@@ -168,7 +170,7 @@ test('the Player warns of missing tracks before class, and leads to the editor a
 });
 
 test('the editor names what is wrong, and asks before it drops changes', async ({ page }) => {
-  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [])] });
+  await seedRecords(page, { playlistBases: [aPlaylist('Tue Pump', [])] });
   await goTo(page, 'Playlists');
   await button(page, 'New playlist').click();
   await button(page, 'Save').click();
@@ -185,11 +187,11 @@ test('the editor names what is wrong, and asks before it drops changes', async (
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(button(page, 'New playlist')).toBeVisible();
-  expect(await readRecords(page, 'playlists')).toHaveLength(1);
+  expect(await readPlaylists(page)).toHaveLength(1);
 });
 
 test('a playlist can be duplicated and deleted, and a second tab sees both', async ({ page, context }) => {
-  await seedRecords(page, { playlists: [aPlaylist('Tue Pump', [aTrack('Run')])] });
+  await seedRecords(page, { playlistBases: [aPlaylist('Tue Pump', [aTrack('Run')])] });
   const otherTab = await context.newPage();
   await otherTab.goto('/');
   await expect(button(otherTab, 'Tue Pump')).toContainText('1 missing');

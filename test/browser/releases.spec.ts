@@ -4,7 +4,17 @@ import { notesPdf } from '../../dev/release/notesPdf';
 import { withUserWork } from '../../src/core/release/userWork';
 import { tone, zipOf } from '../support/releases';
 import { APP_URL, DEV_URL } from './support/addresses';
-import { button, chooseFiles, expect, goTo, readRecords, seedRecords, test, text } from './support/app';
+import {
+  button,
+  chooseFiles,
+  expect,
+  goTo,
+  readPlaylists,
+  readRecords,
+  seedRecords,
+  test,
+  text,
+} from './support/app';
 import { storedFiles } from './support/library';
 import { fromMenu } from './support/playlists';
 import { expectAccessible } from './support/quality';
@@ -92,7 +102,7 @@ test('case 14: two ZIPs with the same inner names are two releases, each in orde
   await expect(page.getByRole('alert')).toContainText(/PUMP 3.zip\s+It has paths that lead outside/);
   await prepareRelease(page);
 
-  const playlists = await readRecords(page, 'playlists');
+  const playlists = await readPlaylists(page);
   const order = 'Track 1A,Track 1B,Track 2,Track 10,Track E5';
   expect(
     playlists.map(({ name, entries }) => `${name}: ${entries.map(({ title }) => title)}`).sort(),
@@ -193,7 +203,7 @@ test('locked notes are named as such, and the music can be corrected and saved',
   for (const name of ['Correct Beta', 'Move up', 'Back', 'Keep editing']) await button(page, name).click();
   await prepareRelease(page);
   await expect(text(page, 'No video or notes')).toBeVisible();
-  expect(await readRecords(page, 'playlists')).toMatchObject([
+  expect(await readPlaylists(page)).toMatchObject([
     { name: 'Step 4', entries: [{ title: 'Beta' }, { title: 'Alpha' }] },
   ]);
 });
@@ -218,7 +228,7 @@ test('a release shows music that left the Library, and restores its deleted clas
 
   await goTo(page, 'Learn');
   await expect(text(page, '3 items missing')).toBeVisible();
-  expect(await readRecords(page, 'playlists')).toEqual([]);
+  expect(await readPlaylists(page)).toEqual([]);
   await fromMenu(page, 'PUMP 9', 'Restore playlists');
   await goTo(page, 'Playlists');
   await expect(button(page, 'More for PUMP 9')).toBeVisible();

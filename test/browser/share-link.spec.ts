@@ -4,7 +4,7 @@ import { aPlaylist } from '../support/records';
 import { postJson } from '../support/shareServer';
 import { toneFile, toneFiles } from '../support/tones';
 import { APP_URL, SHARE_URL } from './support/addresses';
-import { button, expect, goTo, readRecords, seedRecords, text } from './support/app';
+import { button, expect, goTo, readPlaylists, readRecords, seedRecords, text } from './support/app';
 import { importMusic } from './support/library';
 import { createPlaylist, field } from './support/playlists';
 import { accept, openReceive, openShare, test } from './support/share';
@@ -58,7 +58,7 @@ test('a bad link says why, and neither it nor a declined one stores anything', a
   await paste(page, `Here it is: ${(await publish(fullBundle)).url}.`);
   await button(page, 'Decline').click();
   await expect(button(page, 'Scan QR code')).toBeVisible();
-  expect(await readRecords(page, 'playlists')).toEqual([]);
+  expect(await readPlaylists(page)).toEqual([]);
 });
 
 test('case 18: tracks match, a tie is put to the user, and the rest link up on import', async ({ page }) => {
@@ -77,7 +77,7 @@ test('case 18: tracks match, a tie is put to the user, and the rest link up on i
   await accept(page, 'Tue Pump');
 
   async function linkedTitles() {
-    const [[playlist], tracks] = [await readRecords(page, 'playlists'), await readRecords(page, 'tracks')];
+    const [[playlist], tracks] = [await readPlaylists(page), await readRecords(page, 'tracks')];
     return playlist.entries.map(({ trackId }) => tracks.find(({ id }) => id === trackId)?.title.normalize());
   }
   expect(await linkedTitles()).toEqual(['No\u00ebl', undefined, 'TWIN', undefined]);
@@ -91,7 +91,7 @@ test('a play link opens the Player above Start, and a reload lands on Start', as
   await goTo(page, 'Library');
   await importMusic(page, toneFiles(['Warm-up'], 3));
   await createPlaylist(page, 'Tue Pump');
-  const [{ id }] = await readRecords(page, 'playlists');
+  const [{ id }] = await readPlaylists(page);
 
   for (const leave of [() => button(page, 'Back').click(), () => page.reload()]) {
     await page.goto(`/?open=play/${id}`);
@@ -107,7 +107,7 @@ test('case 18: Playlists asks about a tie that arises after Accept', async ({ pa
   await goTo(page, 'Library');
   await importMusic(page, toneFiles(['Twin', 'TWIN'], 3));
   await seedRecords(page, {
-    playlists: [aPlaylist('Tue Pump', [], { entries: [newEntry(song('Twin', 3000))] })],
+    playlistBases: [aPlaylist('Tue Pump', [], { entries: [newEntry(song('Twin', 3000))] })],
   });
   await goTo(page, 'Playlists');
   await button(page, 'Choose a match for Twin').click();
@@ -116,9 +116,7 @@ test('case 18: Playlists asks about a tie that arises after Accept', async ({ pa
     .getByRole('button', { name: /TWIN\.wav/ })
     .click();
   const chosen = (await readRecords(page, 'tracks')).find(({ title }) => title === 'TWIN');
-  await expect
-    .poll(() => readRecords(page, 'playlists'))
-    .toMatchObject([{ entries: [{ trackId: chosen.id }] }]);
+  await expect.poll(() => readPlaylists(page)).toMatchObject([{ entries: [{ trackId: chosen.id }] }]);
 });
 
 test('an uncaught error reaches the server only after opting in, and without its message', async ({

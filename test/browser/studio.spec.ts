@@ -1,5 +1,5 @@
 import { newLines, newReleaseTrack } from '../../src/core/release/create';
-import { button, expect, goTo, readRecords, seedRecords, test } from './support/app';
+import { button, expect, goTo, readPlaylists, seedRecords, test } from './support/app';
 import {
   classStatus,
   cueClass,
@@ -26,7 +26,7 @@ test('the running order leaves a track out for this class only, and jumps', asyn
   await page.getByRole('slider', { name: 'Seek' }).press('End');
   await expectToHear(page, 102);
   expect(await heard(page)).not.toContain(101);
-  expect((await readRecords(page, 'playlists'))[0].entries).toHaveLength(3);
+  expect((await readPlaylists(page))[0].entries).toHaveLength(3);
 
   await button(page, 'Running order').click();
   await button(page, 'Go to One').click();

@@ -10,6 +10,7 @@ import { openSettings } from '../../src/services/settings';
 import { throwIfAborted } from '../../src/utils/transfer';
 import { createMemoryFiles, createMemoryLibraryPorts, incomingFile } from '../fakes/memoryFiles';
 import { createMemoryPreferences, createMemoryRecords } from '../fakes/memoryRecords';
+import { storeRecord } from '../support/records';
 
 /** A store straight on a drive in memory. It logs its `calls`, and `before` can fail or delay each. */
 export function createMemoryStore(drive, files) {
@@ -75,7 +76,7 @@ export async function startDevice(
   device.jobs = createJobs(device);
   const cloud = createCloudService({ ...device, library: createLibraryService(device) });
   const all = (collection) => [...device.db.tables.getState()[collection].values()];
-  const put = (collection, record) => device.db.write((batch) => batch.put(collection, record));
+  const put = (collection, record) => device.db.write((batch) => storeRecord(batch, collection, record));
   return {
     ...device,
     disk,

@@ -7,6 +7,8 @@ export function createMemoryRecords() {
     failWrites: false,
     read: async (collection) =>
       [...(collections.get(collection)?.values() ?? [])].map((json) => JSON.parse(json)),
+    readWithIds: async (collection) =>
+      [...(collections.get(collection) ?? [])].map(([id, json]) => [id, JSON.parse(json)]),
     async write(changes) {
       if (store.failWrites) throw new DiskFullError();
       for (const { collection, id, value } of changes) {

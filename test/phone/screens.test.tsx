@@ -74,7 +74,7 @@ test('a question waits for an open overlay, since iOS shows one modal at a time'
   await press('Accept', 'Tue Pump', 'Play');
   await wait(500);
   await press('Running order');
-  const other = (await ports.records.read('playlists')).find(({ name }) => name !== 'Tue Pump');
+  const other = (await ports.records.read('playlistBases')).find(({ name }) => name !== 'Tue Pump');
   await openLink(playLink(other.id));
   expect(screen.queryByText('End “Tue Pump”?')).toBeNull();
   await press('Close');

@@ -75,8 +75,8 @@ export async function withClassRig(options, job) {
         device.music.set(fileUri, { durationMs });
       }
       await db.write((batch) => {
-        tracks.forEach((track) => batch.put('tracks', track));
-        batch.put('playlists', playlist);
+        tracks.forEach((track) => batch.keep('tracks', track));
+        batch.author('playlistBases', playlist);
       });
       return playlist;
     },

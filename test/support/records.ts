@@ -1,7 +1,8 @@
 import { newEntry, newPlaylist } from '../../src/core/playlist/create';
+import { SYNCED_COLLECTIONS } from '../../src/types/records';
 
 export const aTrack = (title, fields = {}) => ({
-  id: `track-${title}`,
+  id: `track-${title}`.slice(0, 100),
   title,
   artist: '',
   album: '',
@@ -18,3 +19,22 @@ export const aTrack = (title, fields = {}) => ({
 
 export const aPlaylist = (name, tracks, fields = {}) =>
   newPlaylist({ name, entries: tracks.map((track) => newEntry(track, { trackId: track.id })), ...fields });
+
+export const aRelease = (program, fields = {}) => ({
+  id: `release-${program}`,
+  program,
+  number: '1',
+  videoUri: null,
+  mixUris: [],
+  musicOnlyStream: null,
+  prepared: true,
+  tracks: [],
+  formats: [],
+  missingItems: [],
+  importedAt: '2027-01-01T00:00:00.000Z',
+  ...fields,
+});
+
+/** Stores a record of any collection, as the user's own if it syncs. */
+export const storeRecord = (batch, collection, record) =>
+  batch[SYNCED_COLLECTIONS.includes(collection) ? 'author' : 'keep'](collection, record);

@@ -5,6 +5,7 @@ import { createReleasePorts } from '../../src/adapters/browser/release';
 import { openDatabase } from '../../src/database';
 import { createJobs } from '../../src/services/jobs';
 import { createLibraryService } from '../../src/services/library';
+import { createPlaylistService } from '../../src/services/playlists';
 import { createReleaseService } from '../../src/services/releases';
 import { createMemoryLibraryPorts, incomingFile } from '../fakes/memoryFiles';
 import { createMemoryRecords } from '../fakes/memoryRecords';
@@ -59,5 +60,5 @@ export async function releaseDevice({ records = createMemoryRecords(), files } =
     expect([releases.store.getState().failure, ...reported]).toEqual([null]);
     return ids.map((id) => all('releases').find((release) => release.id === id));
   }
-  return { ...context, releases, all, review, add };
+  return { ...context, releases, playlists: createPlaylistService(context), all, review, add };
 }

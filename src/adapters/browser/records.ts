@@ -4,6 +4,9 @@ import { DiskFullError } from '../../utils/transfer';
 
 const STORE = 'records';
 
+// An array sorts after every string, so this range holds each id of the collection.
+const rangeOf = (collection: string) => IDBKeyRange.bound([collection], [collection, []]);
+
 export function createBrowserRecords(): RecordStore {
   let opened: IDBPDatabase | undefined;
   const open = async () =>
@@ -14,9 +17,14 @@ export function createBrowserRecords(): RecordStore {
   const otherTabs = new BroadcastChannel('eightahead.records');
 
   return {
-    // An array sorts after every string, so this range holds each id of the collection.
-    read: async (collection) =>
-      (await open()).getAll(STORE, IDBKeyRange.bound([collection], [collection, []])),
+    read: async (collection) => (await open()).getAll(STORE, rangeOf(collection)),
+
+    async readWithIds(collection) {
+      const { store } = (await open()).transaction(STORE);
+      const range = rangeOf(collection);
+      const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+      return keys.map((key, index) => [(key as string[])[1], values[index]]);
+    },
 
     async write(changes) {
       const { store, done } = (await open()).transaction(STORE, 'readwrite', { durability: 'strict' });

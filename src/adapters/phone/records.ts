@@ -15,6 +15,9 @@ const SCHEMA = `
     PRIMARY KEY (collection, id)
   );`;
 
+/** A value that is no longer JSON is read as text, so that it cannot spoil the records joined to it. */
+const VALUE = 'iif(json_valid(value), value, json_quote(value))';
+
 async function writeAll(db: Connection, changes: RecordChange[]): Promise<void> {
   try {
     await db.execAsync('BEGIN');
@@ -49,17 +52,19 @@ export function createPhoneRecords(connect: (name: string) => Promise<Connection
   const withConnection = <T>(job: (db: Connection) => Promise<T>) =>
     inTurn(async () => job((opened ??= await open())));
 
-  return {
-    read: (collection) =>
-      withConnection(async (db) => {
-        // One string crosses from native code faster than thousands of rows.
-        const row = await db.getFirstAsync<{ joined: string | null }>(
-          'SELECT group_concat(value) AS joined FROM records WHERE collection = ?',
-          collection,
-        );
-        return JSON.parse(`[${row?.joined ?? ''}]`) as unknown[];
-      }),
+  const select = <Row>(json: string, collection: string) =>
+    withConnection(async (db) => {
+      // One string crosses from native code faster than thousands of rows.
+      const row = await db.getFirstAsync<{ joined: string | null }>(
+        `SELECT group_concat(${json}) AS joined FROM records WHERE collection = ?`,
+        collection,
+      );
+      return JSON.parse(`[${row?.joined ?? ''}]`) as Row[];
+    });
 
+  return {
+    read: (collection) => select(VALUE, collection),
+    readWithIds: (collection) => select(`'[' || json_quote(id) || ',' || ${VALUE} || ']'`, collection),
     write: (changes) => withConnection((db) => writeAll(db, changes)),
   };
 }

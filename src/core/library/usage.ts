@@ -1,13 +1,10 @@
 import type { Tables } from '../../types/records';
 import { naturalOrder } from '../../utils/text';
-import { resolveEntries } from '../playlist/resolve';
+import { resolveEntries, type Music } from '../playlist/resolve';
 import { releaseTitle } from '../release/identity';
 
 /** The names of the playlists and releases that hold any of these tracks. */
-export function usersOf(
-  trackIds: readonly string[],
-  tables: Pick<Tables, 'playlists' | 'tracks' | 'releases'>,
-) {
+export function usersOf(trackIds: readonly string[], tables: Music & Pick<Tables, 'releases'>) {
   const ids = new Set<string | null>(trackIds);
   const holdsOne = (items: { trackId: string | null }[]) => items.some(({ trackId }) => ids.has(trackId));
   return {

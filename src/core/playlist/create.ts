@@ -7,6 +7,7 @@ export const newPlaylist = (fields: Partial<Playlist> = {}): Playlist => ({
   name: '',
   parentId: null,
   formatMinutes: null,
+  follows: [],
   entries: [],
   betweenMode: 'continue',
   breakSec: 15,

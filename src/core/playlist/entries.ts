@@ -1,25 +1,36 @@
-import type { Playlist, PlaylistEntry } from '../../types/playlist';
+import type { PlaylistEntry } from '../../types/playlist';
 import type { Track } from '../../types/track';
 import { newEntry, referenceTo } from './create';
 
 /** The equipment that a track's release prints for it, if any. */
 export type WeightOf = (trackId: string | null) => string;
 
-/** In a format, a track that the parent has is added by reference. */
+/** In a format, a track that the parent has is added by reference, where the parent's order puts it. */
 export function withTracks(
   entries: readonly PlaylistEntry[],
   tracks: readonly Track[],
   weightOf: WeightOf,
-  parent?: Playlist,
+  parentEntries: readonly PlaylistEntry[] = [],
 ): PlaylistEntry[] {
-  const unused = parent?.entries.filter(({ id }) => !entries.some((entry) => entry.parentEntryId === id));
-  const added = tracks.map((track) => {
-    const parentEntry = unused?.find((entry) => entry.trackId === track.id);
-    return parentEntry
-      ? referenceTo(parentEntry)
-      : newEntry(track, { trackId: track.id, equipment: weightOf(track.id) });
-  });
-  return [...entries, ...added];
+  const places = new Map<string | null, number>(parentEntries.map(({ id }, index) => [id, index]));
+  const result = [...entries];
+  for (const track of tracks) {
+    const place = parentEntries.findIndex(
+      ({ id, trackId }) => trackId === track.id && !result.some((entry) => entry.parentEntryId === id),
+    );
+    if (place < 0) {
+      result.push(newEntry(track, { trackId: track.id, equipment: weightOf(track.id) }));
+      continue;
+    }
+    const earlier = result.findLastIndex(({ parentEntryId }) => (places.get(parentEntryId) ?? place) < place);
+    const first = result.findIndex(({ parentEntryId }) => places.has(parentEntryId));
+    result.splice(
+      first < 0 ? result.length : Math.max(first, earlier + 1),
+      0,
+      referenceTo(parentEntries[place]),
+    );
+  }
+  return result;
 }
 
 /** Keeps the entry's id, so that formats follow, and whatever the user typed. */

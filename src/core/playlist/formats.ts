@@ -1,8 +1,14 @@
-import type { FormatMinutes, Playlist } from '../../types/playlist';
+import {
+  INHERITED_OPTIONS,
+  type FormatMinutes,
+  type Playlist,
+  type PlaylistEntry,
+} from '../../types/playlist';
 import { newId } from '../../utils/ids';
 import { referenceTo } from './create';
 import { withSuffix } from './names';
-import { followParent } from './resolve';
+
+export const FOLLOWS_ALL: Playlist['follows'] = [...INHERITED_OPTIONS, 'order'];
 
 export const formatsOf = (parentId: string, all: Iterable<Playlist>): Playlist[] =>
   [...all].filter((playlist) => playlist.parentId === parentId);
@@ -17,31 +23,32 @@ export const newFormat = (
   name: withSuffix(parent.name, ` · ${minutes} min`),
   parentId: parent.id,
   formatMinutes: minutes,
+  follows: FOLLOWS_ALL,
   entries: parent.entries.filter((entry) => entryIds.has(entry.id)).map((entry) => referenceTo(entry)),
   favourite: false,
   archived: false,
 });
 
-function inOrderOf(parent: Playlist, format: Playlist): Playlist {
-  const places = new Map<string | null, number>(parent.entries.map((entry, index) => [entry.id, index]));
-  const references = format.entries
+/** Sorts the entries that follow the parent's into its order. The others keep their places. */
+export function inOrderOf(parentEntries: PlaylistEntry[], entries: PlaylistEntry[]): PlaylistEntry[] {
+  const places = new Map<string | null, number>(parentEntries.map((entry, index) => [entry.id, index]));
+  const references = entries
     .filter((entry) => places.has(entry.parentEntryId))
     .sort((a, b) => places.get(a.parentEntryId)! - places.get(b.parentEntryId)!);
-  const entries = format.entries.map((entry) =>
-    places.has(entry.parentEntryId) ? references.shift()! : entry,
-  );
-  return entries.every((entry, index) => entry === format.entries[index]) ? format : { ...format, entries };
+  return entries.map((entry) => (places.has(entry.parentEntryId) ? references.shift()! : entry));
 }
 
-/** A format takes its parent's new order, unless it was given an order of its own. */
-export const followReorder = (format: Playlist, before: Playlist, after: Playlist): Playlist =>
-  inOrderOf(before, format) === format ? inOrderOf(after, format) : format;
+/** The parent's options, and its name with the format's own ending, such as " · 30 min, option 2". */
+export function inheritedOptions({ name, formatMinutes }: Playlist, parent: Playlist): Playlist {
+  const [, ending = ` · ${formatMinutes} min`] = /.*( · \d\d min.{0,12})$/.exec(name) ?? [];
+  return { ...parent, name: withSuffix(parent.name, ending) };
+}
 
-/** The same class with entries of its own, for when its parent is deleted. */
-export function standAlone(format: Playlist, parent: Playlist): Playlist {
-  const entries = format.entries.map((entry) => {
-    const parentEntry = parent.entries.find(({ id }) => id === entry.parentEntryId);
-    return parentEntry ? { ...followParent(entry, parentEntry), parentEntryId: null } : entry;
-  });
-  return { ...format, parentId: null, entries };
+export function sameAsParent(format: Playlist, parent: Playlist): Playlist['follows'] {
+  const inherited = inheritedOptions(format, parent);
+  return FOLLOWS_ALL.filter((thing) =>
+    thing === 'order'
+      ? inOrderOf(parent.entries, format.entries).every((entry, index) => entry === format.entries[index])
+      : format[thing] === inherited[thing],
+  );
 }

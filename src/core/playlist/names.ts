@@ -38,3 +38,24 @@ export function freeName(playlist: Named, all: Iterable<Playlist>): string {
     if (!taken.has(nameKey(name))) return name;
   }
 }
+
+/** Those of the playlists whose name an earlier active one has, each with the next free number. */
+export function renumberedClashes(playlists: readonly Playlist[]): Playlist[] {
+  const active = playlists.filter(({ archived }) => !archived);
+  const taken = new Set(active.map(({ name }) => nameKey(name)));
+  const lastNumbers = new Map<string, number>();
+
+  return active.flatMap((playlist) => {
+    const key = nameKey(playlist.name);
+    let number = lastNumbers.get(key);
+    if (number === undefined) {
+      lastNumbers.set(key, 1);
+      return [];
+    }
+    let { name } = playlist;
+    while (taken.has(nameKey(name))) name = withSuffix(playlist.name, ` (${++number})`);
+    lastNumbers.set(key, number);
+    taken.add(nameKey(name));
+    return { ...playlist, name };
+  });
+}

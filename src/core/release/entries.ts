@@ -20,6 +20,20 @@ export function findEntry(
   );
 }
 
+/** Which of a playlist's entries stands for which track. */
+export function ownersOf(current: readonly PlaylistEntry[], wanted: readonly Wanted[]) {
+  const owners = new Map<PlaylistEntry, Wanted>();
+  const knownFirst = [...wanted].sort((a, b) => Number(!a.was) - Number(!b.was));
+  for (const item of knownFirst) {
+    const entry = findEntry(
+      current.filter((other) => !owners.has(other)),
+      item,
+    );
+    if (entry) owners.set(entry, item);
+  }
+  return owners;
+}
+
 /** Takes the new value of each field that still holds the old one. */
 function followed(current: PlaylistEntry, { entry, was }: Wanted): PlaylistEntry {
   const untouched = FOLLOWED.filter((field) => current[field] === was?.[field]);
@@ -36,16 +50,7 @@ export function mergeEntries(
   before: readonly PlaylistEntry[],
   wanted: readonly Wanted[],
 ): PlaylistEntry[] {
-  const owners = new Map<PlaylistEntry, Wanted>();
-  const knownFirst = [...wanted].sort((a, b) => Number(!a.was) - Number(!b.was));
-  for (const item of knownFirst) {
-    const entry = findEntry(
-      current.filter((other) => !owners.has(other)),
-      item,
-    );
-    if (entry) owners.set(entry, item);
-  }
-
+  const owners = ownersOf(current, wanted);
   const dropped = new Set(
     before.filter((entry) => !wanted.some(({ was }) => was === entry)).map(({ id }) => id),
   );

@@ -23,7 +23,7 @@ function buildIndex(releases: Tables['releases']): Map<string, TrackInRelease[]>
 }
 
 /** Every release that holds a library track, newest first. */
-const releasesHolding = (releases: Tables['releases'], trackId: string): TrackInRelease[] =>
+export const releasesHolding = (releases: Tables['releases'], trackId: string): TrackInRelease[] =>
   (indexes.get(releases) ?? buildIndex(releases)).get(trackId) ?? [];
 
 /**

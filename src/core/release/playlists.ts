@@ -1,43 +1,52 @@
+import { LIMITS } from '../../types/limits';
 import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import type { Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
+import type { Track } from '../../types/track';
 import { derivedId } from '../../utils/ids';
-import { LIMITS } from '../../types/limits';
+import { trackFor } from '../library/match';
+import { baseOf } from '../playlist/assemble';
 import { newEntry, newPlaylist, referenceTo } from '../playlist/create';
-import { freeName, withSuffix } from '../playlist/names';
-import { findEntry, mergeEntries } from './entries';
+import { playlistEdit } from '../playlist/edits';
+import { FOLLOWS_ALL } from '../playlist/formats';
+import { withSuffix } from '../playlist/names';
+import { isAuthored, LAST_DERIVED_STAMP } from '../sync/stamps';
+import { findEntry, mergeEntries, ownersOf } from './entries';
 import { classPlaylistId, releaseTitle } from './identity';
 
-const UNEDITED_UNTIL = '1971';
-
 interface Plan extends Pick<Playlist, 'id' | 'name' | 'parentId' | 'formatMinutes'> {
+  /** What tells it from the release's other playlists. */
+  role: string;
   tracks: ReleaseTrack[];
 }
 
 /** The full class first, then each format. */
 function plansOf(release: Release): Plan[] {
-  const [parentId, name] = [classPlaylistId(release.id), releaseTitle(release)];
+  const [parentId, name] = [classPlaylistId(release.id), withSuffix(releaseTitle(release), '')];
   const formats = release.formats.map((format) => {
     const option = release.formats.filter(({ minutes }) => minutes === format.minutes).indexOf(format) + 1;
+    const role = ` · ${format.minutes} min${option > 1 ? `, option ${option}` : ''}`;
     return {
       id: derivedId(release.id, 'format', format.minutes, option),
-      name: withSuffix(name, ` · ${format.minutes} min${option > 1 ? `, option ${option}` : ''}`),
+      role,
+      name: withSuffix(name, role),
       parentId,
       formatMinutes: format.minutes,
       tracks: format.tracks.flatMap((id) => release.tracks.find((track) => track.id === id) ?? []),
     };
   });
   const tracks = release.tracks.filter((track) => !track.extra);
-  return [{ id: parentId, name, parentId: null, formatMinutes: null, tracks }, ...formats].filter(
-    (plan) => plan.tracks.length > 0,
-  );
+  const whole = { id: parentId, role: '', name, parentId: null, formatMinutes: null, tracks };
+  return tracks.length > 0 ? [whole, ...formats.filter((plan) => plan.tracks.length > 0)] : [];
 }
+
+export const playlistIdsOf = (release: Release): string[] => plansOf(release).map(({ id }) => id);
 
 /** A format refers to its parent's entry, and holds the track itself where the parent has none. */
 function entryFor(track: ReleaseTrack, plan: Plan, parent: Playlist | undefined): PlaylistEntry {
   const entryIn = (playlistId: string) =>
     newEntry(
-      { ...track, durationMs: track.durationMs ?? 0 },
+      { ...track, durationMs: Math.min(track.durationMs ?? 0, LIMITS.audioMs) },
       { id: derivedId(playlistId, track.id), trackId: track.trackId, equipment: track.weight },
     );
   const own = entryIn(plan.id);
@@ -46,74 +55,90 @@ function entryFor(track: ReleaseTrack, plan: Plan, parent: Playlist | undefined)
   return parentEntry ? referenceTo({ ...own, id: parentEntry.id }, own.id) : own;
 }
 
-/**
- * The playlists to store now that a release has changed. Each is stamped just after the version that it
- * replaces, and a new one at the dawn of time, so that in sync an edit by a person always wins.
- */
-export function changedPlaylists(
+interface WorkedOut {
+  base: Playlist;
+  /** Pairs of an id that the playlist or one of its entries had, and the one it has now. */
+  newIds: [string, string][];
+}
+
+/** The bases of a release's playlists, now that it has come in or changed. The user's edits lie on top of these. */
+export function basesOf(
   before: Release | undefined,
   after: Release,
   earlierOf: (track: ReleaseTrack) => ReleaseTrack | undefined,
-  { playlists, tombstones }: Pick<Tables, 'playlists' | 'tombstones'>,
-): Playlist[] {
+  tables: Tables,
+): WorkedOut[] {
   const oldPlans = before ? plansOf(before) : [];
-  const parentId = classPlaylistId(after.id);
-  const latest = new Map(playlists);
+  const results: WorkedOut[] = [];
 
-  return plansOf(after).flatMap((plan) => {
-    const { tracks, ...fields } = plan;
-    const current = playlists.get(plan.id);
-    const oldPlan = oldPlans.find(({ id }) => id === plan.id);
-    const wasDeleted =
-      !current && (oldPlan !== undefined || (plan.parentId !== null && !latest.has(parentId)));
-    if (wasDeleted) return [];
-
-    // Edited on another device, or before the release was deleted here: what it lacks was taken out.
-    const inherited = !oldPlan && current !== undefined && current.updatedAt > UNEDITED_UNTIL;
-    const oldTracks = inherited ? tracks : oldPlan?.tracks;
-    const oldEntries = new Map(
-      oldTracks?.map((track) => [track.id, entryFor(track, plan, playlists.get(parentId))]),
-    );
-    const wanted = tracks.map((track) => ({
-      entry: entryFor(track, plan, latest.get(parentId)),
-      was: oldEntries.get((earlierOf(track) ?? track).id),
+  for (const plan of plansOf(after)) {
+    const { tracks, role, ...fields } = plan;
+    // A playlist that is new to this device may have been edited elsewhere: what it lacks was then taken out.
+    const oldPlan = oldPlans.find((each) => each.role === role) ?? plan;
+    const old = baseOf(oldPlan.id, tables);
+    const oldParent = baseOf(oldPlan.parentId ?? '', tables);
+    const asked = new Map(oldPlan.tracks.map((track) => [track.id, entryFor(track, oldPlan, oldParent)]));
+    const wanted = [...new Set(tracks)].map((track) => ({
+      entry: entryFor(track, plan, results[0]?.base),
+      was: asked.get((earlierOf(track) ?? track).id),
     }));
-    const entries = mergeEntries(current?.entries ?? [], [...oldEntries.values()], wanted).slice(
-      0,
-      LIMITS.playlistEntries,
-    );
-    if (current && JSON.stringify(current.entries) === JSON.stringify(entries)) return [];
 
-    const replaced = current ?? tombstones.get(`playlists/${plan.id}`);
-    // Of two devices' untouched playlists, the one with more music wins.
-    const playable = entries.filter((entry) => entry.trackId !== null).length;
-    const updatedAt = new Date(
-      Math.max(playable * 1000, replaced ? Date.parse(replaced.updatedAt) + 1 : 0),
-    ).toISOString();
-    const base = current ?? newPlaylist({ ...fields, name: freeName(plan, latest.values()) });
-    const playlist = { ...base, entries, updatedAt };
-    latest.set(plan.id, playlist);
-    return [playlist];
-  });
+    // Version 1 stored the user's edits in the playlist itself, so such a base is amended, not made anew.
+    const edited = isAuthored(old) ? old : undefined;
+    const entries = edited
+      ? mergeEntries(edited.entries, [...asked.values()], wanted)
+      : wanted.map(({ entry }) => entry);
+    const owners = edited ? [] : [...ownersOf(old?.entries ?? [], wanted)];
+    const follows = plan.parentId ? FOLLOWS_ALL : [];
+    results.push({
+      base: {
+        ...(edited ?? newPlaylist({ ...fields, follows, updatedAt: LAST_DERIVED_STAMP })),
+        id: plan.id,
+        parentId: edited?.parentId === null ? null : plan.parentId,
+        entries: entries.slice(0, LIMITS.playlistEntries),
+      },
+      newIds: [
+        [oldPlan.id, plan.id],
+        ...owners.map(([{ id }, { entry }]): [string, string] => [id, entry.id]),
+      ],
+    });
+  }
+  return results;
+}
+
+/** Version 1's "Delete release" deleted the class and its formats on every device, all at one moment. */
+export function deletedWithRelease(
+  releaseId: string,
+  { playlistEdits }: Tables,
+): { at: string; ids: string[] } {
+  const at = playlistEdits.get(
+    playlistEdit(classPlaylistId(releaseId), { deletedInVersion1: true }).id,
+  )?.updatedAt;
+  const ids = (at ? [...playlistEdits.values()] : [])
+    .filter(({ set, updatedAt }) => set.deletedInVersion1 && updatedAt === at)
+    .map(({ playlistId }) => playlistId)
+    .filter((id) => !playlistEdits.has(playlistEdit(id, { deleted: false }).id));
+  return { at: at ?? '', ids };
 }
 
 /** The release's class, with every format of it, the user's own included. */
-export function playlistsOf(releaseId: string, playlists: Tables['playlists']): Playlist[] {
-  const parentId = classPlaylistId(releaseId);
-  return [...playlists.values()].filter((playlist) => (playlist.parentId ?? playlist.id) === parentId);
+export function playlistsOf(release: Release, playlists: Tables['playlists']): Playlist[] {
+  const ids = playlistIdsOf(release);
+  return [...playlists.values()].filter(({ id, parentId }) => ids.includes(parentId ?? id));
 }
 
-/** The library tracks that nothing but this release and its own playlists use. */
-export function tracksOnlyIn(
-  release: Release,
-  { releases, playlists, tracks }: Pick<Tables, 'releases' | 'playlists' | 'tracks'>,
-): string[] {
-  const own = playlistsOf(release.id, playlists);
-  const elsewhere = [
-    ...[...playlists.values()].flatMap((playlist) => (own.includes(playlist) ? [] : playlist.entries)),
-    ...[...releases.values()].flatMap((other) => (other.id === release.id ? [] : other.tracks)),
-  ];
-  const used = new Set(elsewhere.map(({ trackId }) => trackId));
-  const ids = new Set(release.tracks.flatMap(({ trackId }) => trackId ?? []));
-  return [...ids].filter((id) => tracks.has(id) && !used.has(id));
+/** The tracks that may have come with this release, and that nothing but it and its own playlists use. */
+export function tracksOnlyIn(release: Release, tables: Tables): Track[] {
+  const { releases, playlists, tracks } = tables;
+  const own = playlistsOf(release, playlists);
+  const used = new Set([
+    ...[...playlists.values()]
+      .flatMap((playlist) => (own.includes(playlist) ? [] : playlist.entries))
+      .map((entry) => trackFor(entry, tables)?.id),
+    ...[...releases.values()]
+      .flatMap((other) => (other.id === release.id ? [] : other.tracks))
+      .map(({ trackId }) => trackId),
+  ]);
+  const held = new Set(release.tracks.flatMap(({ trackId }) => tracks.get(trackId ?? '') ?? []));
+  return [...held].filter(({ id, cameWithRelease }) => cameWithRelease !== false && !used.has(id));
 }

@@ -1,15 +1,15 @@
 import type { Tables } from '../../types/records';
 import type { ChoreoLine, Release, ReleaseTrack, WorkedLine, WorkedTrack } from '../../types/release';
 
-export type UserWork = Pick<Tables, 'notes' | 'learned' | 'corrections'>;
+export type UserWork = Pick<Tables, 'notes' | 'learned' | 'wordings' | 'corrections'>;
 
-function workedLine(line: ChoreoLine, { notes, learned, corrections }: UserWork): WorkedLine {
+function workedLine(line: ChoreoLine, { notes, learned, wordings, corrections }: UserWork): WorkedLine {
   const correction = corrections.get(line.id);
   const correctedMs = correction?.startMs ?? null;
   return {
     ...line,
     ...(correctedMs !== null && { startMs: correctedMs, resyncMs: null }),
-    text: correction?.text ?? line.text,
+    text: wordings.get(line.id)?.text ?? line.text,
     userNote: notes.get(line.id)?.text ?? '',
     learned: learned.get(line.id)?.learned ?? false,
   };

@@ -1,7 +1,9 @@
 import { z } from 'zod';
-import { SCHEMAS, SYNC_PARTS, type SyncPart, type SyncState } from './schemas';
+import { SCHEMAS, SYNCED_COLLECTIONS, type SyncedTables } from '../../types/records';
+import { listsOf, tablesOf, type SyncedLists } from './tables';
+import { fromVersion1, VERSION_1 } from './version1';
 
-const VERSION = 1;
+const VERSION = 2;
 
 export const SYNC_FOLDER = 'EightAhead Sync';
 export const SYNC_FILE_MB = 32;
@@ -11,40 +13,29 @@ export const syncFileName = (deviceId: string): string => `sync-${deviceId}.json
 /** Also true of the copies that a drive makes on a conflict, such as "sync-x 2.json". */
 export const isSyncFileName = (name: string): boolean => /^sync-.+\.json$/i.test(name);
 
-const sentForms = new WeakMap<object, object | null>();
+export const writeSyncFile = (tables: SyncedTables): object => ({ version: VERSION, ...listsOf(tables) });
 
-/** Only the fields that sync, in a fixed order. Null if another device would refuse the record. */
-export function sentForm(part: SyncPart, record: object): object | null {
-  if (!sentForms.has(record)) sentForms.set(record, SCHEMAS[part].safeParse(record).data ?? null);
-  return sentForms.get(record) ?? null;
-}
+const header = z.object({ version: z.int().positive() });
 
-export function writeSyncFile(state: SyncState): object {
-  const parts = SYNC_PARTS.map((part) => [
-    part,
-    [...state[part].values()].flatMap((record) => sentForm(part, record) ?? []),
-  ]);
-  return { version: VERSION, ...Object.fromEntries(parts) };
-}
+const version1 = z
+  .object({
+    playlists: z.array(VERSION_1.playlists),
+    corrections: z.array(VERSION_1.corrections),
+    tombstones: z.array(VERSION_1.tombstones),
+    notes: z.array(SCHEMAS.notes),
+    learned: z.array(SCHEMAS.learned),
+    progress: z.array(SCHEMAS.progress),
+  })
+  .transform(fromVersion1);
 
-const header = z.looseObject({ version: z.int().positive() });
+const version2: z.ZodType<SyncedLists> = z.object(
+  Object.fromEntries(SYNCED_COLLECTIONS.map((collection) => [collection, z.array(SCHEMAS[collection])])),
+);
 
-export function readSyncFile(data: unknown): SyncState | 'damaged' | 'newer' {
-  const file = header.safeParse(data).data;
-  if (!file) return 'damaged';
-  if (file.version > VERSION) return 'newer';
-
-  const state: Record<string, Map<string, object>> = {};
-  for (const part of SYNC_PARTS) {
-    const listed = file[part];
-    if (!Array.isArray(listed)) return 'damaged';
-    state[part] = new Map();
-    for (const value of listed) {
-      const record = SCHEMAS[part].safeParse(value).data;
-      if (!record) return 'damaged';
-      sentForms.set(record, record);
-      state[part].set(record.id, record);
-    }
-  }
-  return state as unknown as SyncState;
+export function readSyncFile(data: unknown): SyncedTables | 'damaged' | 'newer' {
+  const version = header.safeParse(data).data?.version;
+  if (!version) return 'damaged';
+  if (version > VERSION) return 'newer';
+  const lists = (version === 1 ? version1 : version2).safeParse(data).data;
+  return lists ? tablesOf(lists) : 'damaged';
 }

@@ -18,7 +18,7 @@ test('a database that version 1 stored opens whole', async () => {
     corrections: 1,
     progress: 1,
     connections: 1,
-    tombstones: 1,
+    playlistEdits: 1,
   });
 
   const format = [...tables.playlists.values()].find(({ name }) => name === 'Tue Pump · 30 min');

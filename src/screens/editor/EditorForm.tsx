@@ -34,7 +34,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [openId, setOpenId] = useState<string | null>(null);
   const [tried, setTried] = useState(false);
-  const nameError = nameProblem(draft, playlists.values());
+  const nameError = nameProblem(draft, draft.name === editing.opened.name ? [] : playlists.values());
   const openIndex = entries.findIndex(({ id }) => id === openId);
 
   function onceNamed(action: () => void) {

@@ -31,7 +31,7 @@ export function FormatPicker({ editing, onBack }: { editing: PlaylistDraft; onBa
   async function add() {
     setBusy(true);
     await attempt('Could not add the format', async () => {
-      await playlists.addFormat(draft, newFormat(draft, minutes, ticked));
+      await playlists.addFormat(newFormat(draft, minutes, ticked), draft, editing.opened);
       notify({ tone: 'success', title: `Saved with its ${minutes}-minute format` });
       editing.markSaved();
       onBack();

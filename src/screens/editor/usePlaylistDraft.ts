@@ -1,17 +1,19 @@
 import { useCallback, useState } from 'react';
 import { newPlaylist } from '../../core/playlist/create';
 import { moved, replaceTrack, withTracks, type WeightOf } from '../../core/playlist/entries';
+import { resolveEntries } from '../../core/playlist/resolve';
 import { findReleaseTrack } from '../../core/release/lookup';
-import { useEntries } from '../../hooks/useEntries';
+import { useEntries, useMusic } from '../../hooks/useEntries';
 import { useTable } from '../../hooks/useServices';
 import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import type { Track } from '../../types/track';
 
 export function usePlaylistDraft(playlistId: string | undefined) {
-  const playlists = useTable('playlists');
+  const music = useMusic();
+  const { playlists } = music;
   const releases = useTable('releases');
-  const [saved, setSaved] = useState(() => playlists.get(playlistId ?? '') ?? newPlaylist());
-  const [draft, setDraft] = useState(saved);
+  const [opened, setOpened] = useState(() => playlists.get(playlistId ?? '') ?? newPlaylist());
+  const [draft, setDraft] = useState(opened);
   const entries = useEntries(draft);
   const parent = playlists.get(draft.parentId ?? '');
 
@@ -26,11 +28,12 @@ export function usePlaylistDraft(playlistId: string | undefined) {
     (trackId && findReleaseTrack(releases, trackId, draft.parentId ?? draft.id)?.track.weight) || '';
 
   return {
+    opened,
     draft,
     entries,
     parent,
-    unsaved: JSON.stringify(draft) !== JSON.stringify(saved),
-    markSaved: () => setSaved(draft),
+    unsaved: JSON.stringify(draft) !== JSON.stringify(opened),
+    markSaved: () => setOpened(draft),
     change: (changes: Partial<Playlist>) => setDraft((before) => ({ ...before, ...changes })),
     changeEntry,
     move: useCallback(
@@ -38,7 +41,8 @@ export function usePlaylistDraft(playlistId: string | undefined) {
       [editEntries],
     ),
     removeEntry: (id: string) => editEntries((all) => all.filter((entry) => entry.id !== id)),
-    addTracks: (tracks: Track[]) => editEntries((all) => withTracks(all, tracks, weightOf, parent)),
+    addTracks: (tracks: Track[]) =>
+      editEntries((all) => withTracks(all, tracks, weightOf, parent && resolveEntries(parent, music))),
     replace: (entry: PlaylistEntry, track: Track) => changeEntry(replaceTrack(entry, track, weightOf)),
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isRunning } from '../../core/class/snapshot';
 import { classPlaylistId, releaseTitle } from '../../core/release/identity';
-import { playlistsOf, tracksOnlyIn } from '../../core/release/playlists';
+import { playlistIdsOf, playlistsOf, tracksOnlyIn } from '../../core/release/playlists';
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePrompts } from '../../hooks/usePrompts';
 import { useServices } from '../../hooks/useServices';
@@ -10,20 +10,23 @@ import type { Release } from '../../types/release';
 import { UserError } from '../../utils/errors';
 import { counted } from '../../utils/text';
 
-const WORK_STAYS = 'Your own notes and progress come back if you import it again.';
+const WORK_STAYS = 'Your own notes, edits and progress come back if you import it again.';
 
 export function useReleaseMenu() {
   const navigation = useNavigation<Navigation>();
-  const { db, releases, preparation, liveClass } = useServices();
+  const { db, playlists, releases, preparation, liveClass } = useServices();
   const prompts = usePrompts();
   const attempt = useAttempt();
 
-  async function confirmThen(release: Release, title: string, message: string, remove: () => Promise<void>) {
-    if (!(await prompts.confirm({ title, message, action: { label: 'Delete', danger: true } }))) return;
-    await attempt('Nothing was deleted', async () => {
+  const tryTo = (release: Release, remove: () => Promise<void>) =>
+    attempt('Nothing was deleted', async () => {
       await preparation.cancel(release.id);
       await remove();
     });
+
+  async function confirmThen(release: Release, title: string, message: string, remove: () => Promise<void>) {
+    if (await prompts.confirm({ title, message, action: { label: 'Delete', danger: true } }))
+      await tryTo(release, remove);
   }
 
   const deleteVideo = (release: Release) =>
@@ -44,38 +47,61 @@ export function useReleaseMenu() {
 
   function deleteAll(release: Release) {
     const tables = db.tables.getState();
-    const playlists = playlistsOf(release.id, tables.playlists);
+    const own = playlistsOf(release, tables.playlists);
+    const tracks = tracksOnlyIn(release, tables);
+    const doubtful = tracks.filter(({ cameWithRelease }) => !cameWithRelease);
+    const sureCount = tracks.length - doubtful.length;
+    const title = `Delete ${releaseTitle(release)}?`;
     const message = [
-      `Its video and notes go, with ${counted(tracksOnlyIn(release, tables).length, 'track')} that no other playlist uses.`,
-      playlists.length > 0 && `So do its playlists: ${playlists.map(({ name }) => name).join(', ')}.`,
+      `Its video and notes go from this device${sureCount > 0 ? `, with ${counted(sureCount, 'track')} that no other playlist uses` : ''}.`,
+      own.length > 0 && `Its playlists are hidden here: ${own.map(({ name }) => name).join(', ')}.`,
       WORK_STAYS,
-    ];
-    return confirmThen(
-      release,
-      `Delete ${releaseTitle(release)}?`,
-      message.filter(Boolean).join('\n\n'),
-      () => {
-        const now = liveClass.store.getState();
-        if (isRunning(now) && playlists.some(({ id }) => id === now?.playlistId)) {
-          throw new UserError('Its class is running. End it first.');
-        }
-        return releases.remove(release.id, { withMusic: true });
-      },
+      doubtful.length > 0 &&
+        `These songs may have been in your Library before it: ${doubtful.map((track) => track.title).join(', ')}.`,
+    ]
+      .filter(Boolean)
+      .join('\n\n');
+
+    function remove(withDoubtful: boolean) {
+      const now = liveClass.store.getState();
+      if (isRunning(now) && own.some(({ id }) => id === now?.playlistId)) {
+        throw new UserError('Its class is running. End it first.');
+      }
+      return releases.remove(release.id, { withMusic: true, withDoubtful });
+    }
+    if (doubtful.length === 0) return confirmThen(release, title, message, () => remove(false));
+    return prompts.menu(
+      title,
+      [
+        {
+          label: 'Delete, but keep these songs',
+          icon: 'music-box-outline',
+          run: () => tryTo(release, () => remove(false)),
+        },
+        {
+          label: 'Delete these songs too',
+          icon: 'delete-outline',
+          danger: true,
+          run: () => tryTo(release, () => remove(true)),
+        },
+      ],
+      message,
     );
   }
 
   return (release: Release) => {
     const [releaseId, playlistId] = [release.id, classPlaylistId(release.id)];
+    const deleted = playlistIdsOf(release).filter((id) => !db.tables.getState().playlists.has(id));
     const choices: (Parameters<typeof prompts.menu>[1][number] | false)[] = [
       db.tables.getState().playlists.has(playlistId) && {
         label: 'Open class',
         icon: 'play-circle-outline',
         run: () => navigation.navigate('Player', { playlistId }),
       },
-      releases.lacksPlaylists(release) && {
+      deleted.length > 0 && {
         label: 'Restore playlists',
         icon: 'playlist-plus',
-        run: () => attempt('The playlists were not restored', () => releases.restorePlaylists(release)),
+        run: () => attempt('The playlists were not restored', () => playlists.undelete(deleted)),
       },
       {
         label: 'Add files',

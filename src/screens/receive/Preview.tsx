@@ -5,7 +5,7 @@ import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { Panel, Section } from '../../components/Section';
 import type { ShareBundle } from '../../core/share/bundle';
-import { findMatches } from '../../core/share/match';
+import { matchesOf } from '../../core/library/match';
 import { useTieQuestion } from '../../hooks/share/useTieQuestion';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useServices, useTable } from '../../hooks/useServices';
@@ -28,7 +28,7 @@ export function Preview({ bundle, onAccepted, onDecline }: PreviewProps) {
   const [saving, setSaving] = useState(false);
 
   const { entries } = bundle.playlist;
-  const matches = useMemo(() => findMatches(entries, library.values()), [entries, library]);
+  const matches = useMemo(() => entries.map((entry) => matchesOf(entry, library)), [entries, library]);
   const tracks = matches.map((best, index): Track | undefined => (best.length > 1 ? chosen[index] : best[0]));
   const found = matches.filter((best) => best.some((track) => !track.missing)).length;
   const openTie = matches.findIndex((best, index) => best.length > 1 && !chosen[index]);

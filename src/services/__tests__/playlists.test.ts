@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { createMemoryRecords } from '../../../test/fakes/memoryRecords';
 import { aPlaylist, aTrack } from '../../../test/support/records';
-import { moved, replaceTrack } from '../../core/playlist/entries';
+import { moved, replaceTrack, withTracks } from '../../core/playlist/entries';
 import { newFormat } from '../../core/playlist/formats';
 import { resolveEntries } from '../../core/playlist/resolve';
 import { openDatabase } from '../../database';
@@ -10,14 +11,15 @@ const TRACKS = ['A', 'B', 'C', 'D'].map((title) => aTrack(title));
 
 async function withFormat() {
   const db = await openDatabase(createMemoryRecords(), Date.now);
-  await db.write((batch) => TRACKS.forEach((track) => batch.put('tracks', track)));
-  const playlists = createPlaylistService({ db });
+  await db.write((batch) => TRACKS.forEach((track) => batch.keep('tracks', track)));
+  const playlists = createPlaylistService({ db, now: Date.now, diagnostics: { report: jest.fn() } });
   const parent = aPlaylist('Noël', TRACKS.slice(0, 3));
   const format = newFormat(parent, 30, new Set([parent.entries[0].id, parent.entries[2].id]));
-  await playlists.addFormat(parent, format);
+  await playlists.addFormat(format, parent);
   const stored = (id) => db.tables.getState().playlists.get(id);
   const formatEntries = () => resolveEntries(stored(format.id), db.tables.getState());
-  return { playlists, parent, format, stored, formatEntries };
+  const edit = ({ id }, changes) => playlists.save({ ...stored(id), ...changes }, stored(id));
+  return { playlists, edit, parent, format, stored, formatEntries };
 }
 
 test.each([
@@ -48,42 +50,113 @@ test('an archived name is free, and gets a suffix when it comes back', async () 
   const { playlists, parent } = await withFormat();
   await playlists.archive(parent.id);
   await playlists.save(aPlaylist('noël', []));
-  expect(await playlists.restore(parent.id)).toBe('Noël (2)');
+  expect(await playlists.unarchive(parent.id)).toBe('Noël (2)');
 });
 
+const titlesOf = (entries) => entries.map(({ title }) => title).join('');
+
 test('a format follows its parent’s equipment, replaced tracks and order', async () => {
-  const { playlists, parent, formatEntries } = await withFormat();
+  const { edit, parent, formatEntries } = await withFormat();
   const [a, b, c] = parent.entries;
-  await playlists.save({
-    ...parent,
-    entries: [replaceTrack(c, TRACKS[3], () => ''), b, { ...a, equipment: 'Bar' }],
-  });
+  await edit(parent, { entries: [replaceTrack(c, TRACKS[3], () => ''), b, { ...a, equipment: 'Bar' }] });
   expect(formatEntries()).toMatchObject([{ title: 'D' }, { title: 'A', equipment: 'Bar' }]);
 });
 
-test('a format keeps an order of its own', async () => {
-  const { playlists, parent, format, formatEntries } = await withFormat();
-  await playlists.save({ ...format, entries: moved(format.entries, 0, 1) });
-  await playlists.save({ ...parent, entries: moved(parent.entries, 1, 2) });
-  expect(formatEntries().map((entry) => entry.title)).toEqual(['C', 'A']);
+test('a format follows its parent’s name and breaks, in all that was not set on it', async () => {
+  const { edit, parent, format, stored } = await withFormat();
+  await edit(parent, { name: 'Thu', betweenMode: 'break', breakSec: 20 });
+  expect(stored(format.id)).toMatchObject({ name: 'Thu · 30 min', betweenMode: 'break', breakSec: 20 });
+
+  await edit(format, { name: 'Lunchtime', breakSec: 5 });
+  await edit(parent, { name: 'Fri', breakSec: 30, beeps: false });
+  expect(stored(format.id)).toMatchObject({ name: 'Lunchtime', breakSec: 5, beeps: false });
+
+  await edit(format, { name: 'Fri · 30 min', breakSec: 30 });
+  await edit(parent, { name: 'Sat', breakSec: 40 });
+  expect(stored(format.id)).toMatchObject({ name: 'Sat · 30 min', breakSec: 40 });
 });
 
-test('an entry deleted from the parent stays in the format, marked missing', async () => {
-  const { playlists, parent, formatEntries } = await withFormat();
-  await playlists.save({ ...parent, entries: parent.entries.slice(1) });
+test('a parent’s track takes its place in a format, which goes on following', async () => {
+  const { edit, parent, format, stored, formatEntries } = await withFormat();
+  const entries = withTracks(stored(format.id).entries, [TRACKS[3], TRACKS[1]], () => '', parent.entries);
+  await edit(format, { entries: moved(entries, 3, 1) });
+  expect(titlesOf(formatEntries())).toBe('ADBC');
+  await edit(parent, { entries: moved(parent.entries, 0, 2) });
+  expect(titlesOf(formatEntries())).toBe('BDCA');
+});
+
+test('a format keeps an order of its own', async () => {
+  const { edit, parent, format, stored, formatEntries } = await withFormat();
+  await edit(format, { entries: moved(stored(format.id).entries, 0, 1) });
+  await edit(parent, { entries: moved(parent.entries, 1, 2) });
+  expect(titlesOf(formatEntries())).toBe('CA');
+});
+
+test('an entry removed from the parent stays in the format as it last was, and mends when it is put back', async () => {
+  const { edit, parent, formatEntries } = await withFormat();
+  const [a, ...rest] = parent.entries;
+  await edit(parent, { entries: [{ ...replaceTrack(a, TRACKS[3], () => 'Bar'), note: 'Smile' }, ...rest] });
+  await edit(parent, { entries: rest });
   expect(formatEntries()).toMatchObject([
-    { title: 'A', missing: 'left-parent', track: null },
+    { title: 'D', equipment: 'Bar', note: 'Smile', missing: 'left-parent', track: null },
     { title: 'C', missing: null },
   ]);
+
+  await edit(parent, { entries: withTracks(rest, [TRACKS[3]], () => '') });
+  expect(formatEntries()).toMatchObject([
+    { title: 'C', missing: null },
+    { title: 'D', missing: null },
+  ]);
 });
 
-test('a format still plays once its parent is deleted', async () => {
-  const { playlists, parent, stored, formatEntries } = await withFormat();
-  await playlists.save({ ...parent, entries: parent.entries.map((entry) => ({ ...entry, note: 'Smile' })) });
+test('a format still plays, and can be edited, once its parent is deleted', async () => {
+  const { playlists, edit, parent, format, stored, formatEntries } = await withFormat();
+  await edit(parent, {
+    entries: parent.entries.map((entry) => ({ ...entry, note: 'Smile', transition: 'stop' })),
+  });
   await playlists.remove(parent.id);
-  expect(stored(parent.id)).toBeUndefined();
-  expect(formatEntries()).toMatchObject([
-    { title: 'A', note: 'Smile', missing: null },
-    { title: 'C', note: 'Smile', missing: null },
-  ]);
+  expect([stored(parent.id), stored(format.id).parentId]).toEqual([undefined, null]);
+
+  const [a, c] = stored(format.id).entries;
+  await edit(format, {
+    entries: [{ ...a, equipment: 'Mat', transition: null }, replaceTrack(c, TRACKS[3], () => '')],
+  });
+  const expected = [
+    { title: 'A', note: 'Smile', equipment: 'Mat', transition: null, missing: null },
+    { title: 'D', note: 'Smile', transition: 'stop', missing: null },
+  ];
+  expect(formatEntries()).toMatchObject(expected);
+  await playlists.undelete([parent.id]);
+  expect(formatEntries()).toMatchObject(expected);
+});
+
+test('whatever is done in the editor, Save gives the entries that it showed', () => {
+  const change = fc.tuple(
+    fc.constantFrom('add', 'add', 'remove', 'move', 'replace', 'stop'),
+    fc.nat(),
+    fc.nat(),
+  );
+  const visit = fc.tuple(fc.boolean(), fc.array(change, { maxLength: 3 }));
+  return fc.assert(
+    fc.asyncProperty(fc.array(visit, { maxLength: 10 }), async (visits) => {
+      const { edit, parent, format, stored } = await withFormat();
+      for (const [isFormat, changes] of visits) {
+        const target = isFormat ? format : parent;
+        let { entries } = stored(target.id);
+        for (const [kind, one, other] of changes) {
+          const [entry, track] = [entries[one % entries.length], TRACKS[other % 4]];
+          const swapped = (next) => entries.flatMap((each) => (each === entry ? next : each));
+          if (kind === 'add' || !entry)
+            entries = withTracks(entries, [track], () => '', isFormat ? stored(parent.id).entries : []);
+          else if (kind === 'remove') entries = swapped([]);
+          else if (kind === 'move') entries = moved(entries, entries.indexOf(entry), other % entries.length);
+          else if (kind === 'replace') entries = swapped(replaceTrack(entry, track, () => ''));
+          else entries = swapped({ ...entry, transition: 'stop' });
+        }
+        await edit(target, { entries });
+        expect(stored(target.id).entries).toMatchObject(entries.map(({ parentEntryId, ...shown }) => shown));
+      }
+    }),
+    { seed: 8, numRuns: 600 },
+  );
 });

@@ -3,23 +3,22 @@ import { joinPath } from '../../core/cloud/paths';
 import {
   isSyncFileName,
   readSyncFile,
-  sentForm,
   SYNC_FILE_MB,
   SYNC_FOLDER,
   syncFileName,
   writeSyncFile,
 } from '../../core/sync/file';
-import { merge, newerIn } from '../../core/sync/merge';
-import { NO_RECORDS, type SyncState } from '../../core/sync/schemas';
+import { newerIn } from '../../core/sync/merge';
+import { tablesOf } from '../../core/sync/tables';
 import type { Database } from '../../database';
 import type { CloudStore } from '../../ports/cloud';
 import type { CloudItem } from '../../types/cloud';
+import type { SyncedTables } from '../../types/records';
 
 const PROBLEMS = {
   newer: 'Another device has a newer EightAhead. Update this one to get its changes.',
   damaged: "Another device's sync file is incomplete. Open EightAhead there to mend it.",
   'too-large': `A sync file is larger than the limit of ${SYNC_FILE_MB} MB and was left out.`,
-  unsent: 'A playlist or note is too long to sync, and stays on this device.',
 };
 
 interface ExchangeNeeds {
@@ -37,14 +36,14 @@ interface ExchangeNeeds {
  */
 export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeNeeds) {
   const folder = joinPath(folderPath, SYNC_FOLDER);
-  const takenIn = new Map<string, { version: string | null; own: SyncState | null }>();
-  let lastSent: { text: string; state: SyncState } | undefined;
+  const takenIn = new Map<string, { version: string | null; own: SyncedTables | null }>();
+  let lastSent: { text: string; state: SyncedTables } | undefined;
 
   // Checking a file is the slow part of a round, and the device's own comes back after every upload.
   const read = (data: unknown, isOwn: boolean) =>
     isOwn && lastSent?.text === JSON.stringify(data) ? lastSent.state : readSyncFile(data);
 
-  async function send(name: string, state: SyncState) {
+  async function send(name: string, state: SyncedTables) {
     const file = writeSyncFile(state);
     await store.putJson(joinPath(folder, name), file);
     return { text: JSON.stringify(file), state };
@@ -63,10 +62,7 @@ export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeN
     if (typeof remote === 'string') return remote;
 
     await db.write((batch, tables) => {
-      for (const { collection, id, record, updatedAt } of merge(tables, remote)) {
-        if (record) batch.put(collection, record, updatedAt);
-        else batch.remove(collection, id, updatedAt);
-      }
+      for (const { collection, record } of newerIn(remote, tables)) batch.copy(collection, record);
     });
     takenIn.set(path, { version, own: isOwn ? remote : null });
     return null;
@@ -77,7 +73,7 @@ export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeN
     let problem: keyof typeof PROBLEMS | null = null;
     let mayReplace = true;
     // Google Drive can hold several files of one name.
-    const ownFiles = [NO_RECORDS];
+    const ownFiles = [tablesOf({})];
 
     for (const item of await store.list(folder)) {
       if (item.isFolder || !isSyncFileName(item.name)) continue;
@@ -92,14 +88,8 @@ export function createExchange({ db, store, folderPath, whenAllowed }: ExchangeN
 
     await whenAllowed();
     const local = db.tables.getState();
-    const [unsent] = ownFiles.map((own) => newerIn(local, own)).sort((a, b) => a.length - b.length);
-    const sendable = unsent.filter(({ collection, record }) => !record || sentForm(collection, record));
-    const whole = sendable.length === unsent.length;
-    if (mayReplace && sendable.length > 0) {
-      const sent = await send(ownName, local);
-      lastSent = whole ? sent : undefined;
-    }
-    if (!whole) problem ??= 'unsent';
+    const isBehind = ownFiles.every((own) => newerIn(local, own).length > 0);
+    if (mayReplace && isBehind) lastSent = await send(ownName, local);
     return problem && PROBLEMS[problem];
   };
 }

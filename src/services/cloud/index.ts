@@ -19,8 +19,9 @@ export function createCloudService(needs: SyncNeeds & ImportNeeds) {
   async function connect(id: CloudId): Promise<boolean> {
     if (!(await accountOf(id).connect())) return false;
     await db.write((batch, { connections }) => {
-      const { folderPath = '', lastSync = null } = connections.get(id) ?? {};
-      batch.put('connections', { id, connected: true, folderPath, lastSync, error: null });
+      // The platform drive is the app's own folder, or one that the user has just picked.
+      const { folderPath = id === 'platformDrive' ? '' : null, lastSync = null } = connections.get(id) ?? {};
+      batch.keep('connections', { id, connected: true, folderPath, lastSync, error: null });
     });
     restart(id);
     return true;
@@ -28,7 +29,7 @@ export function createCloudService(needs: SyncNeeds & ImportNeeds) {
 
   async function disconnect(id: CloudId) {
     await accountOf(id).disconnect();
-    await db.write((batch) => batch.remove('connections', id));
+    await db.write((batch) => batch.forget('connections', id));
   }
 
   return {
@@ -48,7 +49,7 @@ export function createCloudService(needs: SyncNeeds & ImportNeeds) {
       await db.write((batch, { connections }) => {
         const connection = connections.get(id);
         if (!connection || connection.folderPath === folderPath) return;
-        batch.put('connections', { ...connection, folderPath, lastSync: null, error: null });
+        batch.keep('connections', { ...connection, folderPath, lastSync: null, error: null });
       });
       sync.syncNow(id);
     },

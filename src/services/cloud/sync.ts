@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { CloudError, failedAs } from '../../core/cloud/errors';
-import { SYNC_PARTS } from '../../core/sync/schemas';
 import type { CloudStore } from '../../ports/cloud';
 import { CLOUD_IDS, type CloudConnection, type CloudId, type SyncActivity } from '../../types/cloud';
+import { SYNCED_COLLECTIONS } from '../../types/records';
 import { messageOf } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { createSerialQueue } from '../../utils/serial';
@@ -14,7 +14,7 @@ import { createSchedule } from './schedule';
 
 const DEVICE_KEY = 'eightahead.deviceId';
 // Progress changes all through a study session, so it waits for the next round.
-const URGENT_PARTS = SYNC_PARTS.filter((part) => part !== 'progress');
+const URGENT = SYNCED_COLLECTIONS.filter((collection) => collection !== 'progress');
 
 export type SyncNeeds = Pick<
   CommonNeeds,
@@ -49,7 +49,7 @@ export function createSync(needs: SyncNeeds) {
     const record = (outcome: Partial<CloudConnection>) =>
       db.write((batch, { connections }) => {
         const connection = connections.get(id);
-        if (connection && !signal.aborted) batch.put('connections', { ...connection, ...outcome });
+        if (connection && !signal.aborted) batch.keep('connections', { ...connection, ...outcome });
       });
 
     const schedule = createSchedule(needs.now, async () => {
@@ -81,7 +81,8 @@ export function createSync(needs: SyncNeeds) {
     for (const id of CLOUD_IDS) {
       const connection = db.tables.getState().connections.get(id);
       const switchedOn = id !== 'platformDrive' || settings.store.getState().syncPlatformDrive;
-      const folderPath = connection?.connected && switchedOn ? connection.folderPath : undefined;
+      const folderPath =
+        connection?.connected && switchedOn ? (connection.folderPath ?? undefined) : undefined;
       const store = needs.cloudAccounts[id]?.store;
       if (!store || links.get(id)?.folderPath === folderPath) continue;
       links.get(id)?.stop();
@@ -93,7 +94,7 @@ export function createSync(needs: SyncNeeds) {
   settings.store.subscribe(followConnections);
   db.tables.subscribe((tables, before) => {
     if (tables.connections !== before.connections) followConnections();
-    if (URGENT_PARTS.some((part) => tables[part] !== before[part])) links.forEach((link) => link.soon());
+    if (URGENT.some((name) => tables[name] !== before[name])) links.forEach((link) => link.soon());
   });
   needs.onChanceToSync(() => links.forEach((link) => link.now()));
 

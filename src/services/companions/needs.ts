@@ -11,8 +11,8 @@ export interface CompanionNeeds extends Pick<
 }
 
 export function onMusicChange({ db }: CompanionNeeds, listener: () => void) {
-  db.tables.subscribe(({ playlists, tracks, releases }, before) => {
-    if (playlists !== before.playlists || tracks !== before.tracks || releases !== before.releases)
+  db.tables.subscribe(({ playlists, tracks, songChoices }, before) => {
+    if (playlists !== before.playlists || tracks !== before.tracks || songChoices !== before.songChoices)
       listener();
   });
 }

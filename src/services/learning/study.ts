@@ -47,7 +47,7 @@ export function createStudy(
     const { track, source, positionMs } = saved;
     const place = { trackId: track.id, positionMs: source === 'search' ? 0 : Math.round(positionMs) };
     const progress = { id: release.id, ...place, lastOpened: new Date(now()).toISOString() };
-    db.write((batch) => batch.put('progress', progress)).catch(diagnostics.report);
+    db.write((batch) => batch.author('progress', progress)).catch(diagnostics.report);
   }
 
   function saveIfMoved() {
@@ -88,7 +88,7 @@ export function createStudy(
       const subscriptions = [
         store.subscribe(saveIfMoved),
         db.tables.subscribe((tables, before) => {
-          if (tables.corrections !== before.corrections) followWork();
+          if (tables.corrections !== before.corrections || tables.wordings !== before.wordings) followWork();
         }),
       ];
       return () => {

@@ -10,8 +10,8 @@ import { TRACKS, type TrackFiles, type Stored } from './trackFiles';
 export interface AddOptions {
   source: TrackSource;
   signal?: AbortSignal;
-  /** Used for a new track in place of the file's own. */
-  tags?: Partial<TrackTags>;
+  /** Given for a release's music. A new track takes these in place of the file's own. */
+  releaseTags?: Partial<TrackTags>;
   onProgress?: (fraction: number) => void;
 }
 
@@ -44,7 +44,7 @@ export function createIntake(
     return trackFiles.keep(examined, `${TRACKS}/${id}.${format.container}`, half(0.5), (stored) =>
       needs.db.write((batch, { tracks }) => {
         const admission = admit(tracks, { ...stored, durationMs, fileName: file.name }, id, tags);
-        if (admission.kind !== 'known') batch.put('tracks', admission.track);
+        if (admission.track !== tracks.get(admission.track.id)) batch.keep('tracks', admission.track);
         return admission;
       }),
     );
@@ -67,16 +67,16 @@ export function createIntake(
       take(file, options, (tracks, audio, id, tags) => {
         // A relinked track holds audio that its id was not derived from.
         const track = tracks.get(id) ?? [...tracks.values()].find(({ fileUri }) => fileUri === audio.fileUri);
+        const { source, releaseTags } = options;
         if (!track) {
-          const { source } = options;
-          return {
-            kind: 'added',
-            track: { id, ...tags, ...options.tags, ...audio, source, bpm: null, missing: false },
-          };
+          const added = { id, ...tags, ...releaseTags, ...audio, source, bpm: null, missing: false };
+          return { kind: 'added', track: { ...added, cameWithRelease: !!releaseTags } };
         }
+        const kept =
+          releaseTags || track.cameWithRelease === false ? track : { ...track, cameWithRelease: false };
         return track.missing || track.fileUri !== audio.fileUri
-          ? withAudio(track, audio)
-          : { kind: 'known', track };
+          ? withAudio(kept, audio)
+          : { kind: 'known', track: kept };
       }),
 
     /** Gives a track this file's audio. It keeps its id and names, so playlists on every device still find it. */

@@ -22,7 +22,7 @@ export function createUpkeep(
       await db
         .write((batch, latest) => {
           for (const { track, missing } of changed) {
-            if (latest.tracks.get(track.id) === track) batch.put('tracks', { ...track, missing });
+            if (latest.tracks.get(track.id) === track) batch.keep('tracks', { ...track, missing });
           }
         })
         .catch(report);
@@ -57,7 +57,7 @@ export function createUpkeep(
     /** Playlists keep their entries, as missing, and have them back when the music is imported again. */
     async removeTracks(trackIds: readonly string[]): Promise<void> {
       const removed = await db.write((batch, { tracks }): Track[] => {
-        trackIds.forEach((id) => batch.remove('tracks', id));
+        trackIds.forEach((id) => batch.forget('tracks', id));
         return trackIds.flatMap((id) => tracks.get(id) ?? []);
       });
       await trackFiles.removeUnused(removed.flatMap(pathsOf)).catch(report);

@@ -68,7 +68,11 @@ export async function cutTrack(job: Preparation, cut: Cut, tags: TrackTags): Pro
     const path = `${job.scratchFolder}/cut-${derivedId(uri, stream, fromMs, toMs)}`;
     if ((await job.files.sizeOf(path)) === null) await writeCut(job, cut, path);
     const file = { ...(await job.files.asIncoming(path)), name: tags.title };
-    const result = await job.library.addFile(file, { source: 'local', signal: job.signal, tags });
+    const result = await job.library.addFile(file, {
+      source: 'local',
+      signal: job.signal,
+      releaseTags: tags,
+    });
     if (result.kind !== 'refused') return result.track;
     throw result.reason === 'disk-full' ? new DiskFullError() : new UserError(result.message);
   }
@@ -78,7 +82,7 @@ export async function cutTrack(job: Preparation, cut: Cut, tags: TrackTags): Pro
   // Notes that came later name it, unless the user has.
   if (track.title !== tags.title && track.title === track.fileName) {
     await job.db.write((batch, { tracks }) => {
-      if (tracks.get(trackId) === track) batch.put('tracks', { ...track, ...tags, fileName: tags.title });
+      if (tracks.get(trackId) === track) batch.keep('tracks', { ...track, ...tags, fileName: tags.title });
     });
   }
   return track;

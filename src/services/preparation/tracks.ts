@@ -50,7 +50,7 @@ export async function findBeats(job: Preparation, tracks: readonly Track[], keep
     await job.db.write((batch, tables) => {
       const stored = tables.tracks.get(track.id);
       if (stored?.fileUri === track.fileUri && stored.bpm !== grid.bpm)
-        batch.put('tracks', { ...stored, bpm: grid.bpm });
+        batch.keep('tracks', { ...stored, bpm: grid.bpm });
     });
   }
   return grids;

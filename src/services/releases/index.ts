@@ -1,9 +1,9 @@
 import { NOT_PLACED } from '../../core/release/create';
-import { playlistsOf, tracksOnlyIn } from '../../core/release/playlists';
+import { tracksOnlyIn } from '../../core/release/playlists';
 import type { Release } from '../../types/release';
 import { createImporter } from './importer';
 import type { Needs } from './needs';
-import { absentPlaylists, putAbsentPlaylists, putRelease, refreshedReleases } from './records';
+import { forgetRelease, putRelease, refreshReleases } from './records';
 import { createStorage } from './storage';
 
 export function createReleaseService(needs: Needs) {
@@ -11,15 +11,10 @@ export function createReleaseService(needs: Needs) {
   const storage = createStorage(needs);
   void storage.sweep();
 
-  const refreshMissingItems = () =>
-    db
-      .write((batch, tables) =>
-        refreshedReleases(tables).forEach((release) => batch.put('releases', release)),
-      )
-      .catch(diagnostics.report);
-  void refreshMissingItems();
+  const refresh = () => void db.write(refreshReleases).catch(diagnostics.report);
+  refresh();
   db.tables.subscribe((tables, before) => {
-    if (tables.tracks !== before.tracks) void refreshMissingItems();
+    if (tables.tracks !== before.tracks || tables.playlistEdits !== before.playlistEdits) refresh();
   });
 
   const update = (releaseId: string, change: (release: Release) => Release): Promise<void> =>
@@ -35,11 +30,6 @@ export function createReleaseService(needs: Needs) {
     /** Changes a stored release, and brings its playlists and missing items up to date in the same write. */
     update,
 
-    lacksPlaylists: (release: Release): boolean => absentPlaylists(release, db.tables.getState()).length > 0,
-
-    restorePlaylists: (release: Release): Promise<void> =>
-      db.write((batch, tables) => putAbsentPlaylists(batch, tables, release)),
-
     async removeVideo(releaseId: string): Promise<void> {
       await update(releaseId, (release) => ({
         ...release,
@@ -51,16 +41,21 @@ export function createReleaseService(needs: Needs) {
     },
 
     /**
-     * `withMusic` also removes its playlists, and the tracks that nothing else uses. The user's notes and
-     * marks stay: other devices share them, and they return with the release.
+     * Frees this device alone. `withMusic` also hides its playlists and removes the tracks that only it brought,
+     * and `withDoubtful` those that it may have brought. All that the user typed returns with the release.
      */
-    async remove(releaseId: string, { withMusic }: { withMusic: boolean }): Promise<void> {
+    async remove(
+      releaseId: string,
+      { withMusic, withDoubtful }: { withMusic: boolean; withDoubtful?: boolean },
+    ): Promise<void> {
       const unused = await db.write((batch, tables) => {
         const release = tables.releases.get(releaseId);
-        batch.remove('releases', releaseId);
-        if (!release || !withMusic) return [];
-        for (const { id } of playlistsOf(releaseId, tables.playlists)) batch.remove('playlists', id);
-        return tracksOnlyIn(release, tables);
+        if (!release) return [];
+        const leaving = (withMusic ? tracksOnlyIn(release, tables) : [])
+          .filter((track) => track.cameWithRelease ?? withDoubtful)
+          .map(({ id }) => id);
+        forgetRelease(batch, tables, release, withMusic);
+        return leaving;
       });
       await storage.tidy(releaseId);
       await library.removeTracks(unused);

@@ -1,23 +1,25 @@
+import { playlistEdit } from '../../core/playlist/edits';
 import { isPlaceholderTitle } from '../../core/release/fileNames';
+import { classPlaylistId } from '../../core/release/identity';
 import { matchLines } from '../../core/release/lineMatching';
 import { withMissingItems } from '../../core/release/missing';
-import { changedPlaylists } from '../../core/release/playlists';
+import { baseOf } from '../../core/playlist/assemble';
+import { releasesHolding } from '../../core/release/lookup';
+import { basesOf, deletedWithRelease, playlistIdsOf } from '../../core/release/playlists';
 import type { Batch } from '../../database/batch';
 import type { Playlist } from '../../types/playlist';
-import type { Tables } from '../../types/records';
+import { SCHEMAS, type Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
 
-const USER_WORK = ['notes', 'learned', 'corrections'] as const;
+const USER_WORK = ['notes', 'learned', 'wordings', 'corrections'] as const;
 
 /** Copied, not moved: another device may still have the old notes, and so the old ids. */
 function carryWork(batch: Batch, tables: Tables, [from, to]: [string, string]) {
   for (const collection of USER_WORK) {
-    const versionOf = (id: string) =>
-      (tables[collection].get(id) ?? tables.tombstones.get(`${collection}/${id}`))?.updatedAt ?? '';
-    if (versionOf(from) <= versionOf(to)) continue;
     const work = tables[collection].get(from);
-    if (work) batch.put(collection, { ...work, id: to }, work.updatedAt);
-    else batch.remove(collection, to, versionOf(from));
+    if (work && work.updatedAt > (tables[collection].get(to)?.updatedAt ?? '')) {
+      batch.copy(collection, { ...work, id: to });
+    }
   }
 }
 
@@ -25,20 +27,25 @@ function carryWork(batch: Batch, tables: Tables, [from, to]: [string, string]) {
 function nameMusic(batch: Batch, tables: Tables, { trackId, title, artist }: ReleaseTrack) {
   const song = tables.tracks.get(trackId ?? '');
   if (song && isPlaceholderTitle(song.title) && !isPlaceholderTitle(title)) {
-    batch.put('tracks', { ...song, title, artist: song.artist || artist });
+    batch.keep('tracks', { ...song, title, artist: song.artist || artist });
   }
 }
 
-/** The releases whose missing items the library has overtaken, brought up to date. */
-export const refreshedReleases = ({ releases, tracks }: Tables): Release[] =>
-  [...releases.values()].flatMap((release) => {
-    const refreshed = withMissingItems(release, tracks);
-    return refreshed.missingItems.join() === release.missingItems.join() ? [] : refreshed;
-  });
+const contentOf = (base: Playlist | undefined) => base && JSON.stringify(SCHEMAS.playlistBases.parse(base));
 
-/** Those of a release's playlists that are not there, as an import would make them. */
-export const absentPlaylists = (release: Release, tables: Tables): Playlist[] =>
-  changedPlaylists(undefined, release, () => undefined, tables).filter(({ id }) => !tables.playlists.has(id));
+function putPlaylists(batch: Batch, tables: Tables, workedOut: ReturnType<typeof basesOf>) {
+  for (const { base, newIds } of workedOut) {
+    batch.keep('releasePlaylists', { ...base, hidden: false });
+    // Devices that lack the release list this copy.
+    if (contentOf(base) !== contentOf(tables.releasePlaylists.get(base.id)))
+      batch.derive('playlistBases', base);
+    for (const [id, to] of newIds.filter(([from, to]) => from !== to)) {
+      batch.derive('forwards', { id, to });
+      if (tables.forwards.has(to)) batch.derive('forwards', { id: to, to });
+      if (tables.releasePlaylists.has(id)) batch.forget('releasePlaylists', id);
+    }
+  }
+}
 
 /**
  * Stores a release with all that follows from it. `earlier` gives the stored track that each track
@@ -49,15 +56,13 @@ export function putRelease(
   tables: Tables,
   release: Release,
   earlier?: ReadonlyMap<string, ReleaseTrack>,
+  before = tables.releases.get(release.id),
 ) {
-  const before = tables.releases.get(release.id);
   const earlierOf = ({ id }: ReleaseTrack) =>
     earlier ? earlier.get(id) : before?.tracks.find((track) => track.id === id);
 
-  batch.put('releases', withMissingItems(release, tables.tracks));
-  for (const playlist of changedPlaylists(before, release, earlierOf, tables)) {
-    batch.put('playlists', playlist, playlist.updatedAt);
-  }
+  batch.keep('releases', withMissingItems(release, tables.tracks));
+  putPlaylists(batch, tables, basesOf(before, release, earlierOf, tables));
   for (const track of release.tracks) {
     nameMusic(batch, tables, track);
     const was = earlier?.get(track.id);
@@ -67,7 +72,42 @@ export function putRelease(
   }
 }
 
-export function putAbsentPlaylists(batch: Batch, tables: Tables, release: Release) {
-  for (const playlist of absentPlaylists(release, tables))
-    batch.put('playlists', playlist, playlist.updatedAt);
+/** Whichever of its tracks stay belong to the library from now on, unless another release has them too. */
+export function forgetRelease(batch: Batch, tables: Tables, release: Release, hidePlaylists: boolean) {
+  batch.forget('releases', release.id);
+  for (const id of hidePlaylists ? playlistIdsOf(release) : []) {
+    const base = baseOf(id, tables);
+    if (base) batch.keep('releasePlaylists', { ...base, hidden: true });
+  }
+  for (const { trackId } of release.tracks) {
+    const track = tables.tracks.get(trackId ?? '');
+    if (
+      track &&
+      releasesHolding(tables.releases, track.id).every((holder) => holder.release.id === release.id)
+    ) {
+      batch.keep('tracks', { ...track, cameWithRelease: false });
+    }
+  }
+}
+
+export function undeleteWithRelease(batch: Batch, tables: Tables, releaseId: string, importedAt: string) {
+  const { at, ids } = deletedWithRelease(releaseId, tables);
+  for (const id of importedAt > at ? ids : [])
+    batch.derive('playlistEdits', playlistEdit(id, { deleted: false }));
+}
+
+/** Brings what follows from each release up to date with the library, a sync or an upgrade. */
+export function refreshReleases(batch: Batch, tables: Tables) {
+  for (const release of tables.releases.values()) {
+    const refreshed = withMissingItems(release, tables.tracks);
+    if (refreshed.missingItems.join() !== release.missingItems.join()) batch.keep('releases', refreshed);
+    if (!tables.releasePlaylists.has(classPlaylistId(release.id))) {
+      putPlaylists(
+        batch,
+        tables,
+        basesOf(release, release, (track) => track, tables),
+      );
+    }
+    undeleteWithRelease(batch, tables, release.id, release.importedAt);
+  }
 }

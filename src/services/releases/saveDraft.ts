@@ -1,3 +1,4 @@
+import { playlistEdit } from '../../core/playlist/edits';
 import { codeParts } from '../../core/release/codes';
 import { finishDraft, titleOf } from '../../core/release/draft/finish';
 import type { DraftAudio, ReleaseDraft, SampledFile } from '../../core/release/draft/types';
@@ -8,7 +9,7 @@ import { UserError } from '../../utils/errors';
 import { sumOf } from '../../utils/numbers';
 import { throwIfAborted } from '../../utils/transfer';
 import type { Needs } from './needs';
-import { putAbsentPlaylists, putRelease } from './records';
+import { putRelease, undeleteWithRelease } from './records';
 import type { Storage } from './storage';
 
 /** Stores a draft's files, then its records in one write. After a failure or a cancel, all is as before. */
@@ -53,7 +54,7 @@ export async function saveDraft(
         source,
         signal,
         onProgress: (fraction) => show(file, fraction * file.size),
-        tags: {
+        releaseTags: {
           title: titleOf(track),
           artist: audio.artist || track.artist,
           album: releaseTitle(draft),
@@ -77,14 +78,20 @@ export async function saveDraft(
       const stored = { videoUri, mixUris, trackIds: await storeMusic() };
       throwIfAborted(signal);
       await db.write((batch, tables) => {
-        const { release, earlier } = finishDraft(
+        const importedAt = new Date(now()).toISOString();
+        const { release, earlier, addsNothing } = finishDraft(
           draft,
           stored,
           tables.releases.get(id),
-          new Date(now()).toISOString(),
+          importedAt,
         );
         putRelease(batch, tables, { ...release, prepared: release.prepared && allKnown }, earlier);
-        if (!tables.playlists.has(classPlaylistId(id))) putAbsentPlaylists(batch, tables, release);
+        undeleteWithRelease(batch, tables, id, importedAt);
+        // Handing in the same release again is one way to ask for its deleted class back.
+        const classId = classPlaylistId(id);
+        if (addsNothing && tables.releasePlaylists.has(classId) && !tables.playlists.has(classId)) {
+          batch.author('playlistEdits', playlistEdit(classId, { deleted: false }));
+        }
       });
     });
   } catch (error) {

@@ -6,26 +6,17 @@ import { findShareLink } from '../../core/share/links';
 import { readCode } from '../../core/share/qr';
 import { UserError } from '../../utils/errors';
 import type { CommonNeeds } from '../needs';
-import type { Diagnostics } from '../diagnostics';
 import { createLinkClient } from './linkClient';
-import { linkEntries, linkUp } from './linkUp';
 import { createNearby } from './nearby';
 
 type Needs = Pick<
   CommonNeeds,
   'db' | 'now' | 'shareUrl' | 'isOnline' | 'nearby' | 'openShareSheet' | 'prepareScanner'
-> & { diagnostics: Diagnostics };
+>;
 
 export function createShareService(needs: Needs) {
-  const { db, now, shareUrl, isOnline, nearby, openShareSheet, prepareScanner, diagnostics } = needs;
+  const { db, now, shareUrl, isOnline, nearby, openShareSheet, prepareScanner } = needs;
   const links = shareUrl ? createLinkClient(shareUrl, isOnline) : undefined;
-
-  const linkWaitingEntries = () => void db.write(linkUp).catch(diagnostics.report);
-  db.tables.subscribe((tables, before) => {
-    if (tables.tracks !== before.tracks || tables.playlists !== before.playlists) linkWaitingEntries();
-  });
-  // The app may have been closed between an import and its link-up.
-  linkWaitingEntries();
 
   return {
     /** Absent in a build with no share server. */
@@ -38,8 +29,9 @@ export function createShareService(needs: Needs) {
       const tables = db.tables.getState();
       const playlist = tables.playlists.get(playlistId);
       if (!playlist) throw new UserError('This playlist has been deleted.');
-      if (playlist.entries.length === 0) throw new UserError('Add a track to this playlist first.');
-      return toBundle(playlist, resolveEntries(playlist, tables), now());
+      const entries = resolveEntries(playlist, tables).filter(({ missing }) => missing !== 'left-parent');
+      if (entries.length === 0) throw new UserError('Add a track to this playlist first.');
+      return toBundle(playlist, entries, now());
     },
 
     /** Reads a pasted, scanned or tapped link, and stores nothing. */
@@ -57,12 +49,9 @@ export function createShareService(needs: Needs) {
       db.write((batch, { playlists }) => {
         const playlist = toPlaylist(bundle, trackIds);
         const name = freeName(playlist, playlists.values());
-        batch.put('playlists', { ...playlist, name });
+        batch.author('playlistBases', { ...playlist, name });
         return name;
       }),
-
-    settleTie: (entryId: string, trackId: string) =>
-      db.write((batch, tables) => linkEntries(batch, tables, new Map([[entryId, trackId]]))),
   };
 }
 

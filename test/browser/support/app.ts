@@ -1,4 +1,6 @@
 import { test as base, expect } from '@playwright/test';
+import { PLAYLIST_SOURCES, visiblePlaylists } from '../../../src/core/playlist/assemble';
+import { byId } from '../../../src/utils/ids';
 
 export { expect };
 
@@ -34,7 +36,7 @@ export async function chooseFiles(page, buttonName, files) {
   await (await chooser).setFiles(files);
 }
 
-/** Stores records, such as `{ playlists: [...] }`, behind the open app's back, and reloads it. */
+/** Stores records, such as `{ playlistBases: [...] }`, behind the open app's back, and reloads it. */
 export async function seedRecords(page, collections) {
   await page.getByRole('heading').first().waitFor();
   await page.evaluate(async (json) => {
@@ -60,3 +62,10 @@ export const readRecords = (page, collection) =>
     await new Promise((resolve) => (reading.onsuccess = resolve));
     return reading.result;
   }, collection);
+
+/** The playlists that the stored records come to. */
+export async function readPlaylists(page) {
+  const tables = {};
+  for (const name of PLAYLIST_SOURCES) tables[name] = byId(await readRecords(page, name));
+  return [...visiblePlaylists(tables).values()];
+}

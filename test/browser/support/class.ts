@@ -59,7 +59,7 @@ export async function seedPlaylist(page, name, titles, { entries = {}, ...fields
   const tracks = titles.map((title) => library.find((track) => track.title === title));
   const playlist = aPlaylist(name, tracks, { favourite: true, ...fields });
   playlist.entries = playlist.entries.map((entry) => ({ ...entry, ...entries[entry.title] }));
-  await seedRecords(page, { playlists: [playlist] });
+  await seedRecords(page, { playlistBases: [playlist] });
   await page.goto(new URL('/', page.url()).href);
   return tracks;
 }

@@ -17,12 +17,11 @@ export async function newCloudFolder() {
   return folder;
 }
 
-/** Opens the dev build and connects, before the device has anything to send to the top folder. Ends on Settings. */
+/** Opens the dev build and connects. Ends on Settings. */
 export async function openConnected(page, folder) {
   await page.goto(DEV_URL);
   await goTo(page, 'Settings');
   await button(page, 'Connect Dropbox').click();
-  await button(page, 'Change Dropbox folder').click();
   await button(page, folder).click();
   await button(page, 'Use this folder').click();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,5 +1,5 @@
 import { toPlaylist } from '../../../src/core/share/convert';
-import { test as base, button, expect, goTo, readRecords, seedRecords } from './app';
+import { test as base, button, expect, goTo, readPlaylists, seedRecords } from './app';
 import { fromMenu } from './playlists';
 
 /** `colleague` is a page in a second browser, with a library of its own. */
@@ -16,7 +16,7 @@ export const test = base.extend({
 export async function openShare(page, bundle, address = '/') {
   await page.goto(address);
   await seedRecords(page, {
-    playlists: [
+    playlistBases: [
       toPlaylist(
         bundle,
         bundle.playlist.entries.map(() => null),
@@ -35,10 +35,10 @@ export async function openReceive(page) {
 /** Accepts the preview, and gives the stored playlist once Playlists lists it. */
 export async function accept(page, name) {
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-  expect(await readRecords(page, 'playlists')).toEqual([]);
+  expect(await readPlaylists(page)).toEqual([]);
   await button(page, 'Accept').click();
   await expect(button(page, `More for ${name}`)).toBeVisible();
-  const [playlist, ...others] = await readRecords(page, 'playlists');
+  const [playlist, ...others] = await readPlaylists(page);
   expect(others).toEqual([]);
   return playlist;
 }

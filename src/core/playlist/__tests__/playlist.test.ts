@@ -1,15 +1,14 @@
 import { aPlaylist, aTrack } from '../../../../test/support/records';
+import { byId } from '../../../utils/ids';
 import { replaceTrack, withTracks } from '../entries';
 import { resolveEntries } from '../resolve';
 import { findPlaylists, indexPlaylists } from '../search';
 import { recentsOf } from '../shortlist';
 import { summarise } from '../summary';
 
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
-
 test('a format’s length counts breaks, and leaves out missing tracks', () => {
   const tracks = ['A', 'B', 'C', 'D'].map((title) => aTrack(title, { durationMs: 600_000 }));
-  const tables = { playlists: byId([]), releases: byId([]), tracks: byId(tracks.slice(0, 3)) };
+  const tables = { playlists: byId([]), songChoices: byId([]), tracks: byId(tracks.slice(0, 3)) };
   const summaryOf = (fields) => {
     const playlist = aPlaylist('Short', tracks, { formatMinutes: 30, ...fields });
     return summarise(playlist, resolveEntries(playlist, tables));
@@ -25,7 +24,7 @@ test('search matches names and song titles, whatever the accents, and keeps arch
     aPlaylist('Pump 9', []),
     aPlaylist('Old pump', [song], { archived: true }),
   ];
-  const index = indexPlaylists({ playlists: byId(playlists), tracks: byId([song]), releases: byId([]) });
+  const index = indexPlaylists({ playlists: byId(playlists), tracks: byId([song]), songChoices: byId([]) });
   const found = (query, archived = false) =>
     findPlaylists(index, query, archived).map((match) => [match.playlist.name, match.song]);
   expect(found(' PUMP ')).toEqual([
@@ -47,7 +46,7 @@ test('a track brings its weight, but never overwrites typed equipment', () => {
 
 test('a format takes its parent’s tracks by reference, and others as its own', () => {
   const parent = aPlaylist('Full', [aTrack('A')]);
-  const entries = withTracks([], [aTrack('A'), aTrack('B')], () => '', parent);
+  const entries = withTracks([], [aTrack('A'), aTrack('B')], () => '', parent.entries);
   expect(entries.map((entry) => entry.parentEntryId)).toEqual([parent.entries[0].id, null]);
 });
 
@@ -66,14 +65,23 @@ test('recents put taught before edited, without favourites or archived', () => {
   ]);
 });
 
-test('a synced entry plays this device’s copy of a release track, and nothing else stands in', () => {
-  const song = (title, id, artist = 'DJ A') => aTrack(title, { id, artist });
-  const here = [song('Squats', 'a'), song('Track 01', 'b', ''), song('Not in a release', 'c')];
+test('an entry plays this device’s file of its song, unless its title names no song', () => {
+  const names = [
+    ['Squats', 'DJ A'],
+    ['Lunges', ''],
+    ['Track 02', 'DJ A'],
+    ['Track 01', ''],
+    ['01 Track 01', ''],
+  ];
+  const here = names.map(([title, artist]) => aTrack(title, { artist }));
   const playlist = aPlaylist(
     'Synced',
     here.map((track) => ({ ...track, id: `other ${track.id}` })),
   );
-  const releases = byId([{ id: 'release', tracks: [{ trackId: 'a' }, { trackId: 'b' }] }]);
-  const entries = resolveEntries(playlist, { playlists: byId([]), tracks: byId(here), releases });
-  expect(entries.map(({ track }) => track)).toEqual([here[0], null, null]);
+  const entries = resolveEntries(playlist, {
+    playlists: byId([]),
+    tracks: byId(here),
+    songChoices: byId([]),
+  });
+  expect(entries.map(({ track }) => track)).toEqual([...here.slice(0, 3), null, null]);
 });

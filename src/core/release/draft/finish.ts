@@ -108,8 +108,9 @@ export function finishDraft(
     missingItems: [],
     importedAt: before?.importedAt ?? importedAt,
   };
-  release.prepared = before !== undefined && before.prepared && inputsOf(before) === inputsOf(release);
-  return { release, earlier };
+  const addsNothing = before !== undefined && inputsOf(before) === inputsOf(release);
+  release.prepared = addsNothing && before.prepared;
+  return { release, earlier, addsNothing };
 }
 
 /** What the release would lack if the draft were saved as it is. */

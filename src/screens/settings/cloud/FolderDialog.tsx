@@ -15,7 +15,7 @@ export function FolderDialog({ connection, onClose }: { connection: CloudConnect
   const { id, folderPath } = connection;
   const { cloud } = useServices();
   const attempt = useAttempt();
-  const [folder, setFolder] = useState(folderPath);
+  const [folder, setFolder] = useState(folderPath ?? '');
   const listing = useCloudFolder(id, folder, 'folder');
 
   function choose() {
@@ -34,7 +34,10 @@ export function FolderDialog({ connection, onClose }: { connection: CloudConnect
         </>
       }
     >
-      <Txt color="muted">Devices sync with each other when they use the same folder.</Txt>
+      <Txt color="muted">
+        All devices that use one folder share their playlists and notes. If others use this account, choose a
+        folder of your own.
+      </Txt>
       <PathBar id={id} folder={folder} onOpen={setFolder} />
       {!listing.data && <ListingState id={id} listing={listing} />}
       {listing.data?.length === 0 && <Txt look="detail">There are no folders inside this one.</Txt>}

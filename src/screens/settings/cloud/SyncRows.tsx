@@ -22,10 +22,25 @@ export function SyncRows({ id }: { id: CloudId }) {
   const { cloud } = useServices();
   const { name, connection, activity, connect } = useCloudConnection(id);
   const classRunning = useClassRunning();
-  const [choosing, setChoosing] = useState(false);
+  const [choosing, setChoosing] = useState(connection?.folderPath === null);
   if (!connection) return null;
 
   const { folderPath, lastSync, error } = connection;
+  const dialog = choosing && <FolderDialog connection={connection} onClose={() => setChoosing(false)} />;
+  if (folderPath === null) {
+    return (
+      <Row title="Folder" hint="Nothing syncs until you choose one.">
+        <Button
+          label="Choose"
+          name={`Choose ${name} folder`}
+          kind="filled"
+          onPress={() => setChoosing(true)}
+        />
+        {dialog}
+      </Row>
+    );
+  }
+
   const refused = activity === 'refused';
   const last = lastSync ? dateText(lastSync) : 'Not yet';
   return (
@@ -55,7 +70,7 @@ export function SyncRows({ id }: { id: CloudId }) {
           </Callout>
         </View>
       )}
-      {choosing && <FolderDialog connection={connection} onClose={() => setChoosing(false)} />}
+      {dialog}
     </>
   );
 }

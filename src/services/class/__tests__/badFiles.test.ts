@@ -78,7 +78,7 @@ describe.each([
   });
 
   check('a track missing from the start is named when the class passes it', async (rig) => {
-    await rig.startClass(FOUR, { entries: { Two: { trackId: null } } });
+    await rig.startClass(FOUR, { entries: { Two: { trackId: null, artist: 'Another' } } });
     await rig.wait(29_000);
     expect(rig.notices).toEqual([]);
     await rig.wait(120_000);

@@ -1,3 +1,4 @@
+import { playlistEdit } from '../../../core/playlist/edits';
 import { withClassRig } from '../../../../test/support/classRig';
 import { classEndAt } from '../../../core/class/snapshot';
 
@@ -37,13 +38,13 @@ describe('cueing', () => {
     const playlist = await rig.addPlaylist(THREE);
     await rig.liveClass.cue(playlist.id);
     await rig.db.write((batch) =>
-      batch.put('playlists', { ...playlist, entries: playlist.entries.slice(1) }),
+      batch.author('playlistBases', { ...playlist, entries: playlist.entries.slice(1) }),
     );
     await rig.liveClass.send({ type: 'play' });
     expect(['track-One', 'track-Three'].map(rig.liveClass.usesTrack)).toEqual([false, true]);
     await rig.db.write((batch) => {
-      batch.remove('playlists', playlist.id);
-      batch.remove('tracks', 'track-Three');
+      batch.author('playlistEdits', playlistEdit(playlist.id, { deleted: true }));
+      batch.forget('tracks', 'track-Three');
     });
     await rig.wait(130_000);
     expect([rig.tracksHeard(), rig.liveClass.usesTrack('track-Three')]).toEqual([['Two', 'Three'], false]);

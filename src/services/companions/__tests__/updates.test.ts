@@ -47,7 +47,7 @@ test('the widget has the first four favourites, and follows changes to them only
   withCompanions(async (rig) => {
     const save = (...playlists) =>
       rig.db
-        .write((batch) => playlists.forEach((each) => batch.put('playlists', each)))
+        .write((batch) => playlists.forEach((each) => batch.author('playlistBases', each)))
         .then(() => rig.wait(0));
     const [a, b, ...rest] = [...'ABCDEF'].map((name) => aPlaylist(name, [], { favourite: true }));
     await save(...rest, b, a);
@@ -66,7 +66,7 @@ test('the widget says when a favourite has lost music', () =>
   withCompanions(async (rig) => {
     await rig.addPlaylist({ One: 60, Two: 60 }, { favourite: true });
     await rig.db.write((batch, { tracks }) =>
-      batch.put('tracks', { ...tracks.get('track-One'), missing: true }),
+      batch.keep('tracks', { ...tracks.get('track-One'), missing: true }),
     );
     await rig.wait(0);
     expect(rig.widgetUpdates.at(-1)).toMatchObject([{ detail: '1 missing · 2 tracks · 1:00' }]);

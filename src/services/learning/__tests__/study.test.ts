@@ -32,7 +32,7 @@ afterEach(() => jest.useRealTimers());
 
 async function openStudy(streams = []) {
   const db = await openDatabase(createMemoryRecords(), Date.now);
-  await db.write((batch) => batch.put('tracks', music));
+  await db.write((batch) => batch.keep('tracks', music));
   const players = [];
   const liveClass = { isRunning: () => false, beforeStart: (job) => (liveClass.start = job) };
   const notify = jest.fn();

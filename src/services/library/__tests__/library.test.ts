@@ -43,7 +43,7 @@ describe('identity', () => {
 
   test('names handed in win over the tags', async () => {
     const { add } = await openLibrary();
-    const { track } = await add(fixture('tone.mp3'), { source: 'dropbox', tags: { title: 'Squats' } });
+    const { track } = await add(fixture('tone.mp3'), { source: 'dropbox', releaseTags: { title: 'Squats' } });
     expect(track).toMatchObject({ title: 'Squats', album: 'Tones', source: 'dropbox' });
   });
 });
@@ -115,7 +115,7 @@ describe('missing files', () => {
   async function withMissingTrack() {
     const app = await openLibrary();
     const { track } = await app.add(fixture('tone.mp3'));
-    await app.db.write((batch) => batch.put('tracks', { ...track, bpm: 128 }));
+    await app.db.write((batch) => batch.keep('tracks', { ...track, bpm: 128 }));
     await app.files.remove(track.fileUri);
     await app.library.tidyUp();
     return { ...app, track: app.tracks()[0] };

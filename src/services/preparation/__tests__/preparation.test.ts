@@ -110,8 +110,8 @@ it('case 16: preparing again redoes only the new file, doubles no track and keep
   const device = await imported({ titles: ['Alpha', 'Bravo'] });
   const { id: releaseId, tracks } = await device.prepare();
   await device.db.write((batch) => {
-    batch.put('corrections', { id: tracks[1].id, releaseId, text: null, startMs: 281_234, skipped: false });
-    batch.put('notes', { id: tracks[0].lines[1].id, releaseId, text: 'Knees out' });
+    batch.author('corrections', { id: tracks[1].id, releaseId, startMs: 281_234, skipped: false });
+    batch.author('notes', { id: tracks[0].lines[1].id, releaseId, text: 'Knees out' });
   });
   await device.add(
     Object.fromEntries([fileOf('Charlie'), ['notes.txt', NOTES.replace('Lunge', 'Back lunge')]]),

@@ -1,5 +1,7 @@
 import { demoRelease, releaseDevice, tone } from '../../../../test/support/releases';
-import { aPlaylist } from '../../../../test/support/records';
+import { aPlaylist, storeRecord } from '../../../../test/support/records';
+import { newFormat } from '../../../core/playlist/formats';
+import { resolveEntries } from '../../../core/playlist/resolve';
 import { newReleaseTrack } from '../../../core/release/create';
 import { findReleaseTrack } from '../../../core/release/lookup';
 import { withUserWork } from '../../../core/release/userWork';
@@ -17,7 +19,7 @@ const RELEASE = { ...MUSIC, 'PUMP 9/notes.txt': notes(FOUR_ADDS) };
 async function withRelease(contents = RELEASE) {
   const device = await releaseDevice();
   const [release] = await device.add(contents);
-  const put = (collection, record) => device.db.write((batch) => batch.put(collection, record));
+  const put = (collection, record) => device.db.write((batch) => storeRecord(batch, collection, record));
   const addMore = async (more) => (await device.add(more, { releaseId: release.id }))[0];
   return { ...device, release, put, addMore };
 }
@@ -45,7 +47,6 @@ test.each([
   await put('corrections', {
     id: track.id,
     releaseId: release.id,
-    text: null,
     startMs: 1234,
     skipped: false,
   });
@@ -98,11 +99,14 @@ test('a ripped disc gets its titles when the notes come later', async () => {
 });
 
 test('the user’s edits to the playlists outlast corrected notes', async () => {
-  const { all, put, addMore, db } = await withRelease();
+  const { all, playlists, addMore } = await withRelease();
   const [whole, format] = all('playlists');
   const [alpha, beta] = whole.entries;
-  await put('playlists', { ...whole, name: 'Tuesday', entries: [beta, { ...alpha, equipment: 'Mine' }] });
-  await db.write((batch) => batch.remove('playlists', format.id));
+  await playlists.save(
+    { ...whole, name: 'Tuesday', entries: [beta, { ...alpha, equipment: 'Mine' }] },
+    whole,
+  );
+  await playlists.remove(format.id);
 
   await addMore({ 'v2.txt': `${notes(FOUR_ADDS, 'Heavy bar')}\n\n4. Stretch - Delta\n0:00 d` });
   expect(all('playlists')).toMatchObject([
@@ -117,43 +121,66 @@ test('the user’s edits to the playlists outlast corrected notes', async () => 
   ]);
 });
 
-test('importing again brings back a deleted class, and a deleted format can be restored', async () => {
-  const { all, add, db, releases, release } = await withRelease();
+test('importing again brings back a deleted class, but no format, and adding to it brings back neither', async () => {
+  const { all, add, addMore, playlists, releases, release } = await withRelease();
   const [whole, format] = all('playlists');
-  const restored = [whole, format].map((playlist) => ({ ...playlist, updatedAt: expect.any(String) }));
-  await db.write((batch) => [whole, format].forEach(({ id }) => batch.remove('playlists', id)));
-  const [deleted] = all('tombstones');
+  await playlists.remove(format.id);
+  await playlists.remove(whole.id);
   await releases.update(release.id, (stored) => ({ ...stored, prepared: true }));
+  await addMore({ 'video.mp4': demoRelease()['TEMPO 8/TEMPO8.mp4'] });
   expect(all('playlists')).toEqual([]);
 
   await add(RELEASE);
-  expect([all('playlists'), releases.lacksPlaylists(release)]).toEqual([restored, false]);
-  expect(all('playlists')[0].updatedAt > deleted.updatedAt).toBe(true);
+  expect(all('playlists')).toEqual([{ ...whole, updatedAt: expect.any(String) }]);
+});
 
-  await db.write((batch) => batch.remove('playlists', format.id));
-  expect(releases.lacksPlaylists(release)).toBe(true);
-  await releases.restorePlaylists(release);
-  expect(all('playlists')).toEqual(restored);
+test('edits and the user’s own format follow tracks whose titles the notes change', async () => {
+  const { all, addMore, playlists, db } = await withRelease({ 'PUMP 9/notes.txt': notes(FOUR_ADDS) });
+  const [whole] = all('playlists');
+  const [alpha, beta, gamma] = whole.entries;
+  const edited = { ...whole, entries: [beta, { ...alpha, note: 'Smile' }, gamma] };
+  const own = newFormat(edited, 45, new Set([alpha.id]));
+  await playlists.addFormat(own, edited, whole);
+
+  for (const title of ['Alpha (Remix)', 'Alpha']) {
+    await addMore({ 'v2.txt': notes(FOUR_ADDS, 'Light bar', title) });
+    const tables = db.tables.getState();
+    const expected = { title, note: 'Smile' };
+    expect(tables.playlists.get(whole.id).entries).toMatchObject([beta, expected, gamma]);
+    expect(resolveEntries(tables.playlists.get(own.id), tables)).toMatchObject([
+      { ...expected, missing: 'not-imported' },
+    ]);
+  }
 });
 
 test('music that is deleted from the library, or loses its file, is missing until it is back', async () => {
   const { all, put, db, addMore } = await withRelease();
   const missingItems = () => db.write(() => all('releases')[0].missingItems);
   const [alpha, beta] = all('tracks');
-  await db.write((batch) => batch.remove('tracks', alpha.id));
+  await db.write((batch) => batch.forget('tracks', alpha.id));
   await put('tracks', { ...beta, missing: true });
   expect(await missingItems()).toEqual(['Video', 'Music for 1 Alpha', 'Music for 2 Beta']);
   await addMore(MUSIC);
   expect(await missingItems()).toEqual(['Video']);
 });
 
-test('a playlist that was edited on another device is left as it is by an import here', async () => {
+test('a playlist that was edited in version 1 is left as it is by an import, and follows later notes', async () => {
   const [whole] = (await withRelease()).all('playlists');
   const tablet = await releaseDevice();
-  await tablet.db.write((batch) => batch.put('playlists', { ...whole, entries: whole.entries.slice(1) }));
-  const [synced] = tablet.all('playlists');
+  await tablet.db.write((batch) =>
+    batch.author('playlistBases', { ...whole, entries: whole.entries.slice(1) }),
+  );
+  const [[synced], [base]] = [tablet.all('playlists'), tablet.all('playlistBases')];
   await tablet.add(RELEASE);
-  expect(tablet.all('playlists')[0]).toBe(synced);
+  expect(tablet.all('playlists')[0]).toEqual(synced);
+
+  await tablet.add({ 'PUMP 9/v2.txt': `${notes(FOUR_ADDS, 'Heavy bar')}\n\n4. Stretch - Delta\n0:00 d` });
+  expect(tablet.all('playlists')[0].entries).toMatchObject([
+    { equipment: 'Heavy bar' },
+    {},
+    { title: 'Delta' },
+  ]);
+  expect(tablet.all('playlistBases')[0]).toBe(base);
 });
 
 test('tracks that preparation cuts from a video become the class', async () => {
@@ -175,7 +202,7 @@ test('a song in two releases follows the choreography of the class that it plays
     ({ id, parentId }) =>
       findReleaseTrack(db.tables.getState().releases, tracks[0].trackId, parentId ?? id).release.program,
   );
-  expect(programs).toEqual(['PUMP', 'PUMP', 'STEP']);
+  expect(programs.sort()).toEqual(['PUMP', 'PUMP', 'STEP']);
 });
 
 test('deleting the video frees it and keeps the rest', async () => {
@@ -190,11 +217,11 @@ test('deleting the video frees it and keeps the rest', async () => {
 test('deleting a release spares the tracks that another playlist uses', async () => {
   const { release, releases, all, put, files } = await withRelease(demoRelease());
   const [kept] = all('tracks');
-  await put('playlists', aPlaylist('My mix', [kept]));
+  await put('playlistBases', aPlaylist('My mix', [kept]));
   await releases.remove(release.id, { withMusic: true });
   expect([all('releases'), all('tracks'), all('playlists').map(({ name }) => name)]).toEqual([
     [],
-    [kept],
+    [{ ...kept, cameWithRelease: false }],
     ['My mix'],
   ]);
   expect([...files.contents.keys()]).toEqual([kept.fileUri]);

@@ -1,5 +1,8 @@
 import { createMemoryRecords } from '../../../../test/fakes/memoryRecords';
 import { quietSharePorts } from '../../../../test/fakes/share';
+import { storeRecord } from '../../../../test/support/records';
+import { createPlaylistService } from '../../playlists';
+import { resolveEntries } from '../../../core/playlist/resolve';
 import { openDatabase } from '../../../database';
 import { createShareService } from '..';
 
@@ -8,8 +11,15 @@ export async function aDevice({ records = createMemoryRecords(), ...ports } = {}
   const diagnostics = { report: () => {} };
   return {
     records,
-    share: createShareService({ ...quietSharePorts, ...ports, db, now: Date.now, diagnostics }),
-    put: (collection, ...items) => db.write((batch) => items.forEach((item) => batch.put(collection, item))),
+    chooseTrack: createPlaylistService({ db, now: Date.now, diagnostics }).chooseTrack,
+    /** Of the tracks that play the first playlist here. */
+    trackIds: () =>
+      db.write((_, tables) =>
+        resolveEntries([...tables.playlists.values()][0], tables).map(({ trackId }) => trackId),
+      ),
+    share: createShareService({ ...quietSharePorts, ...ports, db, now: Date.now }),
+    put: (collection, ...items) =>
+      db.write((batch) => items.forEach((item) => storeRecord(batch, collection, item))),
     /** Once every queued write is done. */
     playlists: () => db.write((_, tables) => [...tables.playlists.values()]),
   };

@@ -4,7 +4,8 @@ import { createLoopbackWifi } from '../../../../test/fakes/loopbackWifi';
 import { aBundle, fullBundle } from '../../../../test/support/bundles';
 import { aPlaylist, aTrack } from '../../../../test/support/records';
 import { createFrameReader, toFrame } from '../../../core/share/frames';
-import { findMatches } from '../../../core/share/match';
+import { matchesOf } from '../../../core/library/match';
+import { byId } from '../../../utils/ids';
 import { createInbox } from '../inbox';
 import { aDevice } from './device';
 
@@ -28,7 +29,7 @@ afterEach(() => listener.stop());
 
 test('acceptance 9: over TCP, the receiver previews, accepts and lists the playlist with matched tracks', async () => {
   const playlist = aPlaylist('Tue Pump', [aTrack('Run'), aTrack('Lift')]);
-  await phone.put('playlists', playlist);
+  await phone.put('playlistBases', playlist);
   const ownCopy = aTrack('run', { id: 'own', durationMs: 241_500 });
   await tablet.put('tracks', ownCopy);
 
@@ -36,7 +37,7 @@ test('acceptance 9: over TCP, the receiver previews, accepts and lists the playl
   const { bundle, answer } = await nextOffer();
   expect(await tablet.playlists()).toEqual([]);
 
-  const matches = findMatches(bundle.playlist.entries, [ownCopy]);
+  const matches = bundle.playlist.entries.map((entry) => matchesOf(entry, byId([ownCopy])));
   await tablet.share.accept(
     bundle,
     matches.map(([track]) => track?.id ?? null),

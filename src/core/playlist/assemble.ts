@@ -1,0 +1,133 @@
+import {
+  INHERITED_OPTIONS,
+  type EntryEdit,
+  type Playlist,
+  type PlaylistEdit,
+  type PlaylistEntry,
+} from '../../types/playlist';
+import type { Records, StoredTables } from '../../types/records';
+import { byId } from '../../utils/ids';
+import { isAuthored, oldestFirst } from '../sync/stamps';
+import { assembleEntries, type Forward } from './assembleEntries';
+import { FOLLOWS_ALL, inheritedOptions } from './formats';
+import { renumberedClashes } from './names';
+
+export const PLAYLIST_SOURCES = [
+  'playlistBases',
+  'releasePlaylists',
+  'playlistEdits',
+  'entryEdits',
+  'forwards',
+] as const;
+
+type Sources = Pick<StoredTables, (typeof PLAYLIST_SOURCES)[number]>;
+
+/** All that is stored about one playlist, with its edits oldest first. */
+interface History {
+  base: Records['releasePlaylists'];
+  edits: PlaylistEdit[];
+  entryEdits: EntryEdit[];
+}
+
+interface Assembled {
+  playlist: Playlist;
+  removed: PlaylistEntry[];
+  state: 'visible' | 'deleted' | 'hidden';
+  /** When it last laid claim to its name. */
+  namedAt: string;
+}
+
+const forwardIn =
+  (forwards: Sources['forwards']): Forward =>
+  (id, stopsAt) => {
+    for (let steps = forwards.size; steps > 0 && forwards.has(id) && !stopsAt(id); steps--) {
+      id = forwards.get(id)!.to;
+    }
+    return id;
+  };
+
+/** This device's own copy of a release's playlist comes first, unless the other was edited since in version 1. */
+export function baseOf(id: string, sources: Sources): History['base'] | undefined {
+  const [own, synced] = [sources.releasePlaylists.get(id), sources.playlistBases.get(id)];
+  return own && synced && synced.updatedAt > own.updatedAt ? { ...own, ...synced } : (own ?? synced);
+}
+
+function optionsAfter({ base, edits }: History) {
+  const follows = new Set<string>(base.follows);
+  const options: History['base'] & PlaylistEdit['set'] = { ...base };
+  let namedAt = base.updatedAt;
+  for (const { set, ...edit } of edits) {
+    if (set.deletedInVersion1 && edit.updatedAt < base.updatedAt) continue;
+    Object.assign(options, set);
+    for (const option of Object.keys(set)) follows[edit.follows ? 'add' : 'delete'](option);
+    if (set.name || set.archived === false || set.deleted === false) namedAt = edit.updatedAt;
+  }
+  return { ...options, follows: FOLLOWS_ALL.filter((thing) => follows.has(thing)), namedAt };
+}
+
+function assembleOne(history: History, parent: Assembled | undefined, forward: Forward): Assembled {
+  const { base, edits, entryEdits } = history;
+  const {
+    deletedInVersion1,
+    deleted = deletedInVersion1,
+    hidden,
+    order,
+    places,
+    namedAt,
+    ...own
+  } = optionsAfter(history);
+  const standsAlone = !parent || parent.state === 'deleted';
+  const followsOrder = own.follows.includes('order');
+  const { entries, removed } = assembleEntries(base.entries, entryEdits, {
+    order: followsOrder ? places : order,
+    followsOrder,
+    parent: parent && { entries: parent.playlist.entries, removed: parent.removed, isDeleted: standsAlone },
+    forward,
+  });
+  const inherited = parent ? inheritedOptions(base, parent.playlist) : own;
+  const followed = INHERITED_OPTIONS.filter((option) => own.follows.includes(option));
+  const playlist: Playlist = {
+    ...own,
+    ...Object.fromEntries(followed.map((option) => [option, inherited[option]])),
+    ...(standsAlone ? { parentId: null, follows: [] } : { parentId: parent.playlist.id }),
+    entries,
+    updatedAt: [base, ...edits.slice(-1), ...entryEdits.slice(-1)].sort(oldestFirst).at(-1)!.updatedAt,
+  };
+  const state = deleted ? 'deleted' : hidden || parent?.state === 'hidden' ? 'hidden' : 'visible';
+  return { playlist, removed, state, namedAt };
+}
+
+/** Works out every playlist from its base, its edits and its parent. The order of the records does not matter. */
+export function assemblePlaylists(sources: Sources): Assembled[] {
+  const { playlistBases, releasePlaylists } = sources;
+  const forward = forwardIn(sources.forwards);
+  const idToday = (id: string) => forward(id, (each) => releasePlaylists.has(each));
+
+  const histories = new Map<string, History>();
+  for (const id of [...playlistBases.keys(), ...releasePlaylists.keys()]) {
+    if (idToday(id) === id) histories.set(id, { base: baseOf(id, sources)!, edits: [], entryEdits: [] });
+  }
+  for (const edit of [...sources.playlistEdits.values()].sort(oldestFirst))
+    histories.get(idToday(edit.playlistId))?.edits.push(edit);
+  for (const edit of [...sources.entryEdits.values()].sort(oldestFirst))
+    histories.get(idToday(edit.playlistId))?.entryEdits.push(edit);
+
+  const parentsFirst = [...histories].sort(
+    ([, a], [, b]) => Number(!!a.base.parentId) - Number(!!b.base.parentId),
+  );
+  const assembled = new Map<string, Assembled>();
+  for (const [id, history] of parentsFirst) {
+    assembled.set(id, assembleOne(history, assembled.get(idToday(history.base.parentId ?? '')), forward));
+  }
+  return [...assembled.values()];
+}
+
+/** Of playlists with one name, the first to be given it by a user keeps it. */
+export function visiblePlaylists(sources: Sources): Map<string, Playlist> {
+  const visible = assemblePlaylists(sources).filter(({ state }) => state === 'visible');
+  const byClaim = visible
+    .map(({ playlist, namedAt }) => ({ playlist, id: playlist.id, updatedAt: namedAt }))
+    .sort((a, b) => Number(isAuthored(b)) - Number(isAuthored(a)) || oldestFirst(a, b));
+  const playlistsIn = (list: { playlist: Playlist }[]) => list.map(({ playlist }) => playlist);
+  return byId([...playlistsIn(visible), ...renumberedClashes(playlistsIn(byClaim))]);
+}
