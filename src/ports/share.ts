@@ -27,6 +27,8 @@ export interface SharePorts {
   nearby?: NearbyNetwork;
   /** Absent in a browser that has none. */
   openShareSheet?(url: string): Promise<void>;
+  /** Lets the user put a JSON file somewhere: through the system's sheet, or as a download. */
+  handOverFile(name: string, json: string): Promise<void>;
   /** Readies the QR reader, where the system has none of its own. */
   prepareScanner?(): Promise<void>;
   build: Build;

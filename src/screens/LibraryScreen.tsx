@@ -16,8 +16,11 @@ import { GuideLink } from './guide/GuideLink';
 import { JobView } from './jobs/JobView';
 import { useHasRefusals } from './library/Refusals';
 import { SelectionBar } from './library/SelectionBar';
+import { ToImportList, useToImport } from './library/ToImportList';
 import { TrackList } from './library/TrackList';
 import { useSelection } from './library/useSelection';
+
+type Shown = 'all' | 'missing' | 'to-import';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { library, jobs } = useServices();
@@ -29,13 +32,19 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const hasRefusals = useHasRefusals();
   const { selected, select, toggle } = useSelection();
   const [query, setQuery] = useState('');
-  const [onlyMissing, setOnlyMissing] = useState(false);
+  const [chosen, choose] = useState<Shown>('all');
   useEffect(() => void library.tidyUp(), [library]);
 
   const found = useTrackSearch(query);
   const missingCount = useMemo(() => [...tracks.values()].filter(({ missing }) => missing).length, [tracks]);
-  if (onlyMissing && missingCount === 0) setOnlyMissing(false);
-  const listed = onlyMissing ? found.filter(({ missing }) => missing) : found;
+  const toImport = useToImport();
+  const views = [
+    { value: 'all' as const, label: 'All', count: tracks.size + Number(hasRefusals) },
+    { value: 'missing' as const, label: `Missing (${missingCount})`, count: missingCount },
+    { value: 'to-import' as const, label: `To import (${toImport.length})`, count: toImport.length },
+  ].filter(({ count }) => count > 0);
+  const shown = (views.find(({ value }) => value === chosen) ?? views.at(0))?.value;
+  const listed = shown === 'missing' ? found.filter(({ missing }) => missing) : found;
 
   const importButton = (
     <Button label="Import music" icon="plus" kind="filled" className="grow" onPress={importMusic} />
@@ -55,7 +64,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
     </View>
   );
 
-  if (tracks.size === 0 && !importing && !hasRefusals) {
+  if (!shown && !importing) {
     return (
       <Page title="Library" onBack={navigation.goBack} fixed>
         <EmptyState
@@ -85,13 +94,15 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       label={counted(tracks.size, 'track')}
       onBack={navigation.goBack}
       actions={
-        <Button
-          kind="plain"
-          className="-mr-3"
-          label={selected ? 'Done' : 'Select'}
-          name={selected ? 'Done' : 'Select tracks'}
-          onPress={() => select(selected ? null : new Set())}
-        />
+        (selected || shown !== 'to-import') && (
+          <Button
+            kind="plain"
+            className="-mr-3"
+            label={selected ? 'Done' : 'Select'}
+            name={selected ? 'Done' : 'Select tracks'}
+            onPress={() => select(selected ? null : new Set())}
+          />
+        )
       }
       footer={
         selected ? <SelectionBar listed={listed} selected={selected} onSelect={select} /> : restingFooter
@@ -99,27 +110,25 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       fixed
     >
       <View className={wide ? 'flex-row items-center gap-3' : 'gap-3'}>
-        <View className="grow">
-          <SearchField
-            label="Search library"
-            placeholder="Title, artist or album"
-            value={query}
-            onChange={setQuery}
-          />
-        </View>
-        {missingCount > 0 && (
-          <Chips
-            label="Show"
-            options={[
-              { value: false, label: 'All' },
-              { value: true, label: `Missing (${missingCount})` },
-            ]}
-            value={onlyMissing}
-            onChange={setOnlyMissing}
-          />
+        {shown !== 'to-import' && (
+          <View className="grow">
+            <SearchField
+              label="Search library"
+              placeholder="Title, artist or album"
+              value={query}
+              onChange={setQuery}
+            />
+          </View>
+        )}
+        {shown && views.some(({ value }) => value !== 'all') && (
+          <Chips label="Show" options={views} value={shown} onChange={choose} />
         )}
       </View>
-      <TrackList tracks={listed} query={query} selected={selected} onToggle={toggle} />
+      {shown === 'to-import' ? (
+        <ToImportList items={toImport} />
+      ) : (
+        <TrackList tracks={listed} query={query} selected={selected} onToggle={toggle} />
+      )}
     </Page>
   );
 }

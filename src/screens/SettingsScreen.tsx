@@ -1,5 +1,6 @@
 import { Page } from '../components/Page';
 import type { ScreenProps } from '../navigation/routes';
+import { BackupSection } from './settings/BackupSection';
 import { CloudSection } from './settings/CloudSection';
 import { GuidesSection } from './settings/GuidesSection';
 import { HeadsUpSection } from './settings/HeadsUpSection';
@@ -11,6 +12,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Page title="Settings" onBack={navigation.goBack}>
       <HeadsUpSection />
       <CloudSection />
+      <BackupSection />
       <WatchSection />
       <GuidesSection />
       <PrivacySection />

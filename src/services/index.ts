@@ -2,6 +2,7 @@ import { openDatabase } from '../database';
 import type { Ports } from '../ports';
 import type { Notifier } from '../types/notice';
 import { counted } from '../utils/text';
+import { createBackupService } from './backup';
 import { createClassService } from './class';
 import { createCloudService } from './cloud';
 import { createCompanionService } from './companions';
@@ -55,6 +56,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     learning: createLearningService(core),
     share: createShareService(core),
     cloud: createCloudService({ ...core, releases }),
+    backup: createBackupService(needs),
     companions: createCompanionService(core),
   };
 }

@@ -1,5 +1,5 @@
 import { songKey, unsettledSongs } from '../core/library/match';
-import { assemblePlaylists, baseOf } from '../core/playlist/assemble';
+import { baseOf, deletedPlaylists } from '../core/playlist/assemble';
 import { entryEditsBetween, playlistEdit, playlistEditsBetween } from '../core/playlist/edits';
 import { freeName, withSuffix } from '../core/playlist/names';
 import { playlistProblem } from '../core/playlist/validate';
@@ -89,10 +89,10 @@ export function createPlaylistService({ db, now, diagnostics }: Needs) {
 
     remove: (id: string) => set(id, { deleted: true }),
 
-    isDeleted: (id: string): boolean =>
-      assemblePlaylists(db.tables.getState()).some(
-        ({ playlist, state }) => playlist.id === id && state === 'deleted',
-      ),
+    isDeleted: (id: string): boolean => {
+      const tables = db.tables.getState();
+      return !tables.playlists.has(id) && deletedPlaylists(tables).some((playlist) => playlist.id === id);
+    },
 
     undelete: (ids: readonly string[]) =>
       db.write((batch) =>

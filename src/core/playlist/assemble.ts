@@ -98,7 +98,7 @@ function assembleOne(history: History, parent: Assembled | undefined, forward: F
 }
 
 /** Works out every playlist from its base, its edits and its parent. The order of the records does not matter. */
-export function assemblePlaylists(sources: Sources): Assembled[] {
+function assemblePlaylists(sources: Sources): Assembled[] {
   const { playlistBases, releasePlaylists } = sources;
   const forward = forwardIn(sources.forwards);
   const idToday = (id: string) => forward(id, (each) => releasePlaylists.has(each));
@@ -121,6 +121,9 @@ export function assemblePlaylists(sources: Sources): Assembled[] {
   }
   return [...assembled.values()];
 }
+
+export const deletedPlaylists = (sources: Sources): Playlist[] =>
+  assemblePlaylists(sources).flatMap(({ playlist, state }) => (state === 'deleted' ? playlist : []));
 
 /** Of playlists with one name, the first to be given it by a user keeps it. */
 export function visiblePlaylists(sources: Sources): Map<string, Playlist> {

@@ -30,6 +30,8 @@ export function createReleaseService(needs: Needs) {
     /** Changes a stored release, and brings its playlists and missing items up to date in the same write. */
     update,
 
+    stopAwaiting: (releaseId: string) => db.write((batch) => batch.forget('awaitedReleases', releaseId)),
+
     async removeVideo(releaseId: string): Promise<void> {
       await update(releaseId, (release) => ({
         ...release,

@@ -62,6 +62,7 @@ export function putRelease(
     earlier ? earlier.get(id) : before?.tracks.find((track) => track.id === id);
 
   batch.keep('releases', withMissingItems(release, tables.tracks));
+  batch.forget('awaitedReleases', release.id);
   putPlaylists(batch, tables, basesOf(before, release, earlierOf, tables));
   for (const track of release.tracks) {
     nameMusic(batch, tables, track);

@@ -14,6 +14,11 @@ async function openShareSheet(url: string) {
   }
 }
 
+async function download(name: string, json: string) {
+  const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
 export function createSharePorts(): SharePorts {
   // Fetched ahead, since the network may be gone by the time of a scan.
   setTimeout(() => prepareScanner().catch(() => {}), AFTER_START_MS);
@@ -21,6 +26,7 @@ export function createSharePorts(): SharePorts {
   return {
     ...commonSharePorts,
     prepareScanner,
+    handOverFile: download,
     openShareSheet: 'share' in navigator ? openShareSheet : undefined,
     onUncaughtError(listener) {
       addEventListener('error', ({ error }) => listener(error));

@@ -1,3 +1,5 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import tcp from 'react-native-tcp-socket';
 import Zeroconf from 'react-native-zeroconf';
@@ -25,6 +27,12 @@ export const createSharePorts = (): SharePorts => ({
   }),
   // On a phone, expo-sharing takes only files.
   openShareSheet: async (url) => void (await Share.share({ message: url })),
+  async handOverFile(name, json) {
+    // Left for the system to clear, since Android's sheet closes before the chosen app has read the file.
+    const file = new File(Paths.cache, name);
+    file.write(json);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
   onUncaughtError(listener) {
     const handle = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) => {

@@ -1,0 +1,73 @@
+import { incomingFile } from '../../../test/fakes/memoryFiles';
+import { pump9, startApp } from '../../../test/support/devices';
+import { aPlaylist } from '../../../test/support/records';
+import { stillToImport } from '../../core/library/toImport';
+import { writeBackup } from '../../core/sync/backup';
+
+async function withWork() {
+  const device = await startApp();
+  const { id: releaseId, tracks } = await device.importRelease(pump9());
+  await device.db.write((batch) => batch.author('notes', { id: tracks[0].id, releaseId, text: 'Chest up' }));
+  await device.editEntry(device.named('PUMP 9'), 0, { note: 'Smile' });
+  await device.playlists.save(aPlaylist('Tue', [await device.importSong('One', 1)]));
+  return { device, file: await device.saveBackup() };
+}
+
+test('a new device gets all the work, and is told what to import', async () => {
+  const { device, file } = await withWork();
+  const fresh = await startApp();
+  const toImport = () => stillToImport(fresh.tables(), fresh.tables().awaitedReleases);
+  expect(await fresh.backup.restore(file)).toEqual([]);
+  expect([fresh.names(), fresh.all('notes')]).toEqual([device.names(), device.all('notes')]);
+  expect(toImport()).toMatchObject({
+    releases: [{ program: 'PUMP', number: '9' }],
+    songs: [{ title: 'One' }],
+  });
+
+  await fresh.importRelease(pump9());
+  await fresh.importSong('One', 1, 'Another file');
+  expect(toImport()).toEqual({ releases: [], songs: [] });
+  expect(fresh.entriesOf('PUMP 9')[0]).toMatchObject({ note: 'Smile', missing: null });
+});
+
+test('a backup holds no choreography', async () => {
+  expect(writeBackup((await withWork()).device.tables())).not.toContain('Plank');
+});
+
+test('restoring keeps later work, and offers back what was deleted since', async () => {
+  const { device, file } = await withWork();
+  await device.editEntry(device.named('PUMP 9'), 0, { note: 'Later' });
+  await device.playlists.save(aPlaylist('New', []));
+  await device.playlists.remove(device.named('Tue').id);
+
+  const offered = await device.backup.restore(file);
+  expect([offered.map(({ name }) => name), device.named('Tue')]).toEqual([['Tue'], undefined]);
+  await device.playlists.undelete([offered[0].id]);
+  expect(device.names()).toEqual(['New', 'PUMP 9', 'PUMP 9 · 30 min', 'Tue']);
+  expect(device.entriesOf('PUMP 9')[0].note).toBe('Later');
+});
+
+test('restoring deletes no playlist, even one that the backup knows as deleted', async () => {
+  const { device, file } = await withWork();
+  const tablet = await startApp();
+  await tablet.backup.restore(file);
+  await device.playlists.remove(device.named('Tue').id);
+  await tablet.backup.restore(await device.saveBackup());
+  expect(tablet.names()).toContain('Tue');
+});
+
+test.each([
+  ['empty', () => '', 'damaged'],
+  ['cut short', (text) => text.slice(0, -30), 'damaged'],
+  ['wrong in one record', (text) => text.replace('"Chest up"', 'null'), 'damaged'],
+  ['newer', (text) => text.replace('"version":2', '"version":3'), 'newer EightAhead'],
+  ['too large', (text) => text.padEnd(33 * 1024 ** 2), '32 MB'],
+])('a file that is %s changes nothing', async (_, spoil, reason) => {
+  const text = writeBackup((await withWork()).device.tables());
+  const fresh = await startApp();
+  const before = fresh.tables();
+  await expect(fresh.backup.restore(incomingFile('backup.json', Buffer.from(spoil(text))))).rejects.toThrow(
+    reason,
+  );
+  expect(fresh.tables()).toBe(before);
+});

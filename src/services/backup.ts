@@ -1,0 +1,53 @@
+import { deletedPlaylists, visiblePlaylists } from '../core/playlist/assemble';
+import { readBackup, writeBackup } from '../core/sync/backup';
+import { SYNC_FILE_MB } from '../core/sync/file';
+import { newerIn } from '../core/sync/merge';
+import type { IncomingFile } from '../types/files';
+import type { Playlist } from '../types/playlist';
+import { UserError } from '../utils/errors';
+import { byId } from '../utils/ids';
+import { unreadable } from './library/failures';
+import type { CommonNeeds } from './needs';
+
+type Needs = Pick<CommonNeeds, 'db' | 'files' | 'picker' | 'handOverFile' | 'now'>;
+
+export function createBackupService({ db, files, picker, handOverFile, now }: Needs) {
+  async function textOf(file: IncomingFile): Promise<string> {
+    const source = await files.open(file).catch(unreadable);
+    try {
+      if (source.size > SYNC_FILE_MB * 1024 ** 2) {
+        throw new UserError(`This file is larger than ${SYNC_FILE_MB} MB, too large for a backup.`);
+      }
+      return new TextDecoder().decode(await source.read(0, source.size));
+    } finally {
+      source.close();
+    }
+  }
+
+  return {
+    save(): Promise<void> {
+      const day = new Date(now()).toISOString().slice(0, 10);
+      return handOverFile(`EightAhead-backup-${day}.json`, writeBackup(db.tables.getState()));
+    },
+
+    pick: async (): Promise<IncomingFile | undefined> => (await picker.pickFiles('any'))[0],
+
+    /** Merges a backup in, as a sync would, and gives those of its playlists that have been deleted since. */
+    async restore(file: IncomingFile): Promise<Playlist[]> {
+      const { synced, releases } = readBackup(await textOf(file));
+      await db.write((batch, tables) => {
+        const harmless = [...synced.playlistEdits.values()].filter(
+          ({ playlistId, set }) =>
+            !((set.deleted ?? set.deletedInVersion1) && tables.playlists.has(playlistId)),
+        );
+        for (const { collection, record } of newerIn({ ...synced, playlistEdits: byId(harmless) }, tables)) {
+          batch.copy(collection, record);
+        }
+        for (const release of releases)
+          if (!tables.releases.has(release.id)) batch.keep('awaitedReleases', release);
+      });
+      const backedUp = visiblePlaylists({ ...synced, releasePlaylists: new Map() });
+      return deletedPlaylists(db.tables.getState()).filter(({ id }) => backedUp.has(id));
+    },
+  };
+}
