@@ -75,7 +75,7 @@ export async function placeTracks(
       (each) => each.durationMs,
       job.progress.of('placing'),
     )) {
-      hearings?.push(...((await listen(stream, track, 'where', hearTrack)) ?? []));
+      hearings?.push(...((await listen(stream, track, 'places', hearTrack)) ?? []));
       report(1);
     }
     places = choosePlaces(sought).map((place, index) => known[index] ?? place);

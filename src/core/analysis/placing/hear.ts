@@ -8,7 +8,7 @@ import { isMatch, type Probe } from './confirm';
 import { followGuesses } from './follow';
 import { guessNear, guessPlaces } from './guesses';
 import type { Recording } from './peaks';
-import { goesUnheard } from './unheard';
+import { createUnheardFinder } from './unheard';
 
 /** A longer pause means that the song is played again, not edited. */
 const LONGEST_PAUSE_MS = 45_000;
@@ -47,7 +47,7 @@ function groupByPlaying(runs: Probe[][]): Probe[][][] {
   return playings;
 }
 
-function* describe(runs: Probe[][], sound: Sound): Steps<Hearing> {
+function* describe(runs: Probe[][], track: Sound, video: Sound): Steps<Hearing> {
   const stretchOf = (run: Probe[]) => ({
     fromMs: Math.round(run[0].trackMs),
     toMs: Math.round(run[run.length - 1].trackMs),
@@ -58,10 +58,10 @@ function* describe(runs: Probe[][], sound: Sound): Steps<Hearing> {
     ...stretchOf(run),
     videoStartMs: Math.round(fitAlignment(run.filter(isMatch), [rate]).startMs),
   }));
-  const [first, last, endMs] = [spans[0], spans[spans.length - 1], Math.floor(durationOf(sound))];
-  if (yield* goesUnheard(sound, { fromMs: 0, toMs: first.fromMs }))
-    first.fromMs = Math.max(0, -first.videoStartMs);
-  if (yield* goesUnheard(sound, { fromMs: last.toMs, toMs: endMs })) last.toMs = endMs;
+  const [first, last] = [spans[0], spans[spans.length - 1]];
+  const reachOf = createUnheardFinder(track, video, rate);
+  first.fromMs = yield* reachOf(first, first.fromMs, Math.max(0, -first.videoStartMs));
+  last.toMs = yield* reachOf(last, last.toMs, Math.floor(durationOf(track)));
   const probes = runs.flat();
   const heard = { fromMs: probes[0].videoMs, toMs: probes[probes.length - 1].videoMs };
   return { rate, spans, heard, strength: median(probes.map((probe) => probe.strength)) };
@@ -71,7 +71,8 @@ function* describe(runs: Probe[][], sound: Sound): Steps<Hearing> {
 export function* hearTrack(track: Recording, video: Recording): Steps<Hearing[]> {
   const runs = yield* followGuesses(track.sound, video.sound, yield* guessPlaces(track, video));
   const hearings: Hearing[] = [];
-  for (const playing of groupByPlaying(runs)) hearings.push(yield* describe(playing, track.sound));
+  for (const playing of groupByPlaying(runs))
+    hearings.push(yield* describe(playing, track.sound, video.sound));
   return hearings.filter(
     (hearing) => heldMs(hearing) >= Math.min(ENOUGH.ms, durationOf(track.sound) * ENOUGH.share),
   );

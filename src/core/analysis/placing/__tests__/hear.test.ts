@@ -66,6 +66,23 @@ describe('hearing a track in a video', () => {
     expect(hear(track, withVoice(joined(quiet(5), track)))).toMatchObject([{ spans: [span(0, 178, 5000)] }]);
   });
 
+  describe.each([
+    ['silent', (samples) => samples],
+    ['silent and its music is quiet', (samples) => samples.map((sample) => sample / 8)],
+    ['given to the coach', withVoice],
+  ])('where the video is %s', (_, mixed) => {
+    it('does not claim a thin opening or ending', () => {
+      const chord = quiet(20).map((_, at) => 0.1 * (Math.sin(at / 21) + Math.sin(at / 14) / 2));
+      const video = mixed(joined(quiet(30), second, quiet(30)));
+      expect(hear(joined(chord, second, chord), video)).toMatchObject([{ spans: [span(20, 90, 10_000)] }]);
+    });
+
+    it('does not claim a short opening', () => {
+      const video = mixed(joined(quiet(30), excerpt(second, 6)));
+      expect(hear(second, video)).toMatchObject([{ spans: [span(6, 70, 24_000)] }]);
+    });
+  });
+
   it.each([1.001, 0.999, 1.0004])('measures a rate of %f', (rate) => {
     expect(hear(second, withVoice(stretched(joined(first, second), rate)))).toMatchObject([
       { rate: expect.closeTo(rate, 4), spans: [span(0, 70, 40_000 * rate)] },
