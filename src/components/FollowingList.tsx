@@ -13,6 +13,7 @@ import { Button } from './Button';
 
 export interface ListHold {
   hold(): void;
+  letGo(): void;
 }
 
 interface FollowingListProps<Item> {
@@ -41,7 +42,8 @@ export function FollowingList<Item extends { id: string }>(props: FollowingListP
   const [held, setHeld] = useState(false);
   const shownCount = useDeferredValue(Infinity, current + FIRST_SCREENFUL);
   const hold = () => setHeld(true);
-  useImperativeHandle(ref, () => ({ hold }));
+  const letGo = () => setHeld(false);
+  useImperativeHandle(ref, () => ({ hold, letGo }));
 
   const follow = useCallback(
     (animated: boolean) => {
@@ -96,7 +98,7 @@ export function FollowingList<Item extends { id: string }>(props: FollowingListP
           icon="crosshairs-gps"
           kind="filled"
           className="absolute bottom-3 self-center"
-          onPress={() => setHeld(false)}
+          onPress={letGo}
         />
       )}
     </View>

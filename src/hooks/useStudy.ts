@@ -19,6 +19,8 @@ export function useStudy(release: Release): Study {
   const study = useMemo(() => learning.study(release), [learning, release]);
   const mayPlay = useMayPlay();
   useEffect(() => (mayPlay ? study.open() : undefined), [mayPlay, study]);
+  // After the decks, so that it is still watching when their release settles the place.
+  useEffect(() => study.watch(), [study]);
   return study;
 }
 

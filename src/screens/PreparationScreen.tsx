@@ -35,7 +35,9 @@ export function PreparationScreen({ navigation, route }: ScreenProps<'Preparatio
   useEffect(() => {
     // Not while the Player, say, lies over this screen.
     if (!finished || !focused) return;
-    if (nextId) navigation.setParams({ releaseId: nextId });
+    const beganInStudy = navigation.getState().routes.at(-2)?.name === 'Study';
+    if (beganInStudy) navigation.goBack();
+    else if (nextId) navigation.setParams({ releaseId: nextId });
     else navigation.popTo('Learn');
   }, [finished, focused, navigation, nextId]);
 

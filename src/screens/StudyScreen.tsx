@@ -1,17 +1,15 @@
-import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, IconButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
 import { releaseTitle } from '../core/release/identity';
-import { withUserWork } from '../core/release/userWork';
 import { usePrompts } from '../hooks/usePrompts';
 import { useTable } from '../hooks/useServices';
-import { useStudy, useUserWork } from '../hooks/useStudy';
+import { useStudy } from '../hooks/useStudy';
 import { useWideLayout } from '../hooks/useWideLayout';
 import type { ScreenProps } from '../navigation/routes';
-import type { Release } from '../types/release';
+import type { Release, WorkedTrack } from '../types/release';
 import { Stage } from './study/Stage';
 import { StudyNotes } from './study/StudyNotes';
 import { StudyTools } from './study/StudyTools';
@@ -25,11 +23,9 @@ const INDEX_ROOM = 130;
 function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
   const study = useStudy(release);
   const prompts = usePrompts();
-  const work = useUserWork();
-  const [hiding, setHiding] = useState(false);
-  const tracks = useMemo(() => release.tracks.map((track) => withUserWork(track, work)), [release, work]);
-  const index = useStore(study.store, (state) => tracks.findIndex(({ id }) => id === state.track.id));
-  const track = tracks[index];
+  const tracks = useStore(study.store, (state) => state.tracks);
+  const track = useStore(study.store, (state) => state.track);
+  const open = ({ id }: WorkedTrack) => study.send({ type: 'choose', trackId: id });
 
   const { width, height } = useWindowDimensions();
   const beside = useWideLayout() || width > height;
@@ -41,7 +37,7 @@ function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
       tracks.map((each) => ({
         label: trackLabel(each),
         icon: each === track ? 'play-circle' : each.skipped ? 'video-off-outline' : 'music-note',
-        run: () => study.goTo(each),
+        run: () => open(each),
       })),
     );
 
@@ -56,15 +52,15 @@ function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
     >
       <View className={`flex-1 ${beside ? 'flex-row gap-4' : 'gap-2'}`}>
         <View className={beside ? 'w-[58%]' : ''}>
-          <Stage study={study} height={videoHeight} hasNext={index < tracks.length - 1} />
+          <Stage study={study} height={videoHeight} />
           <Timeline study={study} />
-          <StudyTools study={study} release={release} tracks={tracks} hiding={hiding} onHiding={setHiding} />
+          <StudyTools study={study} release={release} />
           {beside && height - AROUND_VIDEO - videoHeight > INDEX_ROOM && (
-            <TrackIndex tracks={tracks} current={track} onChoose={study.goTo} />
+            <TrackIndex tracks={tracks} current={track} onChoose={open} />
           )}
         </View>
         <View className="flex-1">
-          <StudyNotes study={study} track={track} hiding={hiding} />
+          <StudyNotes study={study} track={track} />
         </View>
       </View>
     </Page>
@@ -74,10 +70,23 @@ function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
 export function StudyScreen({ navigation, route }: ScreenProps<'Study'>) {
   const { releaseId } = route.params;
   const release = useTable('releases').get(releaseId);
-  if (release?.tracks.length) return <Desk release={release} onBack={navigation.goBack} />;
+  if (release?.prepared && release.tracks.length > 0)
+    return <Desk release={release} onBack={navigation.goBack} />;
   return (
     <Page title={release ? releaseTitle(release) : 'Learn'} onBack={navigation.goBack} fixed>
-      {release ? (
+      {release?.prepared === false ? (
+        <EmptyState
+          icon="progress-clock"
+          title="Not prepared yet"
+          text="Its new files must be prepared before you go on."
+        >
+          <Button
+            label="Prepare"
+            kind="filled"
+            onPress={() => navigation.navigate('Preparation', { releaseId })}
+          />
+        </EmptyState>
+      ) : release ? (
         <EmptyState
           icon="file-question-outline"
           title="No tracks were found"

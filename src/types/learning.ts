@@ -10,9 +10,10 @@ export const learnedMarkSchema = stamped({ releaseId: reference, learned: z.bool
 /** A line as the user reworded it. Null keeps what is printed. */
 export const wordingSchema = stamped({ releaseId: reference, text: text.nullable() });
 
+/** Its id is a line's, or comes from `startIdOf`. */
 export const correctionSchema = stamped({
   releaseId: reference,
-  /** A line's time in its track, or a track's start in the video. Null keeps what preparation found. */
+  /** A line's time in its track, or where a track's 0:00 falls in the video. Null keeps what preparation found. */
   startMs: z.number().nullable(),
   /** A track that the user chose to learn without the video. */
   skipped: z.boolean(),
@@ -21,6 +22,8 @@ export const correctionSchema = stamped({
 /** Its id is the release's. */
 export const learningProgressSchema = stamped({
   trackId: reference,
+  /** The track's music, by which it is found again when new notes have changed its id. */
+  musicId: reference.optional(),
   positionMs: z.number(),
   lastOpened: time,
 });

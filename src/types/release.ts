@@ -67,6 +67,8 @@ const releaseTrackSchema = z.object({
   videoSpans: z.array(videoSpanSchema),
   /** For a track that was not found, the best place to look. */
   likelyStartMs: z.number().nullable(),
+  /** Whether a sure beat was found to put its lines on. Version 1 did not record this. */
+  onBeat: z.boolean().optional(),
   lines: z.array(choreoLineSchema),
 });
 
@@ -113,6 +115,8 @@ export type Release = z.infer<typeof releaseSchema>;
 
 /** A line with the user's corrections applied. */
 export interface WorkedLine extends ChoreoLine {
+  /** Its `startMs` as preparation left it. */
+  foundMs: number;
   userNote: string;
   learned: boolean;
 }
@@ -120,6 +124,5 @@ export interface WorkedLine extends ChoreoLine {
 /** A track with the user's corrections applied, and its lines in order of time. */
 export interface WorkedTrack extends ReleaseTrack {
   userNote: string;
-  skipped: boolean;
   lines: WorkedLine[];
 }

@@ -5,6 +5,8 @@ export const settingsSchema = z.object({
   headsUpSec: z.number().min(LIMITS.headsUpSec.min).max(LIMITS.headsUpSec.max).default(20),
   syncPlatformDrive: z.boolean().default(false),
   diagnosticsOptIn: z.boolean().default(false),
+  learningMode: z.boolean().default(false),
+  voiceOff: z.boolean().default(false),
   /** Most recently taught first. */
   recentPlaylistIds: z.array(z.string()).default([]),
 });

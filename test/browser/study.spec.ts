@@ -4,11 +4,16 @@ import { openPlayer, sounding, watchAudio } from './support/class';
 import { newCloudFolder, openConnected } from './support/cloud';
 import { importMusic, overwriteStoredFile } from './support/library';
 import { createPlaylist, field } from './support/playlists';
-import { DEMO_FILES, importRelease, prepareRelease } from './support/releases';
+import { DEMO_FILES, importRelease } from './support/releases';
 import { chooseTrack, currentLine, lines, media, studySwitch } from './support/study';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const videoSeconds = async (page) => (await media(page))[0]?.seconds;
+
+async function prepareAndReturn(page, title) {
+  await button(page, 'Prepare').click({ timeout: 60_000 });
+  await expect(heading(page, title)).toBeVisible({ timeout: 90_000 });
+}
 
 async function openStudy(page, files?) {
   await page.goto('/');
@@ -48,6 +53,14 @@ test('the notes follow the video into the next track, and the release reopens wh
   await expect(currentLine(page)).not.toBeInViewport();
   await button(page, 'Back to now').click();
   await expect(currentLine(page)).toBeInViewport();
+  for (const jump of [button(page, 'Next'), button(page, 'Previous'), text(page, 'Slow squat').first()]) {
+    await currentLine(page).hover();
+    await page.mouse.wheel(0, 900);
+    await expect(button(page, 'Back to now')).toBeVisible();
+    await jump.click();
+    await expect(button(page, 'Back to now')).toBeHidden();
+    await expect(currentLine(page)).toBeInViewport();
+  }
 
   await page.reload();
   await expect(heading(page, 'What are you learning?')).toBeVisible();
@@ -143,17 +156,19 @@ test('a track that is not in the video can be skipped or set, and re-sync moves 
   await expect(lines(page).filter({ hasText: 'Hold' })).toContainText('0:13');
 });
 
-test('a release with no video learns from its music, and fetches the video from files', async ({ page }) => {
+test('a release with no video learns from its music, and fetching the video returns to the same track', async ({
+  page,
+}) => {
   await openStudy(page, [DEMO_FILES.notes, ...DEMO_FILES.music]);
   await button(page, 'Play').click();
   await expect(currentLine(page)).toContainText('Deadlift');
   expect(await media(page)).toMatchObject([{ paused: false, hasPicture: false }]);
 
+  await chooseTrack(page, 'Heavy Weather');
   await button(page, 'Missing').click();
   await expect(page.getByRole('dialog')).toContainText('• Video');
   await chooseFiles(page, 'Choose files', [DEMO_FILES.video]);
-  await prepareRelease(page);
-  await button(page, 'Learn TEMPO 8').click();
+  await prepareAndReturn(page, 'Heavy Weather');
   await expect.poll(() => media(page)).toMatchObject([{ hasPicture: true }]);
   await expect(button(page, 'Missing')).toBeHidden();
 });
@@ -166,8 +181,7 @@ test('missing notes come from a cloud folder, and re-sync accepts all at once', 
   }
   await page.getByRole('checkbox', { name: 'Notes.pdf' }).click();
   await button(page, 'Import 1 item').click();
-  await prepareRelease(page);
-  await button(page, 'Learn TEMPO 8').click();
+  await prepareAndReturn(page, 'First Light');
   await expect(currentLine(page)).toContainText('Set position');
 
   await button(page, 'Re-sync').click();

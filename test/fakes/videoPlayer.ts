@@ -24,6 +24,10 @@ export function createFakeVideoPlayer(source, streams = []) {
     play: () => setPlaying(true),
     pause: () => setPlaying(false),
     release: () => (player.released = true),
+    playToEnd() {
+      player.currentTime = player.duration;
+      events.emit('playToEnd');
+    },
     finishLoading() {
       Object.assign(player, { status: 'readyToPlay', availableAudioTracks: streams });
       events.emit('statusChange', { status: player.status });

@@ -7,17 +7,6 @@ const EARLY_MS = 20;
 export const lineIndexAt = (lines: readonly Pick<WorkedLine, 'startMs'>[], positionMs: number): number =>
   lines.findLastIndex((line) => line.startMs <= positionMs + EARLY_MS);
 
-export interface Mismatch {
-  track: WorkedTrack;
-  line: WorkedLine;
-  musicMs: number;
-}
-
-export const mismatchesOf = (tracks: readonly WorkedTrack[]): Mismatch[] =>
-  tracks.flatMap((track) =>
-    track.lines.flatMap((line) => (line.resyncMs === null ? [] : [{ track, line, musicMs: line.resyncMs }])),
-  );
-
 export const trackLengthMs = (track: WorkedTrack): number =>
   track.durationMs ?? track.lines.at(-1)?.startMs ?? 0;
 

@@ -1,9 +1,11 @@
 import type { ReleaseTrack, VideoSpan } from '../../types/release';
 import { clamp } from '../../utils/numbers';
+import { extentOf } from '../analysis/placing/arrange';
+import type { Stretch } from '../analysis/sound';
 
-type Placed = Pick<ReleaseTrack, 'videoSpans' | 'videoRate'>;
+export type Placed = Pick<ReleaseTrack, 'videoSpans' | 'videoRate'>;
 
-export interface Mapped {
+interface Mapped {
   ms: number;
   /** How far past (or, if negative, before) the nearest stretch that the video holds. 0 inside one. */
   outsideMs: number;
@@ -18,7 +20,7 @@ function nearest(spans: readonly VideoSpan[], musicMsIn: (span: VideoSpan) => nu
     .reduce((best, next) => (Math.abs(next.outsideMs) < Math.abs(best.outsideMs) ? next : best));
 }
 
-/** Both of these need a track that is placed. */
+/** These three need a track that is placed. */
 export function toVideoTime({ videoSpans, videoRate }: Placed, musicMs: number): Mapped {
   const { span, ms, outsideMs } = nearest(videoSpans, () => musicMs);
   return { ms: Math.max(0, span.videoStartMs + ms * videoRate), outsideMs };
@@ -28,5 +30,8 @@ export function toMusicTime({ videoSpans, videoRate }: Placed, videoMs: number):
   const { ms, outsideMs } = nearest(videoSpans, (span) => (videoMs - span.videoStartMs) / videoRate);
   return { ms, outsideMs };
 }
+
+export const videoExtentOf = ({ videoSpans, videoRate }: Placed): Stretch =>
+  extentOf({ rate: videoRate, spans: videoSpans });
 
 export const isPlaced = (track: Placed): boolean => track.videoSpans.length > 0;

@@ -1,31 +1,35 @@
 import type { Tables } from '../../types/records';
 import type { ChoreoLine, Release, ReleaseTrack, WorkedLine, WorkedTrack } from '../../types/release';
 
-export type UserWork = Pick<Tables, 'notes' | 'learned' | 'wordings' | 'corrections'>;
+export const USER_WORK = ['notes', 'learned', 'wordings', 'corrections'] as const;
+
+export type UserWork = Pick<Tables, (typeof USER_WORK)[number]>;
+
+/** The id of a track's start in one video. A stored video is named after its content, alike on every device. */
+export const startIdOf = (trackId: string, videoUri: string): string =>
+  `${trackId}@${videoUri.replace(/^.*\/|\.[^.]*$/g, '')}`;
+
+/** Pairs the id of each start of one track, in any video, with the id that it has for another track. */
+export const matchStarts = ({ corrections }: UserWork, fromId: string, toId: string): [string, string][] =>
+  [...corrections.keys()]
+    .filter((id) => id.startsWith(`${fromId}@`))
+    .map((id) => [id, id.replace(fromId, toId)]);
 
 function workedLine(line: ChoreoLine, { notes, learned, wordings, corrections }: UserWork): WorkedLine {
-  const correction = corrections.get(line.id);
-  const correctedMs = correction?.startMs ?? null;
   return {
     ...line,
-    ...(correctedMs !== null && { startMs: correctedMs, resyncMs: null }),
+    startMs: corrections.get(line.id)?.startMs ?? line.startMs,
+    foundMs: line.startMs,
     text: wordings.get(line.id)?.text ?? line.text,
     userNote: notes.get(line.id)?.text ?? '',
     learned: learned.get(line.id)?.learned ?? false,
   };
 }
 
-/** The track as the user knows it, with their notes, learned marks and corrections. */
+/** The track as the user knows it, with their notes, learned marks and corrected lines. */
 export function withUserWork(track: ReleaseTrack, work: UserWork): WorkedTrack {
-  const correction = work.corrections.get(track.id);
-  const videoStartMs = correction?.startMs ?? null;
   return {
     ...track,
-    ...(videoStartMs !== null && {
-      videoStartMs,
-      videoSpans: [{ fromMs: 0, toMs: track.durationMs ?? Infinity, videoStartMs }],
-    }),
-    skipped: correction?.skipped ?? false,
     userNote: work.notes.get(track.id)?.text ?? '',
     lines: track.lines.map((line) => workedLine(line, work)).sort((a, b) => a.startMs - b.startMs),
   };

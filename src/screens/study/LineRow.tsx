@@ -20,7 +20,7 @@ interface LineRowProps {
 export const LineRow = memo(function LineRow({ study, line, when, hidden, onEdit }: LineRowProps) {
   const attempt = useAttempt();
   const time = elapsedText(line.startMs);
-  const goThere = () => study.seek(line.startMs);
+  const goThere = () => study.send({ type: 'seek', positionMs: line.startMs });
 
   if (hidden) {
     return (
@@ -51,7 +51,7 @@ export const LineRow = memo(function LineRow({ study, line, when, hidden, onEdit
           className="h-11 w-11 items-center justify-center active:opacity-60"
         >
           <Icon
-            name={line.learned ? 'check-circle' : 'check-circle-outline'}
+            name={line.learned ? 'check-circle' : 'circle-outline'}
             color={line.learned ? 'accent' : 'muted'}
           />
         </Pressable>

@@ -16,6 +16,7 @@ export interface NoteSubject {
 }
 
 function timeProblem(typed: string, { durationMs }: WorkedTrack): string | null {
+  if (typed.trim() === '') return null;
   const ms = typedTimeMs(typed);
   if (ms === null) return 'Enter minutes and seconds, such as 1:05 or 1:05.3.';
   return durationMs !== null && ms > durationMs ? `The track ends at ${lengthText(durationMs)}.` : null;
@@ -77,6 +78,7 @@ export function NoteDialog({
           />
           <Field
             label="Time"
+            placeholder="As printed"
             keyboardType="numbers-and-punctuation"
             value={time}
             onChangeText={setTime}

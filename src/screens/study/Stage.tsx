@@ -3,18 +3,16 @@ import { useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { TransportRow } from '../../components/TransportRow';
 import { Txt } from '../../components/Txt';
+import { canPlay, leaderOf } from '../../core/learning/session';
 import { useClassRunning } from '../../hooks/useClass';
 import type { Study } from '../../hooks/useStudy';
-import { StageControls } from './StageControls';
 
 type State = ReturnType<Study['store']['getState']>;
 
-function explain(
-  { source, track, muted, videoFailed, musicFailed }: State,
-  hasMusic: boolean,
-): string | null {
-  const music = hasMusic && !musicFailed;
+function explain({ source, track, muted, videoFailed, musicFailed }: State): string | null {
+  const music = track.musicUri !== null && !musicFailed;
   if (source === 'search') return null;
   if (source === 'video')
     return muted && (!music || track.hasCoachVoice) ? 'Voice off needs this track’s music file.' : null;
@@ -22,17 +20,20 @@ function explain(
   return videoFailed ? `This device cannot play the video. ${rest}` : rest;
 }
 
-export function Stage({ study, height, hasNext }: { study: Study; height: number; hasNext: boolean }) {
+export function Stage({ study, height }: { study: Study; height: number }) {
   const classRunning = useClassRunning();
   const view = useRef<VideoView>(null);
-  const { video, music, shown, words, canPlay } = useStore(
+  const { video, music, shown, words, playing, playable, hasNext } = useStore(
     study.store,
-    useShallow((state) => {
-      const shown = state.source === 'video' || state.source === 'search';
-      const hasMusic = study.hasMusic(state.track);
-      const canPlay = shown || (hasMusic && !state.musicFailed);
-      return { video: state.video, music: state.music, shown, canPlay, words: explain(state, hasMusic) };
-    }),
+    useShallow((state) => ({
+      video: state.video,
+      music: state.music,
+      shown: leaderOf(state) === 'video',
+      words: explain(state),
+      playing: state.playing,
+      playable: canPlay(state) && !classRunning,
+      hasNext: state.track !== state.tracks.at(-1),
+    })),
   );
   const message = classRunning ? 'A class is running, so nothing plays here until it ends.' : words;
 
@@ -67,7 +68,18 @@ export function Stage({ study, height, hasNext }: { study: Study; height: number
           </Txt>
         )}
       </View>
-      <StageControls study={study} canPlay={canPlay && !classRunning} hasNext={hasNext} overPicture={shown} />
+      {/* The controls fade while the video plays, so that the coach's feet show. */}
+      <View className={`pb-1 ${!shown ? '' : playing ? 'opacity-40' : 'bg-scrim'}`}>
+        <TransportRow
+          playing={playing}
+          target={56}
+          largestPlay={64}
+          onPlay={playable ? (play) => study.send({ type: play ? 'play' : 'pause' }) : undefined}
+          onSeekBy={playable ? (deltaMs) => study.send({ type: 'seek-by', deltaMs }) : undefined}
+          onPrevious={() => study.send({ type: 'previous' })}
+          onNext={hasNext ? () => study.send({ type: 'next' }) : undefined}
+        />
+      </View>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/Button';
@@ -6,22 +6,31 @@ import { PersonalNoteLine, tenseOf } from '../../components/ChoreoRow';
 import { FollowingList, type ListHold } from '../../components/FollowingList';
 import { Txt } from '../../components/Txt';
 import { lineIndexAt } from '../../core/learning/lines';
+import type { StudyTrack } from '../../core/learning/starts';
 import type { Study } from '../../hooks/useStudy';
-import type { WorkedLine, WorkedTrack } from '../../types/release';
+import type { WorkedLine } from '../../types/release';
 import { Equipment } from '../player/Equipment';
 import { LineRow } from './LineRow';
 import { NoteDialog, type NoteSubject } from './NoteDialog';
 import { StartFinder } from './StartFinder';
 import { learnedText } from './TrackIndex';
 
-export function StudyNotes({ study, track, hiding }: { study: Study; track: WorkedTrack; hiding: boolean }) {
+export function StudyNotes({ study, track }: { study: Study; track: StudyTrack }) {
   const current = useStore(study.store, (state) =>
     state.source === 'search' ? -1 : lineIndexAt(track.lines, state.positionMs),
   );
+  const hiding = useStore(study.store, (state) => state.learningMode);
   const hasVideo = useStore(study.store, (state) => state.video !== null);
   const searching = useStore(study.store, (state) => state.source === 'search');
   const [subject, setSubject] = useState<NoteSubject | null>(null);
   const list = useRef<ListHold>(null);
+  useEffect(
+    () =>
+      study.store.subscribe((state, before) => {
+        if (state.seeks !== before.seeks || state.track.id !== before.track.id) list.current?.letGo();
+      }),
+    [study],
+  );
   const edit = useCallback(
     (line?: WorkedLine) => {
       list.current?.hold();
@@ -44,7 +53,7 @@ export function StudyNotes({ study, track, hiding }: { study: Study; track: Work
           icon="movie-edit-outline"
           color="muted"
           size={44}
-          onPress={study.search}
+          onPress={() => study.send({ type: 'search' })}
         />
       )}
       <IconButton label="Edit track note" icon="pencil-outline" color="muted" size={44} onPress={edit} />

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, type IconName } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
-import { mismatchesOf } from '../../core/learning/lines';
+import { resyncReportOf } from '../../core/learning/resync';
 import type { Study } from '../../hooks/useStudy';
-import type { Release, WorkedTrack } from '../../types/release';
+import type { Release } from '../../types/release';
 import { ResyncDialog } from './ResyncDialog';
 import { useMissingPanel } from './useMissingPanel';
 
@@ -42,38 +42,35 @@ function Tool({ label, icon, on, count = 0, onPress }: ToolProps) {
   );
 }
 
-interface StudyToolsProps {
-  study: Study;
-  release: Release;
-  tracks: readonly WorkedTrack[];
-  hiding: boolean;
-  onHiding: (hiding: boolean) => void;
-}
-
-export function StudyTools({ study, release, tracks, hiding, onHiding }: StudyToolsProps) {
+export function StudyTools({ study, release }: { study: Study; release: Release }) {
+  const tracks = useStore(study.store, (state) => state.tracks);
+  const learningMode = useStore(study.store, (state) => state.learningMode);
   const voiceOff = useStore(study.store, (state) => state.voiceOff);
   const [resyncing, setResyncing] = useState(false);
   const showMissing = useMissingPanel(release);
-  const mismatches = mismatchesOf(tracks);
+  const report = useMemo(() => resyncReportOf(tracks), [tracks]);
   const missingCount = release.missingItems.length;
   return (
     <View className="flex-row gap-1.5">
-      <Tool label="Learning mode" icon="eye-off-outline" on={hiding} onPress={() => onHiding(!hiding)} />
+      <Tool
+        label="Learning mode"
+        icon="eye-off-outline"
+        on={learningMode}
+        onPress={() => study.setSwitches({ learningMode: !learningMode })}
+      />
       {release.videoUri !== null && (
         <Tool
           label="Voice off"
           icon="account-voice-off"
           on={voiceOff}
-          onPress={() => study.setVoiceOff(!voiceOff)}
+          onPress={() => study.setSwitches({ voiceOff: !voiceOff })}
         />
       )}
-      <Tool label="Re-sync" icon="sync" count={mismatches.length} onPress={() => setResyncing(true)} />
+      <Tool label="Re-sync" icon="sync" count={report.mismatches.length} onPress={() => setResyncing(true)} />
       {missingCount > 0 && (
         <Tool label="Missing" icon="file-question-outline" count={missingCount} onPress={showMissing} />
       )}
-      {resyncing && (
-        <ResyncDialog study={study} mismatches={mismatches} onClose={() => setResyncing(false)} />
-      )}
+      {resyncing && <ResyncDialog study={study} report={report} onClose={() => setResyncing(false)} />}
     </View>
   );
 }

@@ -8,7 +8,9 @@ import type { Study } from '../../hooks/useStudy';
 import { elapsedText } from '../../utils/time';
 
 export function Timeline({ study }: { study: Study }) {
-  const positionMs = useStore(study.store, (state) => Math.floor((state.positionMs + 1) / 1000) * 1000);
+  const positionMs = useStore(study.store, (state) =>
+    Math.max(0, Math.floor((state.positionMs + 1) / 1000) * 1000),
+  );
   const lengthMs = useStore(study.store, (state) =>
     state.source === 'search' ? state.videoLengthMs : trackLengthMs(state.track),
   );
@@ -27,7 +29,7 @@ export function Timeline({ study }: { study: Study }) {
         onSlide={setSlidMs}
         onChange={(ms) => {
           setSlidMs(null);
-          study.seek(ms);
+          study.send({ type: 'seek', positionMs: ms });
         }}
       />
       <Txt look="detail" figures className="min-w-9 text-right">

@@ -1,130 +1,106 @@
-import { RESTART_AFTER_MS } from '../../core/class/commands';
-import { trackLengthMs } from '../../core/learning/lines';
-import { toVideoTime } from '../../core/learning/videoTime';
-import { withUserWork } from '../../core/release/userWork';
-import type { Release, WorkedTrack } from '../../types/release';
-import { clamp } from '../../utils/numbers';
-import type { CommonNeeds } from '../needs';
+import type { StudyCommand } from '../../core/learning/machine';
+import { startSession, trackMsOf, type StudySession, type StudySwitches } from '../../core/learning/session';
+import { AS_FOUND, markedMsOf, ownerAt, studyTracksOf, type StartChoice } from '../../core/learning/starts';
+import { startIdOf, USER_WORK } from '../../core/release/userWork';
+import type { Release } from '../../types/release';
+import { UserError } from '../../utils/errors';
 import type { Diagnostics } from '../diagnostics';
+import type { CommonNeeds } from '../needs';
 import type { DeckSlots } from './decks';
-import { createPlayback } from './playback';
+import { createStudyRunner } from './runner';
 import { createWork } from './work';
 
 const SAVE_EVERY_MS = 5000;
-const LEFT_OUT_MS = 1000;
 
-export type StudyNeeds = Pick<CommonNeeds, 'db' | 'now' | 'notify'> & {
+export type StudyNeeds = Pick<CommonNeeds, 'db' | 'settings' | 'now' | 'notify'> & {
   files: Pick<CommonNeeds['files'], 'uriOf'>;
   diagnostics: Pick<Diagnostics, 'report'>;
 };
 
-/** One sitting with a release that has tracks, from where it was left. It does nothing until it is opened. */
+/** One sitting with a release that has tracks, from where it was left. */
 export function createStudy(
-  { db, files, now, notify, diagnostics }: StudyNeeds,
+  { db, settings, files, now, notify, diagnostics }: StudyNeeds,
   slots: DeckSlots,
   release: Release,
 ) {
   const work = createWork(db, release.id);
-  const worked = () => release.tracks.map((track) => withUserWork(track, db.tables.getState()));
-  let tracks = worked();
-  const trackOf = (id?: string) => tracks.find((track) => track.id === id);
-  const musicUriOf = ({ trackId }: WorkedTrack) =>
-    db.tables.getState().tracks.get(trackId ?? '')?.fileUri ?? null;
-
-  const left = db.tables.getState().progress.get(release.id);
-  const playback = createPlayback(
-    { ...release, tracks: () => tracks, musicUriOf, uriOf: files.uriOf },
-    slots,
-    tracks[0],
+  const readTracks = () => studyTracksOf(release, db.tables.getState());
+  const { learningMode, voiceOff } = settings.store.getState();
+  let saved = startSession(
+    { tracks: readTracks(), hasVideo: release.videoUri !== null, learningMode, voiceOff },
+    db.tables.getState().progress.get(release.id),
   );
-  const { store, goTo, neighbour } = playback;
-  const state = store.getState;
-  goTo(trackOf(left?.trackId) ?? tracks[0], trackOf(left?.trackId) ? left?.positionMs : 0);
+  const { store, dispatch, setOpen } = createStudyRunner(release, saved, slots, files.uriOf);
 
-  let saved = state();
   function savePlace() {
-    saved = state();
-    const { track, source, positionMs } = saved;
-    const place = { trackId: track.id, positionMs: source === 'search' ? 0 : Math.round(positionMs) };
+    saved = store.getState();
+    const { id, trackId } = saved.track;
+    const place = { trackId: id, musicId: trackId ?? undefined, positionMs: Math.round(trackMsOf(saved)) };
     const progress = { id: release.id, ...place, lastOpened: new Date(now()).toISOString() };
     db.write((batch) => batch.author('progress', progress)).catch(diagnostics.report);
   }
 
-  function saveIfMoved() {
-    const { track, positionMs, playing } = state();
-    const movedMs = Math.abs(positionMs - saved.positionMs);
-    if (track.id !== saved.track.id || movedMs > (playing ? SAVE_EVERY_MS : 1)) savePlace();
-  }
-
-  function followWork() {
-    tracks = worked();
-    const before = state().track;
-    const track = trackOf(before.id) ?? before;
-    if (track.videoStartMs !== before.videoStartMs || track.skipped !== before.skipped) goTo(track);
-    else store.setState({ track });
-  }
-
-  function seek(positionMs: number) {
-    const { track, source, videoLengthMs } = state();
-    playback.seek(clamp(positionMs, 0, source === 'search' ? videoLengthMs : trackLengthMs(track)));
-    playback.tick();
-    if (source === 'video' && Math.abs(toVideoTime(track, positionMs).outsideMs) > LEFT_OUT_MS) {
+  function onChange(session: StudySession, before: StudySession) {
+    const movedMs = Math.abs(trackMsOf(session) - trackMsOf(saved));
+    if (session.track.id !== saved.track.id || movedMs > (session.playing ? SAVE_EVERY_MS : 1)) savePlace();
+    if (session.leftOut && session.seeks !== before.seeks) {
       notify({ tone: 'info', title: 'The video leaves out this part' });
     }
+  }
+
+  async function choose({ startMs, skipped }: StartChoice) {
+    const { id, missedMs } = store.getState().track;
+    // In the notes' time, which holds when music files replace tracks that were cut from the video.
+    const stored = { startMs: startMs === null ? null : startMs - missedMs, skipped };
+    await work.edit(startIdOf(id, release.videoUri ?? ''), stored);
+    dispatch({ type: 'restart' });
   }
 
   return {
     ...work,
     store,
-    seek,
-    goTo: (track: WorkedTrack) => goTo(track),
-    hasMusic: (track: WorkedTrack) => musicUriOf(track) !== null,
+    send: (command: StudyCommand) => dispatch(command),
 
-    /** Loads the players. Returns the function that releases them. */
-    open() {
-      followWork();
-      playback.setActive(true);
+    /** Follows the user's work and saves their place. Returns the function that stops this. */
+    watch() {
+      const takeEdits = () => dispatch({ type: 'edited', tracks: readTracks() });
+      takeEdits();
       savePlace();
       const subscriptions = [
-        store.subscribe(saveIfMoved),
+        store.subscribe(onChange),
         db.tables.subscribe((tables, before) => {
-          if (tables.corrections !== before.corrections || tables.wordings !== before.wordings) followWork();
+          if ([...USER_WORK, 'tracks' as const].some((name) => tables[name] !== before[name])) takeEdits();
         }),
       ];
-      return () => {
-        playback.setActive(false);
-        for (const unsubscribe of subscriptions) unsubscribe();
-      };
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
 
-    giveUpVideo: () => playback.fail('video'),
-    setPlaying: (playing: boolean) => playback.arrange({ playing }),
-    setVoiceOff: (voiceOff: boolean) => playback.arrange({ voiceOff }),
-
-    /** In a video this can leave the track, to reach what the coach says before it. */
-    seekBy(deltaMs: number) {
-      const { source, video, positionMs } = state();
-      if (source !== 'video' || !video?.durationMs()) return seek(Math.max(0, positionMs + deltaMs));
-      video.seek(clamp(video.positionMs() + deltaMs, 0, video.durationMs()));
-      playback.tick();
-    },
-    next: () => goTo(neighbour(1) ?? state().track),
-    previous() {
-      const { track, source, positionMs } = state();
-      const firstMs = source === 'video' ? track.videoSpans[0].fromMs : 0;
-      const restarts = source !== 'search' && positionMs - firstMs > RESTART_AFTER_MS;
-      goTo(restarts ? track : (neighbour(-1) ?? track));
+    /** Loads the decks. Returns the function that releases them. */
+    open() {
+      setOpen(true);
+      return () => setOpen(false);
     },
 
-    search: () => goTo(state().track, 0, 'search'),
+    setSwitches(switches: Partial<StudySwitches>) {
+      dispatch({ type: 'switched', switches });
+      settings.change(switches).catch(diagnostics.report);
+    },
+
+    giveUpVideo: () => dispatch({ type: 'failed', deck: 'video' }),
+
     async setStartHere() {
-      await work.edit(state().track.id, { startMs: Math.round(state().positionMs), skipped: false });
-      goTo(state().track);
+      const { tracks, track, positionMs } = store.getState();
+      const startMs = Math.round(positionMs - markedMsOf(track, positionMs));
+      const owner = ownerAt(tracks, track, startMs);
+      if (owner)
+        throw new UserError(`This part of the video is “${owner.title}”. Move or skip that track first.`);
+      await choose({ startMs, skipped: false });
     },
     async skip() {
-      await work.edit(state().track.id, { skipped: true });
-      goTo(neighbour(1) ?? state().track);
+      await choose({ startMs: store.getState().track.startMs, skipped: true });
+      dispatch({ type: 'next' });
     },
+    returnToFound: () => choose(AS_FOUND),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Mismatch } from '../../core/learning/lines';
+import type { ListedLine } from '../../core/learning/resync';
 import { noteProblem } from '../../core/playlist/validate';
 import type { Database } from '../../database';
 import type { Batch } from '../../database/batch';
@@ -8,7 +8,7 @@ import { UserError } from '../../utils/errors';
 
 type Corrected = Partial<Pick<Correction, 'startMs' | 'skipped'>>;
 
-/** The user's own work on one release. Each `id` is a track's or a line's. */
+/** The user's own work on one release. Each `id` is a track's, a line's or a start's. */
 export function createWork(db: Database, releaseId: string) {
   function correct(batch: Batch, { corrections }: Tables, id: string, changes: Corrected) {
     const before = corrections.get(id) ?? { id, releaseId, startMs: null, skipped: false };
@@ -29,7 +29,7 @@ export function createWork(db: Database, releaseId: string) {
     setLearned: (id: string, learned: boolean) =>
       db.write((batch) => batch.author('learned', { id, releaseId, learned })),
 
-    accept: (mismatches: readonly Mismatch[]) =>
+    accept: (mismatches: readonly ListedLine[]) =>
       db.write((batch, tables) => {
         for (const { line, musicMs } of mismatches) correct(batch, tables, line.id, { startMs: musicMs });
       }),

@@ -58,6 +58,7 @@ async function analyse(job: Preparation, release: Release): Promise<Release> {
     ...track,
     ...(placements?.[index] ?? placementOf(null)),
     lines: [...notes[index].missed, ...moved[index]],
+    onBeat: notes[index].grid?.sure ?? false,
   }));
   return { ...release, tracks, musicOnlyStream: video?.musicOnlyStream ?? null, prepared: true };
 }

@@ -6,12 +6,11 @@ import { withMissingItems } from '../../core/release/missing';
 import { baseOf } from '../../core/playlist/assemble';
 import { releasesHolding } from '../../core/release/lookup';
 import { basesOf, deletedWithRelease, playlistIdsOf } from '../../core/release/playlists';
+import { matchStarts, USER_WORK } from '../../core/release/userWork';
 import type { Batch } from '../../database/batch';
 import type { Playlist } from '../../types/playlist';
 import { SCHEMAS, type Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
-
-const USER_WORK = ['notes', 'learned', 'wordings', 'corrections'] as const;
 
 /** Copied, not moved: another device may still have the old notes, and so the old ids. */
 function carryWork(batch: Batch, tables: Tables, [from, to]: [string, string]) {
@@ -69,6 +68,7 @@ export function putRelease(
     const was = earlier?.get(track.id);
     if (!was) continue;
     carryWork(batch, tables, [was.id, track.id]);
+    for (const pair of matchStarts(tables, was.id, track.id)) carryWork(batch, tables, pair);
     for (const pair of matchLines(was.lines, track.lines)) carryWork(batch, tables, pair);
   }
 }

@@ -5,7 +5,7 @@ import { countsIn } from './counts';
 import type { BeatGrid } from './grid';
 import { createRuler } from './ruler';
 
-const FURTHEST_MOVE_MS = 1000;
+export const FURTHEST_MOVE_MS = 1000;
 const READINGS_KEPT = 16;
 
 // The reading of the notes with the least cost wins. One wrong time is likelier than one wrong count,

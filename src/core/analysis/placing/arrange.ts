@@ -3,7 +3,7 @@ import { lengthOf, overlapOf, type Stretch } from '../sound';
 import { heldMs, type Hearing, type Place } from './hear';
 
 /** Tracks may be faded into each other. */
-const MOST_OVERLAP = 0.25;
+export const MOST_OVERLAP = 0.25;
 /** Two songs made with the same drum sounds match a little, but far less than the video's own tracks do. */
 const LEAST_OF_USUAL_STRENGTH = 0.25;
 

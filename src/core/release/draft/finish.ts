@@ -98,6 +98,7 @@ export function finishDraft(
     program: draft.program.trim(),
     number: draft.number.trim(),
     videoUri,
+    videoAtUpgrade: before?.videoAtUpgrade,
     mixUris: [...new Set([...(before?.mixUris ?? []), ...files.mixUris])],
     musicOnlyStream: before && sameVideo ? before.musicOnlyStream : null,
     prepared: false,

@@ -1,107 +1,167 @@
-import { createLearningService } from '..';
-import { createMemoryRecords } from '../../../../test/fakes/memoryRecords';
-import { createFakeVideoPlayer } from '../../../../test/fakes/videoPlayer';
-import { aTrack } from '../../../../test/support/records';
-import { createDeck } from '../../../adapters/common/deck';
-import { newReleaseTrack } from '../../../core/release/create';
-import { openDatabase } from '../../../database';
+import { aRelease, learningDevice, openRelease, trackAt } from '../../../../test/support/learning';
 
-const music = aTrack('Squats', { durationMs: 100_000 });
-const release = {
-  id: 'release',
-  videoUri: 'video.mp4',
-  musicOnlyStream: 1,
-  tracks: [
-    newReleaseTrack('release', {
-      code: '1',
-      title: 'Squats',
-      trackId: music.id,
-      durationMs: music.durationMs,
-      // The video's edit leaves out 0:40 to 0:50.
-      videoStartMs: 10_000,
-      videoSpans: [
-        { fromMs: 0, toMs: 40_000, videoStartMs: 10_000 },
-        { fromMs: 50_000, toMs: 100_000, videoStartMs: 0 },
-      ],
-    }),
-  ],
-};
+// The video's edit leaves out 0:40 to 0:50 of Squats, and joins Core at 0:20.
+const release = aRelease([
+  trackAt('Squats', [
+    [0, 40, 10],
+    [50, 100, 0],
+  ]),
+  trackAt('Chest', [[0, 100, 130]]),
+  trackAt('Core', [[20, 100, 240]]),
+]);
+const LEFT_OUT = 'The video leaves out this part';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function openStudy(streams = []) {
-  const db = await openDatabase(createMemoryRecords(), Date.now);
-  await db.write((batch) => batch.keep('tracks', music));
-  const players = [];
-  const liveClass = { isRunning: () => false, beforeStart: (job) => (liveClass.start = job) };
-  const notify = jest.fn();
-  const study = createLearningService({
-    db,
-    now: Date.now,
-    notify,
-    liveClass,
-    diagnostics: { report: notify },
-    files: { uriOf: async (path) => path },
-    openDeck(source, listener) {
-      players.push(createFakeVideoPlayer(source, streams));
-      setTimeout(players.at(-1).finishLoading, 10);
-      return createDeck(players.at(-1), listener, 'ios');
-    },
-  }).study(release);
-  study.open();
-  study.seek(60_000);
-  study.setPlaying(true);
-  await jest.advanceTimersByTimeAsync(50);
-  return { study, players, liveClass, notify };
+async function playing(streams) {
+  const study = await (await learningDevice({ streams })).start(release);
+  study.seek(60);
+  study.press('play');
+  await study.wait(50);
+  return study;
 }
 
 test('a seek made while the video loads lands in the right stretch of its edit', async () => {
-  const { study, players, notify } = await openStudy();
+  const { seek, players, notices } = await playing();
   expect(players).toMatchObject([{ currentTime: 60, playing: true }]);
-  study.seek(20_000);
+  seek(20);
   expect(players[0].currentTime).toBe(30);
-  study.seek(48_000);
+  seek(48);
   expect(players[0].currentTime).toBe(50);
-  expect(notify.mock.calls).toMatchObject([[{ title: 'The video leaves out this part' }]]);
+  expect(notices).toEqual([LEFT_OUT]);
+});
+
+test('a track that the video joins late says so, when it is opened and when an early line is tapped', async () => {
+  const { choose, seek, shown, notices } = await openRelease(release);
+  choose('Core');
+  expect([shown(), notices]).toEqual([['Core', 20, 260], [LEFT_OUT]]);
+  seek(32);
+  seek(16);
+  expect([shown(), notices]).toEqual([
+    ['Core', 20, 260],
+    [LEFT_OUT, LEFT_OUT],
+  ]);
+});
+
+test('the title follows the picture through the talk between tracks, both ways', async () => {
+  const { playTo, shown } = await openRelease(release);
+  const titles = [];
+  for (const seconds of [125, 131, 250, 270, 250, 120]) {
+    await playTo(seconds);
+    titles.push(shown());
+  }
+  expect(titles).toEqual([
+    ['Squats', 100, 125],
+    ['Chest', 1, 131],
+    ['Chest', 100, 250],
+    ['Core', 30, 270],
+    ['Core', 20, 250],
+    ['Chest', 0, 120],
+  ]);
+});
+
+describe('Play at the end', () => {
+  test('of a video that has played out starts the track that the title names', async () => {
+    const { playTo, press, shown, state, players } = await openRelease(release);
+    await playTo(999);
+    players[0].playToEnd();
+    expect(state().playing).toBe(false);
+    press('play');
+    expect([shown(), players[0].playing]).toEqual([['Core', 20, 260], true]);
+  });
+
+  test('does so too after a jump to the end, and from a headset', async () => {
+    const { playTo, press, send, shown, players } = await openRelease(release);
+    await playTo(990);
+    press('pause');
+    send({ type: 'seek-by', deltaMs: 15_000 });
+    // As a browser does by itself.
+    players[0].currentTime = 0;
+    players[0].play();
+    expect(shown()).toEqual(['Core', 20, 260]);
+  });
+
+  test('of the last music file plays it again, while an earlier one runs into the next', async () => {
+    const { choose, press, wait, state, players } = await openRelease({ ...release, videoUri: null });
+    choose('Chest');
+    press('play');
+    await wait(50);
+    players.at(-1).playToEnd();
+    await wait(50);
+    expect(players.at(-1)).toMatchObject({ source: 'tracks/Core.wav', playing: true });
+    players.at(-1).playToEnd();
+    expect(state().playing).toBe(false);
+    press('play');
+    expect(players.at(-1)).toMatchObject({ source: 'tracks/Core.wav', currentTime: 0, playing: true });
+  });
 });
 
 test('voice off selects the music-only stream where the phone can tell it apart', async () => {
   const streams = [{ label: 'English' }, { label: 'Music' }];
-  const { study, players } = await openStudy(streams);
-  study.setVoiceOff(true);
-  await jest.advanceTimersByTimeAsync(50);
+  const { setSwitches, wait, players } = await playing(streams);
+  setSwitches({ voiceOff: true });
+  await wait(50);
   expect(players).toMatchObject([{ audioTrack: streams[1], muted: false, currentTime: 60 }]);
-  study.setVoiceOff(false);
+  setSwitches({ voiceOff: false });
   expect(players[0].audioTrack).toBe(streams[0]);
 });
 
 test('with streams that look alike, the music file follows the muted video and makes up a lag', async () => {
-  const { study, players } = await openStudy([{ label: 'Unknown' }, { label: 'Unknown' }]);
-  study.setVoiceOff(true);
+  const { setSwitches, wait, state, players } = await playing([{ label: 'Unknown' }, { label: 'Unknown' }]);
+  setSwitches({ voiceOff: true });
   players[0].currentTime = 60.01;
-  await jest.advanceTimersByTimeAsync(100);
+  await wait(100);
   expect(players).toMatchObject([
     { muted: true, audioTrack: null },
-    { source: music.fileUri, playing: true },
+    { source: 'tracks/Squats.wav', playing: true },
   ]);
   players[0].currentTime = 60.3;
   players[1].currentTime = 60.25;
-  await jest.advanceTimersByTimeAsync(50);
+  await wait(50);
   expect(players[1].playbackRate).toBeGreaterThan(1);
 
   players[1].pause();
-  expect(study.store.getState().playing).toBe(false);
+  expect(state().playing).toBe(false);
   expect(players[0].playing).toBe(false);
 });
 
+test('the place, learning mode and voice off are as they were left', async () => {
+  const streams = [{ label: 'English' }, { label: 'Music' }];
+  const device = await learningDevice({ streams });
+  const first = await device.open(release);
+  first.choose('Chest');
+  first.seek(32);
+  first.setSwitches({ learningMode: true });
+  first.setSwitches({ voiceOff: true });
+  await first.wait(50);
+
+  const second = await device.open(release);
+  expect(second.shown()).toEqual(['Chest', 32, 162]);
+  expect(second.state()).toMatchObject({ learningMode: true, voiceOff: true });
+  expect(second.players).toMatchObject([{ audioTrack: streams[1], muted: false }]);
+  second.setSwitches({ voiceOff: false });
+  await second.wait(50);
+  expect((await device.open(release)).state()).toMatchObject({ learningMode: true, voiceOff: false });
+});
+
+test('a video that fails leaves the music playing from the same place', async () => {
+  const { giveUpVideo, wait, players } = await playing();
+  giveUpVideo();
+  await wait(50);
+  expect(players).toMatchObject([
+    { released: true },
+    { source: 'tracks/Squats.wav', currentTime: 60, playing: true },
+  ]);
+});
+
 test('a class started from the watch waits until every player has been released', async () => {
-  const { players, liveClass } = await openStudy();
+  const { players, liveClass, wait } = await playing();
   const started = jest.fn();
   void liveClass.start().then(started);
-  await jest.advanceTimersByTimeAsync(50);
+  await wait(50);
   expect(started).not.toHaveBeenCalled();
-  await jest.advanceTimersByTimeAsync(1000);
+  await wait(1000);
   expect(started).toHaveBeenCalled();
   expect(players).toMatchObject([{ released: true }]);
 });

@@ -1,6 +1,7 @@
 import { counterVideo, countingUp } from '../../../../test/support/madeUpPicture';
 import { joined, quiet, song } from '../../../../test/support/madeUpSound';
-import { withUserWork } from '../../../core/release/userWork';
+import { studyTracksOf } from '../../../core/learning/starts';
+import { startIdOf } from '../../../core/release/userWork';
 import { preparingDevice, wav } from './device';
 
 const SONGS = { Alpha: song(1, 32), Bravo: song(2, 41), Charlie: song(3, 36) };
@@ -108,9 +109,14 @@ it.each(['ends', 'is cancelled'])('does nothing while a class plays, until the w
 
 it('case 16: preparing again redoes only the new file, doubles no track and keeps the user’s work', async () => {
   const device = await imported({ titles: ['Alpha', 'Bravo'] });
-  const { id: releaseId, tracks } = await device.prepare();
+  const { id: releaseId, tracks, videoUri } = await device.prepare();
   await device.db.write((batch) => {
-    batch.author('corrections', { id: tracks[1].id, releaseId, startMs: 281_234, skipped: false });
+    batch.author('corrections', {
+      id: startIdOf(tracks[1].id, videoUri),
+      releaseId,
+      startMs: 281_234,
+      skipped: false,
+    });
     batch.author('notes', { id: tracks[0].lines[1].id, releaseId, text: 'Knees out' });
   });
   await device.add(
@@ -122,7 +128,7 @@ it('case 16: preparing again redoes only the new file, doubles no track and keep
   expect(device.decoded).toEqual(['Charlie']);
   expect(device.all('tracks')).toHaveLength(3);
   expect(device.all('playlists').map(({ entries }) => entries.length)).toEqual([3]);
-  const worked = again.tracks.map((track) => withUserWork(track, device.db.tables.getState()));
+  const worked = studyTracksOf(again, device.db.tables.getState());
   expect(startsOf({ tracks: worked })).toEqual([5000, 281_234, 325_000]);
   expect([worked[0].lines[1].userNote, worked[1].lines[0].text]).toEqual(['Knees out', 'Back lunge']);
 });
