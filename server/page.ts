@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import type { ShareBundle } from '../src/core/share/bundle';
 import { appLinkFor, LINK_DAYS, LINK_GONE } from '../src/core/share/links';
+import { PRIVACY_POLICY } from '../src/core/share/privacyPolicy';
 
 export const HTML = 'text/html; charset=utf-8';
 
@@ -15,6 +16,8 @@ const page = (title: string, body: string) => `<!doctype html>
   main { max-width: 480px; margin: auto; padding: 40px 16px; overflow-wrap: anywhere }
   header { color: #19d3ff; font-size: 12px; font-weight: 800; letter-spacing: 1.4px; text-transform: uppercase }
   h1 { margin: 4px 0 24px; font-size: 28px; font-weight: 900; line-height: 1.2 }
+  h2 { margin: 28px 0 0; font-size: 18px }
+  h2 + p { margin-top: 6px }
   a { display: block; margin: 8px 0; padding: 13px; border-radius: 10px; background: #272727; color: inherit;
       font-weight: 700; text-align: center; text-decoration: none }
   a:first-of-type { background: #19d3ff; color: #00141a }
@@ -26,6 +29,11 @@ const page = (title: string, body: string) => `<!doctype html>
 </html>`;
 
 export const gonePage = page(LINK_GONE, `<p>Links last ${LINK_DAYS} days. Ask the sender for a new one.</p>`);
+
+export const privacyPage = page(
+  'Privacy policy',
+  PRIVACY_POLICY.map(({ heading, text }) => `<h2>${escapeHtml(heading)}</h2><p>${escapeHtml(text)}</p>`).join(''),
+);
 
 export const troublePage = (text: string) =>
   page('The playlist did not load', `<p>${escapeHtml(text)}</p><a href="">Retry</a>`);

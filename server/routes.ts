@@ -3,7 +3,7 @@ import { readBundle, type ShareBundle } from '../src/core/share/bundle';
 import { LINK_GONE } from '../src/core/share/links';
 import { reportSchema } from '../src/core/share/report';
 import type { Limits } from './limits';
-import { gonePage, HTML, playlistPage } from './page';
+import { gonePage, HTML, playlistPage, privacyPage } from './page';
 import type { ServerSettings } from './settings';
 import type { Storage } from './storage';
 
@@ -48,6 +48,8 @@ export function addRoutes(app: FastifyInstance, storage: Storage, limits: Limits
     await withinAllowance(request, data, storage.saveReport);
     return reply.code(204).send();
   });
+
+  app.get('/privacy', (_request, reply) => reply.type(HTML).send(privacyPage));
 
   app.get('/health', async () => {
     await storage.ping();

@@ -26,6 +26,12 @@ afterAll(async () => {
   await database?.drop();
 });
 
+test('the privacy policy is a page that says how long a link is kept', async () => {
+  const response = await fetch(`${server.url}/privacy`);
+  expect(response.headers.get('content-type')).toContain('text/html');
+  expect(await response.text()).toMatch(/<h1>Privacy policy<\/h1>.*deleted after 90 days/);
+});
+
 test.each([
   ['the minimal bundle', minimalBundle],
   ['a full bundle', fullBundle],

@@ -9,6 +9,7 @@ import { NotesScreen } from '../screens/NotesScreen';
 import { PlayerScreen } from '../screens/PlayerScreen';
 import { PlaylistsScreen } from '../screens/PlaylistsScreen';
 import { PreparationScreen } from '../screens/PreparationScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ReceiveScreen } from '../screens/ReceiveScreen';
 import { ReleaseImportScreen } from '../screens/ReleaseImportScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -45,6 +46,7 @@ export function RootStack() {
         <Stack.Screen name="CloudBrowser" component={CloudBrowserScreen} />
         <Stack.Screen name="Guide" component={GuideScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -20,6 +20,7 @@ export type Routes = {
   CloudBrowser: { purpose: 'music' | 'release'; releaseId?: string };
   Guide: { guide: GuideName };
   Settings: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

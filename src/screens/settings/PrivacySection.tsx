@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { Row, SwitchRow } from '../../components/Row';
 import { Panel, Section } from '../../components/Section';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useServices, useSetting } from '../../hooks/useServices';
+import type { Navigation } from '../../navigation/routes';
 
 export function PrivacySection() {
   const { settings, share } = useServices();
   const hasServer = !!share.createLink;
   const optedIn = useSetting('diagnosticsOptIn');
+  const navigation = useNavigation<Navigation>();
   const attempt = useAttempt();
   return (
     <Section label="Privacy">
@@ -25,6 +28,7 @@ export function PrivacySection() {
             }
           />
         )}
+        <Row title="Privacy policy" onPress={() => navigation.navigate('Privacy')} />
       </Panel>
     </Section>
   );
