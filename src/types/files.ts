@@ -1,5 +1,7 @@
 export interface ByteSource {
   size: number;
+  /** Each read waits for another process, so a few large ones are faster than many small ones. */
+  readsAreSlow?: boolean;
   /** Shorter than asked at the end of the file. */
   read(offset: number, length: number): Promise<Uint8Array>;
   close(): void;

@@ -14,8 +14,8 @@ export async function openMedia(source: ByteSource): Promise<Input> {
       getSize: () => source.size,
       read: (start, end) => source.read(start, end - start),
       dispose: () => source.close(),
-      // Reads ahead in growing steps, since each read crosses to another process or to native code.
-      prefetchProfile: 'network',
+      // What is read ahead is parsed in one go. The megabytes of 'network' would hold a phone for seconds.
+      prefetchProfile: source.readsAreSlow ? 'network' : 'fileSystem',
       // A failed read-ahead fails again, for its caller, when those bytes are needed.
       handleUnhandledError: () => undefined,
     }),

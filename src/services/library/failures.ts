@@ -19,7 +19,7 @@ export function unreadable(cause: unknown): never {
 
 /** A view of the source for parsers: it stops at a cancel, marks its own failures, and stays open. */
 export const lend = (source: ByteSource, signal?: AbortSignal): ByteSource => ({
-  size: source.size,
+  ...source,
   async read(offset, length) {
     throwIfAborted(signal);
     return source.read(offset, length).catch(unreadable);

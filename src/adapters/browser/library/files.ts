@@ -17,6 +17,7 @@ function sourceOf(blob: Blob): ByteSource {
       : (await (whole ??= blob.arrayBuffer())).slice(start, end);
   return {
     size: blob.size,
+    readsAreSlow: true,
     read: async (offset, length) => new Uint8Array(await bytesBetween(offset, offset + length)),
     close: () => (whole = undefined),
   };
