@@ -32,7 +32,9 @@ export const gonePage = page(LINK_GONE, `<p>Links last ${LINK_DAYS} days. Ask th
 
 export const privacyPage = page(
   'Privacy policy',
-  PRIVACY_POLICY.map(({ heading, text }) => `<h2>${escapeHtml(heading)}</h2><p>${escapeHtml(text)}</p>`).join(''),
+  PRIVACY_POLICY.map(({ heading, text }) => `<h2>${escapeHtml(heading)}</h2><p>${escapeHtml(text)}</p>`).join(
+    '',
+  ),
 );
 
 export const troublePage = (text: string) =>
