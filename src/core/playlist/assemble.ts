@@ -90,7 +90,8 @@ function assembleOne(history: History, parent: Assembled | undefined, forward: F
     ...own,
     ...Object.fromEntries(followed.map((option) => [option, inherited[option]])),
     ...(standsAlone ? { parentId: null, follows: [] } : { parentId: parent.playlist.id }),
-    entries,
+    // Version 1 erased what it deleted, so a format can be all that is left of its parent.
+    entries: base.parentId && !parent ? entries.map((entry) => ({ ...entry, parentEntryId: null })) : entries,
     updatedAt: [base, ...edits.slice(-1), ...entryEdits.slice(-1)].sort(oldestFirst).at(-1)!.updatedAt,
   };
   const state = deleted ? 'deleted' : hidden || parent?.state === 'hidden' ? 'hidden' : 'visible';

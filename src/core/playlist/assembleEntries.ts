@@ -57,8 +57,7 @@ export function assembleEntries(
   edits: EntryEdit[],
   { order, followsOrder, parent, forward }: Surroundings,
 ): AssembledEntries {
-  const isPlain = edits.length === 0 && !order && base.every(({ parentEntryId }) => parentEntryId === null);
-  if (isPlain) return { entries: base, removed: [] };
+  if (edits.length === 0 && !order && !parent) return { entries: base, removed: [] };
 
   const additions = edits.flatMap(({ add }) => add ?? []).sort((a, b) => a.turn - b.turn);
   const unedited = byId([...base, ...additions.map(({ entry }) => entry)]);
@@ -78,8 +77,7 @@ export function assembleEntries(
   ).flatMap((id) => (unedited.has(id) ? { ...unedited.get(id)!, ...changes.get(id) } : []));
   const removed = all.filter(({ id }) => removedIds.has(id));
   const own = all.filter(({ id }) => !removedIds.has(id));
-  // Version 1 erased what it deleted, so a format can be all that is left of its parent.
-  if (!parent) return { entries: own.map((entry) => ({ ...entry, parentEntryId: null })), removed };
+  if (!parent) return { entries: own, removed };
 
   const parentEntries = parentEntriesOf([...own, ...removed], parent, forward);
   const linked = own.map((entry, index) => {

@@ -76,25 +76,26 @@ export function basesOf(
     // A playlist that is new to this device may have been edited elsewhere: what it lacks was then taken out.
     const oldPlan = oldPlans.find((each) => each.role === role) ?? plan;
     const old = baseOf(oldPlan.id, tables);
-    const oldParent = baseOf(oldPlan.parentId ?? '', tables);
+    // Version 1 stored the user's edits in the playlist itself, so it and its formats are amended, not made anew.
+    const edited = isAuthored(old) || isAuthored(results.at(0)?.base) ? old : undefined;
+    const parent = edited?.parentId === null ? undefined : results.at(0)?.base;
+    const oldParent = parent && baseOf(oldPlan.parentId ?? '', tables);
     const asked = new Map(oldPlan.tracks.map((track) => [track.id, entryFor(track, oldPlan, oldParent)]));
     const wanted = [...new Set(tracks)].map((track) => ({
-      entry: entryFor(track, plan, results[0]?.base),
+      entry: entryFor(track, plan, parent),
       was: asked.get((earlierOf(track) ?? track).id),
     }));
 
-    // Version 1 stored the user's edits in the playlist itself, so such a base is amended, not made anew.
-    const edited = isAuthored(old) ? old : undefined;
     const entries = edited
       ? mergeEntries(edited.entries, [...asked.values()], wanted)
       : wanted.map(({ entry }) => entry);
     const owners = edited ? [] : [...ownersOf(old?.entries ?? [], wanted)];
-    const follows = plan.parentId ? FOLLOWS_ALL : [];
+    const follows = old?.follows ?? (plan.parentId ? FOLLOWS_ALL : []);
     results.push({
       base: {
         ...(edited ?? newPlaylist({ ...fields, follows, updatedAt: LAST_DERIVED_STAMP })),
         id: plan.id,
-        parentId: edited?.parentId === null ? null : plan.parentId,
+        parentId: parent?.id ?? null,
         entries: entries.slice(0, LIMITS.playlistEntries),
       },
       newIds: [
