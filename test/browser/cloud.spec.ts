@@ -1,6 +1,13 @@
 import { toneFiles } from '../support/tones';
 import { button, expect, goTo, readRecords, test, text } from './support/app';
-import { comeBack, newCloudFolder, openConnected, putInCloud, syncFilesIn } from './support/cloud';
+import {
+  comeBack,
+  newCloudFolder,
+  openConnected,
+  putInCloud,
+  syncedText,
+  syncFilesIn,
+} from './support/cloud';
 import { importMusic, storedFiles } from './support/library';
 import { createPlaylist, fromMenu } from './support/playlists';
 import { chooseRelease } from './support/releases';
@@ -8,12 +15,6 @@ import { expectAccessible } from './support/quality';
 
 const temporaryFiles = async (page) =>
   (await storedFiles(page)).filter((path) => /^(downloads|staging|drafts)\//.test(path));
-
-const afterSync = (page, check) =>
-  expect(async () => {
-    await comeBack(page);
-    await check({ timeout: 1000 });
-  }).toPass({ timeout: 30_000 });
 
 test('a build without client ids says so', async ({ page }) => {
   await page.goto('/');
@@ -34,7 +35,9 @@ test('case 20: a playlist syncs to a browser without its audio, and its card say
   await createPlaylist(page, 'Tue Pump', { switches: ['Favourite'] });
 
   await goTo(tablet);
-  await afterSync(tablet, (briefly) => expect(text(tablet, '2 missing')).toBeVisible(briefly));
+  await expect.poll(() => syncedText(folder)).toContain('Tue Pump');
+  await comeBack(tablet);
+  await expect(text(tablet, '2 missing')).toBeVisible();
   await goTo(tablet, 'Library');
   await importMusic(tablet, music);
   await goTo(tablet, 'Playlists');
@@ -43,7 +46,9 @@ test('case 20: a playlist syncs to a browser without its audio, and its card say
 
   await fromMenu(tablet, 'Tue Pump', 'Delete');
   await button(tablet.getByRole('dialog', { name: /^Delete/ }), 'Delete').click();
-  await afterSync(page, (briefly) => expect(button(page, 'Tue Pump')).toBeHidden(briefly));
+  await expect.poll(() => syncedText(folder)).toContain('"deleted":true');
+  await comeBack(page);
+  await expect(button(page, 'Tue Pump')).toBeHidden();
   expect(await syncFilesIn(folder)).toHaveLength(2);
   await tablet.close();
 });
@@ -51,10 +56,12 @@ test('case 20: a playlist syncs to a browser without its audio, and its card say
 test('an unreachable service shows its error, and a refusal offers Reconnect', async ({ page }) => {
   await openConnected(page, await newCloudFolder());
   await page.route('**/cloud/**', (route) => route.abort());
-  await afterSync(page, (briefly) => expect(text(page, /could not be reached/)).toBeVisible(briefly));
+  await comeBack(page);
+  await expect(text(page, /could not be reached/)).toBeVisible();
 
   await page.route('**/cloud/**', (route) => route.fulfill({ status: 401 }));
-  await afterSync(page, (briefly) => expect(button(page, 'Reconnect Dropbox')).toBeVisible(briefly));
+  await comeBack(page);
+  await expect(button(page, 'Reconnect Dropbox')).toBeVisible();
   await expectAccessible(page);
   await page.unrouteAll();
   await button(page, 'Reconnect Dropbox').click();

@@ -10,7 +10,11 @@ import { DiskFullError } from '../../utils/transfer';
 
 const oldRecords = () => createPhoneRecords(() => openSqlite(readFileSync('test/fixtures/v1/eightahead.db')));
 const on = (date) => `${date}T12:00:00.000Z`;
-const oldCopy = ({ follows, ...playlist }, date, changes) => ({ ...playlist, updatedAt: on(date), ...changes });
+const oldCopy = ({ follows, ...playlist }, date, changes) => ({
+  ...playlist,
+  updatedAt: on(date),
+  ...changes,
+});
 const tombstone = ({ id }, date) => ({ id: `playlists/${id}`, updatedAt: on(date) });
 
 function putOldFile(drive, name, parts) {
@@ -53,7 +57,10 @@ test('old copies of a playlist compete whole, and every new edit beats the winne
   const entries = [two, { ...one, equipment: 'Old', note: 'Smile' }];
   putOldFile(drive, 'tablet', { playlists: [oldCopy(playlist, '2028-01-01', { entries })] });
   await sync();
-  expect(b.named('Tue')).toMatchObject({ favourite: false, entries: [two, { equipment: 'New', note: 'Smile' }] });
+  expect(b.named('Tue')).toMatchObject({
+    favourite: false,
+    entries: [two, { equipment: 'New', note: 'Smile' }],
+  });
 });
 
 test('an old deletion beats older copies only, and leaves a new format standing', async () => {
@@ -73,7 +80,12 @@ test('an old deletion beats older copies only, and leaves a new format standing'
 
 test.each([
   ['with its release returns', '2027-01-03', true, ['PUMP 9', 'PUMP 9 · 30 min']],
-  ['with its release returns, also if that is heard of later', '2027-01-03', false, ['PUMP 9', 'PUMP 9 · 30 min']],
+  [
+    'with its release returns, also if that is heard of later',
+    '2027-01-03',
+    false,
+    ['PUMP 9', 'PUMP 9 · 30 min'],
+  ],
   ['by itself stays deleted', '2027-01-02', true, ['PUMP 9']],
 ])('at an import, a format that version 1 deleted %s', async (_, date, syncFirst, expected) => {
   const other = await startApp();

@@ -10,6 +10,11 @@ export const putInCloud = (path, body) => fetch(hubUrl('file', path), { method: 
 export const syncFilesIn = async (folder) =>
   (await fetch(hubUrl('list', `${folder}/EightAhead Sync`))).json();
 
+export async function syncedText(folder) {
+  const read = async ({ path }) => (await fetch(hubUrl('file', path))).text();
+  return (await Promise.all((await syncFilesIn(folder)).map(read))).join();
+}
+
 /** Tests share one hub, so each syncs through a folder of its own. */
 export async function newCloudFolder() {
   const folder = `Test ${randomUUID().slice(0, 8)}`;
