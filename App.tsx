@@ -17,7 +17,8 @@ import { startServices, type Services } from './src/services';
 import { colors } from './src/theme';
 import { messageOf } from './src/utils/errors';
 
-const TIDY_AFTER_MS = 1500;
+/** Listing a large library's files would slow the first screen. */
+const CHECK_FILES_AFTER_MS = 1500;
 
 interface Launch {
   started?: boolean;
@@ -36,7 +37,9 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
     startServices(ports, showToast).then(
       (services) => {
         useLaunch.setState({ services });
-        setTimeout(services.library.tidyUp, TIDY_AFTER_MS);
+        const { db, library, recovery } = services;
+        const wait = db.tables.getState().tracks.size > 0 ? CHECK_FILES_AFTER_MS : 0;
+        setTimeout(() => library.checkAllFiles().then(recovery.check), wait);
       },
       (error) => useLaunch.setState({ failure: messageOf(error) }, true),
     );

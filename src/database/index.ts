@@ -13,6 +13,8 @@ export interface Database {
   tables: Omit<StoreApi<Tables>, 'setState'>;
   /** `build` runs after every earlier write and sees their result. If it throws, nothing is written. */
   write<T>(build: (batch: Batch, tables: Tables) => T): Promise<T>;
+  /** For freeing space. On a full disk the tables still change, the next write stores that, and this gives false. */
+  writeEvenIfFull(build: (batch: Batch, tables: Tables) => void): Promise<boolean>;
   /** How many damaged records were set aside as it opened. */
   setAsideCount: number;
 }
@@ -38,7 +40,7 @@ function withChanges(tables: StoredTables & Partial<Tables>, changes: RecordChan
 export async function openDatabase(store: RecordStore, now: () => number): Promise<Database> {
   const inTurn = createSerialQueue();
   const reader = createReader(store);
-  /** An upgrade or repair that found the disk full goes with the next write, so that classes still play. */
+  /** An upgrade, repair or deletion that found the disk full. It goes with the next write. */
   let owed: RecordChange[] = [];
 
   async function save(changes: RecordChange[]) {
@@ -46,15 +48,19 @@ export async function openDatabase(store: RecordStore, now: () => number): Promi
     owed = [];
   }
 
+  async function saveOrOwe(changes: RecordChange[]) {
+    try {
+      if (owed.length + changes.length > 0) await save(changes);
+    } catch (error) {
+      if (!(error instanceof DiskFullError)) throw error;
+      owed = [...owed, ...changes];
+    }
+  }
+
   const opening = inTurn(async () => {
     const [version, stored] = await Promise.all([versionOf(store), reader.readTables()]);
     const upgrade = await upgradeOf(version, stored, reader);
-    owed = [...reader.repairs(), ...upgrade];
-    try {
-      if (owed.length > 0) await save([]);
-    } catch (error) {
-      if (!(error instanceof DiskFullError)) throw error;
-    }
+    await saveOrOwe([...reader.repairs(), ...upgrade]);
     return createStore(() => withChanges(stored, upgrade));
   });
   const apply = async (changes: RecordChange[]) =>
@@ -74,6 +80,14 @@ export async function openDatabase(store: RecordStore, now: () => number): Promi
           await apply(changes);
         }
         return result;
+      }),
+    writeEvenIfFull: (build) =>
+      inTurn(async () => {
+        const { batch, changes } = createBatch(tables.getState(), now());
+        build(batch, tables.getState());
+        await saveOrOwe(changes);
+        if (changes.length > 0) await apply(changes);
+        return owed.length === 0;
       }),
   };
 }

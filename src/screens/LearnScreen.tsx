@@ -9,6 +9,8 @@ import { GuideLink } from './guide/GuideLink';
 import { ReleaseCard } from './learn/ReleaseCard';
 import { useReleaseMenu } from './learn/useReleaseMenu';
 import { useReleases } from './learn/useReleases';
+import { KilledImports } from './recovery/KilledImports';
+import { UnlistedFiles } from './recovery/UnlistedFiles';
 
 export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
   const releases = useReleases();
@@ -23,6 +25,8 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
   );
   return (
     <Page title="Learn" onBack={navigation.goBack} footer={releases.length > 0 && importButton}>
+      <UnlistedFiles />
+      <KilledImports />
       {releases.length === 0 ? (
         <EmptyState
           icon="school-outline"

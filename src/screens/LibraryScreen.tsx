@@ -19,6 +19,7 @@ import { SelectionBar } from './library/SelectionBar';
 import { ToImportList, useToImport } from './library/ToImportList';
 import { TrackList } from './library/TrackList';
 import { useSelection } from './library/useSelection';
+import { useUnlistedFiles } from './recovery/UnlistedFiles';
 
 type Shown = 'all' | 'missing' | 'to-import';
 
@@ -30,16 +31,17 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const importing = useJobRunning('musicImport');
   const wide = useWideLayout();
   const hasRefusals = useHasRefusals();
+  const unlisted = useUnlistedFiles();
   const { selected, select, toggle } = useSelection();
   const [query, setQuery] = useState('');
   const [chosen, choose] = useState<Shown>('all');
-  useEffect(() => void library.tidyUp(), [library]);
+  useEffect(() => void library.checkAllFiles(), [library]);
 
   const found = useTrackSearch(query);
   const missingCount = useMemo(() => [...tracks.values()].filter(({ missing }) => missing).length, [tracks]);
   const toImport = useToImport();
   const views = [
-    { value: 'all' as const, label: 'All', count: tracks.size + Number(hasRefusals) },
+    { value: 'all' as const, label: 'All', count: tracks.size + Number(hasRefusals || !!unlisted) },
     { value: 'missing' as const, label: `Missing (${missingCount})`, count: missingCount },
     { value: 'to-import' as const, label: `To import (${toImport.length})`, count: toImport.length },
   ].filter(({ count }) => count > 0);

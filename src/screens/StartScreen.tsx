@@ -9,6 +9,8 @@ import type { ScreenProps } from '../navigation/routes';
 import { LearningRow } from './learn/LearningRow';
 import { ResumeCard } from './player/ResumeCard';
 import { PlaylistRow } from './playlists/PlaylistRow';
+import { KilledImports } from './recovery/KilledImports';
+import { UnlistedFiles } from './recovery/UnlistedFiles';
 import { Destinations } from './start/Destinations';
 import { FavouriteCard } from './start/FavouriteCard';
 import { Shelf } from './start/Shelf';
@@ -51,6 +53,8 @@ export function StartScreen({ navigation }: ScreenProps<'Start'>) {
       }
     >
       <ResumeCard />
+      <UnlistedFiles />
+      <KilledImports />
       <Destinations />
       {favourites.length + recents.length === 0 && (
         <FirstStep onNewPlaylist={() => navigation.navigate('Editor', {})} />

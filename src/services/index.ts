@@ -10,8 +10,10 @@ import { createDiagnostics } from './diagnostics';
 import { createJobs } from './jobs';
 import { createLearningService } from './learning';
 import { createLibraryService } from './library';
+import { createFileChecks } from './library/missingFiles';
 import { createPlaylistService } from './playlists';
 import { createPreparationService } from './preparation';
+import { createRecoveryService } from './recovery';
 import { createReleaseService } from './releases';
 import { openSettings } from './settings';
 import { createShareService } from './share';
@@ -37,8 +39,12 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
   const diagnostics = createDiagnostics(needs);
   const jobs = createJobs({ ...needs, diagnostics });
   const playlists = createPlaylistService({ ...needs, diagnostics });
-  const library = createLibraryService({ ...needs, diagnostics, jobs });
-  const liveClass = createClassService({ ...needs, diagnostics, library });
+  const liveClass = createClassService({
+    ...needs,
+    diagnostics,
+    library: createFileChecks({ ...needs, diagnostics }),
+  });
+  const library = createLibraryService({ ...needs, diagnostics, jobs, liveClass });
 
   const core = { ...needs, diagnostics, jobs, library, liveClass };
   const releases = createReleaseService(core);
@@ -52,6 +58,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     library,
     liveClass,
     releases,
+    recovery: createRecoveryService(core),
     preparation: createPreparationService({ ...core, releases }),
     learning: createLearningService(core),
     share: createShareService(core),

@@ -1,3 +1,8 @@
+import { z } from 'zod';
+
+/** A file that is half made or has been replaced, and so may be deleted. `id` is its path. */
+export const leftoverSchema = z.object({ id: z.string() });
+
 export interface ByteSource {
   size: number;
   /** Each read waits for another process, so a few large ones are faster than many small ones. */

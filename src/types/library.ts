@@ -1,3 +1,4 @@
+import type { Release } from './release';
 import type { Track } from './track';
 
 /** Also the file's extension. */
@@ -40,6 +41,14 @@ export interface Admission {
 export interface Inspection extends TrackTags {
   kind: 'audio';
   durationMs: number;
+}
+
+/** What is among the files, but not in the database. */
+export interface Unlisted {
+  tracks: Pick<Track, 'id' | 'fileUri'>[];
+  releases: Release[];
+  /** Videos and long audio files that not even a spare record names. */
+  largeFiles: string[];
 }
 
 export interface ImportReport {

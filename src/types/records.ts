@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { connectionSchema } from './cloud';
+import { leftoverSchema } from './files';
 import {
   correctionSchema,
   learnedMarkSchema,
@@ -16,7 +17,7 @@ import {
   songChoiceSchema,
   type Playlist,
 } from './playlist';
-import { namedReleaseSchema, releaseSchema } from './release';
+import { namedReleaseSchema, releaseSchema, unfinishedImportSchema } from './release';
 import { trackSchema } from './track';
 
 /** These sync and go into a backup. The newest `updatedAt` of each record wins. */
@@ -41,6 +42,8 @@ const LOCAL = {
   releasePlaylists: releasePlaylistSchema,
   /** Releases that a restored backup named, until they are imported. */
   awaitedReleases: namedReleaseSchema,
+  unfinishedImports: unfinishedImportSchema,
+  leftovers: leftoverSchema,
   connections: connectionSchema,
 };
 

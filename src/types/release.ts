@@ -105,6 +105,20 @@ export const releaseSchema = namedReleaseSchema.extend({
   importedAt: z.string(),
 });
 
+/** Stored before an import copies anything, and forgotten in the write that stores its release. */
+export const unfinishedImportSchema = z.object({
+  /** The release's. */
+  id: z.string(),
+  /** Of this release, and of those that were picked with it and are still to be copied. */
+  titles: z.array(z.string()),
+  /** The large files and the tracks that it adds. */
+  paths: z.array(z.string()),
+  trackIds: z.array(z.string()),
+  /** The app was killed, and has since removed what was added. */
+  undone: z.boolean(),
+});
+
+export type UnfinishedImport = z.infer<typeof unfinishedImportSchema>;
 export type PrintedLine = z.infer<typeof printedLineSchema>;
 export type ChoreoLine = z.infer<typeof choreoLineSchema>;
 export type VideoSpan = z.infer<typeof videoSpanSchema>;

@@ -17,7 +17,8 @@ async function restart(page) {
 }
 
 async function expectOnlyTracksFiles(page) {
-  const used = (await readRecords(page, 'tracks')).flatMap(({ fileUri, coverUri }) => [
+  const used = (await readRecords(page, 'tracks')).flatMap(({ id, fileUri, coverUri }) => [
+    `spares/tracks/${id}`,
     fileUri,
     coverUri ?? fileUri,
   ]);
@@ -109,6 +110,8 @@ test('bad files are refused by name and reason while the rest comes in', async (
 
 test('cancelling keeps the tracks that are in and leaves nothing of the rest', async ({ page }) => {
   await startHeldImport(page);
+  await goTo(page, 'Playlists');
+  await button(page, 'Show progress: Importing music').click();
   await button(page, 'Cancel import').click();
   await page.evaluate(() => window.letGo());
   await expect(text(page, 'Import cancelled')).toBeVisible();
@@ -117,7 +120,6 @@ test('cancelling keeps the tracks that are in and leaves nothing of the rest', a
 });
 
 test('what a killed import left is swept up', async ({ page }) => {
-  await overwriteStoredFile(page, 'tracks/unrecorded.mp3', 'stored just before the kill');
   await startHeldImport(page);
   await expect.poll(() => storedFiles(page)).toContainEqual(expect.stringMatching(/^drafts/));
   await restart(page);

@@ -142,6 +142,7 @@ test('case 15: a 2 GB video that is cancelled, killed or does not fit leaves no 
   await startCopying();
   expect(await storedFiles(page)).not.toEqual([]);
   await page.reload();
+  await expect(text(page, 'closed while it copied TEMPO 8')).toBeVisible();
   await expect.poll(() => storedFiles(page)).toEqual([]);
 
   const browser = await page.context().newCDPSession(page);

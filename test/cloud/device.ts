@@ -67,6 +67,8 @@ export async function startDevice(
     cloudAccounts: { dropbox: account, platformDrive: account },
     onChanceToSync: jest.fn(),
     liveClass: {
+      isRunning: teaching.getState,
+      usesTrack: () => false,
       async whenIdle(signal) {
         if (teaching.getState()) await new Promise(teaching.subscribe);
         throwIfAborted(signal);

@@ -2,7 +2,7 @@ import { openDatabase } from '../../src/database';
 import { createJobs } from '../../src/services/jobs';
 import { createLibraryService } from '../../src/services/library';
 import { createMemoryLibraryPorts, incomingFile } from '../fakes/memoryFiles';
-import { createMemoryRecords } from '../fakes/memoryRecords';
+import { createMemoryPreferences, createMemoryRecords } from '../fakes/memoryRecords';
 import { fixtureBytes } from './audioFixtures';
 
 export const fixture = (name) => incomingFile(name, fixtureBytes(name));
@@ -16,6 +16,8 @@ export async function openLibrary(ports = {}) {
   const needs = {
     ...context,
     db,
+    preferences: createMemoryPreferences(),
+    liveClass: { usesTrack: () => false },
     notify: (notice) => notices.push(notice),
     diagnostics: { report: (error) => reported.push(error) },
   };

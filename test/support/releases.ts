@@ -8,7 +8,7 @@ import { createLibraryService } from '../../src/services/library';
 import { createPlaylistService } from '../../src/services/playlists';
 import { createReleaseService } from '../../src/services/releases';
 import { createMemoryLibraryPorts, incomingFile } from '../fakes/memoryFiles';
-import { createMemoryRecords } from '../fakes/memoryRecords';
+import { createMemoryPreferences, createMemoryRecords } from '../fakes/memoryRecords';
 import { toneFile } from './tones';
 
 const DEMO = 'dev/release/demo';
@@ -33,21 +33,28 @@ export const filesOf = (contents) =>
     incomingFile(path.basename(name), asBytes(content), path.dirname(name).replace(/^\.$/, '')),
   );
 
-/** The release service on a device in memory. Pass an earlier one's `records` and `files` to start it again. */
-export async function releaseDevice({ records = createMemoryRecords(), files } = {}) {
+/** The release service on a device in memory. Pass an earlier one to start it again. */
+export async function releaseDevice({
+  records = createMemoryRecords(),
+  preferences = createMemoryPreferences(),
+  files,
+} = {}) {
   const ports = createMemoryLibraryPorts(files);
   const reported = [];
   const context = {
     ...ports,
     ...createReleasePorts(ports.files),
     records,
+    preferences,
+    liveClass: { isRunning: () => false, usesTrack: () => false },
     db: await openDatabase(records, Date.now),
     now: Date.now,
     notify() {},
     diagnostics: { report: (error) => reported.push(error) },
   };
   context.jobs = createJobs(context);
-  const releases = createReleaseService({ ...context, library: createLibraryService(context) });
+  context.library = createLibraryService(context);
+  const releases = createReleaseService(context);
   const all = (collection) => [...context.db.tables.getState()[collection].values()];
 
   async function review(contents, target) {
@@ -60,5 +67,5 @@ export async function releaseDevice({ records = createMemoryRecords(), files } =
     expect([releases.store.getState().failure, ...reported]).toEqual([null]);
     return ids.map((id) => all('releases').find((release) => release.id === id));
   }
-  return { ...context, releases, playlists: createPlaylistService(context), all, review, add };
+  return { ...context, releases, playlists: createPlaylistService(context), reported, all, review, add };
 }

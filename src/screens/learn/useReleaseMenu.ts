@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isRunning } from '../../core/class/snapshot';
 import { classPlaylistId, releaseTitle } from '../../core/release/identity';
 import { playlistIdsOf, playlistsOf, tracksOnlyIn } from '../../core/release/playlists';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -7,14 +6,13 @@ import { usePrompts } from '../../hooks/usePrompts';
 import { useServices } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 import type { Release } from '../../types/release';
-import { UserError } from '../../utils/errors';
 import { counted } from '../../utils/text';
 
 const WORK_STAYS = 'Your own notes, edits and progress come back if you import it again.';
 
 export function useReleaseMenu() {
   const navigation = useNavigation<Navigation>();
-  const { db, playlists, releases, preparation, liveClass } = useServices();
+  const { db, playlists, releases, preparation } = useServices();
   const prompts = usePrompts();
   const attempt = useAttempt();
 
@@ -62,13 +60,7 @@ export function useReleaseMenu() {
       .filter(Boolean)
       .join('\n\n');
 
-    function remove(withDoubtful: boolean) {
-      const now = liveClass.store.getState();
-      if (isRunning(now) && own.some(({ id }) => id === now?.playlistId)) {
-        throw new UserError('Its class is running. End it first.');
-      }
-      return releases.remove(release.id, { withMusic: true, withDoubtful });
-    }
+    const remove = (withDoubtful: boolean) => releases.remove(release.id, { withMusic: true, withDoubtful });
     if (doubtful.length === 0) return confirmThen(release, title, message, () => remove(false));
     return prompts.menu(
       title,

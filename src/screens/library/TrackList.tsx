@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { RowList } from '../../components/RowList';
 import { Txt } from '../../components/Txt';
 import type { Track } from '../../types/track';
+import { UnlistedFiles, useUnlistedFiles } from '../recovery/UnlistedFiles';
 import { LibraryRow } from './LibraryRow';
 import { Refusals, useHasRefusals } from './Refusals';
 
@@ -16,8 +17,16 @@ interface TrackListProps {
 /** Rows then change in place as a search narrows, and none is moved or mounted again. */
 const placeOf = (_track: Track, index: number) => String(index);
 
+const Notices = () => (
+  <>
+    <UnlistedFiles />
+    <Refusals />
+  </>
+);
+
 export function TrackList({ tracks, query, selected, onToggle }: TrackListProps) {
   const hasRefusals = useHasRefusals();
+  const unlisted = useUnlistedFiles();
   const renderItem = useCallback(
     ({ item }: { item: Track }) => (
       <LibraryRow track={item} selected={selected?.has(item.id)} onToggle={onToggle} />
@@ -32,11 +41,11 @@ export function TrackList({ tracks, query, selected, onToggle }: TrackListProps)
         </Txt>
       )}
       <RowList
-        query={`${hasRefusals} ${query}`}
+        query={`${hasRefusals} ${!unlisted} ${query}`}
         data={tracks}
         keyExtractor={placeOf}
         renderItem={renderItem}
-        ListHeaderComponent={Refusals}
+        ListHeaderComponent={Notices}
       />
     </View>
   );

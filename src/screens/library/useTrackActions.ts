@@ -26,28 +26,20 @@ function consequences({ playlists, releases }: ReturnType<typeof usersOf>): stri
 }
 
 export function useTrackActions() {
-  const { library, liveClass, db, notify } = useServices();
+  const { library, db, notify } = useServices();
   const { confirm } = usePrompts();
   const attempt = useAttempt();
 
   return useMemo(() => {
-    function refuseIfInClass(tracks: Track[]) {
-      const playing = tracks.find(({ id }) => liveClass.usesTrack(id));
-      if (playing)
-        throw new UserError(`“${playing.title}” is in the class that is running. End the class first.`);
-    }
-
     async function remove(tracks: Track[], onDeleted?: () => void) {
-      refuseIfInClass(tracks);
       const ids = tracks.map(({ id }) => id);
+      library.refuseIfInClass(ids);
       const agreed = await confirm({
         title: `Delete ${tracks.length === 1 ? `“${tracks[0].title}”` : counted(tracks.length, 'track')}?`,
         message: consequences(usersOf(ids, db.tables.getState())),
         action: { label: 'Delete', danger: true },
       });
       if (!agreed) return;
-      // The watch or the lock screen can start a class while the question is open.
-      refuseIfInClass(tracks);
       await library.removeTracks(ids);
       onDeleted?.();
     }
@@ -82,5 +74,5 @@ export function useTrackActions() {
         attempt('Nothing was deleted', () => remove(tracks, onDeleted)),
       relink: (track: Track) => attempt('The track could not be relinked', () => relink(track)),
     };
-  }, [attempt, confirm, db, library, liveClass, notify]);
+  }, [attempt, confirm, db, library, notify]);
 }

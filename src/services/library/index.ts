@@ -1,24 +1,29 @@
 import type { CommonNeeds } from '../needs';
-import type { Diagnostics } from '../diagnostics';
 import type { Jobs } from '../jobs';
 import { createImportQueue } from './importQueue';
 import { createIntake } from './intake';
+import { createFileChecks } from './missingFiles';
+import { createRemoval, type RemovalNeeds } from './removal';
 import { createTrackFiles } from './trackFiles';
-import { createUpkeep } from './upkeep';
 
-type Needs = Pick<CommonNeeds, 'db' | 'records' | 'files' | 'picker' | 'sha256' | 'canPlay' | 'notify'> & {
-  diagnostics: Pick<Diagnostics, 'report'>;
-  jobs: Pick<Jobs, 'run'>;
-};
+type Needs = RemovalNeeds &
+  Pick<CommonNeeds, 'records' | 'picker' | 'sha256' | 'canPlay' | 'notify'> & {
+    jobs: Pick<Jobs, 'run'>;
+  };
 
 export function createLibraryService(needs: Needs) {
   const { files, picker, diagnostics } = needs;
   const trackFiles = createTrackFiles(needs);
   const intake = createIntake(needs, trackFiles);
+  // Only at the start: later, a class may be playing the file that a track had before it was relinked.
+  trackFiles.removeLeftovers().catch(diagnostics.report);
   return {
     ...intake,
     ...createImportQueue(needs, intake.addFile),
-    ...createUpkeep(needs, trackFiles, (error) => diagnostics.report(error)),
+    ...createFileChecks(needs),
+    ...createRemoval(needs, trackFiles),
+    removeUnused: trackFiles.removeUnused,
+    removeLeftovers: trackFiles.removeLeftovers,
     pickMusic: () => picker.pickFiles('audio'),
     uriOf: (path: string) => files.uriOf(path),
   };

@@ -1,3 +1,4 @@
+import type { Batch } from '../../database/batch';
 import type { IncomingFile } from '../../types/files';
 import type { Admission, Inspection, Refusal, TrackTags } from '../../types/library';
 import type { Track, TrackSource } from '../../types/track';
@@ -5,7 +6,7 @@ import { UserError } from '../../utils/errors';
 import type { CommonNeeds } from '../needs';
 import { examine, type Examined } from './examine';
 import { fingerprint } from './fingerprint';
-import { TRACKS, type TrackFiles, type Stored } from './trackFiles';
+import { idOfFile, pathsOf, TRACKS, type TrackFiles, type Stored } from './trackFiles';
 
 export interface AddOptions {
   source: TrackSource;
@@ -13,8 +14,11 @@ export interface AddOptions {
   /** Given for a release's music. A new track takes these in place of the file's own. */
   releaseTags?: Partial<TrackTags>;
   onProgress?: (fraction: number) => void;
+  /** Runs within the write that records a track whose audio is new to this device. */
+  onAdded?: (batch: Batch, track: Track) => void;
 }
 
+type Options = Partial<AddOptions> & { storedAt?: string };
 type Audio = Stored & Pick<Track, 'durationMs' | 'fileName'>;
 type Admit = (tracks: ReadonlyMap<string, Track>, audio: Audio, id: string, tags: TrackTags) => Admission;
 
@@ -34,23 +38,33 @@ export function createIntake(
   needs: Pick<CommonNeeds, 'db' | 'files' | 'sha256' | 'canPlay'>,
   trackFiles: TrackFiles,
 ) {
-  async function bringIn(examined: Examined, { signal, onProgress }: Partial<AddOptions>, admit: Admit) {
+  async function bringIn(examined: Examined, options: Options, admit: Admit) {
+    const { signal, onProgress, onAdded, storedAt } = options;
     const { source, format, durationMs, file, tags } = examined;
     const half = (from: number) => ({
       signal,
       onProgress: (bytes: number) => onProgress?.(from + Math.min(1, bytes / source.size) / 2),
     });
-    const id = await fingerprint(source, needs.sha256, half(0));
-    return trackFiles.keep(examined, `${TRACKS}/${id}.${format.container}`, half(0.5), (stored) =>
-      needs.db.write((batch, { tracks }) => {
-        const admission = admit(tracks, { ...stored, durationMs, fileName: file.name }, id, tags);
-        if (admission.track !== tracks.get(admission.track.id)) batch.keep('tracks', admission.track);
+    const path =
+      storedAt ?? `${TRACKS}/${await fingerprint(source, needs.sha256, half(0))}.${format.container}`;
+    return trackFiles.keep(examined, path, half(0.5), (stored) =>
+      needs.db.write((batch, { tracks, leftovers }) => {
+        const admission = admit(tracks, { ...stored, durationMs, fileName: file.name }, idOfFile(path), tags);
+        const { track } = admission;
+        const before = tracks.get(track.id);
+        if (track !== before) batch.keep('tracks', track);
+        if (!before && leftovers.has(path)) onAdded?.(batch, track);
+
+        const used = pathsOf(track);
+        for (const id of used) if (leftovers.has(id)) batch.forget('leftovers', id);
+        for (const id of before ? pathsOf(before) : [])
+          if (!used.includes(id)) batch.keep('leftovers', { id });
         return admission;
       }),
     );
   }
 
-  const take = (file: IncomingFile, options: Partial<AddOptions>, admit: Admit) =>
+  const take = (file: IncomingFile, options: Options, admit: Admit) =>
     examine(needs, file, options.signal, (examined) => bringIn(examined, options, admit));
 
   return {
@@ -78,6 +92,13 @@ export function createIntake(
           ? withAudio(kept, audio)
           : { kind: 'known', track: kept };
       }),
+
+    /** Records a file that is among the tracks' already. Its id is in its name: mending may have changed its bytes. */
+    adopt: async (path: string, name: string): Promise<Admission | Refusal> =>
+      take({ ...(await needs.files.asIncoming(path)), name }, { storedAt: path }, (_, audio, id, tags) => ({
+        kind: 'added',
+        track: { id, ...tags, ...audio, source: 'local', bpm: null, missing: false },
+      })),
 
     /** Gives a track this file's audio. It keeps its id and names, so playlists on every device still find it. */
     relink: (trackId: string, file: IncomingFile): Promise<Admission | Refusal> =>

@@ -1,26 +1,30 @@
-import type { Transfer } from '../../ports/library';
-import type { Track } from '../../types/track';
+import { largeFilesOf, withSteps } from '../../core/release/largeFiles';
+import type { FileStore, Transfer } from '../../ports/library';
+import { trackSchema, type Track } from '../../types/track';
 import { throwIfAborted } from '../../utils/transfer';
 import type { CommonNeeds } from '../needs';
 import type { Examined } from './examine';
 import { idFromHash } from './fingerprint';
 
 export const TRACKS = 'tracks';
-const COVERS = 'covers';
+export const COVERS = 'covers';
 /** Shared from storing a file until its record is written; exclusive while unused files are removed. */
 const LOCK = 'library';
 
 export type Stored = Pick<Track, 'fileUri' | 'coverUri'>;
 
-/** The library's files. Each is named after its content, and stays for as long as a track refers to it. */
+/** The library's files, each named after its content. */
 export function createTrackFiles({
+  db,
   files,
   records,
   sha256,
-}: Pick<CommonNeeds, 'files' | 'records' | 'sha256'>) {
+}: Pick<CommonNeeds, 'db' | 'files' | 'records' | 'sha256'>) {
   const storeOnce = (path: string, size: number | null, store: () => Promise<void>) =>
     files.withLock(path, 'exclusive', async () => {
       const present = await files.sizeOf(path);
+      // A new file counts as half made until its track is recorded.
+      if (!present) await db.write((batch) => batch.keep('leftovers', { id: path }));
       if (!present || present !== (size ?? present)) await store();
     });
 
@@ -41,21 +45,42 @@ export function createTrackFiles({
     }
   }
 
-  const removeUnused = (paths: (string | null)[]) =>
+  async function pathsInUse(leaving: ReadonlySet<string>): Promise<Set<string>> {
+    const stored = (await records.read('tracks')) as (Partial<Track> | null)[];
+    const { tracks, releases } = db.tables.getState();
+    const users = [...tracks.values()];
+    // News of another tab's import may still be on its way.
+    for (const record of stored.filter((each) => !tracks.has(each?.id ?? ''))) {
+      const track = trackSchema.safeParse(record).data;
+      if (track && (await files.sizeOf(track.fileUri))) users.push(track);
+    }
+    const stays = ({ id }: { id: string }) => !leaving.has(id);
+    return new Set([
+      ...users.filter(stays).flatMap(pathsOf),
+      ...[...releases.values()].filter(stays).flatMap(largeFilesOf).flatMap(withSteps),
+    ]);
+  }
+
+  /** Removes those of the files that no track or release uses, apart from the ones whose ids are `leaving`. */
+  const removeUnused = (paths: readonly string[], leaving: readonly string[] = []) =>
     files.withLock(LOCK, 'exclusive', async () => {
-      // From the store itself, since news of another tab's import may still be on its way.
-      const tracks = (await records.read('tracks')) as Track[];
-      const used = new Set(tracks.flatMap(pathsOf));
-      for (const path of paths) if (path && !used.has(path)) await files.remove(path);
+      const used = await pathsInUse(new Set(leaving));
+      await Promise.all(
+        [...new Set(paths)].filter((path) => !used.has(path)).map((path) => files.remove(path)),
+      );
     });
+
+  /** Removes the files that are on record as half made or replaced. */
+  async function removeLeftovers(chosen: (path: string) => boolean = () => true): Promise<void> {
+    const paths = [...db.tables.getState().leftovers.keys()].filter(chosen);
+    if (paths.length === 0) return;
+    await removeUnused(paths);
+    await db.writeEvenIfFull((batch) => paths.forEach((path) => batch.forget('leftovers', path)));
+  }
 
   return {
     removeUnused,
-
-    async list(): Promise<string[]> {
-      const inside = async (folder: string) => (await files.list(folder)).map((name) => `${folder}/${name}`);
-      return [...(await inside(TRACKS)), ...(await inside(COVERS))];
-    },
+    removeLeftovers,
 
     /** Stores the audio and its cover, then runs `record`. If any of that fails, the files go again. */
     async keep<T>(
@@ -77,8 +102,8 @@ export function createTrackFiles({
           return record({ fileUri, coverUri });
         });
       } catch (error) {
-        // What cannot be removed now is swept up after the next start.
-        await removeUnused([fileUri, coverUri]).catch(() => undefined);
+        // What cannot be removed now goes at the next start.
+        await removeLeftovers((path) => path === fileUri || path === coverUri).catch(() => undefined);
         throw error;
       }
     },
@@ -87,5 +112,10 @@ export function createTrackFiles({
 
 export const pathsOf = ({ fileUri, coverUri }: Stored): string[] =>
   coverUri ? [fileUri, coverUri] : [fileUri];
+
+export const pathsIn = async (files: FileStore, folder: string): Promise<string[]> =>
+  (await files.list(folder)).map((name) => `${folder}/${name}`);
+
+export const idOfFile = (path: string): string => path.slice(TRACKS.length + 1).split('.')[0];
 
 export type TrackFiles = ReturnType<typeof createTrackFiles>;

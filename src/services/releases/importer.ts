@@ -91,8 +91,11 @@ export function createImporter(needs: Needs, storage: Storage) {
         const [problem] = drafts.flatMap((draft) => releaseNameProblem(draft, drafts) ?? []);
         if (problem) throw new UserError(problem);
         for (const draft of drafts) {
-          saved.push(await saveDraft(needs, storage, { draft, source: session?.source ?? 'local' }, job));
-          store.setState({ drafts: drafts.slice(saved.length) });
+          const later = drafts.slice(saved.length + 1);
+          saved.push(
+            await saveDraft(needs, storage, { draft, later, source: session?.source ?? 'local' }, job),
+          );
+          store.setState({ drafts: later });
         }
       });
       return saved;

@@ -1,30 +1,34 @@
-import { NOT_PLACED } from '../../core/release/create';
-import { tracksOnlyIn } from '../../core/release/playlists';
 import type { Release } from '../../types/release';
 import { createImporter } from './importer';
 import type { Needs } from './needs';
-import { forgetRelease, putRelease, refreshReleases } from './records';
+import { putRelease, refreshReleases } from './records';
+import { createRemoval } from './removal';
 import { createStorage } from './storage';
+import { undoKilledImports } from './unfinished';
 
 export function createReleaseService(needs: Needs) {
-  const { db, diagnostics, library, picker } = needs;
+  const { db, diagnostics, picker } = needs;
   const storage = createStorage(needs);
   void storage.sweep();
+  undoKilledImports(needs, storage).catch(diagnostics.report);
 
-  const refresh = () => void db.write(refreshReleases).catch(diagnostics.report);
+  const refresh = () => void db.writeEvenIfFull(refreshReleases).catch(diagnostics.report);
   refresh();
   db.tables.subscribe((tables, before) => {
     if (tables.tracks !== before.tracks || tables.playlistEdits !== before.playlistEdits) refresh();
   });
 
-  const update = (releaseId: string, change: (release: Release) => Release): Promise<void> =>
-    db.write((batch, tables) => {
+  async function update(releaseId: string, change: (release: Release) => Release): Promise<void> {
+    await db.write((batch, tables) => {
       const release = tables.releases.get(releaseId);
       if (release) putRelease(batch, tables, change(release));
     });
+    await storage.removeReplaced();
+  }
 
   return {
     ...createImporter(needs, storage),
+    ...createRemoval(needs),
     pick: (what: 'files' | 'folder') => (what === 'files' ? picker.pickFiles('any') : picker.pickFolder()),
 
     /** Changes a stored release, and brings its playlists and missing items up to date in the same write. */
@@ -32,36 +36,8 @@ export function createReleaseService(needs: Needs) {
 
     stopAwaiting: (releaseId: string) => db.write((batch) => batch.forget('awaitedReleases', releaseId)),
 
-    async removeVideo(releaseId: string): Promise<void> {
-      await update(releaseId, (release) => ({
-        ...release,
-        videoUri: null,
-        musicOnlyStream: null,
-        tracks: release.tracks.map((track) => ({ ...track, ...NOT_PLACED })),
-      }));
-      await storage.tidy(releaseId);
-    },
-
-    /**
-     * Frees this device alone. `withMusic` also hides its playlists and removes the tracks that only it brought,
-     * and `withDoubtful` those that it may have brought. All that the user typed returns with the release.
-     */
-    async remove(
-      releaseId: string,
-      { withMusic, withDoubtful }: { withMusic: boolean; withDoubtful?: boolean },
-    ): Promise<void> {
-      const unused = await db.write((batch, tables) => {
-        const release = tables.releases.get(releaseId);
-        if (!release) return [];
-        const leaving = (withMusic ? tracksOnlyIn(release, tables) : [])
-          .filter((track) => track.cameWithRelease ?? withDoubtful)
-          .map(({ id }) => id);
-        forgetRelease(batch, tables, release, withMusic);
-        return leaving;
-      });
-      await storage.tidy(releaseId);
-      await library.removeTracks(unused);
-    },
+    dismissKilledImport: (releaseId: string) =>
+      db.writeEvenIfFull((batch) => batch.forget('unfinishedImports', releaseId)),
   };
 }
 

@@ -1,3 +1,4 @@
+import type { ClassService } from '../class';
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import type { Jobs } from '../jobs';
@@ -5,9 +6,13 @@ import type { LibraryService } from '../library';
 
 export interface Needs extends Pick<
   CommonNeeds,
-  'db' | 'records' | 'files' | 'picker' | 'sha256' | 'openArchive' | 'readPdf' | 'now'
+  'db' | 'records' | 'files' | 'preferences' | 'picker' | 'sha256' | 'openArchive' | 'readPdf' | 'now'
 > {
-  library: Pick<LibraryService, 'inspect' | 'addFile' | 'removeTracks'>;
+  library: Pick<
+    LibraryService,
+    'inspect' | 'addFile' | 'removeTracks' | 'refuseIfInClass' | 'removeUnused' | 'removeLeftovers'
+  >;
+  liveClass: Pick<ClassService, 'store' | 'isRunning' | 'usesTrack'>;
   diagnostics: Pick<Diagnostics, 'report'>;
   jobs: Pick<Jobs, 'run' | 'cancel'>;
 }

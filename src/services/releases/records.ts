@@ -1,6 +1,7 @@
 import { playlistEdit } from '../../core/playlist/edits';
 import { isPlaceholderTitle } from '../../core/release/fileNames';
 import { classPlaylistId } from '../../core/release/identity';
+import { largeFilesOf, withSteps } from '../../core/release/largeFiles';
 import { matchLines } from '../../core/release/lineMatching';
 import { withMissingItems } from '../../core/release/missing';
 import { baseOf } from '../../core/playlist/assemble';
@@ -62,6 +63,10 @@ export function putRelease(
 
   batch.keep('releases', withMissingItems(release, tables.tracks));
   batch.forget('awaitedReleases', release.id);
+  const replaced = (before ? largeFilesOf(before) : []).filter(
+    (path) => !largeFilesOf(release).includes(path),
+  );
+  for (const id of replaced.flatMap(withSteps)) batch.keep('leftovers', { id });
   putPlaylists(batch, tables, basesOf(before, release, earlierOf, tables));
   for (const track of release.tracks) {
     nameMusic(batch, tables, track);

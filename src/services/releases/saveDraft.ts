@@ -3,7 +3,9 @@ import { codeParts } from '../../core/release/codes';
 import { finishDraft, titleOf } from '../../core/release/draft/finish';
 import type { DraftAudio, ReleaseDraft, SampledFile } from '../../core/release/draft/types';
 import { classPlaylistId, releaseFolder, releaseIdOf, releaseTitle } from '../../core/release/identity';
+import type { Batch } from '../../database/batch';
 import type { Job } from '../../types/job';
+import type { UnfinishedImport } from '../../types/release';
 import type { TrackSource } from '../../types/track';
 import { UserError } from '../../utils/errors';
 import { sumOf } from '../../utils/numbers';
@@ -11,15 +13,21 @@ import { throwIfAborted } from '../../utils/transfer';
 import type { Needs } from './needs';
 import { putRelease, undeleteWithRelease } from './records';
 import type { Storage } from './storage';
+import { undoImport } from './unfinished';
 
-/** Stores a draft's files, then its records in one write. After a failure or a cancel, all is as before. */
+/** Stores a draft's files, then its records in one write. After a failure, a cancel or a kill, all is as before. */
 export async function saveDraft(
-  { db, files, library, now }: Needs,
+  needs: Needs,
   storage: Storage,
-  { draft, source }: { draft: ReleaseDraft; source: TrackSource },
+  { draft, later, source }: { draft: ReleaseDraft; later: ReleaseDraft[]; source: TrackSource },
   { signal, report }: Job,
 ): Promise<string> {
+  const { db, files, library, now } = needs;
   const id = releaseIdOf(draft);
+  const titles = [draft, ...later].map(releaseTitle);
+  const unfinished: UnfinishedImport = { id, titles, paths: [], trackIds: [], undone: false };
+  const putOnRecord = (batch: Batch) => batch.keep('unfinishedImports', unfinished);
+
   const sizes = [draft.video, ...draft.mixes, ...draft.tracks.map((track) => track.audio)];
   const total = sumOf(sizes, (item) => item?.file?.size ?? 0) || 1;
   let done = 0;
@@ -30,7 +38,10 @@ export async function saveDraft(
   async function storeLarge(role: 'video' | 'mix', file: SampledFile): Promise<string> {
     show(file, 0);
     const path = `${releaseFolder(id)}/${role}-${file.sample}.${file.name.split('.').pop()?.toLowerCase()}`;
+    await db.write((batch) => batch.forget('leftovers', path));
     if (!(await files.sizeOf(path))) {
+      unfinished.paths.push(path);
+      await db.write(putOnRecord);
       if (file.path) {
         await files.move(file.path, path);
         moves.push({ from: file.path, to: path });
@@ -42,7 +53,6 @@ export async function saveDraft(
     return path;
   }
 
-  const added: string[] = [];
   let allKnown = true;
   async function storeMusic(): Promise<Map<DraftAudio, string>> {
     const trackIds = new Map<DraftAudio, string>();
@@ -54,6 +64,10 @@ export async function saveDraft(
         source,
         signal,
         onProgress: (fraction) => show(file, fraction * file.size),
+        onAdded(batch, added) {
+          unfinished.trackIds.push(added.id);
+          putOnRecord(batch);
+        },
         releaseTags: {
           title: titleOf(track),
           artist: audio.artist || track.artist,
@@ -62,7 +76,6 @@ export async function saveDraft(
         },
       });
       if (result.kind === 'refused') throw new UserError(`${file.name}: ${result.message}`);
-      if (result.kind === 'added') added.push(result.track.id);
       allKnown &&= result.kind === 'known';
       trackIds.set(audio, result.track.id);
       done += file.size;
@@ -70,8 +83,9 @@ export async function saveDraft(
     return trackIds;
   }
 
-  try {
-    await storage.whileChanging(id, async () => {
+  await storage.whileChanging(id, async () => {
+    try {
+      await db.write(putOnRecord);
       const videoUri = draft.video && (await storeLarge('video', draft.video.file));
       const mixUris: string[] = [];
       for (const { file } of draft.mixes) if (file) mixUris.push(await storeLarge('mix', file));
@@ -86,6 +100,7 @@ export async function saveDraft(
           importedAt,
         );
         putRelease(batch, tables, { ...release, prepared: release.prepared && allKnown }, earlier);
+        batch.forget('unfinishedImports', id);
         undeleteWithRelease(batch, tables, id, importedAt);
         // Handing in the same release again is one way to ask for its deleted class back.
         const classId = classPlaylistId(id);
@@ -93,14 +108,13 @@ export async function saveDraft(
           batch.author('playlistEdits', playlistEdit(classId, { deleted: false }));
         }
       });
-    });
-  } catch (error) {
-    for (const { from, to } of moves) await files.move(to, from);
-    // The video goes first, since on a full disk even removing a record needs room.
-    await storage.tidy(id);
-    await library.removeTracks(added);
-    throw error;
-  }
-  await storage.tidy(id);
+    } catch (error) {
+      for (const { from, to } of moves) await files.move(to, from);
+      await undoImport(needs, unfinished);
+      await db.writeEvenIfFull((batch) => batch.forget('unfinishedImports', id));
+      throw error;
+    }
+  });
+  await storage.removeReplaced();
   return id;
 }

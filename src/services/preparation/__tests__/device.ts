@@ -3,7 +3,6 @@ import { SAMPLE_RATE } from '../../../types/media';
 import { UserError } from '../../../utils/errors';
 import { createLocks } from '../../../utils/locks';
 import { encodeWav } from '../../../utils/wav';
-import { createLibraryService } from '../../library';
 import { createPreparationService } from '..';
 
 export const wav = (samples) => encodeWav(samples, SAMPLE_RATE);
@@ -80,7 +79,6 @@ export async function preparingDevice(earlier) {
   const notify = (notice) => device.notices.push(notice);
   device.preparation = createPreparationService({
     ...base,
-    library: createLibraryService(base),
     decoder,
     liveClass,
     notify,

@@ -48,7 +48,7 @@ test("case 2: nothing is missing after the app's folder has moved", async () => 
   fs.renameSync(path.join(root, 'Before'), path.join(root, 'After'));
 
   const { library, tracks } = await openLibrary({ files: phone('After').files, records: before.records });
-  await library.tidyUp();
+  await library.checkAllFiles();
   expect(await library.checkFiles([track.id])).toEqual([]);
   expect(tracks()).toEqual([track]);
   expect(fs.readFileSync(new URL(await library.uriOf(track.fileUri)))).toEqual(fixtureBytes('tone.mp3'));
