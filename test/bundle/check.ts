@@ -12,13 +12,20 @@ const PLAYABLE = { android: TONE_FILES.length, ios: TONE_FILES.length - 2 };
 function bundleFor(platform) {
   const bundle = join(scratchFolder(), `${platform}.js`);
   const options = ['--entry-file', 'index.ts', '--dev', 'false', '--minify', 'false'];
-  runNode('expo/bin/cli', ['export:embed', ...options, '--platform', platform, '--bundle-output', bundle]);
+  runNode('expo/bin/cli', ['export:embed', ...options, '--platform', platform, '--bundle-output', bundle], {
+    env: { EXPO_PUBLIC_SHARE_URL: 'https://share.invalid' },
+  });
   return bundle;
 }
 
 for (const [platform, count] of Object.entries(PLAYABLE)) {
   test(`the ${platform} bundle starts, imports music and plays a class while locked`, async () => {
-    const { press, type, see, clock, device, ...phone } = await startPhone(platform, bundleFor(platform));
+    const { press, change, see, clock, device, ...phone } = await startPhone(platform, bundleFor(platform));
+    // The services catch many errors, which then show only as reports.
+    await press('Settings');
+    await change('Send diagnostics', { value: true });
+    await press('Back');
+
     for (const name of TONE_FILES) phone.putInPicker(name, fixtureBytes(name));
     await press('Import music');
     await see(`${count} tracks imported`);
@@ -34,9 +41,10 @@ for (const [platform, count] of Object.entries(PLAYABLE)) {
     );
 
     await press('Back', 'New playlist');
-    await type('Name', 'Tue Pump');
+    await change('Name', { text: 'Tue Pump' });
     await press('Add tracks', 'Select all', 'Add', 'Break', 'Save', 'Tue Pump', 'Play');
     await see('Class ends');
+    assert.equal(device.card.playing, true);
     clock.timersStopped = true;
     await clock.advance(300_000);
 

@@ -1,4 +1,5 @@
 import { createHash, randomFillSync, randomUUID } from 'node:crypto';
+import { createActivityKit } from '../fakes/activityKit';
 import { nativeModules, orNothing } from './nativeModules';
 
 class EventEmitter {
@@ -76,6 +77,7 @@ export function expoGlobal(phone) {
     ExpoDocumentPicker: { getDocumentAsync: async () => ({ assets: picked }) },
     ExpoFontLoader: { getLoadedFonts: () => ['material-community'] },
     ExpoHaptics: { notificationAsync: async () => void phone.vibrations.push(phone.clock.now) },
+    ExpoWidgets: { Widget: classOf(() => orNothing({})), LiveActivityFactory: classOf(createActivityKit) },
     ExponentConstants: { manifest: JSON.stringify(require('../../app.json').expo) },
   };
   return {

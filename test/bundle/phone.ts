@@ -54,7 +54,7 @@ export async function startPhone(platform, bundle) {
   return {
     ...phone,
     see: (words) => until(() => views.text().includes(words), words),
-    type: async (label, text) => views.send(await control(label), 'topChange', { text, eventCount: 1 }),
+    change: async (label, event) => views.send(await control(label), 'topChange', event),
     async press(...labels) {
       for (const label of labels) views.send(await control(label), 'topClick', {});
     },

@@ -40,6 +40,8 @@ function createModules({ platform, clock, hermes, complaints, vibrations }) {
     ExceptionsManager: {
       reportException: ({ message, extraData }) => complaints.push(extraData.rawStack ?? message),
     },
+    Networking: { sendRequest: (...request) => complaints.push(JSON.stringify(request)) },
+    AndroidWidget: { getWidgetInfo: async () => [{ widgetId: 1, width: 250, height: 110 }] },
     Vibration: { vibrateByPattern: () => vibrations.push(clock.now) },
     ReanimatedModule: { installTurboModule: () => true },
   };
