@@ -34,6 +34,14 @@ export function joined(...pieces) {
   return samples;
 }
 
+export function crossfaded(seconds, ...pieces) {
+  const fade = seconds * SAMPLE_RATE;
+  return pieces.reduce((before, next) => {
+    const both = before.slice(-fade).map((sample, at) => sample + ((next[at] - sample) * at) / fade);
+    return joined(before.subarray(0, -fade), both, next.subarray(fade));
+  });
+}
+
 /** Adds syllables of a buzz at a speaking pitch, about twice as loud as a song. */
 export function withVoice(samples, seed = 1) {
   const random = randomFrom(seed);

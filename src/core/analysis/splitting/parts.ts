@@ -2,10 +2,10 @@ import { placeByCounter } from '../counter/places';
 import type { CounterRun } from '../counter/runs';
 import { collide, extentOf } from '../placing/arrange';
 import { matchPassages, MOST_TALK_MS, type Passage } from '../passages';
-import type { Stretch } from '../sound';
+import { lengthOf, type Stretch } from '../sound';
 import type { Steps } from '../steps';
 import type { Chapter } from './chapters';
-import { startsByLength } from './lengths';
+import { byLengths } from './lengths';
 import { passagesBetween, SHORTEST_TRACK_MS, silentShare } from './silences';
 
 /** What shows where the tracks of a long file lie. */
@@ -14,6 +14,8 @@ export interface Clues {
   chapters: Chapter[];
   runs: CounterRun[];
   silences: Stretch[];
+  /** From `countRepeatsAcross`. Without it, no crossfade or absent song is looked for. */
+  repeats?: number[];
 }
 
 export interface Listed {
@@ -68,24 +70,6 @@ function byChapters(
   );
 }
 
-function byLengths({ silences, durationMs }: Clues, listed: readonly Listed[]): Part[] {
-  const lacking = listed.filter((track) => !track.hasOwnAudio);
-  const readings = [listed, lacking]
-    .flatMap((tracks) => [tracks, tracks.filter((track) => !track.extra)])
-    .map((tracks) =>
-      startsByLength(
-        tracks.map(({ lengthMs }) => lengthMs ?? NaN),
-        silences,
-        durationMs,
-      ).map((fromMs, index, startsMs) => ({
-        fromMs,
-        toMs: startsMs[index + 1] ?? durationMs,
-        id: tracks[index].id,
-      })),
-    );
-  return readings.find((parts) => parts.length > 0) ?? [];
-}
-
 function bySilences({ silences, durationMs }: Clues, listed: readonly Listed[]): Steps<Part[]> {
   return partsOf(
     passagesBetween(
@@ -103,7 +87,7 @@ export function* findParts(clues: Clues, listed: readonly Listed[]): Steps<Part[
     yield* byCounter(clues, listed),
     yield* byChapters(clues, listed, 0),
     yield* bySilences(clues, listed),
-    byLengths(clues, listed),
+    yield* byLengths(clues, listed),
     yield* byChapters(clues, listed, MOST_TALK_MS),
   ];
   const meritOf = (parts: Part[]) => parts.filter(({ id }) => id).length * 3 + Math.min(2, parts.length);
@@ -119,3 +103,18 @@ export const withNothingLost = (parts: readonly Part[], durationMs: number): Par
     fromMs: index === 0 ? 0 : part.fromMs,
     toMs: parts[index + 1]?.fromMs ?? durationMs,
   }));
+
+/** The tracks of the class that still have no music. */
+export const unfoundIn = (parts: readonly Part[], listed: readonly Listed[]): Listed[] =>
+  listed.filter(
+    ({ id, extra, hasOwnAudio }) => !extra && !hasOwnAudio && !parts.some((part) => part.id === id),
+  );
+
+/** Leaves out what would not come apart, since several songs in one piece are no track. */
+export function singleSongs(parts: readonly Part[], listed: readonly Listed[]): Part[] {
+  if (parts.length === 1 && !parts[0].id && listed.length > 1) return [];
+  const [shortestMs = Infinity, nextMs = Infinity] = unfoundIn(parts, listed)
+    .flatMap(({ lengthMs }) => lengthMs ?? [])
+    .sort((a, b) => a - b);
+  return parts.filter((part) => part.id || part.title || lengthOf(part) < nextMs + shortestMs / 2);
+}

@@ -1,6 +1,7 @@
-import { asSound, joined, quiet, song } from '../../../../../test/support/madeUpSound';
+import { asSound, crossfaded, joined, quiet, song } from '../../../../../test/support/madeUpSound';
 import { runSteps } from '../../steps';
-import { findParts, withNothingLost } from '../parts';
+import { findParts, singleSongs, withNothingLost } from '../parts';
+import { countRepeatsAcross } from '../repeats';
 import { findSilences } from '../silences';
 
 const stretches = (...pairs) => pairs.map(([from, to]) => ({ fromMs: from * 1000, toMs: to * 1000 }));
@@ -97,4 +98,37 @@ it('names no part when nothing fits the notes, and makes no track of silence', (
 
 it('gives the pauses of a long file to the tracks before them', () => {
   expect(withNothingLost(stretches([1, 100], [103, 236]), 240_000)).toEqual(stretches([0, 103], [103, 240]));
+});
+
+describe('with the sound’s repeats to go by', () => {
+  const LENGTHS = { a: 50, b: 62, c: 45, d: 58 };
+  const [A, B, C, D] = Object.values(LENGTHS).map((seconds, index) => song(index + 1, seconds, 16));
+  function starts(samples, lengths = LENGTHS) {
+    const repeats = runSteps(countRepeatsAcross(asSound(samples)));
+    const parts = singleSongs(split(samples.length / 8000, { repeats }, lengths), listed(lengths));
+    return parts.map(({ id, fromMs, missedMs }) => `${id} ${(fromMs - missedMs) / 1000}`);
+  }
+
+  it.each([2, 5, 12])('finds where each song begins under crossfades of %d s', (fade) => {
+    expect(starts(crossfaded(fade, A, B, C, D))).toEqual([
+      'a 0',
+      `b ${50 - fade}`,
+      `c ${112 - 2 * fade}`,
+      `d ${157 - 3 * fade}`,
+    ]);
+  });
+
+  it('tells which song is absent, though the first three would add up too', () => {
+    expect(starts(joined(A, C, D))).toEqual(['a 0', 'c 50', 'd 95']);
+    expect(starts(crossfaded(6, B, C, D))).toEqual(['b 0', 'c 56', 'd 95']);
+    expect(starts(joined(A, B, C))).toEqual(['a 0', 'b 50', 'c 112']);
+  });
+
+  it('names neither of two songs of one length when only one is there', () => {
+    expect(starts(joined(A, B, C), { ...LENGTHS, d: 45 })).toEqual(['a 0', 'b 50', 'null 112']);
+  });
+
+  it('does not split where the lengths add up but the songs change elsewhere', () => {
+    expect(starts(crossfaded(6, A, B, C, D), { a: 75, b: 62, c: 45, d: 33 })).toEqual([]);
+  });
 });
