@@ -1,8 +1,16 @@
 import type { FrameRequest, GreyFrame, SoundRequest } from '../types/media';
+import { UserError } from '../utils/errors';
+
+/** The system took the decoder away, which says nothing about the file. It is thrown once another try may work. */
+export class DecodingInterrupted extends UserError {
+  constructor(cause: unknown) {
+    super('The system keeps interrupting the decoding. Keep the app open and try again.', { cause });
+  }
+}
 
 /**
  * Decodes only as fast as it is read, and leaving the loop frees it. Times are a player's.
- * A file that cannot be decoded throws a UserError.
+ * Every failure is a UserError.
  */
 export interface MediaDecoder {
   /**

@@ -20,7 +20,9 @@ export function PreparationScreen({ navigation, route }: ScreenProps<'Preparatio
   const finished = !release || release.prepared;
   const nextId = useStore(
     jobs.store,
-    (all) => all.find((job) => job.kind === 'preparation' && job.releaseId !== releaseId)?.releaseId,
+    (all) =>
+      all.find((job) => job.kind === 'preparation' && !job.background && job.releaseId !== releaseId)
+        ?.releaseId,
   );
   useWatchJob('preparation', releaseId);
 

@@ -59,7 +59,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     liveClass,
     releases,
     recovery: createRecoveryService(core),
-    preparation: createPreparationService({ ...core, releases }),
+    preparation: createPreparationService(core),
     learning: createLearningService(core),
     share: createShareService(core),
     cloud: createCloudService({ ...core, releases }),

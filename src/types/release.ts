@@ -57,7 +57,7 @@ const releaseTrackSchema = z.object({
   /** Set when preparation cut its audio out of a longer file. */
   cutFrom: z.enum(['mix', 'video']).nullable(),
   hasCoachVoice: z.boolean(),
-  /** How much of its opening a track cut from the video lacks. Its 0:00 is where its audio begins. */
+  /** How much of its opening a cut track lacks; negative if it begins early. Its 0:00 is where its audio begins. */
   missedMs: z.number(),
   /** Where the track's 0:00 falls in the video; null when it was not found. */
   videoStartMs: z.number().nullable(),
@@ -99,6 +99,10 @@ export const releaseSchema = namedReleaseSchema.extend({
   /** Index among the video's audio streams of the one without the coach. */
   musicOnlyStream: z.number().nullable(),
   prepared: z.boolean(),
+  /** What preparation could not do, in words for the user. */
+  problem: z.string().optional(),
+  /** How many preparations in a row have met a file that they could not decode. */
+  failedTries: z.number().optional(),
   tracks: z.array(releaseTrackSchema),
   formats: z.array(releaseFormatSchema),
   missingItems: z.array(z.string()),

@@ -27,6 +27,8 @@ export const trackSchema = songSchema.extend({
   source: trackSource,
   /** Whether only a release brought it, so that it may go with the release. Version 1 did not record this. */
   cameWithRelease: z.boolean().optional(),
+  /** For a part of a long file: the stretch that was asked for, and where in that file its 0:00 lies. */
+  part: z.object({ fromMs: z.number(), toMs: z.number(), zeroMs: z.number() }).optional(),
   bpm: z.number().nullable(),
   missing: z.boolean(),
 });

@@ -15,13 +15,15 @@ export function missingItemsOf(
 ): string[] {
   const { videoUri, mixUris, prepared, tracks } = release;
   const awaitsSplitting = mixUris.length > 0 && !prepared;
+  const playing = tracks.filter((track) => track.trackId);
   return [
     ...(videoUri ? [] : ['Video']),
     ...lacking('Notes', tracks, (track) => track.lines.length === 0),
+    ...(awaitsSplitting ? [] : lacking('Music', tracks, (track) => !track.trackId)),
     // What is cut from the video plays, but is not the music itself.
-    ...(awaitsSplitting
+    ...(awaitsSplitting || playing.length === 0
       ? []
-      : lacking('Music', tracks, (track) => !track.trackId || track.cutFrom === 'video')),
+      : lacking('Original music', playing, (track) => track.cutFrom === 'video')),
   ];
 }
 
@@ -36,6 +38,6 @@ export function withMissingItems(release: Release, library: Tables['tracks']): R
 /** Short enough for a badge; null when nothing is missing. */
 export function missingSummary(items: readonly string[]): string | null {
   if (items.length === 0) return null;
-  const whole = items.every((item) => !item.includes(' '));
+  const whole = items.every((item) => !item.includes(' for '));
   return whole ? `No ${items.join(' or ').toLowerCase()}` : `${counted(items.length, 'item')} missing`;
 }

@@ -10,11 +10,23 @@ import { counted } from '../../utils/text';
 
 const WORK_STAYS = 'Your own notes, edits and progress come back if you import it again.';
 
+const isUnfinished = ({ prepared, problem, videoUri, mixUris, tracks, missingItems }: Release) =>
+  prepared &&
+  (!!problem ||
+    (videoUri !== null && tracks.some(({ videoStartMs }) => videoStartMs === null)) ||
+    (mixUris.length > 0 && missingItems.some((item) => item.startsWith('Music'))));
+
 export function useReleaseMenu() {
   const navigation = useNavigation<Navigation>();
   const { db, playlists, releases, preparation } = useServices();
   const prompts = usePrompts();
   const attempt = useAttempt();
+
+  const prepareAgain = (releaseId: string) =>
+    attempt('Preparation could not start', async () => {
+      await releases.update(releaseId, (release) => ({ ...release, prepared: false }));
+      navigation.navigate('Preparation', { releaseId });
+    });
 
   const tryTo = (release: Release, remove: () => Promise<void>) =>
     attempt('Nothing was deleted', async () => {
@@ -99,6 +111,11 @@ export function useReleaseMenu() {
         label: 'Add files',
         icon: 'file-plus-outline',
         run: () => navigation.navigate('ReleaseImport', { releaseId }),
+      },
+      isUnfinished(release) && {
+        label: 'Prepare again',
+        icon: 'refresh',
+        run: () => prepareAgain(releaseId),
       },
       release.videoUri !== null && {
         label: 'Delete video',

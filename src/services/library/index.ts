@@ -24,6 +24,7 @@ export function createLibraryService(needs: Needs) {
     ...createRemoval(needs, trackFiles),
     removeUnused: trackFiles.removeUnused,
     removeLeftovers: trackFiles.removeLeftovers,
+    takeFiles: trackFiles.takeFiles,
     pickMusic: () => picker.pickFiles('audio'),
     uriOf: (path: string) => files.uriOf(path),
   };

@@ -6,7 +6,7 @@ import { UserError } from '../../utils/errors';
 import type { CommonNeeds } from '../needs';
 import { examine, type Examined } from './examine';
 import { fingerprint } from './fingerprint';
-import { idOfFile, pathsOf, TRACKS, type TrackFiles, type Stored } from './trackFiles';
+import { idOfFile, recordTrack, TRACKS, type TrackFiles, type Stored } from './trackFiles';
 
 export interface AddOptions {
   source: TrackSource;
@@ -48,17 +48,12 @@ export function createIntake(
     const path =
       storedAt ?? `${TRACKS}/${await fingerprint(source, needs.sha256, half(0))}.${format.container}`;
     return trackFiles.keep(examined, path, half(0.5), (stored) =>
-      needs.db.write((batch, { tracks, leftovers }) => {
+      needs.db.write((batch, tables) => {
+        const { tracks, leftovers } = tables;
         const admission = admit(tracks, { ...stored, durationMs, fileName: file.name }, idOfFile(path), tags);
         const { track } = admission;
-        const before = tracks.get(track.id);
-        if (track !== before) batch.keep('tracks', track);
-        if (!before && leftovers.has(path)) onAdded?.(batch, track);
-
-        const used = pathsOf(track);
-        for (const id of used) if (leftovers.has(id)) batch.forget('leftovers', id);
-        for (const id of before ? pathsOf(before) : [])
-          if (!used.includes(id)) batch.keep('leftovers', { id });
+        recordTrack(batch, tables, track);
+        if (!tracks.has(track.id) && leftovers.has(path)) onAdded?.(batch, track);
         return admission;
       }),
     );

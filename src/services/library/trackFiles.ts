@@ -1,5 +1,7 @@
 import { largeFilesOf, withSteps } from '../../core/release/largeFiles';
+import type { Batch } from '../../database/batch';
 import type { FileStore, Transfer } from '../../ports/library';
+import type { Tables } from '../../types/records';
 import { trackSchema, type Track } from '../../types/track';
 import { throwIfAborted } from '../../utils/transfer';
 import type { CommonNeeds } from '../needs';
@@ -82,6 +84,14 @@ export function createTrackFiles({
     removeUnused,
     removeLeftovers,
 
+    /** Moves in files that the app made, then runs `record`. They count as half made until that says otherwise. */
+    takeFiles: <T>(moves: readonly { from: string; to: string }[], record: () => Promise<T>): Promise<T> =>
+      files.withLock(LOCK, 'shared', async () => {
+        await db.write((batch) => moves.forEach(({ to }) => batch.keep('leftovers', { id: to })));
+        for (const { from, to } of moves) await files.move(from, to);
+        return record();
+      }),
+
     /** Stores the audio and its cover, then runs `record`. If any of that fails, the files go again. */
     async keep<T>(
       examined: Examined,
@@ -112,6 +122,15 @@ export function createTrackFiles({
 
 export const pathsOf = ({ fileUri, coverUri }: Stored): string[] =>
   coverUri ? [fileUri, coverUri] : [fileUri];
+
+/** Stores a track. The files that it no longer uses go at the next start, since a class may be playing them. */
+export function recordTrack(batch: Batch, { tracks, leftovers }: Tables, track: Track) {
+  const before = tracks.get(track.id);
+  if (track !== before) batch.keep('tracks', track);
+  const used = pathsOf(track);
+  for (const id of used) if (leftovers.has(id)) batch.forget('leftovers', id);
+  for (const id of before ? pathsOf(before) : []) if (!used.includes(id)) batch.keep('leftovers', { id });
+}
 
 export const pathsIn = async (files: FileStore, folder: string): Promise<string[]> =>
   (await files.list(folder)).map((name) => `${folder}/${name}`);

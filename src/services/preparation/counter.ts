@@ -9,7 +9,7 @@ import {
 import { lengthOf, type Stretch } from '../../core/analysis/sound';
 import { clamp } from '../../utils/numbers';
 import { findCounter, framesAt, timesFrom, type Counter } from './findCounter';
-import type { Preparation } from './job';
+import type { Preparation } from './preparation';
 import type { LongFile } from './longFile';
 import { withShares, type Report } from './progress';
 
@@ -18,30 +18,30 @@ const CLOSER_STEPS_MS = [700, 70];
 const ACROSS_A_TICK = { stepMs: 70, count: 32 };
 
 async function readAt(
-  job: Preparation,
+  preparation: Preparation,
   video: LongFile,
   { strip, read }: Counter,
   timesMs: number[],
   report?: Report,
 ): Promise<Reading[]> {
   const readings: Reading[] = [];
-  for (const frame of await framesAt(job, video, timesMs, strip, report)) {
+  for (const frame of await framesAt(preparation, video, timesMs, strip, report)) {
     readings.push({ timeMs: frame.timeMs, seconds: read(frame) });
-    await job.pause();
+    await preparation.pause();
   }
   return readings;
 }
 
 /** Reads closely across a tick near a run's start, then ever more closely around both its ends. */
 async function measureRun(
-  job: Preparation,
+  preparation: Preparation,
   video: LongFile,
   counter: Counter,
   group: Reading[],
 ): Promise<CounterRun> {
   const { direction, strip, mayShow } = counter;
   const close = await readAt(
-    job,
+    preparation,
     video,
     counter,
     timesFrom(group[0].timeMs, ACROSS_A_TICK.stepMs, ACROSS_A_TICK.count),
@@ -52,13 +52,13 @@ async function measureRun(
   async function edgeFrom({ timeMs: edgeMs }: Reading, outwards: number) {
     for (const stepMs of CLOSER_STEPS_MS) {
       const frames = await framesAt(
-        job,
+        preparation,
         video,
         timesFrom(edgeMs + (outwards > 0 ? stepMs : -12 * stepMs), stepMs, 12),
         strip,
       );
       for (const frame of outwards > 0 ? frames.reverse() : frames) {
-        await job.pause();
+        await preparation.pause();
         if (!shownAt(run, frame.timeMs).some((seconds) => mayShow(frame, seconds))) continue;
         edgeMs = frame.timeMs;
         break;
@@ -71,20 +71,23 @@ async function measureRun(
 }
 
 async function readRuns(
-  job: Preparation,
+  preparation: Preparation,
   video: LongFile,
   stretch: Stretch,
   report: Report,
 ): Promise<CounterRun[]> {
   const [[, reportSearch], [, reportSweep], [, reportRuns]] = withShares([2, 5, 3], Number, report);
-  const counter = await findCounter(job, video, stretch, reportSearch);
+  const counter = await findCounter(preparation, video, stretch, reportSearch);
   if (!counter) return [];
 
   const sweep = timesFrom(stretch.fromMs, SWEEP_STEP_MS, Math.ceil(lengthOf(stretch) / SWEEP_STEP_MS));
-  const groups = groupReadings(await readAt(job, video, counter, sweep, reportSweep), counter.direction);
+  const groups = groupReadings(
+    await readAt(preparation, video, counter, sweep, reportSweep),
+    counter.direction,
+  );
   const runs: CounterRun[] = [];
   for (const group of groups) {
-    runs.push(await measureRun(job, video, counter, group));
+    runs.push(await measureRun(preparation, video, counter, group));
     reportRuns(runs.length / groups.length);
   }
   return runs;
@@ -92,15 +95,15 @@ async function readRuns(
 
 /** The runs of the on-screen counter that lie in a stretch of the video; none if it has no readable counter. */
 export async function readCounter(
-  job: Preparation,
+  preparation: Preparation,
   video: LongFile,
   stretch: Stretch,
   report: Report,
 ): Promise<CounterRun[]> {
-  const runs = await job.attempt(video.uri, `the picture of ${video.name}`, () =>
-    job
+  const runs = await preparation.attempt(video.uri, `the picture of ${video.name}`, () =>
+    preparation
       .savedWith(video.uri)
-      .json(['counter', stretch.fromMs, stretch.toMs], () => readRuns(job, video, stretch, report)),
+      .json(['counter', stretch.fromMs, stretch.toMs], () => readRuns(preparation, video, stretch, report)),
   );
   report(1);
   return runs ?? [];

@@ -1,89 +1,101 @@
-import type { Input } from 'mediabunny';
-import type { Stretch } from '../../core/analysis/sound';
-import type { TrackTags } from '../../types/library';
+import type { InputAudioTrack } from 'mediabunny';
+import { lengthOf, type Stretch } from '../../core/analysis/sound';
 import type { Track } from '../../types/track';
 import { UserError } from '../../utils/errors';
 import { derivedId } from '../../utils/ids';
-import { mediaTarget } from '../../utils/media';
-import { DiskFullError } from '../../utils/transfer';
-import type { Preparation } from './job';
+import { openMedia } from '../../utils/media';
+import { cutAudio } from '../cutter';
+import { TRACKS } from '../library/trackFiles';
+import type { LongFile } from './longFile';
+import type { Preparation } from './preparation';
+import { withShares, type Report } from './progress';
 
-const SECONDS_AT_ONCE = 1;
-
-interface Cut extends Stretch {
-  uri: string;
-  /** Shared by a file's cuts, since indexing an hour of packets cannot be done in slices. */
-  input: Input;
-  stream: number;
+/** The audio of one part of a long file. */
+export interface Cut extends Required<Pick<Track, 'id' | 'fileUri' | 'durationMs' | 'part'>> {
+  /** Where a new file waits until it goes into the library. */
+  waitsAt?: string;
 }
 
-/** Copies the packets as they are, with those before the cut that a decoder needs in order to start cleanly. */
-async function writeCut(job: Preparation, { input, stream, fromMs, toMs }: Cut, path: string) {
-  const media = await import('mediabunny');
-  const writer = await job.files.create(path);
+const streamOf = ({ musicOnlyStream }: LongFile) => musicOnlyStream ?? 0;
+
+/**
+ * A long file is named after its content, so every device agrees on this. A part's own bytes would not do, since
+ * each Ogg file that is written gets a random serial number.
+ */
+const idOfStretch = (file: LongFile, { fromMs, toMs }: Stretch) =>
+  derivedId('part', file.uri.split('/').pop() ?? '', streamOf(file), fromMs, toMs);
+
+/** Saved, since a part that was cut by version 1 has another id, and keeps it. */
+export const trackIdOf = (preparation: Preparation, file: LongFile, part: Stretch): Promise<string> =>
+  preparation
+    .savedWith(file.uri)
+    .json(['cut', streamOf(file), part.fromMs, part.toMs], async () => idOfStretch(file, part));
+
+/** A part that was cut by version 1 ends after the next one begins. One that the user has relinked is theirs. */
+export const isOldPart = ({ id, fileUri, part }: Track): boolean => !part && fileUri.includes(id);
+
+/** Except in AAC, the decoder's run-up is heard at the start of an old part. */
+async function startOfOldPart(audio: InputAudioTrack, fromMs: number): Promise<number> {
+  const { EncodedPacketSink } = await import('mediabunny');
+  const first = await new EncodedPacketSink(audio).getPacket(fromMs / 1000);
+  const runUpSec = (await audio.getCodec()) === 'aac' ? 0 : await audio.getPreRollDuration();
+  return Math.max(0, Math.round(((first?.timestamp ?? 0) - (runUpSec ?? 0)) * 1000));
+}
+
+async function cutAnew(preparation: Preparation, file: LongFile, audio: InputAudioTrack, stretch: Stretch) {
+  const { files, library, scratch, scratchFolder } = preparation;
+  const name = idOfStretch(file, stretch);
+  async function cut() {
+    const { path, zeroMs } = await cutAudio(preparation, audio, stretch, `${scratchFolder}/${name}`);
+    const inspected = await library.inspect(await files.asIncoming(path));
+    if (inspected.kind === 'refused') throw new UserError(inspected.message);
+    const fileUri = path.replace(scratchFolder, TRACKS);
+    return { waitsAt: path, fileUri, durationMs: inspected.durationMs, part: { ...stretch, zeroMs } };
+  }
+  const saved = await scratch.json(['part', name], cut);
+  return (await files.sizeOf(saved.waitsAt)) ? saved : cut();
+}
+
+/**
+ * The audio for each of `parts`, cut only where the library does not have it. A part that it has keeps its 0:00,
+ * from which its lines and the user's corrections count, and the part before ends there.
+ */
+export async function cutParts(
+  preparation: Preparation,
+  file: LongFile,
+  parts: readonly Stretch[],
+  report: Report,
+): Promise<Cut[]> {
+  const input = await openMedia(await preparation.files.open(file.uri));
   try {
-    const wanted = (await input.getAudioTracks())[stream];
-    const codec = await wanted.getCodec();
-    const formats = [
-      media.Mp3OutputFormat,
-      media.FlacOutputFormat,
-      media.WavOutputFormat,
-      media.OggOutputFormat,
-    ];
-    const format = formats
-      .map((Format) => new Format())
-      .find((each) => codec && each.getSupportedCodecs().includes(codec));
-    const conversion = await media.Conversion.init({
-      input,
-      output: new media.Output({
-        format: format ?? new media.Mp4OutputFormat(),
-        target: await mediaTarget(writer),
-      }),
-      tracks: 'all',
-      video: { discard: true },
-      audio: (track) => ({ discard: track !== wanted }),
-      // mediabunny's check of an MP3's start this early fails on rounding, and its run-up reaches almost as far back.
-      trim: { start: codec === 'mp3' && fromMs < 1000 ? 0 : fromMs / 1000, end: toMs / 1000 },
-      copy: { mode: 'forced', shiftTolerance: Infinity },
-      // With no date in it, every device makes the same file, and so the same track.
-      tags: { creationTime: null },
-      showWarnings: false,
-    });
-    if (!conversion.isValid) throw new UserError('Its sound is of a kind that cannot be cut.');
-    for (let until = SECONDS_AT_ONCE; conversion.state !== 'done'; until += SECONDS_AT_ONCE) {
-      await job.pause();
-      await conversion.execute({ until });
+    const audio = (await input.getAudioTracks())[streamOf(file)];
+    const plans: { id: string; stored?: Track; asked: Stretch; fromMs: number }[] = [];
+    for (const asked of parts) {
+      const id = await trackIdOf(preparation, file, asked);
+      const stored = preparation.db.tables.getState().tracks.get(id);
+      const fromMs =
+        stored && isOldPart(stored)
+          ? await startOfOldPart(audio, asked.fromMs)
+          : (stored?.part ?? asked).fromMs;
+      plans.push({ id, stored, asked, fromMs });
+      await preparation.pause();
     }
-    await writer.close();
-  } catch (error) {
-    await writer.abort();
-    throw error;
-  }
-}
 
-/** Makes a library track of part of a long file, unless it has been made before. */
-export async function cutTrack(job: Preparation, cut: Cut, tags: TrackTags): Promise<Track> {
-  const { uri, stream, fromMs, toMs } = cut;
-  async function add(): Promise<Track> {
-    const path = `${job.scratchFolder}/cut-${derivedId(uri, stream, fromMs, toMs)}`;
-    if ((await job.files.sizeOf(path)) === null) await writeCut(job, cut, path);
-    const file = { ...(await job.files.asIncoming(path)), name: tags.title };
-    const result = await job.library.addFile(file, {
-      source: 'local',
-      signal: job.signal,
-      releaseTags: tags,
-    });
-    if (result.kind !== 'refused') return result.track;
-    throw result.reason === 'disk-full' ? new DiskFullError() : new UserError(result.message);
+    const cuts: Cut[] = [];
+    for (const [plan, reportPart] of withShares(plans, ({ asked }) => lengthOf(asked), report)) {
+      reportPart(0);
+      const { id, stored, asked, fromMs } = plan;
+      const toMs = plans.find((next) => next.asked.fromMs === asked.toMs)?.fromMs ?? asked.toMs;
+      const part = stored?.part ?? { fromMs, toMs, zeroMs: fromMs };
+      if (stored && !stored.missing && !isOldPart(stored) && part.toMs === toMs) {
+        cuts.push({ id, fileUri: stored.fileUri, durationMs: stored.durationMs, part });
+      } else {
+        cuts.push({ id, ...(await cutAnew(preparation, file, audio, { fromMs, toMs })) });
+      }
+    }
+    report(1);
+    return cuts;
+  } finally {
+    input.dispose();
   }
-  const trackId = await job.savedWith(uri).json(['cut', stream, fromMs, toMs], async () => (await add()).id);
-  const track = job.db.tables.getState().tracks.get(trackId);
-  if (!track || track.missing) return add();
-  // Notes that came later name it, unless the user has.
-  if (track.title !== tags.title && track.title === track.fileName) {
-    await job.db.write((batch, { tracks }) => {
-      if (tracks.get(trackId) === track) batch.keep('tracks', { ...track, ...tags, fileName: tags.title });
-    });
-  }
-  return track;
 }

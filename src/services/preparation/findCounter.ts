@@ -3,7 +3,7 @@ import { learnCounter, type CounterReader } from '../../core/analysis/counter/re
 import { stripAround } from '../../core/analysis/counter/strip';
 import { lengthOf, type Stretch } from '../../core/analysis/sound';
 import type { FrameRequest, GreyFrame } from '../../types/media';
-import type { Preparation } from './job';
+import type { Preparation } from './preparation';
 import type { LongFile } from './longFile';
 import type { Report } from './progress';
 
@@ -23,7 +23,7 @@ export const timesFrom = (fromMs: number, stepMs: number, count: number): number
 
 /** Fewer than asked for where times fall outside the video or on the same frame. */
 export async function framesAt(
-  job: Preparation,
+  preparation: Preparation,
   video: LongFile,
   timesMs: number[],
   view: Counter['strip'],
@@ -31,22 +31,28 @@ export async function framesAt(
 ): Promise<GreyFrame[]> {
   const within = timesMs.filter((timeMs) => timeMs >= 0 && timeMs < video.durationMs);
   const frames: GreyFrame[] = [];
-  for await (const frame of job.decoder.frames(video.uri, { ...view, timesMs: within })) {
+  for await (const frame of preparation.decoder.frames(video.uri, { ...view, timesMs: within })) {
     if (frame && frame.timeMs !== frames.at(-1)?.timeMs) frames.push(frame);
     report?.(frames.length / within.length);
-    await job.pause();
+    await preparation.pause();
   }
   return frames;
 }
 
-async function survey(job: Preparation, video: LongFile, fromMs: number): Promise<Counter | undefined> {
+async function survey(
+  preparation: Preparation,
+  video: LongFile,
+  fromMs: number,
+): Promise<Counter | undefined> {
   const secondsFrom = (startMs: number) => timesFrom(startMs, 1000, SURVEY.frames);
-  const pictures = await framesAt(job, video, secondsFrom(fromMs), WHOLE_PICTURE);
+  const pictures = await framesAt(preparation, video, secondsFrom(fromMs), WHOLE_PICTURE);
   if (pictures.length < SURVEY.frames) return;
-  for (const { lastDigitAt, ...strip } of (await job.run(findLastDigits(pictures))).map(stripAround)) {
+  for (const { lastDigitAt, ...strip } of (await preparation.run(findLastDigits(pictures))).map(
+    stripAround,
+  )) {
     const learn = async (laterSec: number) => {
-      const strips = await framesAt(job, video, secondsFrom(fromMs + laterSec * 1000), strip);
-      return strips.length < SURVEY.frames ? undefined : job.run(learnCounter(strips, lastDigitAt));
+      const strips = await framesAt(preparation, video, secondsFrom(fromMs + laterSec * 1000), strip);
+      return strips.length < SURVEY.frames ? undefined : preparation.run(learnCounter(strips, lastDigitAt));
     };
     const first = await learn(0);
     const reader =
@@ -56,7 +62,7 @@ async function survey(job: Preparation, video: LongFile, fromMs: number): Promis
 }
 
 export async function findCounter(
-  job: Preparation,
+  preparation: Preparation,
   video: LongFile,
   stretch: Stretch,
   report: Report,
@@ -65,7 +71,7 @@ export async function findCounter(
   const shares = spareMs < 0 ? [] : SURVEY_AT.slice(0, 1 + Math.ceil(spareMs / SURVEY_MS));
   for (const [index, share] of shares.entries()) {
     report(index / shares.length);
-    const counter = await survey(job, video, stretch.fromMs + spareMs * share);
+    const counter = await survey(preparation, video, stretch.fromMs + spareMs * share);
     if (counter) return counter;
   }
 }

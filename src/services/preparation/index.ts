@@ -1,29 +1,56 @@
 import { releaseTitle } from '../../core/release/identity';
-import type { Job, JobOutcome } from '../../types/job';
-import { createPreparation, type Needs } from './job';
+import type { JobOutcome } from '../../types/job';
+import type { Release } from '../../types/release';
+import { cutOldPartsAgain, hasOldParts } from './oldParts';
+import { createPreparation, type Needs, type Preparation } from './preparation';
 import { prepare } from './prepare';
 
-export function createPreparationService(needs: Needs) {
-  const { db, jobs, notify } = needs;
-  const running = new Map<string, Promise<JobOutcome>>();
+/** A file that has failed this often is tried again only when the user asks. */
+const MOST_FAILED_TRIES = 3;
 
-  async function work(releaseId: string, job: Job) {
-    const preparation = createPreparation(needs, releaseId, job);
+export function createPreparationService(needs: Needs) {
+  const { db, jobs, notify, diagnostics } = needs;
+  const running = new Map<string, Promise<JobOutcome>>();
+  const releaseWith = (id: string) => db.tables.getState().releases.get(id);
+
+  const runJob = (release: Release, work: (preparation: Preparation) => Promise<void>, background = false) =>
+    jobs.run(
+      { kind: 'preparation', releaseId: release.id, title: `Preparing ${releaseTitle(release)}`, background },
+      (job) => work(createPreparation(needs, release.id, job)),
+    );
+
+  async function prepareAndTell(preparation: Preparation) {
+    // Another tab may have had its turn first.
+    if (releaseWith(preparation.releaseId)?.prepared) return;
     await prepare(preparation);
-    if (preparation.unreadable.size === 0) return;
-    const detail = `This device could not decode ${[...preparation.unreadable.keys()].join(', ')}. The rest is ready.`;
-    notify({ tone: 'error', title: 'Part of the release could not be analysed', detail });
+    const detail = releaseWith(preparation.releaseId)?.problem;
+    if (detail) notify({ tone: 'error', title: 'Part of the release could not be prepared', detail });
+  }
+
+  /** Mends prepared releases without a word, one job at a time, so that one which the user asks for waits little. */
+  async function catchUp() {
+    for (const id of db.tables.getState().releases.keys()) {
+      const release = releaseWith(id);
+      if (!release?.prepared) continue;
+      if (release.failedTries && release.failedTries < MOST_FAILED_TRIES) {
+        await runJob(release, prepare, true);
+      } else if (hasOldParts(release, db.tables.getState().tracks)) {
+        await runJob(release, cutOldPartsAgain, true);
+      }
+    }
   }
 
   return {
+    /** Resolves once what was left to do at start-up has been tried. */
+    caughtUp: catchUp().catch(diagnostics.report),
+
     /** Joins the release's job if it is running. After a failure, it goes on from the last finished step. */
     async start(releaseId: string): Promise<JobOutcome> {
       const joined = running.get(releaseId);
       if (joined) return joined;
-      const release = db.tables.getState().releases.get(releaseId);
+      const release = releaseWith(releaseId);
       if (!release || release.prepared) return { state: 'done', value: undefined };
-      const title = `Preparing ${releaseTitle(release)}`;
-      const ended = jobs.run({ kind: 'preparation', releaseId, title }, (job) => work(releaseId, job));
+      const ended = runJob(release, prepareAndTell);
       running.set(releaseId, ended);
       await ended;
       if (running.get(releaseId) === ended) running.delete(releaseId);

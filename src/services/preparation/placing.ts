@@ -8,7 +8,7 @@ import type { Steps } from '../../core/analysis/steps';
 import type { ReleaseTrack } from '../../types/release';
 import type { Track } from '../../types/track';
 import { readCounter } from './counter';
-import type { Preparation } from './job';
+import type { Preparation } from './preparation';
 import { silencesOf, soundOfStream, type LongFile } from './longFile';
 import { withShares } from './progress';
 import { nameOf, soundOfTrack } from './tracks';
@@ -23,7 +23,7 @@ export const placementOf = (place: Place | null, likelyStartMs: number | null = 
 });
 
 /** Compares tracks with the video's sound, which is decoded only for a comparison not made before. */
-function createListener(job: Preparation, video: LongFile) {
+function createListener(preparation: Preparation, video: LongFile) {
   let held: { stream: number; recording: Recording } | undefined;
   return <Result>(
     stream: number,
@@ -31,16 +31,16 @@ function createListener(job: Preparation, video: LongFile) {
     question: string,
     compare: (track: Recording, video: Recording) => Steps<Result>,
   ) =>
-    job.attempt(track.fileUri, nameOf(track), () =>
-      job.savedWith(video.uri).json(['heard', question, stream, track.fileUri], async () => {
-        const wanted = await job.run(trackRecording(await soundOfTrack(job, track)));
+    preparation.attempt(track.fileUri, nameOf(track), () =>
+      preparation.savedWith(video.uri).json(['heard', question, stream, track.fileUri], async () => {
+        const wanted = await preparation.run(trackRecording(await soundOfTrack(preparation, track)));
         if (held?.stream !== stream) {
           held = undefined;
-          const sound = await soundOfStream(job, video, stream);
-          job.progress.of('placing')(0);
-          held = { stream, recording: await job.run(videoRecording(sound)) };
+          const sound = await soundOfStream(preparation, video, stream);
+          preparation.progress.of('placing')(0);
+          held = { stream, recording: await preparation.run(videoRecording(sound)) };
         }
-        return job.run(compare(wanted, held.recording));
+        return preparation.run(compare(wanted, held.recording));
       }),
     );
 }
@@ -50,12 +50,12 @@ function createListener(job: Preparation, video: LongFile) {
  * of the video. `audio` holds each track's library track, if that can be decoded.
  */
 export async function placeTracks(
-  job: Preparation,
+  preparation: Preparation,
   video: LongFile,
   tracks: readonly ReleaseTrack[],
   audio: readonly (Track | undefined)[],
 ): Promise<Placement[]> {
-  const listen = createListener(job, video);
+  const listen = createListener(preparation, video);
   const streams = [...new Set([video.musicOnlyStream ?? [], video.streams].flat())];
   const known = tracks.map(({ cutFrom, videoRate, videoSpans }) =>
     cutFrom === 'video' && videoSpans.length > 0 ? { rate: videoRate, spans: videoSpans } : null,
@@ -73,7 +73,7 @@ export async function placeTracks(
     for (const [{ track, hearings }, report] of withShares(
       unplaced,
       (each) => each.durationMs,
-      job.progress.of('placing'),
+      preparation.progress.of('placing'),
     )) {
       hearings?.push(...((await listen(stream, track, 'places', hearTrack)) ?? []));
       report(1);
@@ -86,11 +86,12 @@ export async function placeTracks(
   const shortestMs = Math.min(...sought.filter((_, index) => !places[index]).map((each) => each.durationMs));
   const gaps = gapsBetween(places, video.durationMs).filter((gap) => lengthOf(gap) >= shortestMs / 2);
   const runs: CounterRun[] = [];
-  for (const [gap, report] of withShares(gaps, lengthOf, job.progress.of('counter'))) {
-    runs.push(...(await readCounter(job, video, gap, report)));
+  for (const [gap, report] of withShares(gaps, lengthOf, preparation.progress.of('counter'))) {
+    runs.push(...(await readCounter(preparation, video, gap, report)));
   }
-  const silences = runs.length > 0 && streams.length > 0 ? await silencesOf(job, video, streams[0]) : [];
-  const counted = await job.run(
+  const silences =
+    runs.length > 0 && streams.length > 0 ? await silencesOf(preparation, video, streams[0]) : [];
+  const counted = await preparation.run(
     placeUnheard(sought, places, { runs, silences, durationMs: video.durationMs }),
   );
   for (const [index, place] of counted.entries()) {

@@ -1,10 +1,11 @@
 import { moveNotesToBeats } from '../../core/analysis/beat/lines';
+import { splittingProblem } from '../../core/release/parts';
 import type { ChoreoLine, Release, ReleaseTrack } from '../../types/release';
 import { sumOf } from '../../utils/numbers';
-import type { Preparation } from './job';
-import { openLongFile, type LongFile } from './longFile';
-import { placementOf, placeTracks } from './placing';
-import { isVideoOnly, splitTracks } from './splitting';
+import type { Preparation } from './preparation';
+import { openLongFiles, type LongFile } from './longFile';
+import { placeTracks } from './placing';
+import { splitTracks, storeWithParts } from './splitting';
 import { findBeats } from './tracks';
 
 function printedLinesOf({ lines, missedMs }: ReleaseTrack) {
@@ -34,58 +35,73 @@ function costsOf({ tracks }: Release, video: LongFile | null, sources: LongFile[
   };
 }
 
-async function analyse(job: Preparation, release: Release): Promise<Release> {
-  const video = release.videoUri === null ? null : await openLongFile(job, release.videoUri, 'video');
-  const opened = isVideoOnly(release) ? [video] : [];
-  for (const uri of release.mixUris) opened.push(await openLongFile(job, uri, 'mix'));
-  const sources = opened.flatMap((file) => (file?.streams.length ? [file] : []));
-  job.progress.plan(costsOf(release, video, sources));
-
-  const split = sources.length > 0 ? await splitTracks(job, release, sources) : release.tracks;
-  const library = job.db.tables.getState().tracks;
-  const audio = split.map(({ trackId }) => library.get(trackId ?? ''));
+/** Finds each track's beat and its place in the video, and moves its lines to the beat. */
+async function analyse(preparation: Preparation, tracks: ReleaseTrack[], video: LongFile | null) {
+  const library = preparation.db.tables.getState().tracks;
+  const audio = tracks.map(({ trackId }) => library.get(trackId ?? ''));
   const grids = await findBeats(
-    job,
+    preparation,
     audio.flatMap((track) => (track?.missing === false ? [track] : [])),
     video !== null,
   );
   const decodable = audio.map((track) => (track && grids.has(track.id) ? track : undefined));
-  const placements = video && (await placeTracks(job, video, split, decodable));
+  const placements = video && (await placeTracks(preparation, video, tracks, decodable));
 
-  const notes = split.map((track) => ({ ...printedLinesOf(track), grid: grids.get(track.trackId ?? '') }));
-  const moved = await job.run(moveNotesToBeats(notes));
-  const tracks = split.map((track, index) => ({
+  const notes = tracks.map((track) => ({ ...printedLinesOf(track), grid: grids.get(track.trackId ?? '') }));
+  const moved = await preparation.run(moveNotesToBeats(notes));
+  return tracks.map((track, index) => ({
     ...track,
-    ...(placements?.[index] ?? placementOf(null)),
+    ...placements?.[index],
     lines: [...notes[index].missed, ...moved[index]],
     onBeat: notes[index].grid?.sure ?? false,
   }));
-  return { ...release, tracks, musicOnlyStream: video?.musicOnlyStream ?? null, prepared: true };
 }
 
-/** Parts that were cut before and now are cut otherwise, unless the user has put them in a playlist. */
-function outdatedCuts(job: Preparation, before: Release): string[] {
-  const { releases, playlists } = job.db.tables.getState();
-  const users = [
-    ...[...releases.values()].flatMap(({ tracks }) => tracks),
-    ...[...playlists.values()].flatMap(({ entries }) => entries),
-  ];
-  const used = new Set(users.map(({ trackId }) => trackId));
-  return before.tracks.flatMap(({ cutFrom, trackId }) =>
-    cutFrom && trackId && !used.has(trackId) ? [trackId] : [],
-  );
+/** Null if there is nothing to cut. Parts that were cut before also stay when their file cannot be read now. */
+async function splitIfSafe(preparation: Preparation, release: Release, sources: LongFile[]) {
+  const split = sources.length > 0 ? await splitTracks(preparation, release, sources) : null;
+  const isReadable = [...release.mixUris, ...sources.map(({ uri }) => uri)].every(preparation.isReadable);
+  return isReadable || !release.tracks.some(({ cutFrom }) => cutFrom) ? split : null;
 }
 
-/** Goes round again, on its saved steps, if the release was changed meanwhile. */
-export async function prepare(job: Preparation): Promise<void> {
+function problemOf({ unreadable }: Preparation, tracks: ReleaseTrack[], sources: LongFile[]): string | null {
+  if (unreadable.size > 0) return `This device could not decode ${[...unreadable.keys()].join(', ')}.`;
+  const durationMs = sumOf(sources, (file) => file.durationMs);
+  return sources.length > 0 ? splittingProblem(tracks, { role: sources[0].role, durationMs }) : null;
+}
+
+/** False if it has to go round again: new parts have gone into the library, or the release has been changed. */
+async function goThrough(preparation: Preparation, release: Release): Promise<boolean> {
+  const { files, scratchFolder, unreadable, progress, pause } = preparation;
+  unreadable.clear();
+  const { video, sources } = await openLongFiles(preparation, release);
+  progress.plan(costsOf(release, video, sources));
+
+  const { tracks = release.tracks, cuts = [] } = (await splitIfSafe(preparation, release, sources)) ?? {};
+  if (cuts.some(({ waitsAt }) => waitsAt)) {
+    await pause();
+    await storeWithParts(preparation, release, { ...release, tracks }, cuts);
+    return false;
+  }
+  const prepared: Release = {
+    ...release,
+    tracks: await analyse(preparation, tracks, video),
+    musicOnlyStream: (video ?? release).musicOnlyStream,
+    prepared: true,
+    problem: problemOf(preparation, tracks, sources) ?? undefined,
+    failedTries: unreadable.size > 0 ? (release.failedTries ?? 0) + 1 : 0,
+  };
+  await files.remove(scratchFolder);
+  await pause();
+  return storeWithParts(preparation, release, prepared, cuts);
+}
+
+/** Each round starts from the top, and takes the results of the steps that are saved. */
+export async function prepare(preparation: Preparation): Promise<void> {
+  const { db, files, releaseId, scratchFolder } = preparation;
   for (;;) {
-    const release = job.db.tables.getState().releases.get(job.releaseId);
-    if (!release || release.prepared) return;
-    const analysed = await analyse(job, release);
-    await job.files.remove(job.scratchFolder);
-    await job.pause();
-    await job.releases.update(release.id, (stored) => (stored === release ? analysed : stored));
-    const outdated = outdatedCuts(job, release);
-    if (outdated.length > 0) await job.library.removeTracks(outdated);
+    const release = db.tables.getState().releases.get(releaseId);
+    if (!release) return files.remove(scratchFolder);
+    if (await goThrough(preparation, release)) return;
   }
 }

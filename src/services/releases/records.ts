@@ -1,3 +1,4 @@
+import { songKey, trackFor } from '../../core/library/match';
 import { playlistEdit } from '../../core/playlist/edits';
 import { isPlaceholderTitle } from '../../core/release/fileNames';
 import { classPlaylistId } from '../../core/release/identity';
@@ -6,12 +7,14 @@ import { matchLines } from '../../core/release/lineMatching';
 import { withMissingItems } from '../../core/release/missing';
 import { baseOf } from '../../core/playlist/assemble';
 import { releasesHolding } from '../../core/release/lookup';
-import { basesOf, deletedWithRelease, playlistIdsOf } from '../../core/release/playlists';
 import { matchStarts, USER_WORK } from '../../core/release/userWork';
+import { basesOf, deletedWithRelease, playlistIdsOf, tracksOnlyIn } from '../../core/release/playlists';
 import type { Batch } from '../../database/batch';
 import type { Playlist } from '../../types/playlist';
 import { SCHEMAS, type Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
+
+type EarlierOf = (track: ReleaseTrack) => ReleaseTrack | undefined;
 
 /** Copied, not moved: another device may still have the old notes, and so the old ids. */
 function carryWork(batch: Batch, tables: Tables, [from, to]: [string, string]) {
@@ -48,6 +51,33 @@ function putPlaylists(batch: Batch, tables: Tables, workedOut: ReturnType<typeof
 }
 
 /**
+ * A part that no release lists any more leaves the library, and the user's own playlists play what took its place.
+ * If nothing did, it stays for them.
+ */
+function dropOutdatedParts(
+  batch: Batch,
+  tables: Tables,
+  before: Release,
+  release: Release,
+  earlierOf: EarlierOf,
+) {
+  const unused = tracksOnlyIn(before, tables);
+  for (const was of before.tracks) {
+    const part = was.cutFrom && tables.tracks.get(was.trackId ?? '');
+    if (!part || release.tracks.some(({ trackId }) => trackId === part.id)) continue;
+    if (releasesHolding(tables.releases, part.id).some((holder) => holder.release.id !== before.id)) continue;
+    const trackId = release.tracks.find((track) => earlierOf(track)?.id === was.id)?.trackId;
+    if (!trackId && !unused.includes(part)) continue;
+    batch.forget('tracks', part.id);
+    batch.keep('leftovers', { id: part.fileUri });
+    if (!trackId || unused.includes(part)) continue;
+    for (const entry of [...tables.playlists.values()].flatMap(({ entries }) => entries)) {
+      if (trackFor(entry, tables) === part) batch.keep('songChoices', { id: songKey(entry), trackId });
+    }
+  }
+}
+
+/**
  * Stores a release with all that follows from it. `earlier` gives the stored track that each track
  * carries on from, where corrected notes or a new file have changed its id.
  */
@@ -58,7 +88,7 @@ export function putRelease(
   earlier?: ReadonlyMap<string, ReleaseTrack>,
   before = tables.releases.get(release.id),
 ) {
-  const earlierOf = ({ id }: ReleaseTrack) =>
+  const earlierOf: EarlierOf = ({ id }) =>
     earlier ? earlier.get(id) : before?.tracks.find((track) => track.id === id);
 
   batch.keep('releases', withMissingItems(release, tables.tracks));
@@ -68,6 +98,7 @@ export function putRelease(
   );
   for (const id of replaced.flatMap(withSteps)) batch.keep('leftovers', { id });
   putPlaylists(batch, tables, basesOf(before, release, earlierOf, tables));
+  if (before) dropOutdatedParts(batch, tables, before, release, earlierOf);
   for (const track of release.tracks) {
     nameMusic(batch, tables, track);
     const was = earlier?.get(track.id);

@@ -1,6 +1,6 @@
 import type { Input } from 'mediabunny';
 import type { FileStore } from '../../../ports/library';
-import type { MediaPorts } from '../../../ports/media';
+import { DecodingInterrupted, type MediaPorts } from '../../../ports/media';
 import { openMedia } from '../../../utils/media';
 import { undecodable } from '../../common/media/errors';
 import { readPicture } from './picture';
@@ -16,7 +16,9 @@ export function createMediaPorts(files: Pick<FileStore, 'open'>): MediaPorts {
     try {
       yield* read(input);
     } catch (error) {
-      throw undecodable(part, error);
+      // WebCodecs reclaims the decoders of a hidden or idle tab with this error.
+      const wasReclaimed = error instanceof DOMException && error.name === 'QuotaExceededError';
+      throw wasReclaimed ? new DecodingInterrupted(error) : undecodable(part, error);
     } finally {
       input.dispose();
     }

@@ -110,7 +110,10 @@ export function finishDraft(
     importedAt: before?.importedAt ?? importedAt,
   };
   const addsNothing = before !== undefined && inputsOf(before) === inputsOf(release);
-  release.prepared = addsNothing && before.prepared;
+  if (addsNothing) {
+    const { prepared, problem, failedTries } = before;
+    Object.assign(release, { prepared, problem, failedTries });
+  }
   return { release, earlier, addsNothing };
 }
 

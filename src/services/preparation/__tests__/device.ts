@@ -1,6 +1,8 @@
+import { createAppState, createNativeDecoder } from '../../../../test/fakes/mediaDecoder';
+import { song } from '../../../../test/support/madeUpSound';
 import { releaseDevice } from '../../../../test/support/releases';
+import { createPhoneDecoder } from '../../../adapters/phone/media/decoder';
 import { SAMPLE_RATE } from '../../../types/media';
-import { UserError } from '../../../utils/errors';
 import { createLocks } from '../../../utils/locks';
 import { encodeWav } from '../../../utils/wav';
 import { createPreparationService } from '..';
@@ -13,8 +15,8 @@ export function samplesOf(wavBytes) {
 }
 
 /**
- * The import and preparation services in memory, with WAV files standing in for every kind of media. Pass an
- * earlier device to start again from what it had stored.
+ * The import and preparation services in memory, on the phone's decoder. WAV files stand in for every kind of media,
+ * and any other file decodes to a short tune. Pass an earlier device to start again from what it had stored.
  */
 export async function preparingDevice(earlier) {
   const base = await releaseDevice(
@@ -25,6 +27,7 @@ export async function preparingDevice(earlier) {
     ...base,
     /** What has been decoded: `video@<second>`, `mix@<second>` or a track's title. */
     decoded: [],
+    appState: createAppState(),
     notices: [],
     undecodable: new Set(),
     picture: ({ timesMs }) => timesMs.map(() => null),
@@ -52,22 +55,20 @@ export async function preparingDevice(earlier) {
     },
   };
 
-  const decoder = {
-    async *samples(path, { fromMs = 0, toMs = Infinity } = {}) {
+  const native = createNativeDecoder(device.appState, {
+    async sound(uri, fromMs) {
+      const path = uri.replace('memory://', '');
       const role = /(video|mix)-/.exec(path)?.[1];
       const name = role ?? base.all('tracks').find(({ fileUri }) => fileUri === path).title;
-      device.decoded.push(role ? `${role}@${fromMs / 1000}` : name);
+      device.decoded.push(role ? `${role}@${Math.ceil(fromMs / 1000)}` : name);
       await device.onDecode(device.decoded.at(-1));
-      if (device.undecodable.has(name)) throw new UserError('It cannot be decoded.');
-      const samples = samplesOf(base.files.contents.get(path)).subarray(fromMs * 8, toMs * 8);
-      for (let at = 0; at < samples.length; at += 30_001) {
-        yield new Float32Array(samples.subarray(at, at + 30_001)).map((sample) => sample / 32_768);
-      }
+      if (device.undecodable.has(name)) throw new Error('Cannot Decode (-11821)');
+      if (!path.endsWith('.wav')) return song(1, 4);
+      return new Float32Array(samplesOf(base.files.contents.get(path))).map((sample) => sample / 32_768);
     },
-    async *frames(_, request) {
-      yield* device.picture(request);
-    },
-  };
+    frame: (view, timeMs) => [...device.picture({ ...view, timesMs: [timeMs] })][0],
+  });
+  const decoder = createPhoneDecoder(native, base.files, device.appState);
   const liveClass = {
     isRunning: () => endClass !== null,
     whenIdle: (signal) =>
@@ -84,4 +85,10 @@ export async function preparingDevice(earlier) {
     notify,
   });
   return device;
+}
+
+export async function libraryFilesAfterRestart(device) {
+  const { library, files } = await preparingDevice(device);
+  await library.removeLeftovers();
+  return files.list('tracks');
 }

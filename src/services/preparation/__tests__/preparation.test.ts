@@ -155,6 +155,54 @@ it.each([
   expect(startsOf(await device.prepare())).toEqual([5000, 280_000, 325_000]);
 });
 
+it.each(['Bravo', 'video@300'])(
+  'waits while the app is in the background at %s, however often',
+  async (step) => {
+    const device = await imported();
+    let visits = 0;
+    device.onDecode = (what) => {
+      if (what !== step || ++visits > 3) return;
+      device.appState.goTo('background');
+      void settle().then(() => device.appState.goTo('active'));
+    };
+    expect(startsOf(await device.prepare())).toEqual([5000, 280_000, 325_000]);
+    expect([visits, device.notices]).toEqual([4, []]);
+  },
+);
+
+it('reads the counter on after the app has been in the background', async () => {
+  const device = await imported({ titles: ['Alpha'], video: quiet(60) });
+  const picture = counterVideo(countingUp([[4.3, 4.3, 36.3]]));
+  let visits = 0;
+  device.picture = (request) => {
+    if (++visits <= 2) ['background', 'active'].forEach(device.appState.goTo);
+    return picture(request);
+  };
+  expect(startsOf(await device.prepare())[0]).toBeCloseTo(4300, -2.4);
+});
+
+it('stays unprepared if the interruptions never end', async () => {
+  const device = await imported();
+  device.onDecode = () => ['background', 'active'].forEach(device.appState.goTo);
+  expect(await device.preparation.start(device.release().id)).toMatchObject({ state: 'failed' });
+  expect(device.release().prepared).toBe(false);
+});
+
+it('tries a file that it could not decode again when the app next starts, without a word', async () => {
+  const device = await imported();
+  device.undecodable.add('Bravo');
+  expect((await device.prepare()).problem).toBe('This device could not decode “Bravo”.');
+
+  const restarted = await preparingDevice(device);
+  await restarted.preparation.caughtUp;
+  expect(startsOf(restarted.release())).toEqual([5000, 280_000, 325_000]);
+  expect([restarted.decoded, restarted.notices, restarted.release().problem]).toEqual([
+    ['Bravo'],
+    [],
+    undefined,
+  ]);
+});
+
 it('stops with the cause on a full disk, and finishes once there is room', async () => {
   const device = await imported();
   device.files.full = true;

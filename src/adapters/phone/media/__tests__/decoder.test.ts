@@ -1,33 +1,19 @@
+import { createAppState, createNativeDecoder } from '../../../../../test/fakes/mediaDecoder';
 import { UserError } from '../../../../utils/errors';
 import { createPhoneDecoder } from '../decoder';
 
 /** Ten seconds in which each sample is its own number, and a picture for the first second only. */
 function setUp() {
-  const open = new Set();
-  class Reader {
-    constructor(uri) {
-      this.uri = uri;
-      open.add(this);
-    }
-    close = async () => open.delete(this);
-  }
-  class SoundReader extends Reader {
-    constructor(uri, _stream, fromMs, rate) {
-      super(uri);
-      this.next = (fromMs * rate) / 1000;
-    }
-    async read() {
-      if (this.uri === 'file:///broken') throw new Error('-11828');
-      const length = Math.min(3001, 80_000 - this.next);
-      return new Uint8Array(Float32Array.from({ length }, () => this.next++).buffer);
-    }
-  }
-  class FrameReader extends Reader {
-    shownAtMs = 40;
-    read = async (timeMs) => new Uint8Array(timeMs < 1000 ? [7] : []);
-  }
+  const appState = createAppState();
+  const native = createNativeDecoder(appState, {
+    sound(uri) {
+      if (uri === 'file:///broken') throw new Error('-11828');
+      return Float32Array.from({ length: 80_000 }, (_, index) => index);
+    },
+    frame: (_view, timeMs) => (timeMs < 1000 ? { timeMs: 40, pixels: Uint8Array.of(7) } : null),
+  });
   const files = { uriOf: async (path) => `file:///${path}` };
-  return { open, decoder: createPhoneDecoder({ SoundReader, FrameReader }, files) };
+  return { open: native.open, appState, decoder: createPhoneDecoder(native, files, appState) };
 }
 
 async function gather(items) {
@@ -48,10 +34,10 @@ test.each([
 });
 
 test('the system’s decoder is freed after leaving early, and after a failure', async () => {
-  const { decoder, open } = setUp();
+  const { decoder, open, appState } = setUp();
   for await (const chunk of decoder.samples('song')) if (chunk.length > 0) break;
   await expect(gather(decoder.samples('broken'))).rejects.toThrow(UserError);
-  expect(open.size).toBe(0);
+  expect([open.size, appState.listeners.size]).toEqual([0, 0]);
 });
 
 test('a time with no picture gives null', async () => {
