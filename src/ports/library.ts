@@ -1,5 +1,5 @@
 import type { ByteSource, IncomingFile } from '../types/files';
-import type { AudioFormat } from '../types/library';
+import type { AudioFormat, VideoFormat } from '../types/library';
 import type { WithLock } from '../utils/locks';
 
 export interface FileWriter {
@@ -48,4 +48,5 @@ export interface LibraryPorts {
   picker: FilePicker;
   sha256(bytes: Uint8Array): Promise<Uint8Array>;
   canPlay(format: AudioFormat): boolean;
+  canPlayVideo(format: VideoFormat): boolean;
 }

@@ -7,12 +7,15 @@ import { Callout } from '../components/Callout';
 import { Page } from '../components/Page';
 import { Section } from '../components/Section';
 import { Txt } from '../components/Txt';
-import { releaseNameProblem } from '../core/release/draft/corrections';
+import { libraryAudio } from '../core/release/draft/corrections';
+import { titleOf } from '../core/release/draft/finish';
+import type { DraftTrack } from '../core/release/draft/types';
 import { releaseTitle } from '../core/release/identity';
 import { useJobRunning, useWatchJob } from '../hooks/useJob';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
+import { TrackChoice, TrackPicker } from './editor/TrackPicker';
 import { JobView } from './jobs/JobView';
 import { Accepted } from './releaseImport/Accepted';
 import { DraftReview } from './releaseImport/DraftReview';
@@ -25,10 +28,13 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
   const working = useJobRunning('releaseImport');
   // Drafts may be waiting from an import that was left running.
   const target = useTable('releases').get((drafts.length > 0 ? targetId : route.params?.releaseId) ?? '');
-  const [corrected, setCorrected] = useState(false);
+  const corrected = drafts.some(({ renamed, edits }) => renamed || edits.length > 0);
+  /** Set while songs are being chosen, for the release or for one track of a draft. */
+  const [inLibrary, setInLibrary] = useState<'any' | { index: number; track: DraftTrack }>();
   const [savedId, setSavedId] = useState<string>();
   const focused = useIsFocused();
-  useLeaveGuard(corrected && drafts.length > 0 && !working);
+  const closeLibrary = () => setInLibrary(undefined);
+  useLeaveGuard(corrected && !working, inLibrary && closeLibrary);
   useWatchJob('releaseImport');
   useEffect(
     () => () => {
@@ -62,6 +68,34 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
     );
   }
 
+  if (inLibrary) {
+    return inLibrary === 'any' ? (
+      <TrackPicker
+        entryCount={0}
+        onBack={closeLibrary}
+        onAdd={(songs) => {
+          closeLibrary();
+          void releases.takeSongs(songs, target?.id);
+        }}
+      />
+    ) : (
+      <TrackChoice
+        title="Choose its music"
+        label={titleOf(inLibrary.track)}
+        onBack={closeLibrary}
+        onPress={(song) => {
+          closeLibrary();
+          releases.edit(inLibrary.index, {
+            kind: 'music',
+            track: inLibrary.track,
+            audio: libraryAudio(song),
+          });
+        }}
+      />
+    );
+  }
+
+  const sources = <Sources releaseId={target?.id} onOpenLibrary={() => setInLibrary('any')} />;
   const failed = !!failure && <Callout tone="trouble" text={failure} />;
   if (drafts.length === 0) {
     return (
@@ -74,7 +108,7 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
             : 'Hand over a release as you downloaded it. You can check what was understood before anything is saved.'}
         </Txt>
         {!!target?.missingItems.length && <Callout text={`Missing: ${target.missingItems.join(', ')}`} />}
-        <Sources releaseId={target?.id} />
+        {sources}
         <Accepted />
       </Page>
     );
@@ -102,19 +136,14 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
             >{`Release ${index + 1} of ${drafts.length}`}</Txt>
           )}
           <DraftReview
-            draft={draft}
+            drafts={drafts}
+            index={index}
             nameIsFixed={!!target}
-            nameProblem={releaseNameProblem(draft, drafts)}
-            onChange={(next) => {
-              setCorrected(true);
-              releases.correct(index, next);
-            }}
+            onOpenLibrary={(track) => setInLibrary({ index, track })}
           />
         </View>
       ))}
-      <Section label="Add more">
-        <Sources releaseId={target?.id} />
-      </Section>
+      <Section label="Add more">{sources}</Section>
     </Page>
   );
 }

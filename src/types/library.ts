@@ -10,6 +10,13 @@ export interface AudioFormat {
   codec: Codec;
 }
 
+export interface VideoFormat {
+  /** MOV counts as MP4, and MKV as WebM. */
+  container: 'mp4' | 'webm';
+  /** Of its picture and its sound, such as "avc1.64001f" and "mp4a.40.2". */
+  codecs: string[];
+}
+
 export type TrackTags = Pick<Track, 'title' | 'artist' | 'album' | 'discNumber' | 'trackNumber'>;
 
 export type RefusalReason =

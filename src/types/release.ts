@@ -18,6 +18,8 @@ const printedLineSchema = z.object({
   reps: z.string(),
   /** What is printed under or after the move, a line for each printed line. */
   detail: z.string(),
+  /** The notes give it no time, so `printedMs` is only its share of the song. */
+  untimed: z.boolean().optional(),
 });
 
 const choreoLineSchema = printedLineSchema.extend({
@@ -34,6 +36,16 @@ const videoSpanSchema = z.object({
   fromMs: z.number(),
   toMs: z.number(),
   videoStartMs: z.number(),
+});
+
+/** Where a track lies in a long music file, by a cue sheet or by the lengths in the notes. */
+const mixPartSchema = z.object({
+  /** Of the file's content. Its uri has this in it. */
+  sample: z.string(),
+  fromMs: z.number(),
+  toMs: z.number(),
+  /** False for printed lengths, which are rounded. */
+  exact: z.boolean(),
 });
 
 const releaseTrackSchema = z.object({
@@ -56,6 +68,7 @@ const releaseTrackSchema = z.object({
   extra: z.boolean(),
   /** Set when preparation cut its audio out of a longer file. */
   cutFrom: z.enum(['mix', 'video']).nullable(),
+  mixPart: mixPartSchema.optional(),
   hasCoachVoice: z.boolean(),
   /** How much of its opening a cut track lacks; negative if it begins early. Its 0:00 is where its audio begins. */
   missedMs: z.number(),

@@ -100,4 +100,5 @@ export const createMemoryLibraryPorts = (files = createMemoryFiles()) => ({
   picker: { pickFiles: async () => [], pickFolder: async () => [] },
   sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()),
   canPlay: () => true,
+  canPlayVideo: () => true,
 });

@@ -1,6 +1,9 @@
 /** Matches 3, 03A, A03, B5 and H2A. */
 export const CODE = String.raw`[A-Z]?\d{1,2}[A-Za-z]?`;
 
+/** Also 03/04, which notes print for one track that takes the place of two. */
+export const PRINTED_CODE = String.raw`${CODE}(?:(?:/| ?[+&] ?)${CODE})?`;
+
 interface CodeParts {
   prefix: string;
   number: number;
@@ -12,12 +15,16 @@ export function codeParts(code: string): CodeParts | null {
   return digits ? { prefix, number: Number(digits), suffix } : null;
 }
 
-export const tidyCode = (code: string): string => code.toUpperCase().replace(/^([A-Z]?)0+(?=\d)/, '$1');
+export const tidyCode = (code: string): string =>
+  code
+    .toUpperCase()
+    .replace(/ ?[/+&] ?/, '/')
+    .replace(/(?<!\d)0+(?=\d)/g, '');
 
 /** Equal for 03A, 3A and A03. */
-function codeKey(code: string): string {
+export function codeKey(code: string): string {
   const parts = codeParts(code);
-  return parts ? `${parts.number}${parts.prefix}${parts.suffix}` : '';
+  return parts ? `${parts.number}${parts.prefix}${parts.suffix}` : code;
 }
 
 export const sameCode = (a: string, b: string): boolean => a !== '' && codeKey(a) === codeKey(b);

@@ -20,3 +20,28 @@ export function bestOf<T>(items: readonly T[], scoreOf: (item: T) => number): T 
 
 export const mostCommon = <T>(items: readonly T[], keyOf: (item: T) => string): T | undefined =>
   bestOf(groupsOf(items, keyOf), (group) => group.length)?.[0];
+
+/** The pairs of indexes, rising on both sides, whose likenesses add up to most. */
+export function alignInOrder(
+  lefts: number,
+  rights: number,
+  likeness: (from: number, to: number) => number,
+): [number, number][] {
+  const best = Array.from({ length: lefts + 1 }, () => new Float64Array(rights + 1));
+  for (let from = lefts - 1; from >= 0; from--) {
+    for (let to = rights - 1; to >= 0; to--) {
+      best[from][to] = Math.max(
+        best[from + 1][to],
+        best[from][to + 1],
+        best[from + 1][to + 1] + likeness(from, to),
+      );
+    }
+  }
+  const pairs: [number, number][] = [];
+  for (let from = 0, to = 0; from < lefts && to < rights;) {
+    if (best[from][to] === best[from + 1][to + 1] + likeness(from, to)) pairs.push([from++, to++]);
+    else if (best[from][to] === best[from + 1][to]) from++;
+    else to++;
+  }
+  return pairs;
+}

@@ -6,8 +6,8 @@ export const hasOwnAudio = ({ trackId, cutFrom }: ReleaseTrack): boolean =>
   trackId !== null && cutFrom === null;
 
 /** A part that no notes list is there only for as long as splitting finds it. */
-export const isUnlisted = ({ cutFrom, lines, printedLengthMs }: ReleaseTrack): boolean =>
-  cutFrom !== null && lines.length === 0 && printedLengthMs === null;
+export const isUnlisted = ({ cutFrom, mixPart, lines, printedLengthMs }: ReleaseTrack): boolean =>
+  cutFrom !== null && !mixPart && lines.length === 0 && printedLengthMs === null;
 
 /** Whether the video is where the release's music has to come from. */
 export const isVideoOnly = ({ mixUris, tracks }: Release): boolean =>

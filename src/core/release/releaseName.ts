@@ -3,7 +3,7 @@ import { compactKey } from './identity';
 
 /** Words that say what a file or folder holds, and not whose it is. */
 const CONTENT_WORDS =
-  /(?<!\p{L})(choreo(graphy)? ?(notes?)?|notes?|booklet|master ?class|videos?|music|audio|songs?|tracks?|bonus|extras?|alternatives?|(full|continuous) (class|mix)|releases?|downloads?|archive|files|new folder|untitled|unknown album|corrected|revised|copy|mp[34]|m4[av]|pdf|\d{3,4}p|(dis[ck]|cd|dvd|part|img|vid|mov|side|page) ?\d+)(?!\p{L})/giu;
+  /(?<!\p{L})(choreo(graphy)? ?(notes?)?|notes?|booklet|master ?class|videos?|music|audio|songs?|tracks?|bonus|extras?|alternatives?|(full|continuous) (class|mix)|releases?|downloads?|archive|files|new folder|untitled|unknown album|corrected|revised|copy|(mp3|m4a|aac|alac|flac|wav|ogg)( ?(128|192|256|320) ?(k|kbps)?)?|mp4|m4v|pdf|\d{3,4}p|(dis[ck]|cd|dvd|part|img|vid|mov|side|page) ?\d+)(?!\p{L})/giu;
 
 /** Words that can also be part of a program's name, as in "POWER ROW 12". */
 const VAGUE_WORDS = /(?<!\p{L})(mix|kit|final|print|app|row|en|express|format|class)(?!\p{L})/giu;

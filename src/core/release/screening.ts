@@ -11,6 +11,9 @@ export const NOTES_LIMITS = {
   textBytes: 1024 ** 2,
   tracks: LIMITS.playlistEntries,
   linesInATrack: 1000,
+  cellsOnAPage: 2000,
+  formats: 8,
+  remarks: 12,
 };
 
 const TOO_MANY_FILES = `It holds more than ${LIMITS.releaseFiles} files, the most that a release can have.`;

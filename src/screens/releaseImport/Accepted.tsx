@@ -11,7 +11,7 @@ export function Accepted() {
         <Row
           icon="text-box-outline"
           title="Notes"
-          hint="The provider’s PDF, or text with a time at the start of each line"
+          hint="The provider’s PDF, or your own as text, a PDF or LRC files"
         />
       </View>
     </Section>

@@ -1,77 +1,58 @@
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Panel } from '../../components/Section';
-import { treatAsTrack } from '../../core/release/draft/corrections';
-import { missingFromDraft } from '../../core/release/draft/finish';
-import type { FoundVideo, ReleaseDraft } from '../../core/release/draft/types';
-import { usePrompts } from '../../hooks/usePrompts';
+import { missingFromDraft, titleOf } from '../../core/release/draft/finish';
+import type { ReleaseDraft } from '../../core/release/draft/types';
 import { useTable } from '../../hooks/useServices';
-import { sumOf } from '../../utils/numbers';
 import { counted } from '../../utils/text';
-import { lengthText } from '../../utils/time';
+import { describedAudio, describedVideo, type useDraftMenus } from './useDraftMenus';
 
-export interface DraftProps {
-  draft: ReleaseDraft;
-  onChange: (draft: ReleaseDraft) => void;
-}
-
-const described = ({ file, durationMs }: FoundVideo) => `${file.name} · ${lengthText(durationMs)}`;
+const MenuButton = ({ subject, onPress }: { subject: string; onPress: () => void }) => (
+  <IconButton label={`Correct ${subject}`} icon="dots-vertical" color="muted" onPress={onPress} />
+);
 
 /** All that was understood beside the tracks. */
-export function DraftFiles({ draft, onChange }: DraftProps) {
-  const { menu } = usePrompts();
+export function DraftFiles({
+  draft,
+  menus,
+}: {
+  draft: ReleaseDraft;
+  menus: ReturnType<typeof useDraftMenus>;
+}) {
   const missing = missingFromDraft(draft, useTable('releases').get(draft.addsTo ?? ''));
   const videos = draft.found.filter((found) => found.kind === 'video');
-  const chooseVideo = () =>
-    menu(
-      'Which video is the class?',
-      [...videos, null].map((video) => ({
-        label: video ? described(video) : 'Leave the video out',
-        run: () => onChange({ ...draft, video }),
-      })),
-    );
+  const names = new Map(draft.tracks.map((track) => [track.id, track.code || titleOf(track)]));
 
   return (
     <Panel>
       {videos.length > 0 && (
-        <Row icon="video-outline" title="Video" hint={draft.video ? described(draft.video) : 'Left out'}>
-          <IconButton label="Correct the video" icon="dots-vertical" color="muted" onPress={chooseVideo} />
+        <Row icon="video-outline" title="Video" hint={draft.video ? describedVideo(draft.video) : 'Left out'}>
+          <MenuButton subject="the video" onPress={() => menus.ofVideos(videos)} />
         </Row>
       )}
       {draft.mixes.map((mix, index) => (
+        <Row key={index} icon="content-cut" title="Music to split into tracks" hint={describedAudio(mix)}>
+          <MenuButton subject={mix.fileName} onPress={() => menus.ofMix(mix)} />
+        </Row>
+      ))}
+      {draft.notes.map((notes, index) => (
         <Row
           key={index}
-          icon="content-cut"
-          title="Music to split into tracks"
-          hint={`${mix.fileName} · ${lengthText(mix.durationMs)}`}
+          icon="text-box-outline"
+          title="Notes"
+          hint={`${notes.file.name} · ${notes.used ? counted(notes.lineCount, 'line') : 'Left out'}`}
         >
-          <IconButton
-            label={`Correct ${mix.fileName}`}
-            icon="dots-vertical"
-            color="muted"
-            onPress={() =>
-              menu(mix.fileName, [
-                {
-                  label: 'Keep as one track',
-                  icon: 'music-note',
-                  run: () => onChange(treatAsTrack(draft, mix)),
-                },
-              ])
-            }
-          />
+          <MenuButton subject={notes.file.name} onPress={() => menus.ofNotes(notes)} />
         </Row>
       ))}
       {draft.found
-        .filter((found) => found.kind === 'notes')
-        .map(({ file, notes }, index) => (
+        .filter((found) => found.kind === 'list')
+        .map(({ file, tracks }, index) => (
           <Row
             key={index}
-            icon="text-box-outline"
-            title="Notes"
-            hint={`${file.name} · ${counted(
-              sumOf(notes.tracks, (track) => track.lines.length),
-              'line',
-            )}`}
+            icon="playlist-music"
+            title="Track list"
+            hint={`${file.name} · ${counted(tracks.length, 'track')}`}
           />
         ))}
       {draft.formats.map(({ minutes, tracks }, index) => (
@@ -79,7 +60,7 @@ export function DraftFiles({ draft, onChange }: DraftProps) {
           key={index}
           icon="timer-outline"
           title={`${minutes}-minute format`}
-          hint={`Tracks ${tracks.flatMap((id) => draft.tracks.find((track) => track.id === id)?.code ?? []).join(', ')}`}
+          hint={`Tracks ${tracks.flatMap((id) => names.get(id) ?? []).join(', ')}`}
         />
       ))}
       {missing.length > 0 && (

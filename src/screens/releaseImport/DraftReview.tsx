@@ -1,23 +1,31 @@
 import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Field, FieldError } from '../../components/Field';
 import { Panel, Section } from '../../components/Section';
+import { releaseNameProblem } from '../../core/release/draft/corrections';
+import type { DraftTrack, ReleaseDraft } from '../../core/release/draft/types';
 import { releaseTitle } from '../../core/release/identity';
+import { useServices } from '../../hooks/useServices';
 import { counted } from '../../utils/text';
-import { DraftFiles, type DraftProps } from './DraftFiles';
+import { DraftFiles } from './DraftFiles';
 import { DraftTrackRow } from './DraftTrackRow';
-import { useTrackMenu } from './useTrackMenu';
+import { useDraftMenus } from './useDraftMenus';
 
-interface DraftReviewProps extends DraftProps {
+interface DraftReviewProps {
+  drafts: readonly ReleaseDraft[];
+  index: number;
   /** Files are being added to a release that the user chose. */
   nameIsFixed: boolean;
-  nameProblem: string | null;
+  onOpenLibrary: (track: DraftTrack) => void;
 }
 
 /** What was understood of one release, open to correction. */
-export function DraftReview({ draft, onChange, nameIsFixed, nameProblem }: DraftReviewProps) {
-  const showMenu = useTrackMenu(draft, onChange);
-  const { program, number, tracks, mixes, video, remarks, addsTo } = draft;
+export function DraftReview({ drafts, index, nameIsFixed, onOpenLibrary }: DraftReviewProps) {
+  const { releases } = useServices();
+  const menus = useDraftMenus(drafts, index, onOpenLibrary);
+  const draft = drafts[index];
+  const { program, number, tracks, mixes, video, notes, remarks, edits, addsTo } = draft;
   const onlyVideo = video && tracks.every((track) => !track.audio);
   const cutFrom = mixes.length > 0 ? 'the long file' : onlyVideo ? 'the video' : null;
 
@@ -31,7 +39,7 @@ export function DraftReview({ draft, onChange, nameIsFixed, nameProblem }: Draft
                 label="Program"
                 value={program}
                 autoCorrect={false}
-                onChangeText={(text) => onChange({ ...draft, program: text, renamed: true })}
+                onChangeText={(text) => releases.correct(index, { program: text })}
               />
             </View>
             <View className="flex-1">
@@ -39,11 +47,11 @@ export function DraftReview({ draft, onChange, nameIsFixed, nameProblem }: Draft
                 label="Number"
                 value={number}
                 autoCorrect={false}
-                onChangeText={(text) => onChange({ ...draft, number: text, renamed: true })}
+                onChangeText={(text) => releases.correct(index, { number: text })}
               />
             </View>
           </View>
-          <FieldError error={nameProblem} />
+          <FieldError error={releaseNameProblem(draft, drafts)} />
           {addsTo !== null && (
             <Callout
               tone="accent"
@@ -51,6 +59,22 @@ export function DraftReview({ draft, onChange, nameIsFixed, nameProblem }: Draft
             />
           )}
         </View>
+      )}
+      {notes.map(
+        ({ file, used, doubt }, at) =>
+          doubt !== null && (
+            <Callout
+              key={at}
+              tone="accent"
+              icon="help-circle-outline"
+              text={`Is ${file.name} really notes for this release? ${doubt} ${used ? 'It is used' : 'It is left out'} for now.`}
+            >
+              <Button
+                label={used ? 'Leave it out' : 'Use it as notes'}
+                onPress={() => releases.edit(index, { kind: 'use', file, used: !used })}
+              />
+            </Callout>
+          ),
       )}
       {remarks.length > 0 && <Callout text={remarks.join('\n\n')} />}
       {tracks.length > 0 && (
@@ -62,14 +86,21 @@ export function DraftReview({ draft, onChange, nameIsFixed, nameProblem }: Draft
                   key={track.id}
                   track={track}
                   cutFrom={cutFrom}
-                  onMenu={() => showMenu(track)}
+                  onMenu={() => menus.ofTrack(track)}
                 />
               ))}
             </Panel>
           </View>
         </Section>
       )}
-      <DraftFiles draft={draft} onChange={onChange} />
+      <DraftFiles draft={draft} menus={menus} />
+      {edits.length > 0 && (
+        <Button
+          label="Undo last correction"
+          icon="undo"
+          onPress={() => releases.correct(index, { edits: edits.slice(0, -1) })}
+        />
+      )}
     </View>
   );
 }

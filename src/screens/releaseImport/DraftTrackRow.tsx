@@ -4,7 +4,7 @@ import { Txt } from '../../components/Txt';
 import { titleOf, warningAbout } from '../../core/release/draft/finish';
 import type { DraftTrack } from '../../core/release/draft/types';
 import { counted } from '../../utils/text';
-import { lengthText } from '../../utils/time';
+import { describedAudio } from './useDraftMenus';
 
 interface DraftTrackRowProps {
   track: DraftTrack;
@@ -35,11 +35,7 @@ export function DraftTrackRow({ track, cutFrom, onMenu }: DraftTrackRowProps) {
           </Txt>
         )}
         <Txt look="detail" numberOfLines={2} color={audio || cutFrom ? 'muted' : 'trouble'}>
-          {audio
-            ? `${audio.fileName} · ${lengthText(audio.durationMs)}`
-            : cutFrom
-              ? `To be cut from ${cutFrom}`
-              : 'No music file'}
+          {audio ? describedAudio(audio) : cutFrom ? `To be cut from ${cutFrom}` : 'No music file'}
         </Txt>
         {notices.length > 0 && (
           <Txt look="detail" color="accent" className="font-bold">

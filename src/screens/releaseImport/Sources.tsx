@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../components/Row';
 import { Panel } from '../../components/Section';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useHasCloud, useServices } from '../../hooks/useServices';
+import { useHasCloud, useServices, useTable } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 
-export function Sources({ releaseId }: { releaseId?: string }) {
+export function Sources({ releaseId, onOpenLibrary }: { releaseId?: string; onOpenLibrary: () => void }) {
   const navigation = useNavigation<Navigation>();
   const { releases } = useServices();
   const attempt = useAttempt();
   const hasCloud = useHasCloud();
+  const hasSongs = useTable('tracks').size > 0;
 
   const choose = (what: 'files' | 'folder') =>
     attempt(`The ${what} could not be opened`, async () => {
@@ -31,6 +32,14 @@ export function Sources({ releaseId }: { releaseId?: string }) {
         hint="With everything inside it"
         onPress={() => choose('folder')}
       />
+      {hasSongs && (
+        <Row
+          icon="music-note"
+          title="From the Library"
+          hint="Songs that you have already"
+          onPress={onOpenLibrary}
+        />
+      )}
       {hasCloud && (
         <Row
           icon="cloud-outline"

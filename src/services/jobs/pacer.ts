@@ -40,3 +40,9 @@ export function createPacer(
     },
   };
 }
+
+const NO_CLASS = { isRunning: () => false, whenIdle: async () => {} };
+
+/** For short work that the user is waiting for, which goes on beside a class. */
+export const runInSlices = <Result>(steps: Steps<Result>, signal: AbortSignal): Promise<Result> =>
+  createPacer(NO_CLASS, signal, () => {}).run(steps);

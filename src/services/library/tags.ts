@@ -2,6 +2,7 @@ import type { IAudioMetadata, ICommonTagsResult } from 'music-metadata';
 import { latin1 } from '../../core/library/container';
 import type { ByteSource } from '../../types/files';
 import type { Container, TrackTags } from '../../types/library';
+import { decodeTag } from '../../utils/encodings';
 import { openMedia, readMetadata } from '../../utils/media';
 import { isOutsideFailure } from './failures';
 
@@ -13,15 +14,9 @@ export interface Cover {
   extension: string;
 }
 
-/** Many programs write UTF-8 into the tags of WAV and older MP3 files, which are meant to be Latin-1. */
-function asMeant(text: string): string {
-  if (!/[\xc2-\xf4][\x80-\xbf]/.test(text) || /[^\0-\xff]/.test(text)) return text;
-  const decoded = new TextDecoder().decode(Uint8Array.from(text, (letter) => letter.charCodeAt(0)));
-  return decoded.includes('\ufffd') ? text : decoded;
-}
-
-const tidy = (text = '') =>
-  [...asMeant(text.slice(0, 4 * LONGEST_TAG)).replace(/[\s\0-\x1f]+/g, ' ')]
+/** The tags of WAV and older MP3 files are meant to be Latin-1, but programs write them in any encoding. */
+const tidy = async (text = '') =>
+  [...(await decodeTag(text.slice(0, 4 * LONGEST_TAG))).replace(/[\s\0-\x1f]+/g, ' ')]
     .slice(0, LONGEST_TAG)
     .join('')
     .trim()
@@ -60,9 +55,10 @@ export async function readTags(source: ByteSource, container: Container, fileNam
   }
   const discNumber = found.disk?.no ?? 1;
   const tags: TrackTags = {
-    title: tidy(found.title) || tidy(fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, '')) || 'Untitled',
-    artist: tidy(found.artist) || tidy(found.albumartist),
-    album: tidy(found.album),
+    title:
+      (await tidy(found.title)) || (await tidy(fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, ''))) || 'Untitled',
+    artist: (await tidy(found.artist)) || (await tidy(found.albumartist)),
+    album: await tidy(found.album),
     ...(discNumber > 1 && { discNumber }),
     trackNumber: found.track?.no || null,
   };

@@ -10,6 +10,7 @@ import {
   type Part,
 } from '../../core/analysis/splitting/parts';
 import { readOpening } from '../../core/library/container';
+import { knownParts } from '../../core/release/mixParts';
 import { hasOwnAudio, isUnlisted } from '../../core/release/parts';
 import type { Release } from '../../types/release';
 import { readMetadata } from '../../utils/media';
@@ -75,7 +76,11 @@ export async function locateParts(preparation: Preparation, release: Release, so
     }));
   const located: (LongFile & { parts: Part[] })[] = [];
   for (const file of sources) {
-    const found = await partsIn(preparation, file, listed, file === sources.at(-1));
+    const placed = release.tracks.filter(({ mixPart }) => mixPart && file.uri.includes(mixPart.sample));
+    const found =
+      placed.length > 0
+        ? knownParts(placed, await silencesOf(preparation, file, 0), file.durationMs)
+        : await partsIn(preparation, file, listed, file === sources.at(-1));
     const parts = file.role === 'video' ? await withoutOwnSongs(preparation, release, file, found) : found;
     const isWanted = (part: Part) => !listed.some(({ id, hasOwnAudio }) => id === part.id && hasOwnAudio);
     located.push({ ...file, parts: parts.filter(isWanted) });

@@ -52,7 +52,7 @@ export async function gather(needs: Needs, incoming: readonly StagedFile[], stag
   for (const [index, file] of files.entries()) {
     job.report({ step: `Reading ${file.name}`, fraction: index / files.length });
     await attempt(file, async () =>
-      found.push(await readFile(needs, { ...file, sample: await sampleOf(needs, file) })),
+      found.push(await readFile(needs, { ...file, sample: await sampleOf(needs, file) }, job.signal)),
     );
   }
   throwIfAborted(job.signal);

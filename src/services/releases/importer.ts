@@ -1,12 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import { releaseNameProblem } from '../../core/release/draft/corrections';
-import { draftOf } from '../../core/release/draft/draftOf';
-import type { FileProblem, ReleaseDraft, StagedFile } from '../../core/release/draft/types';
-import { understand } from '../../core/release/draft/understand';
-import { releaseIdOf } from '../../core/release/identity';
+import type {
+  DraftBasis,
+  DraftEdit,
+  FileProblem,
+  Found,
+  ReleaseDraft,
+  StagedFile,
+} from '../../core/release/draft/types';
+import { corrected, isEmpty, problemsOfEmpty, understand } from '../../core/release/draft/understand';
 import type { Job, JobOrder } from '../../types/job';
 import type { Notice } from '../../types/notice';
-import type { TrackSource } from '../../types/track';
+import type { Track, TrackSource } from '../../types/track';
 import { UserError } from '../../utils/errors';
 import { gather } from './gather';
 import type { Needs } from './needs';
@@ -50,6 +55,26 @@ export function createImporter(needs: Needs, storage: Storage) {
     if (outcome.state === 'failed') store.setState({ failure: outcome.message });
   }
 
+  function take(found: Found[], problems: FileProblem[], targetId: string | undefined) {
+    const before = store.getState();
+    const drafts = understand(found, before.drafts, needs.db.tables.getState(), targetId);
+    store.setState({
+      targetId,
+      drafts: drafts.filter((draft) => problemsOfEmpty(draft).length === 0),
+      problems: [
+        ...(before.drafts.length > 0 ? before.problems : []),
+        ...problems,
+        ...drafts.flatMap(problemsOfEmpty),
+      ],
+    });
+  }
+
+  /** Gives a draft another name or other corrections. Named after a stored release, it adds to that one. */
+  function correct(index: number, changes: Partial<DraftBasis>) {
+    const { drafts, targetId } = store.getState();
+    store.setState({ drafts: corrected(drafts, index, changes, needs.db.tables.getState(), targetId) });
+  }
+
   return {
     store,
 
@@ -59,29 +84,40 @@ export function createImporter(needs: Needs, storage: Storage) {
       { releaseId, source = 'local' }: { releaseId?: string; source?: TrackSource } = {},
     ) =>
       run({ releaseId, whenDone: READY_TO_CHECK }, async (job) => {
-        store.setState({ targetId: releaseId });
         session ??= { ...storage.claimStaging(), source };
         for (const { path } of incoming) if (path) session.hold(path);
         const { found, problems } = await gather(needs, incoming, session.folder, job);
-        const before = store.getState();
-        store.setState({
-          drafts: understand(found, before.drafts, needs.db.tables.getState(), releaseId),
-          problems: before.drafts.length > 0 ? [...before.problems, ...problems] : problems,
-        });
+        take(found, problems, releaseId);
         if (found.length + problems.length === 0)
           throw new UserError('No music, video or notes were found there.');
       }),
 
-    /** A draft that is renamed after a stored release is understood afresh, as an addition to it. */
-    correct(index: number, corrected: ReleaseDraft) {
-      const tables = needs.db.tables.getState();
-      const addsTo = tables.releases.get(releaseIdOf(corrected))?.id ?? null;
-      const draft =
-        addsTo === corrected.addsTo
-          ? corrected
-          : { ...corrected, ...draftOf(corrected.found, corrected, tables) };
-      store.setState(({ drafts }) => ({ drafts: drafts.map((other, at) => (at === index ? draft : other)) }));
-    },
+    /** Like `read`, for songs that are in the library. They are not copied again. */
+    takeSongs: (songs: readonly Track[], releaseId?: string) =>
+      run({ releaseId }, async () => {
+        const found = songs
+          .filter(({ missing }) => !missing)
+          .map(async ({ id, fileUri, fileName, title, artist, trackNumber, durationMs }): Promise<Found> => {
+            const file = {
+              ...(await needs.files.asIncoming(fileUri)),
+              name: fileName,
+              folder: '',
+              sample: id,
+            };
+            return { kind: 'audio', file, trackId: id, title, artist, album: '', trackNumber, durationMs };
+          });
+        const problems = songs
+          .filter(({ missing }) => missing)
+          .map(({ title }) => ({
+            fileName: title,
+            message: 'Its file is missing. Relink it in the Library.',
+          }));
+        take(await Promise.all(found), problems, releaseId);
+      }),
+
+    correct,
+    edit: (index: number, edit: DraftEdit) =>
+      correct(index, { edits: [...store.getState().drafts[index].edits, edit] }),
 
     /** Gives the ids of the releases that were stored. A draft that could not be stays, with the failure. */
     async save(): Promise<string[]> {
@@ -90,6 +126,7 @@ export function createImporter(needs: Needs, storage: Storage) {
         const { drafts } = store.getState();
         const [problem] = drafts.flatMap((draft) => releaseNameProblem(draft, drafts) ?? []);
         if (problem) throw new UserError(problem);
+        if (drafts.some(isEmpty)) throw new UserError('Everything is left out. Use a file, or add one.');
         for (const draft of drafts) {
           const later = drafts.slice(saved.length + 1);
           saved.push(

@@ -6,7 +6,16 @@ import type { LibraryService } from '../library';
 
 export interface Needs extends Pick<
   CommonNeeds,
-  'db' | 'records' | 'files' | 'preferences' | 'picker' | 'sha256' | 'openArchive' | 'readPdf' | 'now'
+  | 'db'
+  | 'records'
+  | 'files'
+  | 'preferences'
+  | 'picker'
+  | 'sha256'
+  | 'openArchive'
+  | 'readPdf'
+  | 'canPlayVideo'
+  | 'now'
 > {
   library: Pick<
     LibraryService,

@@ -26,10 +26,12 @@ function carryWork(batch: Batch, tables: Tables, [from, to]: [string, string]) {
   }
 }
 
-/** Untagged music that came in before its notes is still called "Track 3" in the library. */
+/** Untagged music that came in before its notes is still called "Track 3" in the library, or after its artist. */
 function nameMusic(batch: Batch, tables: Tables, { trackId, title, artist }: ReleaseTrack) {
   const song = tables.tracks.get(trackId ?? '');
-  if (song && isPlaceholderTitle(song.title) && !isPlaceholderTitle(title)) {
+  const isUnnamed =
+    song && (isPlaceholderTitle(song.title) || (song.title === song.artist && song.title !== title));
+  if (isUnnamed && !isPlaceholderTitle(title)) {
     batch.keep('tracks', { ...song, title, artist: song.artist || artist });
   }
 }
@@ -105,8 +107,9 @@ export function putRelease(
     if (!was) continue;
     carryWork(batch, tables, [was.id, track.id]);
     for (const pair of matchStarts(tables, was.id, track.id)) carryWork(batch, tables, pair);
-    for (const pair of matchLines(was.lines, track.lines)) carryWork(batch, tables, pair);
   }
+  if (!earlier || !before) return;
+  for (const pair of matchLines(release.tracks, earlier, before.tracks)) carryWork(batch, tables, pair);
 }
 
 /** Whichever of its tracks stay belong to the library from now on, unless another release has them too. */

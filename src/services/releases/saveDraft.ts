@@ -1,6 +1,6 @@
 import { playlistEdit } from '../../core/playlist/edits';
 import { codeParts } from '../../core/release/codes';
-import { finishDraft, titleOf } from '../../core/release/draft/finish';
+import { filesToSplit, finishDraft, titleOf } from '../../core/release/draft/finish';
 import type { DraftAudio, ReleaseDraft, SampledFile } from '../../core/release/draft/types';
 import { classPlaylistId, releaseFolder, releaseIdOf, releaseTitle } from '../../core/release/identity';
 import type { Batch } from '../../database/batch';
@@ -29,7 +29,7 @@ export async function saveDraft(
   const putOnRecord = (batch: Batch) => batch.keep('unfinishedImports', unfinished);
 
   const sizes = [draft.video, ...draft.mixes, ...draft.tracks.map((track) => track.audio)];
-  const total = sumOf(sizes, (item) => item?.file?.size ?? 0) || 1;
+  const total = sumOf([...new Set(sizes.map((item) => item?.file))], (file) => file?.size ?? 0) || 1;
   let done = 0;
   const show = (file: SampledFile, bytes: number) =>
     report({ step: `Copying ${file.name}`, fraction: (done + bytes) / total });
@@ -58,7 +58,7 @@ export async function saveDraft(
     const trackIds = new Map<DraftAudio, string>();
     for (const track of draft.tracks) {
       const { audio } = track;
-      if (!audio?.file) continue;
+      if (!audio?.file || audio.trackId || audio.mixPart) continue;
       const { file } = audio;
       const result = await library.addFile(file, {
         source,
@@ -88,7 +88,7 @@ export async function saveDraft(
       await db.write(putOnRecord);
       const videoUri = draft.video && (await storeLarge('video', draft.video.file));
       const mixUris: string[] = [];
-      for (const { file } of draft.mixes) if (file) mixUris.push(await storeLarge('mix', file));
+      for (const file of filesToSplit(draft)) mixUris.push(await storeLarge('mix', file));
       const stored = { videoUri, mixUris, trackIds: await storeMusic() };
       throwIfAborted(signal);
       await db.write((batch, tables) => {

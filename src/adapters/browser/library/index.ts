@@ -16,5 +16,12 @@ export function createLibraryPorts(): LibraryPorts {
     picker: browserPicker,
     sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as BufferSource)),
     canPlay: (format) => probe.canPlayType(mediaTypeOf(format)) !== '',
+    // Browsers deny MOV and MKV but play them, so only the codecs are asked about.
+    canPlayVideo: ({ codecs }) =>
+      codecs.every(
+        (codec) =>
+          /^(pcm|mp3)/.test(codec) ||
+          ['mp4', 'webm'].some((type) => probe.canPlayType(`video/${type}; codecs="${codec}"`)),
+      ),
   };
 }

@@ -1,19 +1,31 @@
 import type { FileEntry } from '@zip.js/zip.js';
+import { latin1 } from '../../../core/library/container';
 import { MOST_ARCHIVE_ENTRIES } from '../../../core/release/screening';
 import type { FileStore } from '../../../ports/library';
 import type { Archive } from '../../../ports/release';
 import type { ArchiveEntry } from '../../../types/documents';
+import { decodeNames } from '../../../utils/encodings';
 
 export async function openBrowserArchive(files: Pick<FileStore, 'create'>, zip: Blob): Promise<Archive> {
   const { BlobReader, ZipReader } = await import('@zip.js/zip.js/index-native.js');
   // Paths are judged by the caller, and are never written to.
   const reader = new ZipReader(new BlobReader(zip), { useWebWorkers: false, filenameValidation: 'tolerant' });
-  const sources = new Map<ArchiveEntry, FileEntry>();
+  const listed: FileEntry[] = [];
   for await (const entry of reader.getEntriesGenerator()) {
-    if (entry.directory) continue;
-    sources.set({ path: entry.filename, size: entry.uncompressedSize, encrypted: entry.encrypted }, entry);
-    if (sources.size > MOST_ARCHIVE_ENTRIES) break;
+    if (!entry.directory && listed.push(entry) > MOST_ARCHIVE_ENTRIES) break;
   }
+  const old = listed.filter((entry) => !entry.filenameUTF8);
+  const decoded = await decodeNames(old.map((entry) => latin1(entry.rawFilename)));
+  const sources = new Map<ArchiveEntry, FileEntry>(
+    listed.map((entry) => [
+      {
+        path: decoded?.[old.indexOf(entry)] ?? entry.filename,
+        size: entry.uncompressedSize,
+        encrypted: entry.encrypted,
+      },
+      entry,
+    ]),
+  );
 
   return {
     entries: [...sources.keys()],

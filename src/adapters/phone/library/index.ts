@@ -7,7 +7,7 @@ import { deviceFiles } from '../../../../native/device-files';
 import type { LibraryPorts } from '../../../ports/library';
 import { createPhoneFiles } from './files';
 import { createPhonePicker } from './picker';
-import { phoneCanPlay } from './playable';
+import { phoneCanPlay, phoneCanPlayVideo } from './playable';
 
 // Expo's reads only UTF-8, and mediabunny cannot open a WAV or M4A with UTF-16 tags without a full one.
 globalThis.TextDecoder = FullTextDecoder;
@@ -19,4 +19,5 @@ export const createLibraryPorts = (): LibraryPorts => ({
   picker: createPhonePicker(fileSystem, getDocumentAsync, Platform.OS),
   sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource)),
   canPlay: (format) => phoneCanPlay(Platform, format),
+  canPlayVideo: (format) => phoneCanPlayVideo(Platform, format),
 });

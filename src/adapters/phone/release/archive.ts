@@ -2,6 +2,8 @@ import type * as ZipArchive from 'react-native-zip-archive';
 import type { DeviceFiles } from '../../../../native/device-files';
 import type { FileStore } from '../../../ports/library';
 import type { ReleasePorts } from '../../../ports/release';
+import type { ArchiveEntry } from '../../../types/documents';
+import { decodeNames, isGibberish } from '../../../utils/encodings';
 import { DiskFullError, throwIfAborted } from '../../../utils/transfer';
 import { isOnlyInCloud } from '../library/drafts';
 
@@ -11,6 +13,24 @@ type Zip = Pick<typeof ZipArchive, 'listContents' | 'unzip'>;
 
 /** The library takes a plain path, and does not decode a URI. */
 const pathOf = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+/** Each file, with the name by which the library knows it. iOS gives a name that is not UTF-8 as Latin-1 by itself. */
+async function listEntries(zip: Zip, archivePath: string) {
+  const asUtf8 = await zip.listContents(archivePath);
+  const charset = asUtf8.some(({ path }) => path.includes('\ufffd')) ? 'ISO-8859-1' : 'UTF-8';
+  const listed = (charset === 'UTF-8' ? asUtf8 : await zip.listContents(archivePath, charset)).filter(
+    (entry) => !entry.isDirectory,
+  );
+  const paths = listed.map(({ path }) => path);
+  const decoded = charset !== 'UTF-8' || isGibberish(paths.join()) ? await decodeNames(paths) : paths;
+  const names = new Map<ArchiveEntry, string>(
+    listed.map(({ path, size, isEncrypted }, index) => [
+      { path: decoded?.[index] ?? path, size, encrypted: isEncrypted },
+      path,
+    ]),
+  );
+  return { charset, names };
+}
 
 export function createPhoneArchives(
   files: FileStore,
@@ -24,7 +44,7 @@ export function createPhoneArchives(
       await files.copyIn(file, `${scratchFolder}/archive.zip`, transfer);
       uri = await files.uriOf(`${scratchFolder}/archive.zip`);
     }
-    const listed = await zip.listContents(pathOf(uri));
+    const { charset, names } = await listEntries(zip, pathOf(uri));
     const outlet = `${scratchFolder}/entry`;
 
     /** The one file in the outlet. Each platform spells an entry's name in its own way. */
@@ -36,9 +56,7 @@ export function createPhoneArchives(
     }
 
     return {
-      entries: listed
-        .filter((entry) => !entry.isDirectory)
-        .map(({ path, size, isEncrypted }) => ({ path, size, encrypted: isEncrypted })),
+      entries: [...names.keys()],
       close: () => files.remove(scratchFolder),
 
       async unpack(entry, path, { signal, onProgress }) {
@@ -57,7 +75,11 @@ export function createPhoneArchives(
         signal?.addEventListener('abort', stop);
         try {
           const target = pathOf(await files.uriOf(outlet));
-          await zip.unzip(pathOf(uri), target, { entries: [entry.path], signal: unpacking.signal });
+          await zip.unzip(pathOf(uri), target, {
+            entries: [names.get(entry) ?? ''],
+            charset,
+            signal: unpacking.signal,
+          });
         } finally {
           clearInterval(watching);
           signal?.removeEventListener('abort', stop);

@@ -1,22 +1,25 @@
+import { runSteps } from '../../analysis/steps';
 import { readPdfNotes } from '../notes/pdf';
 
 /** Pages from rows of `[y, { x: text }]`, in 10-point type. */
 const typeset = (...pages) =>
-  readPdfNotes({
-    pages: pages.map((rows) => ({
-      width: 600,
-      runs: rows.flatMap(([y, cells, size = 10]) =>
-        Object.entries(cells).map(([x, text]) => ({
-          text,
-          x: Number(x),
-          y,
-          width: text.length * size * 0.45,
-          size,
-          font: '',
-        })),
-      ),
-    })),
-  });
+  runSteps(
+    readPdfNotes({
+      pages: pages.map((rows) => ({
+        width: 600,
+        runs: rows.flatMap(([y, cells, size = 10]) =>
+          Object.entries(cells).map(([x, text]) => ({
+            text,
+            x: Number(x),
+            y,
+            width: text.length * size * 0.45,
+            size,
+            font: '',
+          })),
+        ),
+      })),
+    }),
+  );
 const HEADER = [
   [40, { 40: '03A. CHEST' }, 20],
   [60, { 40: 'MUSIC 7 Rings 3:10 mins' }],

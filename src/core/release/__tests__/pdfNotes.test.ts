@@ -6,9 +6,11 @@ import { DEMO_BOOKLET } from '../../../../dev/release/demoNotes';
 import { notesPdf } from '../../../../dev/release/notesPdf';
 import { pdfText } from '../../../adapters/common/release/pdfText';
 import { UserError } from '../../../utils/errors';
+import { runSteps } from '../../analysis/steps';
+import { fitNotes } from '../draft/fitNotes';
 import { readPdfNotes } from '../notes/pdf';
 
-const read = async (pdf) => readPdfNotes(await pdfText(getDocument, new Uint8Array(await pdf)));
+const read = async (pdf) => runSteps(readPdfNotes(await pdfText(getDocument, new Uint8Array(await pdf))));
 
 function drawn(draw) {
   const pdf = new PDFDocument({ margin: 0 });
@@ -166,7 +168,7 @@ test('fuzz: any arrangement of text gives notes in order, or a clear refusal', (
     fc.property(fc.array(page, { maxLength: 3 }), (pages) => {
       let notes;
       try {
-        notes = readPdfNotes({ pages });
+        notes = fitNotes({ file: { name: 'a.pdf' }, notes: runSteps(readPdfNotes({ pages })) }, []);
       } catch (error) {
         if (error instanceof UserError) return;
         throw error;

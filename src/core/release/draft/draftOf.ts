@@ -1,14 +1,22 @@
 import type { Tables } from '../../../types/records';
-import type { ReleaseName, ReleaseTrack } from '../../../types/release';
-import { naturalOrder } from '../../../utils/text';
+import type { Release, ReleaseTrack } from '../../../types/release';
+import { counted } from '../../../utils/text';
 import { codeParts, sameCode } from '../codes';
-import { bestOf, groupsOf } from '../collections';
+import { groupsOf } from '../collections';
 import { pathParts } from '../fileNames';
-import { releaseIdOf } from '../identity';
+import { releaseIdOf, releaseTitle } from '../identity';
+import { isNumbered, sameRelease } from '../releaseName';
+import { NOTES_LIMITS } from '../screening';
+import { chooseNotes, chooseVideo } from './choosing';
+import { withEdit } from './corrections';
 import { copyKey } from './grouping';
+import { nameOf } from './naming';
+import { pairUp } from './pairing';
 import { isExtraName } from './playingOrder';
-import type { DraftTrack, Found, FoundNotes, ReleaseDraft } from './types';
-import { LONGEST_TRACK_MS, withMusic } from './withMusic';
+import { songsIn } from './songs';
+import type { DraftAudio, DraftBasis, DraftTrack, KnownSong, ReleaseDraft } from './types';
+import { LONGEST_TRACK_MS } from './classTime';
+import { withMusic } from './withMusic';
 import { withNotes } from './withNotes';
 
 export type Stored = Pick<Tables, 'releases' | 'tracks'>;
@@ -16,7 +24,9 @@ export type Stored = Pick<Tables, 'releases' | 'tracks'>;
 function storedTrack(track: ReleaseTrack, library: Tables['tracks']): DraftTrack {
   const song = library.get(track.trackId ?? '');
   const audio = song ? { ...track, file: null, fileName: song.fileName, durationMs: song.durationMs } : null;
-  return { ...track, durationMs: track.printedLengthMs, doubt: null, audio };
+  // Its part may have given way to a file of its own, or be lost and have to be cut again.
+  if (audio && (!track.cutFrom || song?.missing)) delete audio.mixPart;
+  return { ...track, sources: [track.id], durationMs: track.printedLengthMs, doubt: null, audio };
 }
 
 /** A track that stands in for another, one that only a short format plays, or a mix of them all. */
@@ -26,8 +36,11 @@ function isExtra(track: DraftTrack, index: number, { tracks, formats }: ReleaseD
     pathParts(file?.folder ?? '')
       .slice(1)
       .at(-1) ?? '';
-  if (isExtraName(track.slot) || isExtraName(folder) || /\bbonus\b/i.test(file?.name ?? '')) return true;
+  if (track.bonus || isExtraName(track.slot) || isExtraName(folder) || /\bbonus\b/i.test(file?.name ?? ''))
+    return true;
   if (track.code === '' && (track.audio?.durationMs ?? 0) > LONGEST_TRACK_MS) return true;
+  if (track.code.includes('/'))
+    return track.code.split('/').some((code) => tracks.some((other) => sameCode(other.code, code)));
   const parts = codeParts(track.code);
   if (!parts || parts.prefix > 'E') return false;
   const before = tracks.slice(0, index);
@@ -37,46 +50,66 @@ function isExtra(track: DraftTrack, index: number, { tracks, formats }: ReleaseD
   return parts.prefix === 'E' && formats.some((format) => format.tracks.includes(track.id));
 }
 
-/** Corrected notes come last, so that they win. */
-function inOrderOfIssue(notes: FoundNotes[]): FoundNotes[] {
-  const isCorrection = ({ file }: FoundNotes) =>
-    Number(/correct|revis|updat|amend|v[2-9]|\(\d\)/i.test(file.name));
-  return notes.sort((a, b) => isCorrection(a) - isCorrection(b) || naturalOrder(a.file.name, b.file.name));
+/** The new songs, and those of the stored tracks that are not among them. */
+function knownSongs(songs: readonly DraftAudio[], stored: readonly DraftTrack[]): KnownSong[] {
+  const pairs = pairUp(stored, songs);
+  const others = stored.filter((track) => !pairs.has(track));
+  return [
+    ...songs,
+    ...others.map((track) => ({
+      ...track,
+      fileName: track.audio?.fileName ?? '',
+      durationMs: track.audio?.durationMs ?? track.durationMs,
+    })),
+  ];
 }
 
-/** What the files make of a release of this name, together with what is stored under it. */
-export function draftOf(found: Found[], name: ReleaseName, { releases, tracks }: Stored): ReleaseDraft {
+function nameRemarks({ found, renamed }: DraftBasis, stored: Release | undefined): string[] {
+  const own = nameOf(found);
+  if (!stored) return own || renamed ? [] : ['The files do not say which program and number this is.'];
+  if (!isNumbered(own) || sameRelease(own, stored)) return [];
+  return [`These files seem to belong to ${releaseTitle(own)}, not to ${releaseTitle(stored)}.`];
+}
+
+function capped(all: readonly string[]): string[] {
+  const remarks = [...new Set(all)];
+  const more = remarks.splice(NOTES_LIMITS.remarks).length;
+  return more > 0 ? [...remarks, `And ${counted(more, 'more remark')} like these.`] : remarks;
+}
+
+/** What the files make of a release of this name, with what is stored under it and what the user corrected. */
+export function draftOf(basis: DraftBasis, { releases, tracks: library }: Stored): ReleaseDraft {
+  const { program, number, renamed, found, edits } = basis;
   const files = groupsOf(found, copyKey).map(([first]) => first);
-  const stored = releases.get(releaseIdOf(name));
-  const videos = files.filter((file) => file.kind === 'video');
-  const video = bestOf(videos, ({ durationMs }) => durationMs) ?? null;
-  const remarks =
-    videos.length > 1 ? [`There are ${videos.length} videos. The longest was taken for the class.`] : [];
-  if (video && stored?.videoUri && !stored.videoUri.includes(video.file.sample)) {
-    remarks.push('A new video takes the place of the one that the release has, unless you leave it out.');
-  }
+  const stored = releases.get(releaseIdOf(basis));
+  const tracks = stored?.tracks.map((track) => storedTrack(track, library)) ?? [];
+  const music = songsIn(files, tracks);
+  const notes = chooseNotes(files, edits, knownSongs(music.songs, tracks), stored);
+  const { video, remarks } = chooseVideo(files, edits, stored);
 
   const start: ReleaseDraft = {
-    program: name.program,
-    number: name.number,
-    found,
+    ...{ program, number, renamed, found, edits, tracks, video },
     addsTo: stored?.id ?? null,
-    tracks: stored?.tracks.map((track) => storedTrack(track, tracks)) ?? [],
     formats: stored?.formats ?? [],
-    video,
     mixes: [],
-    remarks,
+    notes: notes.map(({ found: { file }, lineCount, used, doubt }) => ({ file, lineCount, used, doubt })),
+    remarks: [...nameRemarks(basis, stored), ...remarks, ...music.remarks],
   };
-  const notes = inOrderOfIssue(files.filter((file) => file.kind === 'notes'));
-  const music = files.filter((file) => file.kind === 'audio');
+  const used = notes.filter((each) => each.used);
+  const noted = (draft: ReleaseDraft, forOneTrack: boolean) =>
+    used
+      .filter((each) => (each.tracks.length === 1) === forOneTrack)
+      .reduce((result, each) => withNotes(result, each.found, each.tracks), draft);
   // Notes for the whole class give the order. Those for one track follow the music's.
-  const forOneTrack = notes.filter((file) => file.notes.tracks.length === 1);
-  const noted = notes.filter((file) => !forOneTrack.includes(file)).reduce(withNotes, start);
-  const draft = forOneTrack.reduce(withNotes, withMusic(noted, music));
+  const draft = noted(withMusic(noted(start, false), music.songs), true);
 
-  const known = new Set(start.tracks.map((track) => track.id));
+  const known = new Set(tracks.map((track) => track.id));
   const marked = draft.tracks.map((track, index) =>
     known.has(track.id) ? track : { ...track, extra: isExtra(track, index, draft) },
   );
-  return marked.every((track) => track.extra) ? draft : { ...draft, tracks: marked };
+  return edits.reduce(withEdit, {
+    ...draft,
+    tracks: marked.every((track) => track.extra) ? draft.tracks : marked,
+    remarks: capped([...draft.remarks, ...used.flatMap((each) => each.remarks)]),
+  });
 }

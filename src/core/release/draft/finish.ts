@@ -1,13 +1,16 @@
-import type { Release, ReleaseTrack } from '../../../types/release';
+import type { PrintedLine, Release, ReleaseTrack } from '../../../types/release';
+import { sumOf } from '../../../utils/numbers';
 import { counted } from '../../../utils/text';
 import { lengthText } from '../../../utils/time';
+import { countsIn } from '../../analysis/beat/counts';
 import { idMaker, newLines, NOT_PLACED } from '../create';
 import { isPlaceholderTitle } from '../fileNames';
 import { compactKey, releaseIdOf } from '../identity';
 import { missingItemsOf } from '../missing';
-import type { DraftAudio, DraftTrack, ReleaseDraft } from './types';
+import type { DraftAudio, DraftTrack, ReleaseDraft, SampledFile } from './types';
 
 const LENGTHS_DISAGREE_MS = 5000;
+const USUAL_SONG_MS = 4 * 60_000;
 
 /** Where the draft's new files were put. */
 interface StoredFiles {
@@ -22,6 +25,7 @@ export const titleOf = ({ title, audio, slot, code }: DraftTrack): string =>
 
 /** What the user should check about a track's file. */
 export function warningAbout({ audio, durationMs, lines, doubt }: DraftTrack): string | null {
+  if (lines[0]?.untimed) return doubt ?? 'No times are given, so the lines are spread over the song';
   if (!audio || audio.cutFrom) return doubt;
   const late = lines.filter((line) => line.printedMs > audio.durationMs).length;
   if (late > 0) return `${counted(late, 'line')} timed after the end of this file`;
@@ -29,14 +33,37 @@ export function warningAbout({ audio, durationMs, lines, doubt }: DraftTrack): s
   return disagree ? `The notes give its length as ${lengthText(durationMs ?? 0)}` : doubt;
 }
 
+/** The new files that preparation will cut tracks from. */
+export const filesToSplit = ({ mixes, tracks }: ReleaseDraft): SampledFile[] => [
+  ...new Set(
+    [...mixes, ...tracks.map(({ audio }) => audio?.mixPart && audio)].flatMap((audio) => audio?.file ?? []),
+  ),
+];
+
+/** Lines with no times share out the song: by their counts if all have some, and otherwise evenly. */
+function timedLines({ lines, audio, durationMs }: DraftTrack): PrintedLine[] {
+  if (!lines[0]?.untimed) return lines;
+  const counts = lines.map((line) => countsIn(line.counts) ?? 0);
+  const shares = counts.includes(0) ? counts.fill(1) : counts;
+  const shareMs =
+    (Math.floor((audio?.durationMs ?? durationMs ?? USUAL_SONG_MS) / 1000) * 1000) / sumOf(shares, Number);
+  let before = 0;
+  return lines.map((line, index) => {
+    const printedMs = Math.round(before * shareMs);
+    before += shares[index];
+    return { ...line, printedMs, startMs: printedMs };
+  });
+}
+
 /** All that preparation works from. */
 const inputsOf = ({ videoUri, mixUris, tracks }: Release) =>
   JSON.stringify([
     videoUri,
     mixUris,
-    tracks.map(({ id, trackId, printedLengthMs, extra, lines }) => [
+    tracks.map(({ id, trackId, mixPart, printedLengthMs, extra, lines }) => [
       id,
       trackId,
+      mixPart?.fromMs,
       printedLengthMs,
       extra,
       lines.map((line) => [line.id, line.counts]),
@@ -89,7 +116,8 @@ export function finishDraft(
         cutFrom: audio?.cutFrom ?? null,
         hasCoachVoice: audio?.hasCoachVoice ?? false,
         missedMs: audio?.missedMs ?? 0,
-        lines: newLines(ownId, track.lines).map((line) => ({ ...line, ...onTheBeat.get(line.id) })),
+        mixPart: audio?.mixPart ?? was?.mixPart,
+        lines: newLines(ownId, timedLines(track)).map((line) => ({ ...line, ...onTheBeat.get(line.id) })),
       };
     });
 

@@ -1,8 +1,12 @@
 import type { ReleaseName } from '../../../types/release';
-import { bestOf, groupsOf } from '../collections';
-import { pathParts } from '../fileNames';
+import { sumOf } from '../../../utils/numbers';
+import { bestOf, groupsOf, mostCommon } from '../collections';
+import { pathParts, stemKey } from '../fileNames';
 import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
+import { NOTES_LIMITS } from '../screening';
 import { folderNames, nameOf, ownName } from './naming';
+import { pairUp } from './pairing';
+import { inPlayingOrder } from './playingOrder';
 import type { Found } from './types';
 
 /** The innermost folder with a release's name, or else the folder or archive that was picked. */
@@ -16,13 +20,39 @@ export function homeOf(folder: string): string {
 export const copyKey = (found: Found): string =>
   `${found.file.sample}/${found.file.name.normalize('NFC').replace(/( \(\d+\)|( -)? copy)(?=\.\w+$)/i, '')}`;
 
-/** Both have their own files of one kind, so they are not two halves of one release. */
+const songsOf = (files: readonly Found[]) => inPlayingOrder(files.filter((found) => found.kind === 'audio'));
+const isOnlyMusic = (files: readonly Found[]) => files.every(({ kind }) => kind === 'audio');
+
+/** For each file of `music` that some release's notes list and its own music lacks, that release and the evidence. */
+function listingOf(music: readonly Found[], releases: readonly Found[][]) {
+  const lacking = releases.flatMap((release) => {
+    const tracks = release
+      .flatMap((found) => (found.kind === 'notes' ? found.notes.tracks : []))
+      .filter(({ heading }) => heading?.opens !== 'perhaps')
+      .slice(0, NOTES_LIMITS.tracks);
+    const served = pairUp(tracks, songsOf(release));
+    return tracks.flatMap((track) => (served.has(track) ? [] : { ...track, release }));
+  });
+  const pairs = [...pairUp(lacking, songsOf(music))];
+  return pairs.map(([{ release }, { partner, evidence }]) => ({ file: partner.file, release, evidence }));
+}
+
+/**
+ * Both have their own files of one kind, so they are not two halves of one release. Numbered music collides only
+ * where its numbers do: a class mixed from older releases has each number once, under several albums' names.
+ */
 function collide(a: readonly Found[], b: readonly Found[]): boolean {
   const onlyIn = (group: readonly Found[], other: readonly Found[], kind: Found['kind']) => {
     const copies = new Set(other.map(copyKey));
     return group.some((found) => found.kind === kind && !copies.has(copyKey(found)));
   };
-  return (['audio', 'video', 'notes'] as const).some((kind) => onlyIn(a, b, kind) && onlyIn(b, a, kind));
+  const bothHave = (kind: Found['kind']) => onlyIn(a, b, kind) && onlyIn(b, a, kind);
+  if (bothHave('video') || bothHave('notes')) return true;
+  if (!bothHave('audio')) return false;
+  const [fewer, more] = [a, b]
+    .map((files) => songsOf(files).map(({ code }) => code))
+    .sort((x, y) => x.length - y.length);
+  return fewer.filter((code) => code === '' || more.includes(code)).length * 2 > fewer.length;
 }
 
 /** Parts "Releases/PUMP United" from "Releases/STEP United". */
@@ -44,14 +74,29 @@ function byOwnName(group: Found[]): Found[][] {
     const index = names.findIndex((other) => sameRelease(name, other));
     return `${index < 0 ? names.push(name) - 1 : index}`;
   });
-  const releases = byName.filter(
+  const candidates = byName.filter(
     (files) => isNumbered(ownName(files[0])) && (files.length > 1 || files[0].kind !== 'audio'),
   );
-  const several = releases.some((files) => collide(releases[0], files));
-  if (!several) return [group];
+  if (candidates.length < 2) return [group];
+  const notes = group.filter(({ kind }) => kind === 'notes');
+  // Songs that the notes name are the class's, whichever albums they were bought on.
+  const isListed = (files: Found[]) =>
+    listingOf(files, [notes]).filter(({ evidence }) => evidence.title).length * 2 > files.length;
+  const releases = candidates.filter((files) => !(isOnlyMusic(files) && isListed(files)));
+
   const strays = byName.filter((files) => !releases.includes(files)).flat();
-  const largest = bestOf(releases, (files) => files.length);
-  return releases.map((files) => (files === largest ? [...files, ...strays] : files));
+  const listing = listingOf(strays, releases);
+  const likeliest =
+    mostCommon(listing, ({ release }) => `${releases.indexOf(release)}`)?.release ??
+    releases.find((files) => songsOf(files).length === 0) ??
+    bestOf(releases, (files) => files.length);
+  const ownerOf = (stray: Found) =>
+    stray.kind === 'notes'
+      ? bestOf(releases, (files) => listingOf(files, [[stray]]).length)
+      : (listing.find(({ file }) => file === stray.file)?.release ?? likeliest);
+  const parted = releases.map((files) => [...files]);
+  for (const stray of strays) parted[releases.indexOf(ownerOf(stray) ?? [])]?.push(stray);
+  return parted.some((files) => collide(parted[0], files)) ? parted : [group];
 }
 
 const sameFileNames = (a: readonly Found[], b: readonly Found[]) =>
@@ -68,7 +113,18 @@ interface Named {
 
 const named = (files: Found[]): Named => ({ files, name: nameOf(files) });
 
+/** Loose files of one kind, as "Add more" brings them: a song that the notes list, corrected notes or a video. */
+function addsTo(release: Named, { files, name }: Named): boolean {
+  if (files.some(({ kind, file }) => kind !== files[0].kind || file.folder !== '')) return false;
+  if (!isOnlyMusic(files)) return !isNumbered(name);
+  const listed = listingOf(files, [release.files]).filter(
+    ({ evidence }) => evidence.title || !isNumbered(name),
+  );
+  return listed.length * 2 > files.length || files.every((found) => 'trackId' in found);
+}
+
 function belongTogether(a: Named, b: Named): boolean {
+  if (addsTo(a, b)) return true;
   if (isNumbered(a.name) && isNumbered(b.name))
     return sameRelease(a.name, b.name) && !sameFileNames(a.files, b.files);
   return !a.files.some(({ kind }) => b.files.some((other) => other.kind === kind));
@@ -76,14 +132,33 @@ function belongTogether(a: Named, b: Named): boolean {
 
 /** Sorts the files of one import into releases. */
 export function groupIntoReleases(found: readonly Found[]): Found[][] {
-  const groups = groupsOf(found, ({ file }) => homeOf(file.folder))
+  const lists = found.filter((file) => file.kind === 'list');
+  const groups = groupsOf(
+    found.filter(({ kind }) => kind !== 'list'),
+    ({ file }) => homeOf(file.folder),
+  )
     .flatMap(bySubfolder)
-    .flatMap(byOwnName);
+    .flatMap(byOwnName)
+    .map(named)
+    .sort((a, b) => Number(isNumbered(b.name)) - Number(isNumbered(a.name)));
   const releases: Named[] = [];
-  for (const group of groups.map(named)) {
-    const index = releases.findIndex((other) => belongTogether(other, group));
-    if (index < 0) releases.push(group);
-    else releases[index] = named([...releases[index].files, ...group.files]);
+  for (const group of groups) {
+    const merit = ({ files }: Named) =>
+      [...listingOf(group.files, [files]), ...listingOf(files, [group.files])]
+        .flatMap(({ evidence }) => Object.values(evidence))
+        .filter(Boolean).length;
+    const possible = releases.filter((other) => belongTogether(other, group));
+    const home = possible.length > 1 ? bestOf(possible, merit) : possible[0];
+    if (home) Object.assign(home, named([...home.files, ...group.files]));
+    else releases.push(group);
+  }
+
+  if (releases.length === 0) return lists.length > 0 ? [lists] : [];
+  for (const list of lists) {
+    const names = new Set(list.tracks.map(({ fileName }) => stemKey(fileName)));
+    const likeness = ({ file }: Found) =>
+      Number(names.has(stemKey(file.name))) + Number(file.folder.startsWith(list.file.folder)) / 1000;
+    bestOf(releases, ({ files }) => sumOf(files, likeness))?.files.push(list);
   }
   return releases.map(({ files }) => files);
 }

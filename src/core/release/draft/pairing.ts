@@ -1,5 +1,6 @@
 import { searchWords } from '../../../utils/text';
-import { codeParts, sameCode } from '../codes';
+import { codeKey, codeParts } from '../codes';
+import { alignInOrder } from '../collections';
 import { isPlaceholderTitle } from '../fileNames';
 import { compactKey } from '../identity';
 
@@ -19,16 +20,19 @@ interface Evidence {
 }
 
 /** Printed lengths are whole seconds, and encoders pad. */
-const SAME_LENGTH_MS = 2500;
+export const SAME_LENGTH_MS = 2500;
 const OTHER_LENGTH_MS = 15_000;
 const ENOUGH = 3;
+/** More than an equal code scores, and less than an equal title. */
+const IN_ORDER = 3.6;
 
 function prepared(description: Description) {
   const title = isPlaceholderTitle(description.title) ? '' : description.title;
   const words = new Set(searchWords(title.replace(/[^\p{L}\p{N}\p{M}'’]/gu, ' ')));
   const durationMs = description.durationMs ?? description.audio?.durationMs ?? NaN;
   return {
-    code: description.code,
+    code: codeKey(description.code),
+    number: codeParts(description.code)?.number ?? NaN,
     durationMs,
     key: compactKey(title),
     slotKey: compactKey(description.slot ?? ''),
@@ -42,6 +46,7 @@ function titleScore(a: Prepared, b: Prepared): number {
   const [first, second] = [a.key || a.slotKey, b.key || b.slotKey];
   if (first === '' || second === '') return 0;
   if (first === second) return 7;
+  if (first === b.slotKey || second === a.slotKey) return 4;
   if (Math.min(first.length, second.length) >= 4 && (first.includes(second) || second.includes(first)))
     return 4;
   if (a.key === '' || b.key === '') return 0;
@@ -51,16 +56,37 @@ function titleScore(a: Prepared, b: Prepared): number {
 
 function compare(a: Prepared, b: Prepared): { score: number; evidence: Evidence } {
   const title = titleScore(a, b);
-  const code = sameCode(a.code, b.code);
-  const sameNumber = a.code !== '' && codeParts(a.code)?.number === codeParts(b.code)?.number;
+  const code = a.code !== '' && a.code === b.code;
   const apartMs = Math.abs(a.durationMs - b.durationMs);
   const length = apartMs <= SAME_LENGTH_MS;
   const lengthScore = length ? 3.5 - apartMs / SAME_LENGTH_MS / 2 : apartMs > OTHER_LENGTH_MS ? -3 : 0;
   const slot = a.slotKey !== '' && a.slotKey === b.slotKey ? 1 : 0;
   return {
-    score: title + (code ? 3 : sameNumber ? 1 : 0) + lengthScore + slot,
+    score: title + (code ? 3 : a.number === b.number ? 1 : 0) + lengthScore + slot,
     evidence: { title: title > 0, code, length },
   };
+}
+
+/**
+ * A disc counts 1A and 1B as 1 and 2, so its numbers run ahead of the notes'. Where the lengths fit better in order
+ * than by number, this gives for each left the right that order makes its partner.
+ */
+function partnersInOrder(lefts: Prepared[], rights: Prepared[], compared: ReturnType<typeof compare>[][]) {
+  const inOrder = alignInOrder(lefts.length, rights.length, (from, to) => {
+    const apartMs = Math.abs(lefts[from].durationMs - rights[to].durationMs);
+    const hasNoTitle = lefts[from].key === '' || rights[to].key === '';
+    if (apartMs <= SAME_LENGTH_MS && hasNoTitle) return 10 - apartMs / SAME_LENGTH_MS;
+    const isCounted = lefts.length === rights.length && from === to && rights[to].code === `${to + 1}`;
+    return Number.isNaN(apartMs) && isCounted && rights[to].key === '' && lefts[0].number === 1
+      ? 1
+      : -Infinity;
+  });
+  const byNumber = compared.filter((row, from) =>
+    row.some(({ evidence }) => evidence.code && (evidence.length || Number.isNaN(lefts[from].durationMs))),
+  );
+  const hasParts = lefts.some(({ code }) => /[A-Z]/.test(code));
+  const isSure = inOrder.length > 1 && (hasParts || lefts.every(({ durationMs }) => durationMs > 0));
+  return new Map(isSure && inOrder.length > byNumber.length ? inOrder : []);
 }
 
 /** Pairs two lists by title, code and length, surest first. What has too little in common stays single. */
@@ -68,10 +94,12 @@ function pairByEvidence<A extends Description, B extends Description>(
   lefts: readonly A[],
   rights: readonly B[],
 ): Map<A, { partner: B; evidence: Evidence }> {
-  const others = rights.map(prepared);
-  const candidates = lefts.map(prepared).flatMap((left, from) =>
-    others.flatMap((right, to) => {
-      const { score, evidence } = compare(left, right);
+  const [ones, others] = [lefts.map(prepared), rights.map(prepared)];
+  const compared = ones.map((left) => others.map((right) => compare(left, right)));
+  const inOrder = partnersInOrder(ones, others, compared);
+  const candidates = compared.flatMap((row, from) =>
+    row.flatMap(({ score: own, evidence }, to) => {
+      const score = own + (inOrder.get(from) === to ? IN_ORDER : 0);
       return score >= ENOUGH ? { from, to, score, evidence } : [];
     }),
   );

@@ -1,16 +1,21 @@
 import { newId } from '../../../utils/ids';
 import { inCodeOrder, sameCode } from '../codes';
 import { stemOf } from '../fileNames';
+import { compactKey } from '../identity';
 import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
+import { LONGEST_TRACK_MS } from './classTime';
 import { doubtAbout, pairUp } from './pairing';
-import { inPlayingOrder } from './playingOrder';
-import type { DraftAudio, DraftTrack, FoundAudio, ReleaseDraft } from './types';
+import { withSharedFilesCut } from './songs';
+import type { DraftAudio, DraftTrack, ReleaseDraft } from './types';
 
-export const LONGEST_TRACK_MS = 15 * 60_000;
 const LONGEST_LONE_TRACK_MS = 8 * 60_000;
+
+export const audioKey = ({ file, fileName, trackId, mixPart }: DraftAudio): string =>
+  trackId ?? `${file?.sample}/${fileName}/${mixPart?.fromMs}`;
 
 export const trackOfFile = (audio: DraftAudio): DraftTrack => ({
   id: newId(),
+  sources: [audioKey(audio)],
   code: audio.code,
   slot: '',
   title: audio.title,
@@ -25,6 +30,7 @@ export const trackOfFile = (audio: DraftAudio): DraftTrack => ({
 });
 
 function holdsSeveralTracks(audio: DraftAudio, all: readonly DraftAudio[], draft: ReleaseDraft): boolean {
+  if (audio.mixPart) return false;
   const longestMs = draft.tracks.reduce((longest, track) => Math.max(longest, track.durationMs ?? 0), 0);
   if (longestMs > 0) {
     const wanting = draft.tracks.filter((track) => !track.audio || track.audio.cutFrom);
@@ -40,17 +46,33 @@ function holdsSeveralTracks(audio: DraftAudio, all: readonly DraftAudio[], draft
   );
 }
 
+function isSameMusic(audio: DraftAudio, stored: DraftAudio | null): boolean {
+  if (audio.mixPart)
+    return (
+      audio.mixPart.sample === stored?.mixPart?.sample &&
+      audio.mixPart.fromMs === stored.mixPart.fromMs &&
+      audio.mixPart.toMs === stored.mixPart.toMs
+    );
+  return audio.fileName === stored?.fileName && audio.durationMs === stored.durationMs;
+}
+
+function given(track: DraftTrack, audio: DraftAudio, doubt: string | null): DraftTrack {
+  // Notes that came before their music had nothing to show that "A - B" was title and artist.
+  const isArtist =
+    track.slot !== '' && audio.artist !== '' && compactKey(track.title) === compactKey(audio.artist);
+  const names = isArtist &&
+    compactKey(track.slot) === compactKey(audio.title) && { slot: '', title: track.slot };
+  return { ...track, ...names, sources: [...track.sources, audioKey(audio)], audio, doubt };
+}
+
 /** Gives each file to its track, or makes it a track of its own. */
-export function withMusic(draft: ReleaseDraft, found: readonly FoundAudio[]): ReleaseDraft {
-  const all = inPlayingOrder(found);
+export function withMusic(draft: ReleaseDraft, songs: readonly DraftAudio[]): ReleaseDraft {
+  const all = withSharedFilesCut(songs, draft.tracks);
   // A file that the release has already stays where it is, which may be where the user put it.
   const unplaced = new Set(all);
   const kept = new Map(
     draft.tracks.flatMap((track) => {
-      const same = [...unplaced].find(
-        ({ fileName, durationMs }) =>
-          fileName === track.audio?.fileName && durationMs === track.audio.durationMs,
-      );
+      const same = [...unplaced].find((audio) => isSameMusic(audio, track.audio));
       return same && unplaced.delete(same) ? [[track, same] as const] : [];
     }),
   );
@@ -62,12 +84,15 @@ export function withMusic(draft: ReleaseDraft, found: readonly FoundAudio[]): Re
   );
 
   const tracks = draft.tracks.map((track): DraftTrack => {
+    const same = kept.get(track);
+    // A part that has been cut need not be cut again.
+    if (same)
+      return given(track, same.mixPart ? { ...same, ...track.audio, file: same.file } : same, track.doubt);
     const pair = pairs.get(track);
     const doubt = pair ? doubtAbout(pair.evidence) : null;
     // Music that is there gives way only to a file that is surely the same track.
-    if (!pair || (doubt && track.audio && !track.audio.cutFrom))
-      return { ...track, audio: kept.get(track) ?? track.audio };
-    return { ...track, audio: pair.partner, doubt };
+    if (!pair || (doubt && track.audio && !track.audio.cutFrom)) return track;
+    return given(track, pair.partner, doubt);
   });
   for (const audio of singles.filter((single) => !tracks.some((track) => track.audio === single))) {
     // With no notes, nothing says which of two such files the full class plays.

@@ -2,21 +2,12 @@ import type { ReleaseFormat } from '../../../types/release';
 import { newId } from '../../../utils/ids';
 import { codeParts, sameCode } from '../codes';
 import { bestOf } from '../collections';
-import { readTrackName, stemOf } from '../fileNames';
 import { compactKey } from '../identity';
-import type { NotesFormat, NotesTrack } from '../notes/types';
+import type { NotesFormat } from '../notes/types';
 import { doubtAbout, pairUp } from './pairing';
-import type { DraftTrack, FoundNotes, ReleaseDraft } from './types';
+import type { DraftTrack, FittedTrack, FoundNotes, ReleaseDraft } from './types';
 
-/** Notes for a single track may say which only in their file's name. */
-function tracksIn({ notes, file }: FoundNotes): NotesTrack[] {
-  const [only] = notes.tracks;
-  if (notes.tracks.length !== 1 || only.code !== '') return notes.tracks;
-  const { code, title } = readTrackName(stemOf(file.name));
-  return [{ ...only, code, slot: only.slot || title }];
-}
-
-/** "Track 1" stands for 1A and 1B; where a number comes twice, the name beside it decides. */
+/** "Track 1" stands for 1A and 1B, and "3/4" for both unless it is a track itself. Where a number comes twice, the name beside it decides. */
 function tracksListedAs(
   { code, name }: NotesFormat['items'][number],
   tracks: readonly DraftTrack[],
@@ -31,6 +22,8 @@ function tracksListedAs(
   const numbered = tracks.filter((track) => `${codeParts(track.code)?.number}` === code);
   const best = key === '' ? coded[0] : bestOf(coded, likeness);
   if (best) return likeness(best) < 100 && named.length === 1 && numbered.includes(named[0]) ? named : [best];
+  if (code.includes('/') && named.length === 0)
+    return code.split('/').flatMap((each) => tracksListedAs({ code: each, name: '' }, tracks));
   const parts = numbered.filter((track) => !/^[E-Z]\d+$/.test(track.code));
   return parts.length > 0 ? parts : named.slice(0, 1);
 }
@@ -53,22 +46,26 @@ function resolveFormats(printed: readonly NotesFormat[], tracks: readonly DraftT
 }
 
 /** Lays notes over the tracks known so far. A track that the notes do not mention stays as it is. */
-export function withNotes(draft: ReleaseDraft, found: FoundNotes): ReleaseDraft {
-  const printed = tracksIn(found);
+export function withNotes(draft: ReleaseDraft, found: FoundNotes, printed: FittedTrack[]): ReleaseDraft {
   const pairs = pairUp(printed, draft.tracks);
   const noted = printed.map((track): DraftTrack => {
     const pair = pairs.get(track);
-    if (!pair) return { ...track, id: newId(), extra: false, audio: null, doubt: null };
+    if (!pair)
+      return { ...track, id: newId(), sources: [track.source], extra: false, audio: null, doubt: null };
     const { partner: known, evidence } = pair;
+    // A crib with no times never takes the place of timed lines.
+    const isPoorer =
+      track.lines.length === 0 || (track.lines[0].untimed && known.lines.some((line) => !line.untimed));
     return {
       ...known,
       ...track,
+      sources: [track.source, ...known.sources],
       code: track.code || known.code,
       title: track.title || known.title,
       artist: track.artist || known.artist,
       durationMs: track.durationMs ?? known.durationMs,
       weight: track.weight || known.weight,
-      lines: track.lines.length > 0 ? track.lines : known.lines,
+      lines: isPoorer ? known.lines : track.lines,
       doubt: known.audio && doubtAbout(evidence),
     };
   });
@@ -90,8 +87,12 @@ export function withNotes(draft: ReleaseDraft, found: FoundNotes): ReleaseDraft 
     ? tracks.map((track) => (byId.has(track.id) && inPrintedOrder.shift()) || track)
     : tracks;
 
-  const remarks = found.notes.remarks.map((remark) => `${found.file.name}: ${remark}`);
-  if ([...pairs.values()].some(({ partner }) => partner.lines.length > 0)) {
+  const remarks: string[] = [];
+  if (
+    [...pairs.values()].some(
+      ({ partner: { id, lines } }) => lines.length > 0 && byId.get(id)?.lines !== lines,
+    )
+  ) {
     remarks.push(`${found.file.name} takes the place of earlier notes for the same tracks.`);
   }
   const formats = resolveFormats(found.notes.formats, ordered, remarks);

@@ -1,9 +1,9 @@
 import { bestOf, groupsOf } from '../collections';
 import { readHeading, readSong } from './headings';
-import { isCounts, isTime, leadingTime, SENTENCE } from './patterns';
+import { BREATH, isCounts, isTime, leadingTime, SENTENCE } from './patterns';
 import { rightEdge, rowsOf } from './rows';
 import type { Cell, FlowRow, Row } from './types';
-import { carriesOn } from './wrapping';
+import { carriesOn, hadRoom } from './wrapping';
 
 /** As a share of the page's width. */
 const NARROWEST_COLUMN = 0.2;
@@ -73,16 +73,21 @@ function headerLength(rows: readonly Row[], gutter: number): number {
 /** A move with its reps first has nothing to mark its end, so only its width shows that it wraps. */
 function withMovesUnwrapped(column: readonly FlowRow[], columnWidth: number): FlowRow[] {
   const lastCell = ({ cells }: Row) => cells[cells.length - 1];
+  const entries = column.slice(Math.max(0, column.findIndex(isTime)));
+  const widest = Math.max(...entries.map((row) => rightEdge(lastCell(row))));
   const rows: FlowRow[] = [];
   column.forEach((row, index) => {
     const move = rows.at(-1);
-    const [first] = row.cells;
-    const isOpen = move && isCounts(move) && !/[\d½] ?(x|cts?|reps?)$/i.test(move.text);
-    const startsAfresh = row.apart || isTime(row) || isCounts(row) || SENTENCE.test(row.text);
-    const wraps =
-      isOpen && !startsAfresh && carriesOn(first, lastCell(column[index - 1]), first.x + columnWidth);
-    if (wraps) rows[rows.length - 1] = { ...move, text: `${move.text} ${row.text}` };
-    else rows.push(row);
+    if (!move) return rows.push(row);
+    const [[first], above] = [row.cells, lastCell(column[index - 1])];
+    const isOpen = isCounts(move) && !/[\d½] ?(x|cts?|reps?)$/i.test(move.text);
+    const isOther =
+      row.apart || isTime(row) || isCounts(row) || SENTENCE.test(row.text) || BREATH.test(row.text);
+    if (isOpen && !isOther && carriesOn(first, above, first.x + columnWidth)) {
+      rows[rows.length - 1] = { ...move, text: `${move.text} ${row.text}` };
+    } else {
+      rows.push({ ...row, afresh: /^\p{Lu}/u.test(row.text) && hadRoom(first, above, widest) });
+    }
   });
   return rows;
 }

@@ -1,16 +1,18 @@
-import { CODE, tidyCode } from '../codes';
+import type { Steps } from '../../analysis/steps';
+import { CODE, PRINTED_CODE, tidyCode } from '../codes';
 import { bestOf } from '../collections';
+import { NOTES_LIMITS } from '../screening';
 import { CLOCK, EIGHTS_ANYWHERE } from './patterns';
 import { rightEdge } from './rows';
 import type { Cell, NotesFormat, Row } from './types';
 
 const HEADING = /^[^\d.]{0,30}\b(\d\d)[ ‑–-]?min(?:ute)?s?(?=\b|format)([^.]{0,200})$/i;
 const ITEM = new RegExp(
-  String.raw`^((?:\p{L}+ )?(?:TRACK|[Tt]rack) ?)?(${CODE})(?:[.:)](?!\d) ?| |$)(.*)$`,
+  String.raw`^((?:\p{L}+ )?(?:TRACK|[Tt]rack) ?)?(${PRINTED_CODE})(?:[.:)](?!\d) ?| |$)(.*)$`,
   'u',
 );
 const CODE_LIST = new RegExp(
-  String.raw`(?:^|: ?|[Tt]racks |TRACKS )(${CODE}(?:(?:, ?| ?[&+–-] ?|,? and )${CODE})+)$`,
+  String.raw`(?:^|: ?|[Tt]racks |TRACKS )(${CODE}(?:(?:, ?| ?[&+/–-] ?|,? and )${CODE})+)$`,
 );
 const LENGTH = new RegExp(String.raw`\(?${CLOCK}\)?( ?mins?)?`, 'i');
 const TOTAL = /^total\b/i;
@@ -37,19 +39,21 @@ export function isFormatsPage(rows: readonly Row[]): boolean {
 /** Reads "1, 2, 4-6". */
 function listedCodes(text: string): string[] {
   const [, list] = CODE_LIST.exec(text) ?? [];
-  return (list?.split(/, ?(?:and )?| ?[&+] ?| and /) ?? []).flatMap((part) => {
+  const codes = new Set<string>();
+  for (const part of new Set(list?.split(/, ?(?:and )?| ?[&+] ?| and /))) {
     const [from, to] = part.split(/[–-]/).map(Number);
-    return to > from
-      ? Array.from({ length: to - from + 1 }, (_, step) => `${from + step}`)
-      : [tidyCode(part)];
-  });
+    if (to > from) for (let number = from; number <= to; number++) codes.add(`${number}`);
+    else codes.add(tidyCode(part));
+  }
+  return [...codes];
 }
 
 /** Lists stand under their headings, side by side or one after another. */
-function formatsOnPage(rows: readonly Row[]): OpenFormat[] {
+function* formatsOnPage(rows: readonly Row[]): Steps<OpenFormat[]> {
   const formats: OpenFormat[] = [];
   let open: OpenFormat[] = [];
   for (const row of rows) {
+    yield;
     let item: NotesFormat['items'][number] | undefined;
     const served = new Set<OpenFormat>();
     for (const cell of row.cells) {
@@ -88,8 +92,19 @@ function formatsOnPage(rows: readonly Row[]): OpenFormat[] {
   return formats;
 }
 
-export function readFormats(pages: readonly (readonly Row[])[]): NotesFormat[] {
-  const found = pages.flatMap(formatsOnPage).filter((format) => format.items.length > 0);
-  const sure = found.filter((format) => format.sure);
-  return (sure.length > 0 ? sure : found).map(({ minutes, items }) => ({ minutes, items }));
+/** Says in `remarks` what it leaves out. */
+export function* readFormats(pages: readonly (readonly Row[])[], remarks: string[]): Steps<NotesFormat[]> {
+  const [sure, unsure]: OpenFormat[][] = [[], []];
+  for (const rows of pages) {
+    for (const format of yield* formatsOnPage(rows)) {
+      if (format.items.length > 0) (format.sure ? sure : unsure).push(format);
+    }
+    if (sure.length > NOTES_LIMITS.formats) break;
+  }
+  const found = sure.length > 0 ? sure : unsure;
+  const kept = found.slice(0, NOTES_LIMITS.formats);
+  if (kept.length < found.length) remarks.push(`Only its first ${NOTES_LIMITS.formats} formats were read.`);
+  if (kept.some(({ items }) => items.length > NOTES_LIMITS.tracks))
+    remarks.push(`A format was cut to ${NOTES_LIMITS.tracks} tracks.`);
+  return kept.map(({ minutes, items }) => ({ minutes, items: items.slice(0, NOTES_LIMITS.tracks) }));
 }

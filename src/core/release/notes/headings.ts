@@ -1,13 +1,18 @@
-import { CODE, tidyCode } from '../codes';
+import { PRINTED_CODE, tidyCode } from '../codes';
 import { CLOCK, clockMs, LEADING_COUNTS } from './patterns';
 import type { NotesTrack, Row } from './types';
 
 const NUMBERED = new RegExp(
-  String.raw`^((?:BONUS|Bonus|EXPRESS|Express|ALTERNATIVE|Alternative) )?((?:TRACK|[Tt]rack) ?)?(${CODE})(?:([.:)](?!\d)| [-–—/]) ?| |$)(.*)$`,
+  String.raw`^((?:BONUS|Bonus|EXPRESS|Express|ALTERNATIVE|Alternative) )?((?:TRACK|[Tt]rack) ?)?(${PRINTED_CODE})(?:([.:)](?!\d)| [-–—/]) ?| |$)(.*)$`,
 );
-const LENGTH_LAST = new RegExp(String.raw` \(?(${CLOCK})\)?(?: ?min(?:ute)?s?)?\)?$`, 'i');
+/** With the bracket or dash before it. A span of time is the track's place in the class, and gives its length too. */
+const LENGTH = new RegExp(
+  String.raw`(?:,| [-–—|])? [([]?(${CLOCK})(?: ?[-–—] ?(${CLOCK}))?(?!\d)[)\]]?(?: ?min(?:ute)?s?\b)?[)\]]?`,
+  'i',
+);
+const LONGEST_HEADING = 300;
 const SONG_WITH_LENGTH = new RegExp(
-  String.raw`(?:^|\t)(?:music|song)\b:?\s(.+?)\s[-–|(\s]*(${CLOCK})(?:\s?min|\)?$)`,
+  String.raw`(?:^|\t)(?:music|song)\b:?\s(.{1,200}?)\s[-–|(\s]{0,5}(${CLOCK})(?:\s?min|\)?$)`,
   'i',
 );
 const SONG_ALONE = /^(?:music|song):\s?(.+)$/i;
@@ -19,6 +24,8 @@ export type Song = Pick<NotesTrack, 'title' | 'durationMs'>;
 interface Heading extends Song, Pick<NotesTrack, 'code' | 'slot'> {
   /** "3." or "Track 3", where a bare "3" might begin any sentence. */
   marked: boolean;
+  /** What follows the length. */
+  remark: string;
 }
 
 const sentenceCase = (text: string) =>
@@ -29,14 +36,20 @@ const sentenceCase = (text: string) =>
 /** Reads "03. CHEST", "Track 3: Chest – Title (2:33)" or a bare title. */
 export function readHeading(row: Row): Heading {
   const whole = row.text
+    .slice(0, LONGEST_HEADING)
     .replace(/\t(?:MUSIC|TRACK FOCUS|WEIGHT)\b.*/, '')
     .replace(/\t/g, ' ')
     .replace(/^[#*= ]+|[*=: ]+$| ?[(–-] ?cont(?:inued|’d|'d|\.)?\)?$| continued$/gi, '');
-  const [lengthText = '', length] = LENGTH_LAST.exec(whole) ?? [];
-  const text = whole.slice(0, whole.length - lengthText.length);
-  const durationMs = length ? clockMs(length) : null;
+  const length = LENGTH.exec(whole);
+  const [before, after] = length
+    ? [whole.slice(0, length.index), whole.slice(length.index + length[0].length)]
+    : [whole, ''];
+  const titleFollows = /^ [-–—] /.test(after) && !/ [-–—] |: /.test(before);
+  const text = titleFollows ? before + after : before;
+  const remark = titleFollows ? '' : after.replace(/^[\s,.:;|–—-]+/, '');
+  const durationMs = length && (Math.abs(clockMs(length[2] ?? '0') - clockMs(length[1])) || null);
   const numbered = LEADING_COUNTS.test(text) || /^\d+x /.test(text) ? null : NUMBERED.exec(text);
-  if (!numbered) return { code: '', slot: sentenceCase(text), title: '', durationMs, marked: false };
+  if (!numbered) return { code: '', slot: sentenceCase(text), title: '', durationMs, marked: false, remark };
 
   const [, kind = '', word, code, mark, name] = numbered;
   const [slot, ...title] = name.split(/ [-–—] |: /);
@@ -46,6 +59,7 @@ export function readHeading(row: Row): Heading {
     title: title.join(' - '),
     durationMs,
     marked: Boolean(word ?? mark),
+    remark,
   };
 }
 
@@ -60,3 +74,7 @@ export function readSong(row: Row): Song | null {
   const [, title, length] = SONG_WITH_LENGTH.exec(row.text) ?? SONG_ALONE.exec(row.text) ?? [];
   return title ? { title: title.replace(/\t/g, ' '), durationMs: length ? clockMs(length) : null } : null;
 }
+
+/** A booklet's header, as opposed to a typed "Music: Title". */
+export const isPrintedSong = (row: Row): boolean =>
+  /(?:^|\t)MUSIC\s/i.test(row.text) && readSong(row) !== null;

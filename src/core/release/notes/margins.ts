@@ -1,4 +1,5 @@
 import type { ReleaseName } from '../../../types/release';
+import type { Steps } from '../../analysis/steps';
 import { mostCommon } from '../collections';
 import { compactKey, releaseTitle } from '../identity';
 import { isNumbered, readReleaseName } from '../releaseName';
@@ -26,8 +27,12 @@ function edgeRows(rows: Row[]): Row[] {
 }
 
 /** Takes copyright lines, page numbers and running heads off the pages. */
-export function withoutMargins(pages: Cell[][]): { bodies: Cell[][]; margins: string[] } {
-  const edges = pages.map((cells) => edgeRows(rowsOf(cells)));
+export function* withoutMargins(pages: Cell[][]): Steps<{ bodies: Cell[][]; margins: string[] }> {
+  const edges: Row[][] = [];
+  for (const cells of pages) {
+    edges.push(edgeRows(rowsOf(cells)));
+    yield;
+  }
   const repeats = new Map<string, number>();
   for (const key of edges.flat().map(withoutDigits)) repeats.set(key, (repeats.get(key) ?? 0) + 1);
   const isRunning = (row: Row) => (repeats.get(withoutDigits(row)) ?? 0) >= Math.max(2, pages.length / 3);

@@ -1,53 +1,75 @@
 import { CODE, sameCode, tidyCode } from '../codes';
+import { bestOf } from '../collections';
 import { compactKey } from '../identity';
 import { guttersAt, inColumns } from './columns';
 import { CLOCK, clockMs } from './patterns';
 import { rowsOf } from './rows';
 import type { Cell, NotesTrack, Row } from './types';
 
-const NUMBERED = new RegExp(String.raw`^(${CODE})[.:]?(?: |$)`);
+const BONUS_WORD = String.raw`(?:BONUS|Bonus|ALTERNATIVE|Alternative|ALT)`;
+const NUMBERED = new RegExp(String.raw`^(${BONUS_WORD} )?(${CODE})[.:]?(?: |$)`);
+const BONUS = new RegExp(String.raw`^${BONUS_WORD}(?: (?:TRACKS?|[Tt]racks?))?:?$`);
 const WITH_LENGTH = new RegExp(String.raw`^(.*?) ?\((${CLOCK})\) ?(.*)$`);
 const CREDIT = /^(courtesy|written|produced|published|licen[sc]ed|under licen[sc]e)\b/i;
 
-type ListedSong = Pick<NotesTrack, 'code' | 'title' | 'artist' | 'durationMs'>;
+type ListedSong = Pick<NotesTrack, 'code' | 'title' | 'artist' | 'durationMs' | 'bonus'>;
 
-/** A number in large type stands lower than the title beside it. */
-function withNumbersRaised(rows: readonly Row[]): Row[] {
-  const cells = rows.flatMap((row) => row.cells);
-  const raised = (number: Cell) => {
-    const { y, size } = cells.find((cell) => cell.x > number.x && cell.y > number.y - number.size) ?? number;
-    return y < number.y ? { ...number, y, size } : number;
-  };
-  return rowsOf(cells.map((cell) => (cell.text.replace(NUMBERED, '') === '' ? raised(cell) : cell)));
-}
+const isNumber = ({ text }: Cell) => text.replace(NUMBERED, '') === '';
+const textOf = (row: Row | undefined) => row?.text.replace(/\t/g, ' ') ?? '';
+const sameType = ({ cells: [a] }: Row, { cells: [b] }: Row) => a.font === b.font && a.size === b.size;
 
-function songsInColumn(rows: readonly Row[]): ListedSong[] {
-  const lines = withNumbersRaised(rows).map((row) => row.text.replace(/\t/g, ' '));
-  return lines.flatMap((line, index) => {
-    const [, before, length, after] = WITH_LENGTH.exec(line) ?? [];
+/** Each "Title (3:12)" with its artist, and the height of its first line. */
+function entriesIn(rows: readonly Row[], hasNumberColumn: boolean) {
+  return rows.flatMap((row, index) => {
+    const [, before, length, after] = WITH_LENGTH.exec(textOf(row)) ?? [];
     if (!length) return [];
-    const above = lines[index - 1] ?? '';
-    const wrapped = !NUMBERED.test(before) && !WITH_LENGTH.test(above);
-    const text = wrapped ? `${above}${/\S-$/.test(above) ? '' : ' '}${before}` : before;
-    const [lead, code] = NUMBERED.exec(text) ?? [];
-    if (!lead) return [];
-    const below = lines[index + 1] ?? '';
-    const artist =
-      after.replace(/^[-–] /, '') || (WITH_LENGTH.test(below) || CREDIT.test(below) ? '' : below);
+    const [higher, above, below] = [-2, -1, 1].map((step) => textOf(rows[index + step]));
+    const startsAbove = () =>
+      row.y - rows[index - 1].y < 1.5 * row.size &&
+      (before === '' || (sameType(row, rows[index - 1]) && !CREDIT.test(above) && !WITH_LENGTH.test(higher)));
+    const isNumberedAbove = NUMBERED.test(above) && !NUMBERED.test(before);
+    const wrapped =
+      index > 0 && !WITH_LENGTH.test(above) && (hasNumberColumn ? startsAbove() : isNumberedAbove);
     return {
-      code: tidyCode(code),
-      title: text.slice(lead.length).trim(),
-      artist,
+      top: (wrapped ? rows[index - 1] : row).y - row.size,
+      text: wrapped ? `${above}${/\S-$/.test(above) ? '' : ' '}${before}`.trim() : before,
+      artist: after.replace(/^[-–] /, '') || (WITH_LENGTH.test(below) || CREDIT.test(below) ? '' : below),
       durationMs: clockMs(length),
     };
   });
+}
+
+/** A number leads its title, or stands anywhere beside its songs. "Bonus" goes with the nearest song. */
+function songsInColumn(rows: readonly Row[]): ListedSong[] {
+  const cells = rows.flatMap((row) => row.cells);
+  const labels = cells.filter(({ text }) => BONUS.test(text));
+  const titleX = cells.find(({ text }) => WITH_LENGTH.test(text))?.x ?? 0;
+  const numbers = cells.filter((cell) => isNumber(cell) && cell.x < titleX);
+  const words = rowsOf(cells.filter((cell) => !numbers.includes(cell) && !labels.includes(cell)));
+  const entries = entriesIn(words, numbers.length > 0);
+
+  const songs = entries.flatMap(({ top, text, artist, durationMs }, index) => {
+    const bottom = entries[index + 1]?.top ?? Infinity;
+    const number = bestOf(numbers, ({ y }) => -Math.max(0, top - y, y - bottom));
+    const [lead, bonus, code] = NUMBERED.exec(number?.text ?? text) ?? [];
+    if (!lead) return [];
+    const song: ListedSong = {
+      code: tidyCode(code),
+      title: number ? text : text.slice(lead.length).trim(),
+      artist,
+      durationMs,
+    };
+    return { song: bonus ? { ...song, bonus: true } : song, y: number?.y ?? top };
+  });
+  const bonusAt = labels.map((label) => bestOf(songs, ({ y }) => -Math.abs(y - label.y))?.y);
+  return songs.map(({ song, y }) => (bonusAt.includes(y) ? { ...song, bonus: true } : song));
 }
 
 /** Reads the page of "01 Title (3:12)", each with its artist underneath. */
 export function readMusicList(rows: readonly Row[], pageWidth: number): ListedSong[] {
   if (!rows.some((row) => WITH_LENGTH.test(row.text))) return [];
   const cells = rows.flatMap((row) => row.cells);
-  const numbers = cells.filter((cell) => NUMBERED.test(cell.text));
+  const numbers = cells.filter(({ text }) => NUMBERED.test(text) || BONUS.test(text));
   return inColumns(cells, guttersAt(numbers, rows, pageWidth)).flatMap(songsInColumn);
 }
 
@@ -64,12 +86,14 @@ export function withListedSongs(tracks: readonly NotesTrack[], songs: readonly L
     const track =
       numbered.find((other) => keys.get(other)?.includes(key)) ??
       free.find((other) => keys.get(other) === key) ??
+      result.find((other) => /[/_&+]/.test(other.title) && keys.get(other)?.includes(key)) ??
       numbered.find((other) => !served.has(other));
     if (track) {
       track.title ||= song.title;
       track.artist ||= song.artist;
       track.code ||= song.code;
       track.durationMs ??= song.durationMs;
+      if (song.bonus) track.bonus = true;
       position = result.indexOf(track) + 1;
     } else {
       result.splice(position++, 0, { ...song, slot: '', weight: '', focus: '', lines: [] });

@@ -10,6 +10,8 @@ export const EIGHTS_ANYWHERE = new RegExp(String.raw`(?<![^\s/(])${EIGHTS}`, 'u'
 /** How coaching begins, unlike the rest of a move's name. */
 export const SENTENCE = /^[\p{Lu}\d]\S* (?!with |and |or )\p{Ll}/u;
 
+export const BREATH = /^(?:inhale|exhale|breathe)\b/i;
+
 export const CLOCK = String.raw`\d{1,2}:[0-5]\d`;
 
 /** A line's time, as opposed to a song's length. */

@@ -1,23 +1,32 @@
 import type { PdfText } from '../../../types/documents';
+import { LIMITS } from '../../../types/limits';
 import { UserError } from '../../../utils/errors';
 import { sumOf } from '../../../utils/numbers';
 import { counted } from '../../../utils/text';
-import { LIMITS } from '../../../types/limits';
-import { readColumns } from './columns';
+import type { Steps } from '../../analysis/steps';
+import { NOTES_LIMITS } from '../screening';
+import { asFlow, readColumns } from './columns';
 import { isFormatsPage, readFormats } from './formats';
+import { isPrintedSong, readSong } from './headings';
 import { nameInNotes, withoutMargins } from './margins';
 import { readMusicList, withListedSongs } from './musicList';
+import { EIGHTS_ANYWHERE, isCounts, isTime, leadingTime } from './patterns';
 import { cellsOf } from './rows';
+import { splitIntoSections } from './sections';
+import { looksLikeChoreography } from './signs';
+import { readSongTable } from './songTable';
 import { readTable } from './table';
 import { findTable } from './tableShape';
 import { readTracks } from './tracks';
-import type { Notes, NotesTrack } from './types';
+import { readTyped } from './typed';
+import type { Cell, FlowRow, Notes, NotesTrack, Row } from './types';
 import { unwrappedRows } from './wrapping';
 
 const PROBLEMS = {
   locked: 'It is locked with a password. Save a copy without one and add that.',
   damaged: 'It is damaged, or is not a PDF. Download it again.',
   'too-long': `It has more than ${LIMITS.notesPages} pages.`,
+  crowded: `A page of it has more than ${counted(NOTES_LIMITS.cellsOnAPage, 'piece')} of text.`,
   scanned:
     'It is a scan: its pages are pictures, with no text to read. Add the original PDF, or notes as plain text.',
   unknown:
@@ -26,43 +35,100 @@ const PROBLEMS = {
 
 /** A scanner's app may stamp its name or a number on each page. */
 const LETTERS_ON_A_SCAN = 30;
+/** A timetable has times too, but none as early as a song's first cue. */
+const LATEST_FIRST_CUE_MS = 3 * 60_000;
+
+interface Page {
+  rows: Row[];
+  width: number;
+  flow: FlowRow[];
+}
 
 const isNamed = (track: NotesTrack) => track.code !== '' || track.title !== '';
+const withoutTimes = (flow: FlowRow[]) => flow.map((row) => ({ ...row, timed: undefined }));
+const startsWithCue = (row: Row) => isTime(row) && /[\p{L}/]/u.test(leadingTime(row.text).rest);
+
+/** A list of songs has times too, but they are lengths: none has counts or a move after it. */
+const holdsMoves = (rows: readonly Row[]) =>
+  rows.some(
+    (row) =>
+      startsWithCue(row) ||
+      readSong(row) ||
+      row.cells.some(isCounts) ||
+      EIGHTS_ANYWHERE.test(row.text) ||
+      (row.cells.length > 2 && row.cells[0].text.length < 10 && isTime(row.cells[1])),
+  );
+
+function flowOf(rows: Row[], width: number, page: number): FlowRow[] {
+  const table = findTable(rows);
+  const flow = table ? readTable(table, page) : readColumns(rows, width, page);
+  return holdsMoves(rows) ? flow : withoutTimes(flow);
+}
+
+const isFromBooklet = (row: FlowRow) =>
+  isPrintedSong(row) || row.timed?.rest.startsWith('/') || row.timed?.entry?.actions.some(isCounts);
+
+function* readBooklet(pages: readonly Page[]): Steps<Omit<Notes, 'name'>> {
+  const flow = pages.flatMap((page) => (isFormatsPage(page.rows) ? [] : page.flow));
+  const { tracks: found, remarks } = yield* readTracks(yield* splitIntoSections(flow));
+  const named = found.filter(isNamed);
+  const strays = sumOf(found, (track) => (isNamed(track) ? 0 : track.lines.length));
+  if (named.length > 0 && strays > 0)
+    remarks.push(`${counted(strays, 'timed line')} under no track’s heading had to be left out.`);
+
+  const songs = [];
+  for (const page of pages) {
+    if (!page.flow.some((row) => row.timed)) songs.push(...readMusicList(page.rows, page.width));
+    yield;
+  }
+  const rows = pages.map((page) => page.rows);
+  return {
+    tracks: withListedSongs(named.length > 0 ? named : found, songs.slice(0, NOTES_LIMITS.tracks)),
+    formats: yield* readFormats(rows, remarks),
+    remarks,
+  };
+}
+
+/** Only a table keeps the times that were found in it. In other rows, a time can stand anywhere. */
+function* typedFlow(pages: readonly Page[]): Steps<FlowRow[]> {
+  const typed: FlowRow[][] = [];
+  for (const [page, { rows, flow }] of pages.entries()) {
+    const asTyped = () => withoutTimes(rows.some(startsWithCue) ? flow : asFlow(rows, page));
+    const read = readSongTable(rows, page) ?? (flow.some((row) => row.timed?.entry) ? flow : asTyped());
+    typed.push(read.map((row, index) => (index === 0 ? { ...row, apart: true } : row)));
+    yield;
+  }
+  return typed.flat();
+}
 
 /** Throws a UserError that names the cause when there are no notes to be had. */
-export function readPdfNotes(pdf: PdfText): Notes {
+export function* readPdfNotes(pdf: PdfText): Steps<Notes> {
   if ('problem' in pdf) throw new UserError(PROBLEMS[pdf.problem]);
-  const printed = pdf.pages.map((page) => cellsOf(page.runs));
-  const { bodies, margins } = withoutMargins(printed);
+  const printed: Cell[][] = [];
+  for (const { runs } of pdf.pages) {
+    const cells = cellsOf(runs);
+    if (cells.length > NOTES_LIMITS.cellsOnAPage) throw new UserError(PROBLEMS.crowded);
+    printed.push(cells);
+    yield;
+  }
+  const { bodies, margins } = yield* withoutMargins(printed);
+  const pages: Page[] = [];
+  for (const [page, cells] of bodies.entries()) {
+    const [rows, { width }] = [unwrappedRows(cells), pdf.pages[page]];
+    yield;
+    pages.push({ rows, width, flow: flowOf(rows, width, page) });
+    yield;
+  }
 
-  const pages = bodies.map((cells, page) => {
-    const { width } = pdf.pages[page];
-    const rows = unwrappedRows(cells);
-    if (isFormatsPage(rows)) return { rows, width, flow: [] };
-    const table = findTable(rows);
-    return { rows, width, flow: table ? readTable(table, page) : readColumns(rows, width, page) };
-  });
-  const { tracks: found, remarks } = readTracks(pages.flatMap((page) => page.flow));
-  const hasCounts = (track: NotesTrack) => track.lines.some((line) => line.counts !== '');
-  // A timetable has times too, but they do not start near 0:00.
-  const isChoreography = (track: NotesTrack) => hasCounts(track) || track.lines[0]?.printedMs < 60_000;
-  if (!found.some(isChoreography)) {
+  const notes = pages.some(({ flow }) => flow.some(isFromBooklet))
+    ? { name: null, ...(yield* readBooklet(pages)) }
+    : yield* readTyped(yield* typedFlow(pages));
+  const startsEarly = ({ lines: [first] }: NotesTrack) =>
+    first && !first.untimed && first.printedMs < LATEST_FIRST_CUE_MS;
+  const isSure = looksLikeChoreography(notes);
+  if (!isSure && !notes.tracks.some(startsEarly)) {
     const isScan = printed.every((cells) => sumOf(cells, (cell) => cell.text.length) < LETTERS_ON_A_SCAN);
     throw new UserError(isScan ? PROBLEMS.scanned : PROBLEMS.unknown);
   }
-
-  const tracks = found.some(isNamed) ? found.filter(isNamed) : found;
-  const strays = sumOf(found, (track) => (tracks.includes(track) ? 0 : track.lines.length));
-  if (strays > 0)
-    remarks.push(`${counted(strays, 'timed line')} under no track’s heading had to be left out.`);
-
-  const songs = pages
-    .filter(({ flow }) => !flow.some((row) => row.timed))
-    .flatMap(({ rows, width }) => readMusicList(rows, width));
-  return {
-    name: nameInNotes(printed[0], margins),
-    tracks: withListedSongs(tracks, songs),
-    formats: readFormats(pages.map((page) => page.rows)),
-    remarks,
-  };
+  return { ...notes, name: isSure ? nameInNotes(printed[0], margins) : null };
 }

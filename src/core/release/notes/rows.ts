@@ -9,6 +9,17 @@ const CELL_GAP = 0.37;
 
 export const rightEdge = (cell: Cell): number => cell.x + cell.width;
 
+const WORD = /(?<![\p{L}\d])(?!cts?\b|reps?\b)\p{L}{2}/iu;
+
+/** The font that a row's words end in, whatever its counts and reps are set in. */
+export function fontOfWords(cells: readonly Cell[]): string {
+  const cell = cells.findLast(({ text }) => WORD.test(text)) ?? cells[0];
+  return cell.endFont ?? cell.font;
+}
+
+export const joinedLines = (...texts: (string | undefined)[]): string =>
+  texts.filter(Boolean).join('\n').replace(/\t/g, ' ').slice(0, LIMITS.noteLength);
+
 export const rowOf = (cells: Cell[]): Row => ({
   cells,
   text: cells
@@ -59,6 +70,7 @@ export function cellsOf(runs: readonly TextRun[]): Cell[] {
       else if (gap > -WORD_GAP || !last.text.endsWith(run.text)) {
         last.text += (gap > WORD_GAP ? ' ' : '') + run.text;
         last.width = rightEdge(run) - last.x;
+        if (WORD.test(run.text)) last.endFont = run.font;
       }
     }
     return cells.map((cell) => ({ ...cell, text: plainText(cell.text) }));

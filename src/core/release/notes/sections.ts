@@ -1,17 +1,12 @@
+import type { Steps } from '../../analysis/steps';
 import { bestOf } from '../collections';
 import { isFormatHeading } from './formats';
 import { isTableHead, readHeading, readSong } from './headings';
 import { startsWithLabel } from './paragraphs';
-import type { FlowRow } from './types';
+import type { FlowRow, Section } from './types';
 
 const LATEST_FIRST_LINE_MS = 45_000;
 const ROWS_IN_A_HEADER = 30;
-
-/** One track's rows. */
-export interface TrackText {
-  heading: FlowRow | undefined;
-  rows: FlowRow[];
-}
 
 /** Of the rows that lead up to `body` on its page, the one most like a track's heading. */
 function headingAmong(rows: readonly FlowRow[], body: FlowRow): FlowRow | undefined {
@@ -33,31 +28,33 @@ function headingAmong(rows: readonly FlowRow[], body: FlowRow): FlowRow | undefi
 }
 
 /** A single misprinted time is no new track: the next line carries on from where the last left off. */
-function startsAgain(times: readonly number[], order: number): boolean {
+export function startsAgain(times: readonly number[], order: number): boolean {
   const [last, time, next = 0] = [times[order - 1], times[order], times[order + 1]];
   return order === 0 || (time < last && time <= LATEST_FIRST_LINE_MS && (next <= last || time < 5000));
 }
 
-/** A track begins at its heading, at its song's name, or where the times start again. */
-export function splitIntoSections(rows: readonly FlowRow[]): TrackText[] {
-  const timedAt = rows.flatMap((row, index) => (row.timed ? [index] : []));
-  const times = rows.flatMap((row) => row.timed?.ms ?? []);
+/** In a booklet, a track begins at its heading, at its song's name, or where the times start again. */
+export function* splitIntoSections(rows: readonly FlowRow[]): Steps<Section[]> {
+  const timedAt = [...rows.keys()].filter((index) => rows[index].timed);
+  const times = timedAt.map((index) => rows[index].timed?.ms ?? 0);
   const starts: { index: number; heading?: FlowRow }[] = [];
   const begin = (heading: FlowRow | undefined, from: number, latest: number) =>
     starts.push({ heading, index: heading ? Math.min(rows.indexOf(heading, from), latest) : latest });
 
-  [...timedAt, rows.length].forEach((end, order) => {
+  for (const [order, end] of [...timedAt, rows.length].entries()) {
     let from = order === 0 ? 0 : timedAt[order - 1] + 1;
     const restarts = end < rows.length && startsAgain(times, order);
     const found = starts.length;
     for (let index = from; index < end; index++) {
+      yield;
       if (!readSong(rows[index])) continue;
       const after = rows.slice(index + 1, Math.min(end, index + 2)).filter((row) => readHeading(row).marked);
       const heading = headingAmong(rows.slice(from, index + 1), rows[index]) ?? after[0];
       if (heading || restarts) begin(heading, from, index);
       from = index + 1;
     }
-    if (starts.length > found || end === rows.length) return;
+    yield;
+    if (starts.length > found || end === rows.length) continue;
 
     const gap = rows.slice(from, end);
     const heading = headingAmong(gap, rows[end]);
@@ -71,7 +68,7 @@ export function splitIntoSections(rows: readonly FlowRow[]): TrackText[] {
       const label = gap.findIndex(startsWithLabel);
       begin(undefined, from, label < 0 ? end : from + label);
     }
-  });
+  }
   return starts.map(({ index, heading }, order) => ({
     heading,
     rows: rows.slice(index, starts[order + 1]?.index),

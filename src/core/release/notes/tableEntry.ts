@@ -1,6 +1,6 @@
 import { bestOf } from '../collections';
 import { isCounts, isTime, LEADING_COUNTS, leadingTime, SENTENCE } from './patterns';
-import { rightEdge, rowsOf } from './rows';
+import { fontOfWords, rightEdge, rowsOf } from './rows';
 import type { Table } from './tableShape';
 import type { Cell, Entry } from './types';
 import { carriesOn, joinedText, overlap } from './wrapping';
@@ -11,7 +11,7 @@ const isFigure = ({ text }: Cell) => /^[x×]?[\d½¼¾.]+ ?(x|×|cts?|reps?)?$/i
 const isLetter = ({ text }: Cell) => /^[A-Z][\d¹²³]?$/.test(text);
 
 /** The lines that stand under one another, from left to right. */
-function columnsOf(cells: readonly Cell[]): Cell[][] {
+export function columnsOf(cells: readonly Cell[]): Cell[][] {
   const columns: Cell[][] = [];
   for (const cell of cells) {
     const above = columns.filter(([top]) => overlap(top, cell));
@@ -23,10 +23,14 @@ function columnsOf(cells: readonly Cell[]): Cell[][] {
 }
 
 /** Joins a move that was too long for its column with the lines under it. */
-function unwrapped(column: Cell[], columnEnd: number, counts: Cell[]): Cell[] {
+function unwrapped(column: Cell[], columnEnd: number, counts: Cell[], figures: Cell[]): Cell[] {
+  const isBeside = (cell: Cell, others: Cell[]) =>
+    others.some(({ y }) => Math.abs(y - cell.y) < cell.size / 2);
   const paragraphs: Cell[][] = [];
   column.forEach((cell, index) => {
-    const starts = index === 0 || counts.slice(1).some((other) => Math.abs(other.y - cell.y) < cell.size / 2);
+    // Each move of a combination has cts of its own.
+    const isNextMove = isBeside(cell, figures) && paragraphs.at(-1)?.some((line) => isBeside(line, figures));
+    const starts = index === 0 || isBeside(cell, counts.slice(1)) || isNextMove;
     // With no typeface to go by, the words decide.
     const isCoaching = cell.font === '' && SENTENCE.test(cell.text) && !isCounts(cell);
     if (starts || isCoaching || !carriesOn(cell, column[index - 1], columnEnd)) paragraphs.push([]);
@@ -43,7 +47,7 @@ function actionCells(columns: Cell[][], move: Cell[] | undefined) {
   const letters = before.find(([top]) => isLetter(top))?.filter(isLetter) ?? [];
   const figures = after.filter(([top]) => isFigure(top)).flatMap((column) => column.filter(isFigure));
   const used = new Set([...move, ...counts, ...letters, ...figures]);
-  const moves = unwrapped(move, after[0]?.[0].x ?? Infinity, counts);
+  const moves = unwrapped(move, after[0]?.[0].x ?? Infinity, counts, figures);
   return {
     actions: [...counts.map((cell) => ({ ...cell, x: 0 })), ...moves, ...figures],
     others: columns.map((column) => column.filter((cell) => !used.has(cell))),
@@ -81,7 +85,7 @@ export function tableEntry(cells: readonly Cell[], time: Cell, table: Table): En
   );
   return {
     music: [leadingTime(time.text).rest, ...music.map(joinedText)].join('\t'),
-    actions: rowsOf(actions).map((row) => row.text),
+    actions: rowsOf(actions).map(({ text, cells }) => ({ text, font: fontOfWords(cells), afresh: true })),
     asides: [...others, coaching].map(joinedText).filter(Boolean),
   };
 }

@@ -1,80 +1,77 @@
+import { LIMITS } from '../../../types/limits';
 import { UserError } from '../../../utils/errors';
-import { isNumbered, readReleaseName } from '../releaseName';
-import { isFormatHeading, readFormats } from './formats';
-import { startsWithLabel } from './paragraphs';
-import { clockMs } from './patterns';
+import { counted } from '../../../utils/text';
+import type { Steps } from '../../analysis/steps';
 import { plainText, rowOf } from './rows';
-import { readTracks } from './tracks';
+import { readTyped } from './typed';
 import type { FlowRow, Notes } from './types';
-
-const TIME = String.raw`((?:\d{1,2}:)?\d{1,2}[:.'’][0-5]\d)(?:[.,](\d{1,3})(?![\dxX×/]))?`;
-const TIMED = new RegExp(
-  String.raw`^(?:[-*•–] ?|\d{1,3}[.)] )?["[(]?${TIME}(?: ?(?:[-–—]|to) ?${TIME})?(?!\d| ?(?:mins?|kg|lbs?)\b)["\])]?(?:\s?[-–—:;,|.](?!\.))?\s?`,
-);
-const WRAPPED_SONG = /^(MUSIC\b.*)\r?\n(?!MUSIC)(.*\bmins?)$/gm;
-const NEARLY_TIMED = /^[[(]?\d{1,3}[:;]\d/;
 
 // Plain text is laid out as a page of one column, so that it is read by the same rules as a PDF.
 const TYPE_SIZE = 10;
+const HEADING_SIZE = 12;
 
-function timeOf(text: string): FlowRow['timed'] {
-  const [lead, clock, fraction = '0'] =
-    TIMED.exec(text.replace(/[０-９：]/g, (wide) => wide.normalize('NFKC'))) ?? [];
-  if (!lead) return undefined;
-  const rest = text.slice(lead.length).replace(/^"(.*)"$/, '$1');
-  return { ms: clockMs(clock) + Math.round(Number(`0.${fraction}`) * 1000), rest };
+const MARKDOWN_HEADING = /^#{1,6} |^(\*\*|__)[^*_]+\1:?$/;
+const MARKDOWN =
+  /^#{1,6} |\*\*\*?|(?<![\p{L}\d])__(?=[\p{L}\d])|(?<=\S)__(?![\p{L}\d_])|`|\\(?=[-.*_[\]()])/gu;
+const ITALICS = /(?<![^\s(])([*_])(?=\S)([^*_]{1,200})(?<=\S)\1(?![\p{L}\d])/gu;
+
+const LRC_TAG = /^\[(ti|ar|al|au|by|offset|length|re|tool|ve|la|id|#):(.{0,200})\][ \t]*$/gim;
+const LRC_WORD_TIME = /<\d\d:\d\d\.\d\d\d?>/g;
+const THREE_PARTS = /\[(\d\d:\d\d):(\d\d)\]/g;
+
+/** LRC, the format of timed lyrics, is typed notes with a few tags. Its offset makes every line earlier. */
+function fromLrc(text: string): { text: string; offsetMs: number } {
+  const tags = new Map([...text.matchAll(LRC_TAG)].map(([, name, value]) => [name.toLowerCase(), value]));
+  const lastParts = [...text.matchAll(THREE_PARTS)].map(([, , part]) => Number(part));
+  const inHundredths = tags.size > 0 || lastParts.some((part) => part >= 60);
+  return {
+    text: (inHundredths ? text.replace(THREE_PARTS, '[$1.$2]') : text)
+      .replace(LRC_TAG, (_, name: string, value: string) => (/ti/i.test(name) ? `# ${value}` : ''))
+      .replace(LRC_WORD_TIME, ''),
+    offsetMs: Number(tags.get('offset')) || 0,
+  };
 }
 
-function flowOf(text: string): FlowRow[] {
-  const lines = text.replace(WRAPPED_SONG, '$1 $2\n').split(/\r\n|[\n\r\f\u2028\u2029]/);
-  const rows = lines.flatMap((line, index) => {
-    const fields = line.split('\t').map(plainText).filter(Boolean);
-    if (!fields.some((field) => /[^-=_*~ ]/.test(field))) return [];
-    return rowOf(
-      fields.map((field, x) => ({ text: field, x, y: index + 1, width: 1, size: TYPE_SIZE, font: '' })),
-    );
-  });
-  const gaps = rows.map((row, index) => row.y - (rows[index - 1]?.y ?? -Infinity));
-  const lineSpacing = gaps.includes(1) ? 1 : 2;
-  return rows.map((row, index) => ({
-    ...row,
-    page: 0,
-    apart: gaps[index] > lineSpacing,
-    timed: timeOf(row.text),
-  }));
+function fieldsOf(line: string): string[] {
+  const plain = line.replace(MARKDOWN, '').replace(ITALICS, '$2');
+  const fields = plain.split(plain.startsWith('|') ? '|' : '\t');
+  return fields.some((field) => /[^-=_*~:,;"\s]/.test(field)) ? fields.map(plainText).filter(Boolean) : [];
 }
 
-/** Each format's heading, with its list as far as the next blank line. */
-function formatBlocks(rows: readonly FlowRow[]): FlowRow[][] {
-  const blocks: FlowRow[][] = [];
-  let block: FlowRow[] | undefined;
-  for (const row of rows) {
-    if (!row.timed && isFormatHeading(row.text)) blocks.push((block = [row]));
-    else if (row.timed || (row.apart && block?.length !== 1)) block = undefined;
-    else block?.push(row);
+function* flowOf(lines: readonly string[]): Steps<FlowRow[]> {
+  const rows: FlowRow[] = [];
+  let isDoubleSpaced = true;
+  for (const [y, whole] of lines.entries()) {
+    const line = whole.trim().slice(0, LIMITS.noteLength);
+    const size = MARKDOWN_HEADING.test(line) ? HEADING_SIZE : TYPE_SIZE;
+    const cells = fieldsOf(line).map((text, x) => ({ text, x, y, width: 1, size, font: '' }));
+    yield;
+    if (cells.length === 0) continue;
+    const above = rows.at(-1);
+    const isTight = above?.y === y - 1;
+    isDoubleSpaced &&= !isTight;
+    const endsSong = isTight && /^MUSIC\b/.test(above.text) && /^(?!MUSIC).*\bmins?$/.test(line);
+    if (endsSong) above.text = `${above.text} ${line}`.slice(0, LIMITS.noteLength);
+    else rows.push({ ...rowOf(cells), page: 0, apart: true });
   }
-  return blocks;
+  rows.forEach((row, index) => (row.apart = !(row.y - rows[index - 1]?.y <= (isDoubleSpaced ? 2 : 1))));
+  return rows;
 }
 
-/** Reads notes that have a time at the start of each line. Throws a UserError if no line has. */
-export function readTextNotes(text: string): Notes {
-  const rows = flowOf(text);
-  const firstTimed = rows.findIndex((row) => row.timed);
-  if (firstTimed < 0) throw new UserError('No line in it starts with a time, such as “0:16 Squat”.');
+/** Reads plain text, Markdown or LRC. Throws a UserError if it is empty or past a limit. */
+export function* readTextNotes(source: string): Steps<Notes> {
+  const { text, offsetMs } = fromLrc(source);
+  yield;
+  const lines = text.split(/\r\n|[\n\r\f\v\u2028\u2029]/);
+  const rows = yield* flowOf(lines);
+  if (rows.length === 0) throw new UserError('It has no text in it.');
 
-  // The last line before the first time is that track's heading, so it cannot be the release's name.
-  const preamble = rows.slice(0, firstTimed);
-  const label = preamble.findIndex(startsWithLabel);
-  const [name = null] = preamble
-    .slice(0, Math.max(0, (label < 0 ? firstTimed : label) - 1))
-    .map((row) => (row.text.includes(':') ? null : readReleaseName(row.text)))
-    .filter(isNumbered);
-
-  const { tracks, remarks } = readTracks(rows);
-  for (const row of rows.filter((other) => !other.timed && NEARLY_TIMED.test(other.text)).slice(0, 5)) {
-    remarks.push(`Line ${row.y} starts with “${row.text.split(/\s/)[0]}”, which is not a time such as 1:05.`);
+  const notes = yield* readTyped(rows);
+  for (const track of offsetMs ? notes.tracks : []) {
+    for (const line of track.lines) line.printedMs = Math.max(0, line.printedMs - offsetMs);
   }
-  if (text.includes('\ufffd'))
-    remarks.push('Some letters could not be read. Save the file as UTF-8 and add it again.');
-  return { name, tracks, formats: readFormats(formatBlocks(rows)), remarks };
+  const long = lines.findIndex((line) => line.trim().length > LIMITS.noteLength);
+  if (long >= 0)
+    notes.remarks.push(`Line ${long + 1} was cut to ${counted(LIMITS.noteLength, 'character')}.`);
+  return notes;
 }

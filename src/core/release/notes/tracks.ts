@@ -1,88 +1,144 @@
+import { LIMITS } from '../../../types/limits';
 import type { PrintedLine } from '../../../types/release';
 import { UserError } from '../../../utils/errors';
 import { counted } from '../../../utils/text';
-import { elapsedText } from '../../../utils/time';
+import type { Steps } from '../../analysis/steps';
 import { NOTES_LIMITS } from '../screening';
-import { readEntry, runOnEntry } from './entry';
+import { readEntry, runOnEntry, untimedLine } from './entry';
 import { isFormatHeading } from './formats';
 import { isTableHead, readHeading, readSong } from './headings';
-import { readFocus, readWeight, startsWithLabel } from './paragraphs';
+import { readParagraphs, startsWithLabel } from './paragraphs';
 import { LEADING_COUNTS } from './patterns';
-import { splitIntoSections, type TrackText } from './sections';
-import type { FlowRow, Notes, NotesTrack } from './types';
+import { fontOfWords, joinedLines } from './rows';
+import type { FlowRow, Notes, NotesTrack, Section, Timed } from './types';
+
+/** Rows past these would not fit in a line's text and detail. */
+const ROWS_IN_AN_ENTRY = 40;
+const ROWS_IN_A_TRACK = 5 * NOTES_LIMITS.linesInATrack;
+const TOO_MANY_LINES = `A track in it has more than ${counted(NOTES_LIMITS.linesInATrack, 'line')}.`;
 
 /** The rows that carry on the entry at `index`. After an interruption, only a row with counts takes it up. */
-function runOnRows(rows: readonly FlowRow[], index: number): string[] {
-  const following: string[] = [];
+function runOnRows(rows: readonly FlowRow[], index: number): FlowRow[] {
+  const following: FlowRow[] = [];
   let interrupted = false;
-  for (let next = index + 1; next < rows.length && !rows[next].timed; next++) {
+  for (let next = index + 1; rows[next] && !rows[next].timed && following.length < ROWS_IN_AN_ENTRY; next++) {
     const row = rows[next];
+    const isItsMove = next === index + 1 && rows[index].timed?.rest === '';
     interrupted ||=
       row.apart ||
-      row.size > 1.15 * rows[index].size ||
+      (row.size > 1.15 * rows[index].size && !isItsMove) ||
       row.page > rows[index].page + 1 ||
       startsWithLabel(row) ||
       isTableHead(row) ||
       isFormatHeading(row.text) ||
       readSong(row) !== null;
     if (LEADING_COUNTS.test(row.text) && row.page <= rows[index].page + 1) interrupted = false;
-    if (!interrupted) following.push(row.text);
+    if (!interrupted) following.push(row);
   }
   return following;
 }
 
-function readSection({ heading, rows }: TrackText): NotesTrack {
+function timedLine({ ms, endMs = 0, rest, entry }: Timed, following: readonly FlowRow[]): PrintedLine {
+  const actions = following.map(({ text, cells, afresh }) => ({ text, afresh, font: fontOfWords(cells) }));
+  const line = readEntry(ms, entry ?? runOnEntry(rest, actions));
+  return endMs > ms && !line.counts ? { ...line, counts: `${Math.round((endMs - ms) / 1000)}s` } : line;
+}
+
+/** Typed notes keep every row, as focus or detail. Of a booklet's, those that have no place are `unread`. */
+function* readSection({ heading, rows, opens }: Section, isUntimed: boolean) {
+  if (rows.length > ROWS_IN_A_TRACK) throw new UserError(TOO_MANY_LINES);
   const named = heading && readHeading(heading);
-  const [song] = rows.flatMap((row) => (row.timed ? [] : (readSong(row) ?? [])));
-  const lines = rows.flatMap(({ timed }, index): PrintedLine[] =>
-    timed ? [readEntry(timed.ms, timed.entry ?? runOnEntry(timed.rest, runOnRows(rows, index)))] : [],
-  );
-  return {
+  const { weight, focus, used } = readParagraphs(rows, isUntimed);
+  const track: NotesTrack = {
     code: named?.code ?? '',
     slot: named?.slot ?? '',
-    title: song?.title ?? named?.title ?? '',
+    title: named?.title ?? '',
     artist: '',
-    durationMs: song?.durationMs ?? named?.durationMs ?? null,
-    weight: readWeight(rows),
-    focus: readFocus(rows),
-    lines: lines.filter((line) => line.text !== ''),
+    durationMs: named?.durationMs ?? null,
+    weight,
+    focus: joinedLines(named?.remark, focus),
+    lines: [],
+    ...(opens && { heading: { text: heading?.text ?? '', apart: heading?.apart ?? false, opens } }),
   };
+  const unread: string[] = [];
+  let hasSong = false;
+  for (const [index, row] of rows.entries()) {
+    yield;
+    const song = row.timed ? null : readSong(row);
+    const above = track.lines.at(-1);
+    if (row.timed) {
+      const following = row.timed.entry ? [] : runOnRows(rows, index);
+      for (const each of following) used.add(each);
+      const line = timedLine(row.timed, following);
+      if (line.text) track.lines.push(line);
+      else unread.push(row.text);
+    } else if (song) {
+      if (!hasSong)
+        Object.assign(track, { title: song.title, durationMs: song.durationMs ?? track.durationMs });
+      hasSong = true;
+    } else if (row.text !== heading?.text && !used.has(row) && !isTableHead(row)) {
+      if (!opens) unread.push(row.text);
+      else if (isUntimed) track.lines.push(untimedLine(row.text));
+      else if (above) above.detail = joinedLines(above.detail, row.text);
+      else track.focus = joinedLines(track.focus, row.text);
+    }
+  }
+  if (rows.some((row) => row.timed?.shared)) track.lines.sort((a, b) => a.printedMs - b.printedMs);
+  return { track, unread };
 }
 
 /** A track's second page may repeat its header. */
 function continues(track: NotesTrack, last: NotesTrack): boolean {
+  if (last.heading?.opens === 'perhaps') return false;
   const sameHeader =
     track.code === last.code && (track.title === '' ? track.code !== '' : track.title === last.title);
-  return sameHeader && (track.lines[0]?.printedMs ?? Infinity) > (last.lines.at(-1)?.printedMs ?? -1);
+  const isStep = track.heading?.opens === 'perhaps' && track.slot !== last.slot;
+  const goesOn = (track.lines[0]?.printedMs ?? Infinity) > (last.lines.at(-1)?.printedMs ?? -1);
+  return sameHeader && goesOn && !isStep;
 }
 
-const trackLabel = ({ code, slot, title }: Pick<NotesTrack, 'code' | 'slot' | 'title'>): string =>
+const wasCut = ({ weight, focus, lines }: NotesTrack) =>
+  Math.max(weight.length, focus.length) >= LIMITS.noteLength ||
+  lines.some(({ text, detail }) => Math.max(text.length, detail.length) >= LIMITS.noteLength);
+
+export const trackLabel = ({ code, slot, title }: Pick<NotesTrack, 'code' | 'slot' | 'title'>): string =>
   title || slot || `Track ${code}`.trim();
 
-export function readTracks(rows: readonly FlowRow[]): Pick<Notes, 'tracks' | 'remarks'> {
+export function* readTracks(sections: readonly Section[]): Steps<Pick<Notes, 'tracks' | 'remarks'>> {
+  const isUntimed = sections.every(({ rows }) => rows.every((row) => !row.timed));
   const tracks: NotesTrack[] = [];
-  for (const track of splitIntoSections(rows).map(readSection)) {
-    const last = tracks.at(-1);
-    if (!last || !continues(track, last)) {
+  const unread: string[][] = [];
+  let count = 0;
+  for (const section of sections) {
+    const read = yield* readSection(section, isUntimed);
+    const [{ track }, last] = [read, tracks.at(-1)];
+    unread.push(read.unread);
+    if (last && continues(track, last)) {
+      last.lines.push(...track.lines);
+      last.weight ||= track.weight;
+      last.focus ||= track.focus;
+    } else {
       tracks.push(track);
-      continue;
+      if (section.opens !== 'perhaps') count++;
     }
-    last.lines = last.lines.concat(track.lines);
-    last.weight ||= track.weight;
-    last.focus ||= track.focus;
-  }
-  if (tracks.length > NOTES_LIMITS.tracks)
-    throw new UserError(`It has more than ${NOTES_LIMITS.tracks} tracks.`);
-  if (tracks.some(({ lines }) => lines.length > NOTES_LIMITS.linesInATrack)) {
-    throw new UserError(`A track in it has more than ${counted(NOTES_LIMITS.linesInATrack, 'line')}.`);
+    if (count > NOTES_LIMITS.tracks) throw new UserError(`It has more than ${NOTES_LIMITS.tracks} tracks.`);
+    if (tracks[tracks.length - 1].lines.length > NOTES_LIMITS.linesInATrack)
+      throw new UserError(TOO_MANY_LINES);
   }
 
-  const remarks = tracks.flatMap((track) => {
-    const early = track.lines.find((line, index) => line.printedMs < track.lines[index - 1]?.printedMs);
-    if (!early) return [];
-    track.lines.sort((a, b) => a.printedMs - b.printedMs);
-    const time = elapsedText(early.printedMs);
-    return `In “${trackLabel(track)}”, ${time} is printed after a later time. The lines were put in order of time.`;
-  });
+  const remarks = tracks
+    .filter(wasCut)
+    .map(
+      (track) => `In “${trackLabel(track)}”, a text was cut to ${counted(LIMITS.noteLength, 'character')}.`,
+    );
+  const left = unread.flat();
+  if (left.length > 0) {
+    const examples = [...new Set(left)]
+      .slice(0, 3)
+      .map((text) => `“${text.replace(/\t/g, ' ').slice(0, 30)}”`);
+    remarks.push(
+      `${counted(left.length, 'row')} with no move had to be left out, such as ${examples.join(', ')}.`,
+    );
+  }
   return { tracks, remarks };
 }

@@ -2,12 +2,23 @@ import type { TextRun } from '../../../types/documents';
 import type { PrintedLine, ReleaseName, ReleaseTrack } from '../../../types/release';
 
 /** Runs of text that touch each other. */
-export type Cell = TextRun;
+export interface Cell extends TextRun {
+  /** The font of its last word, where it is made of several runs. */
+  endFont?: string;
+}
+
+/** One printed row of what a line says to do. */
+export interface ActionRow {
+  text: string;
+  font?: string;
+  /** The row above left room for its first word, so it is not the rest of that row. */
+  afresh?: boolean;
+}
 
 /** A timed line, cut into what it says of the song and what it says to do. Tabs part its cells. */
 export interface Entry {
   music: string;
-  actions: string[];
+  actions: ActionRow[];
   /** What a table has in other columns: coaching, pace, resistance and rest. */
   asides?: string[];
 }
@@ -21,13 +32,40 @@ export interface Row {
   size: number;
 }
 
+/** A time, and the words that go with it. */
+export interface Timed {
+  ms: number;
+  rest: string;
+  /** Set where a span of time is given. */
+  endMs?: number;
+  /** It shares a typed line with other times, so it need not stand in order. */
+  shared?: boolean;
+  /** A table gives the whole entry. Any other may run on over the rows below. */
+  entry?: Entry;
+}
+
 /** A row in reading order. */
-export interface FlowRow extends Row {
+export interface FlowRow extends Row, Pick<ActionRow, 'afresh'> {
   page: number;
   /** Clear space or a blank line comes before it. */
   apart: boolean;
-  /** Set when it starts with a time. A table gives the whole entry; otherwise it may run on. */
-  timed?: { ms: number; rest: string; entry?: Entry };
+  bulleted?: boolean;
+  timed?: Timed;
+}
+
+/** In typed notes a song's title looks like any other line, so the release's music has the last word. */
+export interface TypedHeading {
+  text: string;
+  apart: boolean;
+  /** Whether it opens a track: `surely` by its number or label, `likely` since the times start again. */
+  opens: 'surely' | 'likely' | 'perhaps';
+}
+
+/** One track's rows. */
+export interface Section {
+  heading: FlowRow | undefined;
+  rows: FlowRow[];
+  opens?: TypedHeading['opens'];
 }
 
 export interface NotesTrack extends Pick<
@@ -35,6 +73,9 @@ export interface NotesTrack extends Pick<
   'code' | 'slot' | 'title' | 'artist' | 'durationMs' | 'weight' | 'focus'
 > {
   lines: PrintedLine[];
+  /** The music page calls it a bonus. */
+  bonus?: boolean;
+  heading?: TypedHeading;
 }
 
 export interface NotesFormat {

@@ -1,7 +1,7 @@
 // A PDF has lines and no paragraphs. These join up again what was too long for one line.
 import { isTableHead } from './headings';
 import { CLOCK } from './patterns';
-import { rightEdge, rowsOf } from './rows';
+import { fontOfWords, rightEdge, rowsOf } from './rows';
 import type { Cell, Row } from './types';
 
 // In multiples of the type size.
@@ -9,6 +9,8 @@ const LETTER = 0.6;
 const NEXT_LINE = 1.8;
 const TALLEST_SONG = 4.5;
 const LABEL_GAP = 4;
+
+const MOST_SONGS_ON_A_PAGE = 20;
 
 const SECOND_WORD = /^(focus|selection|mins?|secs?|seconds):?$/i;
 const TWO_WORDS = /^(track focus|weight selection|\d+ sec\w*):?$|:\d\d mins?$/i;
@@ -22,12 +24,17 @@ const isUnder = (cell: Cell, above: Cell) =>
 export const joinedText = (cells: readonly Cell[]): string =>
   cells.reduce((text, cell) => `${text}${/^$|\S-$/.test(text) ? '' : ' '}${cell.text}`, '');
 
-/** In the same type as the line above, where its first word would not have fitted. */
-export function carriesOn(cell: Cell, above: Cell, columnEnd: number): boolean {
+/** Its first word would have fitted on the line above. */
+export function hadRoom(cell: Cell, above: Cell, columnEnd: number): boolean {
   const firstWord = (cell.text.split(' ')[0].length + 1) * LETTER * cell.size;
-  const sameType = cell.size === above.size && cell.font === above.font;
-  return sameType && rightEdge(above) + firstWord > columnEnd - cell.size;
+  return rightEdge(above) + firstWord <= columnEnd - cell.size;
 }
+
+/** In the same type as the line above, which had no room for it. */
+export const carriesOn = (cell: Cell, above: Cell, columnEnd: number): boolean =>
+  cell.size === above.size &&
+  fontOfWords([cell]) === fontOfWords([above]) &&
+  !hadRoom(cell, above, columnEnd);
 
 const replacing = (cells: readonly Cell[], parts: Cell[], y: number): Cell[] => [
   ...cells.filter((cell) => !parts.includes(cell)),
@@ -74,5 +81,5 @@ export function unwrappedRows(printed: readonly Cell[]): Row[] {
   const labels = rowsOf(cells)
     .filter((row) => !isTableHead(row))
     .flatMap((row) => row.cells.filter(({ text }) => /^MUSIC\b/.test(text)));
-  return rowsOf(labels.reduce(withSong, cells));
+  return rowsOf(labels.slice(0, MOST_SONGS_ON_A_PAGE).reduce(withSong, cells));
 }

@@ -1,6 +1,5 @@
 import { taggedWav } from '../../../../dev/library/taggedWav';
 import { demoRelease, releaseDevice, tone, zipOf } from '../../../../test/support/releases';
-import { swapMusic } from '../../../core/release/draft/corrections';
 import { releaseTitle } from '../../../core/release/identity';
 
 const draftsOf = async (contents) => (await (await releaseDevice()).review(contents)).drafts;
@@ -105,7 +104,12 @@ test.each([
   ],
   [
     'loose files of two albums',
-    Object.fromEntries([1, 2, 3, 4].map((n) => [`${n}.wav`, tagged(n, { album: `PUMP™ ${107 + (n % 2)}` })])),
+    Object.fromEntries(
+      [1, 2, 3, 4].map((n) => [
+        `${Math.ceil(n / 2)} Song ${n}.wav`,
+        tagged(n, { album: `PUMP™ ${107 + (n % 2)}` }),
+      ]),
+    ),
     ['PUMP 108', 'PUMP 107'],
   ],
   [
@@ -169,7 +173,7 @@ test('a corrected match is saved, and survives importing again', async () => {
   const device = await releaseDevice();
   const contents = { 'PUMP 9/n.txt': NOTES, 'PUMP 9/01.wav': tone(4), 'PUMP 9/02.wav': tone(10) };
   const [draft] = (await device.review(contents)).drafts;
-  device.releases.correct(0, swapMusic(draft, draft.tracks[0], draft.tracks[1]));
+  device.releases.edit(0, { kind: 'music', track: draft.tracks[0], audio: draft.tracks[1].audio });
   await device.releases.save();
   const [release] = await device.add(contents);
   expect(release.tracks.map(({ durationMs }) => durationMs)).toEqual([10_000, 4000, 16_000]);

@@ -1,0 +1,93 @@
+// Which of the videos and notes that were handed in are used, unless the user says otherwise.
+import type { Release } from '../../../types/release';
+import { sumOf } from '../../../utils/numbers';
+import { naturalOrder } from '../../../utils/text';
+import { bestOf } from '../collections';
+import { looksLikeChoreography } from '../notes/signs';
+import { fitNotes } from './fitNotes';
+import { pairUp } from './pairing';
+import type { DraftEdit, Found, FoundNotes, KnownSong } from './types';
+
+const choiceOf = ({ file }: Found, edits: readonly DraftEdit[]) =>
+  edits.flatMap((edit) => (edit.kind === 'use' && edit.file === file ? edit : [])).at(-1);
+
+/** The longest that plays. One that does not play never takes the place of the release's own unasked. */
+export function chooseVideo(
+  files: readonly Found[],
+  edits: readonly DraftEdit[],
+  stored: Release | undefined,
+) {
+  const videos = files.filter((file) => file.kind === 'video');
+  const playable = videos.filter((each) => each.playable);
+  const usual = bestOf(
+    playable.length > 0 || stored?.videoUri ? playable : videos,
+    (each) => each.durationMs,
+  );
+  const choice = edits
+    .flatMap((edit) => (edit.kind === 'use' && videos.some(({ file }) => file === edit.file) ? edit : []))
+    .at(-1);
+  const video = (choice ? videos.find(({ file }) => choice.used && file === choice.file) : usual) ?? null;
+
+  const remarks = videos
+    .filter((each) => !each.playable)
+    .map(
+      (each) =>
+        `This device cannot play ${each.file.name}${each === video ? '' : ', so it is left out'}. An MP4 with H.264 video and AAC sound plays everywhere.`,
+    );
+  if (playable.length > 1 && !choice)
+    remarks.push(`There are ${videos.length} videos. The longest was taken for the class.`);
+  if (video && stored?.videoUri && !stored.videoUri.includes(video.file.sample)) {
+    remarks.push('A new video takes the place of the one that the release has, unless you leave it out.');
+  }
+  return { video, remarks };
+}
+
+/** Corrected notes come last, so that they win. */
+function inOrderOfIssue(notes: FoundNotes[]): FoundNotes[] {
+  const isCorrection = ({ file }: FoundNotes) =>
+    Number(/correct|revis|updat|amend|v[2-9]|\(\d\)/i.test(file.name));
+  return notes.sort((a, b) => isCorrection(a) - isCorrection(b) || naturalOrder(a.file.name, b.file.name));
+}
+
+/**
+ * A file that has no sign of choreography and names none of the songs may be an agenda or a licence. It is
+ * questioned, and used only if it has times, there are no better notes and it fits whatever music there is.
+ */
+export function chooseNotes(
+  files: readonly Found[],
+  edits: readonly DraftEdit[],
+  songs: readonly KnownSong[],
+  stored: Release | undefined,
+) {
+  const fitted = inOrderOfIssue(files.filter((file) => file.kind === 'notes')).map((found) => {
+    const { tracks, remarks, namesASong } = fitNotes(found, songs);
+    return {
+      found,
+      tracks,
+      remarks,
+      isSure: tracks.length > 0 && (namesASong || looksLikeChoreography(found.notes)),
+    };
+  });
+  const hasBetter =
+    fitted.some(({ isSure }) => isSure) || stored?.tracks.some(({ lines }) => lines.length > 0);
+
+  return fitted.map(({ found, tracks, remarks, isSure }) => {
+    const isTimed = tracks.some(({ lines: [first] }) => first && !first.untimed);
+    const fitsMusic = () =>
+      songs.length === 0 ||
+      [...pairUp(tracks, songs)].some(
+        ([{ lines }, { partner }]) => lines[0]?.printedMs < (partner.durationMs ?? Infinity),
+      );
+    const doubt = isTimed
+      ? 'It has times, but no counts or reps, and it names none of the songs.'
+      : 'No line in it has a time, such as “0:16 Squat”, and it names none of the songs.';
+    return {
+      found,
+      tracks,
+      lineCount: sumOf(tracks, ({ lines }) => lines.length),
+      remarks: [...found.notes.remarks, ...remarks].map((remark) => `${found.file.name}: ${remark}`),
+      used: choiceOf(found, edits)?.used ?? (isSure || (isTimed && !hasBetter && fitsMusic())),
+      doubt: isSure || choiceOf(found, edits) ? null : doubt,
+    };
+  });
+}

@@ -1,0 +1,60 @@
+// "A - B" is slot and title in one instructor's notes, title and artist in another's. The music's tags tell which.
+import { isPlaceholderTitle } from '../fileNames';
+import { compactKey } from '../identity';
+import { joinedLines } from '../notes/rows';
+import { isSlotName } from '../notes/signs';
+import type { FittedTrack, KnownSong } from './types';
+
+/** Split by this, a heading has its parts at the even places and what parts them at the odd ones. */
+const BETWEEN_PARTS = /( [-/|·] | ?[–—] ?|[:,;] | (?:by|von|de|par|av|af|di|van|por) )/i;
+const MOST_PIECES = 15;
+
+const BRACKETS = / ?[([][^)\]]*[)\]]/g;
+const plainKey = (text: string) => compactKey(text.replace(BRACKETS, ''));
+const unquoted = (text: string) => text.replace(/^["“„«‘] ?(.*?) ?["”“»’]$/, '$1');
+
+/** Gives a function that finds the song in a track's heading, and sorts the heading's other parts around it. */
+export function headingReader(songs: readonly KnownSong[]) {
+  // A title that is only the artist's name is what came of reading such a heading the wrong way round.
+  const titled = songs
+    .filter(({ title, artist }) => !isPlaceholderTitle(title) && title !== artist)
+    .reverse();
+  const byKey = new Map(
+    [plainKey, compactKey].flatMap((keyOf) => titled.map((song) => [keyOf(song.title), song])),
+  );
+  byKey.delete('');
+
+  return (track: FittedTrack): { track: FittedTrack; song?: KnownSong } => {
+    const isInHeading = track.heading && compactKey(track.heading.text).includes(compactKey(track.title));
+    if (!isInHeading) return { track, song: byKey.get(plainKey(track.title)) };
+    // "7 Rings" is read as track 7 where nothing says that it is a title.
+    const whole = byKey.get(plainKey(track.code + track.slot));
+    if (whole && track.code)
+      return { song: whole, track: { ...track, code: '', slot: '', title: whole.title } };
+
+    const pieces = [track.slot, track.title].filter(Boolean).join(' - ').split(BETWEEN_PARTS);
+    const between = (from: number, to?: number) => unquoted(pieces.slice(from, to).join(''));
+    const count = Math.min(pieces.length, MOST_PIECES);
+    for (let length = count; length > 0; length -= 2) {
+      for (let from = count - length; from >= 0; from -= 2) {
+        const [text, to] = [between(from, from + length), from + length];
+        const exact = byKey.get(compactKey(text));
+        const song = exact ?? byKey.get(plainKey(text));
+        if (!song || (from === 0 && count > 1 && !song.artist && isSlotName(pieces[0]))) continue;
+
+        const isArtist = (part: string) => part !== '' && compactKey(part) === compactKey(song.artist);
+        const [before, after] = [between(0, Math.max(0, from - 1)), between(to + 1)];
+        const slot = before && !isArtist(before) ? before : isSlotName(after) ? after : '';
+        const artist = after !== slot && (!song.artist || isArtist(after)) ? after : '';
+        const title =
+          compactKey(song.title) === compactKey(text) &&
+          !/\p{Ll}/u.test(track.heading?.text.slice(0, text.length) ?? '')
+            ? song.title
+            : text;
+        const focus = joinedLines(after === slot || after === artist ? '' : after, track.focus);
+        return { song, track: { ...track, slot, title, artist, focus } };
+      }
+    }
+    return { track };
+  };
+}

@@ -1,0 +1,149 @@
+// Instructors put a time before its words, after them or inside a sentence, and several on one line.
+import { clockMs } from './patterns';
+import type { Timed } from './types';
+
+const AT = String.raw`@|~|[Aa]t|[Ff]rom|[Aa]round|[Bb]ei|[Aa]b|[Vv]on|[Àà]|[Dd]e|[Ee]n|[Aa] los|[Aa]os|[Vv]id|[Oo]p`;
+const UNTIL = String.raw`to|until|till?|bis|tot|hasta|à|a`;
+const AND = String.raw`and|then|und|dann|et|puis|y|luego|e|och|og|en`;
+const TIME = String.raw`(?:(?:\d{1,2}:)?\d{1,2}[:.'’m]|:)[0-5]\d(?:[.,]\d{1,3}(?![\dxX×/:]))?(?:s\b)?`;
+
+/** "1:05", "at :40", "[0:20 – 1:00]" or "0:20 → 1:00 (40s)", and a table's columns of end and length. */
+const SPAN = new RegExp(
+  String.raw`(?<![\p{L}\d]|\d[:.'’])((?:${AT}) ?)?([[(])?"?(${TIME})"?(?:\s?(?:[-–—→>~]{1,3}|${UNTIL})\s?(${TIME}|end(?=[\])]| \p{Lu})))?` +
+    String.raw`(?!\d| ?(?:mins?|kg|lbs?|[ap]m|[AP]M)\b)(?:\t${TIME}(?=\t)){0,2}(?:\s\((?:\d+ ?s\w*|${TIME})\))?[\])]?`,
+  'gu',
+);
+/** Words after which a time is a length or an end, as in "sprint for 0:30". */
+const NO_START = new RegExp(
+  String.raw`(?:^|\s)(?:for|every|of|x|für|pendant|durante|until|till?|bis|hasta) $`,
+  'i',
+);
+const BETWEEN_TIMES = new RegExp(String.raw`^[\s,;&+/]*(?:(?:${AND}) )?(?:again )?$`);
+const CLAUSE_END = new RegExp(String.raw`[,;>|→•\t]|[.!](?= )| (?:[/–—-]|${AND})(?= )`, 'g');
+const SEPARATORS = /[\s,;:>|→•/=–—-]/;
+const AND_AT_AN_END = new RegExp(`^(?:(?:${AND}) ){1,2}|(?: (?:${AND})){1,2}$`, 'gi');
+
+/** "20:10" after a cue's time is a pattern of work and rest. */
+const FURTHEST_CUE_MS = 8 * 60_000;
+
+interface Span {
+  from: number;
+  to: number;
+  /** Several, when one cue is listed with every time at which it comes. */
+  times: Pick<Timed, 'ms' | 'endMs'>[];
+  /** It follows a word such as "at". */
+  announced: boolean;
+  bracketed: boolean;
+}
+
+export interface TypedLine {
+  /** What stands before the cues and is none of theirs, such as a song's title and length. */
+  opening: string;
+  cues: Timed[];
+  /** `first`: it starts with its time. `unsure`: its one time follows words, and may be a song's length. */
+  form: 'first' | 'sure' | 'unsure';
+}
+
+const hasWords = (text: string) => /\p{L}/u.test(text);
+
+function timeMs(time: string): number {
+  const [, clock, fraction = '0'] = /^(.*?[:.'’m]\d\d(?::\d\d)?)(?:[.,](\d+))?s?$/.exec(time) ?? [];
+  return clockMs(clock) + Math.round(Number(`0.${fraction}`) * 1000);
+}
+
+function spansIn(line: string): Span[] {
+  const text = line.replace(/[０-９：]/g, (wide) => wide.normalize('NFKC'));
+  const spans: Span[] = [];
+  for (const { 0: whole, 1: at, 2: bracket, 3: start, 4: end, index: from } of text.matchAll(SPAN)) {
+    const last = spans.at(-1);
+    const before = text.slice(last?.to ?? 0, from);
+    const isDecimal = !start.includes(':') && !at && !bracket && !end && (last || hasWords(before));
+    if (isDecimal || NO_START.test(before.slice(-10))) continue;
+    const time = { ms: timeMs(start), ...(/\d/.test(end ?? '') && { endMs: timeMs(end) }) };
+    const to = from + whole.length;
+    if (last && BETWEEN_TIMES.test(before) && time.ms - last.times[0].ms < FURTHEST_CUE_MS) {
+      last.times.push(time);
+      last.to = to;
+    } else {
+      spans.push({ from, to, times: [time], announced: Boolean(at), bracketed: Boolean(bracket) });
+    }
+  }
+  return spans;
+}
+
+/** Without the punctuation and the "and then" that joined it to its neighbours. */
+function trimmed(words: string): string {
+  const withoutSeparators = (text: string) => {
+    const letters = [...text];
+    const isKept = (letter: string) => !SEPARATORS.test(letter) && letter !== '.';
+    return letters.slice(letters.findIndex(isKept), letters.findLastIndex(isKept) + 1).join('');
+  };
+  return withoutSeparators(withoutSeparators(words).replace(AND_AT_AN_END, ''));
+}
+
+/** Where the cues begin, on a line that names its song first or opens with a clause that has no time. */
+function openingEnd(line: string, [first, second]: Span[]): number {
+  const [before, after] = [line.slice(0, first.from), line.slice(first.to, second?.from)];
+  if (!hasWords(before)) return 0;
+  const [{ ms, endMs }] = first.times;
+  const isLength = second && !first.announced && !endMs && second.times[0].ms < ms;
+  if (isLength) return first.to + Math.max(0, after.lastIndexOf('\t'));
+  const isTableRow = before.endsWith('\t') && (/^\d+\.?\t/.test(before) || after.startsWith(' '));
+  const isClause = /[,;.] $/.test(before) && first.announced;
+  const isList = /[:–—-] $/.test(before) && second && hasWords(line.slice(second.to));
+  return hasWords(after) && /^\s/.test(after) && (isTableRow || isClause || isList) ? first.from : 0;
+}
+
+/** Where the cue of `span` begins in the words since the last one. Null if its time is only a part of them. */
+function cueStart(line: string, last: Span, span: Span, lastHasWordsFirst: boolean): number | null {
+  const laterMs = span.times[0].ms - last.times[0].ms;
+  if (laterMs > FURTHEST_CUE_MS || (laterMs <= 0 && !span.announced)) return null;
+  const ends = [...line.slice(last.to, span.from).matchAll(CLAUSE_END)].map(({ index }) => last.to + index);
+  const opensClause = ends.length > 0 && !hasWords(trimmed(`${line.slice(ends.at(-1), span.from)}_`));
+  const next = trimmed(line.slice(span.to, span.to + 20));
+  if (opensClause && hasWords(next) && !(lastHasWordsFirst && ends.length > 1)) return span.from;
+  if (lastHasWordsFirst) return ends.find((end) => /[.;]/.test(line[end])) ?? ends[0] ?? last.to;
+  if (ends.length > 0 && !opensClause && span.announced) return ends[ends.length - 1];
+  return /^\p{Lu}/u.test(next) && (last.bracketed || !span.bracketed) ? span.from : null;
+}
+
+function wordsAround(before: string, after: string): string {
+  // "Chorus (0:45): Squat" has two cells, where "Stand at 0:45 and push" is one sentence.
+  const goesOn = /^,? \p{Ll}/u.test(after);
+  if (before === '' || !goesOn) return [before, trimmed(after)].filter(Boolean).join('\t');
+  return trimmed(before + after);
+}
+
+function cuesIn(line: string, spans: Span[]): Timed[] {
+  const cues = [{ span: spans[0], start: 0 }];
+  const wordsBefore = ({ span, start }: (typeof cues)[number]) => {
+    const words = line.slice(start, span.from);
+    return hasWords(words) ? trimmed(words) : '';
+  };
+  for (const span of spans.slice(1)) {
+    const last = cues[cues.length - 1];
+    const start = cueStart(line, last.span, span, wordsBefore(last) !== '');
+    if (start !== null) cues.push({ span, start });
+  }
+  const shared = cues.length > 1 || spans[0].times.length > 1;
+  return cues.flatMap((cue, index) => {
+    const [before, after] = [wordsBefore(cue), line.slice(cue.span.to, cues[index + 1]?.start)];
+    const asTyped = after.replace(/^\s?(?:[-–—→:;,|.=](?!\.)>?)?\s?/, '').replace(/^"(.*)"$/, '$1');
+    const rest = cues.length === 1 && before === '' ? asTyped : wordsAround(before, after);
+    return cue.span.times.map((time) => ({ ...time, rest, shared }));
+  });
+}
+
+/** Null for a line with no time in it. */
+export function readTypedLine(line: string): TypedLine | null {
+  const all = spansIn(line);
+  if (all.length === 0) return null;
+  const opening = line.slice(0, openingEnd(line, all));
+  const rest = line.slice(opening.length);
+  const spans = opening ? spansIn(rest) : all;
+  if (spans.length === 0) return null;
+  const cues = cuesIn(rest, spans);
+  const isSure = opening !== '' || cues.length > 1 || spans[0].announced;
+  const form = !hasWords(rest.slice(0, spans[0].from)) ? 'first' : isSure ? 'sure' : 'unsure';
+  return { opening: trimmed(opening), cues, form };
+}

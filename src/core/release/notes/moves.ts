@@ -1,0 +1,135 @@
+// What a timed line says to do: its counts, its moves and reps, and the rows that only describe them.
+import { countsIn } from '../../analysis/beat/counts';
+import { AMOUNT, BREATH, LEADING_COUNTS, SENTENCE } from './patterns';
+import type { ActionRow } from './types';
+
+/** A slash inside "2/2 Squat" or "L/R" is no separator. */
+const SEPARATOR = /\t|(?:^| )\/|\/(?= |\t|$)/;
+const SEQUENCE_LETTER = /^[A-Z][\d¹²³]?$/;
+const LETTER_FIRST = /^[A-H][\d¹²³]? (?=\S)/;
+const REPS_FIRST = new RegExp(`^(${AMOUNT})[x×] `);
+const REPS_LAST = new RegExp(`(?:^| )(${AMOUNT}) ?(?:[x×]|reps?)$|^[x×](${AMOUNT})$`, 'i');
+const TIMES_LAST = new RegExp(` [x×](${AMOUNT})$`, 'i');
+const CTS_LAST = new RegExp(`(?:^| )(${AMOUNT}) ?cts?$`, 'i');
+const BARE_NUMBER = new RegExp(`^${AMOUNT}$`);
+const STANCE = /\b(?:stance|position|guard)\b/i;
+const LABELLED = /^\S+(?: \S+)?(?::| [–—-]) /;
+
+interface Action extends ActionRow {
+  counts: string;
+  /** How many counts one repetition takes. */
+  cts: string;
+  reps: string;
+  words: string;
+  /** Its cts or reps follow the words, so the move ends here. */
+  closed: boolean;
+}
+
+export const fieldsOf = (text: string): string[] =>
+  text
+    .split(SEPARATOR)
+    .map((field) => field.trim())
+    .filter(Boolean);
+
+export function readAction(row: ActionRow): Action {
+  const [counts = ''] = LEADING_COUNTS.exec(row.text) ?? [];
+  const fields = fieldsOf(row.text.slice(counts.length));
+  if (SEQUENCE_LETTER.test(fields[0] ?? '') && (counts || fields.length > 1)) fields.shift();
+  else if (counts && fields.length > 0) fields[0] = fields[0].replace(LETTER_FIRST, '');
+
+  let [cts = '', reps = ''] = fields.filter((field) => BARE_NUMBER.test(field));
+  const endsInReps = fields.some((field) => REPS_LAST.test(field));
+  const words = fields
+    .filter((field) => !BARE_NUMBER.test(field))
+    .map((field) => {
+      const [first, last] = [REPS_FIRST.exec(field), REPS_LAST.exec(field)];
+      const withCts = field.replace(REPS_LAST, '');
+      reps = last?.[1] ?? last?.[2] ?? reps;
+      cts = CTS_LAST.exec(withCts)?.[1] ?? cts;
+      const rest = withCts.replace(CTS_LAST, '');
+      // "3x Pulse" with reps of its own is the name of a move.
+      if (!first || endsInReps) return rest;
+      reps = first[1];
+      return rest.slice(first[0].length);
+    });
+  return {
+    ...row,
+    counts: counts.replace(/ /g, '').replace(/[X×]/, 'x').replace(/sec.*/i, 's'),
+    cts,
+    reps: reps && `${reps}x`,
+    words: words.filter(Boolean).join(' / '),
+    closed: endsInReps || cts !== '',
+  };
+}
+
+/** Set in another type than the move's name, or worded as a sentence where the name is not. */
+const describes = (action: Action, name: Action) =>
+  Boolean(action.font && name.font && action.font !== name.font) ||
+  (LABELLED.test(action.words) && !LABELLED.test(name.words)) ||
+  (SENTENCE.test(action.words) && !SENTENCE.test(name.words));
+
+/**
+ * What joins the first of `rows` to the move above it: a space for the rest of its name, a plus for the next move
+ * of a combination, a colon after the stance that a combination starts from. Null for a description.
+ */
+function jointAfter(move: Action, rows: readonly Action[], afterDetail: boolean): string | null {
+  const [action] = rows;
+  const nextCounts = rows.findIndex((row, index) => index > 0 && row.counts);
+  const own = rows.slice(0, nextCounts < 0 ? undefined : nextCounts);
+  const end = own.slice(0, 3).find((row, index) => row.closed || own[index + 1]?.afresh);
+  const isFull = countsIn(move.counts) !== null && countsIn(move.counts) === countsIn(move.reps + move.cts);
+  if (!move.counts || !end?.closed || isFull || BREATH.test(action.words)) return null;
+
+  const isOpen = !move.closed && !afterDetail;
+  if (/^\p{Ll}/u.test(action.words)) {
+    return isOpen && !action.afresh && !move.reps ? ' ' : null;
+  }
+  // Reps on the last row count the whole combination.
+  const counted = own.filter((row) => row.cts);
+  const repsFollow = !move.reps && Boolean(counted.at(-1)?.reps);
+  if (move.closed) return end.cts && ((repsFollow && action.cts) || !describes(action, move)) ? ' + ' : null;
+  if (isOpen && STANCE.test(move.words) && repsFollow) return ': ';
+  if (!isOpen || describes(action, move)) return null;
+  if (!action.afresh) return ' ';
+  return repsFollow && counted.length > 1 ? ': ' : null;
+}
+
+/** Each row with counts starts a move. The rows after it finish its name, add to it or are detail. */
+export function readMoves(rows: readonly ActionRow[]): { moves: Action[]; details: string[] } {
+  const actions = rows.map(readAction);
+  const moves: Action[] = [];
+  const details: string[] = [];
+  let afterDetail = false;
+  actions.forEach((action, index) => {
+    const move = moves.at(-1);
+    if (!move || (action.counts && move.counts)) {
+      moves.push({ ...action });
+      afterDetail = false;
+      return;
+    }
+    move.counts ||= action.counts;
+    const joint = move.words && action.words ? jointAfter(move, actions.slice(index), afterDetail) : '';
+    afterDetail = joint === null;
+    if (joint === null) {
+      const givesReps = !move.reps && (action.cts || action.counts);
+      if (givesReps) move.reps = action.reps;
+      details.push(givesReps ? action.words : `${action.words} ${action.reps}`.trim());
+      return;
+    }
+    if (!move.words) move.font = action.font;
+    move.words += joint + action.words;
+    move.reps =
+      joint === ' + ' && move.reps && action.reps
+        ? `${move.reps} + ${action.reps}`
+        : move.reps || action.reps;
+    move.cts ||= action.cts;
+    move.closed = action.closed || (move.closed && joint === '');
+  });
+  // Where cts are printed, "Jab x2" is a move's name. Elsewhere it is how reps are typed.
+  for (const move of actions.some(({ cts }) => cts) ? [] : moves) {
+    const times = TIMES_LAST.exec(move.words);
+    if (times && !move.reps)
+      Object.assign(move, { words: move.words.slice(0, times.index), reps: `${times[1]}x` });
+  }
+  return { moves, details };
+}

@@ -1,0 +1,32 @@
+import { compactKey } from '../identity';
+import { isPart } from './entry';
+import type { Notes } from './types';
+
+const SLOTS =
+  /^(?:(?:upper|lower)?(?:body)?warmup|cooldown|stretch|squats?|lunges?|chest|back|triceps|biceps|shoulders|core|abs|arms|legs|hills?|climbs?|sprints?|flats?|intervals?|recovery|cardio|balance|relaxation|bonus)\d*$/;
+const LATEST_FIRST_LINE_MS = 2 * 60_000;
+
+/** True for the usual names of a place in a class, which are seldom a song's title. */
+export const isSlotName = (text: string): boolean => SLOTS.test(compactKey(text));
+
+/** Whether the notes show by themselves that they are for a class, and are no agenda or price list. */
+export function looksLikeChoreography({ tracks }: Pick<Notes, 'tracks'>): boolean {
+  const withLines = tracks.filter(({ lines }) => lines.length > 0);
+  if (withLines[0]?.lines[0].untimed) {
+    const lines = withLines.flatMap((track) => track.lines.slice(0, 20));
+    const counted = lines.filter(
+      ({ counts, reps, part, text }) => counts || reps || isPart(part || text.split(/[:\s]/)[0]),
+    );
+    return counted.length * 3 > lines.length;
+  }
+  return (
+    withLines.filter(({ lines }) => lines[0].printedMs < LATEST_FIRST_LINE_MS).length > 1 ||
+    withLines.some(
+      ({ weight, slot, title, durationMs, lines }) =>
+        weight !== '' ||
+        isSlotName(slot) ||
+        (title !== '' && durationMs !== null) ||
+        lines.some(({ counts, reps }) => reps !== '' || counts.includes('x')),
+    )
+  );
+}

@@ -1,0 +1,123 @@
+import type { Steps } from '../../analysis/steps';
+import { codeParts } from '../codes';
+import { NOTES_LIMITS } from '../screening';
+import { isPart } from './entry';
+import { isTableHead, readHeading, readSong } from './headings';
+import { startsWithLabel } from './paragraphs';
+import { LEADING_COUNTS } from './patterns';
+import { startsAgain } from './sections';
+import type { FlowRow, Section } from './types';
+
+/** Enough for a heading over every part of every song. Further paragraphs are not tried as titles. */
+const MOST_SECTIONS = 5 * NOTES_LIMITS.tracks;
+const WHOLE_SENTENCE = /^\S+(?: \S+){3,}[.!]$/;
+
+/** A row that may be a heading, or the place where one is lacking. */
+interface Start extends Required<Pick<Section, 'opens'>> {
+  index: number;
+  heading?: FlowRow;
+  /** The number of "3." or "Track 3". */
+  number?: number;
+  hasLines?: boolean;
+}
+
+const canBeTitle = (row: FlowRow) =>
+  !startsWithLabel(row) &&
+  !isTableHead(row) &&
+  !readSong(row) &&
+  !LEADING_COUNTS.test(row.text) &&
+  !WHOLE_SENTENCE.test(row.text);
+
+/** The rows from `from` up to `to` that stand out from the timed lines, which are set like `body`. */
+function* startsAmong(rows: readonly FlowRow[], from: number, to: number, body: FlowRow): Steps<Start[]> {
+  const starts: Start[] = [];
+  for (let index = from; index < to && starts.length < MOST_SECTIONS; index++) {
+    const row = rows[index];
+    const { code, slot, marked, durationMs } = readHeading(row);
+    const standsOut = row.apart || row.size > body.size || row.cells[0].font !== body.cells[0].font;
+    if (readSong(row)) {
+      if (starts.length === 0) starts.push({ index, opens: 'surely' });
+      starts[starts.length - 1].opens = 'surely';
+    } else if (marked && !isPart(slot)) {
+      starts.push({ index, heading: row, opens: 'perhaps', number: codeParts(code)?.number });
+    } else if (durationMs || (standsOut && canBeTitle(row))) {
+      const isSubheading = starts.length > 0 && (row.bulleted || !row.apart);
+      if (!isSubheading) starts.push({ index, heading: row, opens: 'perhaps' });
+    }
+    yield;
+  }
+  return starts;
+}
+
+/** With nothing that stands out, a track is named by the line above its labels and times. */
+function plainStart(rows: readonly FlowRow[], from: number, to: number): Start {
+  const label = rows.slice(from, to).findIndex(startsWithLabel);
+  const index = label < 0 ? to : from + label;
+  return index > from && canBeTitle(rows[index - 1])
+    ? { index: index - 1, heading: rows[index - 1], opens: 'perhaps' }
+    : { index, opens: 'perhaps' };
+}
+
+/**
+ * A number opens a track where it counts on from the track before. That leaves out a list of contents, and
+ * numbered steps under a move.
+ */
+function markNumbered(starts: readonly Start[]) {
+  let last = 0;
+  starts.forEach((start, order) => {
+    const { number, heading, hasLines, opens } = start;
+    if (number === undefined || !heading) return;
+    const above = starts[order - 1];
+    const isStep = !heading.apart && above?.opens === 'perhaps' && above.index === start.index - 1;
+    const next = starts.slice(order + 1).find((other) => other.hasLines && other.number !== undefined);
+    const isLettered = /\d[A-Z]/.test(readHeading(heading).code);
+    const countsOn = number + Number(isLettered) > last && (hasLines || number < (next?.number ?? Infinity));
+    const isCalledTrack = hasLines && /^track/i.test(heading.text);
+    if (opens === 'perhaps' && !isCalledTrack && (isStep || !countsOn)) return;
+    start.opens = 'surely';
+    last = number;
+  });
+}
+
+/** Cuts typed notes at every row that could open a track, and says how sure each cut is. */
+export function* splitTyped(rows: readonly FlowRow[]): Steps<Section[]> {
+  const timedAt = [...rows.keys()].filter((index) => rows[index].timed);
+  const times = timedAt.map((index) => rows[index].timed?.ms ?? 0);
+  const body = rows[timedAt[0] ?? rows.length - 1];
+  const starts: Start[] = [];
+
+  for (const [order, end] of [...timedAt, rows.length].entries()) {
+    const [above, row] = [rows[timedAt[order - 1]]?.timed, rows[end]];
+    // A time that stands alone has its move on the next row.
+    const from = above ? timedAt[order - 1] + (above.rest === '' && !above.entry ? 2 : 1) : 0;
+    const found = yield* startsAmong(rows, from, end, body);
+    const goesBack = times[order] < times[order - 1] + Number(found.length > 0);
+    const isListed =
+      found.length === 0 && (above?.shared || row?.timed?.shared) && from === end && !row?.apart;
+    if (row && (order === 0 || (goesBack && !isListed))) {
+      const isSure = found.length > 0 || row.apart || startsAgain(times, order);
+      if (found.length === 0) found.push(plainStart(rows, from, end));
+      const start = found[found.length - 1];
+      if (isSure && start.opens === 'perhaps') start.opens = 'likely';
+    }
+    if (row && found.length > 0) found[found.length - 1].hasLines = true;
+    starts.push(...found.filter(({ opens }) => opens !== 'perhaps' || starts.length < MOST_SECTIONS));
+    // The rest would only add to a count of tracks that is refused already.
+    if (starts.length > 3 * MOST_SECTIONS) break;
+    yield;
+  }
+
+  if (timedAt.length === 0) {
+    starts.forEach((start, order) => {
+      start.hasLines = (starts[order + 1]?.index ?? rows.length) > start.index + 1;
+      if (!start.heading?.apart || (!start.hasLines && !rows[start.index + 1]?.apart)) delete start.number;
+    });
+  }
+  if (rows.length > 0 && starts[0]?.index !== 0) starts.unshift({ index: 0, opens: 'perhaps' });
+  markNumbered(starts);
+  return starts.map(({ index, heading, opens }, order) => ({
+    heading,
+    opens,
+    rows: rows.slice(index, starts[order + 1]?.index),
+  }));
+}

@@ -1,0 +1,63 @@
+// Playlist files and cue sheets: they give the music its order, and say where a long file's songs start.
+import { LIMITS } from '../../types/limits';
+import { UserError } from '../../utils/errors';
+import type { Steps } from '../analysis/steps';
+import { pathParts } from './fileNames';
+import { plainText } from './notes/rows';
+
+export interface ListedTrack {
+  fileName: string;
+  title: string;
+  artist: string;
+  /** Where it starts in its file. */
+  startMs: number;
+}
+
+const FRAMES_A_SECOND = 75;
+
+export const isCueSheet = (text: string): boolean => /^[ \t]{0,20}INDEX 0?1 +\d+:\d\d:\d\d/im.test(text);
+
+/** Some players write a path as a URL. */
+function fileNameIn(path: string): string {
+  const name = pathParts(path).at(-1) ?? '';
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
+/** Reads a line of M3U or PLS. */
+function playlistLine(line: string): ListedTrack | null {
+  const [, path] = /^(?:File\d+=|(?!#|\w+=))(.+\.\w{3,4})$/i.exec(line) ?? [];
+  return path ? { fileName: fileNameIn(path), title: '', artist: '', startMs: 0 } : null;
+}
+
+/** Gives a track at each line that says where one starts. */
+function cueSheetReader() {
+  const track = { fileName: '', title: '', artist: '' };
+  return (line: string): ListedTrack | null => {
+    const [, word = '', rest = ''] = /^(\w+) (.*)$/.exec(line) ?? [];
+    const [command, value] = [word.toUpperCase(), /^"(.*)"/.exec(rest)?.[1]];
+    if (command === 'FILE') track.fileName = fileNameIn(value ?? rest.replace(/ \w+$/, ''));
+    if (command === 'TRACK') track.title = track.artist = '';
+    if (command === 'TITLE') track.title = value ?? rest;
+    if (command === 'PERFORMER') track.artist = value ?? rest;
+    const start = command === 'INDEX' && /^0?1 (\d{1,3}):(\d\d):(\d\d)/.exec(rest);
+    if (!start) return null;
+    const [, minutes, seconds, frames] = start.map(Number);
+    return { ...track, startMs: Math.round((minutes * 60 + seconds + frames / FRAMES_A_SECOND) * 1000) };
+  };
+}
+
+export function* readTrackList(text: string): Steps<ListedTrack[]> {
+  const read = isCueSheet(text) ? cueSheetReader() : playlistLine;
+  const tracks: ListedTrack[] = [];
+  for (const line of text.split(/[\r\n]+/)) {
+    const track = read(plainText(line));
+    if (track && tracks.push(track) > LIMITS.playlistEntries)
+      throw new UserError(`It lists more than ${LIMITS.playlistEntries} tracks.`);
+    yield;
+  }
+  return tracks;
+}
