@@ -1,4 +1,4 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Platform, Pressable } from 'react-native';
 import { colors, type Color } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
@@ -53,6 +53,8 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'kind'
   color?: Color;
   /** Side of the target, in points. */
   size?: number;
+  /** Takes no touch, but looks the same and still takes keys. */
+  untouchable?: boolean;
 }
 
 export function IconButton({
@@ -63,15 +65,18 @@ export function IconButton({
   color,
   size = 48,
   disabled,
+  untouchable = false,
 }: IconButtonProps) {
   const { box, ink } = KINDS[kind];
   return (
     <Pressable
+      // On a phone, only a new view lets go of a finger that is already down.
+      key={String(untouchable && Platform.OS !== 'web')}
       role="button"
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={{ width: size, height: size }}
+      style={{ width: size, height: size, pointerEvents: untouchable ? 'none' : undefined }}
       className={`items-center justify-center rounded-full border active:opacity-60 ${box} ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} size={size / 2} color={color ?? (kind === 'plain' ? 'ink' : ink)} />

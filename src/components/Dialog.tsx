@@ -38,7 +38,7 @@ export function Overlay({ title, onClose, visible = true, ...rest }: OverlayProp
   );
 }
 
-export function Dialog({ actions, children, ...overlay }: OverlayProps & { actions: ReactNode }) {
+export function Dialog({ actions, children, ...overlay }: OverlayProps & { actions?: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay {...overlay}>
@@ -54,7 +54,9 @@ export function Dialog({ actions, children, ...overlay }: OverlayProps & { actio
               </Txt>
               {children}
             </ScrollView>
-            <View className="flex-row flex-wrap justify-end gap-2 px-5 pb-5 pt-1">{actions}</View>
+            {!!actions && (
+              <View className="flex-row flex-wrap justify-end gap-2 px-5 pb-5 pt-1">{actions}</View>
+            )}
           </View>
           <Pressable
             aria-hidden

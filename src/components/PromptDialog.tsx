@@ -16,6 +16,8 @@ export interface Prompt {
   menu?: Choice[];
   action?: Choice;
   cancelLabel?: string;
+  /** Resolves when the question no longer applies, which cancels it. */
+  until?: Promise<unknown>;
 }
 
 interface PromptDialogProps {

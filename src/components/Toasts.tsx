@@ -8,7 +8,11 @@ import { Txt } from './Txt';
 
 const ICONS = { info: 'information', success: 'check-circle', error: 'alert-circle' } as const;
 
+let newest: Notice | undefined;
+
 export const showToast: Notifier = (notice) => {
+  newest = notice;
+  void notice.until?.then(() => notice === newest && Toast.hide());
   AccessibilityInfo.announceForAccessibility([notice.title, notice.detail].filter(Boolean).join('. '));
   Toast.show({
     type: 'notice',

@@ -14,6 +14,7 @@ interface TransportRowProps {
   onSeekBy?: (deltaMs: number) => void;
   onPrevious: () => void;
   onNext?: () => void;
+  untouchable?: { play: boolean; next: boolean };
 }
 
 export function TransportRow({
@@ -24,6 +25,7 @@ export function TransportRow({
   onSeekBy,
   onPrevious,
   onNext,
+  untouchable,
 }: TransportRowProps) {
   const [width, setWidth] = useState(Infinity);
   return (
@@ -45,6 +47,7 @@ export function TransportRow({
         kind="filled"
         size={clamp(width - 4 * target, target, largestPlay)}
         disabled={!onPlay}
+        untouchable={untouchable?.play}
         onPress={() => onPlay?.(!playing)}
       />
       <IconButton
@@ -54,7 +57,14 @@ export function TransportRow({
         disabled={!onSeekBy}
         onPress={() => onSeekBy?.(SEEK_STEP_MS)}
       />
-      <IconButton label="Next" icon="skip-next" size={target} disabled={!onNext} onPress={() => onNext?.()} />
+      <IconButton
+        label="Next"
+        icon="skip-next"
+        size={target}
+        disabled={!onNext}
+        untouchable={untouchable?.next}
+        onPress={() => onNext?.()}
+      />
     </View>
   );
 }

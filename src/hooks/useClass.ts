@@ -11,7 +11,7 @@ export const useClass = (): ClassSnapshot | null => useStore(useServices().liveC
 export const useClassRunning = (): boolean => useStore(useServices().liveClass.store, isRunning);
 
 /** A value that follows the clock. The component draws again only when the value changes, so round it. */
-export function useTicking<T extends string | number>(valueAt: (now: number) => T): T {
+export function useTicking<T extends string | number | null>(valueAt: (now: number) => T): T {
   const subscribe = useCallback((onTick: () => void) => {
     const timer = setInterval(onTick, TICK_MS);
     return () => clearInterval(timer);

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
-import { CueError, type CueProblem } from '../services/class/cueing';
+import { CueError, UnfinishedClassError, type CueProblem } from '../services/class/cueing';
 import { messageOf } from '../utils/errors';
-import { usePrompts } from './usePrompts';
+import { useEndQuestion } from './useEndQuestion';
 import { useServices } from './useServices';
 
 export interface CueFailure {
@@ -9,10 +9,10 @@ export interface CueFailure {
   message: string;
 }
 
-/** Makes this playlist the class, after asking if another is running. Without an id it leaves things alone. */
+/** Makes this playlist the class, after asking if another is unfinished. Without an id it leaves things alone. */
 export function useCuedClass(params: { playlistId?: string } | undefined) {
   const { liveClass, db } = useServices();
-  const { confirm } = usePrompts();
+  const askToEnd = useEndQuestion();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<{ request: object; failure?: CueFailure }>();
   // By identity, so that opening the same playlist again, from the widget, is a new request.
@@ -20,22 +20,25 @@ export function useCuedClass(params: { playlistId?: string } | undefined) {
   const { playlistId } = request;
 
   useEffect(() => {
-    async function cue(id: string) {
-      const running = liveClass.isRunning() && liveClass.store.getState();
-      if (!running || running.playlistId === id) return liveClass.cue(id);
-      const wanted = db.tables.getState().playlists.get(id);
-      if (!wanted) throw new CueError('gone');
-      const agreed = await confirm({
-        title: `End “${running.playlistName}”?`,
-        message: `That class is still running. End it to open “${wanted.name}”.`,
-        cancelLabel: 'Keep teaching',
-        action: { label: 'End class', danger: true },
-      });
-      if (agreed) await liveClass.replace(id);
-    }
-
     if (playlistId === undefined) return;
     let isLatest = true;
+
+    async function cue(id: string) {
+      try {
+        await liveClass.cue(id);
+      } catch (error) {
+        if (!(error instanceof UnfinishedClassError && isLatest)) throw error;
+        const state = liveClass.isRunning() ? 'is still running' : 'can still be resumed';
+        const wanted = db.tables.getState().playlists.get(id)?.name;
+        const agreed = await askToEnd(
+          `End “${error.playlistName}”?`,
+          `That class ${state}. End it to open “${wanted}”.`,
+        );
+        const isOver = !liveClass.isRunning() && !liveClass.resumeOffer.getState();
+        if (agreed || (isOver && isLatest)) await liveClass.replace(id);
+      }
+    }
+
     const settle = (failure?: CueFailure) => isLatest && setOutcome({ request, failure });
     cue(playlistId).then(
       () => settle(),
@@ -48,7 +51,7 @@ export function useCuedClass(params: { playlistId?: string } | undefined) {
     return () => {
       isLatest = false;
     };
-  }, [playlistId, request, liveClass, db, confirm]);
+  }, [playlistId, request, liveClass, db, askToEnd]);
 
   return {
     busy: playlistId !== undefined && outcome?.request !== request,

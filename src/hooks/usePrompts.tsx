@@ -11,8 +11,16 @@ interface OpenPrompt {
 
 const useOpenPrompt = create<OpenPrompt | null>(() => null);
 
+function withdraw(prompt: Prompt) {
+  const open = useOpenPrompt.getState();
+  if (open?.prompt !== prompt || open.answer !== undefined) return;
+  useOpenPrompt.setState({ answer: null });
+  open.resolve(null);
+}
+
 function ask(prompt: Prompt): Promise<Choice | null> {
   useOpenPrompt.getState()?.resolve(null);
+  void prompt.until?.then(() => withdraw(prompt));
   return new Promise((resolve) => useOpenPrompt.setState({ prompt, resolve }, true));
 }
 

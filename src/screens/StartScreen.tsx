@@ -7,7 +7,7 @@ import { useImportMusic } from '../hooks/useImportMusic';
 import { useSetting, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
 import { LearningRow } from './learn/LearningRow';
-import { ResumeCard } from './player/ResumeCard';
+import { ResumeCard } from './player/ResumeOffer';
 import { PlaylistRow } from './playlists/PlaylistRow';
 import { KilledImports } from './recovery/KilledImports';
 import { UnlistedFiles } from './recovery/UnlistedFiles';

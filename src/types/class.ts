@@ -46,15 +46,26 @@ export interface ClassSnapshot extends ClassPlan, ClassPlace {
   /** The current track is within the heads-up time of its end. */
   headsUp: boolean;
   interruption: InterruptionReason | null;
+  /** The last change of place or state came from the player or the system, and not from a command. */
+  changedByItself: boolean;
   /** From 0 to 1. */
   volume: number;
+  /** When the instructor wants the class to be over. It only informs, and never cuts the music. */
+  finishBy: number | null;
+}
+
+/** What the instructor has set for one class, and not for its playlist. */
+export interface ClassSetUp extends Pick<ClassSnapshot, 'volume' | 'finishBy'> {
+  /** Ids of entries. */
+  leftOut: string[];
 }
 
 export type ClassCommand =
-  | { type: 'play' | 'pause' | 'toggle' | 'next' | 'previous' | 'extend-break' | 'end' }
+  | { type: 'play' | 'pause' | 'toggle' | 'next' | 'previous' | 'extend-break' | 'go-now' | 'end' }
   | { type: 'seek'; positionMs: number }
   | { type: 'seek-by'; deltaMs: number }
   | { type: 'volume'; volume: number }
+  | { type: 'finish-by'; at: number | null }
   | { type: 'jump' | 'leave-out' | 'put-back'; index: number };
 
 /** Where a class was when the app was last heard from. */

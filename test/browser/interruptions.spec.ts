@@ -114,4 +114,7 @@ test('only one tab plays, and another offers Resume once that tab is gone', asyn
   await expect(button(second, 'Resume')).toBeHidden();
   await page.close();
   await expect(button(second, 'Resume')).toBeVisible();
+  await button(second, 'End class').click();
+  await button(second.getByRole('dialog'), 'End class').click();
+  await expect(button(second, 'Resume')).toBeHidden();
 });

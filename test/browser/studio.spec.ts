@@ -1,15 +1,18 @@
 import { newLines, newReleaseTrack } from '../../src/core/release/create';
-import { button, expect, goTo, readPlaylists, seedRecords, test } from './support/app';
+import { button, expect, goTo, readPlaylists, seedRecords, test, text } from './support/app';
 import {
   classStatus,
   cueClass,
   expectSilence,
   expectToHear,
+  headsUp,
   heard,
   importTones,
   openPlayer,
   seedPlaylist,
+  timeLeft,
 } from './support/class';
+import { fromMenu } from './support/playlists';
 import { expectAccessible } from './support/quality';
 
 const LENGTHS = { One: 100, Two: 101, Three: 102 };
@@ -74,6 +77,46 @@ test('a class plays on behind other screens, and is replaced or ended only after
   await button(dialog(page), 'End class').click();
   await expectSilence(page, 300);
   await expect(button(page, 'Return to class')).toBeHidden();
+});
+
+test('a class outlasts an empty playlist, an edit and its own deletion, and its question does not', async ({
+  page,
+}) => {
+  await importTones(page, { One: 100 });
+  await seedPlaylist(page, 'Tue Pump', ['One']);
+  await seedPlaylist(page, 'Empty', []);
+  await openPlayer(page, 'Tue Pump');
+  await button(page, 'Play').click();
+  await goTo(page, 'Empty');
+  await expect(text(page, 'No tracks yet')).toBeVisible();
+  await button(page, 'Return to class').click();
+  await expect(classStatus(page)).toHaveText('Playing · 1 of 1');
+
+  await goTo(page, 'Playlists');
+  await fromMenu(page, 'Tue Pump', 'Edit');
+  await expect(text(page, 'stays unchanged')).toBeVisible();
+  await button(page, 'Back').click();
+  await fromMenu(page, 'Tue Pump', 'Delete');
+  for (const name of ['Delete', 'Return to class', 'End class']) await button(page, name).click();
+  await expect(dialog(page)).toContainText('End this class?');
+  await page.evaluate(() => (sounded[0].element.currentTime = 98));
+  await expect(text(page, 'Class finished')).toBeVisible();
+  await expect(dialog(page).or(button(page, 'Start again'))).toHaveCount(0);
+});
+
+test('long equipment and time left can both be read under a banner on a small phone', async ({ page }) => {
+  const equipment =
+    'Heavy bar with double warm-up weight, two medium plates, a bench on three risers and a mat';
+  await page.setViewportSize({ width: 320, height: 548 });
+  await cueClass(page, { One: 19, Two: 101 }, { entries: { Two: { equipment } } });
+  await button(page, 'Play').click();
+  await expectToHear(page, 19);
+  await page.evaluate(() => sounded[0].element.pause());
+  await expect(classStatus(page)).toContainText('Interrupted');
+  const words = headsUp(page).getByText(equipment);
+  await expect(words).toBeInViewport({ ratio: 1 });
+  expect(await words.evaluate(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight)).toBe(0);
+  await expect.poll(async () => (await timeLeft(page).boundingBox()).height).toBeGreaterThan(64);
 });
 
 test('Notes follow the music with the user’s own work, hold on a scroll, and come back', async ({ page }) => {

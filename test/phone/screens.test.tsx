@@ -70,8 +70,7 @@ test('a class, from its first track to its end', async () => {
 
 test('a question waits for an open overlay, since iOS shows one modal at a time', async () => {
   const { wait, ports } = await launchWithPlaylist();
-  await openLink(CODE);
-  await press('Accept', 'Tue Pump', 'Play');
+  await press('More for Tue Pump', 'Duplicate', 'Save', 'Tue Pump', 'Play');
   await wait(500);
   await press('Running order');
   const other = (await ports.records.read('playlistBases')).find(({ name }) => name !== 'Tue Pump');

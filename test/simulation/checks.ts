@@ -5,7 +5,7 @@ import { isSounding, nextTrack, positionAt } from '../../src/core/class/snapshot
 import { gapAfter } from '../../src/core/class/timeline';
 
 const INTERRUPTIONS = ['call', 'lost output'];
-const STARTS = ['play', 'toggle', 'kill'];
+const STARTS = ['play', 'toggle', 'go-now', 'kill'];
 const MOVES = ['next', 'previous', 'seek', 'seek-by', 'jump'];
 const FILE_FAULTS = ['vanished file', 'damaged file'];
 const SKIP_WITHIN_MS = 2000;
@@ -59,17 +59,18 @@ export function checkSilenceAfterInterruptions({ sounds, eventDelayMs, platform 
 }
 
 /** With no command to move, each stretch of music follows on from the one before, after the right gap. */
-export function checkOrder({ device, startedAt }, playlist, log) {
+export function checkOrder({ device, startedAt, firstIndex }, playlist, log) {
   const { entries } = playlist;
   const isFaulty = (index) =>
     happened(log, FILE_FAULTS).some(({ track }) => track % entries.length === index);
   const isExcused = (index) =>
     isFaulty(index) || happened(log, ['leave-out']).some(({ command }) => command.index === index);
+  const stopsAfter = (index) => gapAfter(entries[index], playlist)?.kind === 'stop';
   const music = device.sounds
     .filter(({ path, at, until }) => device.music.has(path) && until > at)
     .map((sound) => ({ ...sound, index: entries.findIndex(({ title }) => title === sound.path) }));
 
-  let before = { index: 0, fromMs: 0, at: startedAt, until: startedAt };
+  let before = { index: firstIndex, fromMs: 0, at: startedAt, until: startedAt };
   for (const sound of [...music, { index: entries.length, fromMs: 0, at: Infinity }]) {
     const previous = before;
     before = sound;
@@ -88,12 +89,15 @@ export function checkOrder({ device, startedAt }, playlist, log) {
     } else {
       assert(isFaulty(previous.index) || entry.durationMs - reachedMs <= SLIP_MS, `Cut short: ${what}`);
       assert(sound.fromMs <= SLIP_MS, `Started late: ${what}`);
-      for (let index = previous.index + 1; index < sound.index; index++)
-        assert(isExcused(index), `Skipped: ${what}`);
+      const later = [...entries.keys()].slice(previous.index + 1);
+      const passed = later.filter((index) => index < sound.index);
+      assert(passed.every(isExcused), `Skipped: ${what}`);
       if (sound.path && !isFaulty(previous.index)) {
-        const gap = gapAfter(entry, playlist);
-        assert(gap?.kind !== 'stop' || between(STARTS), `No stop: ${what}`);
-        assert(sound.at - previous.until >= (gap?.durationMs ?? 0) - SLIP_MS, `Short break: ${what}`);
+        const mustStop = stopsAfter(previous.index) || (!passed.some(isFaulty) && passed.some(stopsAfter));
+        assert(!mustStop || between(STARTS), `No stop: ${what}`);
+        const mayHaveStopped = between(STARTS) && later.filter(isExcused).some(stopsAfter);
+        const breakMs = mayHaveStopped || between(['go-now']) ? 0 : gapAfter(entry, playlist)?.durationMs;
+        assert(sound.at - previous.until >= (breakMs ?? 0) - SLIP_MS, `Short break: ${what}`);
       }
     }
   }

@@ -32,12 +32,13 @@ export const commands = fc.oneof(
   {
     weight: 5,
     arbitrary: fc.record({
-      type: fc.constantFrom('play', 'play', 'pause', 'toggle', 'next', 'previous', 'extend-break'),
+      type: fc.constantFrom('play', 'play', 'pause', 'toggle', 'next', 'previous', 'extend-break', 'go-now'),
     }),
   },
   fc.record({ type: fc.constant('seek'), positionMs: fc.integer({ min: -5000, max: 35_000 }) }),
   fc.record({ type: fc.constant('seek-by'), deltaMs: fc.constantFrom(-15_000, 15_000) }),
   fc.record({ type: fc.constant('volume'), volume: fc.double() }),
+  fc.record({ type: fc.constant('finish-by'), at: fc.option(fc.nat()) }),
   {
     weight: 2,
     arbitrary: fc.record({
@@ -83,6 +84,7 @@ export const scenarios = fc.record({
   timersStopped: fc.boolean(),
   lengths,
   rules,
+  leftOutFirst: fc.oneof(fc.constant([]), fc.array(trackIndexes, { maxLength: 3 })),
   happenings: fc.oneof(fc.constant([]), {
     weight: 6,
     arbitrary: fc.array(happenings, { maxLength: 30, size: 'max' }),

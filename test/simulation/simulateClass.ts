@@ -9,17 +9,34 @@ import { scenarios } from './scenarios';
 const STEP_MS = 500;
 const LONGEST_CLASS_MS = 20 * 60_000;
 
-async function kill(rig, playlist) {
-  const hadBegun = rig.liveClass.isRunning();
+/** Comes back to the class through Start's Resume or, as the widget and the watch do, by opening it. */
+async function kill(rig, playlist, opensIt) {
+  const { volume, finishBy } = rig.snapshot();
+  await rig.wait(0);
   await rig.kill(2000);
   await rig.wait(3000);
   assert.equal(rig.device.hearing(), null, 'It played by itself after a kill');
-  assert.equal(rig.liveClass.resumeOffer.getState() !== null, hadBegun, 'The offer to resume is wrong');
+  assert(rig.liveClass.resumeOffer.getState(), 'Resume is not offered');
   rig.device.hangUp();
-  // Either is refused when no file is left.
-  await (hadBegun ? rig.liveClass.resume() : rig.liveClass.cue(playlist.id)).catch((error) =>
-    assert.equal(error.problem, 'all-missing'),
+  await (opensIt ? rig.liveClass.start(playlist.id) : rig.liveClass.resume()).then(
+    () => assert(rig.snapshot().volume === volume && rig.snapshot().finishBy === finishBy, 'Set-up lost'),
+    (error) => assert.equal(error.problem, 'all-missing'),
   );
+}
+
+async function start(rig, playlist, leftOut, log) {
+  await rig.liveClass.cue(playlist.id);
+  for (const index of leftOut) {
+    const command = { type: 'leave-out', index };
+    await rig.liveClass.send(command);
+    log.push({ kind: command.type, command, at: rig.clock.now });
+  }
+  const { order, index } = rig.snapshot();
+  await rig.liveClass.cue(playlist.id);
+  assert.deepEqual(rig.snapshot().order, order, 'Opening it again changed the order');
+  await rig.wait(100);
+  Object.assign(rig, { startedAt: rig.clock.now, firstIndex: index });
+  await rig.liveClass.send({ type: 'play' });
 }
 
 function act(rig, playlist, { kind, command, isRemote, track, share }) {
@@ -35,13 +52,13 @@ function act(rig, playlist, { kind, command, isRemote, track, share }) {
         title,
         share < 0.3 ? null : { durationMs, failsAtMs: Math.round(durationMs * (share - 0.3)) },
       ),
-    kill: () => kill(rig, playlist),
+    kill: () => kill(rig, playlist, isRemote),
   };
   if (!command) return actions[kind]();
   return isRemote && device.platform !== 'web' ? device.remote(command) : rig.liveClass.send(command);
 }
 
-async function teach(rig, { lengths, rules, timersStopped, happenings }) {
+async function teach(rig, { lengths, rules, leftOutFirst, timersStopped, happenings }) {
   const { clock, device } = rig;
   const log = [];
   const isOver = () => !rig.snapshot() || rig.snapshot().state === 'ended';
@@ -52,7 +69,8 @@ async function teach(rig, { lengths, rules, timersStopped, happenings }) {
   }
 
   clock.timersStopped = timersStopped && device.platform === 'android';
-  const playlist = await rig.startClass(lengths, rules);
+  const playlist = await rig.addPlaylist(lengths, rules);
+  await start(rig, playlist, leftOutFirst, log);
   let projectedEnd = classEndAt(rig.snapshot(), clock.now);
   for (const happening of happenings) {
     await pass(happening.afterMs);

@@ -36,6 +36,7 @@ export async function withClassRig(options, job) {
     device,
     files,
     db,
+    preferences,
     errors,
     notices: [],
     vibrations: [],

@@ -49,15 +49,18 @@ export const withCompanions = (job, { ports, ...options } = {}) =>
       headsUps = rig.watch().current?.headsUps ?? [];
     }
 
-    rig.companions = createCompanionService({
-      ...rig,
-      now: () => clock.now,
-      diagnostics: { report: (error) => rig.failures.push(error) },
-      liveActivity: createIosActivity(kit, { addEventListener: on }),
-      homeWidget: createIosWidget({ updateSnapshot: ({ tiles }) => rig.widgetUpdates.push(tiles) }),
-      watch: createAppleWatch({ activate() {}, addListener: on, publish }),
-      ...ports,
-    });
-    await rig.wait(0);
+    rig.startCompanions = () => {
+      rig.companions = createCompanionService({
+        ...rig,
+        now: () => clock.now,
+        diagnostics: { report: (error) => rig.failures.push(error) },
+        liveActivity: createIosActivity(kit, { addEventListener: on }),
+        homeWidget: createIosWidget({ updateSnapshot: ({ tiles }) => rig.widgetUpdates.push(tiles) }),
+        watch: createAppleWatch({ activate() {}, addListener: on, publish }),
+        ...ports,
+      });
+      return rig.wait(0);
+    };
+    await rig.startCompanions();
     return job(rig);
   });

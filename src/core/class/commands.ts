@@ -2,7 +2,7 @@ import type { ClassCommand } from '../../types/class';
 import { clamp } from '../../utils/numbers';
 import { SILENCE } from './gapAudio';
 import { hold, moveTo, placeAt, sound, trackStart, type Session } from './session';
-import { followOrder, marked } from './skipping';
+import { leaveOut, marked, putBack } from './skipping';
 import { indexAfter, indexBefore, isSounding, positionAt } from './snapshot';
 
 export const SEEK_STEP_MS = 15_000;
@@ -46,20 +46,15 @@ function extendBreak(session: Session, now: number): Session {
   );
 }
 
-/** A track that failed or was left out gets another chance when it is asked for by name. */
-function jump(session: Session, index: number, now: number): Session {
-  const track = session.order[index];
-  if (!track || track.skipped === 'missing') return session;
-  return goToTrack(track.skipped ? marked(session, [index], null) : session, index, now);
-}
+/** Does nothing once the break has run out, so that a late press cannot skip the track. */
+const goNow = (session: Session, now: number) =>
+  session.part === 'break' ? sound(next(session, now), now) : session;
 
-/** Leaving out the only track that a break or stop is waiting for would end the class unasked. */
-export function canLeaveOut(
-  { order, index, part }: Pick<Session, 'order' | 'index' | 'part'>,
-  target: number,
-) {
-  if (target <= index || order[target]?.skipped !== null) return false;
-  return part === 'track' || order.some((track, at) => at > index && at !== target && !track.skipped);
+/** A track that failed gets another chance when it is asked for by name. */
+function jump(session: Session, index: number, now: number): Session {
+  const skipped = session.order[index]?.skipped;
+  if (skipped === 'failed') return goToTrack(marked(session, [index], null), index, now);
+  return skipped === null ? goToTrack(session, index, now) : session;
 }
 
 export function obey(session: Session, command: ClassCommand, now: number): Session {
@@ -80,14 +75,16 @@ export function obey(session: Session, command: ClassCommand, now: number): Sess
       return seek(session, positionAt(session, now) + command.deltaMs, now);
     case 'extend-break':
       return extendBreak(session, now);
+    case 'go-now':
+      return goNow(session, now);
     case 'jump':
       return jump(session, command.index, now);
     case 'leave-out':
-      if (!canLeaveOut(session, command.index)) return session;
-      return followOrder(marked(session, [command.index], 'left-out'), now);
+      return leaveOut(session, command.index, now);
     case 'put-back':
-      if (session.order[command.index]?.skipped !== 'left-out') return session;
-      return followOrder(marked(session, [command.index], null), now);
+      return putBack(session, command.index, now);
+    case 'finish-by':
+      return { ...session, finishBy: command.at };
     case 'volume':
       return Number.isFinite(command.volume) ? { ...session, volume: clamp(command.volume, 0, 1) } : session;
     case 'end':

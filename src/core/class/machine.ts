@@ -17,7 +17,10 @@ export interface Moment {
 function react(session: Session, event: ClassEvent, now: number): Session {
   if (session.state === 'ended') return session;
   if (now - (session.silentSince ?? now) >= SILENCE_LIMIT_MS) return hold(session, 'ended', now);
-  return 'command' in event ? obey(session, event.command, now) : observe(session, event.seen, now);
+  const next = 'command' in event ? obey(session, event.command, now) : observe(session, event.seen, now);
+  const hasChanged =
+    next.index !== session.index || next.part !== session.part || next.state !== session.state;
+  return hasChanged ? { ...next, changedByItself: 'seen' in event } : next;
 }
 
 /** Gives the same object back when the event changes nothing. */

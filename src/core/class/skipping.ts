@@ -1,7 +1,15 @@
-import type { ClassTrack } from '../../types/class';
+import type { ClassSnapshot, ClassTrack } from '../../types/class';
 import { queueFrom } from './queue';
-import { hold, moveTo, placeAt, trackStart, type Session } from './session';
-import { indexAfter, isSounding, positionAt, timeLeftAt } from './snapshot';
+import { hold, moveTo, placeAt, stopAfter, trackStart, type Session } from './session';
+import {
+  featuredIndex,
+  gapFollowing,
+  indexAfter,
+  indexBefore,
+  isSounding,
+  positionAt,
+  timeLeftAt,
+} from './snapshot';
 
 /** A track that got no further than this was not heard, so the room has just had its break or stop. */
 const UNHEARD_MS = 3000;
@@ -21,16 +29,40 @@ export const marked = (
 export function followOrder(session: Session, now: number): Session {
   const { order, index, part, items, at } = session;
   const next = indexAfter(order, index);
-  const { skipped, gap } = order[index];
+  const { skipped } = order[index];
+  const gap = gapFollowing(order, index);
   if (next < 0 && (skipped || part !== 'track')) return hold(session, 'ended', now);
 
   if (skipped && part === 'track') {
-    if (!gap || positionAt(session, now) < UNHEARD_MS) return moveTo(session, trackStart(order, next), now);
+    const wasHeard = session.state !== 'idle' && positionAt(session, now) >= UNHEARD_MS;
+    if (!gap || !wasHeard) return moveTo(session, trackStart(order, next), now);
     return moveTo(session, { index, part: gap.kind, durationMs: gap.durationMs, positionMs: 0 }, now);
   }
+  if (part === 'break' && gap?.kind === 'stop') return moveTo(session, stopAfter(index), now);
 
   const place = placeAt(session, now);
   if (isSounding(session) && timeLeftAt(session, now) < SAFE_EDIT_MS) return moveTo(session, place, now);
   const ahead = queueFrom(order, { ...place, positionMs: items[at].offsetMs });
   return { ...session, items: [...items.slice(0, at + 1), ...ahead.slice(1)] };
+}
+
+/** Any track that has not begun, unless it is the only one left: that would end the class unasked. */
+export function canLeaveOut(snapshot: ClassSnapshot, target: number): boolean {
+  const { order, index, state } = snapshot;
+  const featured = featuredIndex(snapshot);
+  const hasBegun = target < featured || (target === index && state !== 'idle');
+  if (hasBegun || order[target]?.skipped !== null) return false;
+  return target > featured || indexAfter(order, target) >= 0;
+}
+
+export const leaveOut = (session: Session, target: number, now: number): Session =>
+  canLeaveOut(session, target) ? followOrder(marked(session, [target], 'left-out'), now) : session;
+
+export function putBack(session: Session, target: number, now: number): Session {
+  const { order, index, part, positionMs, state } = session;
+  if (order[target]?.skipped !== 'left-out') return session;
+  const restored = marked(session, [target], null);
+  const isAtStart = state === 'idle' && part === 'track' && positionMs === 0 && indexBefore(order, index) < 0;
+  if (isAtStart && target < index) return moveTo(restored, trackStart(order, target), now);
+  return followOrder(restored, now);
 }

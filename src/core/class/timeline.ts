@@ -13,6 +13,8 @@ export type GapRules = Pick<
 >;
 type Overrides = Pick<PlaylistEntry, 'transition' | 'breakOverrideSec'>;
 
+export const STOP: Gap = { kind: 'stop', durationMs: 0 };
+
 function modeAfter(entry: Overrides, rules: GapRules): BetweenMode {
   if (rules.singlePlay) return rules.singlePlayContinue ? 'break' : 'stop';
   return entry.transition ?? rules.betweenMode;
@@ -22,7 +24,7 @@ function modeAfter(entry: Overrides, rules: GapRules): BetweenMode {
 export function gapAfter(entry: Overrides, rules: GapRules): Gap | null {
   const mode = modeAfter(entry, rules);
   if (mode === 'continue') return null;
-  if (mode === 'stop') return { kind: 'stop', durationMs: 0 };
+  if (mode === 'stop') return STOP;
   return { kind: 'break', durationMs: (entry.breakOverrideSec ?? rules.breakSec) * 1000, beeps: rules.beeps };
 }
 

@@ -1,4 +1,10 @@
-import type { ClassSnapshot, ClassState, ClassTrack, InterruptionReason } from '../../types/class';
+import type {
+  ClassPlace,
+  ClassSnapshot,
+  ClassState,
+  ClassTrack,
+  InterruptionReason,
+} from '../../types/class';
 import { timeLeftText, timeOfDayText } from '../../utils/time';
 import { classEndAt, featuredTrack, isSounding, nextTrack, positionAt } from './snapshot';
 
@@ -43,12 +49,19 @@ export function nextText(snapshot: ClassSnapshot): string {
   return next ? `Next: ${withEquipment(next)}` : 'Last track';
 }
 
-/** Counted from the length as it is listed, to the nearest second, so that a 1:00 track never starts at 1:01. */
-export const countdownText = (snapshot: ClassSnapshot, now: number): string =>
-  timeLeftText(Math.round(snapshot.durationMs / 1000) * 1000 - positionAt(snapshot, now));
+/** The clock that every surface shows. Its length is the listed one, so that a 1:00 track never starts at 1:01. */
+export function clockAt(snapshot: ClassSnapshot, now: number): Pick<ClassPlace, 'durationMs' | 'positionMs'> {
+  const durationMs = Math.round(snapshot.durationMs / 1000) * 1000;
+  return { durationMs, positionMs: Math.min(durationMs, positionAt(snapshot, now)) };
+}
+
+export function countdownText(snapshot: ClassSnapshot, now: number): string {
+  const { durationMs, positionMs } = clockAt(snapshot, now);
+  return timeLeftText(durationMs - positionMs);
+}
 
 export function nowPlaying(snapshot: ClassSnapshot, now: number): NowPlaying {
-  const { interruption, playlistName, durationMs } = snapshot;
+  const { interruption, playlistName } = snapshot;
   const playing = isSounding(snapshot);
   const waiting = interruption ? INTERRUPTION_TITLES[interruption] : playlistName;
   return {
@@ -56,8 +69,7 @@ export function nowPlaying(snapshot: ClassSnapshot, now: number): NowPlaying {
     subtitle: nextText(snapshot),
     detail: playing ? `Class ends ${timeOfDayText(classEndAt(snapshot, now))}` : waiting,
     coverUri: featuredTrack(snapshot).coverUri,
-    durationMs,
-    positionMs: positionAt(snapshot, now),
+    ...clockAt(snapshot, now),
     playing,
   };
 }

@@ -10,6 +10,11 @@ const TIMETABLE_TITLE_LENGTH = 24;
 
 // iOS can switch the text only once by itself, so this calls no track current and gives a timetable instead.
 function staleGlance(snapshot: ClassSnapshot, current: Glance, now: number): Glance {
+  if (!current.countdown) {
+    const status = snapshot.part === 'stop' ? 'Last seen stopped' : 'Last seen paused';
+    return { ...current, status, title: snapshot.part === 'track' ? snapshot.playlistName : current.title };
+  }
+
   const unknown = {
     status: 'Class',
     title: snapshot.playlistName,
@@ -17,11 +22,6 @@ function staleGlance(snapshot: ClassSnapshot, current: Glance, now: number): Gla
     countdown: null,
     stillClock: '',
   };
-  if (!current.countdown) {
-    const status = snapshot.part === 'stop' ? 'Last seen stopped' : 'Last seen paused';
-    return { ...unknown, status, next: 'Tap to see where it stands' };
-  }
-
   const later = scheduleAt(snapshot, now).slice(1);
   const last = later.at(-1);
   if (!last) return { ...unknown, next: `Was due to end at ${timeOfDayText(current.countdown.endsAt)}` };

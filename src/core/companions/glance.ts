@@ -1,8 +1,8 @@
 import type { ClassSnapshot } from '../../types/class';
 import type { Glance } from '../../types/companions';
-import { timeLeftText, timeOfDayText } from '../../utils/time';
-import { classEndAt, isSounding, positionAt, timeLeftAt, trackNumber } from '../class/snapshot';
-import { INTERRUPTION_TITLES, nextText, titleText } from '../class/wording';
+import { timeOfDayText } from '../../utils/time';
+import { classEndAt, isSounding, trackNumber } from '../class/snapshot';
+import { clockAt, countdownText, INTERRUPTION_TITLES, nextText, titleText } from '../class/wording';
 
 /** iOS refuses a live activity of over 4 KB, and a note about equipment can be longer than that. */
 export function clipped(text: string, length = 100): string {
@@ -27,8 +27,8 @@ export function glanceAt(snapshot: ClassSnapshot, now: number): Glance {
   };
   const endAt = classEndAt(snapshot, now);
   if (isSounding(snapshot)) {
-    const startsAt = now - positionAt(snapshot, now);
-    const countdown = { startsAt, endsAt: startsAt + snapshot.durationMs };
+    const { positionMs, durationMs } = clockAt(snapshot, now);
+    const countdown = { startsAt: now - positionMs, endsAt: now - positionMs + durationMs };
     return { ...words, outlook: `Class ends ${timeOfDayText(endAt)}`, countdown, stillClock: '' };
   }
   return {
@@ -36,6 +36,6 @@ export function glanceAt(snapshot: ClassSnapshot, now: number): Glance {
     // The end slides while the music waits, so a time of day would soon be wrong.
     outlook: `${Math.ceil((endAt - now) / 60_000)} min to go`,
     countdown: null,
-    stillClock: snapshot.part === 'stop' ? '' : timeLeftText(timeLeftAt(snapshot, now)),
+    stillClock: snapshot.part === 'stop' ? '' : countdownText(snapshot, now),
   };
 }

@@ -1,5 +1,5 @@
 /** The player and the clock drift apart a little all the time. Less than this is not worth an update. */
-const TOLERANCE_MS = 750;
+const TOLERANCE_MS = 200;
 const TIMES = ['startsAt', 'endsAt'];
 
 const isObject = (value: unknown): value is Record<string, unknown> =>

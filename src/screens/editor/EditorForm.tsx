@@ -14,6 +14,7 @@ import { GuideLink } from '../guide/GuideLink';
 import { EntryDialog } from './EntryDialog';
 import { EntryList } from './EntryList';
 import { FormatsSection } from './FormatsSection';
+import { RunningClassNote } from './RunningClassNote';
 import { TotalBar } from './TotalBar';
 import { TransitionsSection } from './TransitionsSection';
 import type { PlaylistDraft } from './usePlaylistDraft';
@@ -61,6 +62,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
         style={{ marginHorizontal: -16 }}
       >
         <View className="gap-6 px-4 pb-6 pt-1">
+          <RunningClassNote playlistId={draft.id} />
           <View className="gap-2">
             <Field
               label="Name"

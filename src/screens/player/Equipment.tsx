@@ -7,13 +7,14 @@ interface EquipmentProps {
   text: string;
   fontSize: number;
   color: Color;
+  /** Zero for as many as it takes. */
   lines?: number;
 }
 
 export function Equipment({ text, fontSize, color, lines = 1 }: EquipmentProps) {
   if (!text) return null;
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row gap-2">
       <Icon name="dumbbell" size={fontSize * 1.1} color={color} />
       <Txt
         look="custom"

@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
-import { featuredIndex, timeLeftAt } from '../../core/class/snapshot';
+import { timeLeftAt } from '../../core/class/snapshot';
 import { useTicking } from '../../hooks/useClass';
 import { useServices } from '../../hooks/useServices';
 import { colors } from '../../theme';
@@ -66,17 +66,12 @@ function BreakButton({ label, size, onPress }: { label: string; size: StudioSize
 
 export function Countdown({ snapshot, size }: StudioProps) {
   const { send } = useServices().liveClass;
-  function goNow() {
-    // By name, so that a press just as the break runs out cannot skip the track.
-    void send({ type: 'jump', index: featuredIndex(snapshot) });
-    void send({ type: 'play' });
-  }
   return (
     <View className={`flex-1 ${size === 'tight' ? 'gap-1 pb-1' : 'gap-3'}`}>
       <Measured>{(room) => <SecondsLeft snapshot={snapshot} room={room} />}</Measured>
       <View className="flex-row gap-2">
         <BreakButton label="+15 s" size={size} onPress={() => send({ type: 'extend-break' })} />
-        <BreakButton label="Go now" size={size} onPress={goNow} />
+        <BreakButton label="Go now" size={size} onPress={() => send({ type: 'go-now' })} />
       </View>
     </View>
   );

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { CueFailure } from '../../hooks/useCuedClass';
-import { useServices } from '../../hooks/useServices';
+import { useServices, useTable } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 import type { ClassSnapshot } from '../../types/class';
+import { ResumeCard } from './ResumeOffer';
 
 const PROBLEMS = {
   gone: { icon: 'playlist-remove', title: 'Playlist not found', action: 'Playlists' },
@@ -39,6 +41,8 @@ export function CannotPlay({ failure, playlistId, onRetry }: CannotPlayProps) {
 export function ClassOver({ snapshot }: { snapshot: ClassSnapshot | null }) {
   const { liveClass } = useServices();
   const attempt = useAttempt();
+  const playlists = useTable('playlists');
+  if (useStore(liveClass.resumeOffer)) return <ResumeCard />;
   if (!snapshot) {
     return (
       <EmptyState
@@ -50,11 +54,13 @@ export function ClassOver({ snapshot }: { snapshot: ClassSnapshot | null }) {
   }
   return (
     <EmptyState icon="flag-checkered" title="Class finished" text="The music has stopped.">
-      <Button
-        label="Start again"
-        icon="replay"
-        onPress={() => attempt('The class could not be opened', () => liveClass.cue(snapshot.playlistId))}
-      />
+      {playlists.has(snapshot.playlistId) && (
+        <Button
+          label="Start again"
+          icon="replay"
+          onPress={() => attempt('The class could not be opened', () => liveClass.cue(snapshot.playlistId))}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -2,12 +2,17 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FollowingList } from '../../components/FollowingList';
+import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
-import { canLeaveOut } from '../../core/class/commands';
-import { featuredIndex } from '../../core/class/snapshot';
+import { canLeaveOut } from '../../core/class/skipping';
+import { classEndAt, featuredIndex, gapFollowing } from '../../core/class/snapshot';
+import { STOP } from '../../core/class/timeline';
+import { gapText } from '../../core/playlist/summary';
+import { useTicking } from '../../hooks/useClass';
 import { useServices } from '../../hooks/useServices';
-import type { ClassSnapshot, ClassTrack } from '../../types/class';
+import type { ClassSnapshot, ClassTrack, Gap } from '../../types/class';
 import { lengthText } from '../../utils/time';
+import { useUntouchable } from './useUntouchable';
 
 const SKIP_REASONS = {
   missing: 'Missing',
@@ -27,17 +32,18 @@ const OrderRow = memo(function OrderRow({ track, index, when, mayLeaveOut, onJum
   const { send } = useServices().liveClass;
   const { title, skipped } = track;
   const isNow = when === 'now';
+  const isLeftOut = skipped === 'left-out';
   const facts = [lengthText(track.durationMs), track.equipment].filter(Boolean).join(' · ');
   return (
     <View className={`flex-row items-center overflow-hidden rounded-[10px] ${isNow ? 'bg-raised' : ''}`}>
       {isNow && <View className="absolute bottom-0 left-0 top-0 w-[3px] bg-accent" />}
       <Pressable
         role="button"
-        aria-label={`Go to ${title}`}
+        aria-label={`${isLeftOut ? 'Put back' : 'Go to'} ${title}`}
         disabled={skipped === 'missing' || isNow}
         onPress={() => {
-          void send({ type: 'jump', index });
-          onJump?.();
+          void send({ type: isLeftOut ? 'put-back' : 'jump', index });
+          if (!isLeftOut) onJump?.();
         }}
         className="min-h-[62px] flex-1 flex-row items-center gap-2 px-2 active:opacity-60"
       >
@@ -49,47 +55,93 @@ const OrderRow = memo(function OrderRow({ track, index, when, mayLeaveOut, onJum
             look="row"
             numberOfLines={1}
             color={skipped || when === 'past' ? 'muted' : 'ink'}
-            className={skipped === 'left-out' ? 'line-through' : ''}
+            className={isLeftOut ? 'line-through' : ''}
           >
             {title}
           </Txt>
-          <Txt
-            look="detail"
-            numberOfLines={1}
-            color={skipped && skipped !== 'left-out' ? 'trouble' : 'muted'}
-          >
+          <Txt look="detail" numberOfLines={1} color={skipped && !isLeftOut ? 'trouble' : 'muted'}>
             {skipped ? SKIP_REASONS[skipped] : facts}
           </Txt>
         </View>
+        {isLeftOut && (
+          <View className="w-8 items-center">
+            <Icon name="plus-circle-outline" color="accent" />
+          </View>
+        )}
       </Pressable>
-      {(mayLeaveOut || (skipped === 'left-out' && when === 'later')) && (
+      {mayLeaveOut && (
         <IconButton
-          label={`${skipped ? 'Put back' : 'Leave out'} ${title}`}
-          icon={skipped ? 'plus-circle-outline' : 'minus-circle-outline'}
-          color={skipped ? 'accent' : 'muted'}
-          onPress={() => send({ type: skipped ? 'put-back' : 'leave-out', index })}
+          label={`Leave out ${title}`}
+          icon="minus-circle-outline"
+          color="muted"
+          onPress={() => send({ type: 'leave-out', index })}
         />
       )}
     </View>
   );
 });
 
+/** As high with no gap as with one, so that rows stay put under a finger that leaves several out. */
+function GapLine({ gap }: { gap: Gap | null }) {
+  const color = gap?.kind === 'stop' ? 'ink' : 'muted';
+  return (
+    <View className="h-5 flex-row items-center gap-1.5 pl-12">
+      {gap && (
+        <>
+          <Icon
+            name={gap.kind === 'stop' ? 'stop-circle-outline' : 'timer-outline'}
+            size={14}
+            color={color}
+          />
+          <Txt look="label" color={color} maxFontSizeMultiplier={1.2}>
+            {gapText(gap)}
+          </Txt>
+        </>
+      )}
+    </View>
+  );
+}
+
+/** The gap that the class is in can differ from the planned one, as a lengthened break does. */
+function gapShownAfter(snapshot: ClassSnapshot, index: number): Gap | null {
+  const { order, part, durationMs } = snapshot;
+  if (index !== snapshot.index || part === 'track')
+    return order[index].skipped ? null : gapFollowing(order, index);
+  return part === 'stop' ? STOP : { kind: 'break', durationMs, beeps: false };
+}
+
+export function ClassTimeLeft({ snapshot }: { snapshot: ClassSnapshot }) {
+  const left = useTicking((now) => lengthText(classEndAt(snapshot, now) - now));
+  return (
+    <Txt look="detail" figures maxFontSizeMultiplier={1.2}>
+      {left} left in the class
+    </Txt>
+  );
+}
+
 export function RunningOrder({ snapshot, onJump }: { snapshot: ClassSnapshot; onJump?: () => void }) {
   const featured = featuredIndex(snapshot);
+  // The list scrolls to follow the music, which puts another row under the finger.
+  const untouchable = useUntouchable(snapshot, featured);
   return (
-    <FollowingList
-      label="Running order"
-      items={snapshot.order.map((track) => ({ id: track.entryId, track }))}
-      current={featured}
-      renderItem={({ track }, index) => (
-        <OrderRow
-          track={track}
-          index={index}
-          when={index === featured ? 'now' : index <= snapshot.index ? 'past' : 'later'}
-          mayLeaveOut={canLeaveOut(snapshot, index)}
-          onJump={onJump}
-        />
-      )}
-    />
+    <View className="flex-1" style={{ pointerEvents: untouchable ? 'none' : 'auto' }}>
+      <FollowingList
+        label="Running order"
+        items={snapshot.order.map((track) => ({ id: track.entryId, track }))}
+        current={featured}
+        renderItem={({ track }, index) => (
+          <>
+            <OrderRow
+              track={track}
+              index={index}
+              when={index === featured ? 'now' : index <= snapshot.index ? 'past' : 'later'}
+              mayLeaveOut={canLeaveOut(snapshot, index)}
+              onJump={onJump}
+            />
+            <GapLine gap={gapShownAfter(snapshot, index)} />
+          </>
+        )}
+      />
+    </View>
   );
 }

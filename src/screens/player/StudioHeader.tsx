@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
 import { Txt } from '../../components/Txt';
-import { classEndAt, trackNumber } from '../../core/class/snapshot';
+import { trackNumber } from '../../core/class/snapshot';
 import { STATE_NAMES } from '../../core/class/wording';
-import { useTicking } from '../../hooks/useClass';
-import { timeOfDayText } from '../../utils/time';
+import { ClassEnd } from './ClassEnd';
+import { FinishByForm } from './FinishByForm';
 import type { StudioProps } from './useStudioLayout';
-
-const MINUTE_MS = 60_000;
-const CLOCK = { tight: 'text-[20px]', phone: 'text-[26px]', tablet: 'text-[36px]' };
 
 export function StudioHeader({ snapshot, size }: StudioProps) {
   const navigation = useNavigation();
-  const endMinute = useTicking((now) => Math.floor(classEndAt(snapshot, now) / MINUTE_MS));
+  const [setsFinish, setSetsFinish] = useState(false);
+  const closeForm = () => setSetsFinish(false);
   const { number, count } = trackNumber(snapshot);
   return (
     <View className={`flex-row items-center gap-1 ${size === 'tight' ? 'pt-1' : 'pt-2.5'}`}>
@@ -33,14 +33,12 @@ export function StudioHeader({ snapshot, size }: StudioProps) {
           {STATE_NAMES[snapshot.state]} · {number} of {count}
         </Txt>
       </View>
-      <View accessible className="items-end">
-        <Txt look="label" maxFontSizeMultiplier={1.2}>
-          Class ends
-        </Txt>
-        <Txt look="custom" figures className={`font-black ${CLOCK[size]}`}>
-          {timeOfDayText(endMinute * MINUTE_MS)}
-        </Txt>
-      </View>
+      <ClassEnd snapshot={snapshot} size={size} onPress={() => setSetsFinish(true)} />
+      {setsFinish && (
+        <Dialog title="Finish by" onClose={closeForm}>
+          <FinishByForm snapshot={snapshot} onClose={closeForm} />
+        </Dialog>
+      )}
     </View>
   );
 }

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/Button';
-import { Overlay } from '../../components/Dialog';
 import { Icon, type IconName } from '../../components/Icon';
-import { Page } from '../../components/Page';
 import { Txt } from '../../components/Txt';
 import { isRunning } from '../../core/class/snapshot';
-import { usePrompts } from '../../hooks/usePrompts';
+import { useEndQuestion } from '../../hooks/useEndQuestion';
 import { useServices } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 import type { ClassSnapshot } from '../../types/class';
-import { RunningOrder } from './RunningOrder';
+import { OrderSheet } from './OrderSheet';
 
 interface ToolProps {
   label: string;
@@ -46,19 +42,11 @@ interface ToolsProps {
 export function Tools({ snapshot, withOrder, onLock }: ToolsProps) {
   const navigation = useNavigation<Navigation>();
   const { liveClass } = useServices();
-  const { confirm } = usePrompts();
-  const { bottom } = useSafeAreaInsets();
+  const askToEnd = useEndQuestion();
   const [showsOrder, setShowsOrder] = useState(false);
-  const hideOrder = () => setShowsOrder(false);
 
   async function endClass() {
-    const agreed = await confirm({
-      title: 'End this class?',
-      message: 'The music stops and the lock screen is cleared.',
-      cancelLabel: 'Keep teaching',
-      action: { label: 'End class', danger: true },
-    });
-    if (!agreed) return;
+    if (!(await askToEnd('End this class?', 'The music stops and the lock screen is cleared.'))) return;
     navigation.goBack();
     await liveClass.send({ type: 'end' });
   }
@@ -85,20 +73,7 @@ export function Tools({ snapshot, withOrder, onLock }: ToolsProps) {
           onPress={() => navigation.navigate('Editor', { playlistId: snapshot.playlistId })}
         />
       )}
-      {showsOrder && (
-        <Overlay title="Running order" onClose={hideOrder}>
-          <View className="flex-1 bg-page" style={{ paddingBottom: bottom }}>
-            <Page
-              title="Running order"
-              label={snapshot.playlistName}
-              fixed
-              actions={<IconButton label="Close" icon="close" onPress={hideOrder} />}
-            >
-              <RunningOrder snapshot={snapshot} onJump={hideOrder} />
-            </Page>
-          </View>
-        </Overlay>
-      )}
+      {showsOrder && <OrderSheet snapshot={snapshot} onClose={() => setShowsOrder(false)} />}
     </View>
   );
 }

@@ -16,11 +16,13 @@ import { Measured, type Room } from './Measured';
 import type { StudioProps } from './useStudioLayout';
 
 const LONG_TITLE = 22;
+/** In a stage lower than `coverFrom`, the title is one line and has no cover, so that the clock keeps its size. */
 const SIZES = {
-  tight: { cover: 52, title: 22, longTitle: 18 },
-  phone: { cover: 96, title: 32, longTitle: 24 },
-  tablet: { cover: 132, title: 46, longTitle: 34 },
+  tight: { cover: 52, title: 22, longTitle: 18, coverFrom: 200 },
+  phone: { cover: 96, title: 32, longTitle: 24, coverFrom: 295 },
+  tablet: { cover: 132, title: 46, longTitle: 34, coverFrom: 360 },
 };
+const SEEK_BAR_FROM = 150;
 
 function TimeLeft({ snapshot, room }: { snapshot: ClassSnapshot; room: Room }) {
   const text = useTicking((now) => countdownText(snapshot, now));
@@ -58,39 +60,53 @@ function SeekBar({ snapshot }: { snapshot: ClassSnapshot }) {
   );
 }
 
-export function TrackStage({ snapshot, size }: StudioProps) {
+function TrackHeading({ snapshot, size, brief }: StudioProps & { brief: boolean }) {
   const track = featuredTrack(snapshot);
   const { cover, title, longTitle } = SIZES[size];
-  const fontSize = track.title.length > LONG_TITLE ? longTitle : title;
+  const fontSize = brief || track.title.length > LONG_TITLE ? longTitle : title;
+  const heading = (
+    <Txt
+      look="custom"
+      role="heading"
+      aria-level={2}
+      numberOfLines={brief ? 1 : 2}
+      className="font-black"
+      style={{ fontSize, lineHeight: fontSize * 1.2 }}
+    >
+      {track.title}
+    </Txt>
+  );
+  if (brief) return heading;
   return (
-    <View className="flex-1">
-      <View className={`flex-row items-center ${size === 'tight' ? 'gap-3' : 'gap-4 pt-2'}`}>
-        <ClassCover track={track} size={cover} />
-        <View className="flex-1 gap-1">
-          <Txt
-            look="custom"
-            role="heading"
-            aria-level={2}
-            numberOfLines={2}
-            className="font-black"
-            style={{ fontSize, lineHeight: fontSize * 1.2 }}
-          >
-            {track.title}
-          </Txt>
-          <View className="flex-row items-center gap-2">
-            {track.bpm !== null && <Badge text={`${Math.round(track.bpm)} BPM`} />}
-            {!!track.artist && (
-              <Txt color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink font-bold">
-                {track.artist}
-              </Txt>
-            )}
-          </View>
-          {size !== 'tight' && <Equipment text={track.equipment} fontSize={16} color="ink" />}
+    <View className={`flex-row items-center ${size === 'tight' ? 'gap-3' : 'gap-4 pt-2'}`}>
+      <ClassCover track={track} size={cover} />
+      <View className="flex-1 gap-1">
+        {heading}
+        <View className="flex-row items-center gap-2">
+          {track.bpm !== null && <Badge text={`${Math.round(track.bpm)} BPM`} />}
+          {!!track.artist && (
+            <Txt color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink font-bold">
+              {track.artist}
+            </Txt>
+          )}
         </View>
+        {size !== 'tight' && <Equipment text={track.equipment} fontSize={16} color="ink" />}
       </View>
+    </View>
+  );
+}
+
+export function TrackStage({ snapshot, size }: StudioProps) {
+  const [height, setHeight] = useState(Infinity);
+  return (
+    <View
+      className="flex-1"
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+    >
+      <TrackHeading snapshot={snapshot} size={size} brief={height < SIZES[size].coverFrom} />
       <Measured>{(room) => <TimeLeft snapshot={snapshot} room={room} />}</Measured>
       {/* A drag that outlasts its track must not seek in the next one. */}
-      <SeekBar key={snapshot.index} snapshot={snapshot} />
+      {height >= SEEK_BAR_FROM && <SeekBar key={snapshot.index} snapshot={snapshot} />}
     </View>
   );
 }

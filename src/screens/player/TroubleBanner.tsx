@@ -4,6 +4,7 @@ import { Txt } from '../../components/Txt';
 import { INTERRUPTION_TITLES } from '../../core/class/wording';
 import type { ClassSnapshot, InterruptionReason } from '../../types/class';
 import { counted } from '../../utils/text';
+import type { StudioProps } from './useStudioLayout';
 
 const ADVICE: Record<InterruptionReason, { icon: IconName; text: string }> = {
   call: { icon: 'phone-in-talk', text: 'Press Play once it is over.' },
@@ -20,7 +21,7 @@ function troubleIn({ interruption, state, order }: ClassSnapshot) {
   return { icon: 'music-note-off-outline' as const, title: `${counted(missing, 'track')} missing`, text };
 }
 
-export function TroubleBanner({ snapshot }: { snapshot: ClassSnapshot }) {
+export function TroubleBanner({ snapshot, size }: StudioProps) {
   const trouble = troubleIn(snapshot);
   if (!trouble) return null;
   const { icon, title, text } = trouble;
@@ -29,9 +30,9 @@ export function TroubleBanner({ snapshot }: { snapshot: ClassSnapshot }) {
       accessible
       role="alert"
       aria-live="assertive"
-      className="flex-row items-center gap-3 rounded-xl bg-trouble-wash px-3.5 py-2"
+      className={`flex-row items-center gap-3 rounded-xl bg-trouble-wash px-3.5 ${size === 'tight' ? 'py-1' : 'py-2'}`}
     >
-      <Icon name={icon} size={26} color="trouble" />
+      {size !== 'tight' && <Icon name={icon} size={26} color="trouble" />}
       <View className="flex-1">
         <Txt look="row" maxFontSizeMultiplier={1.2}>
           {title}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Txt } from '../../components/Txt';
 import { gapAhead, nextTrack } from '../../core/class/snapshot';
 import { gapText } from '../../core/playlist/summary';
@@ -12,12 +12,18 @@ const TITLE_SIZES = {
   tablet: { quiet: 26, loud: 42 },
 };
 
+/** Equipment of up to this many characters is shown at full size. */
+const SHORT_EQUIPMENT = 70;
+
 /** Lights up at the heads-up, and stays lit until the track that it names begins. */
 export function UpNext({ snapshot, size }: StudioProps) {
   const next = nextTrack(snapshot);
   const gap = gapAhead(snapshot);
   const isLoud = snapshot.headsUp || snapshot.part !== 'track';
   const fontSize = TITLE_SIZES[size][isLoud ? 'loud' : 'quiet'];
+  const equipment = next?.equipment ?? '';
+  // Longer text gets smaller, so that it fills about the same area.
+  const equipmentScale = Math.min(1, Math.sqrt(SHORT_EQUIPMENT / equipment.length));
   const color = isLoud ? 'on-accent' : undefined;
   return (
     <View
@@ -26,7 +32,7 @@ export function UpNext({ snapshot, size }: StudioProps) {
       role={isLoud ? 'alert' : undefined}
       aria-label={isLoud ? 'Heads-up' : undefined}
       aria-live={isLoud ? 'assertive' : undefined}
-      className={`rounded-xl border px-4 ${size === 'tight' ? 'py-2' : 'gap-0.5 py-3'} ${isLoud ? 'border-accent bg-accent' : 'border-hairline bg-panel'}`}
+      className={`shrink overflow-hidden rounded-xl border px-4 ${size === 'tight' ? 'py-2' : 'gap-0.5 py-3'} ${isLoud ? 'border-accent bg-accent' : 'border-hairline bg-panel'}`}
     >
       <View className="flex-row justify-between gap-3">
         <Txt
@@ -48,17 +54,21 @@ export function UpNext({ snapshot, size }: StudioProps) {
         look="custom"
         color={color}
         numberOfLines={isLoud && size !== 'tight' ? 2 : 1}
-        className="font-black"
+        className="shrink-0 font-black"
         style={{ fontSize }}
       >
         {next?.title ?? 'End of class'}
       </Txt>
-      <Equipment
-        text={next?.equipment ?? ''}
-        fontSize={Math.max(14, fontSize * 0.75)}
-        color={color ?? 'muted'}
-        lines={isLoud ? 2 : 1}
-      />
+      {equipment !== '' && (
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} className="grow-0">
+          <Equipment
+            text={equipment}
+            fontSize={Math.max(14, fontSize * 0.75 * equipmentScale)}
+            color={color ?? 'muted'}
+            lines={isLoud ? 0 : 1}
+          />
+        </ScrollView>
+      )}
     </View>
   );
 }

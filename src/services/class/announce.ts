@@ -1,5 +1,5 @@
-import { featuredIndex, nextTrack } from '../../core/class/snapshot';
-import type { ClassSnapshot, ClassTrack } from '../../types/class';
+import { featuredIndex, headsUpIndex, nextTrack } from '../../core/class/snapshot';
+import type { ClassTrack } from '../../types/class';
 import type { Notice } from '../../types/notice';
 import type { CommonNeeds } from '../needs';
 import type { Runner } from './runner';
@@ -12,8 +12,6 @@ function skipNotice(tracks: ClassTrack[]): Notice {
   const detail = skipped === 'failed' ? 'Its file could not be played.' : 'Its file is missing.';
   return { tone: 'error', title: `Skipped “${title}”`, detail };
 }
-
-const headsUpIndex = (snapshot: ClassSnapshot | null) => (snapshot?.headsUp ? snapshot.index : null);
 
 /** Tells the instructor, once, of each track that is passed over and of each heads-up. */
 export function announce({ notify, vibrate }: Pick<CommonNeeds, 'notify' | 'vibrate'>, { store }: Runner) {

@@ -1,13 +1,16 @@
-import { trackStart } from '../../core/class/session';
+import { cueSession, trackStart } from '../../core/class/session';
+import { withSetUp } from '../../core/class/setUp';
 import { indexAfter, isRunning } from '../../core/class/snapshot';
 import { planClass } from '../../core/class/timeline';
 import { resolveEntries } from '../../core/playlist/resolve';
-import type { ClassPlan, ResumePoint } from '../../types/class';
+import type { ClassPlace, ClassPlan, ResumePoint } from '../../types/class';
 import { messageOf, UserError } from '../../utils/errors';
 import type { CommonNeeds } from '../needs';
 import type { LibraryService } from '../library';
-import { readyPlan, type ClassFiles } from './media';
+import { readyPlan, type ClassFiles, type ReadyPlan } from './media';
+import type { ResumeKeeper } from './resume';
 import type { Runner } from './runner';
+import type { SetUps } from './setUps';
 
 export type CueProblem = 'gone' | 'empty' | 'all-missing';
 
@@ -23,13 +26,22 @@ export class CueError extends UserError {
   }
 }
 
-export type CueNeeds = Pick<CommonNeeds, 'db' | 'notify'> & {
+/** The playlist could play, but only by ending a class that is running or can be resumed. */
+export class UnfinishedClassError extends UserError {
+  constructor(readonly playlistName: string) {
+    super(`Another class, “${playlistName}”, is not finished. End it first.`);
+  }
+}
+
+export type CueNeeds = Pick<CommonNeeds, 'db' | 'notify' | 'now'> & {
   files: ClassFiles;
   library: Pick<LibraryService, 'checkFiles'>;
 };
 
 /** Turns a playlist, or what a killed app left, into a class that is ready and silent. */
-export function createCueing({ db, files, library, notify }: CueNeeds, runner: Runner) {
+export function createCueing(needs: CueNeeds, runner: Runner, resumePoint: ResumeKeeper, setUps: SetUps) {
+  const { db, files, library, notify, now } = needs;
+  const snapshot = runner.store.getState;
   let cuedJson = '';
 
   function planOf(playlistId: string): ClassPlan | undefined {
@@ -43,35 +55,76 @@ export function createCueing({ db, files, library, notify }: CueNeeds, runner: R
       notify({ tone: 'error', title: 'Breaks will wait for Play', detail: messageOf(error) }),
     );
 
-  async function cuePlaylist(playlistId: string) {
+  async function load({ plan, uris }: ReadyPlan, place?: ClassPlace) {
+    const cued = cueSession(plan, place);
+    const setUp = await setUps.read(plan.playlistId, place !== undefined);
+    runner.cue(setUp ? withSetUp(cued, setUp, now()) : cued, uris);
+  }
+
+  async function cueResumePoint({ plan, place }: ResumePoint) {
+    const ready = await prepare(plan);
+    const { order } = ready.plan;
+    const next = indexAfter(order, place.index);
+    const canStay = place.part === 'track' ? !order[place.index].skipped : next >= 0;
+    if (!canStay && next < 0) throw new CueError('all-missing');
+    await load(ready, canStay ? place : trackStart(order, next));
+  }
+
+  /** `beforeLoading` runs only once the playlist is known to play. */
+  async function cueFromStart(playlistId: string, beforeLoading: () => unknown) {
     await library.checkFiles(planOf(playlistId)?.order.flatMap((track) => track.trackId ?? []) ?? []);
     const plan = planOf(playlistId);
     if (!plan) throw new CueError('gone');
     if (plan.order.length === 0) throw new CueError('empty');
     const ready = await prepare(plan);
     if (indexAfter(ready.plan.order, -1) < 0) throw new CueError('all-missing');
-    if (isRunning(runner.store.getState())) runner.dispatch({ command: { type: 'end' } });
+    await beforeLoading();
     cuedJson = JSON.stringify(plan);
-    runner.cue(ready);
+    await load(ready);
+  }
+
+  async function cue(playlistId: string) {
+    const point = await resumePoint.current();
+    const unfinished = isRunning(snapshot()) ? snapshot() : point?.plan;
+    if (unfinished?.playlistId !== playlistId) {
+      await cueFromStart(playlistId, () => {
+        if (unfinished) throw new UnfinishedClassError(unfinished.playlistName);
+      });
+    } else if (point) {
+      await cueResumePoint(point);
+    }
+  }
+
+  async function cueAgain() {
+    const cued = snapshot();
+    if (cued?.state === 'idle') await cue(cued.playlistId).catch(runner.uncue);
+  }
+
+  async function dropResumePoint() {
+    const point = resumePoint.offer.getState();
+    if (!point) return;
+    await Promise.all([resumePoint.forget(), setUps.forget(point.plan.playlistId)]);
   }
 
   return {
-    cuePlaylist,
+    cue,
+    cueAgain,
+    cueResumePoint,
 
-    async cueResumePoint({ plan, place }: ResumePoint) {
-      const ready = await prepare(plan);
-      const { order } = ready.plan;
-      const next = indexAfter(order, place.index);
-      const canStay = place.part === 'track' ? !order[place.index].skipped : next >= 0;
-      if (!canStay && next < 0) throw new CueError('all-missing');
-      runner.cue(ready, canStay ? place : trackStart(order, next));
+    replace: (playlistId: string) =>
+      cueFromStart(playlistId, () =>
+        isRunning(snapshot()) ? runner.dispatch({ command: { type: 'end' } }) : dropResumePoint(),
+      ),
+
+    declineResume() {
+      if (snapshot()?.state === 'idle') runner.uncue();
+      return dropResumePoint();
     },
 
     /** Until it begins, a class follows edits to its playlist and tracks. */
     async followEdits() {
-      const snapshot = runner.store.getState();
-      if (snapshot?.state !== 'idle' || JSON.stringify(planOf(snapshot.playlistId)) === cuedJson) return;
-      await cuePlaylist(snapshot.playlistId).catch(runner.uncue);
+      const isEdited = JSON.stringify(planOf(snapshot()?.playlistId ?? '')) !== cuedJson;
+      if (isEdited && !resumePoint.offer.getState()) await cueAgain();
     },
   };
 }

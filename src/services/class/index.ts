@@ -1,9 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { SILENCE_LIMIT_MS } from '../../core/class/machine';
 import { isRunning, isSounding } from '../../core/class/snapshot';
 import type { SoundHolder } from '../../ports/class';
 import type { ClassCommand, ClassSnapshot } from '../../types/class';
 import { messageOf, UserError } from '../../utils/errors';
 import { createSerialQueue } from '../../utils/serial';
+import { whenState } from '../../utils/whenState';
 import type { CommonNeeds } from '../needs';
 import { announce } from './announce';
 import { createCueing, type CueNeeds } from './cueing';
@@ -11,6 +13,7 @@ import { settleInStop } from './drive';
 import { lookAhead } from './lookAhead';
 import { keepResumePoint, type ResumeNeeds } from './resume';
 import { createRunner } from './runner';
+import { keepSetUps } from './setUps';
 
 const RECENT_PLAYLISTS = 12;
 const START_JOBS_WITHIN_MS = 2000;
@@ -20,13 +23,17 @@ const WHY_TAKEN: Record<SoundHolder, string> = {
   'other-tab': 'A class is on in another tab. End it there first.',
 };
 
+const waitsForPlay = (snapshot: ClassSnapshot | null) =>
+  snapshot !== null && snapshot.state !== 'ended' && !isSounding(snapshot);
+
 type ClassNeeds = CueNeeds & ResumeNeeds & Pick<CommonNeeds, 'vibrate'>;
 
 export function createClassService(needs: ClassNeeds) {
   const { player, audioSession, db, settings, notify, diagnostics } = needs;
   const runner = createRunner(needs);
-  const cueing = createCueing(needs, runner);
   const resumePoint = keepResumePoint(needs, runner);
+  const setUps = keepSetUps(needs, runner);
+  const cueing = createCueing(needs, runner, resumePoint, setUps);
   const inTurn = createSerialQueue();
   const startJobs = new Set<() => Promise<void>>();
   const snapshot = runner.store.getState;
@@ -47,9 +54,13 @@ export function createClassService(needs: ClassNeeds) {
   async function obey(command: ClassCommand) {
     const before = snapshot();
     if (!before || before.state === 'ended') return;
-    if (command.type !== 'play' && command.type !== 'toggle') return runner.dispatchNow({ command });
+    const isPlay = command.type === 'play' || command.type === 'toggle';
+    if (!isPlay && command.type !== 'go-now') {
+      runner.dispatchNow({ command });
+      return setUps.saveIfChanged(before);
+    }
     // Settled by what the user saw, or a press could meet a stop just reached and start the next track.
-    if (isSounding(before)) {
+    if (isPlay && isSounding(before)) {
       if (command.type === 'toggle') runner.dispatchNow({ command: { type: 'pause' } });
       return;
     }
@@ -57,21 +68,31 @@ export function createClassService(needs: ClassNeeds) {
     if (!running()) await makeWay();
     const refusal = await audioSession.claim();
     if (refusal) throw new UserError(WHY_TAKEN[refusal]);
-    runner.dispatchNow({ command: { type: 'play' } });
+    runner.dispatchNow({ command: isPlay ? { type: 'play' } : command });
     if (!running()) audioSession.end();
     else if (before.state === 'idle') recordAsRecent(before.playlistId);
   }
 
-  async function cueUnlessRunning(playlistId: string) {
-    if (!running()) return cueing.cuePlaylist(playlistId);
-    if (snapshot()?.playlistId !== playlistId) throw new UserError('Another class is running. End it first.');
-  }
-
   const send = (command: ClassCommand): Promise<void> =>
     inTurn(() => obey(command)).catch((error) => {
-      notify({ tone: 'error', title: 'The music cannot start', detail: messageOf(error) });
+      const until = whenState(runner.store, (later) => !waitsForPlay(later));
+      notify({ tone: 'error', title: 'The music cannot start', detail: messageOf(error), until });
     });
 
+  function keepCuedClassFresh() {
+    const cueAgain = () => void inTurn(cueing.cueAgain);
+    db.tables.subscribe(() => snapshot()?.state === 'idle' && void inTurn(cueing.followEdits));
+    // In a browser the offer can come at any time, when the tab that had the class closes.
+    resumePoint.offer.subscribe((point, before) => point && !before && cueAgain());
+    // A saved place and a set-up lapse after an hour, also in a class that is left cued.
+    let lapseTimer: ReturnType<typeof setTimeout> | undefined;
+    runner.store.subscribe((cued) => {
+      clearTimeout(lapseTimer);
+      if (cued?.state === 'idle') lapseTimer = setTimeout(cueAgain, SILENCE_LIMIT_MS);
+    });
+  }
+
+  keepCuedClassFresh();
   lookAhead(needs, runner);
   announce(needs, runner);
   player.listen((seen) => {
@@ -88,32 +109,34 @@ export function createClassService(needs: ClassNeeds) {
     },
     onWaiting: runner.passTime,
   });
-  db.tables.subscribe(() => snapshot()?.state === 'idle' && void inTurn(cueing.followEdits));
 
   return {
     /** Null until a class is cued. */
     store: runner.store as Omit<StoreApi<ClassSnapshot | null>, 'setState'>,
     /** Never rejects. A Play that the system refuses shows a toast and leaves the state as it was. */
     send,
-    /** Makes a playlist ready and silent. Rejects if it cannot play, or another class is running. */
-    cue: (playlistId: string) => inTurn(() => cueUnlessRunning(playlistId)),
+    /**
+     * Makes a playlist ready and silent, at its saved place if it has one.
+     * Rejects if it cannot play, and otherwise if another class is unfinished.
+     */
+    cue: (playlistId: string) => inTurn(() => cueing.cue(playlistId)),
     /** Cues and plays. Also rejects if the system refuses the sound. */
-    start: (playlistId: string) =>
-      inTurn(() => cueUnlessRunning(playlistId).then(() => obey({ type: 'play' }))),
-    /** Cues in place of the running class, which ends only if this one can play. Ask the user first. */
-    replace: (playlistId: string) => inTurn(() => cueing.cuePlaylist(playlistId)),
+    start: (playlistId: string) => inTurn(() => cueing.cue(playlistId).then(() => obey({ type: 'play' }))),
+    /** Cues from the start in place of the unfinished class, which ends only if this one can play. Ask first. */
+    replace: (playlistId: string) => inTurn(() => cueing.replace(playlistId)),
 
     resumeOffer: resumePoint.offer,
-    declineResume: resumePoint.forget,
-    resume: () =>
-      inTurn(async () => {
+    /** Ask first. */
+    declineResume: () => inTurn(cueing.declineResume),
+    async resume() {
+      await inTurn(async () => {
         if (running()) return;
-        const point = await resumePoint.read();
-        resumePoint.offer.setState(point, true);
+        const point = await resumePoint.current();
         if (!point) throw new UserError('That class is over.');
         await cueing.cueResumePoint(point);
-        await obey({ type: 'play' });
-      }),
+      });
+      await send({ type: 'play' });
+    },
 
     /** `job` runs before each class takes the sound. One that fails or hangs does not stop the class. */
     beforeStart(job: () => Promise<void>): () => void {
@@ -124,19 +147,7 @@ export function createClassService(needs: ClassNeeds) {
     usesTrack: (trackId: string): boolean =>
       running() && !!snapshot()?.order.some((track) => track.trackId === trackId),
     /** Resolves once no class is running, and rejects if `signal` aborts first. */
-    whenIdle: (signal?: AbortSignal) =>
-      new Promise<void>((resolve, reject) => {
-        function check() {
-          if (running() && !signal?.aborted) return;
-          unsubscribe();
-          signal?.removeEventListener('abort', check);
-          if (signal?.aborted) reject(signal.reason ?? new Error('Cancelled'));
-          else resolve();
-        }
-        const unsubscribe = runner.store.subscribe(check);
-        signal?.addEventListener('abort', check);
-        check();
-      }),
+    whenIdle: (signal?: AbortSignal) => whenState(runner.store, () => !running(), signal),
   };
 }
 

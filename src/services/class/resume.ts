@@ -22,17 +22,15 @@ export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
   const write = (job: () => Promise<void>) => inTurn(job).catch(diagnostics.report);
   let savedAt = 0;
 
-  const read = () =>
-    inTurn(async (): Promise<ResumePoint | null> => {
-      const [plan, place] = await Promise.all([
-        preferences.getItem(PLAN_KEY),
-        preferences.getItem(PLACE_KEY),
-      ]);
-      if (!plan || !place) return null;
-      const saved = JSON.parse(place) as { place: ClassPlace; savedAt: number };
-      if (now() - saved.savedAt >= SILENCE_LIMIT_MS) return null;
-      return { plan: JSON.parse(plan) as ClassPlan, place: saved.place };
-    });
+  async function read(): Promise<ResumePoint | null> {
+    const [plan, place] = await Promise.all([preferences.getItem(PLAN_KEY), preferences.getItem(PLACE_KEY)]);
+    if (!plan || !place || isRunning(store.getState())) return null;
+    const saved = JSON.parse(place) as { place: ClassPlace; savedAt: number };
+    if (now() - saved.savedAt >= SILENCE_LIMIT_MS) return null;
+    return { plan: JSON.parse(plan) as ClassPlan, place: saved.place };
+  }
+
+  const renewOffer = async () => offer.setState(await read(), true);
 
   function savePlace(snapshot: ClassSnapshot) {
     savedAt = now();
@@ -61,12 +59,17 @@ export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
 
   audioSession
     .whenFree()
-    .then(read)
-    .then((point) => isRunning(store.getState()) || offer.setState(point, true), diagnostics.report);
+    .then(() => inTurn(renewOffer))
+    .catch(diagnostics.report);
 
   return {
     offer,
-    read,
+    /** The offer, unless it has lapsed since it was made. */
+    current: (): Promise<ResumePoint | null> =>
+      inTurn(async () => {
+        if (offer.getState()) await renewOffer();
+        return offer.getState();
+      }),
     forget,
     /** Called on the player's own reports, which go on while timers are stopped. */
     saveIfDue() {
@@ -75,3 +78,5 @@ export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
     },
   };
 }
+
+export type ResumeKeeper = ReturnType<typeof keepResumePoint>;

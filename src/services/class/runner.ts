@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { SILENCE_LIMIT_MS, step, type ClassEvent } from '../../core/class/machine';
-import { cueSession, type Session } from '../../core/class/session';
+import type { Session } from '../../core/class/session';
 import { isRunning, isSounding } from '../../core/class/snapshot';
 import { nowPlaying } from '../../core/class/wording';
-import type { ClassPlace, ClassSnapshot } from '../../types/class';
+import type { ClassSnapshot } from '../../types/class';
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
 import { drive } from './drive';
@@ -94,11 +94,11 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
     },
     passTime,
     /** Only while no class is running. */
-    cue(ready: ReadyPlan, place?: ClassPlace) {
+    cue(cued: Session, addresses: ReadyPlan['uris']) {
       inOrder(() => {
-        uris = ready.uris;
+        uris = addresses;
         driven = null;
-        become(cueSession(ready.plan, place), null);
+        become(cued, null);
       });
     },
     uncue() {

@@ -1,5 +1,6 @@
+import { headsUpIndex } from '../../core/class/snapshot';
 import { watchPlaylists } from '../../core/companions/playlists';
-import { startsLap, watchClassAt } from '../../core/companions/watch';
+import { watchClassAt } from '../../core/companions/watch';
 import type { Watch, WatchListener } from '../../ports/companions';
 import type { WatchCommand, WatchRefusal, WatchState } from '../../types/companions';
 import { messageOf } from '../../utils/errors';
@@ -11,15 +12,17 @@ export function serveWatch(needs: CompanionNeeds, watch: Watch, onStatus: WatchL
   const { liveClass, db, settings, now, diagnostics } = needs;
   const obey = createWatchCommands(needs);
   let refusal: WatchRefusal | null = null;
-  // A time, so that the ids of heads-ups differ from those that the watch had before a restart.
-  let lap = now();
+  // The watch also remembers the ids that it had before the app restarted.
+  const launchedAt = now();
+  const headsUpCounts: number[] = [];
+  const headsUpIdOf = (index: number) => `${launchedAt} ${index} ${headsUpCounts[index] ?? 0}`;
 
   function read(): WatchState {
     const { headsUpSec, recentPlaylistIds } = settings.store.getState();
     const current = watchClassAt(liveClass.store.getState(), {
       now: now(),
       headsUpMs: headsUpSec * 1000,
-      lap,
+      headsUpIdOf,
     });
     const playlists = current?.running ? [] : watchPlaylists(db.tables.getState(), recentPlaylistIds);
     return { playlists, current, refusal };
@@ -34,7 +37,10 @@ export function serveWatch(needs: CompanionNeeds, watch: Watch, onStatus: WatchL
   }
 
   liveClass.store.subscribe((snapshot, before) => {
-    if (startsLap(snapshot, before, now())) lap++;
+    const index = headsUpIndex(before);
+    if (index !== null && index !== headsUpIndex(snapshot)) {
+      headsUpCounts[index] = (headsUpCounts[index] ?? 0) + 1;
+    }
     void update();
   });
   settings.store.subscribe(update);

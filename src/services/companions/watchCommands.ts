@@ -1,5 +1,4 @@
-import { isSounding } from '../../core/class/snapshot';
-import { placeOf } from '../../core/companions/watch';
+import { isSounding, placeOf } from '../../core/class/snapshot';
 import type { WatchCommand } from '../../types/companions';
 import { UserError } from '../../utils/errors';
 import type { CompanionNeeds } from './needs';
@@ -16,9 +15,10 @@ export function createWatchCommands({ liveClass, now }: CompanionNeeds) {
     await liveClass.send({ type: 'play' });
     const after = snapshot();
     if (!after || after.state === 'ended') throw new UserError('That class is over.');
-    if (after.state === 'idle') throw new UserError('Open EightAhead on your iPhone to start the class.');
-    if (!isSounding(after))
-      throw new UserError('Your iPhone cannot play now. A call or another app has the sound.');
+    if (isSounding(after)) return;
+    // iOS can also refuse to begin a class in the background, and the refusal looks the same.
+    const otherwise = after.state === 'idle' ? ' If not, press Play on the iPhone.' : '';
+    throw new UserError(`A call or another app has your iPhone’s sound.${otherwise}`);
   }
 
   return async ({ action, sentAt, place, playlistId = '', volume = NaN }: WatchCommand): Promise<void> => {

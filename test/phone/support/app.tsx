@@ -1,6 +1,6 @@
 import { act, configure, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { format } from 'node:util';
-import { Dimensions, Linking, Modal, Platform } from 'react-native';
+import { Dimensions, Linking, Modal, Platform, StyleSheet } from 'react-native';
 import { createApp } from '../../../App';
 import { createPhone } from './ports';
 import { links } from './system';
@@ -53,6 +53,9 @@ export async function press(...names) {
     const button = await waitFor(() => {
       const topmost = screen.getAllByLabelText(name).at(-1);
       expect(topmost).toBeEnabled();
+      for (let view = topmost; view; view = view.parent) {
+        expect(StyleSheet.flatten(view.props.style)?.pointerEvents).not.toBe('none');
+      }
       return topmost;
     });
     await fireEventAsync.press(button);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { commands } from '../../../../test/simulation/scenarios';
 import { step } from '../machine';
 import { cueSession } from '../session';
-import { classEndAt, featuredTrack, isRunning, isSounding, positionAt } from '../snapshot';
+import { classEndAt, featuredTrack, isRunning, isSounding, placeOf, positionAt } from '../snapshot';
 import { aClass, classes, SEEDED } from './plans';
 
 const HEADS_UP_MS = 20_000;
@@ -63,9 +63,9 @@ test('all seven states are reached, each only in its own parts', () => {
   ]);
 });
 
-test('only Play starts the sound, and the position runs only with it', () =>
+test('only Play or "Go now" starts the sound, and the position runs only with it', () =>
   forEveryStep(({ before, after, type }) => {
-    if (isSounding(after) && !isSounding(before)) expect(type).toMatch(/^(play|toggle)$/);
+    if (isSounding(after) && !isSounding(before)) expect(type).toMatch(/^(play|toggle|go-now)$/);
     if (type === 'play' || type === 'interruption') expect(isSounding(after)).toBe(type === 'play');
     expect(after.anchoredAt !== null).toBe(isSounding(after));
   }));
@@ -94,9 +94,16 @@ test('no observation takes the class back to an earlier track', () =>
 
 test('pausing, resuming and interruptions keep the place and the time to the end', () =>
   forEveryStep(({ before, after, now, type }) => {
-    if (!['pause', 'play', 'interruption', 'volume'].includes(type)) return;
+    if (!['pause', 'play', 'interruption', 'volume', 'finish-by'].includes(type)) return;
     expect(classEndAt(after, now)).toBe(classEndAt(before, now));
     expect(positionAt(after, now)).toBe(positionAt(before, now));
+  }));
+
+test('a change is the class’s own unless a command made it', () =>
+  forEveryStep(({ before, after, isCommand }) => {
+    if (placeOf(after) !== placeOf(before) || after.state !== before.state) {
+      expect(after.changedByItself).toBe(!isCommand);
+    }
   }));
 
 test('a seek stays inside the track', () =>

@@ -17,6 +17,7 @@ export function aClass(seconds, { entries: extras = {}, ...fields } = {}, missin
   const entries = resolveEntries(playlist, {
     playlists: new Map(),
     releases: new Map(),
+    songChoices: new Map(),
     tracks: new Map(library),
   });
   return { playlist, entries, plan: planClass(playlist, entries) };

@@ -62,6 +62,19 @@ test('says why the music is held', () =>
     expect(rig.activity()).toMatchObject({ status: 'Paused for a call or another app', countdown: null });
   }));
 
+test.each([
+  ['a pause', (rig) => rig.liveClass.send({ type: 'pause' })],
+  ['a call', (rig) => rig.device.ring()],
+])('keeps the time left and the next track through %s that outlasts the break', (_, hold) =>
+  withCompanions(async (rig) => {
+    await rig.startClass(TRACKS, RULES);
+    await rig.wait(114_000);
+    await hold(rig);
+    await rig.wait(7000);
+    expect(rig.activity()).toMatchObject({ title: 'Break', stillClock: '0:06', next: 'Next: Two · Bar' });
+  }),
+);
+
 test('turns into a timetable while updates are withheld, and catches up when the app is back', () =>
   withCompanions(async (rig) => {
     await rig.startClass(TRACKS, RULES);

@@ -38,17 +38,19 @@ describe('the heads-up', () => {
     }),
   );
 
-  test(
-    'is not repeated after a pause or a nudge back',
+  test.each([
+    ['is not repeated after a pause, or a nudge that stays within it', 58, [40]],
+    ['comes again with the phone’s after a nudge back out of it', 45, [40, 55]],
+  ])('%s', (_, seconds, expected) =>
     inClass(async (rig) => {
-      await rig.wait(45_000);
+      await rig.wait(seconds * 1000);
       for (const command of [{ type: 'pause' }, { type: 'play' }, { type: 'seek-by', deltaMs: -15_000 }]) {
         await rig.liveClass.send(command);
-        await rig.wait(1000);
       }
       await rig.wait(25_000);
-      expect(vibrationsOf(rig)).toEqual([40]);
-    }),
+      expect(vibrationsOf(rig)).toEqual(expected);
+      expect(rig.vibrations).toHaveLength(expected.length);
+    })(),
   );
 
   test.each([45, 61])('comes again for a track started again at %i s', (seconds) =>
@@ -145,15 +147,29 @@ describe('commands', () => {
   );
 });
 
+test('after a kill, choosing the class cues its saved place until Resume is declined', () =>
+  withCompanions(async (rig) => {
+    const { id } = await rig.startClass(TRACKS);
+    await rig.wait(90_000);
+    await rig.press('pause');
+    await rig.kill();
+    await rig.startCompanions();
+    await rig.press('choose', { playlistId: id });
+    expect(rig.watch().current.glance).toMatchObject({ title: 'Two', stillClock: '0:30' });
+    await rig.liveClass.declineResume();
+    await rig.wait(0);
+    expect(rig.watch().current).toBeNull();
+  }));
+
 describe('when the phone cannot do it', () => {
   test('a refused start is explained, and not shown as playing', () =>
     withCompanions(async (rig) => {
       await rig.press('choose', { playlistId: (await rig.addPlaylist(TRACKS)).id });
-      rig.device.session.claim = () => false;
+      rig.device.ring();
       await rig.press('play');
       expect(rig.watch()).toMatchObject({
         current: { running: false, glance: { countdown: null } },
-        refusal: { text: 'Open EightAhead on your iPhone to start the class.' },
+        refusal: { text: expect.stringMatching(/^A call/) },
       });
     }));
 
