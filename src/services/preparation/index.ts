@@ -2,6 +2,7 @@ import { releaseTitle } from '../../core/release/identity';
 import type { JobOutcome } from '../../types/job';
 import type { Release } from '../../types/release';
 import { cutOldPartsAgain, hasOldParts } from './oldParts';
+import { hasOldPlaces, mendOldPlaces } from './oldPlaces';
 import { createPreparation, type Needs, type Preparation } from './preparation';
 import { prepare } from './prepare';
 
@@ -36,6 +37,8 @@ export function createPreparationService(needs: Needs) {
         await runJob(release, prepare, true);
       } else if (hasOldParts(release, db.tables.getState().tracks)) {
         await runJob(release, cutOldPartsAgain, true);
+      } else if (hasOldPlaces(release)) {
+        await runJob(release, mendOldPlaces, true);
       }
     }
   }

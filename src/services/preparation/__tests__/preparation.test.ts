@@ -1,5 +1,5 @@
 import { counterVideo, countingUp } from '../../../../test/support/madeUpPicture';
-import { joined, quiet, song } from '../../../../test/support/madeUpSound';
+import { excerpt, joined, quiet, song } from '../../../../test/support/madeUpSound';
 import { studyTracksOf } from '../../../core/learning/starts';
 import { startIdOf } from '../../../core/release/userWork';
 import { preparingDevice, wav } from './device';
@@ -39,6 +39,7 @@ it('places the tracks, finds their tempo and moves their lines, once', async () 
   expect(release.prepared).toBe(true);
   expect(startsOf(release)).toEqual([5000, 280_000, 325_000]);
   expect(device.audioOf(release.tracks[0]).bpm).toBeCloseTo(131, 0);
+  expect(release.tracks[0].onBeat).toBe(true);
   const [, line] = release.tracks[0].lines;
   expect([line.startMs === line.printedMs, line.startMs]).toEqual([false, expect.closeTo(11_000, -3.3)]);
   expect(seen.pop()).toBeUndefined();
@@ -186,6 +187,25 @@ it('stays unprepared if the interruptions never end', async () => {
   device.onDecode = () => ['background', 'active'].forEach(device.appState.goTo);
   expect(await device.preparation.start(device.release().id)).toMatchObject({ state: 'failed' });
   expect(device.release().prepared).toBe(false);
+});
+
+it('takes back, once, an opening that version 1 claimed where the video is silent', async () => {
+  const device = await imported({
+    video: joined(SONGS.Alpha, quiet(10), excerpt(SONGS.Bravo, 6), SONGS.Charlie),
+  });
+  const release = await device.prepare();
+  expect(release.tracks[1].videoSpans[0].fromMs).toBeCloseTo(6000, -3.3);
+  const tracks = release.tracks.map((track) => ({
+    ...track,
+    videoSpans: [{ ...track.videoSpans[0], fromMs: 0 }],
+  }));
+  await device.releases.update(release.id, () => ({ ...release, tracks, failedTries: undefined }));
+
+  const upgraded = await preparingDevice(device);
+  await upgraded.preparation.caughtUp;
+  const restarted = await preparingDevice(upgraded);
+  await restarted.preparation.caughtUp;
+  expect([upgraded.release(), upgraded.notices, restarted.decoded]).toEqual([release, [], []]);
 });
 
 it('tries a file that it could not decode again when the app next starts, without a word', async () => {
