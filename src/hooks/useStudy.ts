@@ -14,12 +14,15 @@ function useMayPlay(): boolean {
   return useIsFocused() && !classRunning;
 }
 
-export function useStudy(release: Release): Study {
+export function useStudy({ id, videoUri, musicOnlyStream }: Release): Study {
   const { learning } = useServices();
-  const study = useMemo(() => learning.study(release), [learning, release]);
+  const study = useMemo(
+    () => learning.study({ id, videoUri, musicOnlyStream }),
+    [learning, id, videoUri, musicOnlyStream],
+  );
   const mayPlay = useMayPlay();
   useEffect(() => (mayPlay ? study.open() : undefined), [mayPlay, study]);
-  // After the decks, so that it is still watching when their release settles the place.
+  // This comes last, so that it still saves the place when leaving pauses the decks.
   useEffect(() => study.watch(), [study]);
   return study;
 }

@@ -36,7 +36,7 @@ test('acceptance 12: learning mode hides each line until the video reaches it', 
   expect(await page.content()).not.toContain('Shake out');
 });
 
-test('the notes follow the video into the next track, and the release reopens where it was left', async ({
+test('the notes follow the video and every jump, and the release reopens where it was left', async ({
   page,
 }) => {
   await openStudy(page);
@@ -53,6 +53,14 @@ test('the notes follow the video into the next track, and the release reopens wh
   await expect(currentLine(page)).not.toBeInViewport();
   await button(page, 'Back to now').click();
   await expect(currentLine(page)).toBeInViewport();
+
+  await page.reload();
+  await expect(heading(page, 'What are you learning?')).toBeVisible();
+  await expect(button(page, 'Learn TEMPO 8')).toContainText('1 of 32 lines learned');
+  await button(page, 'Learn TEMPO 8').click();
+  await expect(currentLine(page)).toContainText('Slow squat');
+  await expect.poll(() => videoSeconds(page)).toBeCloseTo(47, 0);
+
   for (const jump of [button(page, 'Next'), button(page, 'Previous'), text(page, 'Slow squat').first()]) {
     await currentLine(page).hover();
     await page.mouse.wheel(0, 900);
@@ -61,13 +69,6 @@ test('the notes follow the video into the next track, and the release reopens wh
     await expect(button(page, 'Back to now')).toBeHidden();
     await expect(currentLine(page)).toBeInViewport();
   }
-
-  await page.reload();
-  await expect(heading(page, 'What are you learning?')).toBeVisible();
-  await expect(button(page, 'Learn TEMPO 8')).toContainText('1 of 32 lines learned');
-  await button(page, 'Learn TEMPO 8').click();
-  await expect(currentLine(page)).toContainText('Slow squat');
-  await expect.poll(() => videoSeconds(page)).toBeCloseTo(47, 0);
 });
 
 test('case 17: of four "Add" lines the current one is clear, and a note stays on the third', async ({

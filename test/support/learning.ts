@@ -35,6 +35,8 @@ export const aRelease = (tracks, fields = {}) => ({
   id: 'release',
   videoUri: 'releases/release/video-first.mp4',
   musicOnlyStream: 1,
+  prepared: true,
+  ...{ program: 'PUMP', number: '1', mixUris: [], formats: [], missingItems: [], importedAt: '' },
   tracks,
   ...fields,
 });
@@ -49,6 +51,7 @@ export async function learningDevice({ streams = [] } = {}) {
   async function start(release) {
     close();
     await db.write((batch, { tracks }) => {
+      batch.keep('releases', release);
       for (const { title, trackId } of release.tracks) {
         if (trackId && !tracks.has(trackId)) batch.keep('tracks', aTrack(title, { durationMs: 100_000 }));
       }

@@ -112,10 +112,11 @@ function nudge(session: StudySession, deltaMs: number): StudySession {
   return moveTo(session, clamp(positionMs + deltaMs, -trackLengthMs(track) / 2, videoLengthMs || Infinity));
 }
 
-/** Takes in the user's work, from this device or another. Only a change to the track's place moves the deck. */
+/** Takes in changed records. Only a change to the track's place moves the deck. */
 function takeEdits(session: StudySession, tracks: readonly StudyTrack[]): StudySession {
   const before = session.track;
-  const track = tracks[session.tracks.indexOf(before)];
+  const track = tracks.find(({ id }) => id === before.id);
+  if (!track) return tracks.length > 0 ? openTrack({ ...session, tracks }, tracks[0]) : session;
   const edited = { ...session, tracks, track };
   const stays =
     track.videoStartMs === before.videoStartMs && sourceOf(session, track) === sourceOf(session, before);

@@ -48,19 +48,19 @@ function spansOf({ found, startMs, skipped }: StudyTrack): VideoSpan[] {
   return found.videoSpans.map((span) => ({ ...span, videoStartMs: span.videoStartMs + nudgeMs }));
 }
 
-/** From here on another track may begin. Of a track that was not heard, only the start is known. */
-function heldUntilMs(track: StudyTrack): number {
-  const extent = videoExtentOf(track);
-  const wasHeard = track.startMs === null || isNudge(track.found, track.startMs);
-  return wasHeard ? extent.toMs - lengthOf(extent) * MOST_OVERLAP : extent.fromMs;
+const wasHeard = ({ found, startMs }: StudyTrack) => startMs === null || isNudge(found, startMs);
+
+/** A track may begin while another fades out. Of one that was not heard, only the start is known. */
+function isInTheWay(other: StudyTrack, track: StudyTrack): boolean {
+  const [extent, { fromMs }] = [videoExtentOf(other), videoExtentOf(track)];
+  if (wasHeard(other)) return fromMs <= extent.toMs - lengthOf(extent) * MOST_OVERLAP;
+  return fromMs <= extent.fromMs && !wasHeard(track);
 }
 
 /** The track whose video a hand-set one would run into first. */
 const nextInVideo = (track: StudyTrack, tracks: readonly StudyTrack[]): StudyTrack | undefined =>
   tracks
-    .filter(
-      (other) => other !== track && isPlaced(other) && heldUntilMs(other) >= videoExtentOf(track).fromMs,
-    )
+    .filter((other) => other !== track && isPlaced(other) && isInTheWay(other, track))
     .sort((a, b) => videoExtentOf(a).fromMs - videoExtentOf(b).fromMs)[0];
 
 /** A hand-set track ends where the next one in the video begins. */
@@ -86,17 +86,30 @@ export function ownerAt(tracks: readonly StudyTrack[], track: StudyTrack, startM
   return spansBeside(wanted, others).length === 0 ? nextInVideo(wanted, others) : undefined;
 }
 
-/** Version 1 stored the choice under the track's own id. That is for the video held at the upgrade. */
-function choiceOf({ videoUri, videoAtUpgrade }: Release, trackId: string, { corrections }: UserWork) {
+/** A start is stored in the notes' time, which holds when music files replace tracks cut from the video. */
+export const storedChoice = ({ missedMs }: ReleaseTrack, { startMs, skipped }: StartChoice): StartChoice => ({
+  startMs: startMs === null ? null : startMs - missedMs,
+  skipped,
+});
+
+function choiceOf(
+  { videoUri, videoAtUpgrade }: Release,
+  track: ReleaseTrack,
+  { corrections }: UserWork,
+): StartChoice {
   if (videoUri === null) return AS_FOUND;
-  const id = startIdOf(trackId, videoUri);
-  const wasHeld = !!videoAtUpgrade && id === startIdOf(trackId, videoAtUpgrade);
-  return corrections.get(id) ?? (wasHeld ? corrections.get(trackId) : undefined) ?? AS_FOUND;
+  const id = startIdOf(track.id, videoUri);
+  const stored = corrections.get(id);
+  if (stored)
+    return stored.startMs === null ? stored : { ...stored, startMs: stored.startMs + track.missedMs };
+  // Version 1 stored the choice under the track's own id. That one is for the video held at the upgrade.
+  const wasHeld = videoAtUpgrade && id === startIdOf(track.id, videoAtUpgrade);
+  return (wasHeld && corrections.get(track.id)) || AS_FOUND;
 }
 
 export function studyTracksOf(release: Release, tables: UserWork & Pick<Tables, 'tracks'>): StudyTrack[] {
   const chosen = release.tracks.map((found) => {
-    const { startMs, skipped } = choiceOf(release, found.id, tables);
+    const { startMs, skipped } = choiceOf(release, found, tables);
     const music = tables.tracks.get(found.trackId ?? '');
     const musicUri = music && !music.missing ? music.fileUri : null;
     const onBeat = found.onBeat ?? !!music?.bpm;

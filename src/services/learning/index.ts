@@ -1,8 +1,8 @@
-import type { Release } from '../../types/release';
 import { createDeckSlots, type DeckNeeds } from './decks';
+import type { StudiedRelease } from './runner';
 import { createStudy, type StudyNeeds } from './study';
 
 export function createLearningService(needs: DeckNeeds & StudyNeeds) {
   const deckSlot = createDeckSlots(needs);
-  return { deckSlot, study: (release: Release) => createStudy(needs, deckSlot, release) };
+  return { deckSlot, study: (release: StudiedRelease) => createStudy(needs, deckSlot, release) };
 }

@@ -8,6 +8,9 @@ import { followVideo } from './follow';
 
 const TICK_MS = 30;
 
+/** What lasts for a sitting. The release's tracks can change during it. */
+export type StudiedRelease = Pick<Release, 'id' | 'videoUri' | 'musicOnlyStream'>;
+
 export interface StudyState extends StudySession, Record<DeckName, Deck | null> {
   /** The video is silenced, because its own music-only stream cannot be had. */
   muted: boolean;
@@ -20,7 +23,7 @@ function leadingDeck(state: StudyState): Deck | null {
 
 /** Runs the state machine against a video and a music deck. Either can be absent at any moment. */
 export function createStudyRunner(
-  { videoUri, musicOnlyStream }: Release,
+  { videoUri, musicOnlyStream }: StudiedRelease,
   first: StudySession,
   slots: DeckSlots,
   addressOf: (path: string) => Promise<string>,

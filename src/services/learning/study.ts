@@ -1,36 +1,48 @@
 import type { StudyCommand } from '../../core/learning/machine';
 import { startSession, trackMsOf, type StudySession, type StudySwitches } from '../../core/learning/session';
-import { AS_FOUND, markedMsOf, ownerAt, studyTracksOf, type StartChoice } from '../../core/learning/starts';
+import {
+  AS_FOUND,
+  markedMsOf,
+  ownerAt,
+  storedChoice,
+  studyTracksOf,
+  type StartChoice,
+} from '../../core/learning/starts';
 import { startIdOf, USER_WORK } from '../../core/release/userWork';
-import type { Release } from '../../types/release';
 import { UserError } from '../../utils/errors';
 import type { Diagnostics } from '../diagnostics';
 import type { CommonNeeds } from '../needs';
 import type { DeckSlots } from './decks';
-import { createStudyRunner } from './runner';
+import { createStudyRunner, type StudiedRelease } from './runner';
 import { createWork } from './work';
 
 const SAVE_EVERY_MS = 5000;
+const WATCHED = [...USER_WORK, 'releases', 'tracks'] as const;
 
 export type StudyNeeds = Pick<CommonNeeds, 'db' | 'settings' | 'now' | 'notify'> & {
   files: Pick<CommonNeeds['files'], 'uriOf'>;
   diagnostics: Pick<Diagnostics, 'report'>;
 };
 
-/** One sitting with a release that has tracks, from where it was left. */
+/** One sitting with a prepared release that has tracks, from where it was left. */
 export function createStudy(
   { db, settings, files, now, notify, diagnostics }: StudyNeeds,
   slots: DeckSlots,
-  release: Release,
+  release: StudiedRelease,
 ) {
   const work = createWork(db, release.id);
-  const readTracks = () => studyTracksOf(release, db.tables.getState());
   const { learningMode, voiceOff } = settings.store.getState();
   let saved = startSession(
     { tracks: readTracks(), hasVideo: release.videoUri !== null, learningMode, voiceOff },
     db.tables.getState().progress.get(release.id),
   );
   const { store, dispatch, setOpen } = createStudyRunner(release, saved, slots, files.uriOf);
+
+  function readTracks() {
+    const tables = db.tables.getState();
+    const stored = tables.releases.get(release.id);
+    return stored?.prepared ? studyTracksOf(stored, tables) : [];
+  }
 
   function savePlace() {
     saved = store.getState();
@@ -48,11 +60,9 @@ export function createStudy(
     }
   }
 
-  async function choose({ startMs, skipped }: StartChoice) {
-    const { id, missedMs } = store.getState().track;
-    // In the notes' time, which holds when music files replace tracks that were cut from the video.
-    const stored = { startMs: startMs === null ? null : startMs - missedMs, skipped };
-    await work.edit(startIdOf(id, release.videoUri ?? ''), stored);
+  async function choose(choice: StartChoice) {
+    const { track } = store.getState();
+    await work.edit(startIdOf(track.id, release.videoUri ?? ''), storedChoice(track, choice));
     dispatch({ type: 'restart' });
   }
 
@@ -61,7 +71,7 @@ export function createStudy(
     store,
     send: (command: StudyCommand) => dispatch(command),
 
-    /** Follows the user's work and saves their place. Returns the function that stops this. */
+    /** Follows the records and saves the user's place. Returns the function that stops this. */
     watch() {
       const takeEdits = () => dispatch({ type: 'edited', tracks: readTracks() });
       takeEdits();
@@ -69,7 +79,7 @@ export function createStudy(
       const subscriptions = [
         store.subscribe(onChange),
         db.tables.subscribe((tables, before) => {
-          if ([...USER_WORK, 'tracks' as const].some((name) => tables[name] !== before[name])) takeEdits();
+          if (WATCHED.some((name) => tables[name] !== before[name])) takeEdits();
         }),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -61,6 +61,15 @@ describe('a track that the video lacks', () => {
     expect(study.state()).toMatchObject({ source: 'search', track: { startMs: null } });
   });
 
+  test('is asked about again if it was once set inside another, which stays whole', async () => {
+    const study = await openRelease({ ...release, videoAtUpgrade: release.videoUri });
+    await study.edit(release.tracks[2].id, { startMs: 225_000 });
+    await setStart(study, 'Core', 1);
+    expect(pictureAt(study, 'Core', 64)).toBe(245);
+    study.choose('Chest');
+    expect(study.state().source).toBe('search');
+  });
+
   test('ends where another such track is set', async () => {
     const study = await openRelease(aRelease([trackAt('Squats', []), trackAt('Chest', [])]));
     await setStart(study, 'Squats', 10);
@@ -141,11 +150,9 @@ describe('a start belongs to its video', () => {
 
   test('also when its track was cut from the video, and the music comes later', async () => {
     const device = await learningDevice();
-    await setStart(
-      await device.open(aRelease([trackAt('Core', [[0, 80, 220]], { missedMs: 20_000 })])),
-      'Core',
-      1,
-    );
+    const cut = await device.open(aRelease([trackAt('Core', [[0, 80, 220]], { missedMs: 20_000 })]));
+    await setStart(cut, 'Core', 1);
+    expect(pictureAt(cut, 'Core', 12)).toBe(233);
     expect(pictureAt(await device.open(release), 'Core')).toBe(233);
   });
 

@@ -145,6 +145,29 @@ test('the place, learning mode and voice off are as they were left', async () =>
   expect((await device.open(release)).state()).toMatchObject({ learningMode: true, voiceOff: false });
 });
 
+test('a release that is mended in the background plays on', async () => {
+  const device = await learningDevice();
+  const { playTo, shown, state, players } = await device.open(release);
+  await playTo(150);
+  const tracks = release.tracks.with(1, trackAt('Chest', [[5, 100, 130]]));
+  await device.db.write((batch) => batch.keep('releases', { ...release, tracks }));
+  expect([shown(), state().track.videoSpans[0].fromMs]).toEqual([['Chest', 20, 150], 5000]);
+  expect(players).toMatchObject([{ playing: true }]);
+});
+
+test('the place is kept when fetched notes give its track another name', async () => {
+  const device = await learningDevice();
+  const first = await device.open(release);
+  first.choose('Chest');
+  first.seek(32);
+  const tracks = release.tracks.with(
+    1,
+    trackAt('Bench', [[0, 100, 130]], { trackId: release.tracks[1].trackId }),
+  );
+  await device.db.write((batch) => batch.keep('releases', { ...release, tracks, prepared: false }));
+  expect((await device.open({ ...release, tracks })).shown()).toEqual(['Bench', 32, 162]);
+});
+
 test('a video that fails leaves the music playing from the same place', async () => {
   const { giveUpVideo, wait, players } = await playing();
   giveUpVideo();
