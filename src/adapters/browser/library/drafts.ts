@@ -16,6 +16,12 @@ async function removeAbandoned() {
   }
 }
 
+/** When a write runs out of room, Chromium sometimes reports instead that its source could not be read. */
+const isBlamedWrongly = (data: Uint8Array | Blob, error: unknown) =>
+  data instanceof Blob &&
+  (error as Error | null)?.name === 'NotReadableError' &&
+  data.arrayBuffer().then(Boolean, () => false);
+
 /** Writes each file as a draft, and moves it to its path once it is whole. */
 export function createDrafts() {
   const tab = newId();
@@ -55,7 +61,9 @@ export function createDrafts() {
       abort,
       write(data: Uint8Array | Blob, position = end) {
         end = Math.max(end, position + (data instanceof Blob ? data.size : data.length));
-        return open.write({ type: 'write', position, data: data as BufferSource | Blob }).catch(fail);
+        return open
+          .write({ type: 'write', position, data: data as BufferSource | Blob })
+          .catch(async (error) => fail((await isBlamedWrongly(data, error)) ? new DiskFullError() : error));
       },
       close: () =>
         open
