@@ -49,8 +49,8 @@ export function createPhoneRecords(connect: (name: string) => Promise<Connection
     await db.execAsync(SCHEMA);
     return db;
   }
-  const withConnection = <T>(job: (db: Connection) => Promise<T>) =>
-    inTurn(async () => job((opened ??= await open())));
+  const withConnection = <T>(work: (db: Connection) => Promise<T>) =>
+    inTurn(async () => work((opened ??= await open())));
 
   const select = <Row>(json: string, collection: string) =>
     withConnection(async (db) => {

@@ -74,6 +74,7 @@ export function createBrowserFiles(): FileStore {
     },
 
     move: async (from, to) => (await fileAt(from)).move(...(await placeOf(to, true))),
-    withLock: async (name, mode, job) => navigator.locks.request(`eightahead.${name}`, { mode }, () => job()),
+    withLock: async (name, mode, work) =>
+      navigator.locks.request(`eightahead.${name}`, { mode }, () => work()),
   };
 }

@@ -10,8 +10,8 @@ interface Watch extends Transfer {
 }
 
 /** The system's file calls can hang and cannot be stopped, so this stops waiting for them. */
-export async function waitFor<T>(job: Promise<T>, patienceMs: number, watch: Watch = {}): Promise<T> {
-  const finished = job.then((value) => ({ value }));
+export async function waitFor<T>(work: Promise<T>, patienceMs: number, watch: Watch = {}): Promise<T> {
+  const finished = work.then((value) => ({ value }));
   for (let stillChecks = 0, bytes = 0; stillChecks < CHECKS; stillChecks++) {
     const pause = new Promise<null>((resolve) => setTimeout(() => resolve(null), patienceMs / CHECKS));
     const result = await Promise.race([finished, pause]);

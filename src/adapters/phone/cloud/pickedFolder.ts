@@ -20,7 +20,7 @@ export function createPickedFolderAccount(
   { pickFolder, secret, ...device }: PickedFolderNeeds,
   patienceMs = 60_000,
 ): CloudAccount {
-  const patiently = <T>(job: Promise<T>) => waitFor(job, patienceMs);
+  const patiently = <T>(work: Promise<T>) => waitFor(work, patienceMs);
 
   const childrenOf = (uri: string) =>
     patiently(folders.children(uri)).catch((error) => {

@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { getDocument } from 'unpdf/pdfjs';
 import { messageOf } from '../../../utils/errors';
 import { pdfText } from '../../common/release/pdfText';
-import type { PdfJob } from './pdfJobs';
+import type { PdfRequest } from './pdfRequests';
 
 /** Runs in a web view that is bundled with the app. It draws nothing. */
 export default function PdfWebView({
@@ -14,7 +14,7 @@ export default function PdfWebView({
   readPiece,
   finish,
   fail,
-}: Omit<PdfJob, 'id'> & { dom: DOMProps }) {
+}: Omit<PdfRequest, 'id'> & { dom: DOMProps }) {
   const read = useEffectEvent(async () => {
     try {
       const bytes = new Uint8Array(size);

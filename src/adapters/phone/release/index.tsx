@@ -5,7 +5,7 @@ import { deviceFiles } from '../../../../native/device-files';
 import type { FileStore } from '../../../ports/library';
 import type { ReleasePorts } from '../../../ports/release';
 import { createPhoneArchives } from './archive';
-import { createPdfJobs } from './pdfJobs';
+import { createPdfRequests } from './pdfRequests';
 import PdfWebView from './PdfWebView';
 
 /** A web view with no size at all may never load. */
@@ -18,11 +18,11 @@ const OUT_OF_SIGHT = {
 } as const;
 
 export function createReleasePorts(files: FileStore): ReleasePorts {
-  const jobs = createPdfJobs();
+  const requests = createPdfRequests();
   function PdfHost() {
-    const job = useStore(jobs.current);
-    if (!job) return null;
-    const { id, ...props } = job;
+    const request = useStore(requests.current);
+    if (!request) return null;
+    const { id, ...props } = request;
     return (
       <View aria-hidden style={OUT_OF_SIGHT}>
         <PdfWebView key={id} {...props} dom={{ scrollEnabled: false }} />
@@ -31,7 +31,7 @@ export function createReleasePorts(files: FileStore): ReleasePorts {
   }
   return {
     openArchive: createPhoneArchives(files, { listContents, unzip }, deviceFiles),
-    readPdf: jobs.read,
+    readPdf: requests.read,
     PdfHost,
   };
 }

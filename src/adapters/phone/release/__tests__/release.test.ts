@@ -3,7 +3,7 @@ import { createMemoryFiles } from '../../../../../test/fakes/memoryFiles';
 import { zipOf } from '../../../../../test/support/releases';
 import { DiskFullError } from '../../../../utils/transfer';
 import { createPhoneArchives } from '../archive';
-import { createPdfJobs } from '../pdfJobs';
+import { createPdfRequests } from '../pdfRequests';
 
 const ZIP = zipOf({ 'Music/': '', 'Music/01 Noël.mp3': 'song', 'notes.txt': 'words' });
 const DOCUMENTS = '/My App/';
@@ -67,18 +67,19 @@ test('an entry that grows past its declared size is stopped', async () => {
   await expect(archive.unpack(archive.entries[0], 'out', {})).rejects.toThrow('cancelled');
 });
 
-const nextJob = ({ current }) => new Promise((resolve) => current.subscribe((job) => job && resolve(job)));
+const nextRequest = ({ current }) =>
+  new Promise((resolve) => current.subscribe((request) => request && resolve(request)));
 
 test('a PDF crosses to the web view in pieces, and the view goes once it has answered', async () => {
-  const jobs = createPdfJobs();
+  const requests = createPdfRequests();
   const bytes = Buffer.alloc(500_001, 'abcdefg');
-  const reading = jobs.read(bytes);
-  const job = await nextJob(jobs);
+  const reading = requests.read(bytes);
+  const request = await nextRequest(requests);
   let received = Buffer.alloc(0);
-  while (received.length < job.size)
-    received = Buffer.concat([received, Buffer.from(await job.readPiece(received.length), 'base64')]);
-  await job.finish({ problem: 'locked' });
-  expect([received.equals(bytes), await reading, jobs.current.getState()]).toEqual([
+  while (received.length < request.size)
+    received = Buffer.concat([received, Buffer.from(await request.readPiece(received.length), 'base64')]);
+  await request.finish({ problem: 'locked' });
+  expect([received.equals(bytes), await reading, requests.current.getState()]).toEqual([
     true,
     { problem: 'locked' },
     null,
@@ -87,7 +88,7 @@ test('a PDF crosses to the web view in pieces, and the view goes once it has ans
 
 test('a web view that never answers is given up on', async () => {
   jest.useFakeTimers();
-  const failure = createPdfJobs()
+  const failure = createPdfRequests()
     .read(new Uint8Array(1))
     .catch(({ message }) => message);
   await jest.runAllTimersAsync();

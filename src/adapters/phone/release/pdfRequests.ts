@@ -10,7 +10,7 @@ const PIECE_BYTES = 192 * 1024;
 const SILENCE_MS = 90_000;
 
 /** Only JSON crosses to a web view, so it fetches the file in pieces of Base64. */
-export interface PdfJob {
+export interface PdfRequest {
   id: string;
   size: number;
   readPiece(offset: number): Promise<string>;
@@ -19,8 +19,8 @@ export interface PdfJob {
 }
 
 /** Offers one PDF at a time to whichever view watches `current`. */
-export function createPdfJobs() {
-  const current = createStore<PdfJob | null>(() => null);
+export function createPdfRequests() {
+  const current = createStore<PdfRequest | null>(() => null);
   const inTurn = createSerialQueue();
 
   function offer(bytes: Uint8Array): Promise<PdfText> {
