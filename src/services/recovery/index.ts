@@ -2,20 +2,19 @@ import { createStore } from 'zustand/vanilla';
 import { releaseFolder } from '../../core/release/identity';
 import { largeFilesOf, ownerIdOf, withSteps } from '../../core/release/largeFiles';
 import { counted } from '../../utils/text';
-import type { Diagnostics } from '../diagnostics';
 import type { Jobs } from '../jobs';
 import type { LibraryService } from '../library';
 import { COVERS, pathsIn } from '../library/trackFiles';
 import type { CommonNeeds } from '../needs';
 import { countOf, findUnlisted, NOTHING_UNLISTED, stillUnlisted } from './search';
-import { keepSpares, removeSpare } from './spares';
+import { keepSpares, removeSpare, type SpareNeeds } from './spares';
 import { takeBack, type TakeBackNeeds } from './takeBack';
 
 type Needs = TakeBackNeeds &
+  SpareNeeds &
   Pick<CommonNeeds, 'notify'> & {
     library: Pick<LibraryService, 'removeUnused'>;
     jobs: Pick<Jobs, 'run'>;
-    diagnostics: Pick<Diagnostics, 'report'>;
   };
 
 /** Offers back the music and releases whose records a damaged database has lost. */

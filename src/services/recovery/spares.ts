@@ -1,13 +1,18 @@
 import type { FileStore } from '../../ports/library';
 import { SCHEMAS, type Records } from '../../types/records';
 import { jsonIn } from '../../utils/json';
+import { createSerialQueue } from '../../utils/serial';
 import { DiskFullError } from '../../utils/transfer';
+import type { ClassService } from '../class';
 import type { Diagnostics } from '../diagnostics';
 import type { CommonNeeds } from '../needs';
 
 const SPARED = ['releases', 'tracks'] as const;
 type Spared = (typeof SPARED)[number];
-type Needs = Pick<CommonNeeds, 'db' | 'files'> & { diagnostics: Pick<Diagnostics, 'report'> };
+export type SpareNeeds = Pick<CommonNeeds, 'db' | 'files'> & {
+  liveClass: Pick<ClassService, 'isRunning' | 'whenIdle'>;
+  diagnostics: Pick<Diagnostics, 'report'>;
+};
 
 const folderOf = (collection: Spared) => `spares/${collection}`;
 const pathOf = (collection: Spared, id: string) => `${folderOf(collection)}/${id}`;
@@ -40,40 +45,40 @@ export function removeSpare(files: FileStore, collection: Spared, id: string): P
  * Keeps a spare copy of each track's and release's record among the files, which outlast a damaged database.
  * Gives the function that makes the copies that are lacking.
  */
-export function keepSpares({ db, files, diagnostics }: Needs): () => Promise<void> {
-  async function renew(collection: Spared, ids: readonly string[]) {
-    try {
-      for (const id of ids) {
-        const path = pathOf(collection, id);
-        await files.withLock(path, 'exclusive', () => {
-          const record = db.tables.getState()[collection].get(id);
-          return record
-            ? files.write(path, new TextEncoder().encode(JSON.stringify(record)))
-            : files.remove(path);
-        });
-      }
-    } catch (error) {
-      if (!(error instanceof DiskFullError)) diagnostics.report(error);
-    }
+export function keepSpares({ db, files, liveClass, diagnostics }: SpareNeeds): () => Promise<void> {
+  function renew(collection: Spared, id: string): Promise<void> {
+    const path = pathOf(collection, id);
+    return files.withLock(path, 'exclusive', () => {
+      const record = db.tables.getState()[collection].get(id);
+      return record
+        ? files.write(path, new TextEncoder().encode(JSON.stringify(record)))
+        : files.remove(path);
+    });
   }
 
+  function report(error: unknown) {
+    if (!(error instanceof DiskFullError)) diagnostics.report(error);
+  }
+
+  const inTurn = createSerialQueue();
   db.tables.subscribe((tables, earlier) => {
     for (const collection of SPARED) {
       const [now, before] = [tables[collection], earlier[collection]];
       if (now === before) continue;
       const gone = [...before.keys()].filter((id) => !now.has(id));
       const changed = [...now.keys()].filter((id) => now.get(id) !== before.get(id));
-      void renew(collection, [...gone, ...changed]);
+      for (const id of [...gone, ...changed]) inTurn(() => renew(collection, id)).catch(report);
     }
   });
 
-  return async () => {
+  async function complete() {
     for (const collection of SPARED) {
       const spared = new Set(await spareIds(files, collection));
-      await renew(
-        collection,
-        [...db.tables.getState()[collection].keys()].filter((id) => !spared.has(id)),
-      );
+      for (const id of [...db.tables.getState()[collection].keys()].filter((each) => !spared.has(each))) {
+        if (liveClass.isRunning()) await liveClass.whenIdle();
+        await renew(collection, id);
+      }
     }
-  };
+  }
+  return () => complete().catch(report);
 }

@@ -80,6 +80,8 @@ export function createRemoval(needs: Needs) {
     async remove(releaseId: string, extent: Extent): Promise<void> {
       const release = releaseOf(releaseId);
       if (!release) return;
+      if (db.tables.getState().unfinishedImports.get(releaseId)?.undone === false)
+        throw new UserError('Files are being added to it. Cancel that first.');
       const playingId = liveClass.isRunning() && liveClass.store.getState()?.playlistId;
       const playlists = extent.withMusic ? playlistsOf(release, db.tables.getState().playlists) : [];
       if (playlists.some(({ id }) => id === playingId))

@@ -126,6 +126,17 @@ describe('a kill at any point', () => {
   });
 });
 
+test('a release is not deleted while files are copied into it', async () => {
+  const { jobs, releases, release, review } = await withRelease();
+  await review({ 'PUMP 9/03.wav': tone(4) });
+  const saving = releases.save();
+  await new Promise((resolve) =>
+    jobs.store.subscribe(([job]) => job?.step.startsWith('Copying') && resolve()),
+  );
+  await expect(releases.remove(release.id, { withMusic: true })).rejects.toThrow('Files are being added');
+  expect(await saving).toEqual([release.id]);
+});
+
 describe('while a class runs', () => {
   test('nothing is deleted that would take one of its tracks', async () => {
     const device = await withRelease();
