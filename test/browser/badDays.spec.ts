@@ -39,15 +39,18 @@ test('a save on a full disk says so, and loses neither the saved playlist nor th
   // Set first, since Chromium remembers how much room it found.
   await browser.send('Storage.overrideQuotaForOrigin', { origin: APP_URL, quotaSize: 700_000 });
   await page.goto('/');
-  const playlist = aPlaylist('Tue Pump', Array(200).fill(aTrack('Run')));
-  for (const entry of playlist.entries)
-    entry.note = Array.from({ length: 55 }, () => crypto.randomUUID()).join('');
-  await seedRecords(page, { playlistBases: [playlist] });
+  const playlist = aPlaylist('Tue Pump', []);
+  const noise = () => Array.from({ length: 55 }, () => crypto.randomUUID()).join('');
+  const tracks = Array.from({ length: 200 }, (_, index) => aTrack(`Run ${index}`, { artist: noise() }));
+  await seedRecords(page, { playlistBases: [playlist], tracks });
   await browser.send('Storage.overrideQuotaForOrigin', { origin: APP_URL, quotaSize: 1 });
 
   await goTo(page, 'Playlists');
   await fromMenu(page, 'Tue Pump', 'Edit');
   await field(page, 'Name').fill('Wed Pump');
+  await button(page, 'Add tracks').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Add').click();
   await button(page, 'Save').click();
   await expect(text(page, 'not enough free space')).toBeVisible();
   expect(await readPlaylists(page)).toEqual([playlist]);
@@ -59,22 +62,23 @@ test('a save on a full disk says so, and loses neither the saved playlist nor th
 
 test('a kill in the middle of a save keeps all of the batch or none', async ({ page }) => {
   await page.goto('/');
-  const parent = aPlaylist('Tue Pump', [], { id: 'a' });
-  const saved = [parent, aPlaylist('Short', [], { id: 'b', parentId: 'a', formatMinutes: 30 })];
+  const saved = [aPlaylist('Tue Pump', [])];
   await seedRecords(page, { playlistBases: saved });
   await goTo(page, 'Playlists');
   // Holds the transaction open after its first change, so that the reload lands inside it.
   await page.evaluate(() => {
-    const remove = IDBObjectStore.prototype.delete;
-    IDBObjectStore.prototype.delete = function (key) {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
       const keepBusy = () => (this.count().onsuccess = keepBusy);
       keepBusy();
       window.writing = true;
-      return remove.call(this, key);
+      return put.call(this, value, key);
     };
   });
-  await fromMenu(page, 'Tue Pump', 'Delete');
-  await button(page, 'Delete').click();
+  await fromMenu(page, 'Tue Pump', 'Edit');
+  await field(page, 'Name').fill('Wed Pump');
+  await page.getByRole('switch', { name: 'Favourite' }).click();
+  await button(page, 'Save').click();
   await page.waitForFunction('window.writing');
   await page.reload();
   await expect(button(page, 'Tue Pump')).toBeVisible();

@@ -171,7 +171,7 @@ test('case 16: corrected notes double no track, and keep a corrected start and a
   await prepareRelease(page);
 
   const work = {};
-  for (const name of ['notes', 'learned', 'corrections']) {
+  for (const name of ['notes', 'learned', 'wordings', 'corrections']) {
     work[name] = new Map((await readRecords(page, name)).map((record) => [record.id, record]));
   }
   const [release] = await readRecords(page, 'releases');

@@ -1,3 +1,5 @@
+import { trackFor } from '../../src/core/library/match';
+import { byId } from '../../src/utils/ids';
 import { newEntry } from '../../src/core/playlist/create';
 import { aBundle, fullBundle, TRICKY_NAME } from '../support/bundles';
 import { aPlaylist } from '../support/records';
@@ -61,6 +63,14 @@ test('a bad link says why, and neither it nor a declined one stores anything', a
   expect(await readPlaylists(page)).toEqual([]);
 });
 
+async function linkedTitles(page) {
+  const library = {
+    tracks: byId(await readRecords(page, 'tracks')),
+    songChoices: byId(await readRecords(page, 'songChoices')),
+  };
+  return (await readPlaylists(page))[0].entries.map((entry) => trackFor(entry, library)?.title.normalize());
+}
+
 test('case 18: tracks match, a tie is put to the user, and the rest link up on import', async ({ page }) => {
   const entries = [song('No\u00ebl', 5000), song('Lift', 5001), song('Twin', 3000), song('Later', 3000)];
   await page.goto('/');
@@ -76,14 +86,10 @@ test('case 18: tracks match, a tie is put to the user, and the rest link up on i
     .click();
   await accept(page, 'Tue Pump');
 
-  async function linkedTitles() {
-    const [[playlist], tracks] = [await readPlaylists(page), await readRecords(page, 'tracks')];
-    return playlist.entries.map(({ trackId }) => tracks.find(({ id }) => id === trackId)?.title.normalize());
-  }
-  expect(await linkedTitles()).toEqual(['No\u00ebl', undefined, 'TWIN', undefined]);
+  expect(await linkedTitles(page)).toEqual(['No\u00ebl', undefined, 'TWIN', undefined]);
   await goTo(page, 'Library');
   await importMusic(page, [toneFile('Later', 3, 500)]);
-  await expect.poll(linkedTitles).toEqual(['No\u00ebl', undefined, 'TWIN', 'Later']);
+  await expect.poll(() => linkedTitles(page)).toEqual(['No\u00ebl', undefined, 'TWIN', 'Later']);
 });
 
 test('a play link opens the Player above Start, and a reload lands on Start', async ({ page }) => {
@@ -115,8 +121,7 @@ test('case 18: Playlists asks about a tie that arises after Accept', async ({ pa
     .getByRole('dialog')
     .getByRole('button', { name: /TWIN\.wav/ })
     .click();
-  const chosen = (await readRecords(page, 'tracks')).find(({ title }) => title === 'TWIN');
-  await expect.poll(() => readPlaylists(page)).toMatchObject([{ entries: [{ trackId: chosen.id }] }]);
+  await expect.poll(() => linkedTitles(page)).toEqual(['TWIN']);
 });
 
 test('an uncaught error reaches the server only after opting in, and without its message', async ({
