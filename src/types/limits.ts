@@ -9,6 +9,8 @@ export const LIMITS = {
   playlistNameLength: 60,
   noteLength: 2000,
   breakSec: { min: 1, max: 120 },
+  tempoPercent: 15,
+  bpm: { min: 40, max: 240 },
   headsUpSec: { min: 5, max: 120 },
   releaseBytes: 20 * GB,
   releaseFiles: 500,

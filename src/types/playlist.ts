@@ -5,6 +5,7 @@ import { songSchema, type Track } from './track';
 
 const betweenMode = z.enum(['continue', 'break', 'stop']);
 const breakSec = z.number().min(LIMITS.breakSec.min).max(LIMITS.breakSec.max);
+const songMs = songSchema.shape.durationMs;
 export const formatMinutes = z.literal([45, 30]);
 
 /** An entry names a song, so that it can be listed, and found again, without the file that it was added from. */
@@ -20,6 +21,10 @@ const entrySchema = z.object({
   /** What follows this track. Null follows the playlist. */
   transition: betweenMode.nullable(),
   breakOverrideSec: breakSec.nullable(),
+  /** The part that plays, in the song's time. Without `endMs` it plays to the song's end. */
+  trim: z.object({ startMs: songMs, endMs: songMs.nullable() }).nullish(),
+  /** How much faster it plays. Unless it is set, the entry follows the class tempo. */
+  tempoPercent: z.number().min(-LIMITS.tempoPercent).max(LIMITS.tempoPercent).nullish(),
 });
 
 /** What a format takes from its parent, until the user sets it on the format. */
@@ -30,6 +35,8 @@ const inheritedSchema = z.object({
   beeps: z.boolean(),
   singlePlay: z.boolean(),
   singlePlayContinue: z.boolean(),
+  evenLoudness: z.boolean().optional(),
+  classBpm: z.number().min(LIMITS.bpm.min).max(LIMITS.bpm.max).nullish(),
 });
 
 const optionsSchema = inheritedSchema.extend({ favourite: z.boolean(), archived: z.boolean() });

@@ -6,3 +6,7 @@ export function jsonIn(text: string): unknown {
     return undefined;
   }
 }
+
+/** A field that was never set is the same as one that is null. */
+export const isSameValue = (a: unknown, b: unknown): boolean =>
+  JSON.stringify(a ?? null) === JSON.stringify(b ?? null);

@@ -7,6 +7,7 @@ import {
 } from '../../types/playlist';
 import type { Unstamped } from '../../types/records';
 import { byId } from '../../utils/ids';
+import { isSameValue } from '../../utils/json';
 import { sameAsParent } from './formats';
 
 /** The things that a person changes in an entry, each with its fields. */
@@ -16,6 +17,8 @@ const ENTRY_THINGS: Record<string, Exclude<keyof PlaylistEntry, 'id'>[]> = {
   equipment: ['equipment'],
   note: ['note'],
   transition: ['transition', 'breakOverrideSec'],
+  trim: ['trim'],
+  tempo: ['tempoPercent'],
 };
 
 /** `set` holds one thing. */
@@ -41,7 +44,7 @@ export function playlistEditsBetween(
 ): Unstamped<PlaylistEdit>[] {
   const follows: string[] = parent ? sameAsParent(draft, parent) : [];
   const sets: PlaylistEdit['set'][] = PLAYLIST_OPTIONS.filter(
-    (option) => draft[option] !== opened[option],
+    (option) => !isSameValue(draft[option], opened[option]),
   ).map((option) => ({ [option]: draft[option] }));
   const ids = draft.entries.map(({ id }) => id);
   const isReordered = opened.follows.includes('order')
@@ -81,9 +84,11 @@ export function entryEditsBetween(
     // An entry that stops following its parent's must hold all that it showed.
     const leftParent = was.parentEntryId !== entry.parentEntryId;
     return Object.entries(ENTRY_THINGS)
-      .filter(([, fields]) => leftParent || fields.some((field) => entry[field] !== was[field]))
+      .filter(([, fields]) => leftParent || fields.some((field) => !isSameValue(entry[field], was[field])))
       .map(([thing, fields]) =>
-        edit(entry.id, thing, { set: Object.fromEntries(fields.map((field) => [field, entry[field]])) }),
+        edit(entry.id, thing, {
+          set: Object.fromEntries(fields.map((field) => [field, entry[field] ?? null])),
+        }),
       );
   });
   const removed = opened.entries.filter(({ id }) => !after.has(id));

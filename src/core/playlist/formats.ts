@@ -49,6 +49,6 @@ export function sameAsParent(format: Playlist, parent: Playlist): Playlist['foll
   return FOLLOWS_ALL.filter((thing) =>
     thing === 'order'
       ? inOrderOf(parent.entries, format.entries).every((entry, index) => entry === format.entries[index])
-      : format[thing] === inherited[thing],
+      : (format[thing] || null) === (inherited[thing] || null),
   );
 }
