@@ -109,6 +109,8 @@ export const releaseSchema = namedReleaseSchema.extend({
   videoAtUpgrade: z.string().nullable().optional(),
   /** Long audio files that each hold several tracks, in playing order. */
   mixUris: z.array(z.string()),
+  /** One of them is not on the device, as after a phone's backup, which leaves them out. */
+  lacksMix: z.boolean().optional(),
   /** Index among the video's audio streams of the one without the coach. */
   musicOnlyStream: z.number().nullable(),
   prepared: z.boolean(),

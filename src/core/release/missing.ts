@@ -11,13 +11,14 @@ function lacking(what: string, tracks: readonly Track[], lacks: (track: Track) =
 }
 
 export function missingItemsOf(
-  release: Pick<Release, 'videoUri' | 'mixUris' | 'prepared'> & { tracks: readonly Track[] },
+  release: Pick<Release, 'videoUri' | 'mixUris' | 'lacksMix' | 'prepared'> & { tracks: readonly Track[] },
 ): string[] {
-  const { videoUri, mixUris, prepared, tracks } = release;
+  const { videoUri, mixUris, lacksMix, prepared, tracks } = release;
   const awaitsSplitting = mixUris.length > 0 && !prepared;
   const playing = tracks.filter((track) => track.trackId);
   return [
     ...(videoUri ? [] : ['Video']),
+    ...(lacksMix ? ['Long music file'] : []),
     ...lacking('Notes', tracks, (track) => track.lines.length === 0),
     ...(awaitsSplitting ? [] : lacking('Music', tracks, (track) => !track.trackId)),
     // What is cut from the video plays, but is not the music itself.

@@ -7,8 +7,10 @@ import type { Preparation } from './preparation';
 import { storeWithParts } from './splitting';
 
 /** Whether the release has parts that repeat a moment of each other, and the long file that they came from. */
-export function hasOldParts({ tracks, videoUri }: Release, library: Tables['tracks']): boolean {
-  const parts = tracks.filter(({ cutFrom }) => cutFrom === 'mix' || (cutFrom === 'video' && videoUri));
+export function hasOldParts({ tracks, videoUri, lacksMix }: Release, library: Tables['tracks']): boolean {
+  const parts = tracks.filter(
+    ({ cutFrom }) => (cutFrom === 'mix' && !lacksMix) || (cutFrom === 'video' && videoUri),
+  );
   return parts.flatMap(({ trackId }) => library.get(trackId ?? '') ?? []).filter(isOldPart).length > 1;
 }
 

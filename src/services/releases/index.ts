@@ -7,14 +7,16 @@ import { createStorage } from './storage';
 import { undoKilledImports } from './unfinished';
 
 export function createReleaseService(needs: Needs) {
-  const { db, diagnostics, picker } = needs;
+  const { db, files, diagnostics, picker } = needs;
   const storage = createStorage(needs);
   void storage.sweep();
   undoKilledImports(needs, storage).catch(diagnostics.report);
 
   const refresh = () => void db.writeEvenIfFull(refreshReleases).catch(diagnostics.report);
   refresh();
+  markMissingMixes().catch(diagnostics.report);
   db.tables.subscribe((tables, before) => {
+    if (tables.releases !== before.releases) markMissingMixes().catch(diagnostics.report);
     if (tables.tracks !== before.tracks || tables.playlistEdits !== before.playlistEdits) refresh();
   });
 
@@ -24,6 +26,13 @@ export function createReleaseService(needs: Needs) {
       if (release) putRelease(batch, tables, change(release));
     });
     await storage.removeReplaced();
+  }
+
+  async function markMissingMixes() {
+    for (const { id, mixUris, lacksMix: marked = false } of db.tables.getState().releases.values()) {
+      const lacksMix = (await Promise.all(mixUris.map(files.sizeOf))).includes(null);
+      if (lacksMix !== marked) await update(id, (release) => ({ ...release, lacksMix }));
+    }
   }
 
   return {

@@ -56,10 +56,11 @@ function timedLines({ lines, audio, durationMs }: DraftTrack): PrintedLine[] {
 }
 
 /** All that preparation works from. */
-const inputsOf = ({ videoUri, mixUris, tracks }: Release) =>
+const inputsOf = ({ videoUri, mixUris, lacksMix = false, tracks }: Release) =>
   JSON.stringify([
     videoUri,
     mixUris,
+    lacksMix,
     tracks.map(({ id, trackId, mixPart, printedLengthMs, extra, lines }) => [
       id,
       trackId,
