@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../components/Button';
 import { Callout } from '../components/Callout';
@@ -8,6 +9,7 @@ import { releaseTitle } from '../core/release/identity';
 import type { ScreenProps } from '../navigation/routes';
 import { GuideLink } from './guide/GuideLink';
 import { ReleaseCard } from './learn/ReleaseCard';
+import { RenameDialog } from './learn/RenameDialog';
 import { useReleaseMenu } from './learn/useReleaseMenu';
 import { useReleases } from './learn/useReleases';
 import { KilledImports } from './recovery/KilledImports';
@@ -15,7 +17,9 @@ import { UnlistedFiles } from './recovery/UnlistedFiles';
 
 export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
   const releases = useReleases();
-  const showMenu = useReleaseMenu();
+  const [renamingId, setRenamingId] = useState<string | null>(null);
+  const renaming = releases.find(({ id }) => id === renamingId);
+  const showMenu = useReleaseMenu(setRenamingId);
   const importButton = (
     <Button
       label="Import release"
@@ -59,6 +63,7 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
         EightAhead is not affiliated with any program provider and includes none of their content. Import only
         what you are licensed to use.
       </Txt>
+      {renaming && <RenameDialog release={renaming} onClose={() => setRenamingId(null)} />}
     </Page>
   );
 }

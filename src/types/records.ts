@@ -17,7 +17,7 @@ import {
   songChoiceSchema,
   type Playlist,
 } from './playlist';
-import { namedReleaseSchema, releaseSchema, unfinishedImportSchema } from './release';
+import { namedReleaseSchema, releaseSchema, renamingSchema, unfinishedImportSchema } from './release';
 import { trackSchema } from './track';
 
 /** These sync and go into a backup. The newest `updatedAt` of each record wins. */
@@ -27,6 +27,7 @@ const SYNCED = {
   playlistEdits: playlistEditSchema,
   entryEdits: entryEditSchema,
   forwards: forwardSchema,
+  renamings: renamingSchema,
   notes: personalNoteSchema,
   learned: learnedMarkSchema,
   wordings: wordingSchema,

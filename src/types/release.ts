@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from './fields';
+import { id, reference, stamped, text } from './fields';
 import { formatMinutes } from './playlist';
 
 /** One timed line, as the notes print it. */
@@ -102,7 +102,7 @@ export const namedReleaseSchema = releaseNameSchema.extend({
   id,
 });
 
-export const releaseSchema = namedReleaseSchema.extend({
+const singleReleaseSchema = namedReleaseSchema.extend({
   /** Relative to the file store. It changes when the content does. */
   videoUri: z.string().nullable(),
   /** Its `videoUri` when version 1 was upgraded. A start that was set in version 1 belongs to that video. */
@@ -122,6 +122,20 @@ export const releaseSchema = namedReleaseSchema.extend({
   formats: z.array(releaseFormatSchema),
   missingItems: z.array(z.string()),
   importedAt: z.string(),
+});
+
+export const releaseSchema = singleReleaseSchema.extend({
+  /** The id that it had before it was last renamed, or that of the release which was joined to it. */
+  formerId: id.optional(),
+  /** The release that was joined to it, and itself before that. Kept until files are added or it is renamed. */
+  joinedFrom: z.tuple([singleReleaseSchema, singleReleaseSchema]).optional(),
+});
+
+/** What became of the release with this id, so that other devices can follow. */
+export const renamingSchema = stamped({
+  to: z.object({ id, program: text, number: text }),
+  /** Keys that tell it from another device's release of the same name. */
+  contents: z.object({ files: z.array(reference), songs: z.array(reference), titles: z.array(reference) }),
 });
 
 /** Stored before an import copies anything, and forgotten in the write that stores its release. */
@@ -144,6 +158,8 @@ export type VideoSpan = z.infer<typeof videoSpanSchema>;
 export type ReleaseTrack = z.infer<typeof releaseTrackSchema>;
 export type ReleaseFormat = z.infer<typeof releaseFormatSchema>;
 export type ReleaseName = z.infer<typeof releaseNameSchema>;
+export type NamedRelease = z.infer<typeof namedReleaseSchema>;
+export type Renaming = z.infer<typeof renamingSchema>;
 export type Release = z.infer<typeof releaseSchema>;
 
 /** A line with the user's corrections applied. */

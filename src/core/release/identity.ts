@@ -1,3 +1,4 @@
+import { LIMITS } from '../../types/limits';
 import type { ReleaseName } from '../../types/release';
 import { derivedId } from '../../utils/ids';
 import { searchKey } from '../../utils/text';
@@ -7,6 +8,9 @@ export const RELEASES_FOLDER = 'releases';
 /** Files on their way into a release. It is emptied when an import ends, and at start-up. */
 export const STAGING_FOLDER = 'staging';
 
+/** The program of a release whose files do not name one. */
+export const UNNAMED_PROGRAM = 'My release';
+
 export const releaseFolder = (releaseId: string): string => `${RELEASES_FOLDER}/${releaseId}`;
 
 /** Equal for names that differ only in case, accents, spaces or punctuation. */
@@ -15,6 +19,13 @@ export const compactKey = (text: string): string =>
 
 export const releaseTitle = ({ program, number }: ReleaseName): string => `${program} ${number}`.trim();
 
+export function nameProblem(name: ReleaseName): string | null {
+  if (compactKey(name.program) === '') return 'Give the program a name.';
+  const isTooLong = [...releaseTitle(name)].length > LIMITS.playlistNameLength;
+  return isTooLong ? `Program and number can have ${LIMITS.playlistNameLength} characters together.` : null;
+}
+
+/** Equal for names that differ only in spelling. It is the release's id unless `idForName` says otherwise. */
 export const releaseIdOf = ({ program, number }: ReleaseName): string =>
   derivedId('release', compactKey(program) + compactKey(number).replace(/^0+(?=\d)/, ''));
 

@@ -8,6 +8,9 @@ export const largeFilesOf = ({ videoUri, mixUris }: Pick<Release, 'videoUri' | '
 /** Undefined for the other files in a release's folder, which preparation can make again. */
 export const roleOf = (path: string) => /\/(video|mix)-[^./]+\.[^./]+$/.exec(path)?.[1];
 
+/** A large file is named after its content, alike on every device and in every release's folder. */
+export const contentKeyOf = (path: string): string => path.replace(/^.*\/|\.[^.]*$/g, '');
+
 /** A large file with the folder in which preparation keeps what it found in it, in the order to delete them. */
 export const withSteps = (path: string): string[] => [`${path}.steps`, path];
 

@@ -94,6 +94,7 @@ export function basesOf(
     results.push({
       base: {
         ...(edited ?? newPlaylist({ ...fields, follows, updatedAt: LAST_DERIVED_STAMP })),
+        ...(edited?.name === oldPlan.name && { name: plan.name }),
         id: plan.id,
         parentId: parent?.id ?? null,
         entries: entries.slice(0, LIMITS.playlistEntries),

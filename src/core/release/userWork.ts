@@ -1,13 +1,14 @@
 import type { Tables } from '../../types/records';
 import type { ChoreoLine, Release, ReleaseTrack, WorkedLine, WorkedTrack } from '../../types/release';
+import { contentKeyOf } from './largeFiles';
 
 export const USER_WORK = ['notes', 'learned', 'wordings', 'corrections'] as const;
 
 export type UserWork = Pick<Tables, (typeof USER_WORK)[number]>;
 
-/** The id of a track's start in one video. A stored video is named after its content, alike on every device. */
+/** The id of a track's start in one video. */
 export const startIdOf = (trackId: string, videoUri: string): string =>
-  `${trackId}@${videoUri.replace(/^.*\/|\.[^.]*$/g, '')}`;
+  `${trackId}@${contentKeyOf(videoUri)}`;
 
 /** Pairs the id of each start of one track, in any video, with the id that it has for another track. */
 export const matchStarts = ({ corrections }: UserWork, fromId: string, toId: string): [string, string][] =>

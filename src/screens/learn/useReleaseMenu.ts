@@ -7,6 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 import type { Release } from '../../types/release';
 import { counted } from '../../utils/text';
+import { useJoining } from './useJoining';
 
 const WORK_STAYS = 'Your own notes, edits and progress come back if you import it again.';
 
@@ -16,11 +17,12 @@ const isUnfinished = ({ prepared, problem, videoUri, mixUris, tracks, missingIte
     (videoUri !== null && tracks.some(({ videoStartMs }) => videoStartMs === null)) ||
     (mixUris.length > 0 && missingItems.some((item) => item.startsWith('Music'))));
 
-export function useReleaseMenu() {
+export function useReleaseMenu(onRename: (releaseId: string) => void) {
   const navigation = useNavigation<Navigation>();
   const { db, playlists, releases, preparation } = useServices();
   const prompts = usePrompts();
   const attempt = useAttempt();
+  const { join, separate } = useJoining();
 
   const prepareAgain = (releaseId: string) =>
     attempt('Preparation could not start', async () => {
@@ -112,6 +114,13 @@ export function useReleaseMenu() {
         icon: 'file-plus-outline',
         run: () => navigation.navigate('ReleaseImport', { releaseId }),
       },
+      { label: 'Rename', icon: 'pencil-outline', run: () => onRename(releaseId) },
+      db.tables.getState().releases.size > 1 && {
+        label: 'Join with another release',
+        icon: 'call-merge',
+        run: () => join(release),
+      },
+      !!release.joinedFrom && { label: 'Separate again', icon: 'call-split', run: () => separate(release) },
       isUnfinished(release) && {
         label: 'Prepare again',
         icon: 'refresh',

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Field, FieldError } from '../../components/Field';
+import { FieldError } from '../../components/Field';
 import { Panel, Section } from '../../components/Section';
 import { releaseNameProblem } from '../../core/release/draft/corrections';
 import type { DraftTrack, ReleaseDraft } from '../../core/release/draft/types';
 import { releaseTitle } from '../../core/release/identity';
 import { useServices } from '../../hooks/useServices';
 import { counted } from '../../utils/text';
+import { NameFields } from '../learn/NameFields';
 import { DraftFiles } from './DraftFiles';
 import { DraftTrackRow } from './DraftTrackRow';
 import { useDraftMenus } from './useDraftMenus';
@@ -25,7 +26,7 @@ export function DraftReview({ drafts, index, nameIsFixed, onOpenLibrary }: Draft
   const { releases } = useServices();
   const menus = useDraftMenus(drafts, index, onOpenLibrary);
   const draft = drafts[index];
-  const { program, number, tracks, mixes, video, notes, remarks, edits, addsTo } = draft;
+  const { tracks, mixes, video, notes, remarks, edits, addsTo } = draft;
   const onlyVideo = video && tracks.every((track) => !track.audio);
   const cutFrom = mixes.length > 0 ? 'the long file' : onlyVideo ? 'the video' : null;
 
@@ -33,24 +34,7 @@ export function DraftReview({ drafts, index, nameIsFixed, onOpenLibrary }: Draft
     <View className="gap-6">
       {!nameIsFixed && (
         <View className="gap-2">
-          <View className="flex-row gap-2">
-            <View className="flex-[2]">
-              <Field
-                label="Program"
-                value={program}
-                autoCorrect={false}
-                onChangeText={(text) => releases.correct(index, { program: text })}
-              />
-            </View>
-            <View className="flex-1">
-              <Field
-                label="Number"
-                value={number}
-                autoCorrect={false}
-                onChangeText={(text) => releases.correct(index, { number: text })}
-              />
-            </View>
-          </View>
+          <NameFields name={draft} onChange={(name) => releases.correct(index, name)} />
           <FieldError error={releaseNameProblem(draft, drafts)} />
           {addsTo !== null && (
             <Callout

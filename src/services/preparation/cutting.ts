@@ -1,5 +1,6 @@
 import type { InputAudioTrack } from 'mediabunny';
 import { lengthOf, type Stretch } from '../../core/analysis/sound';
+import { contentKeyOf } from '../../core/release/largeFiles';
 import type { Track } from '../../types/track';
 import { UserError } from '../../utils/errors';
 import { derivedId } from '../../utils/ids';
@@ -18,12 +19,9 @@ export interface Cut extends Required<Pick<Track, 'id' | 'fileUri' | 'durationMs
 
 const streamOf = ({ musicOnlyStream }: LongFile) => musicOnlyStream ?? 0;
 
-/**
- * A long file is named after its content, so every device agrees on this. A part's own bytes would not do, since
- * each Ogg file that is written gets a random serial number.
- */
+/** Not from the part's own bytes, since each Ogg file that is written gets a random serial number. */
 const idOfStretch = (file: LongFile, { fromMs, toMs }: Stretch) =>
-  derivedId('part', file.uri.split('/').pop() ?? '', streamOf(file), fromMs, toMs);
+  derivedId('part', contentKeyOf(file.uri), streamOf(file), fromMs, toMs);
 
 /** Saved, since a part that was cut by version 1 has another id, and keeps it. */
 export const trackIdOf = (preparation: Preparation, file: LongFile, part: Stretch): Promise<string> =>

@@ -36,6 +36,8 @@ export async function cutOldPartsAgain(preparation: Preparation): Promise<void> 
     durationMs: cuts.find(({ id }) => id === track.trackId)?.durationMs ?? track.durationMs,
   }));
   await preparation.pause();
+  // A class that can be resumed still names the old files.
+  if (preparation.liveClass.resumeOffer.getState()) return;
   await storeWithParts(preparation, release, { ...release, tracks }, cuts);
   await preparation.files.remove(preparation.scratchFolder);
 }

@@ -18,7 +18,7 @@ const MOST_INTERRUPTIONS = 10;
 
 export interface Needs extends Pick<CommonNeeds, 'db' | 'files' | 'decoder' | 'notify' | 'now'> {
   library: Pick<LibraryService, 'inspect' | 'takeFiles'>;
-  liveClass: Pick<ClassService, 'isRunning' | 'whenIdle'>;
+  liveClass: Pick<ClassService, 'isRunning' | 'whenIdle' | 'resumeOffer'>;
   diagnostics: Pick<Diagnostics, 'report'>;
   jobs: Pick<Jobs, 'run' | 'cancel'>;
 }

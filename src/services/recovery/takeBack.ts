@@ -1,6 +1,6 @@
 import { groupsOf } from '../../core/release/collections';
-import { releaseIdOf } from '../../core/release/identity';
 import { ownerIdOf, roleOf } from '../../core/release/largeFiles';
+import { idForName, releaseNamed } from '../../core/release/renamings';
 import type { Batch } from '../../database/batch';
 import type { Job } from '../../types/job';
 import type { Unlisted } from '../../types/library';
@@ -45,15 +45,15 @@ async function takeBackTracks(needs: TakeBackNeeds, tracks: Unlisted['tracks'], 
   }
 }
 
-function newRelease({ releases }: Tables, importedAt: string): Release {
+function newRelease(tables: Tables, importedAt: string): Release {
   for (let number = 1; ; number++) {
     const name = { program: 'Recovered release', number: String(number) };
-    if (releases.has(releaseIdOf(name))) continue;
+    if (releaseNamed(name, tables.releases)) continue;
     const contents = { videoUri: null, mixUris: [], tracks: [], formats: [], missingItems: [] };
     return {
       ...name,
       ...contents,
-      id: releaseIdOf(name),
+      id: idForName(name, tables),
       musicOnlyStream: null,
       prepared: false,
       importedAt,

@@ -3,6 +3,7 @@ import { createImporter } from './importer';
 import type { Needs } from './needs';
 import { putRelease, refreshReleases } from './records';
 import { createRemoval } from './removal';
+import { createRenaming } from './renaming';
 import { createStorage } from './storage';
 import { undoKilledImports } from './unfinished';
 
@@ -38,6 +39,7 @@ export function createReleaseService(needs: Needs) {
   return {
     ...createImporter(needs, storage),
     ...createRemoval(needs),
+    ...createRenaming(needs),
     pick: (what: 'files' | 'folder') => (what === 'files' ? picker.pickFiles('any') : picker.pickFolder()),
 
     /** Changes a stored release, and brings its playlists and missing items up to date in the same write. */

@@ -1,7 +1,7 @@
 import { songKey, trackFor } from '../../core/library/match';
 import { playlistEdit } from '../../core/playlist/edits';
 import { isPlaceholderTitle } from '../../core/release/fileNames';
-import { classPlaylistId } from '../../core/release/identity';
+import { classPlaylistId, releaseTitle } from '../../core/release/identity';
 import { largeFilesOf, withSteps } from '../../core/release/largeFiles';
 import { matchLines } from '../../core/release/lineMatching';
 import { withMissingItems } from '../../core/release/missing';
@@ -9,6 +9,7 @@ import { baseOf } from '../../core/playlist/assemble';
 import { releasesHolding } from '../../core/release/lookup';
 import { matchStarts, USER_WORK } from '../../core/release/userWork';
 import { basesOf, deletedWithRelease, playlistIdsOf, tracksOnlyIn } from '../../core/release/playlists';
+import { isAuthored } from '../../core/sync/stamps';
 import type { Batch } from '../../database/batch';
 import type { Playlist } from '../../types/playlist';
 import { SCHEMAS, type Tables } from '../../types/records';
@@ -26,27 +27,58 @@ function carryWork(batch: Batch, tables: Tables, [from, to]: [string, string]) {
   }
 }
 
-/** Untagged music that came in before its notes is still called "Track 3" in the library, or after its artist. */
-function nameMusic(batch: Batch, tables: Tables, { trackId, title, artist }: ReleaseTrack) {
-  const song = tables.tracks.get(trackId ?? '');
-  const isUnnamed =
-    song && (isPlaceholderTitle(song.title) || (song.title === song.artist && song.title !== title));
-  if (isUnnamed && !isPlaceholderTitle(title)) {
-    batch.keep('tracks', { ...song, title, artist: song.artist || artist });
+/** `earlier` gives, by id, the track of `before` that each of the release's carries on from. */
+export function carryAllWork(
+  batch: Batch,
+  tables: Tables,
+  before: Release,
+  release: Release,
+  earlier: ReadonlyMap<string, ReleaseTrack>,
+) {
+  for (const [id, was] of earlier) {
+    carryWork(batch, tables, [was.id, id]);
+    for (const pair of matchStarts(tables, was.id, id)) carryWork(batch, tables, pair);
+  }
+  for (const pair of matchLines(release.tracks, earlier, before.tracks)) carryWork(batch, tables, pair);
+}
+
+/**
+ * Untagged music that came in before its notes is still called "Track 3" in the library, or after its artist. Its
+ * album follows the release's name.
+ */
+function nameMusic(batch: Batch, tables: Tables, before: Release, release: Release) {
+  for (const { trackId, title, artist } of release.tracks) {
+    const song = tables.tracks.get(trackId ?? '');
+    if (!song) continue;
+    const isUnnamed = isPlaceholderTitle(song.title) || (song.title === song.artist && song.title !== title);
+    const name = isUnnamed && !isPlaceholderTitle(title) && { title, artist: song.artist || artist };
+    const earlierAlbums = [before, ...(release.joinedFrom ?? [])].map(releaseTitle);
+    const album = earlierAlbums.includes(song.album) ? releaseTitle(release) : song.album;
+    if (name || album !== song.album) batch.keep('tracks', { ...song, ...name, album });
   }
 }
 
 const contentOf = (base: Playlist | undefined) => base && JSON.stringify(SCHEMAS.playlistBases.parse(base));
 
+/** A device with other notes may have sent the id elsewhere already. The way then leads past both. */
+function putForward(batch: Batch, { forwards }: Tables, id: string, to: string) {
+  const way = [id];
+  for (let next = forwards.get(id); next && !way.includes(next.to); next = forwards.get(next.to))
+    way.push(next.to);
+  if (way.includes(to)) return;
+  batch.derive('forwards', { id, to });
+  if (way.length > 1 || forwards.has(to)) batch.derive('forwards', { id: to, to: way[1] ?? to });
+}
+
 function putPlaylists(batch: Batch, tables: Tables, workedOut: ReturnType<typeof basesOf>) {
   for (const { base, newIds } of workedOut) {
     batch.keep('releasePlaylists', { ...base, hidden: false });
     // Devices that lack the release list this copy.
-    if (contentOf(base) !== contentOf(tables.releasePlaylists.get(base.id)))
+    if (isAuthored(base) && !isAuthored(tables.playlistBases.get(base.id))) batch.copy('playlistBases', base);
+    else if (contentOf(base) !== contentOf(tables.releasePlaylists.get(base.id)))
       batch.derive('playlistBases', base);
     for (const [id, to] of newIds.filter(([from, to]) => from !== to)) {
-      batch.derive('forwards', { id, to });
-      if (tables.forwards.has(to)) batch.derive('forwards', { id: to, to });
+      putForward(batch, tables, id, to);
       if (tables.releasePlaylists.has(id)) batch.forget('releasePlaylists', id);
     }
   }
@@ -101,15 +133,8 @@ export function putRelease(
   for (const id of replaced.flatMap(withSteps)) batch.keep('leftovers', { id });
   putPlaylists(batch, tables, basesOf(before, release, earlierOf, tables));
   if (before) dropOutdatedParts(batch, tables, before, release, earlierOf);
-  for (const track of release.tracks) {
-    nameMusic(batch, tables, track);
-    const was = earlier?.get(track.id);
-    if (!was) continue;
-    carryWork(batch, tables, [was.id, track.id]);
-    for (const pair of matchStarts(tables, was.id, track.id)) carryWork(batch, tables, pair);
-  }
-  if (!earlier || !before) return;
-  for (const pair of matchLines(release.tracks, earlier, before.tracks)) carryWork(batch, tables, pair);
+  nameMusic(batch, tables, before ?? release, release);
+  if (before && earlier) carryAllWork(batch, tables, before, release, earlier);
 }
 
 /** Whichever of its tracks stay belong to the library from now on, unless another release has them too. */

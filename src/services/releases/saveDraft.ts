@@ -2,7 +2,9 @@ import { playlistEdit } from '../../core/playlist/edits';
 import { codeParts } from '../../core/release/codes';
 import { filesToSplit, finishDraft, titleOf } from '../../core/release/draft/finish';
 import type { DraftAudio, ReleaseDraft, SampledFile } from '../../core/release/draft/types';
-import { classPlaylistId, releaseFolder, releaseIdOf, releaseTitle } from '../../core/release/identity';
+import { classPlaylistId, releaseFolder, releaseTitle } from '../../core/release/identity';
+import { contentKeyOf, largeFilesOf } from '../../core/release/largeFiles';
+import { idForName } from '../../core/release/renamings';
 import type { Batch } from '../../database/batch';
 import type { Job } from '../../types/job';
 import type { UnfinishedImport } from '../../types/release';
@@ -23,7 +25,7 @@ export async function saveDraft(
   { signal, report }: Job,
 ): Promise<string> {
   const { db, files, library, now } = needs;
-  const id = releaseIdOf(draft);
+  const id = idForName(draft, db.tables.getState());
   const titles = [draft, ...later].map(releaseTitle);
   const unfinished: UnfinishedImport = { id, titles, paths: [], trackIds: [], undone: false };
   const putOnRecord = (batch: Batch) => batch.keep('unfinishedImports', unfinished);
@@ -37,7 +39,12 @@ export async function saveDraft(
   const moves: { from: string; to: string }[] = [];
   async function storeLarge(role: 'video' | 'mix', file: SampledFile): Promise<string> {
     show(file, 0);
-    const path = `${releaseFolder(id)}/${role}-${file.sample}.${file.name.split('.').pop()?.toLowerCase()}`;
+    const key = `${role}-${file.sample}`;
+    const release = db.tables.getState().releases.get(id);
+    // A renamed release's files stay in the folder that it had.
+    const path =
+      (release && largeFilesOf(release).find((held) => contentKeyOf(held) === key)) ??
+      `${releaseFolder(id)}/${key}.${file.name.split('.').pop()?.toLowerCase()}`;
     await db.write((batch) => batch.forget('leftovers', path));
     if (!(await files.sizeOf(path))) {
       unfinished.paths.push(path);
@@ -89,7 +96,7 @@ export async function saveDraft(
       const videoUri = draft.video && (await storeLarge('video', draft.video.file));
       const mixUris: string[] = [];
       for (const file of filesToSplit(draft)) mixUris.push(await storeLarge('mix', file));
-      const stored = { videoUri, mixUris, trackIds: await storeMusic() };
+      const stored = { releaseId: id, videoUri, mixUris, trackIds: await storeMusic() };
       throwIfAborted(signal);
       await db.write((batch, tables) => {
         const importedAt = new Date(now()).toISOString();

@@ -1,8 +1,7 @@
 // A draft is worked out afresh whenever its files or its name change, and the user's corrections are then made again.
-import { LIMITS } from '../../../types/limits';
 import type { Track } from '../../../types/track';
 import { NOT_CUT } from '../create';
-import { compactKey, releaseIdOf, releaseTitle } from '../identity';
+import { nameProblem, releaseIdOf } from '../identity';
 import type { DraftAudio, DraftEdit, DraftTrack, ReleaseDraft } from './types';
 import { audioKey, trackOfFile } from './withMusic';
 
@@ -116,10 +115,8 @@ export function withEdit(draft: ReleaseDraft, edit: DraftEdit): ReleaseDraft {
 }
 
 export function releaseNameProblem(draft: ReleaseDraft, all: readonly ReleaseDraft[]): string | null {
-  if (compactKey(draft.program) === '') return 'Give the program a name.';
-  if ([...releaseTitle(draft)].length > LIMITS.playlistNameLength) {
-    return `Program and number can have ${LIMITS.playlistNameLength} characters together.`;
-  }
   const taken = all.some((other) => other !== draft && releaseIdOf(other) === releaseIdOf(draft));
-  return taken ? 'Another release in this import has the same program and number.' : null;
+  return (
+    nameProblem(draft) ?? (taken ? 'Another release in this import has the same program and number.' : null)
+  );
 }

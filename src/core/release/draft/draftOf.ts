@@ -4,7 +4,8 @@ import { counted } from '../../../utils/text';
 import { codeParts, sameCode } from '../codes';
 import { groupsOf } from '../collections';
 import { pathParts } from '../fileNames';
-import { releaseIdOf, releaseTitle } from '../identity';
+import { releaseTitle } from '../identity';
+import { releaseNamed } from '../renamings';
 import { isNumbered, sameRelease } from '../releaseName';
 import { NOTES_LIMITS } from '../screening';
 import { chooseNotes, chooseVideo } from './choosing';
@@ -18,8 +19,6 @@ import type { DraftAudio, DraftBasis, DraftTrack, KnownSong, ReleaseDraft } from
 import { LONGEST_TRACK_MS } from './classTime';
 import { withMusic } from './withMusic';
 import { withNotes } from './withNotes';
-
-export type Stored = Pick<Tables, 'releases' | 'tracks'>;
 
 function storedTrack(track: ReleaseTrack, library: Tables['tracks']): DraftTrack {
   const song = library.get(track.trackId ?? '');
@@ -78,10 +77,10 @@ function capped(all: readonly string[]): string[] {
 }
 
 /** What the files make of a release of this name, with what is stored under it and what the user corrected. */
-export function draftOf(basis: DraftBasis, { releases, tracks: library }: Stored): ReleaseDraft {
+export function draftOf(basis: DraftBasis, { releases, tracks: library }: Tables): ReleaseDraft {
   const { program, number, renamed, found, edits } = basis;
   const files = groupsOf(found, copyKey).map(([first]) => first);
-  const stored = releases.get(releaseIdOf(basis));
+  const stored = releaseNamed(basis, releases);
   const tracks = stored?.tracks.map((track) => storedTrack(track, library)) ?? [];
   const music = songsIn(files, tracks);
   const notes = chooseNotes(files, edits, knownSongs(music.songs, tracks), stored);

@@ -5,7 +5,7 @@ import { lengthText } from '../../../utils/time';
 import { countsIn } from '../../analysis/beat/counts';
 import { idMaker, newLines, NOT_PLACED } from '../create';
 import { isPlaceholderTitle } from '../fileNames';
-import { compactKey, releaseIdOf } from '../identity';
+import { compactKey } from '../identity';
 import { missingItemsOf } from '../missing';
 import type { DraftAudio, DraftTrack, ReleaseDraft, SampledFile } from './types';
 
@@ -14,6 +14,7 @@ const USUAL_SONG_MS = 4 * 60_000;
 
 /** Where the draft's new files were put. */
 interface StoredFiles {
+  releaseId: string;
   trackIds: ReadonlyMap<DraftAudio, string>;
   videoUri: string | null;
   mixUris: string[];
@@ -78,7 +79,7 @@ export function finishDraft(
   before: Release | undefined,
   importedAt: string,
 ) {
-  const id = releaseIdOf(draft);
+  const id = files.releaseId;
   const videoUri = files.videoUri ?? before?.videoUri ?? null;
   const sameVideo = before?.videoUri === videoUri;
   const musicOf = ({ audio }: DraftTrack) => audio && (files.trackIds.get(audio) ?? audio.trackId);

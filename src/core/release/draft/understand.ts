@@ -1,19 +1,36 @@
+import type { Tables } from '../../../types/records';
 import type { ReleaseName } from '../../../types/release';
+import type { Song } from '../../../types/track';
+import { baseOf } from '../../playlist/assemble';
 import { bestOf } from '../collections';
-import { releaseIdOf } from '../identity';
-import { draftOf, type Stored } from './draftOf';
+import { classPlaylistId, releaseIdOf, UNNAMED_PROGRAM } from '../identity';
+import { nameToday, releaseNamed } from '../renamings';
+import { draftOf } from './draftOf';
 import { groupIntoReleases } from './grouping';
 import { nameOf } from './naming';
 import type { DraftBasis, DraftEdit, FileProblem, Found, ReleaseDraft } from './types';
 
 const adoptedBy = (edit?: DraftEdit) => (edit?.kind === 'adopt' ? edit.file : null);
 
-function unusedName(taken: Set<string>): ReleaseName {
+/**
+ * A name can still have a class after its release was deleted here, renamed, or made on another device. The user's
+ * work hangs on it, so only the same songs may have it.
+ */
+function unusedName(files: Found[], taken: Set<string>, stored: Tables): ReleaseName {
+  const songs = files.filter((file) => file.kind === 'audio');
+  const isPicked = ({ durationMs }: Song) =>
+    songs.some((song) => Math.abs(song.durationMs - durationMs) < 1000);
   for (let number = 1; ; number++) {
-    const name = { program: 'My release', number: `${number}` };
-    if (taken.has(releaseIdOf(name))) continue;
-    taken.add(releaseIdOf(name));
-    return name;
+    const name = { program: UNNAMED_PROGRAM, number: `${number}` };
+    const id = releaseIdOf(name);
+    if (taken.has(id)) continue;
+    const entries = baseOf(classPlaylistId(id), stored)?.entries ?? [];
+    const isSameMusic = entries.filter(isPicked).length * 2 > entries.length;
+    const newName = nameToday(id, stored.renamings);
+    // The songs of a video or a long file are not known yet.
+    if (!isSameMusic && (newName || (entries.length > 0 && songs.length > 1))) continue;
+    taken.add(id);
+    return newName ?? name;
   }
 }
 
@@ -24,7 +41,7 @@ function unusedName(taken: Set<string>): ReleaseName {
 export function understand(
   added: Found[],
   drafts: DraftBasis[],
-  stored: Stored,
+  stored: Tables,
   releaseId = '',
 ): ReleaseDraft[] {
   const found = [...drafts.flatMap((draft) => draft.found), ...added];
@@ -48,17 +65,18 @@ export function understand(
   };
   const homes = found.map(groupOf);
 
-  const taken = new Set([
-    ...stored.releases.keys(),
-    ...drafts.filter((draft) => draft.renamed).map(releaseIdOf),
-  ]);
+  const taken = new Set(
+    [...stored.releases.values(), ...drafts.filter((draft) => draft.renamed)].map(releaseIdOf),
+  );
   return [...new Set([...heirs.values(), ...groups])].flatMap((group = []) => {
     const files = found.filter((_, index) => homes[index] === group);
     if (files.length === 0) return [];
     const earlier = drafts.filter((draft) => heirs.get(draft) === group);
     const [typed, own] = [earlier.find((draft) => draft.renamed), nameOf(group)];
     const { program, number } =
-      target ?? typed ?? (own ? (stored.releases.get(releaseIdOf(own)) ?? own) : unusedName(taken));
+      target ??
+      typed ??
+      (own ? (releaseNamed(own, stored.releases) ?? own) : unusedName(group, taken, stored));
     const edits = earlier.flatMap((draft) => draft.edits);
     return draftOf({ program, number, renamed: typed?.renamed, found: files, edits }, stored);
   });
@@ -69,7 +87,7 @@ export function corrected(
   drafts: ReleaseDraft[],
   index: number,
   changes: Partial<DraftBasis>,
-  stored: Stored,
+  stored: Tables,
   releaseId?: string,
 ): ReleaseDraft[] {
   const before = drafts[index];
@@ -82,7 +100,7 @@ export function corrected(
       : { ...other, edits: other.edits.filter((edit) => !adopted || adoptedBy(edit) !== adopted) },
   );
   const isOnlyTyping =
-    draft.edits === before.edits && (stored.releases.get(releaseIdOf(draft))?.id ?? null) === before.addsTo;
+    draft.edits === before.edits && (releaseNamed(draft, stored.releases)?.id ?? null) === before.addsTo;
   return isOnlyTyping ? next : understand([], next, stored, releaseId);
 }
 

@@ -70,6 +70,7 @@ export async function preparingDevice(earlier) {
   });
   const decoder = createPhoneDecoder(native, base.files, device.appState);
   const liveClass = {
+    resumeOffer: { getState: () => null },
     isRunning: () => endClass !== null,
     whenIdle: (signal) =>
       new Promise((resolve, reject) => {
