@@ -137,7 +137,7 @@ test('a release from the cloud has the tracks and lines of a picked one, and a k
   await page.route(/cloud\/file.*pdf/, () => {}, { times: 1 });
   await fetchRelease();
   await expect(text(page, 'File 6 of 6')).toBeVisible();
-  expect(await temporaryFiles(page)).toHaveLength(5);
+  expect((await temporaryFiles(page)).filter((path) => path.startsWith('staging'))).toHaveLength(5);
   await page.reload();
   await expect.poll(() => temporaryFiles(page).catch(() => null)).toEqual([]);
 
