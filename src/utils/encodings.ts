@@ -1,23 +1,39 @@
-// The fewer candidates the detector has, the less often it errs on a few words.
-const EAST_ASIAN = ['cp932', 'gb18030', 'big5hkscs', 'cp949'];
-const IN_TAGS = ['utf-8', 'cp1251', 'cp1252', ...EAST_ASIAN];
-const IN_TEXT_FILES = [
-  ...IN_TAGS,
-  'utf-16',
-  'utf-16-le',
-  'utf-16-be',
-  'cp1250',
-  'cp1254',
-  'cp1255',
-  'cp1256',
-];
-/** Windows names the files in a ZIP archive in the code pages of DOS. */
-const IN_ARCHIVES = ['utf-8', 'cp850', 'cp866', ...EAST_ASIAN];
+interface Candidates {
+  /** The fewer there are, the less often the detector errs on a few words. */
+  encodings: string[];
+  /** Below this the detector is only guessing, and the first encoding is the likeliest. */
+  leastConfidence: number;
+}
 
-async function decode(bytes: Uint8Array, includeEncodings: string[]): Promise<string | null> {
-  const [{ chardet }, iconv] = await Promise.all([import('jschardet'), import('iconv-lite/web')]);
-  const { encoding } = chardet.detect(bytes, { includeEncodings, maxBytes: bytes.length + 1 });
-  return encoding && iconv.decode(bytes, encoding);
+const EAST_ASIAN = ['cp932', 'gb18030', 'big5hkscs', 'cp949'];
+const IN_TAGS = { encodings: ['cp1252', 'utf-8', 'cp1251', ...EAST_ASIAN], leastConfidence: 0.015 };
+const IN_TEXT_FILES = {
+  encodings: [
+    ...IN_TAGS.encodings,
+    'utf-16',
+    'utf-16-le',
+    'utf-16-be',
+    'cp1250',
+    'cp1253',
+    'cp1254',
+    'cp1255',
+    'cp1256',
+  ],
+  leastConfidence: 0.05,
+};
+/** Windows names the files in a ZIP archive in the code pages of DOS. */
+const IN_ARCHIVES = { encodings: ['cp850', 'utf-8', 'cp866', ...EAST_ASIAN], leastConfidence: 0.015 };
+
+async function decode(bytes: Uint8Array, { encodings, leastConfidence }: Candidates): Promise<string | null> {
+  const [{ getBOMEncoding }, { chardet }, iconv] = await Promise.all([
+    import('@exodus/bytes/encoding-lite.js'),
+    import('jschardet'),
+    import('iconv-lite/web'),
+  ]);
+  const guess = chardet.detect(bytes, { includeEncodings: encodings, maxBytes: bytes.length + 1 });
+  const encoding = guess.confidence < leastConfidence ? encodings[0] : guess.encoding;
+  // The detector does not say which way round a byte order mark is.
+  return encoding && iconv.decode(bytes, getBOMEncoding(bytes) ?? encoding);
 }
 
 /** Null for bytes that are not text. */
@@ -25,7 +41,7 @@ export const decodeText = (bytes: Uint8Array): Promise<string | null> => decode(
 
 const bytesOf = (latin1: string) => Uint8Array.from(latin1, (letter) => letter.charCodeAt(0));
 
-/** Bytes that a library took for Latin-1 show a control code, a sign stuck to an accented capital, or a run of accents. */
+/** Text wrongly taken for Latin-1 has a control code, a sign stuck to an accented capital, or a run of accents. */
 export const isGibberish = (text: string): boolean =>
   /[\x80-\x9f]|[\xc2-\xdf][\xa0-\xbf]|[\xa0-\xff]{3}/.test(text) && !/[^\0-\xff]/.test(text);
 

@@ -234,3 +234,31 @@ test('a release shows music that left the Library, and restores its deleted clas
   await goTo(page, 'Playlists');
   await expect(button(page, 'More for PUMP 9')).toBeVisible();
 });
+
+test('notes in an old encoding get songs from the Library, and a stray file is questioned', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await chooseFiles(page, 'Import music', [file('Alpha.wav', tone(2)), file('Other.wav', tone(3))]);
+  await expect(text(page, 'Other')).toBeVisible();
+  await chooseRelease(page, [
+    file(
+      'STEP 4.txt',
+      Buffer.from('1. Warm-up - Alpha\n0:00 Plié\n\n2. Core - Café Noir\n0:00 Curl', 'latin1'),
+    ),
+    file('Agenda.txt', '0:00 Welcome\n0:15 Budget'),
+  ]);
+  await expect(page.getByText('Is Agenda.txt really notes')).toBeVisible();
+  for (const name of ['Correct Café Noir', 'Choose its music']) await button(page, name).click();
+  await text(page, 'Other').click();
+  await button(page, 'From the Library').click();
+  await text(page, 'Alpha').click();
+  await button(page, 'Add').click();
+  await expectAccessible(page);
+  await prepareRelease(page);
+  expect((await readRecords(page, 'releases'))[0].tracks).toMatchObject([
+    { title: 'Alpha', durationMs: 2000, lines: [{ text: 'Plié' }] },
+    { title: 'Café Noir', durationMs: 3000 },
+  ]);
+  expect(await readRecords(page, 'tracks')).toHaveLength(2);
+});

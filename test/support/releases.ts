@@ -38,6 +38,7 @@ export async function releaseDevice({
   records = createMemoryRecords(),
   preferences = createMemoryPreferences(),
   files,
+  canPlayVideo = () => true,
 } = {}) {
   const ports = createMemoryLibraryPorts(files);
   const reported = [];
@@ -46,6 +47,7 @@ export async function releaseDevice({
     ...createReleasePorts(ports.files),
     records,
     preferences,
+    canPlayVideo,
     liveClass: { isRunning: () => false, usesTrack: () => false },
     db: await openDatabase(records, Date.now),
     now: Date.now,

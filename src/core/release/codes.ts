@@ -2,7 +2,7 @@
 export const CODE = String.raw`[A-Z]?\d{1,2}[A-Za-z]?`;
 
 /** Also 03/04, which notes print for one track that takes the place of two. */
-export const PRINTED_CODE = String.raw`${CODE}(?:(?:/| ?[+&] ?)${CODE})?`;
+export const PRINTED_CODE = String.raw`${CODE}(?:(?:[/–-]| ?[+&] ?)${CODE})?`;
 
 interface CodeParts {
   prefix: string;
@@ -18,7 +18,7 @@ export function codeParts(code: string): CodeParts | null {
 export const tidyCode = (code: string): string =>
   code
     .toUpperCase()
-    .replace(/ ?[/+&] ?/, '/')
+    .replace(/ ?[/+&–-] ?/, '/')
     .replace(/(?<!\d)0+(?=\d)/g, '');
 
 /** Equal for 03A, 3A and A03. */

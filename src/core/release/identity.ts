@@ -17,6 +17,9 @@ export const releaseFolder = (releaseId: string): string => `${RELEASES_FOLDER}/
 export const compactKey = (text: string): string =>
   searchKey(text.replace(/[™®©]/g, '')).replace(/[^\p{L}\p{N}]/gu, '');
 
+/** Also equal for a song and its "(Club Mix)". */
+export const plainKey = (title: string): string => compactKey(title.replace(/[([][^)\]]*[)\]]/g, ''));
+
 export const releaseTitle = ({ program, number }: ReleaseName): string => `${program} ${number}`.trim();
 
 export function nameProblem(name: ReleaseName): string | null {

@@ -3,6 +3,7 @@ import { LIMITS } from '../../types/limits';
 import { UserError } from '../../utils/errors';
 import type { Steps } from '../analysis/steps';
 import { pathParts } from './fileNames';
+import { clockMs } from './notes/patterns';
 import { plainText } from './notes/rows';
 
 export interface ListedTrack {
@@ -33,20 +34,23 @@ function playlistLine(line: string): ListedTrack | null {
   return path ? { fileName: fileNameIn(path), title: '', artist: '', startMs: 0 } : null;
 }
 
-/** Gives a track at each line that says where one starts. */
+/** Gives a track at each line that opens one, and fills it in from the lines that follow. */
 function cueSheetReader() {
-  const track = { fileName: '', title: '', artist: '' };
+  let fileName = '';
+  let track: ListedTrack = { fileName, title: '', artist: '', startMs: 0 };
   return (line: string): ListedTrack | null => {
     const [, word = '', rest = ''] = /^(\w+) (.*)$/.exec(line) ?? [];
-    const [command, value] = [word.toUpperCase(), /^"(.*)"/.exec(rest)?.[1]];
-    if (command === 'FILE') track.fileName = fileNameIn(value ?? rest.replace(/ \w+$/, ''));
-    if (command === 'TRACK') track.title = track.artist = '';
-    if (command === 'TITLE') track.title = value ?? rest;
-    if (command === 'PERFORMER') track.artist = value ?? rest;
-    const start = command === 'INDEX' && /^0?1 (\d{1,3}):(\d\d):(\d\d)/.exec(rest);
-    if (!start) return null;
-    const [, minutes, seconds, frames] = start.map(Number);
-    return { ...track, startMs: Math.round((minutes * 60 + seconds + frames / FRAMES_A_SECOND) * 1000) };
+    const [command, quoted] = [word.toUpperCase(), /^"(.*)"/.exec(rest)?.[1]];
+    if (command === 'TRACK') return (track = { fileName, title: '', artist: '', startMs: 0 });
+    if (command === 'FILE') fileName = fileNameIn(quoted ?? rest.replace(/ \w+$/, ''));
+    if (command === 'TITLE') track.title = quoted ?? rest;
+    if (command === 'PERFORMER') track.artist = quoted ?? rest;
+    const start = command === 'INDEX' && /^0?1 (\d{1,3}:\d\d):(\d\d)/.exec(rest);
+    if (start) {
+      track.fileName = fileName;
+      track.startMs = clockMs(start[1]) + Math.round((1000 * Number(start[2])) / FRAMES_A_SECOND);
+    }
+    return null;
   };
 }
 

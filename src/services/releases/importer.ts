@@ -71,8 +71,8 @@ export function createImporter(needs: Needs, storage: Storage) {
 
   /** Gives a draft another name or other corrections. Named after a stored release, it adds to that one. */
   function correct(index: number, changes: Partial<DraftBasis>) {
-    const { drafts, targetId } = store.getState();
-    store.setState({ drafts: corrected(drafts, index, changes, needs.db.tables.getState(), targetId) });
+    const { drafts } = store.getState();
+    store.setState({ drafts: corrected(drafts, index, changes, needs.db.tables.getState()) });
   }
 
   return {

@@ -78,10 +78,16 @@ test.each(['1A 1B 2 10 E5', '1 2 A3 B3 4 5 B5', '1 5 5B 6', '1 5 6 10 5 6'])('th
   ).toBe(order);
 });
 
-test.each(['__MACOSX/a/01.mp3', 'a/._01.mp3', '.DS_Store', 'a\\Thumbs.db', 'cover.JPG', '~$notes.txt'])(
-  '%s is litter',
-  (path) => expect(kindOf(path)).toBe('litter'),
-);
+test.each([
+  '__MACOSX/a/01.mp3',
+  'a/._01.mp3',
+  '.DS_Store',
+  'a\\Thumbs.db',
+  'cover.JPG',
+  '~$notes.txt',
+  '@eaDir/a.mp3/INFO',
+  '#recycle/a.mp3',
+])('%s is litter', (path) => expect(kindOf(path)).toBe('litter'));
 
 test('a title that begins with dots is not', () => expect(kindOf('...Ready.MP3')).toBe('audio'));
 

@@ -227,3 +227,96 @@ test('a large number on the music page is not confused with a title’s digits',
     { title: '7 Rings', artist: 'The Sines' },
   ]);
 });
+
+const column = (...texts) => texts.map((text, index) => [100 + 12 * index, { 40: text }]);
+
+test.each([
+  [['4x8 / A / Jab x2 4cts', 'Cross 4cts / 4reps'], { text: 'Jab x2 + Cross', reps: '4x' }],
+  [
+    ['8x8 / Front Stance', 'Jab 2cts', 'Hook 2cts', 'Step and', 'knee 4cts / 8reps', 'Stay light'],
+    { text: 'Front Stance: Jab + Hook + Step and knee', reps: '8x', detail: 'Stay light' },
+  ],
+  [['2x8 / Jab 8cts', 'Hook 8cts'], { text: 'Jab + Hook' }],
+  [
+    ['2x8 / Mountain', 'Feet together, eyes closed 16cts'],
+    { text: 'Mountain', detail: 'Feet together, eyes closed' },
+  ],
+  [
+    ['4x8 / A / 2x Cloud Hands', 'Inhale – Rise and let the', 'arms float 8cts', 'Exhale – Sink 8cts'],
+    { text: 'Cloud Hands', reps: '2x', detail: 'Inhale – Rise and let the\narms float\nExhale – Sink' },
+  ],
+  [
+    ['4x8 / Roll Down', 'Chin to chest 8cts', 'Stack the spine 8cts / 2reps'],
+    { text: 'Roll Down', reps: '2x' },
+  ],
+  [
+    ['4x8 / B / 2x Repeat Half Moon With A', 'Slow Turn 16cts'],
+    { text: 'Repeat Half Moon With A Slow Turn' },
+  ],
+])('the rows %j', (rows, line) => expect(linesOf(...column('0:08 /', ...rows))).toMatchObject([line]));
+
+test('a combination in a table', () => {
+  const lines = linesOf(
+    [100, { 40: '0:00', 90: 'V1', 140: '4x8', 200: 'Jab x2', 400: '4' }],
+    [112, { 200: 'Cross', 400: '4', 450: '4x' }],
+  );
+  expect(lines).toMatchObject([{ text: 'Jab x2 + Cross', reps: '4x' }]);
+});
+
+test('a label that we do not know ends the weight, and is said to be left out', () => {
+  const { tracks, remarks } = typeset([
+    ...HEADER,
+    ...column('WEIGHT SELECTION', 'Heavy bar', 'ENERGY', 'Fierce'),
+    ...ENTRY,
+  ]);
+  expect([tracks[0].weight, remarks]).toEqual(['Heavy bar', [expect.stringContaining('“ENERGY”')]]);
+});
+
+test('the lengths in a list of songs are no timed lines', () => {
+  const list = [
+    [100, { 40: '3A', 80: '7 Rings', 250: 'The Sines', 450: '3:10' }],
+    [130, { 40: '4', 80: 'Other', 250: 'The Waves', 450: '0:40' }],
+  ];
+  expect(typeset([...HEADER, ...ENTRY], list).tracks).toMatchObject([{ lines: [{ text: 'Squat' }] }]);
+});
+
+test('the music page marks a bonus over a number that is centred beside two songs', () => {
+  const songs = [
+    'Opener (2:00)',
+    'The Waves',
+    '',
+    '7 (1:10)',
+    'The Sines',
+    'Written by: X',
+    'Rings (2:00)',
+    'The Sines',
+  ];
+  const page = [
+    ...songs.map((text, index) => [100 + 12 * index, { 90: text }]),
+    [108, { 40: '01' }, 16],
+    [146, { 40: 'BONUS' }, 7],
+    [164, { 40: '03A' }, 16],
+  ];
+  expect(typeset(page, [...HEADER, ...ENTRY]).tracks.map(({ title, bonus }) => [title, bonus])).toEqual([
+    ['Opener', undefined],
+    ['7 Rings', true],
+  ]);
+});
+
+test.each([0, 6])('a table with a row for each song, whose titles stand %d points lower', (lower) => {
+  const song = (y, number, title) => [
+    [y + lower, { 40: number, 70: title, 200: '2:10', 250: '80' }],
+    [y, { 300: '0:20 Sit' }],
+    [y + 12, { 300: '0:50 Stand, 1:10 Sprint' }],
+  ];
+  const { tracks } = typeset([
+    [80, { 40: '#', 70: 'Song', 300: 'Cues' }],
+    ...song(100, '1', 'Tin Roof'),
+    ...song(135, '2', 'Far Out'),
+  ]);
+  const lines = ['Sit', 'Stand', 'Sprint'].map((text) => ({ text }));
+  expect(tracks).toMatchObject([
+    { code: '1', slot: 'Tin Roof', durationMs: 130_000, lines },
+    { code: '2', slot: 'Far Out', lines },
+  ]);
+});

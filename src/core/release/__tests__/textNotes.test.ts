@@ -134,3 +134,141 @@ test('fuzz: no timed line is lost, whatever lies between them', () => {
     { seed: 12, numRuns: 1000 },
   );
 });
+
+const SONGS = [
+  ['Tin Roof', 100, 'Ada Vale'],
+  ['Step by Step', 130, 'The Lamps'],
+  ['9 Rivers', 90, 'Oso'],
+];
+const CUES = ['0:00 Walk\n0:40 Jog on', '0:55 Climb\n1:30 Stand', '1:05 Reach'];
+const BARE = SONGS.map(([title]) => title);
+const NUMBERED = BARE.map((title, index) => `${index + 1}. ${title}`);
+const THE_CLASS = ['Tin Roof: 0 Walk, 40 Jog on', 'Step by Step: 55 Climb, 90 Stand', '9 Rivers: 65 Reach'];
+
+/** `form` retypes each cue, with $1 for its time and $2 for its words. */
+const typed = (headings, form = '$1 $2', gap = '\n\n', cues = CUES) =>
+  headings.map((heading, index) => `${heading}\n${cues[index].replace(/^(\S+) (.*)$/gm, form)}`).join(gap);
+const timeline = (text, songs = SONGS, name) =>
+  read(text, songs, name).tracks.map(
+    ({ title, slot, lines }) =>
+      `${title || slot}: ${lines.map((line) => `${line.printedMs / 1000} ${line.text}`).join(', ')}`,
+  );
+
+test.each([
+  ['a bare title', (title) => title],
+  ['title, dash, artist and length', (title, artist, n) => `${n}. ${title} — ${artist} (2:30)`],
+  ['artist first, in quotes', (title, artist, n) => `Song ${n}: ${artist} – “${title}”`],
+  ['“by” and a remark', (title, artist) => `${title} by ${artist}, 2:30, nice and steady`],
+  ['slot, title and artist', (title, artist) => `Hills: ${title} von ${artist}`],
+  [
+    'capitals over the artist and a sentence',
+    (title, artist) => `${title.toUpperCase()}\n${artist}\n\nKeep it light today.`,
+  ],
+  ['Markdown', (title, _, n) => `## **Track ${n}:** *${title}*\n`],
+])('a heading with %s', (_, heading) =>
+  expect(timeline(typed(SONGS.map(([title, , artist], index) => heading(title, artist, index + 1))))).toEqual(
+    THE_CLASS,
+  ),
+);
+
+describe.each([
+  ['numbered', NUMBERED],
+  ['bare', BARE],
+  ['timed', BARE.map((title) => `${title} (2:30)`)],
+])('under %s headings', (_, headings) => {
+  test.each([
+    '•\t$1 $2',
+    'o\t$1\t$2',
+    '- **$1** – $2',
+    '**$1 $2**',
+    '$1\n\n$2',
+    '| $1 | $2 |',
+    '"$1";"2:09";"$2"',
+    '↳ $1 → 2:09 (40s)\t$2',
+    '  * $2 [$1 – 2:09]',
+    '$2 ($1)',
+    '$2 - $1',
+    '$2 at $1.',
+    'ab $1 min $2',
+  ])('cues typed as %j', (form) => expect(timeline(typed(headings, form))).toEqual(THE_CLASS));
+
+  test.each(['\n', '\n\n'])('times that run on through the class, with %j between songs', (gap) => {
+    const text = typed(
+      headings.map((heading) => heading.replace(' (2:30)', '')),
+      '$1 $2',
+      gap,
+      ['0:00 Walk\n0:40 Jog on', '2:35 Climb\n3:10 Stand', '4:55 Reach'],
+    );
+    expect(timeline(text)).toEqual(THE_CLASS);
+    expect(read(text, SONGS).remarks).toEqual([expect.stringContaining('run on through the class')]);
+  });
+});
+
+test('times that run on with no headings are dealt out by the songs’ lengths', () =>
+  expect(timeline('0:00 Walk\n0:40 Jog on\n2:35 Climb\n3:10 Stand\n4:55 Reach')).toEqual(THE_CLASS));
+
+test('with no music, each track of a class timed throughout starts at its first line', () =>
+  expect(timeline('1. One\n0:00 a\n3:00 b\n\n2. Two\n5:10 c\n6:00 d', [])).toEqual([
+    'One: 0 a, 180 b',
+    'Two: 0 c, 50 d',
+  ]));
+
+test.each([
+  [':10 – :40 Sit', '10 Sit'],
+  ['0:10 Sit > 0:40 Stand | 1:00 Sit', '10 Sit, 40 Stand, 60 Sit'],
+  ['0:10-0:20, 0:40-0:50 & 1:10 Sprint', '10 Sprint, 40 Sprint, 70 Sprint'],
+  ['Sprint: 0:30, 1:10\nRecover: 0:00, 0:50', '0 Recover, 30 Sprint, 50 Recover, 70 Sprint'],
+  ['Start easy. At 0:30 add a gear, then at 1:05 stand up.', '30 add a gear, 65 stand up'],
+  ['Sit at 0:10 and stand at 0:50', '10 Sit, 50 stand'],
+  ['0:10 Sprint for 0:30', '10 Sprint for 0:30'],
+  ['0:10 Tabata 20:10 Burpees', '10 Tabata 20:10 Burpees'],
+  ['[offset:-2000]\n[00:08.50][00:48.00]<00:08.50>Knees', '10.5 Knees, 50 Knees'],
+  ['[00:04:70]One', '4.7 One'],
+])('the cues in %j', (text, cues) => expect(timeline(`Tin Roof\n${text}`)).toEqual([`Tin Roof: ${cues}`]));
+
+test('a list of contents, parts of a song and numbered tips open no track, and no words are lost', () => {
+  const text = `${NUMBERED.join('\n')}\n\n1. Tin Roof\nBPM: 120\n\nVerse\n0:00 Walk\n1. Chin up\n2. Smile\n\nChorus\n0:40 Jog on\n\nDrink now\n\n2. Step by Step\nJust ride.\n\n3. 9 Rivers\n1:05 Reach`;
+  const { tracks, remarks } = read(text, SONGS);
+  expect(tracks).toMatchObject([
+    {
+      focus: 'BPM: 120',
+      lines: [
+        { part: 'Verse', detail: '1. Chin up\n2. Smile' },
+        { part: 'Chorus', detail: 'Drink now' },
+      ],
+    },
+    { title: 'Step by Step', focus: 'Just ride.', lines: [] },
+    { title: '9 Rivers' },
+  ]);
+  expect(remarks).toEqual([expect.stringContaining('above the first track')]);
+});
+
+test('an untagged file that is named after its slot does not turn a heading round', () =>
+  expect(read('1. Warm-up - Tin Roof\n0:00 Walk', [['Warm-up', 100]]).tracks).toMatchObject([
+    { slot: 'Warm-up', title: 'Tin Roof' },
+  ]));
+
+test('a crib with no times keeps its lines in order', () => {
+  expect(
+    read('Tin Roof\nVerse: grapevine 4x8\n\nmambo x2\n\n9 Rivers\n3/1 squat 4x', SONGS).tracks,
+  ).toMatchObject([
+    {
+      lines: [
+        { part: 'Verse', text: 'grapevine', counts: '4x8', untimed: true },
+        { text: 'mambo', reps: '2x' },
+      ],
+    },
+    { lines: [{ text: '3/1 squat' }] },
+  ]);
+  expect(timeline('march\nknee lift', SONGS, 'Step by Step.txt')).toEqual([
+    'Step by Step: 0 march, 0 knee lift',
+  ]);
+});
+
+test('formats and long lines are cut, and said to be', () => {
+  const { formats, remarks } = read(
+    `0:00 ${'a'.repeat(3000)}\n\n${'45-minute format: 1-99, 1-99\n'.repeat(2000)}`,
+  );
+  expect(formats.map(({ items }) => items.length)).toEqual(Array(8).fill(99));
+  expect(remarks).toEqual(['Only its first 8 formats were read.', 'Line 1 was cut to 2,000 characters.']);
+});

@@ -3,13 +3,16 @@ import type { Release } from '../../../types/release';
 import { sumOf } from '../../../utils/numbers';
 import { naturalOrder } from '../../../utils/text';
 import { bestOf } from '../collections';
-import { looksLikeChoreography } from '../notes/signs';
+import { looksLikeChoreography, startsAgainEarly } from '../notes/signs';
 import { fitNotes } from './fitNotes';
 import { pairUp } from './pairing';
 import type { DraftEdit, Found, FoundNotes, KnownSong } from './types';
 
-const choiceOf = ({ file }: Found, edits: readonly DraftEdit[]) =>
-  edits.flatMap((edit) => (edit.kind === 'use' && edit.file === file ? edit : [])).at(-1);
+/** The user's last word on any of these files. */
+const choiceAbout = (files: readonly Found[], edits: readonly DraftEdit[]) =>
+  edits
+    .filter((edit) => edit.kind === 'use')
+    .findLast((edit) => files.some(({ file }) => file === edit.file));
 
 /** The longest that plays. One that does not play never takes the place of the release's own unasked. */
 export function chooseVideo(
@@ -23,9 +26,7 @@ export function chooseVideo(
     playable.length > 0 || stored?.videoUri ? playable : videos,
     (each) => each.durationMs,
   );
-  const choice = edits
-    .flatMap((edit) => (edit.kind === 'use' && videos.some(({ file }) => file === edit.file) ? edit : []))
-    .at(-1);
+  const choice = choiceAbout(videos, edits);
   const video = (choice ? videos.find(({ file }) => choice.used && file === choice.file) : usual) ?? null;
 
   const remarks = videos
@@ -59,25 +60,25 @@ export function chooseNotes(
   songs: readonly KnownSong[],
   stored: Release | undefined,
 ) {
+  const storedTexts = new Set(stored?.tracks.flatMap(({ lines }) => lines.map(({ text }) => text)));
   const fitted = inOrderOfIssue(files.filter((file) => file.kind === 'notes')).map((found) => {
     const { tracks, remarks, namesASong } = fitNotes(found, songs);
-    return {
-      found,
-      tracks,
-      remarks,
-      isSure: tracks.length > 0 && (namesASong || looksLikeChoreography(found.notes)),
-    };
+    const fits = [...pairUp(tracks, songs)].some(
+      ([{ lines }, { partner }]) => lines[0]?.printedMs < (partner.durationMs ?? Infinity),
+    );
+    const isLikely = startsAgainEarly(found.notes) && (fits || tracks.every(({ code }) => code !== ''));
+    const isKnown = tracks.some(
+      ({ lines }) => lines.length > 1 && lines.every(({ text }) => storedTexts.has(text)),
+    );
+    const isSure =
+      tracks.length > 0 && (namesASong || isKnown || isLikely || looksLikeChoreography(found.notes));
+    return { found, tracks, remarks, fits, isSure };
   });
-  const hasBetter =
-    fitted.some(({ isSure }) => isSure) || stored?.tracks.some(({ lines }) => lines.length > 0);
+  const hasBetter = fitted.some(({ isSure }) => isSure) || storedTexts.size > 0;
 
-  return fitted.map(({ found, tracks, remarks, isSure }) => {
+  return fitted.map(({ found, tracks, remarks, fits, isSure }) => {
     const isTimed = tracks.some(({ lines: [first] }) => first && !first.untimed);
-    const fitsMusic = () =>
-      songs.length === 0 ||
-      [...pairUp(tracks, songs)].some(
-        ([{ lines }, { partner }]) => lines[0]?.printedMs < (partner.durationMs ?? Infinity),
-      );
+    const choice = choiceAbout([found], edits);
     const doubt = isTimed
       ? 'It has times, but no counts or reps, and it names none of the songs.'
       : 'No line in it has a time, such as “0:16 Squat”, and it names none of the songs.';
@@ -86,8 +87,13 @@ export function chooseNotes(
       tracks,
       lineCount: sumOf(tracks, ({ lines }) => lines.length),
       remarks: [...found.notes.remarks, ...remarks].map((remark) => `${found.file.name}: ${remark}`),
-      used: choiceOf(found, edits)?.used ?? (isSure || (isTimed && !hasBetter && fitsMusic())),
-      doubt: isSure || choiceOf(found, edits) ? null : doubt,
+      used:
+        choice?.used ??
+        (isSure ||
+          (isTimed &&
+            !hasBetter &&
+            (fits || songs.length === 0 || (startsAgainEarly(found.notes) && songs.length === 1)))),
+      doubt: isSure || choice ? null : doubt,
     };
   });
 }

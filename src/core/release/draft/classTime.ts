@@ -72,11 +72,15 @@ export function inSongTime(tracks: FittedTrack[], songs: readonly KnownSong[]) {
   const startsOnTime = Math.abs(firstMs(tracks[1]) - lengthOf(tracks[0])) <= SAME_LENGTH_MS;
   if (!startsOnTime && !timed.slice(1).some(overruns)) return asPrinted;
 
+  const pauses = tracks
+    .slice(1)
+    .map((track, index) => firstMs(track) - firstMs(tracks[index]) - lengthOf(tracks[index]));
+  const hasPauses = firstMs(tracks[0]) === 0 && pauses.every((ms) => ms > 0 && ms <= 2 * VERY_START_MS);
   let endMs = 0;
   return {
     tracks: tracks.map((track) => {
       // A song starts where the last one ends, unless its lines show that there was a pause or a fade.
-      const fits = endMs <= firstMs(track) && !(lastMs(track) - endMs >= lengthOf(track));
+      const fits = !hasPauses && endMs <= firstMs(track) && !(lastMs(track) - endMs >= lengthOf(track));
       const startMs = fits || track.lines.length === 0 ? endMs : firstMs(track);
       endMs = startMs + lengthOf(track);
       return from(wholeSeconds(startMs), track);

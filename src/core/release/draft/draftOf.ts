@@ -9,14 +9,15 @@ import { releaseNamed } from '../renamings';
 import { isNumbered, sameRelease } from '../releaseName';
 import { NOTES_LIMITS } from '../screening';
 import { chooseNotes, chooseVideo } from './choosing';
+import { LONGEST_TRACK_MS } from './classTime';
 import { withEdit } from './corrections';
 import { copyKey } from './grouping';
 import { nameOf } from './naming';
 import { pairUp } from './pairing';
 import { isExtraName } from './playingOrder';
 import { songsIn } from './songs';
+import { withoutSuperseded } from './superseded';
 import type { DraftAudio, DraftBasis, DraftTrack, KnownSong, ReleaseDraft } from './types';
-import { LONGEST_TRACK_MS } from './classTime';
 import { withMusic } from './withMusic';
 import { withNotes } from './withNotes';
 
@@ -52,9 +53,12 @@ function isExtra(track: DraftTrack, index: number, { tracks, formats }: ReleaseD
 /** The new songs, and those of the stored tracks that are not among them. */
 function knownSongs(songs: readonly DraftAudio[], stored: readonly DraftTrack[]): KnownSong[] {
   const pairs = pairUp(stored, songs);
-  const others = stored.filter((track) => !pairs.has(track));
+  const others = stored.filter(
+    (track) => !pairs.has(track) && (track.audio || track.code || songs.length === 0),
+  );
+  const titles = new Map([...pairs].map(([track, { partner }]) => [partner, track.title]));
   return [
-    ...songs,
+    ...songs.map((song) => ({ ...song, title: song.title || (titles.get(song) ?? '') })),
     ...others.map((track) => ({
       ...track,
       fileName: track.audio?.fileName ?? '',
@@ -77,11 +81,11 @@ function capped(all: readonly string[]): string[] {
 }
 
 /** What the files make of a release of this name, with what is stored under it and what the user corrected. */
-export function draftOf(basis: DraftBasis, { releases, tracks: library }: Tables): ReleaseDraft {
+export function draftOf(basis: DraftBasis, tables: Tables): ReleaseDraft {
   const { program, number, renamed, found, edits } = basis;
   const files = groupsOf(found, copyKey).map(([first]) => first);
-  const stored = releaseNamed(basis, releases);
-  const tracks = stored?.tracks.map((track) => storedTrack(track, library)) ?? [];
+  const stored = releaseNamed(basis, tables.releases);
+  const tracks = stored?.tracks.map((track) => storedTrack(track, tables.tracks)) ?? [];
   const music = songsIn(files, tracks);
   const notes = chooseNotes(files, edits, knownSongs(music.songs, tracks), stored);
   const { video, remarks } = chooseVideo(files, edits, stored);
@@ -100,12 +104,18 @@ export function draftOf(basis: DraftBasis, { releases, tracks: library }: Tables
       .filter((each) => (each.tracks.length === 1) === forOneTrack)
       .reduce((result, each) => withNotes(result, each.found, each.tracks), draft);
   // Notes for the whole class give the order. Those for one track follow the music's.
-  const draft = noted(withMusic(noted(start, false), music.songs), true);
-
-  const known = new Set(tracks.map((track) => track.id));
-  const marked = draft.tracks.map((track, index) =>
-    known.has(track.id) ? track : { ...track, extra: isExtra(track, index, draft) },
+  const draft = withoutSuperseded(
+    noted(withMusic(noted(start, false), music.songs), true),
+    tracks,
+    tables.notes,
   );
+
+  const marked = draft.tracks.map((track, index) => {
+    const was = tracks.find(({ id }) => id === track.id);
+    // The user has had their say on a stored track, unless only now do notes tell what it is.
+    const isOpen = !was || (was.lines.length === 0 && track.lines.length > 0 && !was.extra);
+    return isOpen ? { ...track, extra: isExtra(track, index, draft) } : track;
+  });
   return edits.reduce(withEdit, {
     ...draft,
     tracks: marked.every((track) => track.extra) ? draft.tracks : marked,

@@ -30,25 +30,27 @@ function absorb(track: FittedTrack, { heading, lines, focus, weight }: NotesTrac
 /** Decides which passages are tracks. `above` are those that stand before the first. */
 function settle(passages: readonly FittedTrack[], songs: readonly KnownSong[]) {
   const readings = passages.map(headingReader(songs));
-  const withLines = new Set(readings.flatMap(({ song, track }) => (track.lines.length > 0 && song) || []));
+  const headed = new Set(
+    readings.flatMap(
+      ({ song, track }) => ((track.lines.length > 0 || track.heading?.opens === 'surely') && song) || [],
+    ),
+  );
   const isUntimed = passages.some(({ lines }) => lines[0]?.untimed);
-  const needsTitles =
-    withLines.size === 0 &&
-    outlastsAnySong(passages, songs) &&
-    passages.every(({ heading }) => heading?.opens !== 'surely');
+  const hasTitles = headed.size > 0 || passages.some(({ heading }) => heading?.opens === 'surely');
+  const needsTitles = !hasTitles && outlastsAnySong(passages, songs);
   const tracks: FittedTrack[] = [];
   const above: FittedTrack[] = [];
   const named = new Set<KnownSong>();
   readings.forEach(({ song, track }, index) => {
     const { heading, lines, durationMs } = track;
     const last = tracks.at(-1);
-    const isTitle = song && !named.has(song) && (lines.length > 0 || !withLines.has(song));
+    const isTitle = song && !named.has(song) && (lines.length > 0 || !headed.has(song));
     const startsAgain = heading?.opens === 'likely' && last?.lines.length !== 0;
     const standsOut = durationMs !== null || (needsTitles && heading?.apart && !isPart(heading.text));
     if (!heading || heading.opens === 'surely' || isTitle || startsAgain || (standsOut && lines.length > 0)) {
       tracks.push({ ...track, lines: [...lines] });
       if (song) named.add(song);
-    } else if (last || lines.length > 0) {
+    } else if (last || lines.length > 0 || (isUntimed && !hasTitles)) {
       if (!last) tracks.push({ ...track, code: '', slot: '', title: '', focus: '', lines: [] });
       absorb(tracks[tracks.length - 1], passages[index], isUntimed);
     } else {
@@ -61,14 +63,18 @@ function settle(passages: readonly FittedTrack[], songs: readonly KnownSong[]) {
 /** Notes for a single track may say which only in their file's name. */
 function namedByFile(track: FittedTrack, fileName: string, songs: readonly KnownSong[]) {
   const own = readTrackName(stemOf(fileName));
-  const song = songs.find(
-    (each) =>
-      stemKey(each.fileName) === stemKey(fileName) ||
-      (own.title !== '' && compactKey(each.title) === compactKey(own.title)),
-  );
+  const namesake = songs.find((each) => stemKey(each.fileName) === stemKey(fileName));
+  if (track.code !== '' && (!namesake || track.heading?.opens === 'surely' || !track.heading)) return null;
+  const song =
+    namesake ?? songs.find((each) => own.title !== '' && compactKey(each.title) === compactKey(own.title));
   const { code, title } = song ?? own;
   return {
-    track: { ...track, code, slot: track.slot || title, title: track.title || (song?.title ?? '') },
+    track: {
+      ...track,
+      code,
+      slot: `${track.code} ${track.slot}`.trim() || title,
+      title: track.title || (song?.title ?? ''),
+    },
     namesASong: song !== undefined || code !== '',
   };
 }
@@ -83,7 +89,7 @@ export function fitNotes({ notes, file }: FoundNotes, songs: readonly KnownSong[
   }));
   const settled = settle(passages, songs);
   const { tracks: timed, remarks } = inSongTime(settled.tracks, songs);
-  const byFile = timed.length === 1 && timed[0].code === '' ? namedByFile(timed[0], file.name, songs) : null;
+  const byFile = timed.length === 1 ? namedByFile(timed[0], file.name, songs) : null;
 
   const nameKey = compactKey(notes.name ? releaseTitle(notes.name) : '');
   const unused = settled.above

@@ -6,14 +6,17 @@ import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
 import { NOTES_LIMITS } from '../screening';
 import { folderNames, nameOf, ownName } from './naming';
 import { pairUp } from './pairing';
-import { inPlayingOrder } from './playingOrder';
+import { DISC_LAST, inPlayingOrder } from './playingOrder';
 import type { Found } from './types';
 
 /** The innermost folder with a release's name, or else the folder or archive that was picked. */
 export function homeOf(folder: string): string {
   const parts = pathParts(folder);
   const named = folderNames(folder).findLastIndex(isNumbered);
-  return parts.slice(0, Math.max(0, named) + 1).join('/');
+  return parts
+    .slice(0, Math.max(0, named) + 1)
+    .join('/')
+    .replace(DISC_LAST, '');
 }
 
 /** Equal for copies of one file. */
@@ -28,7 +31,7 @@ function listingOf(music: readonly Found[], releases: readonly Found[][]) {
   const lacking = releases.flatMap((release) => {
     const tracks = release
       .flatMap((found) => (found.kind === 'notes' ? found.notes.tracks : []))
-      .filter(({ heading }) => heading?.opens !== 'perhaps')
+      .filter(({ heading, lines }) => lines.length > 0 || heading?.opens !== 'perhaps')
       .slice(0, NOTES_LIMITS.tracks);
     const served = pairUp(tracks, songsOf(release));
     return tracks.flatMap((track) => (served.has(track) ? [] : { ...track, release }));
@@ -113,14 +116,14 @@ interface Named {
 
 const named = (files: Found[]): Named => ({ files, name: nameOf(files) });
 
-/** Loose files of one kind, as "Add more" brings them: a song that the notes list, corrected notes or a video. */
+/** Loose files, as "Add more" brings them: songs that the notes list, corrected notes or a video. */
 function addsTo(release: Named, { files, name }: Named): boolean {
-  if (files.some(({ kind, file }) => kind !== files[0].kind || file.folder !== '')) return false;
-  if (!isOnlyMusic(files)) return !isNumbered(name);
-  const listed = listingOf(files, [release.files]).filter(
+  if (files.some(({ file }) => file.folder !== '') || (isNumbered(name) && !isOnlyMusic(files))) return false;
+  const music = files.filter((found) => found.kind === 'audio' && !found.trackId);
+  const listed = listingOf(music, [release.files]).filter(
     ({ evidence }) => evidence.title || !isNumbered(name),
   );
-  return listed.length * 2 > files.length || files.every((found) => 'trackId' in found);
+  return music.length === 0 || listed.length * 2 > music.length;
 }
 
 function belongTogether(a: Named, b: Named): boolean {

@@ -1,6 +1,6 @@
 // "A - B" is slot and title in one instructor's notes, title and artist in another's. The music's tags tell which.
 import { isPlaceholderTitle } from '../fileNames';
-import { compactKey } from '../identity';
+import { compactKey, plainKey } from '../identity';
 import { joinedLines } from '../notes/rows';
 import { isSlotName } from '../notes/signs';
 import type { FittedTrack, KnownSong } from './types';
@@ -9,8 +9,6 @@ import type { FittedTrack, KnownSong } from './types';
 const BETWEEN_PARTS = /( [-/|·] | ?[–—] ?|[:,;] | (?:by|von|de|par|av|af|di|van|por) )/i;
 const MOST_PIECES = 15;
 
-const BRACKETS = / ?[([][^)\]]*[)\]]/g;
-const plainKey = (text: string) => compactKey(text.replace(BRACKETS, ''));
 const unquoted = (text: string) => text.replace(/^["“„«‘] ?(.*?) ?["”“»’]$/, '$1');
 
 /** Gives a function that finds the song in a track's heading, and sorts the heading's other parts around it. */
@@ -24,15 +22,14 @@ export function headingReader(songs: readonly KnownSong[]) {
   );
   byKey.delete('');
 
-  return (track: FittedTrack): { track: FittedTrack; song?: KnownSong } => {
+  return function read(track: FittedTrack): { track: FittedTrack; song?: KnownSong } {
     const isInHeading = track.heading && compactKey(track.heading.text).includes(compactKey(track.title));
     if (!isInHeading) return { track, song: byKey.get(plainKey(track.title)) };
-    // "7 Rings" is read as track 7 where nothing says that it is a title.
-    const whole = byKey.get(plainKey(track.code + track.slot));
-    if (whole && track.code)
-      return { song: whole, track: { ...track, code: '', slot: '', title: whole.title } };
-
     const pieces = [track.slot, track.title].filter(Boolean).join(' - ').split(BETWEEN_PARTS);
+    // "7 Rings" is read as track 7 where nothing says that it is a title.
+    if (track.code && byKey.has(plainKey(track.code + pieces[0])))
+      return read({ ...track, code: '', slot: `${track.code} ${track.slot}` });
+
     const between = (from: number, to?: number) => unquoted(pieces.slice(from, to).join(''));
     const count = Math.min(pieces.length, MOST_PIECES);
     for (let length = count; length > 0; length -= 2) {
@@ -46,11 +43,8 @@ export function headingReader(songs: readonly KnownSong[]) {
         const [before, after] = [between(0, Math.max(0, from - 1)), between(to + 1)];
         const slot = before && !isArtist(before) ? before : isSlotName(after) ? after : '';
         const artist = after !== slot && (!song.artist || isArtist(after)) ? after : '';
-        const title =
-          compactKey(song.title) === compactKey(text) &&
-          !/\p{Ll}/u.test(track.heading?.text.slice(0, text.length) ?? '')
-            ? song.title
-            : text;
+        // A file's name is often a title with its accents and punctuation lost.
+        const title = exact && (song.artist || !track.title) ? song.title : text;
         const focus = joinedLines(after === slot || after === artist ? '' : after, track.focus);
         return { song, track: { ...track, slot, title, artist, focus } };
       }

@@ -1,19 +1,25 @@
 import type { ReleaseName } from '../../../types/release';
 import { groupsOf, bestOf } from '../collections';
-import { pathParts, stemOf } from '../fileNames';
+import { kindOf, pathParts, stemOf } from '../fileNames';
 import { releaseIdOf } from '../identity';
-import { looksLikeChoreography } from '../notes/signs';
+import { looksLikeChoreography, startsAgainEarly } from '../notes/signs';
 import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
 import type { Found } from './types';
+
+/** "Agenda 3.pdf", "Licence 2.txt" and "Playlist 2.m3u" name a release only where nothing else does. */
+function isOfRelease(found: Found): boolean {
+  if (found.kind !== 'notes') return found.kind !== 'list';
+  const { file, notes } = found;
+  const isTimedText =
+    kindOf(file.name) === 'text' && notes.tracks.some(({ lines: [first] }) => first && !first.untimed);
+  return isTimedText || looksLikeChoreography(notes) || startsAgainEarly(notes);
+}
 
 /** The release that a file itself names, in its text, its album tag or its file name. */
 export function ownName(found: Found): ReleaseName | null {
   if (found.kind === 'audio') return readReleaseName(found.album);
   if (found.kind === 'notes' && found.notes.name) return found.notes.name;
-  // "Agenda 3.pdf" and "Playlist 2.m3u" name no release.
-  const isOfRelease =
-    found.kind === 'video' || (found.kind === 'notes' && looksLikeChoreography(found.notes));
-  return isOfRelease ? readReleaseName(stemOf(found.file.name)) : null;
+  return isOfRelease(found) ? readReleaseName(stemOf(found.file.name)) : null;
 }
 
 /** What each folder on a path names, outermost first. In "PUMP/92", the inner one is PUMP 92. */
@@ -33,12 +39,7 @@ function sharedAlbum(found: readonly Found[]): ReleaseName[] {
 }
 
 /** The notes are trusted most, then the album tag, the folder and the file names. */
-export function nameOf(all: readonly Found[]): ReleaseName | null {
-  const isTrusted = (file: Found) => file.kind === 'audio' || ownName(file) !== null;
-  return nameAmong(all.filter(isTrusted), all) ?? nameAmong(all, all);
-}
-
-function nameAmong(found: readonly Found[], all: readonly Found[]): ReleaseName | null {
+function nameAmong(found: readonly Found[]): ReleaseName | null {
   const [printed] = found.flatMap((file) => (file.kind === 'notes' && file.notes.name) || []);
   if (printed) return printed;
   const wholeClass = groupsOf(found, ({ kind }) => kind).flatMap((files) =>
@@ -46,10 +47,13 @@ function nameAmong(found: readonly Found[], all: readonly Found[]): ReleaseName 
   );
   const names = [
     ...sharedAlbum(found),
-    ...all.flatMap(({ file }) => folderNames(file.folder).reverse()),
+    ...found.flatMap(({ file }) => folderNames(file.folder).reverse()),
     ...wholeClass.map(({ file }) => readReleaseName(stemOf(file.name))),
   ].filter((name) => name !== null);
   const name = names.find(isNumbered) ?? names.find(({ number }) => number !== '') ?? names[0];
   const spellings = names.filter((other) => sameRelease(name, other));
   return bestOf(spellings, ({ program }) => program.replace(/ /g, '').length) ?? null;
 }
+
+export const nameOf = (found: readonly Found[]): ReleaseName | null =>
+  nameAmong(found.filter(isOfRelease)) ?? nameAmong(found);

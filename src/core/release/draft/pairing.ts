@@ -2,7 +2,7 @@ import { searchWords } from '../../../utils/text';
 import { codeKey, codeParts } from '../codes';
 import { alignInOrder } from '../collections';
 import { isPlaceholderTitle } from '../fileNames';
-import { compactKey } from '../identity';
+import { compactKey, plainKey } from '../identity';
 
 /** Anything that describes a track: a page of the notes, a file, or a track that is stored. */
 interface Description {
@@ -35,6 +35,7 @@ function prepared(description: Description) {
     number: codeParts(description.code)?.number ?? NaN,
     durationMs,
     key: compactKey(title),
+    plainKey: plainKey(title),
     slotKey: compactKey(description.slot ?? ''),
     words,
   };
@@ -46,7 +47,8 @@ function titleScore(a: Prepared, b: Prepared): number {
   const [first, second] = [a.key || a.slotKey, b.key || b.slotKey];
   if (first === '' || second === '') return 0;
   if (first === second) return 7;
-  if (first === b.slotKey || second === a.slotKey) return 4;
+  if (first === b.slotKey || second === a.slotKey || (a.plainKey !== '' && a.plainKey === b.plainKey))
+    return 4;
   if (Math.min(first.length, second.length) >= 4 && (first.includes(second) || second.includes(first)))
     return 4;
   if (a.key === '' || b.key === '') return 0;

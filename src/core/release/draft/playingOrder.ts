@@ -6,10 +6,10 @@ import { isPlaceholderTitle, pathParts, readTrackName, stemKey, stemOf } from '.
 import type { ListedTrack } from '../trackLists';
 import type { DraftAudio, FoundAudio } from './types';
 
-/** "2-01 Title", or "201 Title" where all the files are named so. */
-const DISC_AND_DASH = /^0?(\d)[-.](?=\d\d\D)/;
+/** "2-01 Title" and "CD2 01 Title", or "201 Title" where all the files are named so. */
+const DISC_AND_DASH = /^(?:(?:cd|dis[ck])[ _]?|0?(?=\d[-.]\d))(\d)[ ._-]+(?=\d\d(?:\D|$))/i;
 const DISC_AS_HUNDREDS = /^(\d)(?=[0-3]\d(?:[ ._-]|$))/;
-const DISC_FOLDER = /\b(?:cd|dis[ck])[ _]?(\d)\W*$/i;
+export const DISC_LAST = /\W{0,3}\b(?:cd|dis[ck])[ _]?(\d)\W?$/i;
 
 export const isExtraName = (text: string): boolean =>
   /(^|[/([_\d-] ?)(bonus|alternatives?|alt|express|\d\d[ -]?min(ute)?s?)\b|\b(bonus|alternative)$/i.test(
@@ -36,7 +36,7 @@ function describe(found: FoundAudio, discInName: RegExp, amongNumbered: boolean)
     trackId: found.trackId ?? null,
     ...NOT_CUT,
   };
-  const disc = Number((discInName.exec(stem) ?? DISC_FOLDER.exec(file.folder))?.[1] ?? discNumber ?? 1);
+  const disc = Number((discInName.exec(stem) ?? DISC_LAST.exec(file.folder))?.[1] ?? discNumber ?? 1);
   return { audio, fileOrder: name.fileOrder, trackNumber, disc, album, folder: file.folder };
 }
 type Described = ReturnType<typeof describe>;
@@ -70,7 +70,7 @@ function inOwnOrder(found: readonly FoundAudio[]): DraftAudio[] {
   const numbered = stems.filter((stem) => readTrackName(stem.replace(discInName, '')).code !== '');
   const files = found.map((audio) => describe(audio, discInName, numbered.length * 2 >= found.length));
   // Songs gathered from many albums keep those albums' discs and numbers, which say nothing of the class.
-  const isGathered = groupsOf(files, ({ album }) => album.replace(DISC_FOLDER, '')).every(
+  const isGathered = groupsOf(files, ({ album }) => album.replace(DISC_LAST, '')).every(
     (album) => album[0].album !== '' && album.length * 2 <= files.length,
   );
   if (!isGathered) countOnAcrossDiscs(files);

@@ -6,28 +6,48 @@ import { bestOf, groupsOf } from '../collections';
 import { extensionOf, stemKey } from '../fileNames';
 import { compactKey } from '../identity';
 import { pairUp, SAME_LENGTH_MS } from './pairing';
-import { inPlayingOrder } from './playingOrder';
+import { inPlayingOrder, isExtraName } from './playingOrder';
 import type { DraftAudio, DraftTrack, Found, FoundAudio, FoundList } from './types';
 
-const MOST_TRACKS_SHARING = 4;
+const TRACKS_SHARING = [2, 3, 4];
 const LONGEST_PAUSE_MS = 6000;
+const TWINS_APART_MS = 500;
 
 /** Formats that every device plays come first. */
 const PREFERRED = ['m4a', 'mp3'];
 
-function withoutOtherFormats(found: readonly FoundAudio[], stored: readonly DraftTrack[]): FoundAudio[] {
-  const merit = ({ file }: FoundAudio) =>
-    stored.some(({ audio }) => audio?.fileName === file.name)
-      ? 2
-      : Number(PREFERRED.includes(extensionOf(file.name)));
-  const isTwin = (a: FoundAudio, b: FoundAudio) =>
-    extensionOf(a.file.name) !== extensionOf(b.file.name) &&
-    Math.abs(a.durationMs - b.durationMs) <= SAME_LENGTH_MS;
-  return groupsOf(found, ({ title }) => compactKey(title)).flatMap((same) =>
-    same
-      .sort((a, b) => merit(b) - merit(a) || naturalOrder(a.file.name, b.file.name))
-      .filter((audio, index) => !same.slice(0, index).some((better) => isTwin(better, audio))),
-  );
+/** Twins are as long as each other, and have one name in two formats, or one number and title in two folders. */
+function withoutTwins(found: readonly FoundAudio[], stored: readonly DraftTrack[]): FoundAudio[] {
+  const songs = found.map((audio) => {
+    const { file, durationMs } = audio;
+    const [{ code, title }] = inPlayingOrder([audio]);
+    const format = extensionOf(file.name);
+    const isStored = stored.some((track) => track.audio?.fileName === file.name);
+    const song = title && `${audio.discNumber} ${code} ${compactKey(title)}`;
+    return {
+      audio,
+      file,
+      durationMs,
+      format,
+      song,
+      stem: stemKey(file.name),
+      merit: isStored ? 2 : Number(PREFERRED.includes(format)),
+    };
+  });
+  type Song = (typeof songs)[number];
+  const areTwins = (a: Song, b: Song) =>
+    Math.abs(a.durationMs - b.durationMs) <= TWINS_APART_MS &&
+    ((a.format !== b.format && a.stem === b.stem) ||
+      (a.song !== '' && a.song === b.song && (a.format !== b.format || a.file.folder !== b.file.folder)));
+  return songs
+    .sort(
+      (a, b) =>
+        b.merit - a.merit ||
+        Number(isExtraName(a.file.folder)) - Number(isExtraName(b.file.folder)) ||
+        naturalOrder(a.format + a.file.folder, b.format + b.file.folder),
+    )
+    .filter((song, index) => !songs.slice(0, index).some((better) => areTwins(better, song)))
+    .map(({ audio }) => audio);
 }
 
 type Piece = Pick<DraftAudio, 'code' | 'title' | 'artist'> & { startMs: number };
@@ -64,7 +84,7 @@ function cutBySheet(audio: DraftAudio, sheets: readonly FoundList[], isAlone: bo
 export function songsIn(files: readonly Found[], stored: readonly DraftTrack[] = []) {
   const music = files.filter((file) => file.kind === 'audio');
   const lists = files.filter((file) => file.kind === 'list');
-  const once = withoutOtherFormats(music, stored);
+  const once = withoutTwins(music, stored);
   const ordered = inPlayingOrder(
     once,
     lists.map((list) => list.tracks),
@@ -78,7 +98,7 @@ export function songsIn(files: readonly Found[], stored: readonly DraftTrack[] =
   const [spare, ...more] = music.filter((audio) => !once.includes(audio));
   if (spare)
     remarks.push(
-      `${counted(1 + more.length, 'file')} of the same songs in another format had to be left out, such as ${spare.file.name}.`,
+      `${counted(1 + more.length, 'file')} with a second copy of a song had to be left out, such as ${spare.file.name}.`,
     );
   const names = new Set(music.map(({ file }) => stemKey(file.name)));
   for (const { file, tracks } of lists.filter((list) => list.tracks.length > pieces)) {
@@ -89,41 +109,40 @@ export function songsIn(files: readonly Found[], stored: readonly DraftTrack[] =
   return { songs, remarks };
 }
 
-/** The tracks in a row whose printed lengths add up to the file's, and whose titles or number it bears. */
-function tracksSharing(
-  audio: DraftAudio,
-  tracks: readonly DraftTrack[],
-  isFree: (track: DraftTrack) => boolean,
-) {
-  const key = compactKey(audio.title);
-  const numberOf = ({ code }: { code: string }) => codeParts(code)?.number ?? NaN;
-  const isNamed = ({ title }: DraftTrack) => title !== '' && key.includes(compactKey(title));
-  for (let first = 0; first < tracks.length; first++) {
-    for (let count = 2; count <= Math.min(MOST_TRACKS_SHARING, tracks.length - first); count++) {
-      const run = tracks.slice(first, first + count);
-      const spareMs = (audio.durationMs - sumOf(run, (track) => track.durationMs ?? NaN)) / (count - 1);
-      const addsUp = spareMs >= -SAME_LENGTH_MS && spareMs <= LONGEST_PAUSE_MS && run.every(isFree);
-      if (addsUp && (run.every(isNamed) || run.every((track) => numberOf(track) === numberOf(audio))))
-        return run;
-    }
-  }
-  return [];
-}
+/** Each run of tracks whose printed lengths add up to the file's. */
+const runsAddingUpTo = ({ durationMs }: DraftAudio, tracks: readonly DraftTrack[]) =>
+  tracks
+    .flatMap((_, first) => TRACKS_SHARING.map((count) => tracks.slice(first, first + count)))
+    .filter((run) => {
+      const spareMs = (durationMs - sumOf(run, (track) => track.durationMs ?? NaN)) / (run.length - 1);
+      return spareMs >= -SAME_LENGTH_MS && spareMs <= LONGEST_PAUSE_MS;
+    });
+
+const haveNumberOf = ({ code }: { code: string }, run: readonly DraftTrack[]) =>
+  run.every((track) => codeParts(track.code)?.number === (codeParts(code)?.number ?? NaN));
 
 /** Cuts each file that holds parts A and B, or any other tracks in a row, at their printed lengths. */
 export function withSharedFilesCut(
   songs: readonly DraftAudio[],
   tracks: readonly DraftTrack[],
 ): DraftAudio[] {
+  const fitting = [...pairUp(tracks, songs)].filter(([, { evidence }]) => evidence.length);
   const settled = new Set(
-    [...pairUp(tracks, songs)].flatMap(([track, { partner, evidence }]) =>
-      evidence.length && (evidence.title || evidence.code) ? [track, partner] : [],
+    fitting.flatMap(([track, { partner, evidence }]) =>
+      evidence.title || evidence.code ? [track, partner] : [],
     ),
   );
   return songs.flatMap((audio) => {
+    if (settled.has(audio) || audio.mixPart) return audio;
+    const fitsNoTrack = fitting.every(([, { partner }]) => partner !== audio);
+    const isNamed = ({ title }: DraftTrack) =>
+      title !== '' && compactKey(audio.title).includes(compactKey(title));
+    const runs = runsAddingUpTo(audio, tracks).filter((each) => !each.some((track) => settled.has(track)));
     const run =
-      settled.has(audio) || audio.mixPart ? [] : tracksSharing(audio, tracks, (track) => !settled.has(track));
-    if (run.length === 0) return audio;
+      runs.find((each) => each.every(isNamed) || haveNumberOf(audio, each)) ??
+      runs.find((each) => fitsNoTrack && haveNumberOf(each[0], each));
+    if (!run) return audio;
+    for (const track of run) settled.add(track);
     const printedMs = (count: number) => sumOf(run.slice(0, count), (track) => track.durationMs ?? 0);
     const startOf = (index: number) =>
       Math.round((audio.durationMs * printedMs(index)) / printedMs(run.length));

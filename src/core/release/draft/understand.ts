@@ -1,6 +1,6 @@
 import type { Tables } from '../../../types/records';
 import type { ReleaseName } from '../../../types/release';
-import type { Song } from '../../../types/track';
+import type { Song, Track } from '../../../types/track';
 import { baseOf } from '../../playlist/assemble';
 import { bestOf } from '../collections';
 import { classPlaylistId, releaseIdOf, UNNAMED_PROGRAM } from '../identity';
@@ -32,6 +32,25 @@ function unusedName(files: Found[], taken: Set<string>, stored: Tables): Release
     taken.add(id);
     return newName ?? name;
   }
+}
+
+/** The stored release that the files name apart from their notes, if it was made of these very songs. */
+function importedBefore(files: Found[], { releases, tracks: library }: Tables) {
+  const name = nameOf(
+    files.map((found) =>
+      found.kind === 'notes' ? { ...found, notes: { ...found.notes, name: null } } : found,
+    ),
+  );
+  const release = name && releaseNamed(name, releases);
+  const isPicked = (song?: Track) =>
+    files.some(
+      (found) =>
+        found.kind === 'audio' && found.file.name === song?.fileName && found.durationMs === song.durationMs,
+    );
+  const withMusic = release?.tracks.filter(({ trackId }) => trackId !== null) ?? [];
+  return withMusic.length > 0 && withMusic.every(({ trackId }) => isPicked(library.get(trackId ?? '')))
+    ? release
+    : null;
 }
 
 /**
@@ -76,7 +95,9 @@ export function understand(
     const { program, number } =
       target ??
       typed ??
-      (own ? (releaseNamed(own, stored.releases) ?? own) : unusedName(group, taken, stored));
+      (own
+        ? (releaseNamed(own, stored.releases) ?? importedBefore(group, stored) ?? own)
+        : unusedName(group, taken, stored));
     const edits = earlier.flatMap((draft) => draft.edits);
     return draftOf({ program, number, renamed: typed?.renamed, found: files, edits }, stored);
   });
@@ -88,28 +109,39 @@ export function corrected(
   index: number,
   changes: Partial<DraftBasis>,
   stored: Tables,
-  releaseId?: string,
 ): ReleaseDraft[] {
   const before = drafts[index];
   const draft = { ...before, ...changes };
   draft.renamed ||= draft.program !== before.program || draft.number !== before.number;
-  const adopted = adoptedBy(changes.edits?.at(-1));
-  const next = drafts.map((other) =>
-    other === before
-      ? draft
-      : { ...other, edits: other.edits.filter((edit) => !adopted || adoptedBy(edit) !== adopted) },
-  );
+  const [added, undone] = [
+    [draft, before],
+    [before, draft],
+  ].map(([one, other]) => adoptedBy(one.edits.find((edit) => !other.edits.includes(edit))));
+  if (added || undone) {
+    const givingUp = (other: ReleaseDraft) => ({
+      ...other,
+      edits: other.edits.filter((edit) => !added || adoptedBy(edit) !== added),
+    });
+    return understand(
+      [],
+      drafts.map((other) => (other === before ? draft : givingUp(other))),
+      stored,
+    );
+  }
   const isOnlyTyping =
-    draft.edits === before.edits && (releaseNamed(draft, stored.releases)?.id ?? null) === before.addsTo;
-  return isOnlyTyping ? next : understand([], next, stored, releaseId);
+    before.renamed &&
+    draft.edits === before.edits &&
+    (releaseNamed(draft, stored.releases)?.id ?? null) === before.addsTo;
+  return drafts.map((other) => (other !== before ? other : isOnlyTyping ? draft : draftOf(draft, stored)));
 }
 
 export const isEmpty = ({ tracks, video, mixes }: ReleaseDraft): boolean =>
   tracks.length + mixes.length === 0 && !video;
 
-/** Why the files of a draft gave nothing at all. None if they gave something, or the user left it out. */
+/** Why the files of a draft gave nothing at all. None if they gave something, or can be put back by the user. */
 export function problemsOfEmpty(draft: ReleaseDraft): FileProblem[] {
-  if (!isEmpty(draft) || draft.edits.length > 0) return [];
+  if (!isEmpty(draft) || draft.edits.length > 0 || draft.found.some(({ kind }) => kind === 'video'))
+    return [];
   return draft.found.map(({ file }) => ({
     fileName: file.name,
     message:

@@ -67,7 +67,10 @@ function given(track: DraftTrack, audio: DraftAudio, doubt: string | null): Draf
 
 /** Gives each file to its track, or makes it a track of its own. */
 export function withMusic(draft: ReleaseDraft, songs: readonly DraftAudio[]): ReleaseDraft {
-  const all = withSharedFilesCut(songs, draft.tracks);
+  const all = withSharedFilesCut(
+    songs,
+    draft.tracks.filter(({ durationMs }) => durationMs !== null),
+  );
   // A file that the release has already stays where it is, which may be where the user put it.
   const unplaced = new Set(all);
   const kept = new Map(
@@ -101,8 +104,12 @@ export function withMusic(draft: ReleaseDraft, songs: readonly DraftAudio[]): Re
         other !== audio && sameCode(other.code, audio.code) && other.file?.folder === audio.file?.folder,
     );
     const track = { ...trackOfFile(audio), doubt: hasTwin ? 'Another file has this number' : null };
-    const sorted = draft.tracks.length > 0 ? inCodeOrder([...tracks, track]) : [...tracks, track];
-    tracks.splice(tracks.indexOf(sorted[sorted.indexOf(track) - 1]) + 1, 0, track);
+    const coded = [...tracks, track].map((each, index) => ({
+      code: each.code || (each.audio?.code ?? ''),
+      index,
+    }));
+    const order = (draft.tracks.length > 0 ? inCodeOrder(coded) : coded).map(({ index }) => index);
+    tracks.splice((order[order.indexOf(tracks.length) - 1] ?? -1) + 1, 0, track);
   }
   return { ...draft, tracks, mixes };
 }

@@ -5,12 +5,13 @@ import type { Timed } from './types';
 const AT = String.raw`@|~|[Aa]t|[Ff]rom|[Aa]round|[Bb]ei|[Aa]b|[Vv]on|[Àà]|[Dd]e|[Ee]n|[Aa] los|[Aa]os|[Vv]id|[Oo]p`;
 const UNTIL = String.raw`to|until|till?|bis|tot|hasta|à|a`;
 const AND = String.raw`and|then|und|dann|et|puis|y|luego|e|och|og|en`;
-const TIME = String.raw`(?:(?:\d{1,2}:)?\d{1,2}[:.'’m]|:)[0-5]\d(?:[.,]\d{1,3}(?![\dxX×/:]))?(?:s\b)?`;
+const ARROWS = '←-⇿➔-➿⟶';
+const TIME = String.raw`(?:(?:\d{1,2}:)?\d{1,2}[:.'’m]|:)[0-5]\d(?:[.,]\d{1,3}(?![\dxX×/:]))?(?:s\b|''|’’|”)?`;
 
 /** "1:05", "at :40", "[0:20 – 1:00]" or "0:20 → 1:00 (40s)", and a table's columns of end and length. */
 const SPAN = new RegExp(
-  String.raw`(?<![\p{L}\d]|\d[:.'’])((?:${AT}) ?)?([[(])?"?(${TIME})"?(?:\s?(?:[-–—→>~]{1,3}|${UNTIL})\s?(${TIME}|end(?=[\])]| \p{Lu})))?` +
-    String.raw`(?!\d| ?(?:mins?|kg|lbs?|[ap]m|[AP]M)\b)(?:\t${TIME}(?=\t)){0,2}(?:\s\((?:\d+ ?s\w*|${TIME})\))?[\])]?`,
+  String.raw`(?<![\p{L}\d]|\d[:.'’])((?:${AT}) ?)?([[(])?"?(${TIME})"?(?:\s?(?:[-–—=>~${ARROWS}]{1,3}|${UNTIL})\s?(${TIME}|end(?=[\])]| \p{Lu})))?` +
+    String.raw`(?!\d| ?(?:kg|lbs?|[ap]m|[AP]M|Uhr)\b)( ?[Mm]ins?\b\.?)?(?:\t${TIME}(?=\t)){0,2}(?:\s[[(](?:\d+ ?[sm][\w ]{0,8}|${TIME})[\])])?[\])]?`,
   'gu',
 );
 /** Words after which a time is a length or an end, as in "sprint for 0:30". */
@@ -18,9 +19,9 @@ const NO_START = new RegExp(
   String.raw`(?:^|\s)(?:for|every|of|x|für|pendant|durante|until|till?|bis|hasta) $`,
   'i',
 );
-const BETWEEN_TIMES = new RegExp(String.raw`^[\s,;&+/]*(?:(?:${AND}) )?(?:again )?$`);
+const BETWEEN_TIMES = new RegExp(String.raw`^[ ,;&+/]*(?:(?:${AND}) )?(?:again )?$`);
 const CLAUSE_END = new RegExp(String.raw`[,;>|→•\t]|[.!](?= )| (?:[/–—-]|${AND})(?= )`, 'g');
-const SEPARATORS = /[\s,;:>|→•/=–—-]/;
+const SEPARATOR = /[\s.,;:>|→•/=–—-]/;
 const AND_AT_AN_END = new RegExp(`^(?:(?:${AND}) ){1,2}|(?: (?:${AND})){1,2}$`, 'gi');
 
 /** "20:10" after a cue's time is a pattern of work and rest. */
@@ -40,25 +41,27 @@ export interface TypedLine {
   /** What stands before the cues and is none of theirs, such as a song's title and length. */
   opening: string;
   cues: Timed[];
-  /** `first`: it starts with its time. `unsure`: its one time follows words, and may be a song's length. */
-  form: 'first' | 'sure' | 'unsure';
+  /** `song` has a title and length, then cues. In `unsure`, one time follows words and may be a song's length. */
+  form: 'song' | 'timeFirst' | 'wordsFirst' | 'unsure';
 }
 
 const hasWords = (text: string) => /\p{L}/u.test(text);
 
 function timeMs(time: string): number {
-  const [, clock, fraction = '0'] = /^(.*?[:.'’m]\d\d(?::\d\d)?)(?:[.,](\d+))?s?$/.exec(time) ?? [];
+  const [, clock, fraction = '0'] = /^(.*?[:.'’m]\d\d(?::\d\d)?)(?:[.,](\d+))?\D*$/.exec(time) ?? [];
   return clockMs(clock) + Math.round(Number(`0.${fraction}`) * 1000);
 }
 
-function spansIn(line: string): Span[] {
-  const text = line.replace(/[０-９：]/g, (wide) => wide.normalize('NFKC'));
+function spansIn(text: string): Span[] {
   const spans: Span[] = [];
-  for (const { 0: whole, 1: at, 2: bracket, 3: start, 4: end, index: from } of text.matchAll(SPAN)) {
+  for (const { 0: whole, 1: at, 2: bracket, 3: start, 4: end, 5: minutes, index: from } of text.matchAll(
+    SPAN,
+  )) {
     const last = spans.at(-1);
     const before = text.slice(last?.to ?? 0, from);
     const isDecimal = !start.includes(':') && !at && !bracket && !end && (last || hasWords(before));
-    if (isDecimal || NO_START.test(before.slice(-10))) continue;
+    const isLength = minutes && !at && !end;
+    if (isDecimal || isLength || NO_START.test(before.slice(-10))) continue;
     const time = { ms: timeMs(start), ...(/\d/.test(end ?? '') && { endMs: timeMs(end) }) };
     const to = from + whole.length;
     if (last && BETWEEN_TIMES.test(before) && time.ms - last.times[0].ms < FURTHEST_CUE_MS) {
@@ -75,22 +78,26 @@ function spansIn(line: string): Span[] {
 function trimmed(words: string): string {
   const withoutSeparators = (text: string) => {
     const letters = [...text];
-    const isKept = (letter: string) => !SEPARATORS.test(letter) && letter !== '.';
+    const isKept = (letter: string) => !SEPARATOR.test(letter);
     return letters.slice(letters.findIndex(isKept), letters.findLastIndex(isKept) + 1).join('');
   };
   return withoutSeparators(withoutSeparators(words).replace(AND_AT_AN_END, ''));
 }
 
 /** Where the cues begin, on a line that names its song first or opens with a clause that has no time. */
-function openingEnd(line: string, [first, second]: Span[]): number {
+function openingEnd(line: string): number {
+  const [first, second] = spansIn(line);
+  if (!first) return 0;
   const [before, after] = [line.slice(0, first.from), line.slice(first.to, second?.from)];
   if (!hasWords(before)) return 0;
   const [{ ms, endMs }] = first.times;
   const isLength = second && !first.announced && !endMs && second.times[0].ms < ms;
   if (isLength) return first.to + Math.max(0, after.lastIndexOf('\t'));
-  const isTableRow = before.endsWith('\t') && (/^\d+\.?\t/.test(before) || after.startsWith(' '));
+  const isTableRow = before.endsWith('\t');
   const isClause = /[,;.] $/.test(before) && first.announced;
-  const isList = /[:–—-] $/.test(before) && second && hasWords(line.slice(second.to));
+  const isList = second
+    ? /[:–—-] $/.test(before) && hasWords(line.slice(second.to))
+    : before.endsWith(': ') && /^ \p{Lu}/u.test(after);
   return hasWords(after) && /^\s/.test(after) && (isTableRow || isClause || isList) ? first.from : 0;
 }
 
@@ -99,7 +106,8 @@ function cueStart(line: string, last: Span, span: Span, lastHasWordsFirst: boole
   const laterMs = span.times[0].ms - last.times[0].ms;
   if (laterMs > FURTHEST_CUE_MS || (laterMs <= 0 && !span.announced)) return null;
   const ends = [...line.slice(last.to, span.from).matchAll(CLAUSE_END)].map(({ index }) => last.to + index);
-  const opensClause = ends.length > 0 && !hasWords(trimmed(`${line.slice(ends.at(-1), span.from)}_`));
+  const opensClause =
+    ends.length > 0 && !hasWords(line.slice(ends.at(-1), span.from).replace(CLAUSE_END, ''));
   const next = trimmed(line.slice(span.to, span.to + 20));
   if (opensClause && hasWords(next) && !(lastHasWordsFirst && ends.length > 1)) return span.from;
   if (lastHasWordsFirst) return ends.find((end) => /[.;]/.test(line[end])) ?? ends[0] ?? last.to;
@@ -118,7 +126,7 @@ function cuesIn(line: string, spans: Span[]): Timed[] {
   const cues = [{ span: spans[0], start: 0 }];
   const wordsBefore = ({ span, start }: (typeof cues)[number]) => {
     const words = line.slice(start, span.from);
-    return hasWords(words) ? trimmed(words) : '';
+    return hasWords(words) ? trimmed(words.replace(/^(?:\d{1,3}[.)]|[a-z]\))\s/, '')) : '';
   };
   for (const span of spans.slice(1)) {
     const last = cues[cues.length - 1];
@@ -136,14 +144,16 @@ function cuesIn(line: string, spans: Span[]): Timed[] {
 
 /** Null for a line with no time in it. */
 export function readTypedLine(line: string): TypedLine | null {
-  const all = spansIn(line);
-  if (all.length === 0) return null;
-  const opening = line.slice(0, openingEnd(line, all));
+  if (!/\d/.test(line)) return null;
+  // A song's heading may be followed by a sentence with no time.
+  const headingEnd = openingEnd(line);
+  const opening = line.slice(0, headingEnd && headingEnd + openingEnd(line.slice(headingEnd)));
   const rest = line.slice(opening.length);
-  const spans = opening ? spansIn(rest) : all;
+  const spans = spansIn(rest);
   if (spans.length === 0) return null;
   const cues = cuesIn(rest, spans);
-  const isSure = opening !== '' || cues.length > 1 || spans[0].announced;
-  const form = !hasWords(rest.slice(0, spans[0].from)) ? 'first' : isSure ? 'sure' : 'unsure';
-  return { opening: trimmed(opening), cues, form };
+  const [{ from, to, announced }] = spans;
+  const followsWords = hasWords(rest.slice(0, from)) || (opening !== '' && rest[to] === '\t');
+  const form = !followsWords ? 'timeFirst' : cues.length > 1 || announced ? 'wordsFirst' : 'unsure';
+  return { opening: trimmed(opening), cues, form: /:\d\d/.test(opening) ? 'song' : form };
 }

@@ -5,7 +5,7 @@ import { EIGHTS_ANYWHERE, isCounts } from './patterns';
 import { joinedLines } from './rows';
 import type { ActionRow, Entry } from './types';
 
-const PARTS = String.raw`intro|outro|instr(?:umental)?|v(?:erse)?|pc|qc|c(?:horus)?|pre-?chorus|br(?:idge)?|b[ -]?up|ref(?:rain)?|rep`;
+const PARTS = String.raw`intro|outro|instr(?:umental)?|v(?:erse)?|pc|qc|c(?:horus)?|pre-?chorus|br(?:idge)?|b[ -]?up|ref(?:rain)?|rep|strophe|couplet|estrofa|estribillo|coro`;
 const LEADING_PART = new RegExp(String.raw`^(?:${PARTS})(?: ?\d)?(?=$|[\s/])`, 'i');
 const MARKED_AS_MUSIC = new RegExp(String.raw`^(?:(?:${PARTS})(?: ?\d)?(?:\s?/|\t)|/)`, 'i');
 

@@ -8,7 +8,7 @@ import type { Cell, NotesFormat, Row } from './types';
 
 const HEADING = /^[^\d.]{0,30}\b(\d\d)[ ‑–-]?min(?:ute)?s?(?=\b|format)([^.]{0,200})$/i;
 const ITEM = new RegExp(
-  String.raw`^((?:\p{L}+ )?(?:TRACK|[Tt]rack) ?)?(${PRINTED_CODE})(?:[.:)](?!\d) ?| |$)(.*)$`,
+  String.raw`^((?:\p{L}+ )?(?:TRACKS?|[Tt]racks?) ?)?(${PRINTED_CODE})(?:[.:)](?!\d) ?| |$)(.*)$`,
   'u',
 );
 const CODE_LIST = new RegExp(

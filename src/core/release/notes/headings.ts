@@ -2,8 +2,9 @@ import { PRINTED_CODE, tidyCode } from '../codes';
 import { CLOCK, clockMs, LEADING_COUNTS } from './patterns';
 import type { NotesTrack, Row } from './types';
 
+const SONG_WORDS = String.raw`(?:SONG|Song|Lied|Titel|Piste|Pista|Canción|Nummer|Låt)(?= ?#?\d+(?:[.:)]| [-–—]))`;
 const NUMBERED = new RegExp(
-  String.raw`^((?:BONUS|Bonus|EXPRESS|Express|ALTERNATIVE|Alternative) )?((?:TRACK|[Tt]rack) ?)?(${PRINTED_CODE})(?:([.:)](?!\d)| [-–—/]) ?| |$)(.*)$`,
+  String.raw`^((?:BONUS|Bonus|EXPRESS|Express|ALTERNATIVE|Alternative) )?((?:TRACK|[Tt]rack|${SONG_WORDS}) ?#?)?(${PRINTED_CODE})(?:([.:)](?!\d)| [-–—/]) ?| |$)(.*)$`,
 );
 /** With the bracket or dash before it. A span of time is the track's place in the class, and gives its length too. */
 const LENGTH = new RegExp(
@@ -12,7 +13,7 @@ const LENGTH = new RegExp(
 );
 const LONGEST_HEADING = 300;
 const SONG_WITH_LENGTH = new RegExp(
-  String.raw`(?:^|\t)(?:music|song)\b:?\s(.{1,200}?)\s[-–|(\s]{0,5}(${CLOCK})(?:\s?min|\)?$)`,
+  String.raw`(?:^|\t)(?:music|song(?! #?\d+[.:)]))\b:?\s(.{1,200}?)\s[-–|(\s]{0,5}(${CLOCK})(?:\s?min|\)?$)`,
   'i',
 );
 const SONG_ALONE = /^(?:music|song):\s?(.+)$/i;

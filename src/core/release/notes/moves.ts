@@ -7,12 +7,13 @@ import type { ActionRow } from './types';
 const SEPARATOR = /\t|(?:^| )\/|\/(?= |\t|$)/;
 const SEQUENCE_LETTER = /^[A-Z][\d¹²³]?$/;
 const LETTER_FIRST = /^[A-H][\d¹²³]? (?=\S)/;
-const REPS_FIRST = new RegExp(`^(${AMOUNT})[x×] `);
+const REPS_FIRST = new RegExp(`^(${AMOUNT}) ?[x×] `);
 const REPS_LAST = new RegExp(`(?:^| )(${AMOUNT}) ?(?:[x×]|reps?)$|^[x×](${AMOUNT})$`, 'i');
 const TIMES_LAST = new RegExp(` [x×](${AMOUNT})$`, 'i');
 const CTS_LAST = new RegExp(`(?:^| )(${AMOUNT}) ?cts?$`, 'i');
 const BARE_NUMBER = new RegExp(`^${AMOUNT}$`);
 const STANCE = /\b(?:stance|position|guard)\b/i;
+const WORDS_OF_A_NAME = /^(?:\p{Lu}\S* ){2,}\p{Lu}\S*$/u;
 const LABELLED = /^\S+(?: \S+)?(?::| [–—-]) /;
 
 interface Action extends ActionRow {
@@ -78,7 +79,10 @@ function jointAfter(move: Action, rows: readonly Action[], afterDetail: boolean)
   const own = rows.slice(0, nextCounts < 0 ? undefined : nextCounts);
   const end = own.slice(0, 3).find((row, index) => row.closed || own[index + 1]?.afresh);
   const isFull = countsIn(move.counts) !== null && countsIn(move.counts) === countsIn(move.reps + move.cts);
-  if (!move.counts || !end?.closed || isFull || BREATH.test(action.words)) return null;
+  if (!move.counts || isFull || BREATH.test(action.words)) return null;
+  // With no cts to end it, only its type or its capitals show that a row is part of a name.
+  const isSetAsName = own[1]?.font !== undefined && own[1].font !== action.font;
+  if (!end?.closed && !isSetAsName && !WORDS_OF_A_NAME.test(action.words)) return null;
 
   const isOpen = !move.closed && !afterDetail;
   if (/^\p{Ll}/u.test(action.words)) {
@@ -87,7 +91,8 @@ function jointAfter(move: Action, rows: readonly Action[], afterDetail: boolean)
   // Reps on the last row count the whole combination.
   const counted = own.filter((row) => row.cts);
   const repsFollow = !move.reps && Boolean(counted.at(-1)?.reps);
-  if (move.closed) return end.cts && ((repsFollow && action.cts) || !describes(action, move)) ? ' + ' : null;
+  const endsInCts = action.cts || /^\p{Ll}/u.test(end?.words ?? '');
+  if (move.closed) return end?.cts && ((repsFollow && endsInCts) || !describes(action, move)) ? ' + ' : null;
   if (isOpen && STANCE.test(move.words) && repsFollow) return ': ';
   if (!isOpen || describes(action, move)) return null;
   if (!action.afresh) return ' ';

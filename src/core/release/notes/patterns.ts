@@ -8,7 +8,7 @@ export const LEADING_COUNTS = new RegExp(`^(?:${EIGHTS}|${SECONDS})`, 'u');
 export const EIGHTS_ANYWHERE = new RegExp(String.raw`(?<![^\s/(])${EIGHTS}`, 'u');
 
 /** How coaching begins, unlike the rest of a move's name. */
-export const SENTENCE = /^[\p{Lu}\d]\S* (?!with |and |or )\p{Ll}/u;
+export const SENTENCE = /^[\p{Lu}\d]\S* (?!(?:with|and|or)\b)\p{Ll}/u;
 
 export const BREATH = /^(?:inhale|exhale|breathe)\b/i;
 

@@ -13,7 +13,7 @@ import { readMusicList, withListedSongs } from './musicList';
 import { EIGHTS_ANYWHERE, isCounts, isTime, leadingTime } from './patterns';
 import { cellsOf } from './rows';
 import { splitIntoSections } from './sections';
-import { looksLikeChoreography } from './signs';
+import { looksLikeChoreography, startsAgainEarly } from './signs';
 import { readSongTable } from './songTable';
 import { readTable } from './table';
 import { findTable } from './tableShape';
@@ -37,6 +37,8 @@ const PROBLEMS = {
 const LETTERS_ON_A_SCAN = 30;
 /** A timetable has times too, but none as early as a song's first cue. */
 const LATEST_FIRST_CUE_MS = 3 * 60_000;
+
+const SONG_COLUMN = /^(?:song|title|track|titel|lied|titre|canción)\b/i;
 
 interface Page {
   rows: Row[];
@@ -93,8 +95,15 @@ function* readBooklet(pages: readonly Page[]): Steps<Omit<Notes, 'name'>> {
 function* typedFlow(pages: readonly Page[]): Steps<FlowRow[]> {
   const typed: FlowRow[][] = [];
   for (const [page, { rows, flow }] of pages.entries()) {
-    const asTyped = () => withoutTimes(rows.some(startsWithCue) ? flow : asFlow(rows, page));
-    const read = readSongTable(rows, page) ?? (flow.some((row) => row.timed?.entry) ? flow : asTyped());
+    const hasSongColumn = rows.some(
+      ({ cells }) => cells.length > 2 && cells.slice(0, 2).some(({ text }) => SONG_COLUMN.test(text)),
+    );
+    const entries = flow.filter((row) => row.timed?.entry);
+    // A bullet, a time and a move make no table.
+    const isTable = !hasSongColumn && entries.some(({ cells }) => cells.length > cells.findIndex(isTime) + 2);
+    const hasColumns = !hasSongColumn && entries.length === 0 && rows.some(startsWithCue);
+    const read =
+      readSongTable(rows, page) ?? (isTable ? flow : withoutTimes(hasColumns ? flow : asFlow(rows, page)));
     typed.push(read.map((row, index) => (index === 0 ? { ...row, apart: true } : row)));
     yield;
   }
@@ -130,5 +139,5 @@ export function* readPdfNotes(pdf: PdfText): Steps<Notes> {
     const isScan = printed.every((cells) => sumOf(cells, (cell) => cell.text.length) < LETTERS_ON_A_SCAN);
     throw new UserError(isScan ? PROBLEMS.scanned : PROBLEMS.unknown);
   }
-  return { ...notes, name: isSure ? nameInNotes(printed[0], margins) : null };
+  return { ...notes, name: isSure || startsAgainEarly(notes) ? nameInNotes(printed[0], margins) : null };
 }

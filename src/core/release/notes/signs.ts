@@ -1,13 +1,16 @@
 import { compactKey } from '../identity';
 import { isPart } from './entry';
-import type { Notes } from './types';
+import type { Notes, NotesTrack } from './types';
 
 const SLOTS =
   /^(?:(?:upper|lower)?(?:body)?warmup|cooldown|stretch|squats?|lunges?|chest|back|triceps|biceps|shoulders|core|abs|arms|legs|hills?|climbs?|sprints?|flats?|intervals?|recovery|cardio|balance|relaxation|bonus)\d*$/;
-const LATEST_FIRST_LINE_MS = 2 * 60_000;
+const LATEST_FIRST_LINE_MS = 60_000;
 
 /** True for the usual names of a place in a class, which are seldom a song's title. */
 export const isSlotName = (text: string): boolean => SLOTS.test(compactKey(text));
+
+const startsEarly = ({ lines: [first] }: NotesTrack) =>
+  first?.printedMs < LATEST_FIRST_LINE_MS && !first.untimed;
 
 /** Whether the notes show by themselves that they are for a class, and are no agenda or price list. */
 export function looksLikeChoreography({ tracks }: Pick<Notes, 'tracks'>): boolean {
@@ -19,14 +22,16 @@ export function looksLikeChoreography({ tracks }: Pick<Notes, 'tracks'>): boolea
     );
     return counted.length * 3 > lines.length;
   }
-  return (
-    withLines.filter(({ lines }) => lines[0].printedMs < LATEST_FIRST_LINE_MS).length > 1 ||
-    withLines.some(
-      ({ weight, slot, title, durationMs, lines }) =>
-        weight !== '' ||
-        isSlotName(slot) ||
-        (title !== '' && durationMs !== null) ||
-        lines.some(({ counts, reps }) => reps !== '' || counts.includes('x')),
-    )
-  );
+  return withLines.some((track) => {
+    const { weight, slot, title, durationMs, lines } = track;
+    const isHeadedAsTrack = weight !== '' || isSlotName(slot) || (title !== '' && durationMs !== null);
+    return (
+      (isHeadedAsTrack && startsEarly(track)) ||
+      lines.some(({ counts, reps }) => reps !== '' || counts.includes('x'))
+    );
+  });
 }
+
+/** A weaker sign, which an agenda with two sessions has too: the times start again near 0:00. */
+export const startsAgainEarly = ({ tracks }: Pick<Notes, 'tracks'>): boolean =>
+  tracks.filter(startsEarly).length > 1;

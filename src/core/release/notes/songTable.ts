@@ -1,27 +1,39 @@
 // An instructor's own table has a row for each song, with all of its timed cues in one cell.
-import { bestOf, groupsOf } from '../collections';
-import { isTime, leadingTime } from './patterns';
+import { groupsOf } from '../collections';
+import { asFlow } from './columns';
+import { readTypedLine } from './cues';
+import { isTime } from './patterns';
 import { rightEdge, rowOf, rowsOf } from './rows';
 import { columnsOf } from './tableEntry';
 import type { Cell, FlowRow, Row } from './types';
 import { carriesOn, joinedText } from './wrapping';
 
-const isCue = (cell: Cell) => isTime(cell) && /\p{L}/u.test(leadingTime(cell.text).rest);
 const isNumber = ({ text }: Cell) => /^\d{1,2}[A-Za-z]?\.?$/.test(text);
+
+/** The times of a cell that starts with a cue. */
+function timesIn({ text }: Cell): number[] {
+  const typed = readTypedLine(text);
+  return typed?.form === 'timeFirst' && !typed.opening && /\p{L}/u.test(typed.cues[0].rest)
+    ? typed.cues.map(({ ms }) => ms)
+    : [];
+}
 
 /** The lines of the cues' column, parted where the times start again. */
 function runsOf(lines: readonly Cell[]): Cell[][] {
   const columnEnd = Math.max(...lines.map(rightEdge));
-  const runs: Cell[][] = [];
-  let lastMs = Infinity;
+  const runs: Cell[][] = [[]];
+  let lastMs = -1;
   lines.forEach((line, index) => {
-    const { ms } = isTime(line) ? leadingTime(line.text) : { ms: NaN };
-    if (ms <= lastMs || runs.length === 0) runs.push([]);
+    const times = timesIn(line);
+    if (times[0] <= lastMs) runs.push([]);
     const run = runs[runs.length - 1];
-    const wraps = /^\p{Ll}/u.test(line.text) && index > 0 && carriesOn(line, lines[index - 1], columnEnd);
-    if (wraps) run.push({ ...run[run.length - 1], text: joinedText([...run.splice(-1), line]) });
-    else run.push(line);
-    if (isTime(line)) lastMs = ms;
+    const wraps =
+      /^\p{Ll}/u.test(line.text) &&
+      times.length === 0 &&
+      index > 0 &&
+      carriesOn(line, lines[index - 1], columnEnd);
+    run.push(wraps ? { ...run[run.length - 1], text: joinedText([...run.splice(-1), line]) } : line);
+    lastMs = times.at(-1) ?? lastMs;
   });
   return runs;
 }
@@ -42,36 +54,50 @@ function headingOf(cells: readonly Cell[]): Cell {
 
 /** Each song's heading and then its cues. Null for any other page. */
 export function readSongTable(rows: readonly Row[], page: number): FlowRow[] | null {
-  const cells = rows.flatMap((row) => row.cells);
-  const cues = cells.filter(isCue);
+  const cues = rows.flatMap((row) => row.cells).filter((cell) => timesIn(cell).length > 0);
   if (cues.length === 0 || cues.some(({ x, size }) => Math.abs(x - cues[0].x) > size)) return null;
-  const [{ x, y: top, size }] = cues;
-  const inTable = cells.filter((cell) => cell.y > top - size);
-  const beside = inTable.filter((cell) => rightEdge(cell) < x);
-  const runs = runsOf(
-    rowsOf(inTable.filter((cell) => Math.abs(cell.x - x) <= size)).map((row) => row.cells[0]),
+  const [{ x, size }] = cues;
+  const isLeft = (cell: Cell) => rightEdge(cell) < x;
+  const isInColumn = (cell: Cell) => Math.abs(cell.x - x) <= size;
+  const first = rows.findIndex(
+    ({ cells }) =>
+      cells.includes(cues[0]) || cells.some((cell) => isLeft(cell) && (isNumber(cell) || isTime(cell))),
   );
+  const cells = rows.slice(first).flatMap((row) => row.cells);
+  const runs = runsOf(cells.filter(isInColumn));
+  const beside = cells.filter((cell) => !isInColumn(cell));
 
   // A song has one number and one length, however many lines its title takes.
-  const columns = columnsOf(beside);
   const anchors =
-    columns.find((column, at) => column.every(at === 0 ? isNumber : isTime)) ??
-    runs.map((run) => ({ ...run[0], y: beside.find((cell) => cell.y > run[0].y - size)?.y ?? run[0].y }));
-  const isBesideCues = beside.some(
-    (cell) => /\p{L}/u.test(cell.text) && cell.y < (runs[0]?.at(-1)?.y ?? 0) + size,
+    columnsOf(beside.filter(isLeft))
+      .find((column, at) => column.every(at === 0 ? isNumber : isTime))
+      ?.map(({ y }) => y) ?? runs.map(([line]) => (beside.find((cell) => cell.y > line.y - size) ?? line).y);
+  const isBesideCues = runs.some((run) =>
+    beside.some(
+      (cell) =>
+        isLeft(cell) &&
+        /\p{L}{2}/u.test(cell.text) &&
+        cell.y > run[0].y - size / 2 &&
+        cell.y < (run.findLast((line) => cues.includes(line))?.y ?? 0) + size / 2,
+    ),
   );
   if (!isBesideCues || anchors.length > 2 * runs.length) return null;
 
-  const anchorOf = (cell: Cell) =>
-    bestOf(anchors, ({ y }) => (y > cell.y + size ? -Infinity : y)) ?? anchors[0];
-  const headings = groupsOf(beside, (cell) => `${anchorOf(cell).y}`).map((group) => {
-    const { y } = anchorOf(group[0]);
-    const [first] = runs.findLast(([line]) => line.y < y + size) ?? runs[0];
+  const anchorOf = (cell: Cell) => anchors.findLast((y) => y <= cell.y + size) ?? anchors[0];
+  const isCentred = anchors[0] > runs[0][0].y + size / 4;
+  const headings = groupsOf(beside, (cell) => `${anchorOf(cell)}`).map((group) => {
+    const y = anchorOf(group[0]);
+    const [{ y: runY }] = runs.findLast(([line]) => line.y < y + size) ?? runs[0];
     // A title that is centred in its row stands lower than its first cues.
-    const isFirstBeside = anchors.find((anchor) => anchor.y > first.y - size)?.y === y;
-    return { ...headingOf(group), y: (isFirstBeside ? first.y : y) - size / 2 };
+    const isRaised =
+      (isCentred || runs[0].length === 1) && anchors.find((other) => other > runY - size) === y;
+    return { ...headingOf(group), y: (isRaised ? runY : y) - size / 2 };
   });
-  return [...headings, ...runs.flat()]
-    .sort((a, b) => a.y - b.y)
-    .map((cell) => ({ ...rowOf([cell]), page, apart: headings.includes(cell) }));
+  const table = [...headings, ...runs.flat()].sort((a, b) => a.y - b.y);
+  // The row above the table names its columns.
+  const above = rowsOf(rows.slice(0, first).flatMap((row) => (row.cells.some(isInColumn) ? [] : row.cells)));
+  return [
+    ...asFlow(above, page).map((row) => ({ ...row, timed: undefined })),
+    ...table.map((cell) => ({ ...rowOf([cell]), page, apart: headings.includes(cell) })),
+  ];
 }

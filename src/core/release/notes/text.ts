@@ -32,10 +32,19 @@ function fromLrc(text: string): { text: string; offsetMs: number } {
   };
 }
 
-function fieldsOf(line: string): string[] {
-  const plain = line.replace(MARKDOWN, '').replace(ITALICS, '$2');
-  const fields = plain.split(plain.startsWith('|') ? '|' : '\t');
-  return fields.some((field) => /[^-=_*~:,;"\s]/.test(field)) ? fields.map(plainText).filter(Boolean) : [];
+/** A spreadsheet's export has a time alone between two commas or semicolons. */
+const DELIMITER = /(?:^|\D)([;,])"?\d{1,2}:\d\d"?\1/;
+
+function cellsIn(line: string): string[] {
+  const plain = line
+    .replace(MARKDOWN, '')
+    .replace(ITALICS, '$2')
+    .replace(/[０-９：]/g, (wide) => wide.normalize('NFKC'));
+  if (!/[^-=_*~:,;|"\s]/.test(plain)) return [];
+  const cells = plain.split(plain.startsWith('|') ? '|' : (DELIMITER.exec(plain)?.[1] ?? '\t'));
+  return cells
+    .map((cell) => plainText(cells.length > 1 ? cell.replace(/^"([^"]*)"?$/, '$1') : cell))
+    .filter(Boolean);
 }
 
 function* flowOf(lines: readonly string[]): Steps<FlowRow[]> {
@@ -44,7 +53,7 @@ function* flowOf(lines: readonly string[]): Steps<FlowRow[]> {
   for (const [y, whole] of lines.entries()) {
     const line = whole.trim().slice(0, LIMITS.noteLength);
     const size = MARKDOWN_HEADING.test(line) ? HEADING_SIZE : TYPE_SIZE;
-    const cells = fieldsOf(line).map((text, x) => ({ text, x, y, width: 1, size, font: '' }));
+    const cells = cellsIn(line).map((text, x) => ({ text, x, y, width: 1, size, font: '' }));
     yield;
     if (cells.length === 0) continue;
     const above = rows.at(-1);

@@ -10,11 +10,11 @@ import { startsWithLabel } from './paragraphs';
 import { rowOf } from './rows';
 import { splitIntoSections } from './sections';
 import { readTracks } from './tracks';
-import { splitTyped } from './typedSections';
+import { splitTyped, waitsForMove } from './typedSections';
 import type { FlowRow, Notes } from './types';
 
 /** Word writes its bullets as letters of a symbol font, and its second level as an "o". */
-const BULLET = /^(?:(?:[-*+–—>·§\p{So}\p{Co}•◦‣⁃▪→↳⇒\ufe0f]|\[[ xX]?\]) ?){1,4}(?![½¼¾])|^[oØü]$/u;
+const BULLET = /^(?:(?:[-*+=–—>·§\p{So}\p{Co}•◦‣⁃▪→↳⇒\ufe0f]|\[[ xX]?\]) ?){1,4}(?![½¼¾])|^[oØü]$/u;
 const NEARLY_TIMED = /^[[(]?\d{1,3}[:;]\d/;
 const A_LENGTH = /^(?:total|length|duration|dauer|länge|durée|duración)\b/i;
 const ROWS_ABOVE_THE_TRACKS = 30;
@@ -40,7 +40,11 @@ function isCue({ row, typed }: Line, before: Line | undefined, after: Line | und
   const [{ ms, endMs }] = typed.cues;
   const nextMs = after?.typed?.cues[0].ms ?? NaN;
   if (endMs) return !(nextMs >= ms && nextMs < endMs && (row.apart || readHeading(row).marked));
-  if (before?.typed?.form === 'first' || after?.typed?.form === 'first') return false;
+  // In a spreadsheet, a song's name may stand on each of its rows or only on the first.
+  if (typed.opening && (nextMs > ms || after?.typed?.opening || before?.typed?.opening === typed.opening))
+    return true;
+  const forms = [before, after].flatMap((line) => line?.typed?.form ?? []);
+  if (forms.includes('timeFirst') || forms[0] === 'song') return false;
   if (below && below === after?.row && !below.apart) return nextMs > ms;
   return ms === 0 || (row.apart ? Boolean(row.bulleted) || nextMs > ms : true);
 }
@@ -58,14 +62,13 @@ function* withCues(rows: readonly FlowRow[]): Steps<FlowRow[]> {
   let [order, lastOpening] = [0, ''];
   for (const [index, line] of lines.entries()) {
     const { row, typed } = line;
-    const above = flow.at(-1)?.timed;
     if (typed && isCue(line, withTimes[order - 1], withTimes[order + 1], lines[index + 1]?.row)) {
       const { opening, cues } = typed;
       // A spreadsheet may name the song on every row.
       const opens = opening !== '' && opening !== lastOpening;
       if (opens) flow.push({ ...row, text: (lastOpening = opening), apart: true });
       flow.push(...cues.map((timed, at) => ({ ...row, timed, apart: row.apart && !opens && at === 0 })));
-    } else if (above?.rest === '' && !above.entry && !row.timed && !readHeading(row).marked) {
+    } else if (waitsForMove(flow.at(-1)?.timed, row)) {
       flow.push({ ...row, apart: false });
     } else {
       flow.push(row);

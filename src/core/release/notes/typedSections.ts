@@ -3,10 +3,11 @@ import { codeParts } from '../codes';
 import { NOTES_LIMITS } from '../screening';
 import { isPart } from './entry';
 import { isTableHead, readHeading, readSong } from './headings';
+import { readAction } from './moves';
 import { startsWithLabel } from './paragraphs';
 import { LEADING_COUNTS } from './patterns';
 import { startsAgain } from './sections';
-import type { FlowRow, Section } from './types';
+import type { FlowRow, Section, Timed } from './types';
 
 /** Enough for a heading over every part of every song. Further paragraphs are not tried as titles. */
 const MOST_SECTIONS = 5 * NOTES_LIMITS.tracks;
@@ -27,6 +28,10 @@ const canBeTitle = (row: FlowRow) =>
   !readSong(row) &&
   !LEADING_COUNTS.test(row.text) &&
   !WHOLE_SENTENCE.test(row.text);
+
+/** A time that stands alone has its move on the next row, even after a blank line. */
+export const waitsForMove = (above: Timed | undefined, row: FlowRow | undefined): boolean =>
+  above?.rest === '' && !above.entry && row !== undefined && !row.timed && !readHeading(row).marked;
 
 /** The rows from `from` up to `to` that stand out from the timed lines, which are set like `body`. */
 function* startsAmong(rows: readonly FlowRow[], from: number, to: number, body: FlowRow): Steps<Start[]> {
@@ -88,8 +93,7 @@ export function* splitTyped(rows: readonly FlowRow[]): Steps<Section[]> {
 
   for (const [order, end] of [...timedAt, rows.length].entries()) {
     const [above, row] = [rows[timedAt[order - 1]]?.timed, rows[end]];
-    // A time that stands alone has its move on the next row.
-    const from = above ? timedAt[order - 1] + (above.rest === '' && !above.entry ? 2 : 1) : 0;
+    const from = above ? timedAt[order - 1] + (waitsForMove(above, rows[timedAt[order - 1] + 1]) ? 2 : 1) : 0;
     const found = yield* startsAmong(rows, from, end, body);
     const goesBack = times[order] < times[order - 1] + Number(found.length > 0);
     const isListed =
@@ -100,7 +104,12 @@ export function* splitTyped(rows: readonly FlowRow[]): Steps<Section[]> {
       const start = found[found.length - 1];
       if (isSure && start.opens === 'perhaps') start.opens = 'likely';
     }
-    if (row && found.length > 0) found[found.length - 1].hasLines = true;
+    // With no blank lines and no new start of the times, a title looks like a line's detail.
+    const mayBeTitle = row && end === from + 1 && !readAction(rows[from]).closed;
+    if (found.length === 0 && mayBeTitle && !above?.rest.includes('/') && canBeTitle(rows[from]))
+      found.push(plainStart(rows, from, end));
+    const numbered = found.findLast(({ number }) => number !== undefined);
+    if (row && numbered) numbered.hasLines = true;
     starts.push(...found.filter(({ opens }) => opens !== 'perhaps' || starts.length < MOST_SECTIONS));
     // The rest would only add to a count of tracks that is refused already.
     if (starts.length > 3 * MOST_SECTIONS) break;
@@ -110,7 +119,8 @@ export function* splitTyped(rows: readonly FlowRow[]): Steps<Section[]> {
   if (timedAt.length === 0) {
     starts.forEach((start, order) => {
       start.hasLines = (starts[order + 1]?.index ?? rows.length) > start.index + 1;
-      if (!start.heading?.apart || (!start.hasLines && !rows[start.index + 1]?.apart)) delete start.number;
+      const standsAlone = start.heading?.apart && rows[start.index + 1]?.apart;
+      if (!start.hasLines && !standsAlone) delete start.number;
     });
   }
   if (rows.length > 0 && starts[0]?.index !== 0) starts.unshift({ index: 0, opens: 'perhaps' });

@@ -198,3 +198,30 @@ it('keeps its parts when the long file can no longer be read', async () => {
     problem: expect.stringContaining('the long music file'),
   });
 });
+
+it('cuts a file that two tracks share at the pause between them, and not again on a second import', async () => {
+  const device = await preparingDevice();
+  const files = {
+    'WAVE 3/notes.txt': notes(34, 52),
+    'WAVE 3/01 Alpha_Bravo.wav': wav(joined(ALPHA, quiet(2), BRAVO)),
+  };
+  await device.add(files);
+  const prepared = await device.prepare();
+  expect(prepared.tracks.map(({ durationMs }) => Math.round(durationMs / 1000))).toEqual([36, 52]);
+  expect(await device.add(files)).toEqual([prepared]);
+});
+
+it('cuts a mix with no pauses where its cue sheet says', async () => {
+  const device = await preparingDevice();
+  const track = (number, title, start) =>
+    `TRACK 0${number} AUDIO\r\n  TITLE "${title}"\r\n  INDEX 01 ${start}\r\n`;
+  await device.add({
+    'WAVE 3/set.wav': wav(joined(ALPHA, BRAVO)),
+    'WAVE 3/set.cue': `FILE "image.flac" WAVE\r\n${track(1, 'Alpha', '00:00:00')}${track(2, 'Bravo', '00:34:15')}`,
+  });
+  await device.prepare();
+  expect(device.all('tracks')).toMatchObject([
+    { title: 'Alpha', durationMs: expect.closeTo(34_200, -2.8) },
+    { title: 'Bravo', durationMs: expect.closeTo(51_800, -2.8) },
+  ]);
+});

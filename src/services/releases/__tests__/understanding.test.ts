@@ -262,3 +262,53 @@ test('among untagged files with no numbers, a title keeps its digits', async () 
   });
   expect(drafts[0].tracks.map((track) => track.title)).toEqual(['7 Rings', 'Alpha', 'Beta']);
 });
+
+const titlesOf = ({ tracks }) => tracks.map(({ title, extra }) => (extra ? `(${title})` : title)).join(' ');
+
+test.each([
+  [['1-01 d', '1-02 c', '2-01 b', '2-02 a']],
+  [['101 - d', '102 - c', '201 - b', '202 - a']],
+  [['CD 1/01 d', 'CD 1/02 c', 'CD 2/01 b', 'CD 2/02 a']],
+  [['PUMP 9 (Disc 1)/01 d', 'PUMP 9 (Disc 1)/02 c', 'PUMP 9 (Disc 2)/01 b', 'PUMP 9 (Disc 2)/02 a']],
+])('the discs %j make one class', async (names) =>
+  expect((await draftsOf(music('PUMP 9/', names))).map(titlesOf)).toEqual(['d c b a']),
+);
+
+test('a class mixed from older releases is one release', async () => {
+  const songs = [1, 2, 3, 4].map((n) => [
+    `Mine/0${n}.wav`,
+    tagged(n, { title: `s${n}`, album: `PUMP ${n % 2}` }),
+  ]);
+  expect((await draftsOf(Object.fromEntries(songs))).map(titlesOf)).toEqual(['s1 s2 s3 s4']);
+});
+
+test('a song that came in two qualities is one track, and the review says so', async () => {
+  const [draft] = await draftsOf({
+    'PUMP 9/High/01 a.wav': tone(2, 200),
+    'PUMP 9/Low/01 a.wav': tone(2, 201),
+  });
+  expect([titlesOf(draft), draft.remarks]).toEqual(['a', [expect.stringContaining('second copy')]]);
+});
+
+test.each([
+  ['list.m3u8', '#EXTM3U\r\nSongs\\c c.wav\r\nSongs\\a.wav\r\nSongs\\b.wav'],
+  ['list.pls', '[playlist]\nFile1=file:///x/c%20c.mp3\nTitle1=c\nFile2=a.wav'],
+])('%s gives the order', async (name, text) => {
+  const drafts = await draftsOf({ ...music('PUMP 9/Songs/', ['a', 'b', 'c c']), [`PUMP 9/${name}`]: text });
+  expect(drafts.map(titlesOf)).toEqual(['c c a b']);
+});
+
+test('a disc that counts 1A and 1B as 1 and 2 is matched in order', async () => {
+  const notes = '1A. x - Alpha (0:04)\n0:00 a\n\n1B. y - Beta (0:10)\n0:00 b\n\n2. z - Gamma (0:11)\n0:00 c';
+  const [draft] = await draftsOf({ 'n.txt': notes, '1.wav': tone(4), '2.wav': tone(10), '3.wav': tone(11) });
+  expect(filesIn(draft)).toEqual(['1.wav', '2.wav', '3.wav']);
+});
+
+test('a track that combines two plays in its format, and not in the full class', async () => {
+  const { add, all } = await releaseDevice();
+  await add({ 'PUMP9.txt': `${NOTES}\n\n02/03. Both - Delta\n0:00 d\n\n45-minute format: 1, 2/3` });
+  expect(all('playlists').map(({ entries }) => entries.map(({ title }) => title).join())).toEqual([
+    'Alpha,Beta,Gamma',
+    'Alpha,Delta',
+  ]);
+});

@@ -9,7 +9,7 @@ import { fixture, openLibrary } from '../../../../../test/support/library';
 import { DiskFullError } from '../../../../utils/transfer';
 import { createPhoneFiles } from '../files';
 import { createPhonePicker } from '../picker';
-import { phoneCanPlay } from '../playable';
+import { phoneCanPlay, phoneCanPlayVideo } from '../playable';
 
 let root;
 beforeEach(() => {
@@ -208,3 +208,16 @@ test.each([
     refused,
   );
 });
+
+test.each([
+  ['mp4', ['avc1.64001f', 'mp4a.40.2'], ['ios', 'android']],
+  ['webm', ['avc1.64001f', 'mp4a.40.2'], ['android']],
+  ['mp4', ['vp09.00.10.08', 'opus'], ['android']],
+  ['mp4', ['hvc1.1.6.L93.B0', 'ac-3'], ['ios']],
+  ['mp4', ['avc1.f4001f'], []],
+  ['mp4', ['unknown', 'mp4a.40.2'], []],
+])('a video in %s with %j plays on %j', (container, codecs, systems) =>
+  expect(
+    ['ios', 'android'].filter((OS) => phoneCanPlayVideo({ OS, Version: 30 }, { container, codecs })),
+  ).toEqual(systems),
+);

@@ -50,6 +50,20 @@ test.each(['file:///In%20box/a.zip', 'content://downloads/7', 'file:///iCloud/a.
   },
 );
 
+test.each([
+  ['iOS', () => 'Caf\x82.mp3'],
+  ['Android', (charset) => (charset === 'ISO-8859-1' ? 'Caf\x82.mp3' : 'Caf\ufffd.mp3')],
+])('a name in a DOS code page is decoded on %s, and its entry still unpacks', async (_, nameIn) => {
+  const { files, open } = phone(({ write }) => ({
+    listContents: async (_, charset) => [{ path: nameIn(charset), size: 1 }],
+    unzip: async (_, target, { entries: [path], charset }) =>
+      path === nameIn(charset) && write(`${target.replace(DOCUMENTS, '')}/${path}`, new Uint8Array(1)),
+  }));
+  const archive = await open();
+  await archive.unpack(archive.entries[0], 'out', {});
+  expect([archive.entries[0].path, await files.sizeOf('out')]).toEqual(['Café.mp3', 1]);
+});
+
 test('an entry that will not fit is refused before it is unpacked', async () => {
   const archive = await phone(() => ({ freeBytes: () => 3 })).open();
   await expect(archive.unpack(archive.entries[0], 'out', {})).rejects.toThrow(DiskFullError);
