@@ -41,6 +41,8 @@ export interface AudioSession {
 
 export interface ClassPorts {
   player: QueuePlayer;
+  /** False where only the device's own buttons set it, as in Safari on an iPad. */
+  canSetVolume: boolean;
   audioSession: AudioSession;
   vibrate(): void;
 }

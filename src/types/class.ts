@@ -4,7 +4,7 @@ import type { Song } from './track';
 export type ClassState = 'idle' | 'playing' | 'paused' | 'break' | 'stopped' | 'ended' | 'interrupted';
 
 /** After `player-lost`, the player makes no sound until it is loaded again. */
-export type InterruptionReason = 'call' | 'other-audio' | 'output-lost' | 'player-lost';
+export type InterruptionReason = 'call' | 'other-audio' | 'output-lost' | 'player-lost' | 'needs-tap';
 
 export type Gap = { kind: 'break'; durationMs: number; beeps: boolean } | { kind: 'stop'; durationMs: 0 };
 

@@ -53,6 +53,7 @@ export async function withClassRig(options, job) {
         },
         diagnostics: { report: (error) => errors.push(error) },
         notify: (notice) => rig.notices.push(notice),
+        canSetVolume: true,
         vibrate: () => rig.vibrations.push(clock.now),
       });
       await rig.wait(0);

@@ -35,6 +35,7 @@ export const INTERRUPTION_TITLES: Record<InterruptionReason, string> = {
   'other-audio': 'Paused for a call or another app',
   'output-lost': 'Speaker disconnected',
   'player-lost': 'The sound was lost',
+  'needs-tap': 'The browser needs a tap',
 };
 
 const withEquipment = ({ title, equipment }: ClassTrack) => (equipment ? `${title} · ${equipment}` : title);

@@ -48,7 +48,8 @@ export function Transport({ snapshot, size }: StudioProps) {
 }
 
 export function Volume({ volume }: { volume: number }) {
-  const { send } = useServices().liveClass;
+  const { send, canSetVolume } = useServices().liveClass;
+  if (!canSetVolume) return null;
   const setPercent = (percent: number) => void send({ type: 'volume', volume: percent / 100 });
   return (
     <View className="flex-row items-center gap-2 px-5">

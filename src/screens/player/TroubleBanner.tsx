@@ -11,6 +11,7 @@ const ADVICE: Record<InterruptionReason, { icon: IconName; text: string }> = {
   'other-audio': { icon: 'bell-ring', text: 'Press Play to go on from here.' },
   'output-lost': { icon: 'bluetooth-off', text: 'Reconnect it, then press Play.' },
   'player-lost': { icon: 'volume-off', text: 'Check the speaker, then press Play.' },
+  'needs-tap': { icon: 'gesture-tap', text: 'Press Play to go on from here.' },
 };
 
 function troubleIn({ interruption, state, order }: ClassSnapshot) {

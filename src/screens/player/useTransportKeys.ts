@@ -27,6 +27,7 @@ export function useTransportKeys() {
         const isSliderKey = event.key.startsWith('Arrow') && document.activeElement?.role === 'slider';
         const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
         if (!command || isSliderKey || isShortcut || document.querySelector('[aria-modal]')) return;
+        if (command.type === 'volume' && !liveClass.canSetVolume) return;
         // Otherwise Space would also press whichever button was clicked last, such as Next.
         event.preventDefault();
         event.stopPropagation();

@@ -26,7 +26,7 @@ const WHY_TAKEN: Record<SoundHolder, string> = {
 const waitsForPlay = (snapshot: ClassSnapshot | null) =>
   snapshot !== null && snapshot.state !== 'ended' && !isSounding(snapshot);
 
-type ClassNeeds = CueNeeds & ResumeNeeds & Pick<CommonNeeds, 'vibrate'>;
+type ClassNeeds = CueNeeds & ResumeNeeds & Pick<CommonNeeds, 'vibrate' | 'canSetVolume'>;
 
 export function createClassService(needs: ClassNeeds) {
   const { player, audioSession, db, settings, notify, diagnostics } = needs;
@@ -115,6 +115,7 @@ export function createClassService(needs: ClassNeeds) {
     store: runner.store as Omit<StoreApi<ClassSnapshot | null>, 'setState'>,
     /** Never rejects. A Play that the system refuses shows a toast and leaves the state as it was. */
     send,
+    canSetVolume: needs.canSetVolume,
     /**
      * Makes a playlist ready and silent, at its saved place if it has one.
      * Rejects if it cannot play, and otherwise if another class is unfinished.

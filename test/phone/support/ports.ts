@@ -50,6 +50,7 @@ export function createPhone() {
     nearby,
     cloudAccounts: { dropbox },
     onChanceToSync() {},
+    canSetVolume: true,
     vibrate() {},
   };
   return phone;

@@ -48,9 +48,9 @@ export function loadQueue(
   function poll() {
     stillPolls++;
     const status = refresh();
-    const { faultsAreSilent } = host;
+    const { faultsAreSilent, wasRefused } = host;
     const mayReload = !isUnderWay && (hasMoved || !isRetry);
-    const verdict = judgeStall({ status, polls: stillPolls, faultsAreSilent, mayReload });
+    const verdict = judgeStall({ status, polls: stillPolls, faultsAreSilent, wasRefused, mayReload });
     if (verdict) report(verdict);
   }
 

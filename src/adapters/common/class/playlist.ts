@@ -12,4 +12,6 @@ export interface PlaylistHost {
   close(playlist: AudioPlaylist): void;
   /** A browser sends no word of a bad file or of being paused, so both must be read from the status. */
   faultsAreSilent: boolean;
+  /** Whether the browser has just refused to start sound without a tap. Each refusal is told once. */
+  wasRefused?(): boolean;
 }

@@ -13,5 +13,6 @@ function vibrate() {
 
 export const createClassPorts = (): ClassPorts => ({
   ...createPhonePlayback(audio, classSession, Platform.OS, Date.now),
+  canSetVolume: true,
   vibrate,
 });

@@ -11,7 +11,7 @@ export function createPhonePlayback(
   session: ClassSession,
   platform: string,
   now: () => number,
-): Omit<ClassPorts, 'vibrate'> {
+): Pick<ClassPorts, 'player' | 'audioSession'> {
   let shown: 'nothing' | 'playing' | 'held' = 'nothing';
   let soundBackAt = -Infinity;
   let droppedAt = -Infinity;
