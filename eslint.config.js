@@ -24,7 +24,7 @@ const zones = [
   ...Object.entries(LAYERS).map(([layer, allowed]) => onlyFrom(`./src/${layer}`, [layer, ...allowed])),
   onlyFrom('./server', ['types', 'core/share']),
   {
-    target: ['./src', './server', './native', './index.ts', './App.tsx'],
+    target: ['./src', './server', './web', './native', './index.ts', './App.tsx'],
     from: ['./dev', './test', './bench'],
   },
 ];

@@ -2,4 +2,6 @@ import { registerRootComponent } from 'expo';
 import { createPorts } from './src/adapters';
 import { createApp } from './App';
 
-registerRootComponent(createApp(createPorts()));
+const ports = createPorts();
+void ports.webApp?.keepOffline();
+registerRootComponent(createApp(ports));

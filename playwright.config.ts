@@ -11,5 +11,12 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { baseURL: APP_URL, launchOptions, viewport: { width: 390, height: 844 }, actionTimeout: 20_000 },
+  use: {
+    baseURL: APP_URL,
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    // Otherwise every test would copy the whole app into its cache.
+    serviceWorkers: 'block',
+  },
 });

@@ -63,6 +63,7 @@ async function record() {
   for (const names of [['import', 'playlist'], ['learn']]) {
     await withApp(
       async (page) => {
+        await button(page, 'Not now').click();
         for (const name of names) {
           await page.reload();
           await button(page, 'Library').waitFor();

@@ -7,6 +7,7 @@ import type { MediaPorts } from './media';
 import type { Preferences, RecordStore } from './records';
 import type { ReleasePorts } from './release';
 import type { SharePorts } from './share';
+import type { WebApp } from './webApp';
 
 export interface Ports
   extends
@@ -20,4 +21,6 @@ export interface Ports
     CompanionPorts {
   records: RecordStore;
   preferences: Preferences;
+  /** Absent on a phone. */
+  webApp?: WebApp;
 }

@@ -6,6 +6,7 @@ import { GuidesSection } from './settings/GuidesSection';
 import { HeadsUpSection } from './settings/HeadsUpSection';
 import { PrivacySection } from './settings/PrivacySection';
 import { WatchSection } from './settings/WatchSection';
+import { StorageAdvice } from './start/StorageAdvice';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   return (
@@ -16,6 +17,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <WatchSection />
       <GuidesSection />
       <PrivacySection />
+      <StorageAdvice />
     </Page>
   );
 }

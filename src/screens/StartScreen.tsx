@@ -14,6 +14,7 @@ import { UnlistedFiles } from './recovery/UnlistedFiles';
 import { Destinations } from './start/Destinations';
 import { FavouriteCard } from './start/FavouriteCard';
 import { Shelf } from './start/Shelf';
+import { StorageAdvice } from './start/StorageAdvice';
 
 function FirstStep({ onNewPlaylist }: { onNewPlaylist: () => void }) {
   const importMusic = useImportMusic();
@@ -56,6 +57,7 @@ export function StartScreen({ navigation }: ScreenProps<'Start'>) {
       <UnlistedFiles />
       <KilledImports />
       <Destinations />
+      <StorageAdvice closable />
       {favourites.length + recents.length === 0 && (
         <FirstStep onNewPlaylist={() => navigation.navigate('Editor', {})} />
       )}

@@ -52,6 +52,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     db,
     settings,
     notify,
+    storageOutlook: ports.webApp?.storageOutlook,
     diagnostics,
     jobs,
     playlists,

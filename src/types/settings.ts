@@ -7,6 +7,7 @@ export const settingsSchema = z.object({
   diagnosticsOptIn: z.boolean().default(false),
   learningMode: z.boolean().default(false),
   voiceOff: z.boolean().default(false),
+  installAdviceClosed: z.boolean().default(false),
   /** Most recently taught first. */
   recentPlaylistIds: z.array(z.string()).default([]),
 });

@@ -100,14 +100,18 @@ test('music comes in from a cloud folder with progress, and a cancel leaves no c
 test('a cloud file that is not music is named', async ({ page }) => {
   const folder = await newCloudFolder();
   await putInCloud(`${folder}/Party/Noël.mp3`, 'only text');
+  await putInCloud(`${folder}/Party/Plan.pdf`, 'x');
   await openConnected(page, folder);
   await goTo(page, 'Library');
   await button(page, 'Import from cloud').click();
   await button(page, 'Party').click();
+  await expect(text(page, 'Not taken for music: Plan.pdf')).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('checkbox', { name: 'Party' }).click();
   await button(page, 'Import 1 item').click();
   await expect(page.getByRole('dialog')).toContainText('Noël.mp3This is not an audio file.');
+  await button(page, 'Close').click();
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
 });
 
 test('a release from the cloud has the tracks and lines of a picked one, and a kill leaves no copy', async ({

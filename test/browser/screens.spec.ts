@@ -11,6 +11,9 @@ const SIZES = [
   { width: 390, height: 844 },
 ];
 
+// Playwright prints a warning for one that it blocks.
+test.use({ serviceWorkers: 'allow' });
+
 test('every screen fits every size, passes axe, keeps the console clean and contacts no other host', async ({
   page,
   context,

@@ -2,7 +2,7 @@ import { chromium } from '@playwright/test';
 import { aBundle, FOURTEEN_SONGS, fullBundle } from '../support/bundles';
 import { toneFiles } from '../support/tones';
 import { APP_URL, DEV_URL } from './support/addresses';
-import { button, expect, goTo, text } from './support/app';
+import { button, expect, goTo, text, untilKeptOffline } from './support/app';
 import { launchOptions } from './support/chromium';
 import { importMusic } from './support/library';
 import { field } from './support/playlists';
@@ -24,6 +24,12 @@ test('acceptance 9: a playlist sent nearby is previewed, accepted and listed wit
   await button(page, device).click();
   await button(colleague, 'Decline').click();
   await expect(text(page, `${device} declined the playlist.`)).toBeVisible();
+
+  await button(page, 'Send nearby').click();
+  await button(page, device).click();
+  await expect(button(colleague, 'Accept')).toBeVisible();
+  await button(page, 'Stop waiting').click();
+  await expect(text(colleague, 'The sender stopped waiting')).toBeVisible();
 
   await button(page, 'Send nearby').click();
   await button(page, device).click();
@@ -66,14 +72,11 @@ test('case 19: with nobody found QR is offered, and 14 tracks move by a picture 
   const camera = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${picture}`];
   const browser = await chromium.launch({ ...launchOptions, args: [...launchOptions.args, ...camera] });
   try {
-    const colleague = await browser.newPage({ permissions: ['camera'] });
+    const colleague = await browser.newPage({ permissions: ['camera'], serviceWorkers: 'allow' });
     const origins = new Set();
     colleague.on('request', (request) => origins.add(new URL(request.url()).origin));
-    const readerLoaded = colleague.waitForEvent('requestfinished', (request) =>
-      request.url().endsWith('.wasm'),
-    );
     await colleague.goto(APP_URL);
-    await readerLoaded;
+    await untilKeptOffline(colleague);
     await colleague.context().setOffline(true);
     await openReceive(colleague);
     await button(colleague, 'Scan QR code').click();

@@ -9,12 +9,14 @@ import { createMediaPorts } from './media';
 import { createBrowserRecords } from './records';
 import { createReleasePorts } from './release';
 import { createSharePorts } from './share';
+import { webApp } from './webApp';
 
 export function createPorts(): Ports {
   const library = createLibraryPorts();
   return {
     records: createBrowserRecords(),
     preferences: AsyncStorage,
+    webApp,
     ...library,
     ...createClassPorts(),
     ...createMediaPorts(library.files),

@@ -69,3 +69,6 @@ export async function readPlaylists(page) {
   for (const name of PLAYLIST_SOURCES) tables[name] = byId(await readRecords(page, name));
   return [...visiblePlaylists(tables).values()];
 }
+
+/** Waits until the browser holds the whole app. The test must allow service workers. */
+export const untilKeptOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);

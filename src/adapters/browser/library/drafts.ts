@@ -1,6 +1,6 @@
 import { newId } from '../../../utils/ids';
 import { DiskFullError } from '../../../utils/transfer';
-import { fileAt, listFolder, placeOf, removeEntry } from './opfs';
+import { fileAt, listFolder, openRoot, placeOf, removeEntry } from './opfs';
 
 const FOLDER = 'drafts';
 const lockOf = (tab: string) => `eightahead.drafts.${tab}`;
@@ -22,6 +22,10 @@ const isBlamedWrongly = (data: Uint8Array | Blob, error: unknown) =>
   (error as Error | null)?.name === 'NotReadableError' &&
   data.arrayBuffer().then(Boolean, () => false);
 
+/** WebKit writes the whole buffer behind a view (its bug 302733). */
+const withOwnBuffer = (bytes: Uint8Array) =>
+  (bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes)) as BufferSource;
+
 /** Writes each file as a draft, and moves it to its path once it is whole. */
 export function createDrafts() {
   const tab = newId();
@@ -42,6 +46,7 @@ export function createDrafts() {
     const draftPath = `${FOLDER}/${tab}.${count++}`;
     let stream: FileSystemWritableFileStream | undefined;
     let end = 0;
+    let cursor = 0;
 
     async function abort() {
       await stream?.abort().catch(() => undefined);
@@ -54,16 +59,23 @@ export function createDrafts() {
         : error;
     }
 
+    await openRoot();
     await (claimed ??= claim());
     const draft = await fileAt(draftPath, true).catch(fail);
     const open = (stream = await draft.createWritable().catch(fail));
     return {
       abort,
       write(data: Uint8Array | Blob, position = end) {
-        end = Math.max(end, position + (data instanceof Blob ? data.size : data.length));
-        return open
-          .write({ type: 'write', position, data: data as BufferSource | Blob })
-          .catch(async (error) => fail((await isBlamedWrongly(data, error)) ? new DiskFullError() : error));
+        const [content, size] = data instanceof Blob ? [data, data.size] : [withOwnBuffer(data), data.length];
+        // WebKit counts a write that names its position against the quota many times over (its bug 320355).
+        const written = open.write(
+          position === cursor ? content : { type: 'write', position, data: content },
+        );
+        cursor = position + size;
+        end = Math.max(end, cursor);
+        return written.catch(async (error) =>
+          fail((await isBlamedWrongly(data, error)) ? new DiskFullError() : error),
+        );
       },
       close: () =>
         open

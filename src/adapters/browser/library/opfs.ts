@@ -7,11 +7,27 @@ export type FileHandle = FileSystemFileHandle & {
 
 type FolderHandle = FileSystemDirectoryHandle & { keys(): AsyncIterable<string> };
 
+async function findRoot(): Promise<FileSystemDirectoryHandle> {
+  if (!isSecureContext) throw new UserError('A browser stores music only for pages opened over HTTPS.');
+  if (!globalThis.FileSystemFileHandle?.prototype.createWritable || !navigator.storage?.getDirectory) {
+    throw new UserError(
+      'This browser cannot store music. EightAhead needs Safari 26 (iOS or iPadOS 26), or a recent Chrome, Edge or Firefox on a computer or Android.',
+    );
+  }
+  return navigator.storage.getDirectory().catch(() => {
+    throw new UserError(
+      'This window cannot store music. Open EightAhead in one that is not private, and let it keep site data.',
+    );
+  });
+}
+
 let root: Promise<FileSystemDirectoryHandle> | undefined;
 
+/** Where no file can be stored, it fails with what is needed. */
+export const openRoot = () => (root ??= findRoot());
+
 async function folderAt(names: string[], create: boolean): Promise<FolderHandle> {
-  if (!isSecureContext) throw new UserError('A browser stores music only for pages opened over HTTPS.');
-  let folder = await (root ??= navigator.storage.getDirectory());
+  let folder = await openRoot();
   for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
   return folder as FolderHandle;
 }

@@ -3,8 +3,6 @@ import type { SharePorts } from '../../../ports/share';
 import { commonSharePorts } from '../../common/share';
 import { prepareScanner } from './scanner';
 
-const AFTER_START_MS = 2000;
-
 async function openShareSheet(url: string) {
   try {
     await shareAsync(url);
@@ -20,9 +18,6 @@ async function download(name: string, json: string) {
 }
 
 export function createSharePorts(): SharePorts {
-  // Fetched ahead, since the network may be gone by the time of a scan.
-  setTimeout(() => prepareScanner().catch(() => {}), AFTER_START_MS);
-
   return {
     ...commonSharePorts,
     prepareScanner,
