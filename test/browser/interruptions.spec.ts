@@ -56,11 +56,13 @@ test('acceptance 6 and case 10: a call or a lost speaker holds the class until a
   await expect(page.getByRole('alert')).toContainText('Paused for a call');
   const left = await timeLeft(page).textContent();
   await button(page, 'Headset toggle').click();
+  await expect(text(page, 'The music cannot start')).toBeVisible();
   await button(page, 'End the call').click();
   await expectSilence(page);
   await expect(timeLeft(page)).toHaveText(left);
   await button(page, 'Lock screen play').click();
   await expectToHear(page, 100);
+  expect(await text(page, 'The music cannot start').count()).toBe(0);
 
   await page.getByRole('slider', { name: 'Lock screen seek' }).press('End');
   await expectToHear(page, 30);

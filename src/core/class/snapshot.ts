@@ -76,6 +76,9 @@ export const positionAt = ({ positionMs, durationMs, anchoredAt }: ClassSnapshot
 export const timeLeftAt = (snapshot: ClassSnapshot, now: number): number =>
   snapshot.durationMs - positionAt(snapshot, now);
 
+/** Of all that follows the current part. */
+export const lengthAhead = (located: Located): number => lengthOf(timelineFrom(located).slice(1));
+
 /** A stop counts as nothing, so the end slides while the music waits. */
 export const classEndAt = (snapshot: ClassSnapshot, now: number): number =>
-  now + timeLeftAt(snapshot, now) + lengthOf(timelineFrom(snapshot).slice(1));
+  now + timeLeftAt(snapshot, now) + lengthAhead(snapshot);

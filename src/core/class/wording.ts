@@ -6,7 +6,7 @@ import type {
   InterruptionReason,
 } from '../../types/class';
 import { timeLeftText, timeOfDayText } from '../../utils/time';
-import { classEndAt, featuredTrack, isSounding, nextTrack, positionAt } from './snapshot';
+import { classEndAt, featuredTrack, isSounding, lengthAhead, nextTrack, positionAt } from './snapshot';
 
 /** What a lock screen shows. */
 export interface NowPlaying {
@@ -50,15 +50,23 @@ export function nextText(snapshot: ClassSnapshot): string {
   return next ? `Next: ${withEquipment(next)}` : 'Last track';
 }
 
+const toWholeSeconds = (ms: number) => Math.round(ms / 1000) * 1000;
+
 /** The clock that every surface shows. Its length is the listed one, so that a 1:00 track never starts at 1:01. */
 export function clockAt(snapshot: ClassSnapshot, now: number): Pick<ClassPlace, 'durationMs' | 'positionMs'> {
-  const durationMs = Math.round(snapshot.durationMs / 1000) * 1000;
+  const durationMs = toWholeSeconds(snapshot.durationMs);
   return { durationMs, positionMs: Math.min(durationMs, positionAt(snapshot, now)) };
 }
 
 export function countdownText(snapshot: ClassSnapshot, now: number): string {
   const { durationMs, positionMs } = clockAt(snapshot, now);
   return timeLeftText(durationMs - positionMs);
+}
+
+/** Ticks together with the countdown, and equals it in the last track. */
+export function classCountdownText(snapshot: ClassSnapshot, now: number): string {
+  const { durationMs, positionMs } = clockAt(snapshot, now);
+  return timeLeftText(durationMs - positionMs + toWholeSeconds(lengthAhead(snapshot)));
 }
 
 export function nowPlaying(snapshot: ClassSnapshot, now: number): NowPlaying {

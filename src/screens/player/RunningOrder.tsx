@@ -1,12 +1,13 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FollowingList } from '../../components/FollowingList';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import { canLeaveOut } from '../../core/class/skipping';
-import { classEndAt, featuredIndex, gapFollowing } from '../../core/class/snapshot';
+import { featuredIndex, gapFollowing } from '../../core/class/snapshot';
 import { STOP } from '../../core/class/timeline';
+import { classCountdownText } from '../../core/class/wording';
 import { gapText } from '../../core/playlist/summary';
 import { useTicking } from '../../hooks/useClass';
 import { useServices } from '../../hooks/useServices';
@@ -47,27 +48,30 @@ const OrderRow = memo(function OrderRow({ track, index, when, mayLeaveOut, onJum
         }}
         className="min-h-[62px] flex-1 flex-row items-center gap-2 px-2 active:opacity-60"
       >
-        <Txt look="row" figures color={isNow ? 'accent' : 'muted'} className="min-w-8 text-center">
-          {index + 1}
-        </Txt>
-        <View className="flex-1">
-          <Txt
-            look="row"
-            numberOfLines={1}
-            color={skipped || when === 'past' ? 'muted' : 'ink'}
-            className={isLeftOut ? 'line-through' : ''}
-          >
-            {title}
+        {/* New views tell a phone's touch guard that a second tap here would now play the track. */}
+        <Fragment key={skipped}>
+          <Txt look="row" figures color={isNow ? 'accent' : 'muted'} className="min-w-8 text-center">
+            {index + 1}
           </Txt>
-          <Txt look="detail" numberOfLines={1} color={skipped && !isLeftOut ? 'trouble' : 'muted'}>
-            {skipped ? SKIP_REASONS[skipped] : facts}
-          </Txt>
-        </View>
-        {isLeftOut && (
-          <View className="w-8 items-center">
-            <Icon name="plus-circle-outline" color="accent" />
+          <View className="flex-1">
+            <Txt
+              look="row"
+              numberOfLines={1}
+              color={skipped || when === 'past' ? 'muted' : 'ink'}
+              className={isLeftOut ? 'line-through' : ''}
+            >
+              {title}
+            </Txt>
+            <Txt look="detail" numberOfLines={1} color={skipped && !isLeftOut ? 'trouble' : 'muted'}>
+              {skipped ? SKIP_REASONS[skipped] : facts}
+            </Txt>
           </View>
-        )}
+          {isLeftOut && (
+            <View className="w-8 items-center">
+              <Icon name="plus-circle-outline" color="accent" />
+            </View>
+          )}
+        </Fragment>
       </Pressable>
       {mayLeaveOut && (
         <IconButton
@@ -111,7 +115,7 @@ function gapShownAfter(snapshot: ClassSnapshot, index: number): Gap | null {
 }
 
 export function ClassTimeLeft({ snapshot }: { snapshot: ClassSnapshot }) {
-  const left = useTicking((now) => lengthText(classEndAt(snapshot, now) - now));
+  const left = useTicking((now) => classCountdownText(snapshot, now));
   return (
     <Txt look="detail" figures maxFontSizeMultiplier={1.2}>
       {left} left in the class

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { commands, lengths, rules } from '../../../../test/simulation/scenarios';
 import { withCompanions } from '../../../../test/support/companionRig';
 import { isRunning, isSounding, timeLeftAt } from '../../../core/class/snapshot';
-import { countdownText, nextText, titleText } from '../../../core/class/wording';
+import { classCountdownText, countdownText, nextText, titleText } from '../../../core/class/wording';
 import { timeLeftText } from '../../../utils/time';
 
 const moments = fc.array(fc.tuple(fc.option(commands), fc.nat(9000)), { minLength: 20, maxLength: 20 });
@@ -56,8 +56,9 @@ test('a paused 26.45 s track has one time left', () =>
     await rig.wait(0);
     expect([
       countdownText(rig.snapshot(), rig.clock.now),
+      classCountdownText(rig.snapshot(), rig.clock.now),
       readCard(rig.device.card).clock,
       rig.activity().stillClock,
       rig.watch().current.glance.stillClock,
-    ]).toEqual(Array(4).fill('0:23'));
+    ]).toEqual(Array(5).fill('0:23'));
   }));
