@@ -2,7 +2,7 @@
 import { sumOf } from '../../../utils/numbers';
 import { counted, naturalOrder } from '../../../utils/text';
 import { codeParts } from '../codes';
-import { bestOf, groupsOf } from '../collections';
+import { bestOf } from '../collections';
 import { extensionOf, stemKey } from '../fileNames';
 import { compactKey } from '../identity';
 import { pairUp, SAME_LENGTH_MS } from './pairing';
