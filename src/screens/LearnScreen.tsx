@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../components/Button';
-import { Callout } from '../components/Callout';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
 import { Txt } from '../components/Txt';
@@ -44,7 +43,7 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
       ) : (
         <View className="grow gap-2">
           {releases.map((release) => (
-            <View key={release.id} className="gap-2">
+            <View key={release.id}>
               <ReleaseCard release={release}>
                 <IconButton
                   label={`More for ${releaseTitle(release)}`}
@@ -53,7 +52,6 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
                   onPress={() => showMenu(release)}
                 />
               </ReleaseCard>
-              {release.prepared && !!release.problem && <Callout text={release.problem} />}
             </View>
           ))}
           <GuideLink guide="learn" />

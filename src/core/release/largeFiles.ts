@@ -18,6 +18,7 @@ export const withoutVideo = (release: Release): Release => ({
   ...release,
   videoUri: null,
   musicOnlyStream: null,
+  problem: release.mixUris.length > 0 ? release.problem : undefined,
   tracks: release.tracks.map((track) => ({ ...track, ...NOT_PLACED })),
 });
 

@@ -4,6 +4,8 @@ import { counted } from '../../utils/text';
 
 type Track = Pick<ReleaseTrack, 'code' | 'title' | 'trackId' | 'cutFrom'> & { lines: readonly PrintedLine[] };
 
+const ORIGINAL_MUSIC = 'Original music';
+
 /** "Notes" when no track has any, else "Notes for 3 Title" for each that has none. */
 function lacking(what: string, tracks: readonly Track[], lacks: (track: Track) => boolean): string[] {
   if (tracks.every(lacks)) return [what];
@@ -24,7 +26,7 @@ export function missingItemsOf(
     // What is cut from the video plays, but is not the music itself.
     ...(awaitsSplitting || playing.length === 0
       ? []
-      : lacking('Original music', playing, (track) => track.cutFrom === 'video')),
+      : lacking(ORIGINAL_MUSIC, playing, (track) => track.cutFrom === 'video')),
   ];
 }
 
@@ -36,9 +38,21 @@ export function withMissingItems(release: Release, library: Tables['tracks']): R
   return { ...release, missingItems: missingItemsOf({ ...release, tracks }) };
 }
 
-/** Short enough for a badge; null when nothing is missing. */
-export function missingSummary(items: readonly string[]): string | null {
-  if (items.length === 0) return null;
-  const whole = items.every((item) => !item.includes(' for '));
-  return whole ? `No ${items.join(' or ').toLowerCase()}` : `${counted(items.length, 'item')} missing`;
+function summaryOf(items: readonly string[]): string {
+  if (items.every((item) => !item.includes(' '))) return `No ${items.join(' or ').toLowerCase()}`;
+  const noun = items.every((item) => item.startsWith('Music')) ? 'song' : 'item';
+  return `${counted(items.length, noun)} missing`;
+}
+
+/** What is missing, in texts that are each short enough for a badge. */
+export function missingBadges(items: readonly string[]): string[] {
+  const absent = items.filter((item) => !item.startsWith(ORIGINAL_MUSIC));
+  const lacksAllOriginals = items.includes(ORIGINAL_MUSIC);
+  const originals = lacksAllOriginals
+    ? 'No original music'
+    : `${items.length - absent.length} cut from video`;
+  return [
+    ...(absent.length > 0 ? [summaryOf(absent)] : []),
+    ...(absent.length < items.length ? [originals] : []),
+  ];
 }

@@ -25,7 +25,8 @@ export function splittingProblem(
   if (tracks.length === 1 && isUnlisted(tracks[0])) {
     return `${name} has ${lacks}, so it is one track. To split it, add notes that give each track’s length.`;
   }
-  if (unfound.length === 0) return null;
+  // A file whose parts were known at import was never meant to hold the others.
+  if (unfound.length === 0 || tracks.some(({ mixPart }) => mixPart)) return null;
 
   const advice = `Add ${unfound.length === 1 ? 'the song as a file' : 'the songs as separate files'}.`;
   if (inClass.some(({ cutFrom }) => cutFrom === role)) {
@@ -33,7 +34,7 @@ export function splittingProblem(
     return `${name} has no part that clearly fits ${titles}. ${advice}`;
   }
   const lengths = unfound.every(({ printedLengthMs }) => printedLengthMs !== null)
-    ? `It lasts ${lengthText(durationMs)}, and their tracks ${lengthText(sumOf(unfound, (track) => track.printedLengthMs ?? 0))}.`
+    ? `It lasts ${lengthText(durationMs)}, and their tracks add up to ${lengthText(sumOf(unfound, (track) => track.printedLengthMs ?? 0))}.`
     : 'They do not give every track’s length.';
   return `${name} could not be split: it has ${lacks} that fit the notes. ${lengths} ${advice}`;
 }

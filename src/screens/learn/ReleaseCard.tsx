@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Txt } from '../../components/Txt';
 import { releaseTitle } from '../../core/release/identity';
-import { missingSummary } from '../../core/release/missing';
+import { missingBadges } from '../../core/release/missing';
 import { learnedCount } from '../../core/release/userWork';
 import { useJob } from '../../hooks/useJob';
 import { useTable } from '../../hooks/useServices';
@@ -23,7 +23,7 @@ function Tile({ program, number }: Release) {
   );
 }
 
-/** `children` is a control at the card's right edge. */
+/** `children` is a control at the card's right edge. With it, the card also says what preparation could not do. */
 export function ReleaseCard({ release, children }: { release: Release; children?: ReactNode }) {
   const navigation = useNavigation<Navigation>();
   const { id, prepared, tracks } = release;
@@ -33,39 +33,48 @@ export function ReleaseCard({ release, children }: { release: Release; children?
   const size = tracks.length > 0 ? counted(tracks.length, 'track') : 'No tracks yet';
   const detail = prepared && total > 0 ? `${size} · ${learned} of ${counted(total, 'line')} learned` : size;
   const state = prepared ? null : job ? `Preparing ${Math.floor(job.fraction * 100)}%` : 'Not prepared';
-  const missing = missingSummary(release.missingItems);
-  const voice = tracks.some((track) => track.hasCoachVoice) ? 'Has the coach’s voice' : null;
+  const badges = missingBadges(release.missingItems);
+  if (tracks.some((track) => track.hasCoachVoice)) badges.push('Has the coach’s voice');
+  const problem = prepared && !!children && release.problem;
 
   return (
-    <View className="grow flex-row items-center rounded-xl border border-hairline bg-panel">
-      <Pressable
-        role="button"
-        aria-label={`Learn ${releaseTitle(release)}`}
-        accessibilityHint={[detail, state, missing, voice].filter(Boolean).join(', ')}
-        onPress={() => navigation.navigate(prepared ? 'Study' : 'Preparation', { releaseId: id })}
-        className={`flex-1 flex-row items-center gap-3.5 self-stretch p-3.5 active:opacity-60 ${children ? 'pr-0' : ''}`}
-      >
-        <Tile {...release} />
-        <View className="flex-1 gap-1.5">
-          <Txt look="heading" numberOfLines={3}>
-            {releaseTitle(release)}
-          </Txt>
-          <Txt look="detail">{detail}</Txt>
-          {prepared && total > 0 && (
-            <View className="h-1 overflow-hidden rounded-full bg-raised">
-              <View className="h-full bg-accent" style={{ width: `${(100 * learned) / total}%` }} />
-            </View>
-          )}
-          {!!(state ?? missing ?? voice) && (
-            <View className="flex-row flex-wrap gap-1.5">
-              {!!state && <Badge text={state} tone="accent" />}
-              {!!missing && <Badge text={missing} />}
-              {!!voice && <Badge text={voice} />}
-            </View>
-          )}
-        </View>
-      </Pressable>
-      {children}
+    <View className="grow rounded-xl border border-hairline bg-panel">
+      <View className="grow flex-row items-center">
+        <Pressable
+          role="button"
+          aria-label={`Learn ${releaseTitle(release)}`}
+          accessibilityHint={[detail, state, ...badges].filter(Boolean).join(', ')}
+          onPress={() => navigation.navigate(prepared ? 'Study' : 'Preparation', { releaseId: id })}
+          className={`flex-1 flex-row items-center gap-3.5 self-stretch p-3.5 active:opacity-60 ${children ? 'pr-0' : ''}`}
+        >
+          <Tile {...release} />
+          <View className="flex-1 gap-1.5">
+            <Txt look="heading" numberOfLines={3}>
+              {releaseTitle(release)}
+            </Txt>
+            <Txt look="detail">{detail}</Txt>
+            {prepared && total > 0 && (
+              <View className="h-1 overflow-hidden rounded-full bg-raised">
+                <View className="h-full bg-accent" style={{ width: `${(100 * learned) / total}%` }} />
+              </View>
+            )}
+            {(!!state || badges.length > 0) && (
+              <View className="flex-row flex-wrap gap-1.5">
+                {!!state && <Badge text={state} tone="accent" />}
+                {badges.map((text) => (
+                  <Badge key={text} text={text} />
+                ))}
+              </View>
+            )}
+          </View>
+        </Pressable>
+        {children}
+      </View>
+      {!!problem && (
+        <Txt look="detail" className="border-t border-hairline p-3.5">
+          {problem}
+        </Txt>
+      )}
     </View>
   );
 }

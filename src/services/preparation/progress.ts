@@ -77,13 +77,13 @@ export function createProgress(job: Job, now: () => number) {
   }
 
   return {
-    /** Sets what each stage is expected to cost, in any one unit. */
+    /** Sets what each stage is expected to cost, in any one unit. What an earlier round has done stays done. */
     plan(costs: Partial<Record<PreparationStage, number>>) {
       paceFrom.at = now() + SETTLING_MS;
       stages = Object.entries(costs).map(([stage, cost]) => ({
         stage: stage as PreparationStage,
         cost,
-        done: 0,
+        done: stages.find((each) => each.stage === stage)?.done ?? 0,
       }));
     },
     of:

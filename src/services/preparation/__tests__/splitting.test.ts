@@ -3,7 +3,7 @@ import { counterVideo, countingUp } from '../../../../test/support/madeUpPicture
 import { crossfaded, excerpt, joined, quiet, song, withVoice } from '../../../../test/support/madeUpSound';
 import { aPlaylist, storeRecord } from '../../../../test/support/records';
 import { resolveEntries } from '../../../core/playlist/resolve';
-import { missingSummary } from '../../../core/release/missing';
+import { missingBadges } from '../../../core/release/missing';
 import { libraryFilesAfterRestart, preparingDevice, samplesOf, wav } from './device';
 
 const [ALPHA, BRAVO] = [song(1, 34), song(2, 52)];
@@ -83,7 +83,7 @@ it('cuts tracks from the video by its counter, labels the voice, and keeps the l
     { cutFrom: 'video', videoStartMs: expect.closeTo(45_000, -2.8), missedMs: expect.closeTo(10_000, -2.8) },
   ]);
   expect(tracks[1].lines.map(({ startMs }) => startMs)).toEqual([0, expect.closeTo(20_000, -3.4)]);
-  expect(missingSummary(missingItems)).toBe('No original music');
+  expect(missingBadges(missingItems)).toEqual(['No original music']);
 
   await device.add({ 'WAVE 3/02 Bravo.wav': wav(BRAVO) });
   const [alpha, bravo] = (await device.prepare()).tracks;
