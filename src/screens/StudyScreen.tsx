@@ -67,35 +67,34 @@ function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
   );
 }
 
+const UNPREPARED = {
+  icon: 'progress-clock',
+  title: 'Not prepared yet',
+  text: 'You can go on once its new files are prepared.',
+  action: { label: 'Prepare', screen: 'Preparation' },
+} as const;
+
+const NO_TRACKS = {
+  icon: 'file-question-outline',
+  title: 'No tracks were found',
+  text: 'Add this release’s music or notes.',
+  action: { label: 'Add files', screen: 'ReleaseImport' },
+} as const;
+
 export function StudyScreen({ navigation, route }: ScreenProps<'Study'>) {
   const { releaseId } = route.params;
   const release = useTable('releases').get(releaseId);
   if (release?.prepared && release.tracks.length > 0)
     return <Desk release={release} onBack={navigation.goBack} />;
+  const { action, ...state } = release?.prepared ? NO_TRACKS : UNPREPARED;
   return (
     <Page title={release ? releaseTitle(release) : 'Learn'} onBack={navigation.goBack} fixed>
-      {release?.prepared === false ? (
-        <EmptyState
-          icon="progress-clock"
-          title="Not prepared yet"
-          text="Its new files must be prepared before you go on."
-        >
+      {release ? (
+        <EmptyState {...state}>
           <Button
-            label="Prepare"
+            label={action.label}
             kind="filled"
-            onPress={() => navigation.navigate('Preparation', { releaseId })}
-          />
-        </EmptyState>
-      ) : release ? (
-        <EmptyState
-          icon="file-question-outline"
-          title="No tracks were found"
-          text="Add this release’s music or notes."
-        >
-          <Button
-            label="Add files"
-            kind="filled"
-            onPress={() => navigation.navigate('ReleaseImport', { releaseId })}
+            onPress={() => navigation.navigate(action.screen, { releaseId })}
           />
         </EmptyState>
       ) : (

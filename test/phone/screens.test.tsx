@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
+import { Icon } from '../../src/components/Icon';
 import { playLink } from '../../src/core/companions/playlists';
 import { colors } from '../../src/theme';
 import { filesOf, tone } from '../support/releases';
@@ -94,6 +95,11 @@ test('a release, from import to study', async () => {
   phone.finishDecoding();
   await press('Learn PUMP 108');
   await screen.findByText(/Deadlift/);
-  await press('Re-sync', 'Close', 'Learning mode');
+  await press('Learned line at 0:00');
+  const marks = screen.getAllByRole('checkbox').map((box) => box.findByType(Icon.type).props.name);
+  expect(marks).toEqual(['check-circle', 'circle-outline']);
+  await press('Re-sync');
+  await screen.findByText('Not checked, since no steady beat was found: First Light.');
+  await press('Close', 'Learning mode');
   expect(screen.queryByText(/Deadlift/)).toBeNull();
 });

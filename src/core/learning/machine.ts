@@ -1,5 +1,5 @@
 import { clamp } from '../../utils/numbers';
-import { RESTART_AFTER_MS } from '../class/commands';
+import { RESTART_AFTER_MS, SEEK_STEP_MS } from '../class/commands';
 import { trackLengthMs } from './lines';
 import {
   canPlay,
@@ -14,7 +14,7 @@ import {
   type StudySession,
   type StudySwitches,
 } from './session';
-import type { StudyTrack } from './starts';
+import { markOf, type StudyTrack } from './starts';
 import { isPlaced, toMusicTime, videoExtentOf } from './videoTime';
 
 const AT_END_MS = 100;
@@ -84,13 +84,17 @@ function follow(session: StudySession, deckMs: number): StudySession {
     : { ...session, deckMs, positionMs: deckMs };
 }
 
+function isAtEnd({ ended, source, track, deckMs, videoLengthMs }: StudySession): boolean {
+  const lengthMs = source === 'music' ? trackLengthMs(track) : videoLengthMs;
+  return ended || (lengthMs > 0 && deckMs >= lengthMs - AT_END_MS);
+}
+
 /** At its end, a browser's player would start from the top and a phone's would stand still. */
 function play(session: StudySession): StudySession {
   if (session.playing || !canPlay(session)) return session;
-  const { source, track, deckMs, videoLengthMs } = session;
-  const lengthMs = source === 'music' ? trackLengthMs(track) : videoLengthMs;
-  if (!session.ended && deckMs < (lengthMs || Infinity) - AT_END_MS) return { ...session, playing: true };
-  return { ...(source === 'search' ? moveTo(session, 0) : restart(session)), playing: true };
+  if (!isAtEnd(session)) return { ...session, playing: true };
+  const again = moveTo(session, session.source === 'search' ? markOf(session.track) : firstMsOf(session));
+  return { ...(isAtEnd(again) ? seekBy(again, -SEEK_STEP_MS) : again), playing: true };
 }
 
 function seek(session: StudySession, positionMs: number): StudySession {

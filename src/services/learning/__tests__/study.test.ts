@@ -82,6 +82,18 @@ describe('Play at the end', () => {
     expect(shown()).toEqual(['Core', 20, 260]);
   });
 
+  test.each([
+    [900, 900],
+    [1000, 985],
+  ])('of a search with its likely spot at %d s goes on from %d s', async (likely, seconds) => {
+    const lacking = aRelease([...release.tracks, trackAt('Stretch', [], { likelyStartMs: likely * 1000 })]);
+    const { choose, seek, press, shown } = await openRelease(lacking);
+    choose('Stretch');
+    seek(1000);
+    press('play');
+    expect(shown()).toEqual(['Stretch', seconds, seconds]);
+  });
+
   test('of the last music file plays it again, while an earlier one runs into the next', async () => {
     const { choose, press, wait, state, players } = await openRelease({ ...release, videoUri: null });
     choose('Chest');
