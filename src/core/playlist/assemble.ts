@@ -113,14 +113,17 @@ function assemblePlaylists(sources: Sources): Assembled[] {
   for (const edit of [...sources.entryEdits.values()].sort(oldestFirst))
     histories.get(idToday(edit.playlistId))?.entryEdits.push(edit);
 
-  const parentsFirst = [...histories].sort(
-    ([, a], [, b]) => Number(!!a.base.parentId) - Number(!!b.base.parentId),
-  );
-  const assembled = new Map<string, Assembled>();
-  for (const [id, history] of parentsFirst) {
-    assembled.set(id, assembleOne(history, assembled.get(idToday(history.base.parentId ?? '')), forward));
+  const assembled = new Map<string, Assembled | undefined>();
+  function assemble(id: string): Assembled | undefined {
+    const history = histories.get(id);
+    if (history && !assembled.has(id)) {
+      // Marked first, so that two playlists which name each other as parent cannot loop.
+      assembled.set(id, undefined);
+      assembled.set(id, assembleOne(history, assemble(idToday(history.base.parentId ?? '')), forward));
+    }
+    return assembled.get(id);
   }
-  return [...assembled.values()];
+  return [...histories.keys()].flatMap((id) => assemble(id) ?? []);
 }
 
 export const deletedPlaylists = (sources: Sources): Playlist[] =>

@@ -1,6 +1,9 @@
 import { aPlaylist, aTrack } from '../../../../test/support/records';
 import { byId } from '../../../utils/ids';
 import { replaceTrack, withTracks } from '../entries';
+import { tablesOf } from '../../sync/tables';
+import { visiblePlaylists } from '../assemble';
+import { newFormat } from '../formats';
 import { resolveEntries } from '../resolve';
 import { findPlaylists, indexPlaylists } from '../search';
 import { recentsOf } from '../shortlist';
@@ -84,4 +87,14 @@ test('an entry plays this device’s file of its song, unless its title names no
     songChoices: byId([]),
   });
   expect(entries.map(({ track }) => track)).toEqual([...here.slice(0, 3), null, null]);
+});
+
+test('a format of a format that stands alone follows it, in whatever order they were stored', () => {
+  const alone = aPlaylist('Short', [aTrack('A')], { parentId: 'deleted', formatMinutes: 45 });
+  const shorter = newFormat(alone, 30, new Set([alone.entries[0].id]));
+  const playlists = visiblePlaylists({
+    ...tablesOf({ playlistBases: [shorter, alone] }),
+    releasePlaylists: byId([]),
+  });
+  expect(playlists.get(shorter.id)).toEqual(shorter);
 });
