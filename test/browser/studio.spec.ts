@@ -136,13 +136,14 @@ test('Notes follow the music with the user’s own work, hold on a scroll, and c
     program: 'Lift',
     number: '9',
     videoUri: null,
+    musicOnlyStream: null,
     prepared: true,
     importedAt: work.updatedAt,
   };
   await seedRecords(page, {
     releases: [{ ...release, tracks: [track], mixUris: [], formats: [], missingItems: [] }],
     notes: [{ ...work, text: 'Chest up' }],
-    corrections: [{ ...work, text: 'Wide squat', startMs: null, skipped: false }],
+    wordings: [{ ...work, text: 'Wide squat' }],
   });
   await openPlayer(page, 'Tue Pump');
   await button(page, 'Forward 15 seconds').click();
