@@ -16,7 +16,7 @@ import { createRunner } from './runner';
 import { keepSetUps } from './setUps';
 
 const RECENT_PLAYLISTS = 12;
-const START_JOBS_WITHIN_MS = 2000;
+const START_TASKS_WITHIN_MS = 2000;
 
 const WHY_TAKEN: Record<SoundHolder, string> = {
   call: 'A call or another app has the sound. Press Play when it has finished.',
@@ -35,7 +35,7 @@ export function createClassService(needs: ClassNeeds) {
   const setUps = keepSetUps(needs, runner);
   const cueing = createCueing(needs, runner, resumePoint, setUps);
   const inTurn = createSerialQueue();
-  const startJobs = new Set<() => Promise<void>>();
+  const startTasks = new Set<() => Promise<void>>();
   const snapshot = runner.store.getState;
   const running = () => isRunning(snapshot());
 
@@ -46,9 +46,9 @@ export function createClassService(needs: ClassNeeds) {
   }
 
   async function makeWay() {
-    if (startJobs.size === 0) return;
-    const done = Promise.all([...startJobs].map(async (job) => job())).catch(diagnostics.report);
-    await Promise.race([done, new Promise((resolve) => setTimeout(resolve, START_JOBS_WITHIN_MS))]);
+    if (startTasks.size === 0) return;
+    const done = Promise.all([...startTasks].map(async (task) => task())).catch(diagnostics.report);
+    await Promise.race([done, new Promise((resolve) => setTimeout(resolve, START_TASKS_WITHIN_MS))]);
   }
 
   async function obey(command: ClassCommand) {
@@ -139,10 +139,10 @@ export function createClassService(needs: ClassNeeds) {
       await send({ type: 'play' });
     },
 
-    /** `job` runs before each class takes the sound. One that fails or hangs does not stop the class. */
-    beforeStart(job: () => Promise<void>): () => void {
-      startJobs.add(job);
-      return () => void startJobs.delete(job);
+    /** `task` runs before each class takes the sound. One that fails or hangs does not stop the class. */
+    beforeStart(task: () => Promise<void>): () => void {
+      startTasks.add(task);
+      return () => void startTasks.delete(task);
     },
     isRunning: running,
     usesTrack: (trackId: string): boolean =>

@@ -19,7 +19,7 @@ export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
   const { preferences, audioSession, now, diagnostics } = needs;
   const offer = createStore<ResumePoint | null>(() => null);
   const inTurn = createSerialQueue();
-  const write = (job: () => Promise<void>) => inTurn(job).catch(diagnostics.report);
+  const write = (task: () => Promise<void>) => inTurn(task).catch(diagnostics.report);
   let savedAt = 0;
 
   async function read(): Promise<ResumePoint | null> {

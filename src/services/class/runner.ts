@@ -21,17 +21,17 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
   let driven: Session | null = null;
   let uris: ReadyPlan['uris'] = new Map();
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
-  const jobs: (() => void)[] = [];
+  const tasks: (() => void)[] = [];
 
   // The player can report while it is being driven. That report waits until the change is complete.
-  function inOrder(job: () => void) {
-    if (jobs.push(job) > 1) return;
-    for (; jobs.length > 0; jobs.shift()) guarded(jobs[0]);
+  function inOrder(task: () => void) {
+    if (tasks.push(task) > 1) return;
+    for (; tasks.length > 0; tasks.shift()) guarded(tasks[0]);
   }
 
-  function guarded(job: () => void) {
+  function guarded(task: () => void) {
     try {
-      job();
+      task();
     } catch (error) {
       diagnostics.report(error);
     }
