@@ -17,9 +17,15 @@ const extentSchema = z.object({
 });
 type Extent = z.infer<typeof extentSchema>;
 
+export function refuseIfItsClassRuns({ db, liveClass }: Needs, release: Release): void {
+  const playingId = liveClass.isRunning() && liveClass.store.getState()?.playlistId;
+  if (playlistsOf(release, db.tables.getState().playlists).some(({ id }) => id === playingId))
+    throw new UserError('Its class is running. End it first.');
+}
+
 /** Deletes videos and releases from this device alone. */
 export function createRemoval(needs: Needs) {
-  const { db, files, library, liveClass } = needs;
+  const { db, files, library } = needs;
   const releaseOf = (id: string) => db.tables.getState().releases.get(id);
 
   const tracksLeaving = (release: Release, { withMusic, withDoubtful }: Extent) =>
@@ -82,10 +88,7 @@ export function createRemoval(needs: Needs) {
       if (!release) return;
       if (db.tables.getState().unfinishedImports.get(releaseId)?.undone === false)
         throw new UserError('Files are being added to it. Cancel that first.');
-      const playingId = liveClass.isRunning() && liveClass.store.getState()?.playlistId;
-      const playlists = extent.withMusic ? playlistsOf(release, db.tables.getState().playlists) : [];
-      if (playlists.some(({ id }) => id === playingId))
-        throw new UserError('Its class is running. End it first.');
+      if (extent.withMusic) refuseIfItsClassRuns(needs, release);
       library.refuseIfInClass(tracksLeaving(release, extent));
       await deleteRelease({ id: releaseId, importedAt: release.importedAt, ...extent });
     },

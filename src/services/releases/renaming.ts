@@ -3,7 +3,7 @@ import { playlistEdit } from '../../core/playlist/edits';
 import { classPlaylistId, nameProblem, releaseFolder, releaseTitle } from '../../core/release/identity';
 import { haveTwoVideos, joined, renamed, type Moved } from '../../core/release/joining';
 import { withoutVideo } from '../../core/release/largeFiles';
-import { playlistIdsOf, playlistsOf } from '../../core/release/playlists';
+import { playlistIdsOf } from '../../core/release/playlists';
 import { contentsOf, idForName, renamingDue } from '../../core/release/renamings';
 import { isAuthored } from '../../core/sync/stamps';
 import type { Batch } from '../../database/batch';
@@ -12,6 +12,7 @@ import type { NamedRelease, Release, ReleaseName } from '../../types/release';
 import { UserError } from '../../utils/errors';
 import type { Needs } from './needs';
 import { carryAllWork, putRelease } from './records';
+import { refuseIfItsClassRuns } from './removal';
 
 /** By id, the track of `before` that each of the moved release's carries on from. */
 const tracksFrom = (before: Release, { origins }: Moved) =>
@@ -80,7 +81,9 @@ function takeApart(batch: Batch, tables: Tables, release: Release, [leaving, tar
 }
 
 /** Renames, joins and separates releases, and follows suit when the user has done so on another device. */
-export function createRenaming({ db, liveClass, diagnostics }: Needs) {
+export function createRenaming(needs: Needs) {
+  const { db, liveClass, diagnostics } = needs;
+
   function nextDue(tables: Tables) {
     for (const release of tables.releases.values()) {
       const renaming = renamingDue(release, tables);
@@ -106,13 +109,6 @@ export function createRenaming({ db, liveClass, diagnostics }: Needs) {
     if (tables.renamings !== before.renamings || tables.releases !== before.releases) follow();
   });
 
-  function refuseIfInClass(release: Release, { playlists }: Tables) {
-    const playingId = liveClass.isRunning() && liveClass.store.getState()?.playlistId;
-    if (playlistsOf(release, playlists).some(({ id }) => id === playingId)) {
-      throw new UserError('Its class is running. End it first.');
-    }
-  }
-
   return {
     /** With the name of another release, the two are joined. Gives the id that the release has now. */
     rename: (releaseId: string, { program, number }: ReleaseName): Promise<string> =>
@@ -128,7 +124,7 @@ export function createRenaming({ db, liveClass, diagnostics }: Needs) {
             `It and ${releaseTitle(target)} each have a video. Delete one of the videos first.`,
           );
         }
-        refuseIfInClass(release, tables);
+        refuseIfItsClassRuns(needs, release);
 
         batch.author('renamings', { id: releaseId, to, contents: contentsOf(release) });
         keepWorkOfBoth(batch, tables, move(batch, tables, release, to));
@@ -140,7 +136,7 @@ export function createRenaming({ db, liveClass, diagnostics }: Needs) {
       db.write((batch, tables) => {
         const release = tables.releases.get(releaseId);
         if (!release?.joinedFrom) return;
-        refuseIfInClass(release, tables);
+        refuseIfItsClassRuns(needs, release);
         const [leaving] = release.joinedFrom;
         batch.author('renamings', { id: leaving.id, to: leaving, contents: contentsOf(leaving) });
         takeApart(batch, tables, release, release.joinedFrom);
