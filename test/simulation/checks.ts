@@ -1,7 +1,7 @@
 // These judge the record of what the speaker played, not what the service says of itself.
 import assert from 'node:assert/strict';
 import { gapPath, SILENCE } from '../../src/core/class/gapAudio';
-import { isSounding, nextTrack, positionAt } from '../../src/core/class/snapshot';
+import { isSounding, positionAt } from '../../src/core/class/snapshot';
 import { gapAfter } from '../../src/core/class/timeline';
 
 const INTERRUPTIONS = ['call', 'lost output'];
@@ -38,7 +38,11 @@ export function checkMoment({ device, clock, snapshot }, log) {
     const silentMs =
       clock.now - Math.max(last.until, device.reroutedAt, log.at(-1)?.at ?? 0) - device.eventDelayMs;
     const badFiles = Math.max(1, happened(log, FILE_FAULTS).length);
-    const isUnexplained = device.platform === 'ios' && device.silentLoadFailure && !nextTrack(shown);
+    const putBack = happened(log, ['put-back']).map(({ command }) => command.index);
+    const wasLast = shown.order.every(
+      ({ skipped }, at) => at <= shown.index || skipped || putBack.includes(at),
+    );
+    const isUnexplained = device.platform === 'ios' && device.silentLoadFailure && wasLast;
     const allowedMs = SKIP_WITHIN_MS * badFiles + (isUnexplained ? HOLD_WITHIN_MS : 0);
     assert(silentMs <= allowedMs, `Silent for ${silentMs} ms while ${shown.state}`);
   }
