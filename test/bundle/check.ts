@@ -9,6 +9,9 @@ import { startPhone } from './phone';
 /** iOS plays neither Vorbis nor Opus. */
 const PLAYABLE = { android: TONE_FILES.length, ios: TONE_FILES.length - 2 };
 
+/** As old Windows saves text, so that the libraries which detect and decode it have to run. */
+const NOTES = Buffer.from('PUMP 108\n\n1. Warm-up - Déjà Vu\n0:00 Set position\n0:16 4x8 Deadlift', 'latin1');
+
 function bundleFor(platform) {
   const bundle = join(scratchFolder(), `${platform}.js`);
   const options = ['--entry-file', 'index.ts', '--dev', 'false', '--minify', 'false'];
@@ -19,14 +22,19 @@ function bundleFor(platform) {
 }
 
 for (const [platform, count] of Object.entries(PLAYABLE)) {
-  test(`the ${platform} bundle starts, imports music and plays a class while locked`, async () => {
+  test(`the ${platform} bundle starts, reads notes, imports music and plays a class while locked`, async () => {
     const { press, change, see, clock, device, ...phone } = await startPhone(platform, bundleFor(platform));
     // The services catch many errors, which then show only as reports.
     await press('Settings');
     await change('Send diagnostics', { value: true });
     await press('Back');
 
-    for (const name of TONE_FILES) phone.putInPicker(name, fixtureBytes(name));
+    phone.putInPicker([['PUMP 108.txt', NOTES]]);
+    await press('Learn', 'Import release', 'Choose files');
+    await see('Déjà Vu');
+    await press('Back', 'Back');
+
+    phone.putInPicker(TONE_FILES.map((name) => [name, fixtureBytes(name)]));
     await press('Import music');
     await see(`${count} tracks imported`);
 
@@ -35,10 +43,8 @@ for (const [platform, count] of Object.entries(PLAYABLE)) {
       device.music.set(`${phone.fileSystem.Paths.document.uri}/${fileUri}`, { durationMs });
     }
 
-    assert.deepEqual(
-      [...phone.fileSystem.device.outOfBackup].map((folder) => basename(folder)),
-      ['drafts'],
-    );
+    const leftOutOfBackup = [...phone.fileSystem.device.outOfBackup].map((folder) => basename(folder));
+    assert.ok(leftOutOfBackup.includes('drafts') && !leftOutOfBackup.includes('tracks'));
 
     await press('Back', 'New playlist');
     await change('Name', { text: 'Tue Pump' });

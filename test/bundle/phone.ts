@@ -58,9 +58,12 @@ export async function startPhone(platform, bundle) {
     async press(...labels) {
       for (const label of labels) views.send(await control(label), 'topClick', {});
     },
-    putInPicker(name, bytes) {
-      writeFileSync(join(folder, name), bytes);
-      phone.picked.push({ name, size: bytes.length, uri: pathToFileURL(join(folder, name)).href });
+    putInPicker(files) {
+      phone.picked.length = 0;
+      for (const [name, bytes] of files) {
+        writeFileSync(join(folder, name), bytes);
+        phone.picked.push({ name, size: bytes.length, uri: pathToFileURL(join(folder, name)).href });
+      }
     },
   };
 }
