@@ -42,7 +42,7 @@ test('the library, the editor, sharing and settings', async () => {
   await press('Accept');
   await screen.findByText('Playlists');
   await press('Back', 'Settings', 'Import your music', 'Back', 'Privacy policy', 'Back');
-  await press('Connect Dropbox', 'Change Dropbox folder', 'Use this folder', 'Back');
+  await press('Connect Dropbox', 'Use this folder', 'Back');
   await press('Library', 'Options for 01 First Light', 'Cancel', 'Import from cloud');
   await screen.findByText('Run.mp3');
 });
