@@ -15,6 +15,12 @@ export interface ClassTrack extends Song {
   /** Both relative to the file store. `fileUri` is empty for a track that was missing from the start. */
   fileUri: string;
   coverUri: string | null;
+  /** How long it plays in the room. */
+  durationMs: number;
+  /** Where in the song it starts, and how fast it plays. Convert times with `core/class/songTime`. */
+  fromMs: number;
+  rate: number;
+  /** The song's own, before `rate`. */
   bpm: number | null;
   equipment: string;
   note: string;

@@ -115,5 +115,8 @@ export type EntryEdit = z.infer<typeof entryEditSchema>;
 export interface ResolvedEntry extends PlaylistEntry {
   /** Null when the entry cannot play. */
   track: Track | null;
+  /** With the user's correction. */
+  bpm: number | null;
+  bpmIsSure: boolean;
   missing: 'not-imported' | 'file-gone' | 'left-parent' | null;
 }

@@ -2,6 +2,7 @@ import type { ClassPlan, ClassTrack, Gap } from '../../types/class';
 import type { BetweenMode, Playlist, PlaylistEntry, ResolvedEntry } from '../../types/playlist';
 import type { Track } from '../../types/track';
 import { sumOf } from '../../utils/numbers';
+import { playedPart } from './songTime';
 
 export type { Gap };
 export type PlayableEntry = ResolvedEntry & { track: Track };
@@ -11,6 +12,7 @@ export type GapRules = Pick<
   Playlist,
   'betweenMode' | 'breakSec' | 'beeps' | 'singlePlay' | 'singlePlayContinue'
 >;
+export type TimeRules = GapRules & Pick<Playlist, 'classBpm'>;
 type Overrides = Pick<PlaylistEntry, 'transition' | 'breakOverrideSec'>;
 
 export const STOP: Gap = { kind: 'stop', durationMs: 0 };
@@ -41,26 +43,35 @@ export function withGaps<Entry extends { durationMs: number }>(
   });
 }
 
-export const buildTimeline = (entries: readonly ResolvedEntry[], rules: GapRules): TimelineItem[] =>
-  withGaps(entries.filter(isPlayable), (entry) => gapAfter(entry, rules));
+export function buildTimeline(entries: readonly ResolvedEntry[], rules: TimeRules): TimelineItem[] {
+  const played = entries
+    .filter(isPlayable)
+    .map((entry) => ({ ...entry, durationMs: playedPart(entry, rules).durationMs }));
+  return withGaps(played, (entry) => gapAfter(entry, rules));
+}
 
 export const lengthOf = (items: readonly TimelineItem<unknown>[]): number =>
   sumOf(items, (item) => item.durationMs);
 
 export function planClass(playlist: Playlist, entries: readonly ResolvedEntry[]): ClassPlan {
-  const order = entries.map(({ track, ...entry }): ClassTrack => ({
-    entryId: entry.id,
-    trackId: entry.trackId,
-    title: entry.title,
-    artist: entry.artist,
-    durationMs: entry.durationMs,
-    equipment: entry.equipment,
-    note: entry.note,
-    fileUri: track?.fileUri ?? '',
-    coverUri: track?.coverUri ?? null,
-    bpm: track?.bpm ?? null,
-    gap: gapAfter(entry, playlist),
-    skipped: track ? null : 'missing',
-  }));
+  const order = entries.map(({ track, ...entry }): ClassTrack => {
+    const { durationMs, fromMs, rate } = playedPart(entry, playlist);
+    return {
+      entryId: entry.id,
+      trackId: entry.trackId,
+      title: entry.title,
+      artist: entry.artist,
+      durationMs,
+      fromMs,
+      rate,
+      equipment: entry.equipment,
+      note: entry.note,
+      fileUri: track?.fileUri ?? '',
+      coverUri: track?.coverUri ?? null,
+      bpm: entry.bpm,
+      gap: gapAfter(entry, playlist),
+      skipped: track ? null : 'missing',
+    };
+  });
   return { playlistId: playlist.id, playlistName: playlist.name, order };
 }

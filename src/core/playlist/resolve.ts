@@ -11,12 +11,15 @@ export function followParent(entry: PlaylistEntry, parentEntry: PlaylistEntry): 
   return { ...parentEntry, id: entry.id, parentEntryId: parentEntry.id, transition, breakOverrideSec };
 }
 
+const NO_TRACK = { track: null, bpm: null, bpmIsSure: false };
+
 function withTrack(entry: PlaylistEntry, music: Music): ResolvedEntry {
   const track = trackFor(entry, music);
-  if (!track) return { ...entry, track: null, missing: 'not-imported' };
+  if (!track) return { ...entry, ...NO_TRACK, missing: 'not-imported' };
   const { id: trackId, title, artist, durationMs } = track;
   const named = { ...entry, trackId, title, artist, durationMs };
-  return track.missing ? { ...named, track: null, missing: 'file-gone' } : { ...named, track, missing: null };
+  if (track.missing) return { ...named, ...NO_TRACK, missing: 'file-gone' };
+  return { ...named, track, bpm: track.bpm, bpmIsSure: track.bpm !== null, missing: null };
 }
 
 export function resolveEntries(
@@ -29,6 +32,6 @@ export function resolveEntries(
     const parentEntry = parentEntries.get(entry.parentEntryId);
     return parentEntry
       ? withTrack(followParent(entry, parentEntry), music)
-      : { ...entry, track: null, missing: 'left-parent' };
+      : { ...entry, ...NO_TRACK, missing: 'left-parent' };
   });
 }

@@ -1,7 +1,14 @@
 import type { Playlist, ResolvedEntry } from '../../types/playlist';
 import { counted } from '../../utils/text';
 import { lengthText, timeLeftText } from '../../utils/time';
-import { buildTimeline, gapAfter, lengthOf, type Gap, type GapRules } from '../class/timeline';
+import {
+  buildTimeline,
+  gapAfter,
+  lengthOf,
+  type Gap,
+  type GapRules,
+  type TimeRules,
+} from '../class/timeline';
 
 export interface PlaylistSummary {
   /** Such as "8 tracks · 42:10". Breaks count, missing tracks do not. */
@@ -12,7 +19,7 @@ export interface PlaylistSummary {
 }
 
 export function summarise(
-  playlist: GapRules & Pick<Playlist, 'formatMinutes'>,
+  playlist: TimeRules & Pick<Playlist, 'formatMinutes'>,
   entries: readonly ResolvedEntry[],
 ): PlaylistSummary {
   const lengthMs = lengthOf(buildTimeline(entries, playlist));

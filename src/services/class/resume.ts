@@ -12,6 +12,14 @@ const PLAN_KEY = 'eightahead.class.plan';
 const PLACE_KEY = 'eightahead.class.place';
 const SAVE_EVERY_MS = 3000;
 
+/** For a plan saved by version 1, which played every song whole and as it is. */
+const UNSHAPED = { fromMs: 0, rate: 1 };
+
+function planFrom(json: string): ClassPlan {
+  const plan = JSON.parse(json) as ClassPlan;
+  return { ...plan, order: plan.order.map((track) => ({ ...UNSHAPED, ...track })) };
+}
+
 export type ResumeNeeds = Pick<CommonNeeds, 'preferences'> & RunnerNeeds;
 
 /** Keeps on disk where the running class is, and offers what the last run of the app left there. */
@@ -27,7 +35,7 @@ export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
     if (!plan || !place || isRunning(store.getState())) return null;
     const saved = JSON.parse(place) as { place: ClassPlace; savedAt: number };
     if (now() - saved.savedAt >= SILENCE_LIMIT_MS) return null;
-    return { plan: JSON.parse(plan) as ClassPlan, place: saved.place };
+    return { plan: planFrom(plan), place: saved.place };
   }
 
   const renewOffer = async () => offer.setState(await read(), true);

@@ -1,0 +1,45 @@
+import type { ClassTrack } from '../../types/class';
+import { LIMITS } from '../../types/limits';
+import type { Playlist, ResolvedEntry } from '../../types/playlist';
+
+// The song's time is a place in its file. The room's time is how long a track has been playing in a class.
+type Timed = Pick<ClassTrack, 'fromMs' | 'rate'>;
+
+export const songMsAt = ({ fromMs, rate }: Timed, roomMs: number): number => fromMs + roomMs * rate;
+
+/** Negative for a place before the part that plays. */
+export const roomMsAt = ({ fromMs, rate }: Timed, songMs: number): number => (songMs - fromMs) / rate;
+
+export const SHORTEST_TRIM_MS = 1000;
+
+export interface PlayedPart extends Timed {
+  /** Like `fromMs`, in the song's time. */
+  toMs: number;
+  /** In the room's time. */
+  durationMs: number;
+  /** Why the class tempo leaves this song as it is. */
+  leftAlone: 'too-far' | 'in-doubt' | null;
+}
+
+type Shaped = Pick<ResolvedEntry, 'durationMs' | 'trim' | 'tempoPercent' | 'bpm' | 'bpmIsSure'>;
+type TempoRules = Pick<Playlist, 'classBpm'>;
+
+function tempoOf(entry: Shaped, { classBpm }: TempoRules): Pick<PlayedPart, 'rate' | 'leftAlone'> {
+  const { tempoPercent, bpm, bpmIsSure } = entry;
+  if (typeof tempoPercent === 'number') return { rate: 1 + tempoPercent / 100, leftAlone: null };
+  if (!classBpm) return { rate: 1, leftAlone: null };
+  if (!bpm || !bpmIsSure) return { rate: 1, leftAlone: 'in-doubt' };
+  const rate = [bpm, bpm * 2, bpm / 2]
+    .map((counted) => classBpm / counted)
+    .find((each) => Math.round(Math.abs(each - 1) * 10_000) <= LIMITS.tempoPercent * 100);
+  return rate ? { rate, leftAlone: null } : { rate: 1, leftAlone: 'too-far' };
+}
+
+/** Which part of an entry's song plays, and how fast. A trim that leaves nothing of this file plays it whole. */
+export function playedPart(entry: Shaped, rules: TempoRules): PlayedPart {
+  const startMs = entry.trim?.startMs ?? 0;
+  const endMs = Math.min(entry.trim?.endMs ?? Infinity, entry.durationMs);
+  const [fromMs, toMs] = endMs - startMs >= SHORTEST_TRIM_MS ? [startMs, endMs] : [0, entry.durationMs];
+  const tempo = tempoOf(entry, rules);
+  return { fromMs, toMs, durationMs: Math.round((toMs - fromMs) / tempo.rate), ...tempo };
+}
