@@ -12,6 +12,7 @@ import type { Refusal } from '../../types/library';
 import { UserError } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { sumOf } from '../../utils/numbers';
+import { counted } from '../../utils/text';
 import { DiskFullError, throwIfAborted } from '../../utils/transfer';
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
@@ -22,6 +23,7 @@ import type { ReleaseService } from '../releases';
 import { filesAmong, leaveOut, type FoundFile } from './contents';
 
 const DOWNLOADS = 'downloads';
+const MOST_NAMED = 3;
 
 export type ImportNeeds = Pick<CommonNeeds, 'files' | 'notify'> & {
   library: Pick<LibraryService, 'addFile'>;
@@ -142,6 +144,12 @@ export function createImports({ files, library, releases, notify, diagnostics, j
         throw error;
       }
     });
+    // The user may have left the screen that lists them, and the review knows nothing of them.
+    if (refusals.length > 0) {
+      const names = refusals.slice(0, MOST_NAMED).map(({ fileName }) => fileName);
+      const detail = names.join(', ') + (refusals.length > MOST_NAMED ? ' and more' : '');
+      notify({ tone: 'info', title: `${counted(refusals.length, 'file')} not downloaded`, detail });
+    }
     return refusals;
   }
 

@@ -113,6 +113,7 @@ describe('a release', () => {
     withhold(/\.pdf/);
     const { value } = await device.cloud.fetchRelease(await allOf('Gym', 'release'));
     expect(value).toMatchObject([{ fileName: 'notes.pdf' }]);
+    expect(device.notify).toHaveBeenCalledWith(expect.objectContaining({ detail: 'notes.pdf' }));
 
     withhold(/\.(pdf|wav)/);
     expect((await device.cloud.fetchRelease(await allOf('Gym', 'release'))).message).toMatch(/^One.wav: /);
