@@ -16,6 +16,12 @@ for (const [browser, script, need] of [
     `navigator.storage.getDirectory = () => Promise.reject(new DOMException('', 'UnknownError'))`,
     'not private',
   ],
+  [
+    'a page without HTTPS',
+    `Object.defineProperty(window, 'isSecureContext', { value: false });
+     for (const name of ['locks', 'storage', 'serviceWorker']) delete Navigator.prototype[name]`,
+    'over HTTPS',
+  ],
 ]) {
   test(`${browser} is told what is needed, at launch and at an import`, async ({ page }) => {
     await page.addInitScript(script);

@@ -39,7 +39,8 @@ export function createMediaSession(): AudioSession {
           })
           .catch(reject);
       }),
-    whenFree: () => locks.request(LOCK, () => {}),
+    // A page without HTTPS has no locks, and must still open to say what it needs.
+    whenFree: async () => locks?.request(LOCK, () => {}),
     show({ title, subtitle, detail, coverUri, durationMs, positionMs, playing }) {
       takeKeys(true);
       addEventListener('beforeunload', askBeforeClosing);

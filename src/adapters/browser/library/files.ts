@@ -74,7 +74,8 @@ export function createBrowserFiles(): FileStore {
     },
 
     move: async (from, to) => (await fileAt(from)).move(...(await placeOf(to, true))),
+    // A page with no locks can store no files either, so its work fails with the reason.
     withLock: async (name, mode, work) =>
-      navigator.locks.request(`eightahead.${name}`, { mode }, () => work()),
+      navigator.locks?.request(`eightahead.${name}`, { mode }, () => work()) ?? work(),
   };
 }
