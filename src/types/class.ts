@@ -23,6 +23,8 @@ export interface ClassTrack extends Song {
   /** The song's own, before `rate`. */
   bpm: number | null;
   equipment: string;
+  /** Such as "Squats · 103", or empty. */
+  slot: string;
   note: string;
   /** What follows it, unless it turns out to be the last. */
   gap: Gap | null;

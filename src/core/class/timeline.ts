@@ -1,7 +1,9 @@
 import type { ClassPlan, ClassTrack, Gap } from '../../types/class';
 import type { BetweenMode, Playlist, PlaylistEntry, ResolvedEntry } from '../../types/playlist';
+import type { Tables } from '../../types/records';
 import type { Track } from '../../types/track';
 import { sumOf } from '../../utils/numbers';
+import { findReleaseTrack, slotText } from '../release/lookup';
 import { playedPart } from './songTime';
 
 export type { Gap };
@@ -53,7 +55,11 @@ export function buildTimeline(entries: readonly ResolvedEntry[], rules: TimeRule
 export const lengthOf = (items: readonly TimelineItem<unknown>[]): number =>
   sumOf(items, (item) => item.durationMs);
 
-export function planClass(playlist: Playlist, entries: readonly ResolvedEntry[]): ClassPlan {
+export function planClass(
+  playlist: Playlist,
+  entries: readonly ResolvedEntry[],
+  releases: Tables['releases'],
+): ClassPlan {
   const order = entries.map(({ track, ...entry }): ClassTrack => {
     const { durationMs, fromMs, rate } = playedPart(entry, playlist);
     return {
@@ -66,6 +72,7 @@ export function planClass(playlist: Playlist, entries: readonly ResolvedEntry[])
       rate,
       equipment: entry.equipment,
       note: entry.note,
+      slot: slotText(findReleaseTrack(releases, entry.trackId ?? '', playlist.parentId ?? playlist.id)),
       fileUri: track?.fileUri ?? '',
       coverUri: track?.coverUri ?? null,
       bpm: entry.bpm,

@@ -38,16 +38,17 @@ export const INTERRUPTION_TITLES: Record<InterruptionReason, string> = {
   'needs-tap': 'The browser needs a tap',
 };
 
-const withEquipment = ({ title, equipment }: ClassTrack) => (equipment ? `${title} · ${equipment}` : title);
+/** The slot comes first, because a lock screen cuts a long line short. */
+const withSlot = ({ slot, title }: ClassTrack) => (slot ? `${slot} – ${title}` : title);
 
 export function titleText(snapshot: ClassSnapshot): string {
-  if (snapshot.part === 'track') return featuredTrack(snapshot).title;
+  if (snapshot.part === 'track') return withSlot(featuredTrack(snapshot));
   return snapshot.part === 'break' ? 'Break' : 'Stopped';
 }
 
 export function nextText(snapshot: ClassSnapshot): string {
   const next = nextTrack(snapshot);
-  return next ? `Next: ${withEquipment(next)}` : 'Last track';
+  return next ? `Next: ${[withSlot(next), next.equipment].filter(Boolean).join(' · ')}` : 'Last track';
 }
 
 const toWholeSeconds = (ms: number) => Math.round(ms / 1000) * 1000;

@@ -29,7 +29,8 @@ function staleGlance(snapshot: ClassSnapshot, current: Glance, now: number): Gla
     .filter((item) => item.kind !== 'break')
     .slice(0, TIMETABLE_ROWS)
     .map((item) => {
-      const name = item.kind === 'track' ? clipped(item.entry.title, TIMETABLE_TITLE_LENGTH) : 'Stop';
+      const name =
+        item.kind === 'track' ? clipped(item.entry.slot || item.entry.title, TIMETABLE_TITLE_LENGTH) : 'Stop';
       return `${timeOfDayText(item.startsAt)} ${name}`;
     });
   return {

@@ -2,7 +2,7 @@ import type { Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
 import { classPlaylistId } from './identity';
 
-interface TrackInRelease {
+export interface TrackInRelease {
   release: Release;
   track: ReleaseTrack;
 }
@@ -42,4 +42,12 @@ export function findReleaseTrack(
     found.find(({ track }) => track.lines.length > 0) ??
     found[0]
   );
+}
+
+/** Such as "Squats · 103", or "Track 2 · 103" where no notes name the slot. Empty outside a release. */
+export function slotText(found: TrackInRelease | null): string {
+  if (!found) return '';
+  const { slot, code } = found.track;
+  const name = slot || (code && `Track ${code}`) || found.release.program;
+  return [name, found.release.number].filter(Boolean).join(' · ');
 }

@@ -34,7 +34,7 @@ const OrderRow = memo(function OrderRow({ track, index, when, mayLeaveOut, onJum
   const { title, skipped } = track;
   const isNow = when === 'now';
   const isLeftOut = skipped === 'left-out';
-  const facts = [lengthText(track.durationMs), track.equipment].filter(Boolean).join(' · ');
+  const facts = [track.slot, lengthText(track.durationMs), track.equipment].filter(Boolean).join(' · ');
   return (
     <View className={`flex-row items-center overflow-hidden rounded-[10px] ${isNow ? 'bg-raised' : ''}`}>
       {isNow && <View className="absolute bottom-0 left-0 top-0 w-[3px] bg-accent" />}

@@ -13,6 +13,7 @@ import { BigFigures } from './BigFigures';
 import { ClassCover } from './ClassCover';
 import { Equipment } from './Equipment';
 import { Measured, type Room } from './Measured';
+import { Slot } from './Slot';
 import type { StudioProps } from './useStudioLayout';
 
 const LONG_TITLE = 22;
@@ -65,16 +66,19 @@ function TrackHeading({ snapshot, size, brief }: StudioProps & { brief: boolean 
   const { cover, title, longTitle } = SIZES[size];
   const fontSize = brief || track.title.length > LONG_TITLE ? longTitle : title;
   const heading = (
-    <Txt
-      look="custom"
-      role="heading"
-      aria-level={2}
-      numberOfLines={brief ? 1 : 2}
-      className="font-black"
-      style={{ fontSize, lineHeight: fontSize * 1.2 }}
-    >
-      {track.title}
-    </Txt>
+    <View>
+      <Slot text={track.slot} fontSize={title / 2} color="accent" />
+      <Txt
+        look="custom"
+        role="heading"
+        aria-level={2}
+        numberOfLines={brief ? 1 : 2}
+        className="font-black"
+        style={{ fontSize, lineHeight: fontSize * 1.2 }}
+      >
+        {track.title}
+      </Txt>
+    </View>
   );
   if (brief) return heading;
   return (

@@ -4,6 +4,7 @@ import { gapAhead, nextTrack } from '../../core/class/snapshot';
 import { gapText } from '../../core/playlist/summary';
 import { lengthText } from '../../utils/time';
 import { Equipment } from './Equipment';
+import { Slot } from './Slot';
 import type { StudioProps } from './useStudioLayout';
 
 const TITLE_SIZES = {
@@ -50,6 +51,7 @@ export function UpNext({ snapshot, size }: StudioProps) {
           </Txt>
         )}
       </View>
+      <Slot text={next?.slot ?? ''} fontSize={fontSize * 0.7} color={color ?? 'muted'} />
       <Txt
         look="custom"
         color={color}

@@ -47,7 +47,7 @@ export function createCueing(needs: CueNeeds, runner: Runner, resumePoint: Resum
   function planOf(playlistId: string): ClassPlan | undefined {
     const tables = db.tables.getState();
     const playlist = tables.playlists.get(playlistId);
-    return playlist && planClass(playlist, resolveEntries(playlist, tables));
+    return playlist && planClass(playlist, resolveEntries(playlist, tables), tables.releases);
   }
 
   const prepare = (plan: ClassPlan) =>

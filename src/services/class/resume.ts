@@ -13,7 +13,7 @@ const PLACE_KEY = 'eightahead.class.place';
 const SAVE_EVERY_MS = 3000;
 
 /** For a plan saved by version 1, which played every song whole and as it is. */
-const UNSHAPED = { fromMs: 0, rate: 1 };
+const UNSHAPED = { fromMs: 0, rate: 1, slot: '' };
 
 function planFrom(json: string): ClassPlan {
   const plan = JSON.parse(json) as ClassPlan;

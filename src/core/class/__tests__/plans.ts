@@ -20,7 +20,7 @@ export function aClass(seconds, { entries: extras = {}, ...fields } = {}, missin
     songChoices: new Map(),
     tracks: new Map(library),
   });
-  return { playlist, entries, plan: planClass(playlist, entries) };
+  return { playlist, entries, plan: planClass(playlist, entries, new Map()) };
 }
 
 export const classes = fc
