@@ -1,3 +1,4 @@
+import type { Intervals } from './playlist';
 import type { Song } from './track';
 
 /** `idle` is a class that is cued and has not begun. */
@@ -26,6 +27,7 @@ export interface ClassTrack extends Song {
   /** Such as "Squats · 103", or empty. */
   slot: string;
   note: string;
+  intervals?: Intervals | null;
   /** What follows it, unless it turns out to be the last. */
   gap: Gap | null;
   skipped: 'missing' | 'failed' | 'left-out' | null;

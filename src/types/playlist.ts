@@ -6,7 +6,16 @@ import { songSchema, type Track } from './track';
 const betweenMode = z.enum(['continue', 'break', 'stop']);
 const breakSec = z.number().min(LIMITS.breakSec.min).max(LIMITS.breakSec.max);
 const songMs = songSchema.shape.durationMs;
+const wholeWithin = ({ min, max }: { min: number; max: number }) => z.int().min(min).max(max);
 export const formatMinutes = z.literal([45, 30]);
+
+/** Work and rest are the room's seconds, whatever the tempo. `startMs` is in the song's time. */
+export const intervalsSchema = z.object({
+  workSec: wholeWithin(LIMITS.workSec),
+  restSec: wholeWithin(LIMITS.restSec),
+  rounds: wholeWithin(LIMITS.rounds),
+  startMs: songMs,
+});
 
 /** An entry names a song, so that it can be listed, and found again, without the file that it was added from. */
 const entrySchema = z.object({
@@ -25,6 +34,7 @@ const entrySchema = z.object({
   trim: z.object({ startMs: songMs, endMs: songMs.nullable() }).nullish(),
   /** How much faster it plays. Unless it is set, the entry follows the class tempo. */
   tempoPercent: z.number().min(-LIMITS.tempoPercent).max(LIMITS.tempoPercent).nullish(),
+  intervals: intervalsSchema.nullish(),
 });
 
 /** What a format takes from its parent, until the user sets it on the format. */
@@ -106,6 +116,7 @@ export const songChoiceSchema = z.object({ id: z.string(), trackId: id });
 
 export type BetweenMode = z.infer<typeof betweenMode>;
 export type FormatMinutes = z.infer<typeof formatMinutes>;
+export type Intervals = z.infer<typeof intervalsSchema>;
 export type PlaylistEntry = z.infer<typeof entrySchema>;
 export type Playlist = z.infer<typeof playlistSchema>;
 export type PlaylistEdit = z.infer<typeof playlistEditSchema>;

@@ -72,6 +72,7 @@ export function planClass(
       rate,
       equipment: entry.equipment,
       note: entry.note,
+      intervals: entry.intervals,
       slot: slotText(findReleaseTrack(releases, entry.trackId ?? '', playlist.parentId ?? playlist.id)),
       fileUri: track?.fileUri ?? '',
       coverUri: track?.coverUri ?? null,

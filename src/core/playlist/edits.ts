@@ -19,6 +19,7 @@ const ENTRY_THINGS: Record<string, Exclude<keyof PlaylistEntry, 'id'>[]> = {
   transition: ['transition', 'breakOverrideSec'],
   trim: ['trim'],
   tempo: ['tempoPercent'],
+  intervals: ['intervals'],
 };
 
 /** `set` holds one thing. */
