@@ -1,15 +1,11 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { resolveEntries, type Music } from '../core/playlist/resolve';
+import { musicOf, resolveEntries, type Music } from '../core/playlist/resolve';
 import type { Playlist, ResolvedEntry } from '../types/playlist';
 import { useServices } from './useServices';
 
-export const useMusic = (): Music =>
-  useStore(
-    useServices().db.tables,
-    useShallow(({ playlists, tracks, songChoices }) => ({ playlists, tracks, songChoices })),
-  );
+export const useMusic = (): Music => useStore(useServices().db.tables, useShallow(musicOf));
 
 export function useEntries({ parentId, entries }: Playlist): ResolvedEntry[] {
   const music = useMusic();

@@ -18,7 +18,7 @@ import {
   type Playlist,
 } from './playlist';
 import { namedReleaseSchema, releaseSchema, renamingSchema, unfinishedImportSchema } from './release';
-import { trackSchema } from './track';
+import { songBpmSchema, songNameSchema, trackSchema } from './track';
 
 /** These sync and go into a backup. The newest `updatedAt` of each record wins. */
 const SYNCED = {
@@ -28,6 +28,8 @@ const SYNCED = {
   entryEdits: entryEditSchema,
   forwards: forwardSchema,
   renamings: renamingSchema,
+  songNames: songNameSchema,
+  songBpms: songBpmSchema,
   notes: personalNoteSchema,
   learned: learnedMarkSchema,
   wordings: wordingSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, text } from './fields';
+import { id, reference, stamped, text } from './fields';
 import { LIMITS } from './limits';
 
 export const trackSource = z.enum(['local', 'platformDrive', 'dropbox', 'googleDrive', 'oneDrive']);
@@ -11,6 +11,9 @@ export const songSchema = z.object({
   artist: text,
   durationMs: z.number().min(0).max(LIMITS.audioMs),
 });
+
+/** How a record names its song, as an entry does, so that it also finds another file of that song. */
+export const namedSongSchema = songSchema.extend({ trackId: reference.nullable() });
 
 export const trackSchema = songSchema.extend({
   /** Derived from the file's content, so two devices that import it agree. */
@@ -29,10 +32,41 @@ export const trackSchema = songSchema.extend({
   cameWithRelease: z.boolean().optional(),
   /** For a part of a long file: the stretch that was asked for, and where in that file its 0:00 lies. */
   part: z.object({ fromMs: z.number(), toMs: z.number(), zeroMs: z.number() }).optional(),
-  bpm: z.number().nullable(),
   missing: z.boolean(),
+
+  /** As it was found. `bpmOf` adds the user's correction. */
+  bpm: z.number().nullable(),
+  /** Absent until the track is analysed. */
+  beatIsSure: z.boolean().optional(),
+  /** In LUFS. Absent for silence too. */
+  loudness: z.number().optional(),
+  /** Part of its sound is lost, so it would cut out in class. */
+  damaged: z.boolean().optional(),
+  /** How many starts of the app have failed to decode it. */
+  failedAnalyses: z.number().optional(),
 });
+
+/** A song's title and artist as the user corrected them. Null goes back to its tags. */
+export const songNameSchema = stamped({
+  ...namedSongSchema.shape,
+  names: z.object({ title: text.min(1), artist: text }).nullable(),
+});
+
+/** A song's BPM as the user gave it. Null goes back to what was found. */
+export const songBpmSchema = stamped({
+  ...namedSongSchema.shape,
+  bpm: z.number().min(LIMITS.bpm.min).max(LIMITS.bpm.max).nullable(),
+});
+
+export interface SongBpm {
+  value: number;
+  /** Whether a class tempo may rely on it. */
+  isSure: boolean;
+  /** By the user. */
+  isGiven: boolean;
+}
 
 export type TrackSource = z.infer<typeof trackSource>;
 export type Song = z.infer<typeof songSchema>;
+export type NamedSong = z.infer<typeof namedSongSchema>;
 export type Track = z.infer<typeof trackSchema>;

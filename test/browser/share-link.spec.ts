@@ -67,6 +67,8 @@ async function linkedTitles(page) {
   const library = {
     tracks: byId(await readRecords(page, 'tracks')),
     songChoices: byId(await readRecords(page, 'songChoices')),
+    songNames: new Map(),
+    songBpms: new Map(),
   };
   return (await readPlaylists(page))[0].entries.map((entry) => trackFor(entry, library)?.title.normalize());
 }

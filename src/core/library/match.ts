@@ -1,48 +1,63 @@
-import type { PlaylistEntry } from '../../types/playlist';
 import type { Tables } from '../../types/records';
-import type { Song, Track } from '../../types/track';
+import type { NamedSong, Song, Track } from '../../types/track';
 import { searchKey } from '../../utils/text';
 import { isPlaceholderTitle, readTrackName } from '../release/fileNames';
 
 const TOLERANCE_MS = 2000;
 
-type Named = Song & Pick<PlaylistEntry, 'trackId'>;
-type Library = Pick<Tables, 'tracks' | 'songChoices'>;
+export type Library = Pick<Tables, 'tracks' | 'songChoices' | 'songNames'>;
+type Names = Pick<Song, 'title' | 'artist'>;
 
 // Records and tables never change in place, and an import asks again after every file.
-const names = new WeakMap<Song, string>();
-const indexes = new WeakMap<Tables['tracks'], Map<string, Track[]>>();
+const names = new WeakMap<Names, string>();
+const indexes = new WeakMap<object, Map<string, Track[]>>();
+const groupings = new WeakMap<object, Library & { byTrack: Map<string, NamedSong[]> }>();
+const NO_NAMES: Library['songNames'] = new Map();
 
-function nameOf(song: Song): string {
+function nameOf(song: Names): string {
   let name = names.get(song);
   if (name === undefined) names.set(song, (name = `${searchKey(song.title)}\n${searchKey(song.artist)}`));
   return name;
 }
 
-function indexOf(tracks: Tables['tracks']): Map<string, Track[]> {
-  const index = new Map<string, Track[]>();
-  for (const track of tracks.values()) {
-    if (!index.get(nameOf(track))?.push(track)) index.set(nameOf(track), [track]);
+/** Tracks by name, kept for as long as `source` is. */
+function indexOf(source: object, list: () => [Names, Track][]): Map<string, Track[]> {
+  let index = indexes.get(source);
+  if (index) return index;
+  indexes.set(source, (index = new Map()));
+  for (const [song, track] of list()) {
+    if (!index.get(nameOf(song))?.push(track)) index.set(nameOf(song), [track]);
   }
-  indexes.set(tracks, index);
   return index;
 }
 
 /** Without an artist, "Track 01" names no song, and nor does the file name "01 Track 01". */
-const isNameless = ({ title, artist }: Song) => !artist && isPlaceholderTitle(readTrackName(title).title);
+export const isNameless = ({ title, artist }: Names) =>
+  !artist && isPlaceholderTitle(readTrackName(title).title);
 
 const apartMs = (a: Song, b: Song) => Math.abs(Math.round(a.durationMs) - Math.round(b.durationMs));
 
 export const songKey = (song: Song): string => `${nameOf(song)}\n${Math.round(song.durationMs)}`;
 
-export const isSameSong = (a: Named, b: Named): boolean =>
+export const isSameSong = (a: NamedSong, b: NamedSong): boolean =>
   (a.trackId !== null && a.trackId === b.trackId) ||
   (nameOf(a) === nameOf(b) && apartMs(a, b) <= TOLERANCE_MS && !isNameless(a));
 
+/** The tracks that have this name in their tags, or by the user's correction. */
+function namesakesOf(song: Song, library: Library): Track[] {
+  const { tracks, songNames } = library;
+  const corrections = recordsByTrack(songNames, library);
+  const byTags = indexOf(tracks, () => [...tracks.values()].map((track) => [track, track]));
+  const byCorrection = indexOf(corrections, () =>
+    [...corrections].map(([id, records]) => [newestOf(records)?.names ?? tracks.get(id)!, tracks.get(id)!]),
+  );
+  return [...new Set([byTags, byCorrection].flatMap((index) => index.get(nameOf(song)) ?? []))];
+}
+
 /** The library's best matches by name and length: none, one, or several that are equally good. */
-export function matchesOf(song: Song, tracks: Tables['tracks']): Track[] {
-  const namesakes = (indexes.get(tracks) ?? indexOf(tracks)).get(nameOf(song));
-  if (!namesakes || isNameless(song)) return [];
+export function matchesOf(song: Song, library: Library): Track[] {
+  const namesakes = namesakesOf(song, library);
+  if (namesakes.length === 0 || isNameless(song)) return [];
   const near = namesakes.filter((track) => apartMs(track, song) <= TOLERANCE_MS);
   const playable = near.filter((track) => !track.missing);
   const candidates = playable.length > 0 ? playable : near;
@@ -51,7 +66,7 @@ export function matchesOf(song: Song, tracks: Tables['tracks']): Track[] {
 }
 
 /** The entry's own track, or else the one chosen for its song, if that can play. */
-function settledTrack(entry: Named, { tracks, songChoices }: Library): Track | undefined {
+function settledTrack(entry: NamedSong, { tracks, songChoices }: Library): Track | undefined {
   const own = tracks.get(entry.trackId ?? '');
   if (own && !own.missing) return own;
   const chosen = tracks.get(songChoices.get(songKey(entry))?.trackId ?? '');
@@ -59,13 +74,45 @@ function settledTrack(entry: Named, { tracks, songChoices }: Library): Track | u
 }
 
 /** The track that plays an entry on this device. Its file is gone only if no other would do. */
-export function trackFor(entry: Named, library: Library): Track | undefined {
+export function trackFor(entry: NamedSong, library: Library): Track | undefined {
   const settled = settledTrack(entry, library);
   if (settled) return settled;
-  const matches = matchesOf(entry, library.tracks);
+  const matches = matchesOf(entry, library);
   const match = matches.length === 1 ? matches[0] : undefined;
   return match?.missing === false ? match : (library.tracks.get(entry.trackId ?? '') ?? match);
 }
+
+/** What a new record holds to name this track's song. */
+export const songOf = ({ id, title, artist, durationMs }: Track): NamedSong => ({
+  trackId: id,
+  title,
+  artist,
+  durationMs,
+});
+
+/** A table of records about songs, by the id of the track that plays each song here. Cheap to call again. */
+export function recordsByTrack<R extends NamedSong>(
+  table: ReadonlyMap<string, R>,
+  { tracks, songChoices, songNames }: Library,
+): ReadonlyMap<string, R[]> {
+  const known = groupings.get(table);
+  if (known?.tracks === tracks && known.songChoices === songChoices && known.songNames === songNames)
+    return known.byTrack as Map<string, R[]>;
+
+  // A corrected name cannot help to find its own track.
+  const library = { tracks, songChoices, songNames: Object.is(table, songNames) ? NO_NAMES : songNames };
+  const byTrack = new Map<string, R[]>();
+  for (const record of table.values()) {
+    const id = trackFor(record, library)?.id;
+    if (id && !byTrack.get(id)?.push(record)) byTrack.set(id, [record]);
+  }
+  groupings.set(table, { tracks, songChoices, songNames, byTrack });
+  return byTrack;
+}
+
+/** Two devices with different files of a song each make a record of their own. */
+export const newestOf = <R extends { updatedAt: string }>(records: readonly R[] | undefined): R | undefined =>
+  records?.reduce((newest, record) => (record.updatedAt > newest.updatedAt ? record : newest));
 
 /** The songs in playlists that only their name can find, and for which no track has been chosen yet. */
 export function unsettledSongs(
@@ -76,6 +123,6 @@ export function unsettledSongs(
     for (const entry of entries) if (!settledTrack(entry, tables)) songs.set(songKey(entry), entry);
   }
   return [...songs.values()]
-    .map((song) => ({ song, matches: matchesOf(song, tables.tracks) }))
+    .map((song) => ({ song, matches: matchesOf(song, tables) }))
     .filter(({ matches }) => matches.some((track) => !track.missing));
 }

@@ -2,8 +2,17 @@ import type { Playlist, PlaylistEntry, ResolvedEntry } from '../../types/playlis
 import type { Tables } from '../../types/records';
 import { byId } from '../../utils/ids';
 import { trackFor } from '../library/match';
+import { bpmOf, namesOf, type Songs } from '../library/songs';
 
-export type Music = Pick<Tables, 'playlists' | 'tracks' | 'songChoices'>;
+export type Music = Songs & Pick<Tables, 'playlists'>;
+
+export const musicOf = ({ playlists, tracks, songChoices, songNames, songBpms }: Music): Music => ({
+  playlists,
+  tracks,
+  songChoices,
+  songNames,
+  songBpms,
+});
 
 /** A format's entry takes everything from its parent's, except a transition of its own. */
 export function followParent(entry: PlaylistEntry, parentEntry: PlaylistEntry): PlaylistEntry {
@@ -16,10 +25,10 @@ const NO_TRACK = { track: null, bpm: null, bpmIsSure: false };
 function withTrack(entry: PlaylistEntry, music: Music): ResolvedEntry {
   const track = trackFor(entry, music);
   if (!track) return { ...entry, ...NO_TRACK, missing: 'not-imported' };
-  const { id: trackId, title, artist, durationMs } = track;
-  const named = { ...entry, trackId, title, artist, durationMs };
+  const named = { ...entry, ...namesOf(track, music), trackId: track.id, durationMs: track.durationMs };
   if (track.missing) return { ...named, ...NO_TRACK, missing: 'file-gone' };
-  return { ...named, track, bpm: track.bpm, bpmIsSure: track.bpm !== null, missing: null };
+  const bpm = bpmOf(track, music);
+  return { ...named, track, bpm: bpm?.value ?? null, bpmIsSure: !!bpm?.isSure, missing: null };
 }
 
 export function resolveEntries(

@@ -8,7 +8,8 @@ import type { ShareBundle } from '../../core/share/bundle';
 import { matchesOf } from '../../core/library/match';
 import { useTieQuestion } from '../../hooks/share/useTieQuestion';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useServices, useTable } from '../../hooks/useServices';
+import { useMusic } from '../../hooks/useEntries';
+import { useServices } from '../../hooks/useServices';
 import type { Track } from '../../types/track';
 import { Summary } from '../share/Summary';
 import { PreviewRow } from './PreviewRow';
@@ -23,7 +24,7 @@ export function Preview({ bundle, onAccepted, onDecline }: PreviewProps) {
   const { share, notify } = useServices();
   const attempt = useAttempt();
   const ask = useTieQuestion();
-  const library = useTable('tracks');
+  const library = useMusic();
   const [chosen, setChosen] = useState<Record<number, Track | undefined>>({});
   const [saving, setSaving] = useState(false);
 

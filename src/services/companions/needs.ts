@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { musicOf } from '../../core/playlist/resolve';
 import type { ClassService } from '../class';
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
@@ -11,8 +13,7 @@ export interface CompanionNeeds extends Pick<
 }
 
 export function onMusicChange({ db }: CompanionNeeds, listener: () => void) {
-  db.tables.subscribe(({ playlists, tracks, songChoices }, before) => {
-    if (playlists !== before.playlists || tracks !== before.tracks || songChoices !== before.songChoices)
-      listener();
+  db.tables.subscribe((tables, before) => {
+    if (!shallow(musicOf(tables), musicOf(before))) listener();
   });
 }

@@ -18,6 +18,8 @@ export function aClass(seconds, { entries: extras = {}, ...fields } = {}, missin
     playlists: new Map(),
     releases: new Map(),
     songChoices: new Map(),
+    songNames: new Map(),
+    songBpms: new Map(),
     tracks: new Map(library),
   });
   return { playlist, entries, plan: planClass(playlist, entries, new Map()) };

@@ -4,7 +4,8 @@ import { matchesOf } from '../match';
 
 const song = { title: 'No\u00ebl', artist: 'DJ A', durationMs: 200_000 };
 const like = (id, fields = {}) => aTrack(song.title, { ...song, id, ...fields });
-const matchesIn = (...library) => matchesOf(song, byId(library)).map((track) => track.id);
+const matchesIn = (...library) =>
+  matchesOf(song, { tracks: byId(library), songNames: new Map() }).map((track) => track.id);
 
 test.each(['Noe\u0308l', 'NOEL', ' noël '])('case 18: composed "Noël" matches %j', (title) => {
   expect(matchesIn(like('a', { title }))).toEqual(['a']);

@@ -64,6 +64,8 @@ test('names the playlists and releases that hold a track', () => {
   const [run, walk] = [aTrack('Run'), aTrack('Walk')];
   const tables = {
     tracks: table([run, walk]),
+    songNames: table([]),
+    songBpms: table([]),
     playlists: table([aPlaylist('Tue', [run, walk]), aPlaylist('Wed', [walk])]),
     releases: table([release]),
   };

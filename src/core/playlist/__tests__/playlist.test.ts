@@ -11,7 +11,13 @@ import { summarise } from '../summary';
 
 test('a format’s length counts breaks, and leaves out missing tracks', () => {
   const tracks = ['A', 'B', 'C', 'D'].map((title) => aTrack(title, { durationMs: 600_000 }));
-  const tables = { playlists: byId([]), songChoices: byId([]), tracks: byId(tracks.slice(0, 3)) };
+  const tables = {
+    playlists: byId([]),
+    songChoices: byId([]),
+    songNames: byId([]),
+    songBpms: byId([]),
+    tracks: byId(tracks.slice(0, 3)),
+  };
   const summaryOf = (fields) => {
     const playlist = aPlaylist('Short', tracks, { formatMinutes: 30, ...fields });
     return summarise(playlist, resolveEntries(playlist, tables));
@@ -27,7 +33,13 @@ test('search matches names and song titles, whatever the accents, and keeps arch
     aPlaylist('Pump 9', []),
     aPlaylist('Old pump', [song], { archived: true }),
   ];
-  const index = indexPlaylists({ playlists: byId(playlists), tracks: byId([song]), songChoices: byId([]) });
+  const index = indexPlaylists({
+    playlists: byId(playlists),
+    tracks: byId([song]),
+    songChoices: byId([]),
+    songNames: byId([]),
+    songBpms: byId([]),
+  });
   const found = (query, archived = false) =>
     findPlaylists(index, query, archived).map((match) => [match.playlist.name, match.song]);
   expect(found(' PUMP ')).toEqual([
@@ -85,6 +97,8 @@ test('an entry plays this device’s file of its song, unless its title names no
     playlists: byId([]),
     tracks: byId(here),
     songChoices: byId([]),
+    songNames: byId([]),
+    songBpms: byId([]),
   });
   expect(entries.map(({ track }) => track)).toEqual([...here.slice(0, 3), null, null]);
 });

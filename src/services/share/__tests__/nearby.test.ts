@@ -37,7 +37,9 @@ test('acceptance 9: over TCP, the receiver previews, accepts and lists the playl
   const { bundle, answer } = await nextOffer();
   expect(await tablet.playlists()).toEqual([]);
 
-  const matches = bundle.playlist.entries.map((entry) => matchesOf(entry, byId([ownCopy])));
+  const matches = bundle.playlist.entries.map((entry) =>
+    matchesOf(entry, { tracks: byId([ownCopy]), songNames: new Map() }),
+  );
   await tablet.share.accept(
     bundle,
     matches.map(([track]) => track?.id ?? null),
