@@ -15,14 +15,20 @@ interface SecondsFieldProps {
   /** NaN while what is typed is no number. */
   value: number;
   onChange: (seconds: number) => void;
+  /** After a step, and when the typing is over. */
+  onSettle?: (seconds: number) => void;
 }
 
 const secondsIn = (text: string) => Number(text.normalize('NFKC').trim() || NaN);
 
-export function SecondsField({ label, hint, range, value, onChange }: SecondsFieldProps) {
+export function SecondsField({ label, hint, range, value, onChange, onSettle }: SecondsFieldProps) {
   const [typed, setTyped] = useState('');
   const error = secondsProblem(value, range);
-  const stepTo = (steps: number) => onChange(clamp(steps * STEP || 0, range.min, range.max));
+  function stepTo(steps: number) {
+    const seconds = clamp(steps * STEP || 0, range.min, range.max);
+    onChange(seconds);
+    onSettle?.(seconds);
+  }
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center gap-2">
@@ -48,6 +54,7 @@ export function SecondsField({ label, hint, range, value, onChange }: SecondsFie
               setTyped(text);
               onChange(secondsIn(text));
             }}
+            onBlur={() => onSettle?.(value)}
             className="w-16 font-extrabold"
             style={{ paddingLeft: 0, paddingRight: 0, textAlign: 'center' }}
           />

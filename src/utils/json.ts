@@ -7,6 +7,9 @@ export function jsonIn(text: string): unknown {
   }
 }
 
+// JSON would turn the NaN of an emptied number field into null.
+const textOf = (value: unknown) =>
+  JSON.stringify(value ?? null, (_, each) => (Number.isNaN(each) ? 'NaN' : each));
+
 /** A field that was never set is the same as one that is null. */
-export const isSameValue = (a: unknown, b: unknown): boolean =>
-  JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+export const isSameValue = (a: unknown, b: unknown): boolean => textOf(a) === textOf(b);

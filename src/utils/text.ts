@@ -1,5 +1,11 @@
-/** Equal for names that differ only in outer spaces, case or Unicode form. */
-export const nameKey = (text: string): string => text.trim().normalize('NFKC').toLowerCase();
+/** Equal for names that differ only in case, Unicode form, extra spaces or characters that show as nothing. */
+export const nameKey = (text: string): string =>
+  text
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .normalize('NFKC')
+    .replace(/[\s\p{Cc}\u2800]+/gu, ' ')
+    .trim()
+    .toLowerCase();
 
 const PLAIN_ASCII = /^[ -~]*$/;
 const UNSPLIT_LETTERS: Record<string, string> = {

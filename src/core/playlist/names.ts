@@ -16,7 +16,7 @@ export function nameProblem(
   all: Iterable<Playlist>,
 ): string | null {
   const { length } = lettersOf(playlist.name);
-  if (length === 0) return 'Give the playlist a name.';
+  if (nameKey(playlist.name) === '') return 'Give the playlist a name.';
   if (length > LIMITS.playlistNameLength) {
     return `A name can have ${LIMITS.playlistNameLength} characters. This one has ${length}.`;
   }
@@ -33,8 +33,9 @@ export function withSuffix(name: string, suffix: string): string {
 /** The playlist's name, with " (2)" or the next free number if an active playlist has it. */
 export function freeName(playlist: Named, all: Iterable<Playlist>): string {
   const taken = takenNames(playlist, all);
+  const wanted = nameKey(playlist.name) === '' ? 'Playlist' : playlist.name;
   for (let number = 1; ; number++) {
-    const name = withSuffix(playlist.name, number === 1 ? '' : ` (${number})`);
+    const name = withSuffix(wanted, number === 1 ? '' : ` (${number})`);
     if (!taken.has(nameKey(name))) return name;
   }
 }

@@ -36,5 +36,6 @@ export const usualGap = (rules: GapRules): Gap | null =>
 
 export function gapText(gap: Gap | null): string {
   if (!gap) return 'No gap';
-  return gap.kind === 'stop' ? 'Stop' : `${gap.durationMs / 1000} s break`;
+  if (gap.kind === 'stop') return 'Stop';
+  return gap.durationMs > 0 ? `${gap.durationMs / 1000} s break` : 'Break';
 }

@@ -1,15 +1,11 @@
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { Chips } from '../../components/Chips';
 import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
-import { SecondsField } from '../../components/SecondsField';
-import { Txt } from '../../components/Txt';
-import { LIMITS } from '../../types/limits';
 import { noteProblem } from '../../core/playlist/validate';
 import type { PlaylistEntry, ResolvedEntry } from '../../types/playlist';
-import { MODES } from './TransitionsSection';
+import { EntryTransition } from './EntryTransition';
 import type { PlaylistDraft } from './usePlaylistDraft';
 
 const WHY_MISSING: Record<NonNullable<ResolvedEntry['missing']>, string> = {
@@ -78,24 +74,7 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
       ) : (
         !missing && <Callout text={`Equipment and note follow ${parent?.name}.`} />
       )}
-      <View className="gap-2">
-        <Txt look="label">After this track</Txt>
-        <Chips
-          label="After this track"
-          options={[{ value: null, label: 'Default' }, ...MODES]}
-          value={own.transition}
-          onChange={(transition) => change({ transition, breakOverrideSec: null })}
-        />
-      </View>
-      {(own.transition === 'break' || own.breakOverrideSec !== null) && (
-        <SecondsField
-          label="This break"
-          hint="Seconds"
-          range={LIMITS.breakSec}
-          value={own.breakOverrideSec ?? draft.breakSec}
-          onChange={(breakOverrideSec) => change({ breakOverrideSec })}
-        />
-      )}
+      <EntryTransition editing={editing} entry={own} onChange={change} />
       <View className="flex-row flex-wrap gap-2">
         <Button label="Replace" icon="swap-horizontal" className="grow" onPress={onReplace} />
         <Button

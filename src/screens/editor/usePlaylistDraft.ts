@@ -7,6 +7,7 @@ import { useEntries, useMusic } from '../../hooks/useEntries';
 import { useTable } from '../../hooks/useServices';
 import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import type { Track } from '../../types/track';
+import { isSameValue } from '../../utils/json';
 
 export function usePlaylistDraft(playlistId: string | undefined) {
   const music = useMusic();
@@ -32,7 +33,7 @@ export function usePlaylistDraft(playlistId: string | undefined) {
     draft,
     entries,
     parent,
-    unsaved: JSON.stringify(draft) !== JSON.stringify(opened),
+    unsaved: !isSameValue(draft, opened),
     markSaved: () => setOpened(draft),
     change: (changes: Partial<Playlist>) => setDraft((before) => ({ ...before, ...changes })),
     changeEntry,

@@ -11,11 +11,13 @@ export function HeadsUpSection() {
   const { settings } = useServices();
   const attempt = useAttempt();
   const [seconds, setSeconds] = useState(useSetting('headsUpSec'));
+  const [settled, setSettled] = useState(seconds);
+  // Typing 150 passes through 15, so a refused number goes back to what held before the typing began.
+  const accepted = (typed: number) => (secondsProblem(typed, LIMITS.headsUpSec) ? settled : typed);
 
-  function change(headsUpSec: number) {
-    setSeconds(headsUpSec);
-    if (secondsProblem(headsUpSec, LIMITS.headsUpSec)) return;
-    void attempt('Could not save', () => settings.change({ headsUpSec }));
+  function change(typed: number) {
+    setSeconds(typed);
+    void attempt('Could not save', () => settings.change({ headsUpSec: accepted(typed) }));
   }
 
   return (
@@ -28,6 +30,7 @@ export function HeadsUpSection() {
             range={LIMITS.headsUpSec}
             value={seconds}
             onChange={change}
+            onSettle={(typed) => setSettled(accepted(typed))}
           />
         </View>
       </Panel>
