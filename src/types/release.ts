@@ -125,7 +125,7 @@ const singleReleaseSchema = namedReleaseSchema.extend({
 });
 
 export const releaseSchema = singleReleaseSchema.extend({
-  /** The id that it had before it was last renamed, or that of the release which was joined to it. */
+  /** The id of the last renaming that it followed: one that it had, or that of the release joined to it. */
   formerId: id.optional(),
   /** The release that was joined to it, and itself before that. Kept until files are added or it is renamed. */
   joinedFrom: z.tuple([singleReleaseSchema, singleReleaseSchema]).optional(),
@@ -158,7 +158,6 @@ export type VideoSpan = z.infer<typeof videoSpanSchema>;
 export type ReleaseTrack = z.infer<typeof releaseTrackSchema>;
 export type ReleaseFormat = z.infer<typeof releaseFormatSchema>;
 export type ReleaseName = z.infer<typeof releaseNameSchema>;
-export type NamedRelease = z.infer<typeof namedReleaseSchema>;
 export type Renaming = z.infer<typeof renamingSchema>;
 export type Release = z.infer<typeof releaseSchema>;
 

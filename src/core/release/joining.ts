@@ -1,4 +1,4 @@
-import type { NamedRelease, Release, ReleaseTrack } from '../../types/release';
+import type { Release, ReleaseTrack, Renaming } from '../../types/release';
 import { idMaker, newLines } from './create';
 import { pairUp } from './draft/pairing';
 import { isPlaceholderTitle } from './fileNames';
@@ -18,7 +18,7 @@ interface Row {
 }
 
 /** Gives tracks and lines the ids that an import under this name would, so that other devices agree. */
-function underName(release: Release, name: NamedRelease, rows: readonly Row[]): Moved {
+function underName(release: Release, name: Renaming['to'], rows: readonly Row[]): Moved {
   const idOf = idMaker(name.id);
   const tracks = rows.map(({ track }) => {
     const id = idOf(track.code, compactKey(track.title));
@@ -39,7 +39,7 @@ function underName(release: Release, name: NamedRelease, rows: readonly Row[]): 
 
 const alone = (track: ReleaseTrack): Row => ({ track, origins: [track] });
 
-export const renamed = (release: Release, name: NamedRelease): Moved =>
+export const renamed = (release: Release, name: Renaming['to']): Moved =>
   underName({ ...release, joinedFrom: undefined }, name, release.tracks.map(alone));
 
 const hasNotes = ({ lines }: ReleaseTrack) => lines.length > 0;

@@ -7,8 +7,8 @@ import { playlistIdsOf } from '../../core/release/playlists';
 import { contentsOf, idForName, renamingDue } from '../../core/release/renamings';
 import { isAuthored } from '../../core/sync/stamps';
 import type { Batch } from '../../database/batch';
-import type { Tables } from '../../types/records';
-import type { NamedRelease, Release, ReleaseName } from '../../types/release';
+import type { Tables, Unstamped } from '../../types/records';
+import type { Release, ReleaseName, Renaming } from '../../types/release';
 import { UserError } from '../../utils/errors';
 import type { Needs } from './needs';
 import { carryAllWork, putRelease } from './records';
@@ -31,25 +31,25 @@ function carryProgress(batch: Batch, { progress }: Tables, before: Release, move
 }
 
 /** Gives a release another name, or joins it to the release that has that name. */
-function move(batch: Batch, tables: Tables, leaving: Release, to: NamedRelease): Moved {
+function move(batch: Batch, tables: Tables, leaving: Release, { id, to }: Unstamped<Renaming>): Moved {
   const target = to.id === leaving.id ? undefined : tables.releases.get(to.id);
   const moved = target ? joined(leaving, target) : renamed(leaving, to);
   if (to.id !== leaving.id) {
-    moved.release.formerId = leaving.id;
+    moved.release.formerId = id;
     batch.forget('releases', leaving.id);
     for (const name of ['steps', 'scratch'])
       batch.keep('leftovers', { id: `${releaseFolder(leaving.id)}/${name}` });
     carryProgress(batch, tables, leaving, moved);
   }
-  // The playlists come from the last one, and those edited in version 1 hold their edits themselves.
-  const isEdited = ({ id }: Release) => Number(isAuthored(baseOf(classPlaylistId(id), tables)));
+  // Version 1 stored edits in the playlist itself. Such a playlist is put last, so that it is the one kept.
+  const isEdited = (each: Release) => Number(isAuthored(baseOf(classPlaylistId(each.id), tables)));
   for (const before of (target ? [leaving, target] : [leaving]).sort((a, b) => isEdited(a) - isEdited(b))) {
     putRelease(batch, tables, moved.release, tracksFrom(before, moved), before);
   }
   return moved;
 }
 
-/** Of two records the newer would win, which must cost neither a note nor a class that is in use. */
+/** Keeps both notes of a track that has two, and shows the joined class if either class was in use. */
 function keepWorkOfBoth(batch: Batch, { notes, playlists }: Tables, { release, origins }: Moved) {
   for (const [id, tracks] of origins) {
     const texts = [...new Set(tracks.flatMap((track) => notes.get(track.id)?.text || []))];
@@ -80,6 +80,15 @@ function takeApart(batch: Batch, tables: Tables, release: Release, [leaving, tar
   for (const each of [leaving, target]) carryAllWork(batch, tables, release, each, earlier);
 }
 
+/** Undoes a join on a device that never had the other release. That one keeps its playlists, so nothing is forwarded. */
+function moveBack(batch: Batch, tables: Tables, release: Release, { to }: Renaming) {
+  const moved = renamed(release, to);
+  batch.forget('releases', release.id);
+  for (const id of playlistIdsOf(release)) batch.forget('releasePlaylists', id);
+  putRelease(batch, tables, moved.release);
+  carryAllWork(batch, tables, release, moved.release, tracksFrom(release, moved));
+}
+
 /** Renames, joins and separates releases, and follows suit when the user has done so on another device. */
 export function createRenaming(needs: Needs) {
   const { db, liveClass, diagnostics } = needs;
@@ -99,8 +108,10 @@ export function createRenaming(needs: Needs) {
       const due = nextDue(tables);
       if (!due) return;
       const { release, renaming } = due;
+      const isUndone = renaming.to.id === renaming.id && renaming.id !== release.id;
       if (release.joinedFrom?.[0].id === renaming.id) takeApart(batch, tables, release, release.joinedFrom);
-      else move(batch, tables, release, renaming.to);
+      else if (isUndone) moveBack(batch, tables, release, renaming);
+      else move(batch, tables, release, renaming);
     });
   }
   const follow = () => void followOtherDevices().catch(diagnostics.report);
@@ -126,8 +137,9 @@ export function createRenaming(needs: Needs) {
         }
         refuseIfItsClassRuns(needs, release);
 
-        batch.author('renamings', { id: releaseId, to, contents: contentsOf(release) });
-        keepWorkOfBoth(batch, tables, move(batch, tables, release, to));
+        const renaming = { id: releaseId, to, contents: contentsOf(release) };
+        batch.author('renamings', renaming);
+        keepWorkOfBoth(batch, tables, move(batch, tables, release, renaming));
         return to.id;
       }),
 

@@ -157,6 +157,35 @@ describe('music that is added to a release cut from its video', () => {
     expect(await libraryFilesAfterRestart(device)).toHaveLength(2);
   });
 
+  it('takes their place when the two releases are joined, and gives it back when they are separated', async () => {
+    const device = await withNotesAnd('video', joined(quiet(3), ALPHA, quiet(4), BRAVO));
+    await device.releases.update(device.release().id, (release) => ({ ...release, tracks: [] }));
+    const video = await device.prepare();
+    const [music] = await device.add({
+      '01.wav': wav(song(3, 70)),
+      '02.wav': wav(ALPHA),
+      '03.wav': wav(BRAVO),
+    });
+
+    await device.releases.rename(music.id, video);
+    expect((await device.prepare()).tracks.map(({ videoStartMs }) => videoStartMs)).toEqual([
+      null,
+      3000,
+      41_000,
+    ]);
+    expect(device.all('tracks')).toHaveLength(3);
+
+    await device.releases.separate(video.id);
+    expect((await device.prepare()).tracks).toEqual(video.tracks);
+    expect(
+      device
+        .all('playlists')
+        .map(({ entries }) => entries.length)
+        .sort(),
+    ).toEqual([2, 3]);
+    expect(device.all('tracks')).toHaveLength(5);
+  });
+
   it('is known by its sound where there are no notes, and the parts hold talk too', async () => {
     const talk = (seed) => song(seed, 25);
     const device = await withNotesAnd('video', joined(talk(8), ALPHA, quiet(4), BRAVO, talk(9)));

@@ -157,6 +157,19 @@ test('a join keeps the notes of both, and can be undone on every device', async 
   }
 });
 
+test('a device with only the music follows a separation, and not the other release’s later renaming', async () => {
+  const { a, b, id, sync } = await withUntaggedMusic();
+  await b.importRelease(UNTAGGED);
+  const notes = await a.importRelease(NOTES);
+  await a.releases.rename(id, LW_12).then(sync);
+  await a.releases.separate(notes.id).then(sync);
+  await a.releases.rename(notes.id, { ...LW_12, number: '13' }).then(sync);
+  for (const device of [a, b]) {
+    expect(device.names()).toEqual(['LW 13', 'LW 13 · 30 min', 'My release 1']);
+    expect([workIn(device, 'My release 1'), device.named('LW 13').favourite]).toEqual([WORK, false]);
+  }
+});
+
 test('two sets of music are joined one after the other', async () => {
   const { a } = await withUntaggedMusic();
   const second = await a.importRelease({ '01.wav': tone(5), '02.wav': tone(11) });
