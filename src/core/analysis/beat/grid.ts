@@ -1,7 +1,6 @@
 import { sumOf } from '../../../utils/numbers';
 import type { Steps } from '../steps';
 import { findDownbeats } from './bars';
-import { sharpenPeriod } from './fold';
 import { atBeatLevel } from './level';
 import { leaveOffBeat } from './offBeat';
 import { FRAME_RATE, type Onsets } from './onsets';
@@ -11,12 +10,15 @@ import { meanOf } from './series';
 import { splice, type Run } from './splice';
 import { findSections } from './tempo';
 
-/** A span's ends are only rough, so each is followed this far into its neighbours. */
+/** A section's ends are only rough, so each is followed this far into its neighbours. */
 const OVERLAP_FRAMES = 8 * FRAME_RATE;
 /** As a share of the usual rise: about 50 dB down. */
 const SILENT = 0.05;
 const SAME_BPM = 0.5;
-const SURE_CLARITY = 0.2;
+/** How much of the sound must be clear for a grid to be sure. */
+const SURE_SHARE = 0.75;
+/** A drifting grid can bend to fit anything, so it needs more. A rigid one holds under a coach's voice. */
+const SURE_CLARITY = { rigid: 0.12, drifting: 0.2 };
 
 interface Span {
   frames: number;
@@ -62,23 +64,21 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
 
   let whole: Run = { beats: [], downbeats: [] };
   const spans: Span[] = [];
-  let clarity = 0;
-  for (const span of yield* atBeatLevel(yield* findSections(pulse))) {
-    clarity += (span.clarity * (span.to - span.from)) / rise.length;
-    const clock = {
-      from: Math.max(soundFrom, span.from - OVERLAP_FRAMES),
-      to: Math.min(soundTo, span.to + OVERLAP_FRAMES),
-      period: yield* sharpenPeriod(pulse.all, span),
-    };
-    const runs: number[][] = [];
-    for (const beats of yield* trackBeats(pulse.all, clock)) {
-      runs.push(...(yield* leaveOffBeat(beats, pulse, onsets)));
-    }
-    for (const beats of runs) {
-      whole = splice(whole, { beats, downbeats: yield* findDownbeats(beats, onsets) }, pulse.all);
-      if (beats.length > 1)
-        spans.push({ frames: beats[beats.length - 1] - beats[0], beats: beats.length - 1 });
-      yield;
+  let sureFrames = 0;
+  for (const section of yield* atBeatLevel(yield* findSections(pulse, onsets.spectra))) {
+    const from = Math.max(soundFrom, section.from - OVERLAP_FRAMES);
+    const to = Math.min(soundTo, section.to + OVERLAP_FRAMES);
+    const { runs, drifts } = yield* trackBeats(pulse.all, section, from, to);
+    const isSure = section.usualClarity >= (drifts ? SURE_CLARITY.drifting : SURE_CLARITY.rigid);
+    for (const run of runs) {
+      for (const beats of yield* leaveOffBeat(run, pulse, onsets)) {
+        if (beats.length < 2) continue;
+        whole = splice(whole, { beats, downbeats: yield* findDownbeats(beats, onsets) }, pulse.all);
+        const frames = beats[beats.length - 1] - beats[0];
+        spans.push({ frames, beats: beats.length - 1 });
+        if (isSure) sureFrames += frames;
+        yield;
+      }
     }
   }
 
@@ -88,7 +88,7 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
       .map((frame) => Math.max(0, Math.round((frame * 1000) / FRAME_RATE)));
   return {
     bpm: yield* mainBpm(spans),
-    sure: clarity >= SURE_CLARITY,
+    sure: sureFrames > SURE_SHARE * Math.max(0, soundTo - soundFrom),
     beatsMs: inMs(whole.beats),
     downbeatsMs: inMs(whole.downbeats),
   };

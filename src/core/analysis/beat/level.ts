@@ -1,40 +1,65 @@
 import { sumOf } from '../../../utils/numbers';
 import type { Steps } from '../steps';
 import { FRAME_RATE } from './onsets';
-import type { TempoSpan } from './tempo';
+import { indexOfLargest, valueAt } from './series';
+import type { Section } from './tempo';
 
-/** Half of a slower tempo than this is too slow to count a class to. */
-const SLOWEST_HALVED_BPM = 138;
-const BPM_PER_SUBDIVISION = 90;
-const AMPLE_SUBDIVISION = 0.5;
-const EVEN = 0.95;
-const SAME_TEMPO = 0.06;
+const SLOWEST_BPM = 52;
+const FASTEST_BPM = 215;
+/** How many of a section's pulses one beat may last, from a half to four. */
+const LENGTHS = Float32Array.from({ length: 600 }, (_, step) => 2 ** (step / 200 - 1));
+/** At a shorter lag, a stroke is only being compared with itself. */
+const SHORTEST_LAG = 12;
+/** Music this regular was made by a machine, mostly for dancing. */
+const SEQUENCED = 0.8;
+const SAME_PULSE = 0.06;
 
-/**
- * Above 0 when the beat is half as fast as the span's period. A true beat has notes between it and the
- * next, and the faster it is, the more of them it takes to believe it. Strokes that are all alike, with no
- * pattern of accents, are never halved.
- */
-function caseForHalving({ period, likeness }: TempoSpan): number {
-  const unlike = Math.min(likeness(period / 4), likeness(period * 0.375), likeness(period * 0.85));
-  const strengthAt = (beats: number) => likeness(beats * period) - unlike;
-  const subdivision = Math.max(strengthAt(1 / 2), strengthAt(1 / 3)) / strengthAt(2);
-  const evenness = strengthAt(1) / Math.max(...[2, 4, 8].map(strengthAt));
-  const needed = ((60 * FRAME_RATE) / period - SLOWEST_HALVED_BPM) / BPM_PER_SUBDIVISION;
-  return Math.min(needed - subdivision, AMPLE_SUBDIVISION - subdivision, EVEN - evenness) || 0;
+/** The tempo that a listener expects of this kind of sound. */
+function expectedBpm({ period, likeness, pace }: Section, regularity: number): number {
+  // Short, regular sounds are counted fast, and held, loose ones slowly.
+  if (regularity < SEQUENCED)
+    return Math.min(170, 142 * 2 ** (2.2 * (pace - 0.7) + 0.55 * (regularity - 0.5)));
+  // Accented strokes with nothing between them are the halves of a slow beat.
+  const at = (pulses: number) => valueAt(likeness.all, pulses * period);
+  const isSparse = Math.max(at(1 / 2), at(1 / 3)) < 0 && at(1) < 0.95 * at(2);
+  return isSparse ? 110 : 136;
 }
 
-/** Sections of nearly one tempo, as a drifting band makes, are decided together. */
-export function* atBeatLevel(spans: TempoSpan[]): Steps<TempoSpan[]> {
+/** How likely each length is to be the beat, in log odds. The weights were fitted together: see docs/beat.md. */
+function oddsOf(section: Section): Float32Array {
+  const { period, likeness } = section;
+  const regularity = Math.max(...likeness.all.subarray(SHORTEST_LAG)) + 0.1;
+  const expected = expectedBpm(section, regularity);
+
+  return LENGTHS.map((length) => {
+    const bpm = (60 * FRAME_RATE) / (length * period);
+    if (bpm < SLOWEST_BPM || bpm > FASTEST_BPM) return -Infinity;
+    const all = (beats: number) => valueAt(likeness.all, beats * length * period) / regularity;
+    const middle = (beats: number) => valueAt(likeness.middle, beats * length * period) / regularity;
+    const bar = Math.max(all(3), all(4));
+    // A snare on two and four repeats after two beats, and not after one or three.
+    const backbeat = middle(2) - (middle(1) + middle(3)) / 2;
+    // What seems a beat in thirds is more often three halves of the true one.
+    const thirds = (all(1 / 3) + all(2 / 3)) / 2;
+    return 7 * (all(1) + bar) + 4 * backbeat - 2.7 * thirds - 2.9 * Math.log2(bpm / expected) ** 2;
+  });
+}
+
+/**
+ * Turns each section's pulse into the beat that a listener would count.
+ * Sections of nearly one pulse, as a drifting band makes, are decided together.
+ */
+export function* atBeatLevel(sections: Section[]): Steps<Section[]> {
   const votes = [];
-  for (const span of spans) {
-    votes.push({ period: span.period, weight: caseForHalving(span) * (span.to - span.from) });
+  for (const section of sections) {
+    votes.push({ ...section, odds: oddsOf(section) });
     yield;
   }
   const decided = [];
-  for (const span of spans) {
-    const alike = votes.filter(({ period }) => Math.abs(period / span.period - 1) < SAME_TEMPO);
-    decided.push(sumOf(alike, ({ weight }) => weight) > 0 ? { ...span, period: span.period * 2 } : span);
+  for (const section of sections) {
+    const alike = votes.filter(({ period }) => Math.abs(period / section.period - 1) < SAME_PULSE);
+    const totals = LENGTHS.map((_, index) => sumOf(alike, ({ from, to, odds }) => (to - from) * odds[index]));
+    decided.push({ ...section, period: section.period * LENGTHS[indexOfLargest(totals)] });
     yield;
   }
   return decided;

@@ -4,7 +4,7 @@ import { PITCH_CLASSES } from './chroma';
 import { BAND_COUNT, type Onsets } from './onsets';
 import type { Pulse } from './pulse';
 import { meanOf, peakAt, steadiestPath, stretchesOf } from './series';
-import { bassEntry, chordChange, measure, surprise, timbresOf, upperEntry } from './timbre';
+import { chordChange, measure, surprise, timbresOf } from './timbre';
 
 const BEATS_PER_VOTE = 8;
 /** In votes: more than a 16-bar intro of nothing but off-beats could cast, fewer than a second song. */
@@ -20,11 +20,9 @@ function* cuesAt(frames: number[], pulse: Pulse, { spectra, chroma }: Onsets) {
   const squared = (values: Float32Array) => values.map((value) => value * value);
   return [
     { values: strokes(pulse.all), weight: 1 },
-    { values: strokes(pulse.middle), weight: 0.5 },
-    { values: squared(yield* measure(timbres, upperEntry(2))), weight: 1 },
-    { values: squared(yield* measure(timbres, bassEntry)), weight: 0.2 },
+    { values: strokes(pulse.middle), weight: 1 },
     { values: squared(yield* measure(timbres, surprise)), weight: 0.5 },
-    { values: squared(yield* measure(chords, chordChange(2))), weight: 0.5 },
+    { values: squared(yield* measure(chords, chordChange(2))), weight: 1.5 },
   ];
 }
 

@@ -1,30 +1,19 @@
-import { clamp } from '../../../utils/numbers';
+import { clamp, sumOf } from '../../../utils/numbers';
 import type { Steps } from '../steps';
-import { BEATS_PER_FOLD, fold, PHASES, type Clock } from './fold';
-import { indexOfLargest, stretchesOf } from './series';
+import { beatFits, driftingBeats } from './drift';
+import { BEATS_PER_FOLD, fold, PHASES, sharpenPeriod, type Clock } from './fold';
+import { steadiestPath, stretchesOf, valueAt } from './series';
+import type { Section } from './tempo';
 
 /** Costs are in the unit of `fitOf`, where a clear bar on the beat earns about 2. */
-interface Freedom {
-  /** The fastest lasting drift, in phases per fold. */
-  drift: number;
-  nudgeCost: number;
-}
-const MACHINE: Freedom = { drift: 0, nudgeCost: 1.5 };
-const BAND: Freedom = { drift: 8, nudgeCost: 0.5 };
-const SWERVE_COST = 0.25;
+const NUDGE_COST = 1.5;
 /** For an edit, or a second song of the same tempo. */
 const JUMP_COST = 14;
-/** A free path always fits a little better. Only this much shows that the tempo truly wanders. */
-const WANDER_GAIN = 1.15;
+/** A drifting grid always fits a little better. Only this much shows that the tempo truly wanders. */
+const WANDER_GAIN = 1.2;
 
 /** Where a shuffle puts its off-beat. */
 const SWUNG = (PHASES * 2) / 3;
-
-interface Path {
-  phases: number[];
-  total: number;
-  drift: number;
-}
 
 /** How well a beat at each phase fits: mostly by its subdivisions, so that syncopation cannot pull it away. */
 const fitOf = (means: Float32Array) =>
@@ -35,49 +24,7 @@ const fitOf = (means: Float32Array) =>
       0.15 * (means[(phase + PHASES / 4) % PHASES] + means[(phase + PHASES * 0.75) % PHASES]),
   );
 
-/** The best phase for each fold (Viterbi). A state is a rate of drift and a phase. */
-function* follow(fits: Float32Array[], { drift, nudgeCost }: Freedom): Steps<Path> {
-  const states = (2 * drift + 1) * PHASES;
-  const origins: Uint16Array[] = [];
-  let totals = new Float32Array(states);
-  for (const fit of fits) {
-    const leader = indexOfLargest(totals);
-    const jumped = totals[leader] - JUMP_COST;
-    const next = new Float32Array(states).fill(jumped);
-    const origin = new Uint16Array(states).fill(leader);
-    const offer = (from: number, row: number, phase: number, total: number) => {
-      if (row < 0 || row > 2 * drift) return;
-      const state = row * PHASES + ((phase + row - drift + PHASES) % PHASES);
-      if (total <= next[state]) return;
-      next[state] = total;
-      origin[state] = from;
-    };
-    for (let state = 0; state < states; state++) {
-      const total = totals[state];
-      if (total <= jumped) continue;
-      const phase = state % PHASES;
-      const row = (state - phase) / PHASES;
-      offer(state, row, phase, total);
-      for (let side = -1; side <= 1; side += 2) {
-        offer(state, row, phase + side, total - nudgeCost);
-        offer(state, row + side, phase, total - SWERVE_COST);
-        offer(state, row + 2 * side, phase, total - 2 * SWERVE_COST);
-      }
-    }
-    for (let state = 0; state < states; state++) next[state] += fit[state % PHASES];
-    totals = next;
-    if (origins.push(origin) % 4 === 0) yield;
-  }
-
-  let state = indexOfLargest(totals);
-  const total = totals[state];
-  const phases: number[] = [];
-  for (const origin of origins.reverse()) {
-    phases.push(state % PHASES);
-    state = origin[state];
-  }
-  return { phases: phases.reverse(), total, drift };
-}
+const isNudge = (before: number, after: number) => (after - before + 1 + PHASES) % PHASES <= 2;
 
 /** The beats of some folds in a row, and a fold's worth more at either end. */
 function beatsOf(phases: number[], firstFold: number, { from, to, period }: Clock): number[] {
@@ -95,23 +42,27 @@ function beatsOf(phases: number[], firstFold: number, { from, to, period }: Cloc
   return beats;
 }
 
-/** The frames of the beats near a clock's ticks, in runs that overlap where the music jumps. */
-export function* trackBeats(pulse: Float32Array, clock: Clock): Steps<number[][]> {
+/** A grid that keeps the clock's period through breaks, as a machine does. */
+function* rigidBeats(pulse: Float32Array, clock: Clock): Steps<number[][]> {
   const fits: Float32Array[] = [];
-  let bestPossible = 0;
-  for (const means of yield* fold(pulse, clock)) {
-    const fit = fitOf(means);
-    bestPossible += fit[indexOfLargest(fit)];
-    if (fits.push(fit) % 64 === 0) yield;
-  }
-  let path = yield* follow(fits, MACHINE);
-  if (bestPossible > path.total * WANDER_GAIN) {
-    const free = yield* follow(fits, BAND);
-    if (free.total > path.total * WANDER_GAIN) path = free;
-  }
+  for (const means of yield* fold(pulse, clock)) if (fits.push(fitOf(means)) % 64 === 0) yield;
+  const phases = yield* steadiestPath(fits, (from, to) => (isNudge(from, to) ? NUDGE_COST : JUMP_COST));
+  return stretchesOf(phases, isNudge).map(({ start, end }) =>
+    beatsOf(phases.slice(start, end), start, clock),
+  );
+}
 
-  const { phases, drift } = path;
-  const goesOn = (before: number, after: number) =>
-    Math.min(Math.abs(after - before), PHASES - Math.abs(after - before)) <= drift + 1;
-  return stretchesOf(phases, goesOn).map(({ start, end }) => beatsOf(phases.slice(start, end), start, clock));
+/** The frames of a section's beats between two frames, in runs that overlap where the music jumps. */
+export function* trackBeats(
+  pulse: Float32Array,
+  section: Section,
+  from: number,
+  to: number,
+): Steps<{ runs: number[][]; drifts: boolean }> {
+  const rigid = yield* rigidBeats(pulse, { from, to, period: yield* sharpenPeriod(pulse, section) });
+  const fits = yield* beatFits(pulse, { ...section, from, to });
+  const drifting = (yield* driftingBeats(fits, section.period)).map((frame) => from + frame);
+  const meanFit = (beats: number[]) => sumOf(beats, (frame) => valueAt(fits, frame - from)) / beats.length;
+  const drifts = meanFit(drifting) > WANDER_GAIN * meanFit(rigid.flat());
+  return { runs: drifts ? [drifting] : rigid, drifts };
 }

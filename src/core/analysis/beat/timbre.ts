@@ -4,6 +4,8 @@ import { BAND_COUNT, FRAMES_PER_SPECTRUM } from './onsets';
 const BEATS_PER_STEP = 64;
 /** Up to 140 Hz. */
 const BASS_BANDS = 4;
+/** Taken in turn, since any one distance could be a whole beat, after which nothing seems to change. */
+const FAR_ROWS = [5, 6, 7, 8, 9, 10, 11];
 
 /** Measures something at one beat, given the timbre from each beat to the next. */
 export type Cue = (timbres: Float32Array[], beat: number) => number;
@@ -39,9 +41,9 @@ export function* measure(timbres: Float32Array[], cue: Cue): Steps<Float32Array>
   return values;
 }
 
-function gainOver(before: Float32Array, after: Float32Array, fromBand: number, toBand: number): number {
+function gainOver(before: Float32Array, after: Float32Array, bands: number): number {
   let squares = 0;
-  for (let band = fromBand; band < toBand; band++) {
+  for (let band = 0; band < bands; band++) {
     const gain = after[band] - before[band];
     if (gain > 0) squares += gain * gain;
   }
@@ -66,11 +68,11 @@ function shapeOf(timbre: Float32Array): Float32Array {
   return timbre.map((level) => level / size);
 }
 
-export const bassEntry: Cue = (timbres, beat) => gainOver(timbres[beat - 1], timbres[beat], 0, BASS_BANDS);
+export const bassEntry: Cue = (timbres, beat) => gainOver(timbres[beat - 1], timbres[beat], BASS_BANDS);
 
 /** What this beat holds that none of the last four did. */
 export const surprise: Cue = (timbres, beat) =>
-  Math.min(...timbres.slice(beat - REACH, beat).map((past) => gainOver(past, timbres[beat], 0, BAND_COUNT)));
+  Math.min(...timbres.slice(beat - REACH, beat).map((past) => gainOver(past, timbres[beat], BAND_COUNT)));
 
 /** A cue that compares the sum of the last `span` beats with that of the next. */
 const comparing =
@@ -79,9 +81,25 @@ const comparing =
   (timbres, beat) =>
     compare(timbres.slice(beat - span, beat).reduce(add), timbres.slice(beat, beat + span).reduce(add));
 
-export const upperEntry = comparing((before, after) => gainOver(before, after, BASS_BANDS, BAND_COUNT));
-
 export const contrast = comparing(distanceOf);
 
 /** For chroma. It is deaf to a change of loudness alone. */
 export const chordChange = comparing((before, after) => distanceOf(shapeOf(before), shapeOf(after)));
+
+/** How far the sound changes in 64 ms, as a share of how far in about half a second: 0.4 for strings, 0.9 for drums. */
+export function* paceOf(spectra: Float32Array, fromFrame: number, toFrame: number): Steps<number> {
+  const { abs } = Math;
+  const firstRow = Math.ceil(fromFrame / FRAMES_PER_SPECTRUM) + Math.max(...FAR_ROWS);
+  let near = 0;
+  let far = 0;
+  for (let row = firstRow; row < toFrame / FRAMES_PER_SPECTRUM; row++) {
+    const farBack = FAR_ROWS[row % FAR_ROWS.length] * BAND_COUNT;
+    for (let at = row * BAND_COUNT, end = at + BAND_COUNT; at < end; at++) {
+      const level = spectra[at];
+      near += abs(level - spectra[at - BAND_COUNT]);
+      far += abs(level - spectra[at - farBack]);
+    }
+    if (row % 256 === 0) yield;
+  }
+  return far > 0 ? near / far : 1;
+}

@@ -25,9 +25,12 @@ function expectToFollow(music, allowed = 1) {
 
 test.each([
   ['house', 128],
+  ['house', 175],
+  ['offBeatBass', 100],
   ['offBeatBass', 138],
   ['rock', 84],
   ['rock', 176],
+  ['shuffle', 60],
   ['shuffle', 122],
   ['dembow', 104],
   ['breakbeat', 172],
@@ -66,8 +69,19 @@ test('counts on through an intro and a break with no beat', () => {
   expectToFollow(play({ bpm: 133, bars: 48, isResting: (bar) => bar < 8 || (bar >= 24 && bar < 36) }));
 });
 
-test('follows a band that speeds up and slows down', () => {
-  expectToFollow(play({ bpm: 140, bars: 32, style: STYLES.rock, sway: 0.015 }));
+test.each([0.015, 0.04])('follows a band that speeds up and slows down by %d', (sway) => {
+  expectToFollow(play({ bpm: 140, bars: 32, style: STYLES.rock, sway }));
+});
+
+test('guesses the tempo of loose playing, and is not sure of it', () => {
+  const { bpm, sure } = find(play({ bpm: 90, bars: 16, style: { keys: 'xxxx' }, looseness: 0.2 }).samples);
+  expect(bpm).toBeCloseTo(90, -1);
+  expect(sure).toBe(false);
+});
+
+test.each([0.1, 0.3])('a steady opening does not make it sure of what follows, loose by %d', (looseness) => {
+  const loose = play({ bpm: 90, bars: 24, style: { keys: 'xxxx' }, looseness });
+  expect(find(join(play({ bpm: 128, bars: 24 }), loose).samples).sure).toBe(false);
 });
 
 test('puts no beats in the silence around a song', () => {

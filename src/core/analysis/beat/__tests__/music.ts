@@ -35,9 +35,20 @@ export const STYLES = {
   ska: { kick: 'x.x.', snare: '.x.x', keys: '.x.x.x.x', hat: '.x.x.x.x', bass: 'xxxx' },
 };
 
-/** Drums over a held chord that changes each bar. `sway` bends the tempo by that share, over 16 bars. */
-export function play({ bpm, bars, style = STYLES.house, sway = 0, isResting = (_bar) => false }) {
+/**
+ * Drums over a held chord that changes each bar. `sway` bends the tempo by that share, over 16 bars, and
+ * `looseness` is the share of a beat by which a note may miss.
+ */
+export function play({
+  bpm,
+  bars,
+  style = STYLES.house,
+  sway = 0,
+  looseness = 0,
+  isResting = (_bar) => false,
+}) {
   const noise = createNoise();
+  const slip = createNoise(2);
   const secondsAt = (beat) => (60 / bpm) * (beat + ((sway * 64) / (2 * PI)) * tone(1 / 64, beat));
   const sampleAt = (beat) => round(secondsAt(beat) * SAMPLE_RATE);
   const samples = new Float32Array(sampleAt(bars * 4));
@@ -51,7 +62,7 @@ export function play({ bpm, bars, style = STYLES.house, sway = 0, isResting = (_
     if (isResting(bar)) continue;
     for (const [voice, steps] of Object.entries(style)) {
       for (const { index } of steps.matchAll(/x/g)) {
-        const from = sampleAt((bar + index / steps.length) * 4);
+        const from = sampleAt((bar + index / steps.length) * 4 + looseness * slip());
         add(from, from + NOTE_SEC * SAMPLE_RATE, (time) => VOICES[voice](time, root, noise));
       }
     }
