@@ -37,9 +37,9 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
     startServices(ports, showToast).then(
       (services) => {
         useLaunch.setState({ services });
-        const { db, library, recovery } = services;
+        const { db, library, recovery, analysis } = services;
         const wait = db.tables.getState().tracks.size > 0 ? CHECK_FILES_AFTER_MS : 0;
-        setTimeout(() => library.checkAllFiles().then(recovery.check), wait);
+        setTimeout(() => library.checkAllFiles().then(analysis.start).then(recovery.check), wait);
       },
       (error) => useLaunch.setState({ failure: messageOf(error) }, true),
     );

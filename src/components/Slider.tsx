@@ -1,6 +1,6 @@
 import PlatformSlider from '@react-native-community/slider';
 import { useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { colors } from '../theme';
 import { clamp } from '../utils/numbers';
 import { isStrayTouch } from './touchGuard';
@@ -29,13 +29,8 @@ const KEY_STEPS: Record<string, number> = {
   End: Infinity,
 };
 
-/** The platform's slider has no value or keys in the browser, so the view around it is the control. */
-export function Slider({ label, value, max, step, textOf, onSlide, onChange, quiet }: SliderProps) {
-  // A value that moves by itself would pull the thumb from under the finger.
-  const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
-  const isStray = useRef(false);
-  // The native thumb follows even a stray touch, and only a new slider puts it back.
-  const [strayCount, setStrayCount] = useState(0);
+/** Makes a view a slider for screen readers and the keyboard. */
+export function adjustableProps({ label, value, max, step, textOf, onChange }: SliderProps): ViewProps {
   const move = (steps: number) => onChange(clamp(value + steps * step, 0, max));
 
   function onKeyDown(event: KeyboardEvent) {
@@ -44,22 +39,33 @@ export function Slider({ label, value, max, step, textOf, onSlide, onChange, qui
     move(KEY_STEPS[event.key]);
   }
 
+  return {
+    accessible: true,
+    // VoiceOver cannot move a view whose `role` is "slider".
+    accessibilityRole: 'adjustable',
+    tabIndex: 0,
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': Math.round(max),
+    'aria-valuenow': Math.round(value),
+    'aria-valuetext': textOf(value),
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent }) => move(nativeEvent.actionName === 'increment' ? 1 : -1),
+    ...Platform.select({ web: { onKeyDown } }),
+  };
+}
+
+/** The platform's slider has no value or keys in the browser, so the view around it is the control. */
+export function Slider({ onSlide, quiet, ...control }: SliderProps) {
+  const { value, max, onChange } = control;
+  // A value that moves by itself would pull the thumb from under the finger.
+  const [grabbedAt, setGrabbedAt] = useState<number | null>(null);
+  const isStray = useRef(false);
+  // The native thumb follows even a stray touch, and only a new slider puts it back.
+  const [strayCount, setStrayCount] = useState(0);
+
   return (
-    <View
-      accessible
-      // VoiceOver cannot move a view whose `role` is "slider".
-      accessibilityRole="adjustable"
-      tabIndex={0}
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={Math.round(max)}
-      aria-valuenow={Math.round(value)}
-      aria-valuetext={textOf(value)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) => move(nativeEvent.actionName === 'increment' ? 1 : -1)}
-      className="h-11 flex-1 justify-center"
-      {...Platform.select({ web: { onKeyDown } })}
-    >
+    <View {...adjustableProps(control)} className="h-11 flex-1 justify-center">
       <View aria-hidden>
         <PlatformSlider
           key={strayCount}

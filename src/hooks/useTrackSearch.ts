@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
-import { createTrackSearch } from '../core/library/search';
+import { createTrackSearch, type TrackOrder } from '../core/library/search';
 import type { Track } from '../types/track';
+import { useMusic } from './useEntries';
 import { useTable } from './useServices';
 
 const search = createTrackSearch();
 
-/** The tracks that hold every word of the query, in album and track order. */
-export function useTrackSearch(query: string): Track[] {
-  const tracks = useTable('tracks');
+/** The tracks that hold every word of the query, where a number or a range may also be their BPM. */
+export function useTrackSearch(query: string, order?: TrackOrder): Track[] {
+  const music = useMusic();
   const releases = useTable('releases');
-  return useMemo(() => search({ tracks, releases }, query), [tracks, releases, query]);
+  return useMemo(() => search({ ...music, releases }, query, order), [music, releases, query, order]);
 }

@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useServices } from '../hooks/useServices';
 import { CloudBrowserScreen } from '../screens/CloudBrowserScreen';
 import { EditorScreen } from '../screens/EditorScreen';
 import { GuideScreen } from '../screens/GuideScreen';
@@ -25,8 +26,14 @@ const Stack = createNativeStackNavigator<Routes>();
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
 export function RootStack() {
+  const { preview } = useServices();
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onStateChange={preview.stop}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: 'slide_from_right', fullScreenGestureEnabled: false }}
         screenLayout={({ route, children }) => <ScreenFrame name={route.name}>{children}</ScreenFrame>}

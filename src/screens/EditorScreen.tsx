@@ -56,7 +56,7 @@ function StepPage({
 }
 
 export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
-  const { playlists } = useServices();
+  const { playlists, preview } = useServices();
   const attempt = useAttempt();
   const prompts = usePrompts();
   const editing = usePlaylistDraft(route.params.playlistId);
@@ -85,6 +85,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
           onBack={navigation.goBack}
           onStep={(next) => {
             Keyboard.dismiss();
+            preview.stop();
             setStep(next);
           }}
         />

@@ -5,6 +5,7 @@ import { Chips } from '../components/Chips';
 import { EmptyState } from '../components/EmptyState';
 import { SearchField } from '../components/Field';
 import { Page } from '../components/Page';
+import type { TrackOrder } from '../core/library/search';
 import { useImportMusic } from '../hooks/useImportMusic';
 import { useJobRunning } from '../hooks/useJob';
 import { useHasCloud, useServices, useTable } from '../hooks/useServices';
@@ -16,6 +17,7 @@ import { GuideLink } from './guide/GuideLink';
 import { JobView } from './jobs/JobView';
 import { useHasRefusals } from './library/Refusals';
 import { SelectionBar } from './library/SelectionBar';
+import { SortButton, TRACK_SEARCH_HINT } from './library/SortButton';
 import { ToImportList, useToImport } from './library/ToImportList';
 import { TrackList } from './library/TrackList';
 import { useSelection } from './library/useSelection';
@@ -34,10 +36,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const unlisted = useUnlistedFiles();
   const { selected, select, toggle } = useSelection();
   const [query, setQuery] = useState('');
+  const [order, setOrder] = useState<TrackOrder>('album');
   const [chosen, choose] = useState<Shown>('all');
   useEffect(() => void library.checkAllFiles(), [library]);
 
-  const found = useTrackSearch(query);
+  const found = useTrackSearch(query, order);
   const missingCount = useMemo(() => [...tracks.values()].filter(({ missing }) => missing).length, [tracks]);
   const toImport = useToImport();
   const views = [
@@ -113,13 +116,16 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
     >
       <View className={wide ? 'flex-row items-center gap-3' : 'gap-3'}>
         {shown !== 'to-import' && (
-          <View className="grow">
-            <SearchField
-              label="Search library"
-              placeholder="Title, artist or album"
-              value={query}
-              onChange={setQuery}
-            />
+          <View className="grow flex-row items-center gap-2">
+            <View className="flex-1">
+              <SearchField
+                label="Search library"
+                placeholder={TRACK_SEARCH_HINT}
+                value={query}
+                onChange={setQuery}
+              />
+            </View>
+            <SortButton order={order} onChange={setOrder} />
           </View>
         )}
         {shown && views.some(({ value }) => value !== 'all') && (

@@ -2,6 +2,7 @@ import { openDatabase } from '../database';
 import type { Ports } from '../ports';
 import type { Notifier } from '../types/notice';
 import { counted } from '../utils/text';
+import { createAnalysisService } from './analysis';
 import { createBackupService } from './backup';
 import { createClassService } from './class';
 import { createCloudService } from './cloud';
@@ -13,6 +14,7 @@ import { createLibraryService } from './library';
 import { createFileChecks } from './library/missingFiles';
 import { createPlaylistService } from './playlists';
 import { createPreparationService } from './preparation';
+import { createPreviewService } from './preview';
 import { createRecoveryService } from './recovery';
 import { createReleaseService } from './releases';
 import { openSettings } from './settings';
@@ -48,6 +50,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
 
   const core = { ...needs, diagnostics, jobs, library, liveClass };
   const releases = createReleaseService(core);
+  const learning = createLearningService(core);
   return {
     db,
     settings,
@@ -61,7 +64,9 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     releases,
     recovery: createRecoveryService(core),
     preparation: createPreparationService(core),
-    learning: createLearningService(core),
+    analysis: createAnalysisService(core),
+    learning,
+    preview: createPreviewService({ ...core, deckSlot: learning.deckSlot }),
     share: createShareService(core),
     cloud: createCloudService({ ...core, releases }),
     backup: createBackupService(needs),

@@ -1,6 +1,7 @@
 import type { Notice } from './notice';
 
-export type JobKind = 'musicImport' | 'musicDownload' | 'releaseImport' | 'releaseDownload' | 'preparation';
+export type JobKind =
+  'musicImport' | 'musicDownload' | 'releaseImport' | 'releaseDownload' | 'preparation' | 'analysis';
 
 export interface JobOrder {
   kind: JobKind;

@@ -63,4 +63,6 @@ export interface ImportReport {
   known: number;
   restored: number;
   refusals: Refusal[];
+  /** The tracks that came in from files which end early. */
+  cutShort: Track[];
 }

@@ -7,6 +7,7 @@ export const LIMITS = {
   filesPerImport: 2000,
   playlistEntries: 200,
   playlistNameLength: 60,
+  tagLength: 300,
   noteLength: 2000,
   breakSec: { min: 1, max: 120 },
   tempoPercent: 15,

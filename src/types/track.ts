@@ -33,6 +33,8 @@ export const trackSchema = songSchema.extend({
   /** For a part of a long file: the stretch that was asked for, and where in that file its 0:00 lies. */
   part: z.object({ fromMs: z.number(), toMs: z.number(), zeroMs: z.number() }).optional(),
   missing: z.boolean(),
+  /** Its file ended before the length that it stated. `durationMs` is what there is. */
+  cutShort: z.boolean().optional(),
 
   /** As it was found. `bpmOf` adds the user's correction. */
   bpm: z.number().nullable(),
@@ -68,5 +70,8 @@ export interface SongBpm {
 
 export type TrackSource = z.infer<typeof trackSource>;
 export type Song = z.infer<typeof songSchema>;
+export type Names = Pick<Song, 'title' | 'artist'>;
 export type NamedSong = z.infer<typeof namedSongSchema>;
 export type Track = z.infer<typeof trackSchema>;
+/** What analysis records on a track. */
+export type Findings = Pick<Track, 'bpm' | 'beatIsSure' | 'loudness' | 'damaged' | 'failedAnalyses'>;

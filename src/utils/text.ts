@@ -30,7 +30,31 @@ export function searchKey(text: string): string {
     .replace(/[øłđıßæœ’‘]/g, (letter) => UNSPLIT_LETTERS[letter]);
 }
 
-export const searchWords = (query: string): string[] => searchKey(query).split(' ').filter(Boolean);
+const PUNCTUATION = /[!-/:-@[-`{-~¡¿ʼ‐-‧]/g;
+
+/** What a search looks in. It also holds each word without its punctuation, so that "dont" finds "Don't". */
+export function searchableText(text: string): string {
+  // As an apostrophe, an acute accent would otherwise fall apart into a space.
+  const key = searchKey(text.replaceAll('´', "'"));
+  const bare = key.replace(PUNCTUATION, '');
+  return bare === key ? key : `${key} ${bare}`;
+}
+
+/** The words to look for in `searchableText`. */
+export const searchWords = (query: string): string[] =>
+  searchKey(query)
+    .split(' ')
+    .filter(Boolean)
+    .map((word) => word.replace(PUNCTUATION, '') || word);
+
+const END_LETTERS = 30;
+
+/** Shortens a long title in the middle, since its end often says which version of the song it is. */
+export function withBothEnds(title: string): string {
+  const letters = [...title];
+  if (letters.length <= 2 * END_LETTERS + 4) return title;
+  return `${letters.slice(0, END_LETTERS).join('').trimEnd()}… ${letters.slice(-END_LETTERS).join('').trimStart()}`;
+}
 
 export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
   `${count.toLocaleString('en')} ${count === 1 ? noun : plural}`;

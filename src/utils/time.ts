@@ -23,3 +23,13 @@ export function tenthsText(ms: number): string {
   const tenths = Math.max(0, Math.round(ms / 100));
   return `${clockFace(Math.floor(tenths / 10))}.${tenths % 10}`;
 }
+
+/** "1:05", with tenths only if there are any. */
+export const placeText = (ms: number): string => tenthsText(ms).replace(/\.0$/, '');
+
+/** A typed "1:05", "1:05.3", "1:02:05" or "65", in milliseconds. NaN for anything else. */
+export function msIn(text: string): number {
+  const plain = text.normalize('NFKC').trim().replace(',', '.');
+  if (!/^(\d+|\d*(:[0-5]?\d){1,2})(\.\d*)?$/.test(plain)) return NaN;
+  return Math.round(plain.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0) * 1000);
+}

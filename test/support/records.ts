@@ -1,5 +1,6 @@
 import { newEntry, newPlaylist } from '../../src/core/playlist/create';
-import { SYNCED_COLLECTIONS } from '../../src/types/records';
+import { COLLECTIONS, SYNCED_COLLECTIONS } from '../../src/types/records';
+import { byId } from '../../src/utils/ids';
 
 export const aTrack = (title, fields = {}) => ({
   id: `track-${title}`.slice(0, 100),
@@ -34,6 +35,10 @@ export const aRelease = (program, fields = {}) => ({
   importedAt: '2027-01-01T00:00:00.000Z',
   ...fields,
 });
+
+/** Every table, empty unless its records are given. */
+export const tablesWith = (lists = {}) =>
+  Object.fromEntries([...COLLECTIONS, 'playlists'].map((name) => [name, byId(lists[name] ?? [])]));
 
 /** Stores a record of any collection, as the user's own if it syncs. */
 export const storeRecord = (batch, collection, record) =>

@@ -26,7 +26,9 @@ type TempoRules = Pick<Playlist, 'classBpm'>;
 
 function tempoOf(entry: Shaped, { classBpm }: TempoRules): Pick<PlayedPart, 'rate' | 'leftAlone'> {
   const { tempoPercent, bpm, bpmIsSure } = entry;
-  if (typeof tempoPercent === 'number') return { rate: 1 + tempoPercent / 100, leftAlone: null };
+  // The editor's totals also ask while an impossible tempo is being typed.
+  if (typeof tempoPercent === 'number' && Math.abs(tempoPercent) <= LIMITS.tempoPercent)
+    return { rate: 1 + tempoPercent / 100, leftAlone: null };
   if (!classBpm) return { rate: 1, leftAlone: null };
   if (!bpm || !bpmIsSure) return { rate: 1, leftAlone: 'in-doubt' };
   const rate = [bpm, bpm * 2, bpm / 2]

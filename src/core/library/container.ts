@@ -42,21 +42,6 @@ export async function readOpening(source: ByteSource): Promise<Opening> {
   return { container: SIGNATURES.find(([pattern]) => pattern.test(signature))?.[1] ?? null, start, head };
 }
 
-/** An ID3v1 tag and part of a frame. */
-const TRAILING_BYTES = 512;
-const HAS_FRAMES_AND_BYTES = 0b11;
-
-/** Whether an MP3 opens with a length header that fits its size. A cut or joined file keeps a false one. */
-export function mp3LengthHeader({ head, start }: Opening, fileSize: number): 'true' | 'false' | 'absent' {
-  const at = latin1(head.subarray(0, 42)).search(/Xing|Info/);
-  if (at < 0 || head.length < at + 16) return 'absent';
-  const view = viewOf(head);
-  const complete = (view.getUint32(at + 4) & HAS_FRAMES_AND_BYTES) === HAS_FRAMES_AND_BYTES;
-  return complete && Math.abs(fileSize - start - view.getUint32(at + 12)) <= TRAILING_BYTES
-    ? 'true'
-    : 'false';
-}
-
 const MOST_BOXES = 64;
 
 /** An M4A's index can be whole while the sound that it points to is cut off. */

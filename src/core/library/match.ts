@@ -1,12 +1,12 @@
 import type { Tables } from '../../types/records';
-import type { NamedSong, Song, Track } from '../../types/track';
+import type { NamedSong, Names, Song, Track } from '../../types/track';
 import { searchKey } from '../../utils/text';
 import { isPlaceholderTitle, readTrackName } from '../release/fileNames';
 
-const TOLERANCE_MS = 2000;
+/** Two files of one song differ in length by no more than this. */
+export const SAME_LENGTH_MS = 2000;
 
 export type Library = Pick<Tables, 'tracks' | 'songChoices' | 'songNames'>;
-type Names = Pick<Song, 'title' | 'artist'>;
 
 // Records and tables never change in place, and an import asks again after every file.
 const names = new WeakMap<Names, string>();
@@ -41,7 +41,7 @@ export const songKey = (song: Song): string => `${nameOf(song)}\n${Math.round(so
 
 export const isSameSong = (a: NamedSong, b: NamedSong): boolean =>
   (a.trackId !== null && a.trackId === b.trackId) ||
-  (nameOf(a) === nameOf(b) && apartMs(a, b) <= TOLERANCE_MS && !isNameless(a));
+  (nameOf(a) === nameOf(b) && apartMs(a, b) <= SAME_LENGTH_MS && !isNameless(a));
 
 /** The tracks that have this name in their tags, or by the user's correction. */
 function namesakesOf(song: Song, library: Library): Track[] {
@@ -58,7 +58,7 @@ function namesakesOf(song: Song, library: Library): Track[] {
 export function matchesOf(song: Song, library: Library): Track[] {
   const namesakes = namesakesOf(song, library);
   if (namesakes.length === 0 || isNameless(song)) return [];
-  const near = namesakes.filter((track) => apartMs(track, song) <= TOLERANCE_MS);
+  const near = namesakes.filter((track) => apartMs(track, song) <= SAME_LENGTH_MS);
   const playable = near.filter((track) => !track.missing);
   const candidates = playable.length > 0 ? playable : near;
   const least = Math.min(...candidates.map((track) => apartMs(track, song)));

@@ -1,5 +1,5 @@
 import type { Playlist } from '../../types/playlist';
-import { naturalOrder, searchKey, searchWords } from '../../utils/text';
+import { naturalOrder, searchableText, searchWords } from '../../utils/text';
 import { resolveEntries, type Music } from './resolve';
 
 interface Indexed {
@@ -19,8 +19,8 @@ export const indexPlaylists = (tables: Music): Indexed[] =>
     .sort((a, b) => naturalOrder(a.name, b.name))
     .map((playlist) => ({
       playlist,
-      key: searchKey(playlist.name),
-      songs: resolveEntries(playlist, tables).map(({ title }) => ({ title, key: searchKey(title) })),
+      key: searchableText(playlist.name),
+      songs: resolveEntries(playlist, tables).map(({ title }) => ({ title, key: searchableText(title) })),
     }));
 
 export function findPlaylists(index: readonly Indexed[], query: string, archived: boolean): PlaylistMatch[] {

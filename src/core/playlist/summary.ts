@@ -14,6 +14,7 @@ export interface PlaylistSummary {
   /** Such as "8 tracks · 42:10". Breaks count, missing tracks do not. */
   size: string;
   missingCount: number;
+  damagedCount: number;
   /** Set when a format is longer than its minutes. */
   overrun: string | null;
 }
@@ -27,6 +28,7 @@ export function summarise(
   return {
     size: counted(entries.length, 'track') + (lengthMs > 0 ? ` · ${lengthText(lengthMs)}` : ''),
     missingCount: entries.filter((entry) => entry.missing).length,
+    damagedCount: entries.filter((entry) => entry.track?.damaged).length,
     overrun: overMs > 0 ? `${timeLeftText(overMs)} over ${playlist.formatMinutes} minutes` : null,
   };
 }

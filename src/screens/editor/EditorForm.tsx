@@ -15,6 +15,7 @@ import { EntryDialog } from './EntryDialog';
 import { EntryList } from './EntryList';
 import { FormatsSection } from './FormatsSection';
 import { RunningClassNote } from './RunningClassNote';
+import { SoundSection } from './SoundSection';
 import { TotalBar } from './TotalBar';
 import { TransitionsSection } from './TransitionsSection';
 import type { PlaylistDraft } from './usePlaylistDraft';
@@ -30,7 +31,7 @@ interface EditorFormProps {
 
 export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps) {
   const { draft, entries, parent, change } = editing;
-  const { betweenMode, breakSec, beeps, singlePlay, singlePlayContinue } = draft;
+  const { betweenMode, breakSec, beeps, singlePlay, singlePlayContinue, classBpm } = draft;
   const playlists = useTable('playlists');
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [openId, setOpenId] = useState<string | null>(null);
@@ -94,12 +95,13 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
                 scroller={scroller}
                 onOpen={setOpenId}
                 onMove={editing.move}
-                {...{ betweenMode, breakSec, beeps, singlePlay, singlePlayContinue }}
+                {...{ betweenMode, breakSec, beeps, singlePlay, singlePlayContinue, classBpm }}
               />
             )}
             <Button label="Add tracks" icon="plus" onPress={() => onStep({ kind: 'add' })} />
           </Section>
           <TransitionsSection draft={draft} entries={entries} onChange={change} />
+          <SoundSection editing={editing} onOpen={setOpenId} />
           {draft.parentId === null && entries.length > 0 && (
             <FormatsSection parentId={draft.id} onAdd={() => onceNamed(() => onStep({ kind: 'format' }))} />
           )}

@@ -1,11 +1,16 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Dialog } from '../../components/Dialog';
-import { Field } from '../../components/Field';
-import { noteProblem } from '../../core/playlist/validate';
+import { Field, FieldError } from '../../components/Field';
+import { DAMAGE_TEXT } from '../../core/library/songs';
+import { entryProblem, noteProblem } from '../../core/playlist/validate';
 import type { PlaylistEntry, ResolvedEntry } from '../../types/playlist';
+import { BpmField, useTypedBpm } from '../library/BpmField';
+import { EntryTempo } from './EntryTempo';
 import { EntryTransition } from './EntryTransition';
+import { TrimFields } from './TrimFields';
 import type { PlaylistDraft } from './usePlaylistDraft';
 
 const WHY_MISSING: Record<NonNullable<ResolvedEntry['missing']>, string> = {
@@ -24,14 +29,36 @@ interface EntryDialogProps {
 export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogProps) {
   const { draft, entries, parent, move } = editing;
   const own = draft.entries[index];
-  const { title, missing } = entries[index];
+  const entry = entries[index];
+  const { title, track, missing } = entry;
+  const isOwn = own.parentEntryId === null;
   const change = (changes: Partial<PlaylistEntry>) => editing.changeEntry({ ...own, ...changes });
+  const bpm = useTypedBpm(track);
+  const problem = entryProblem(own) ?? bpm.problem;
+  const [heldBy, setHeldBy] = useState<string | null>(null);
+
+  async function finish() {
+    setHeldBy(problem);
+    if (!problem && (await bpm.save())) onClose();
+  }
+
+  function changeTrim({ trim }: Pick<PlaylistEntry, 'trim'>) {
+    // Save checks a trim against the entry's length, and the file that plays it here may have another.
+    const asHeard = { trim, durationMs: entry.durationMs };
+    change(entryProblem({ ...own, ...asHeard }) === entryProblem({ ...own, trim }) ? { trim } : asHeard);
+  }
+
   return (
     <Dialog
       title={`${index + 1}. ${title}`}
-      onClose={onClose}
+      onClose={finish}
       actions={
         <>
+          {!!problem && problem === heldBy && (
+            <View className="w-full">
+              <FieldError error="Put right what is marked in red first." />
+            </View>
+          )}
           <View className="flex-1 flex-row gap-2">
             <IconButton
               label="Move up"
@@ -48,12 +75,16 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
               onPress={() => move(index, index + 1)}
             />
           </View>
-          <Button label="Done" kind="filled" onPress={onClose} />
+          <Button label="Done" kind="filled" onPress={finish} />
         </>
       }
     >
       {missing && <Callout tone="trouble" text={WHY_MISSING[missing]} />}
-      {own.parentEntryId === null ? (
+      {track?.damaged && <Callout tone="trouble" text={DAMAGE_TEXT} />}
+      {(track || own.trim) && (
+        <TrimFields entry={entry} playlist={draft} onChange={isOwn ? changeTrim : undefined} />
+      )}
+      {isOwn ? (
         <>
           <Field
             label="Equipment"
@@ -70,10 +101,12 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
             onChangeText={(note) => change({ note })}
             error={noteProblem(own.note)}
           />
+          <EntryTempo entry={entry} playlist={draft} onChange={change} />
         </>
       ) : (
-        !missing && <Callout text={`Equipment and note follow ${parent?.name}.`} />
+        !missing && <Callout text={`Trim, tempo, equipment and note follow ${parent?.name}.`} />
       )}
+      {track && <BpmField track={track} typed={bpm} />}
       <EntryTransition editing={editing} entry={own} onChange={change} />
       <View className="flex-row flex-wrap gap-2">
         <Button label="Replace" icon="swap-horizontal" className="grow" onPress={onReplace} />

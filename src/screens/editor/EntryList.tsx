@@ -2,7 +2,9 @@ import { memo, useDeferredValue } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { gapAfter, type GapRules } from '../../core/class/timeline';
+import { playedPart } from '../../core/class/songTime';
+import { gapAfter, type TimeRules } from '../../core/class/timeline';
+import { shapeText } from '../../core/playlist/shapeWording';
 import { gapText } from '../../core/playlist/summary';
 import { entryProblem } from '../../core/playlist/validate';
 import type { ResolvedEntry } from '../../types/playlist';
@@ -11,7 +13,7 @@ import { EntryRow } from './EntryRow';
 
 const FIRST_SCREENFUL = 16;
 
-interface EntryListProps extends GapRules {
+interface EntryListProps extends TimeRules {
   entries: ResolvedEntry[];
   scroller: AnimatedRef<Animated.ScrollView>;
   onOpen: (id: string) => void;
@@ -46,7 +48,9 @@ export const EntryList = memo(function EntryList({
           id={item.id}
           number={index + 1}
           title={item.title}
-          detail={[lengthText(item.durationMs), item.artist].filter(Boolean).join(' · ')}
+          detail={[lengthText(playedPart(item, rules).durationMs), item.artist].filter(Boolean).join(' · ')}
+          track={item.track}
+          shape={shapeText(item, rules)}
           equipment={item.equipment}
           note={item.note}
           transition={item.transition ? gapText(gapAfter(item, rules)) : ''}

@@ -13,7 +13,9 @@ export function usePlaylistDraft(playlistId: string | undefined) {
   const music = useMusic();
   const { playlists } = music;
   const releases = useTable('releases');
-  const [opened, setOpened] = useState(() => playlists.get(playlistId ?? '') ?? newPlaylist());
+  const [opened, setOpened] = useState(
+    () => playlists.get(playlistId ?? '') ?? newPlaylist({ evenLoudness: true }),
+  );
   const [draft, setDraft] = useState(opened);
   const entries = useEntries(draft);
   const parent = playlists.get(draft.parentId ?? '');

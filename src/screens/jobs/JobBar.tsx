@@ -15,6 +15,7 @@ const SCREENS: Record<JobKind, { name: keyof Routes; params?: object }> = {
   releaseImport: { name: 'ReleaseImport' },
   releaseDownload: { name: 'CloudBrowser', params: { purpose: 'release' } },
   preparation: { name: 'Preparation' },
+  analysis: { name: 'Library' },
 };
 
 /** Leads back to a job that the user has left running. */

@@ -10,6 +10,7 @@ const BAR_NAMES: Record<JobKind, string> = {
   releaseImport: 'Import progress',
   releaseDownload: 'Downloading',
   preparation: 'Preparation progress',
+  analysis: 'Analysis progress',
 };
 const STARTING: JobProgress = { step: 'Starting', fraction: 0 };
 

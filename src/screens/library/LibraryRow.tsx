@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { usePrompts } from '../../hooks/usePrompts';
+import { useNames } from '../../hooks/useSong';
 import type { Track } from '../../types/track';
 import { PickRow } from './PickRow';
 import { TrackRow } from './TrackRow';
@@ -12,14 +13,16 @@ interface LibraryRowProps {
   /** Undefined unless tracks are being selected. */
   selected?: boolean;
   onToggle: (trackId: string) => void;
+  onEdit: (trackId: string) => void;
 }
 
-export const LibraryRow = memo(function LibraryRow({ track, selected, onToggle }: LibraryRowProps) {
+export const LibraryRow = memo(function LibraryRow({ track, selected, onToggle, onEdit }: LibraryRowProps) {
   const { menu } = usePrompts();
-  const { remove, relink } = useTrackActions();
+  const { remove, relink, bpmChoices } = useTrackActions();
   // An id, because the list hands this row to other tracks as it scrolls.
   const [relinking, setRelinking] = useState<string | null>(null);
-  const { id, title, missing } = track;
+  const { id, missing, damaged, cutShort } = track;
+  const { title } = useNames(track);
 
   async function startRelink() {
     setRelinking(id);
@@ -29,6 +32,9 @@ export const LibraryRow = memo(function LibraryRow({ track, selected, onToggle }
 
   const openMenu = () =>
     menu(title, [
+      { label: 'Edit title, artist and BPM', icon: 'pencil-outline', run: () => onEdit(id) },
+      ...bpmChoices(track),
+      ...(damaged || cutShort ? [{ label: 'Relink', icon: 'link-variant' as const, run: startRelink }] : []),
       { label: 'Select', icon: 'checkbox-marked-circle-outline', run: () => onToggle(id) },
       { label: 'Delete track', icon: 'trash-can-outline', danger: true, run: () => remove([track]) },
     ]);

@@ -1,4 +1,3 @@
-import { Pressable } from 'react-native';
 import { Icon } from '../../components/Icon';
 import type { Track } from '../../types/track';
 import { TrackRow } from './TrackRow';
@@ -11,23 +10,16 @@ interface PickRowProps {
 }
 
 export function PickRow({ track, ticked, onPress }: PickRowProps) {
+  const role = ticked === undefined ? 'button' : 'checkbox';
   return (
-    <Pressable
-      role={ticked === undefined ? 'button' : 'checkbox'}
-      aria-label={track.title}
-      aria-checked={ticked}
-      onPress={onPress}
-      className="active:opacity-60"
-    >
-      <TrackRow track={track}>
-        {ticked !== undefined && (
-          <Icon
-            name={ticked ? 'check-circle' : 'circle-outline'}
-            size={28}
-            color={ticked ? 'accent' : 'edge'}
-          />
-        )}
-      </TrackRow>
-    </Pressable>
+    <TrackRow track={track} target={{ role, 'aria-checked': ticked, onPress }}>
+      {ticked !== undefined && (
+        <Icon
+          name={ticked ? 'check-circle' : 'circle-outline'}
+          size={28}
+          color={ticked ? 'accent' : 'edge'}
+        />
+      )}
+    </TrackRow>
   );
 }

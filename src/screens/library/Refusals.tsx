@@ -8,10 +8,12 @@ import { useJobRunning } from '../../hooks/useJob';
 import { useServices } from '../../hooks/useServices';
 import type { Refusal } from '../../types/library';
 import { counted } from '../../utils/text';
+import { lengthText } from '../../utils/time';
 
 const SHOWN_AT_FIRST = 4;
+const CUT_SHORT = 'The file was cut short, and what there is of it was imported. Download or copy it again.';
 
-function namesByMessage(refusals: Refusal[]): [string, string[]][] {
+function namesByMessage(refusals: Pick<Refusal, 'fileName' | 'message'>[]): [string, string[]][] {
   const groups = new Map<string, string[]>();
   for (const { message, fileName } of refusals) {
     if (!groups.has(message)) groups.set(message, []);
@@ -21,18 +23,32 @@ function namesByMessage(refusals: Refusal[]): [string, string[]][] {
 }
 
 export const useHasRefusals = (): boolean =>
-  useStore(useServices().library.importReport, (report) => report.refusals.length > 0);
+  useStore(
+    useServices().library.importReport,
+    (report) => report.refusals.length + report.cutShort.length > 0,
+  );
 
 export function Refusals() {
   const { library } = useServices();
   const refusals = useStore(library.importReport, (report) => report.refusals);
+  const cutShort = useStore(library.importReport, (report) => report.cutShort);
   const importing = useJobRunning('musicImport');
   const [most, setMost] = useState(SHOWN_AT_FIRST);
-  if (refusals.length === 0) return null;
-  const groups = namesByMessage(refusals);
+  const groups = namesByMessage([
+    ...refusals,
+    ...cutShort.map(({ fileName, durationMs }) => ({
+      fileName: `${fileName} ends at ${lengthText(durationMs)}`,
+      message: CUT_SHORT,
+    })),
+  ]);
+  if (groups.length === 0) return null;
+  const heading =
+    refusals.length > 0
+      ? `${counted(refusals.length, 'file')} could not be imported`
+      : `${counted(cutShort.length, 'file')} came in incomplete`;
   return (
     <View className="pb-2">
-      <Callout tone="trouble" text={`${counted(refusals.length, 'file')} could not be imported`}>
+      <Callout tone="trouble" text={heading}>
         {groups.map(([message, names]) => (
           <View key={message} className="gap-0.5">
             <Txt className="font-bold">{names.slice(0, most).join('\n')}</Txt>

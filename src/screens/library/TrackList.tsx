@@ -1,11 +1,13 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { RowList } from '../../components/RowList';
 import { Txt } from '../../components/Txt';
+import { useTable } from '../../hooks/useServices';
 import type { Track } from '../../types/track';
 import { UnlistedFiles, useUnlistedFiles } from '../recovery/UnlistedFiles';
 import { LibraryRow } from './LibraryRow';
 import { Refusals, useHasRefusals } from './Refusals';
+import { SongDialog } from './SongDialog';
 
 interface TrackListProps {
   tracks: Track[];
@@ -27,9 +29,11 @@ const Notices = () => (
 export function TrackList({ tracks, query, selected, onToggle }: TrackListProps) {
   const hasRefusals = useHasRefusals();
   const unlisted = useUnlistedFiles();
+  const [editedId, edit] = useState('');
+  const edited = useTable('tracks').get(editedId);
   const renderItem = useCallback(
     ({ item }: { item: Track }) => (
-      <LibraryRow track={item} selected={selected?.has(item.id)} onToggle={onToggle} />
+      <LibraryRow track={item} selected={selected?.has(item.id)} onToggle={onToggle} onEdit={edit} />
     ),
     [selected, onToggle],
   );
@@ -47,6 +51,7 @@ export function TrackList({ tracks, query, selected, onToggle }: TrackListProps)
         renderItem={renderItem}
         ListHeaderComponent={Notices}
       />
+      {edited && <SongDialog track={edited} onClose={() => edit('')} />}
     </View>
   );
 }

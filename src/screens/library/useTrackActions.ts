@@ -1,5 +1,8 @@
 import { useMemo } from 'react';
+import { SAME_LENGTH_MS } from '../../core/library/match';
+import { bpmOf, namesOf } from '../../core/library/songs';
 import { usersOf } from '../../core/library/usage';
+import { bpmProblem } from '../../core/playlist/validate';
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePrompts } from '../../hooks/usePrompts';
 import { useServices } from '../../hooks/useServices';
@@ -9,7 +12,10 @@ import { counted, searchKey } from '../../utils/text';
 import { lengthText } from '../../utils/time';
 
 const MOST_NAMED = 8;
-const SAME_LENGTH_MS = 2000;
+const OCTAVES = [
+  { label: 'Halve BPM', icon: 'division', factor: 0.5 },
+  { label: 'Double BPM', icon: 'multiplication', factor: 2 },
+] as const;
 
 function listed(noun: string, names: string[]): string[] {
   if (names.length === 0) return [];
@@ -31,11 +37,13 @@ export function useTrackActions() {
   const attempt = useAttempt();
 
   return useMemo(() => {
+    const titleOf = (track: Track) => namesOf(track, db.tables.getState()).title;
+
     async function remove(tracks: Track[], onDeleted?: () => void) {
       const ids = tracks.map(({ id }) => id);
       library.refuseIfInClass(ids);
       const agreed = await confirm({
-        title: `Delete ${tracks.length === 1 ? `“${tracks[0].title}”` : counted(tracks.length, 'track')}?`,
+        title: `Delete ${tracks.length === 1 ? `“${titleOf(tracks[0])}”` : counted(tracks.length, 'track')}?`,
         message: consequences(usersOf(ids, db.tables.getState())),
         action: { label: 'Delete', danger: true },
       });
@@ -60,7 +68,7 @@ export function useTrackActions() {
         alike ||
         (await confirm({
           title: 'Is this the same song?',
-          message: `You chose “${found.title}” (${lengthText(found.durationMs)}). It will play wherever a playlist has “${track.title}” (${lengthText(track.durationMs)}).`,
+          message: `You chose “${found.title}” (${lengthText(found.durationMs)}). It will play wherever a playlist has “${titleOf(track)}” (${lengthText(track.durationMs)}).`,
           action: { label: 'Use this file' },
         }));
       if (!agreed) return;
@@ -69,7 +77,16 @@ export function useTrackActions() {
       notify({ tone: 'success', title: 'Track relinked' });
     }
 
+    function bpmChoices(track: Track) {
+      const bpm = bpmOf(track, db.tables.getState())?.value ?? 0;
+      return OCTAVES.filter(({ factor }) => !bpmProblem(bpm * factor)).map(({ factor, ...choice }) => ({
+        ...choice,
+        run: () => attempt('The BPM was not saved', () => library.correctBpm(track, bpm * factor)),
+      }));
+    }
+
     return {
+      bpmChoices,
       remove: (tracks: Track[], onDeleted?: () => void) =>
         attempt('Nothing was deleted', () => remove(tracks, onDeleted)),
       relink: (track: Track) => attempt('The track could not be relinked', () => relink(track)),

@@ -2,7 +2,9 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import { INTERRUPTION_TITLES } from '../../core/class/wording';
+import { useTable } from '../../hooks/useServices';
 import type { ClassSnapshot, InterruptionReason } from '../../types/class';
+import type { Tables } from '../../types/records';
 import { counted } from '../../utils/text';
 import type { StudioProps } from './useStudioLayout';
 
@@ -14,16 +16,27 @@ const ADVICE: Record<InterruptionReason, { icon: IconName; text: string }> = {
   'needs-tap': { icon: 'gesture-tap', text: 'Press Play to go on from here.' },
 };
 
-function troubleIn({ interruption, state, order }: ClassSnapshot) {
+function troubleIn({ interruption, state, order }: ClassSnapshot, tracks: Tables['tracks']) {
   if (interruption) return { ...ADVICE[interruption], title: INTERRUPTION_TITLES[interruption] };
+  if (state !== 'idle') return null;
   const missing = order.filter((track) => track.skipped === 'missing').length;
-  if (state !== 'idle' || missing === 0) return null;
-  const text = `The class will skip ${missing === 1 ? 'it' : 'them'}.`;
-  return { icon: 'music-note-off-outline' as const, title: `${counted(missing, 'track')} missing`, text };
+  const damaged = order.filter(({ trackId, skipped }) => !skipped && tracks.get(trackId ?? '')?.damaged);
+  if (missing + damaged.length === 0) return null;
+  const others = damaged.length > 1 ? ` and ${damaged.length - 1} more` : '';
+  const text = [
+    missing > 0 && `The class will skip ${missing === 1 ? 'it' : 'them'}.`,
+    damaged.length > 0 && `“${damaged[0].title}”${others} may cut out.`,
+  ];
+  return {
+    icon: 'music-note-off-outline' as const,
+    title:
+      missing > 0 ? `${counted(missing, 'track')} missing` : `${counted(damaged.length, 'track')} damaged`,
+    text: text.filter(Boolean).join(' '),
+  };
 }
 
 export function TroubleBanner({ snapshot, size }: StudioProps) {
-  const trouble = troubleIn(snapshot);
+  const trouble = troubleIn(snapshot, useTable('tracks'));
   if (!trouble) return null;
   const { icon, title, text } = trouble;
   return (
@@ -38,7 +51,7 @@ export function TroubleBanner({ snapshot, size }: StudioProps) {
         <Txt look="row" maxFontSizeMultiplier={1.2}>
           {title}
         </Txt>
-        <Txt look="detail" maxFontSizeMultiplier={1.2}>
+        <Txt look="detail" numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {text}
         </Txt>
       </View>

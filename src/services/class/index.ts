@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { SILENCE_LIMIT_MS } from '../../core/class/machine';
 import { isRunning, isSounding } from '../../core/class/snapshot';
+import { differOnlyInFindings } from '../../core/library/songs';
 import type { SoundHolder } from '../../ports/class';
 import type { ClassCommand, ClassSnapshot } from '../../types/class';
 import { messageOf, UserError } from '../../utils/errors';
@@ -17,6 +18,8 @@ import { keepSetUps } from './setUps';
 
 const RECENT_PLAYLISTS = 12;
 const START_TASKS_WITHIN_MS = 2000;
+/** A cued class takes in what analysis has found only once it has been left alone for this long. */
+const UNTOUCHED_MS = 5000;
 
 const WHY_TAKEN: Record<SoundHolder, string> = {
   call: 'A call or another app has the sound. Press Play when it has finished.',
@@ -81,7 +84,21 @@ export function createClassService(needs: ClassNeeds) {
 
   function keepCuedClassFresh() {
     const cueAgain = () => void inTurn(cueing.cueAgain);
-    db.tables.subscribe(() => snapshot()?.state === 'idle' && void inTurn(cueing.followEdits));
+    let findingsTimer: ReturnType<typeof setTimeout> | undefined;
+    function followEdits() {
+      clearTimeout(findingsTimer);
+      findingsTimer = undefined;
+      if (snapshot()?.state === 'idle') void inTurn(cueing.followEdits);
+    }
+    db.tables.subscribe((tables, before) => {
+      if (snapshot()?.state === 'idle' && differOnlyInFindings(tables, before))
+        findingsTimer ??= setTimeout(followEdits, UNTOUCHED_MS);
+      else followEdits();
+    });
+    runner.store.subscribe((cued) => {
+      clearTimeout(findingsTimer);
+      findingsTimer &&= cued?.state === 'idle' ? setTimeout(followEdits, UNTOUCHED_MS) : undefined;
+    });
     // In a browser the offer can come at any time, when the tab that had the class closes.
     resumePoint.offer.subscribe((point, before) => point && !before && cueAgain());
     // A saved place and a set-up lapse after an hour, also in a class that is left cued.

@@ -41,6 +41,8 @@ export function createPacer(
   };
 }
 
+export type Pacer = ReturnType<typeof createPacer>;
+
 const NO_CLASS = { isRunning: () => false, whenIdle: async () => {} };
 
 /** For short work that the user is waiting for, which goes on beside a class. */

@@ -1,5 +1,6 @@
 import type { CommonNeeds } from '../needs';
 import type { Jobs } from '../jobs';
+import { createCorrections } from './corrections';
 import { createImportQueue } from './importQueue';
 import { createIntake } from './intake';
 import { createFileChecks } from './missingFiles';
@@ -20,6 +21,7 @@ export function createLibraryService(needs: Needs) {
   return {
     ...intake,
     ...createImportQueue(needs, intake.addFile),
+    ...createCorrections(needs),
     ...createFileChecks(needs),
     ...createRemoval(needs, trackFiles),
     removeUnused: trackFiles.removeUnused,

@@ -3,6 +3,7 @@ import type { IncomingFile } from '../../types/files';
 import type { Admission, Inspection, Refusal, TrackTags } from '../../types/library';
 import type { Track, TrackSource } from '../../types/track';
 import { UserError } from '../../utils/errors';
+import { searchKey } from '../../utils/text';
 import type { CommonNeeds } from '../needs';
 import { examine, type Examined } from './examine';
 import { fingerprint } from './fingerprint';
@@ -19,7 +20,7 @@ export interface AddOptions {
 }
 
 type Options = Partial<AddOptions> & { storedAt?: string };
-type Audio = Stored & Pick<Track, 'durationMs' | 'fileName'>;
+type Audio = Stored & Pick<Track, 'durationMs' | 'fileName' | 'cutShort'>;
 type Admit = (tracks: ReadonlyMap<string, Track>, audio: Audio, id: string, tags: TrackTags) => Admission;
 
 const withAudio = (track: Track, audio: Audio): Admission => ({
@@ -40,7 +41,7 @@ export function createIntake(
 ) {
   async function bringIn(examined: Examined, options: Options, admit: Admit) {
     const { signal, onProgress, onAdded, storedAt } = options;
-    const { source, format, durationMs, file, tags } = examined;
+    const { source, format, durationMs, cutShort, file, tags } = examined;
     const half = (from: number) => ({
       signal,
       onProgress: (bytes: number) => onProgress?.(from + Math.min(1, bytes / source.size) / 2),
@@ -50,7 +51,12 @@ export function createIntake(
     return trackFiles.keep(examined, path, half(0.5), (stored) =>
       needs.db.write((batch, tables) => {
         const { tracks, leftovers } = tables;
-        const admission = admit(tracks, { ...stored, durationMs, fileName: file.name }, idOfFile(path), tags);
+        const admission = admit(
+          tracks,
+          { ...stored, durationMs, cutShort, fileName: file.name },
+          idOfFile(path),
+          tags,
+        );
         const { track } = admission;
         recordTrack(batch, tables, track);
         if (!tracks.has(track.id) && leftovers.has(path)) onAdded?.(batch, track);
@@ -74,8 +80,11 @@ export function createIntake(
     /** Shows nothing to the user, and rejects only when cancelled. */
     addFile: (file: IncomingFile, options: AddOptions): Promise<Admission | Refusal> =>
       take(file, options, (tracks, audio, id, tags) => {
-        // A relinked track holds audio that its id was not derived from.
-        const track = tracks.get(id) ?? [...tracks.values()].find(({ fileUri }) => fileUri === audio.fileUri);
+        // A relinked track holds audio that its id was not derived from. Under another title, it is another song.
+        const isRelinked = ({ fileUri, title }: Track) =>
+          fileUri === audio.fileUri &&
+          searchKey(title) === searchKey(options.releaseTags?.title ?? tags.title);
+        const track = tracks.get(id) ?? [...tracks.values()].find(isRelinked);
         const { source, releaseTags } = options;
         if (!track) {
           const added = { id, ...tags, ...releaseTags, ...audio, source, bpm: null, missing: false };

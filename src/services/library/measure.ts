@@ -1,7 +1,8 @@
 import type { EncodedPacketSink, Input, InputAudioTrack } from 'mediabunny';
 import { findAiffSound } from '../../core/library/aiff';
-import { m4aIsCutShort, mp3LengthHeader, readOpening, type Opening } from '../../core/library/container';
+import { m4aIsCutShort, readOpening, type Opening } from '../../core/library/container';
 import { flacIsWhole } from '../../core/library/flac';
+import { findMp3Hole, mp3LengthHeader } from '../../core/library/mp3';
 import { Unfit } from '../../core/library/refusals';
 import { LIMITS } from '../../types/limits';
 import type { ByteSource } from '../../types/files';
@@ -17,6 +18,8 @@ export interface Measured {
   /** Of the file as it will be stored. */
   format: AudioFormat;
   durationMs: number;
+  /** It ends before the length that it states. */
+  cutShort?: boolean;
   /** Present when a plain copy would not play, or not seek truly, everywhere. */
   rewrite?: Rewrite;
 }
@@ -25,6 +28,7 @@ const CODECS: Codec[] = ['mp3', 'aac', 'alac', 'flac', 'pcm', 'vorbis', 'opus'];
 /** FairPlay and Audible. */
 const PROTECTED_ENTRIES = ['drms', 'drmi', 'aavd', 'enca'];
 const SIZE_PROBES = 32;
+const LOST_SEC = 1;
 const ONLY_SIZES = { metadataOnly: true };
 
 async function audioTrackOf(input: Input): Promise<{ track: InputAudioTrack; codec: Codec }> {
@@ -67,15 +71,23 @@ async function measureInput(
   const { EncodedPacketSink } = await import('mediabunny');
   const { track, codec } = await audioTrackOf(input);
   const packets = new EncodedPacketSink(track);
-  if (!(await packets.getFirstPacket())) throw new Unfit('damaged');
+  const first = await packets.getFirstPacket();
+  if (!first) throw new Unfit('damaged');
 
   const header = container === 'mp3' ? mp3LengthHeader(opening, source.size) : null;
   const stated = await track.getDurationFromMetadata();
   const statesLength = header === 'true' || (container === 'flac' && (await flacIsWhole(source, opening)));
   const seconds = (statesLength ? stated : null) ?? (await countSeconds(track, packets));
   if (container === 'm4a' && (await m4aIsCutShort(source))) throw new Unfit('damaged');
+  const hole = header && (await findMp3Hole(source, opening.start, first.data));
+  const lostSec = (stated ?? 0) - seconds;
+  // Frames that were counted past the hole show it to be a tag, between two files that were joined.
+  if (hole && (statesLength || (lostSec > LOST_SEC && hole * (stated ?? 0) >= seconds)))
+    throw new Unfit('damaged');
 
-  const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000) };
+  // Without a header, an MP3's stated length is only an estimate.
+  const cutShort = (header !== 'absent' && lostSec > LOST_SEC) || undefined;
+  const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000), cutShort };
   if (container === 'aac')
     return { ...sound, format: { container: 'm4a', codec }, rewrite: repacked(source, 'm4a') };
   const misleads =

@@ -2,11 +2,11 @@ import type { IAudioMetadata, ICommonTagsResult } from 'music-metadata';
 import { latin1 } from '../../core/library/container';
 import type { ByteSource } from '../../types/files';
 import type { Container, TrackTags } from '../../types/library';
+import { LIMITS } from '../../types/limits';
 import { decodeTag } from '../../utils/encodings';
 import { openMedia, readMetadata } from '../../utils/media';
 import { isOutsideFailure } from './failures';
 
-const LONGEST_TAG = 300;
 const PICTURES = { jpg: /^\xff\xd8\xff/, png: /^\x89PNG/, webp: /^RIFF[^]{4}WEBP/, gif: /^GIF8/, bmp: /^BM/ };
 
 export interface Cover {
@@ -16,8 +16,8 @@ export interface Cover {
 
 /** The tags of WAV and older MP3 files are meant to be Latin-1, but programs write them in any encoding. */
 const tidy = async (text = '') =>
-  [...(await decodeTag(text.slice(0, 4 * LONGEST_TAG))).replace(/[\s\0-\x1f]+/g, ' ')]
-    .slice(0, LONGEST_TAG)
+  [...(await decodeTag(text.slice(0, 4 * LIMITS.tagLength))).replace(/[\s\0-\x1f]+/g, ' ')]
+    .slice(0, LIMITS.tagLength)
     .join('')
     .trim()
     .normalize();

@@ -1,3 +1,4 @@
+import { NOT_ANALYSED } from '../../core/library/songs';
 import { largeFilesOf, withSteps } from '../../core/release/largeFiles';
 import type { Batch } from '../../database/batch';
 import type { FileStore, Transfer } from '../../ports/library';
@@ -67,9 +68,9 @@ export function createTrackFiles({
   const removeUnused = (paths: readonly string[], leaving: readonly string[] = []) =>
     files.withLock(LOCK, 'exclusive', async () => {
       const used = await pathsInUse(new Set(leaving));
-      await Promise.all(
-        [...new Set(paths)].filter((path) => !used.has(path)).map((path) => files.remove(path)),
-      );
+      const unused = [...new Set(paths)].filter((path) => !used.has(path));
+      const analyses = unused.filter((path) => path.startsWith(`${TRACKS}/`)).map(analysisPathOf);
+      await Promise.all([...unused, ...analyses].map((path) => files.remove(path)));
     });
 
   /** Removes the files that are on record as half made or replaced. */
@@ -126,7 +127,8 @@ export const pathsOf = ({ fileUri, coverUri }: Stored): string[] =>
 /** Stores a track. The files that it no longer uses go at the next start, since a class may be playing them. */
 export function recordTrack(batch: Batch, { tracks, leftovers }: Tables, track: Track) {
   const before = tracks.get(track.id);
-  if (track !== before) batch.keep('tracks', track);
+  const hasNewAudio = before && (before.missing || before.fileUri !== track.fileUri);
+  if (track !== before) batch.keep('tracks', { ...track, ...(hasNewAudio && NOT_ANALYSED) });
   const used = pathsOf(track);
   for (const id of used) if (leftovers.has(id)) batch.forget('leftovers', id);
   for (const id of before ? pathsOf(before) : []) if (!used.includes(id)) batch.keep('leftovers', { id });
@@ -134,6 +136,8 @@ export function recordTrack(batch: Batch, { tracks, leftovers }: Tables, track: 
 
 export const pathsIn = async (files: FileStore, folder: string): Promise<string[]> =>
   (await files.list(folder)).map((name) => `${folder}/${name}`);
+
+export const analysisPathOf = (fileUri: string): string => `analyses/${fileUri.split('/').at(-1)}.json`;
 
 export const idOfFile = (path: string): string => path.slice(TRACKS.length + 1).split('.')[0];
 

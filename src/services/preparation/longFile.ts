@@ -107,7 +107,7 @@ export async function soundOfStream(
   for (let fromMs = 0; fromMs < durationMs; fromMs += PIECE_MS) {
     const toMs = Math.min(durationMs, fromMs + PIECE_MS);
     const decode = () =>
-      decodeSound(preparation, uri, { stream, fromMs, toMs }, (_, doneMs) =>
+      decodeSound(preparation, uri, { stream, fromMs, toMs }, (doneMs) =>
         report((fromMs + doneMs) / durationMs),
       );
     const piece = await preparation.attempt(uri, `the sound of ${name}`, () =>

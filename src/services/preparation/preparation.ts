@@ -73,7 +73,6 @@ export function createPreparation(needs: Needs, releaseId: string, job: Job) {
     /** Emptied when the release is prepared. */
     scratchFolder,
     scratch: savedSteps(needs.files, scratchFolder),
-    saved: savedSteps(needs.files, `${releaseFolder(releaseId)}/steps`),
     /** Steps that are deleted along with a video or a long audio file. Nothing is concluded for good from one that failed. */
     savedWith: (uri: string) => savedSteps(needs.files, `${uri}.steps`, () => isReadable(uri)),
   };

@@ -1,7 +1,8 @@
-import { createBeatFinder, type BeatGrid } from '../../core/analysis/beat';
+import type { BeatGrid } from '../../core/analysis/beat';
 import { createSoundMaker, joinSounds, type Sound } from '../../core/analysis/sound';
 import { SAMPLE_RATE, type SoundRequest } from '../../types/media';
 import type { Track } from '../../types/track';
+import { analyse, findingsOf, storeFindings } from '../analysis/analyse';
 import type { Preparation } from './preparation';
 import { withShares } from './progress';
 
@@ -9,7 +10,7 @@ export async function decodeSound(
   preparation: Preparation,
   uri: string,
   request?: SoundRequest,
-  onChunk?: (chunk: Float32Array, decodedMs: number) => void | Promise<void>,
+  onProgress?: (decodedMs: number) => void,
 ): Promise<Sound> {
   const soundOf = createSoundMaker();
   const pieces: Sound[] = [];
@@ -19,7 +20,7 @@ export async function decodeSound(
     await preparation.pause();
     pieces.push(soundOf(chunk));
     samples += chunk.length;
-    await onChunk?.(chunk, (samples * 1000) / SAMPLE_RATE);
+    onProgress?.((samples * 1000) / SAMPLE_RATE);
   }
   return joinSounds(pieces);
 }
@@ -40,25 +41,20 @@ export async function findBeats(preparation: Preparation, tracks: readonly Track
     (each) => each.durationMs,
     preparation.progress.of('beat'),
   )) {
-    const grid = await preparation.attempt(track.fileUri, nameOf(track), () =>
-      preparation.saved.json(['grid', track.fileUri], async () => {
-        const finder = createBeatFinder();
-        const sound = await decodeSound(preparation, track.fileUri, {}, (chunk, decodedMs) => {
-          report(decodedMs / track.durationMs);
-          return preparation.run(finder.push(chunk));
-        });
-        if (keepSound) await soundOfTrack(preparation, track, async () => sound);
-        return preparation.run(finder.finish());
-      }),
-    );
-    report(1);
-    if (!grid) continue;
-    grids.set(track.id, grid);
-    await preparation.db.write((batch, tables) => {
-      const stored = tables.tracks.get(track.id);
-      if (stored?.fileUri === track.fileUri && stored.bpm !== grid.bpm)
-        batch.keep('tracks', { ...stored, bpm: grid.bpm });
+    const analysis = await preparation.attempt(track.fileUri, nameOf(track), async () => {
+      const soundOf = createSoundMaker();
+      const pieces: Sound[] = [];
+      const found = await analyse(preparation, track, (chunk, decodedMs) => {
+        report(decodedMs / track.durationMs);
+        if (keepSound) pieces.push(soundOf(chunk));
+      });
+      if (pieces.length > 0) await soundOfTrack(preparation, track, async () => joinSounds(pieces));
+      return found;
     });
+    report(1);
+    if (!analysis) continue;
+    grids.set(track.id, analysis.grid);
+    await storeFindings(preparation, [[track, findingsOf(track, analysis)]]);
   }
   return grids;
 }

@@ -39,8 +39,12 @@ export function createMediaSession(): AudioSession {
           })
           .catch(reject);
       }),
-    // A page without HTTPS has no locks, and must still open to say what it needs.
-    whenFree: async () => locks?.request(LOCK, () => {}),
+    async whenFree() {
+      // A page without HTTPS has no locks, and must still open to say what it needs.
+      const { held = [] } = (await locks?.query()) ?? {};
+      // Taking a free lock, even for a moment, would refuse a Play that came just then.
+      if (held.some(({ name }) => name === LOCK)) await locks.request(LOCK, () => {});
+    },
     show({ title, subtitle, detail, coverUri, durationMs, positionMs, playing }) {
       takeKeys(true);
       addEventListener('beforeunload', askBeforeClosing);

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
-import { aPlaylist, aTrack } from '../../../../test/support/records';
+import { aPlaylist, aTrack, tablesWith } from '../../../../test/support/records';
 import { createTrackSearch } from '../search';
 import { usersOf } from '../usage';
 
-const table = (records) => new Map(records.map((record) => [record.id, record]));
-const titles = (tracks, query, releases = []) =>
-  createTrackSearch()({ tracks: table(tracks), releases: table(releases) }, query).map(({ title }) => title);
+const titles = (tracks, query, releases = [], order = 'album') =>
+  createTrackSearch()(tablesWith({ tracks, releases }), query, order).map(({ title }) => title);
 const release = {
   id: 'r',
   program: 'LIFT',
@@ -39,12 +38,50 @@ test("finds a release's track by program, number and slot", () => {
   expect(titles([aTrack('Run'), aTrack('Walk')], 'lift 12 squat', [release])).toEqual(['Run']);
 });
 
+test.each([
+  ['dont', 'Don’t Stop'],
+  ["don't", 'Dont Stop'],
+  ['dont', 'Don´t Stop'],
+  ['acdc', 'AC/DC Medley'],
+  ['dc', 'AC/DC Medley'],
+  ['ymca', 'Y.M.C.A.'],
+  ['!!!', 'Go!!!'],
+])('“%s” finds “%s”', (query, title) => {
+  expect(titles([aTrack(title), aTrack('Run')], query)).toEqual([title]);
+});
+
+describe('by BPM', () => {
+  const tracks = [
+    aTrack('Climb', { bpm: 135 }),
+    aTrack('Route 128'),
+    aTrack('Run', { bpm: 127.8 }),
+    aTrack('Walk', { bpm: 100 }),
+  ];
+
+  test.each([
+    ['128', ['Route 128', 'Run']],
+    ['128 BPM', ['Run']],
+    ['128bp', ['Run']],
+    ['140-125', ['Climb', 'Run']],
+    ['100 - 130 bpm walk', ['Walk']],
+    ['13', []],
+  ])('“%s” finds %j', (query, found) => expect(titles(tracks, query)).toEqual(found));
+
+  test('a release’s number is not taken for one', () => {
+    expect(titles(tracks, 'lift 100', [{ ...release, number: '100' }])).toEqual(['Run']);
+  });
+
+  test('sorts from slow to fast, with the unknown last', () => {
+    expect(titles(tracks, '', [], 'bpm')).toEqual(['Walk', 'Run', 'Climb', 'Route 128']);
+  });
+});
+
 test('after any changes it gives what a new search gives', () => {
   const change = fc.tuple(fc.nat(8), fc.option(fc.string({ maxLength: 3 })), fc.constantFrom('', 'a', 'b 2'));
   fc.assert(
     fc.property(fc.array(fc.array(change)), (writes) => {
       const search = createTrackSearch();
-      const tables = { tracks: new Map(), releases: new Map() };
+      const tables = tablesWith();
       for (const changes of writes) {
         tables.tracks = new Map(tables.tracks);
         for (const [id, title, album] of changes) {
@@ -62,12 +99,7 @@ test('after any changes it gives what a new search gives', () => {
 
 test('names the playlists and releases that hold a track', () => {
   const [run, walk] = [aTrack('Run'), aTrack('Walk')];
-  const tables = {
-    tracks: table([run, walk]),
-    songNames: table([]),
-    songBpms: table([]),
-    playlists: table([aPlaylist('Tue', [run, walk]), aPlaylist('Wed', [walk])]),
-    releases: table([release]),
-  };
+  const playlists = [aPlaylist('Tue', [run, walk]), aPlaylist('Wed', [walk])];
+  const tables = tablesWith({ tracks: [run, walk], playlists, releases: [release] });
   expect(usersOf([run.id], tables)).toEqual({ playlists: ['Tue'], releases: ['LIFT 12'] });
 });

@@ -1,4 +1,4 @@
-import { searchWords } from '../../../utils/text';
+import { searchKey } from '../../../utils/text';
 import { codeKey, codeParts } from '../codes';
 import { alignInOrder } from '../collections';
 import { isPlaceholderTitle } from '../fileNames';
@@ -28,7 +28,7 @@ const IN_ORDER = 3.6;
 
 function prepared(description: Description) {
   const title = isPlaceholderTitle(description.title) ? '' : description.title;
-  const words = new Set(searchWords(title.replace(/[^\p{L}\p{N}\p{M}'’]/gu, ' ')));
+  const words = new Set(searchKey(title.replace(/[^\p{L}\p{N}\p{M}'’]/gu, ' ')).match(/\S+/g));
   const durationMs = description.durationMs ?? description.audio?.durationMs ?? NaN;
   return {
     code: codeKey(description.code),

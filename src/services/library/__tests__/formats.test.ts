@@ -4,8 +4,9 @@ import { taggedWav } from '../../../../dev/library/taggedWav';
 import { incomingFile } from '../../../../test/fakes/memoryFiles';
 import { fixtureBytes, TONE_FILES } from '../../../../test/support/audioFixtures';
 import { fixture, openLibrary } from '../../../../test/support/library';
-import { mp3LengthHeader, readOpening } from '../../../core/library/container';
+import { readOpening } from '../../../core/library/container';
 import { flacIsWhole } from '../../../core/library/flac';
+import { mp3LengthHeader } from '../../../core/library/mp3';
 import { LIMITS } from '../../../types/limits';
 import { encodeWav } from '../../../utils/wav';
 
