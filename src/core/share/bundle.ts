@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { UserError } from '../../utils/errors';
 import { LIMITS } from '../../types/limits';
+import { intervalsSchema } from '../../types/playlist';
 import { nameProblem } from '../playlist/names';
+import { trimProblems } from '../playlist/trim';
 
 export const BUNDLE_VERSION = 1;
 export const BUNDLE_BYTES = LIMITS.bundleBytes;
@@ -13,15 +15,21 @@ const NEWER = 'This playlist comes from a newer version of EightAhead. Update th
 const words = z.string().max(LIMITS.noteLength, `more than ${LIMITS.noteLength} characters`);
 const mode = z.enum(['continue', 'break', 'stop']);
 const breakSec = z.int().min(LIMITS.breakSec.min).max(LIMITS.breakSec.max);
+const songMs = z.int().min(0).max(LIMITS.audioMs);
 
-const entrySchema = z.object({
-  title: words,
-  artist: words,
-  durationMs: z.int().min(0).max(LIMITS.audioMs),
-  equipment: words.optional(),
-  transition: mode.optional(),
-  breakOverrideSec: breakSec.optional(),
-});
+const entrySchema = z
+  .object({
+    title: words,
+    artist: words,
+    durationMs: songMs,
+    equipment: words.optional(),
+    transition: mode.optional(),
+    breakOverrideSec: breakSec.optional(),
+    trim: z.object({ startMs: songMs, endMs: songMs.nullable() }).optional(),
+    tempoPercent: z.number().min(-LIMITS.tempoPercent).max(LIMITS.tempoPercent).optional(),
+    intervals: intervalsSchema.optional(),
+  })
+  .refine((entry) => !Object.values(trimProblems(entry)).some(Boolean), 'a trim that does not fit the song');
 
 const bundleSchema = z.object({
   version: z.literal(BUNDLE_VERSION),
@@ -43,6 +51,7 @@ const bundleSchema = z.object({
     singlePlay: z.boolean().optional(),
     singlePlayContinue: z.boolean().optional(),
     formatMinutes: z.literal([45, 30]).optional(),
+    classBpm: z.number().min(LIMITS.bpm.min).max(LIMITS.bpm.max).optional(),
   }),
   createdAt: z.iso.datetime({ offset: true }),
 });

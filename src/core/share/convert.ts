@@ -1,6 +1,21 @@
 import type { Playlist, ResolvedEntry } from '../../types/playlist';
+import { playedPart } from '../class/songTime';
+import { isNameless } from '../library/match';
 import { newEntry, newPlaylist } from '../playlist/create';
+import { trimOf } from '../playlist/trim';
 import { BUNDLE_VERSION, readBundle, type ShareBundle } from './bundle';
+
+/** A corrected song goes under its tags, which the receiver's file has too, unless they name no song. */
+function namesToSend(entry: ResolvedEntry) {
+  const { title, artist } = entry.track && !isNameless(entry.track) ? entry.track : entry;
+  return { title, artist };
+}
+
+/** As it plays here, so that it fits the length that is sent with it. */
+function trimToSend(entry: ResolvedEntry) {
+  const { fromMs, toMs } = playedPart(entry, {});
+  return trimOf(Math.round(fromMs), toMs < entry.durationMs ? Math.round(toMs) : null) ?? undefined;
+}
 
 export function toBundle(playlist: Playlist, entries: readonly ResolvedEntry[], nowMs: number): ShareBundle {
   const { name, betweenMode, breakSec, beeps, singlePlay, singlePlayContinue } = playlist;
@@ -9,12 +24,14 @@ export function toBundle(playlist: Playlist, entries: readonly ResolvedEntry[], 
     playlist: {
       name,
       entries: entries.map((entry) => ({
-        title: entry.title,
-        artist: entry.artist,
+        ...namesToSend(entry),
         durationMs: Math.round(entry.durationMs),
         equipment: entry.equipment || undefined,
         transition: entry.transition ?? undefined,
         breakOverrideSec: entry.breakOverrideSec ?? undefined,
+        trim: trimToSend(entry),
+        tempoPercent: entry.tempoPercent ?? undefined,
+        intervals: entry.intervals ?? undefined,
       })),
       betweenMode,
       breakSec,
@@ -22,6 +39,7 @@ export function toBundle(playlist: Playlist, entries: readonly ResolvedEntry[], 
       singlePlay,
       singlePlayContinue,
       formatMinutes: playlist.formatMinutes ?? undefined,
+      classBpm: playlist.classBpm ?? undefined,
     },
     createdAt: new Date(nowMs).toISOString(),
   };

@@ -18,8 +18,19 @@ const PLAYLIST_FIELDS = [
   'singlePlay',
   'singlePlayContinue',
   'formatMinutes',
+  'classBpm',
 ];
-const ENTRY_FIELDS = ['title', 'artist', 'durationMs', 'equipment', 'transition', 'breakOverrideSec'];
+const ENTRY_FIELDS = [
+  'title',
+  'artist',
+  'durationMs',
+  'equipment',
+  'transition',
+  'breakOverrideSec',
+  'trim',
+  'tempoPercent',
+  'intervals',
+];
 
 function toRow(fields: string[], record: Record<string, unknown>): unknown[] {
   const row = fields.map((field) => record[field] ?? null);

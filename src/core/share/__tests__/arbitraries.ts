@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { UserError } from '../../../utils/errors';
+import { nameKey } from '../../../utils/text';
 
 export const SEEDED = { seed: 8, numRuns: 400 };
 
@@ -11,10 +12,18 @@ const entry = fc.record(
   {
     title: words,
     artist: words,
-    durationMs: fc.nat(14_400_000),
+    durationMs: fc.integer({ min: 9000, max: 14_400_000 }),
     equipment: words,
     transition: mode,
     breakOverrideSec: seconds,
+    trim: fc.record({ startMs: fc.nat(5000), endMs: fc.constantFrom(null, 8000) }),
+    tempoPercent: fc.integer({ min: -15, max: 15 }),
+    intervals: fc.record({
+      workSec: seconds,
+      restSec: seconds,
+      rounds: fc.constant(8),
+      startMs: fc.nat(5000),
+    }),
   },
   { requiredKeys: ['title', 'artist', 'durationMs'] },
 );
@@ -23,7 +32,7 @@ export const anyBundle = fc.record({
   version: fc.constant(1),
   playlist: fc.record(
     {
-      name: words.filter((name) => name.trim() !== ''),
+      name: words.filter((name) => nameKey(name) !== ''),
       entries: fc.array(entry, { maxLength: 5 }),
       betweenMode: mode,
       breakSec: seconds,
@@ -31,6 +40,7 @@ export const anyBundle = fc.record({
       singlePlay: fc.boolean(),
       singlePlayContinue: fc.boolean(),
       formatMinutes: fc.constantFrom(45, 30),
+      classBpm: fc.integer({ min: 40, max: 240 }),
     },
     { requiredKeys: ['name', 'entries'] },
   ),

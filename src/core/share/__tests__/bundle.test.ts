@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { aBundle, fullBundle, minimalBundle } from '../../../../test/support/bundles';
-import { aPlaylist, aTrack } from '../../../../test/support/records';
+import { aPlaylist, aTrack, tablesWith } from '../../../../test/support/records';
 import { newPlaylist, referenceTo } from '../../playlist/create';
 import { resolveEntries } from '../../playlist/resolve';
 import { BUNDLE_BYTES, readBundle } from '../bundle';
@@ -8,13 +8,7 @@ import { toBundle, toPlaylist } from '../convert';
 import { anyBundle, damaged, orRefusal, SEEDED } from './arbitraries';
 
 const read = (value) => readBundle(JSON.stringify(value));
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
-const bundleOf = (playlist, { playlists = [], tracks = [] } = {}) =>
-  toBundle(
-    playlist,
-    resolveEntries(playlist, { playlists: byId(playlists), tracks: byId(tracks), releases: byId([]) }),
-    0,
-  );
+const bundleOf = (playlist, lists) => toBundle(playlist, resolveEntries(playlist, tablesWith(lists)), 0);
 const unmatched = (bundle) =>
   toPlaylist(
     bundle,
@@ -40,6 +34,19 @@ test('a format keeps its minutes', () => {
   expect(unmatched(bundleOf(format))).toMatchObject({ formatMinutes: 30, parentId: null });
 });
 
+test('trims, tempo and intervals travel, and even loudness does not', () => {
+  const playlist = aPlaylist('Ride', [aTrack('Run')], { classBpm: 128, evenLoudness: true });
+  const shape = {
+    trim: { startMs: 15_000, endMs: 90_500 },
+    tempoPercent: -4,
+    intervals: { workSec: 20, restSec: 10, rounds: 2, startMs: 20_000 },
+  };
+  Object.assign(playlist.entries[0], shape);
+  const received = unmatched(bundleOf(playlist));
+  expect(received).toMatchObject({ classBpm: 128, entries: [shape] });
+  expect(received.evenLoudness).toBeUndefined();
+});
+
 test('notes, paths and ids stay behind', () => {
   const track = aTrack('Run', { id: 'secret-id', fileUri: 'secret/path', fileName: 'secret.mp3' });
   const playlist = aPlaylist('Pump', [track], { id: 'secret-playlist' });
@@ -63,9 +70,10 @@ test('a format travels with what it takes from its parent', () => {
     parentId: parent.id,
     entries: [referenceTo(parent.entries[1])],
   });
-  parent.entries[1].equipment = 'Bench';
+  const own = { equipment: 'Bench', trim: { startMs: 5000, endMs: null }, tempoPercent: 3 };
+  Object.assign(parent.entries[1], own);
   expect(bundleOf(format, { playlists: [parent] }).playlist.entries).toMatchObject([
-    { title: 'Lift', equipment: 'Bench' },
+    { title: 'Lift', ...own },
   ]);
 });
 
@@ -78,6 +86,8 @@ test.each([
   ['201 tracks', aBundle({ entries: Array(201).fill(run) }), /more than 200 tracks/],
   ['a long title', aBundle({ entries: [{ ...run, title: 'x'.repeat(2001) }] }), /title: more than 2000/],
   ['a negative length', aBundle({ entries: [{ ...run, durationMs: -1 }] }), /durationMs/],
+  ['a backwards trim', aBundle({ entries: [{ ...run, trim: { startMs: 9000, endMs: 5000 } }] }), /trim/],
+  ['a tempo of 16 %', aBundle({ entries: [{ ...run, tempoPercent: 16 }] }), /tempoPercent/],
   ['a break of 121 s', aBundle({ breakSec: 121 }), /breakSec/],
 ])('%s is refused, with the cause', (_, value, message) => {
   expect(() => read(value)).toThrow(message);
