@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Txt } from './Txt';
 
-export function Section({ label, children }: { label: string; children: ReactNode }) {
+export function Section({ label, children }: { label: string; children?: ReactNode }) {
   return (
     <View className="gap-2">
       <View className="mb-1 flex-row items-center gap-3">

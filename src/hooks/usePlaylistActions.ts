@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { formatsOf } from '../core/playlist/formats';
+import { lastClasses } from '../core/playlist/taught';
 import type { Navigation } from '../navigation/routes';
 import type { Playlist } from '../types/playlist';
+import type { TaughtClass } from '../types/taught';
 import { useAttempt } from './useAttempt';
 import { usePrompts } from './usePrompts';
 import { useServices } from './useServices';
 
 export function usePlaylistActions() {
   const navigation = useNavigation<Navigation>();
-  const { playlists, db, notify } = useServices();
+  const { playlists, taught, db, notify } = useServices();
   const attempt = useAttempt();
   const prompts = usePrompts();
 
@@ -41,8 +43,20 @@ export function usePlaylistActions() {
       if (agreed) await attempt('Could not delete', () => playlists.remove(id));
     }
 
+    const forget = (last: TaughtClass, name: string) =>
+      attempt('Could not save', async () => {
+        await taught.setForgotten(last, true);
+        const run = () => void attempt('Could not undo', () => taught.setForgotten(last, false));
+        notify({
+          tone: 'success',
+          title: `Forgot the last class of ${name}`,
+          action: { label: 'Undo', run },
+        });
+      });
+
     function showMenu(playlist: Playlist) {
       const { id, name, favourite, archived } = playlist;
+      const last = lastClasses(db.tables.getState()).byPlaylist.get(id);
       return prompts.menu(name, [
         { label: 'Edit', icon: 'pencil-outline', run: () => edit(id) },
         {
@@ -56,6 +70,9 @@ export function usePlaylistActions() {
           icon: 'content-copy',
           run: () => attempt('Could not duplicate', async () => edit(await playlists.duplicate(id))),
         },
+        ...(last
+          ? [{ label: 'Forget last class', icon: 'history' as const, run: () => forget(last, name) }]
+          : []),
         archived
           ? { label: 'Restore', icon: 'archive-arrow-up-outline', run: () => restore(playlist) }
           : { label: 'Archive', icon: 'archive-arrow-down-outline', run: () => archive(playlist) },
@@ -65,5 +82,5 @@ export function usePlaylistActions() {
 
     const open = ({ id }: Playlist) => navigation.navigate('Player', { playlistId: id });
     return { open, share, archive, restore, showMenu };
-  }, [navigation, playlists, db, notify, attempt, prompts]);
+  }, [navigation, playlists, taught, db, notify, attempt, prompts]);
 }

@@ -4,7 +4,8 @@ import type { GuideName } from '../core/guides';
 export type Routes = {
   Start: undefined;
   Library: undefined;
-  Playlists: undefined;
+  /** With an id, that playlist has just been saved and is brought into view. */
+  Playlists: { savedId?: string } | undefined;
   /** Without an id, a new playlist. */
   Editor: { playlistId?: string };
   /** Without an id, the class that is running. */

@@ -73,7 +73,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
       liftGuard();
       const opener = navigation.getState().routes.at(-2)?.name;
       if (opener === 'Editor' || opener === 'Player') navigation.goBack();
-      else navigation.popTo('Playlists');
+      else navigation.popTo('Playlists', { savedId: editing.draft.id });
     });
 
   return (

@@ -3,21 +3,24 @@ import { View } from 'react-native';
 import { Button, IconButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
+import { Section } from '../components/Section';
 import { Txt } from '../components/Txt';
 import { releaseTitle } from '../core/release/identity';
+import { byProgram } from '../core/release/programs';
+import { useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
 import { GuideLink } from './guide/GuideLink';
 import { ReleaseCard } from './learn/ReleaseCard';
 import { RenameDialog } from './learn/RenameDialog';
 import { useReleaseMenu } from './learn/useReleaseMenu';
-import { useReleases } from './learn/useReleases';
 import { KilledImports } from './recovery/KilledImports';
 import { UnlistedFiles } from './recovery/UnlistedFiles';
 
 export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
-  const releases = useReleases();
+  const releases = useTable('releases');
+  const programs = byProgram(releases.values());
   const [renamingId, setRenamingId] = useState<string | null>(null);
-  const renaming = releases.find(({ id }) => id === renamingId);
+  const renaming = releases.get(renamingId ?? '');
   const showMenu = useReleaseMenu(setRenamingId);
   const importButton = (
     <Button
@@ -28,10 +31,10 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
     />
   );
   return (
-    <Page title="Learn" onBack={navigation.goBack} footer={releases.length > 0 && importButton}>
+    <Page title="Learn" onBack={navigation.goBack} footer={releases.size > 0 && importButton}>
       <UnlistedFiles />
       <KilledImports />
-      {releases.length === 0 ? (
+      {releases.size === 0 ? (
         <EmptyState
           icon="school-outline"
           title="No releases yet"
@@ -41,18 +44,22 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
           <GuideLink guide="learn" />
         </EmptyState>
       ) : (
-        <View className="grow gap-2">
-          {releases.map((release) => (
-            <View key={release.id}>
-              <ReleaseCard release={release}>
-                <IconButton
-                  label={`More for ${releaseTitle(release)}`}
-                  icon="dots-vertical"
-                  color="muted"
-                  onPress={() => showMenu(release)}
-                />
-              </ReleaseCard>
-            </View>
+        <View className="grow gap-6">
+          {programs.map((program) => (
+            <Section key={program[0].program} label={program[0].program}>
+              {program.map((release) => (
+                <View key={release.id}>
+                  <ReleaseCard release={release}>
+                    <IconButton
+                      label={`More for ${releaseTitle(release)}`}
+                      icon="dots-vertical"
+                      color="muted"
+                      onPress={() => showMenu(release)}
+                    />
+                  </ReleaseCard>
+                </View>
+              ))}
+            </Section>
           ))}
           <GuideLink guide="learn" />
         </View>

@@ -6,9 +6,11 @@ import { EmptyState } from '../components/EmptyState';
 import { SearchField } from '../components/Field';
 import { Page } from '../components/Page';
 import { RowList } from '../components/RowList';
+import { Section } from '../components/Section';
 import type { PlaylistMatch } from '../core/playlist/search';
 import { usePlaylistActions } from '../hooks/usePlaylistActions';
 import { usePlaylistSearch } from '../hooks/usePlaylistSearch';
+import { useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
 import { GuideLink } from './guide/GuideLink';
 import { PlaylistRow } from './playlists/PlaylistRow';
@@ -20,10 +22,11 @@ const FILTERS = [
   { value: true, label: 'Archived' },
 ];
 
-const MatchRow = memo(function MatchRow({ playlist, song }: PlaylistMatch) {
+const MatchRow = memo(function MatchRow({ playlist, song, heading, isUnderClass }: PlaylistMatch) {
   const { archive, restore, share } = usePlaylistActions();
   return (
-    <View className="pb-2">
+    <View className={`gap-1 pb-2 ${isUnderClass ? 'pl-5' : ''} ${heading ? 'pt-2' : ''}`}>
+      {!!heading && <Section label={heading} />}
       <SwipeRow
         leftward={
           playlist.archived
@@ -61,10 +64,16 @@ function NoMatches({ searching, archived }: { searching: boolean; archived: bool
   );
 }
 
-export function PlaylistsScreen({ navigation }: ScreenProps<'Playlists'>) {
+export function PlaylistsScreen({ navigation, route }: ScreenProps<'Playlists'>) {
   const [query, setQuery] = useState('');
   const [archived, setArchived] = useState(false);
   const matches = usePlaylistSearch(query, archived);
+  const saved = useTable('playlists').get(route.params?.savedId ?? '');
+  const savedIndex = matches.findIndex(({ playlist }) => playlist.id === saved?.id);
+  if (saved && savedIndex < 0 && (query !== '' || archived !== saved.archived)) {
+    setQuery('');
+    setArchived(saved.archived);
+  }
   return (
     <Page
       title="Playlists"
@@ -96,6 +105,8 @@ export function PlaylistsScreen({ navigation }: ScreenProps<'Playlists'>) {
         <RowList
           query={`${archived} ${query}`}
           data={matches}
+          reveal={savedIndex}
+          onRevealed={() => navigation.setParams({ savedId: undefined })}
           keyExtractor={({ playlist }) => playlist.id}
           renderItem={({ item }) => <MatchRow {...item} />}
         />

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Button, IconButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
-import { favouritesOf, recentsOf } from '../core/playlist/shortlist';
+import { shortlistsOf } from '../core/playlist/shortlist';
 import { useImportMusic } from '../hooks/useImportMusic';
-import { useSetting, useTable } from '../hooks/useServices';
-import type { ScreenProps } from '../navigation/routes';
+import { useTable, useTables } from '../hooks/useServices';
+import type { Navigation, ScreenProps } from '../navigation/routes';
 import { LearningRow } from './learn/LearningRow';
 import { ResumeCard } from './player/ResumeOffer';
 import { PlaylistRow } from './playlists/PlaylistRow';
@@ -16,7 +17,8 @@ import { FavouriteCard } from './start/FavouriteCard';
 import { Shelf } from './start/Shelf';
 import { StorageAdvice } from './start/StorageAdvice';
 
-function FirstStep({ onNewPlaylist }: { onNewPlaylist: () => void }) {
+function FirstStep() {
+  const navigation = useNavigation<Navigation>();
   const importMusic = useImportMusic();
   if (useTable('tracks').size === 0) {
     return (
@@ -26,6 +28,7 @@ function FirstStep({ onNewPlaylist }: { onNewPlaylist: () => void }) {
         text="Import your own audio files, then build a class with breaks, stops and countdowns."
       >
         <Button label="Import music" icon="plus" kind="filled" onPress={importMusic} />
+        <Button label="Import release" kind="plain" onPress={() => navigation.navigate('ReleaseImport')} />
       </EmptyState>
     );
   }
@@ -35,16 +38,19 @@ function FirstStep({ onNewPlaylist }: { onNewPlaylist: () => void }) {
       title="Build a class"
       text="Put your tracks in order and choose what happens between them."
     >
-      <Button label="New playlist" icon="plus" kind="filled" onPress={onNewPlaylist} />
+      <Button
+        label="New playlist"
+        icon="plus"
+        kind="filled"
+        onPress={() => navigation.navigate('Editor', {})}
+      />
     </EmptyState>
   );
 }
 
 export function StartScreen({ navigation }: ScreenProps<'Start'>) {
-  const playlists = useTable('playlists');
-  const taughtIds = useSetting('recentPlaylistIds');
-  const favourites = useMemo(() => favouritesOf(playlists.values()), [playlists]);
-  const recents = useMemo(() => recentsOf(playlists, taughtIds), [playlists, taughtIds]);
+  const tables = useTables('playlists', 'playlistBases', 'releases', 'taughtClasses', 'forwards');
+  const { favourites, recents, newestReleases } = useMemo(() => shortlistsOf(tables), [tables]);
   return (
     <Page
       title="EightAhead"
@@ -58,11 +64,10 @@ export function StartScreen({ navigation }: ScreenProps<'Start'>) {
       <KilledImports />
       <Destinations />
       <StorageAdvice closable />
-      {favourites.length + recents.length === 0 && (
-        <FirstStep onNewPlaylist={() => navigation.navigate('Editor', {})} />
-      )}
+      {favourites.length + recents.length + newestReleases.length === 0 && <FirstStep />}
       <Shelf label="Favourites" playlists={favourites} card={FavouriteCard} />
       <Shelf label="Recent" playlists={recents} card={PlaylistRow} />
+      <Shelf label="Newest releases" playlists={newestReleases} card={PlaylistRow} />
       <LearningRow />
     </Page>
   );

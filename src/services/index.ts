@@ -19,6 +19,7 @@ import { createRecoveryService } from './recovery';
 import { createReleaseService } from './releases';
 import { openSettings } from './settings';
 import { createShareService } from './share';
+import { openTaught } from './taught';
 
 export async function startServices(ports: Ports, notify: Notifier, now = Date.now) {
   const [db, settings] = await Promise.all([
@@ -39,6 +40,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
 
   const needs = { ...ports, db, settings, notify, now };
   const diagnostics = createDiagnostics(needs);
+  const taught = await openTaught({ ...needs, diagnostics });
   const jobs = createJobs({ ...needs, diagnostics });
   const playlists = createPlaylistService({ ...needs, diagnostics });
   const liveClass = createClassService({
@@ -59,6 +61,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     diagnostics,
     jobs,
     playlists,
+    taught,
     library,
     liveClass,
     releases,

@@ -24,6 +24,8 @@ const entrySchema = z.object({
   trackId: reference.nullable(),
   /** In a format, the parent's entry that this one follows. */
   parentEntryId: reference.nullable(),
+  /** The release that it was chosen from, since one song can be in several. */
+  releaseId: reference.nullish(),
   ...songSchema.shape,
   equipment: text,
   note: text,

@@ -18,6 +18,7 @@ import {
   type Playlist,
 } from './playlist';
 import { namedReleaseSchema, releaseSchema, renamingSchema, unfinishedImportSchema } from './release';
+import { taughtClassSchema, taughtSongSchema } from './taught';
 import { songBpmSchema, songNameSchema, trackSchema } from './track';
 
 /** These sync and go into a backup. The newest `updatedAt` of each record wins. */
@@ -35,6 +36,8 @@ const SYNCED = {
   wordings: wordingSchema,
   corrections: correctionSchema,
   progress: learningProgressSchema,
+  taughtClasses: taughtClassSchema,
+  taughtSongs: taughtSongSchema,
 };
 
 /** These never leave the device. */

@@ -8,8 +8,8 @@ export const settingsSchema = z.object({
   learningMode: z.boolean().default(false),
   voiceOff: z.boolean().default(false),
   installAdviceClosed: z.boolean().default(false),
-  /** Most recently taught first. */
-  recentPlaylistIds: z.array(z.string()).default([]),
+  /** Only as version 1 left them, until `services/taught` has taken them over. */
+  recentPlaylistIds: z.array(z.string()).optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

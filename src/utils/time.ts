@@ -33,3 +33,7 @@ export function msIn(text: string): number {
   if (!/^(\d+|\d*(:[0-5]?\d){1,2})(\.\d*)?$/.test(plain)) return NaN;
   return Math.round(plain.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0) * 1000);
 }
+
+/** A count of days that goes up at this device's midnight. */
+export const dayOf = (epochMs: number): number =>
+  Math.floor((epochMs - new Date(epochMs).getTimezoneOffset() * 60_000) / 86_400_000);

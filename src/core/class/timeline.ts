@@ -3,7 +3,7 @@ import type { BetweenMode, Playlist, PlaylistEntry, ResolvedEntry } from '../../
 import type { Tables } from '../../types/records';
 import type { Track } from '../../types/track';
 import { sumOf } from '../../utils/numbers';
-import { findReleaseTrack, slotText } from '../release/lookup';
+import { slotText, sourceOf } from '../release/lookup';
 import { playedPart } from './songTime';
 
 export type { Gap };
@@ -73,7 +73,7 @@ export function planClass(
       equipment: entry.equipment,
       note: entry.note,
       intervals: entry.intervals,
-      slot: slotText(findReleaseTrack(releases, entry.trackId ?? '', playlist.parentId ?? playlist.id)),
+      slot: slotText(sourceOf(entry, playlist, releases)),
       fileUri: track?.fileUri ?? '',
       coverUri: track?.coverUri ?? null,
       bpm: entry.bpm,

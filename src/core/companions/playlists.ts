@@ -4,6 +4,7 @@ import { naturalOrder } from '../../utils/text';
 import { resolveEntries, type Music } from '../playlist/resolve';
 import { favouritesOf } from '../playlist/shortlist';
 import { summarise } from '../playlist/summary';
+import { lastClasses, type PastClasses } from '../playlist/taught';
 import { APP_PREFIX } from '../share/links';
 
 const WIDGET_COUNT = 4;
@@ -33,9 +34,9 @@ export const widgetPlaylists = (music: Music): ListedPlaylist[] =>
     .map((playlist) => listed(playlist, music));
 
 /** Favourites, then the last taught, then the rest by name. */
-export function watchPlaylists(music: Music, taughtIds: readonly string[]): ListedPlaylist[] {
+export function watchPlaylists(music: Music & PastClasses): ListedPlaylist[] {
   const byName = [...music.playlists.values()].sort((a, b) => naturalOrder(a.name, b.name));
-  const taught = taughtIds.flatMap((id) => music.playlists.get(id) ?? []);
+  const taught = lastClasses(music).playlistIds.flatMap((id) => music.playlists.get(id) ?? []);
   return [...new Set([...favouritesOf(byName), ...taught, ...byName])]
     .filter((playlist) => !playlist.archived && playlist.entries.length > 0)
     .slice(0, WATCH_COUNT)

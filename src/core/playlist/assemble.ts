@@ -37,7 +37,7 @@ interface Assembled {
   namedAt: string;
 }
 
-const forwardIn =
+export const forwardIn =
   (forwards: Sources['forwards']): Forward =>
   (id, stopsAt) => {
     for (let steps = forwards.size; steps > 0 && forwards.has(id) && !stopsAt(id); steps--) {

@@ -12,7 +12,7 @@ import { sameAsParent } from './formats';
 
 /** The things that a person changes in an entry, each with its fields. */
 const ENTRY_THINGS: Record<string, Exclude<keyof PlaylistEntry, 'id'>[]> = {
-  song: ['trackId', 'title', 'artist', 'durationMs'],
+  song: ['trackId', 'releaseId', 'title', 'artist', 'durationMs'],
   parent: ['parentEntryId'],
   equipment: ['equipment'],
   note: ['note'],

@@ -5,6 +5,9 @@ import { newEntry, referenceTo } from './create';
 /** The equipment that a track's release prints for it, if any. */
 export type WeightOf = (trackId: string | null) => string;
 
+export const entryFor = (track: Track, weightOf: WeightOf): PlaylistEntry =>
+  newEntry(track, { trackId: track.id, equipment: weightOf(track.id) });
+
 /** In a format, a track that the parent has is added by reference, where the parent's order puts it. */
 export function withTracks(
   entries: readonly PlaylistEntry[],
@@ -19,7 +22,7 @@ export function withTracks(
       ({ id, trackId }) => trackId === track.id && !result.some((entry) => entry.parentEntryId === id),
     );
     if (place < 0) {
-      result.push(newEntry(track, { trackId: track.id, equipment: weightOf(track.id) }));
+      result.push(entryFor(track, weightOf));
       continue;
     }
     const earlier = result.findLastIndex(({ parentEntryId }) => (places.get(parentEntryId) ?? place) < place);
@@ -33,12 +36,11 @@ export function withTracks(
   return result;
 }
 
-/** Keeps the entry's id, so that formats follow, and whatever the user typed. */
-export function replaceTrack(entry: PlaylistEntry, track: Track, weightOf: WeightOf): PlaylistEntry {
+/** Keeps the entry's id, so that formats follow, and whatever the user typed. `weight` came with its old track. */
+export function replaceTrack(entry: PlaylistEntry, incoming: PlaylistEntry, weight: string): PlaylistEntry {
   const { id, note, transition, breakOverrideSec } = entry;
-  const typed = entry.equipment === weightOf(entry.trackId) ? '' : entry.equipment;
-  const equipment = typed || weightOf(track.id);
-  return newEntry(track, { id, trackId: track.id, equipment, note, transition, breakOverrideSec });
+  const typed = entry.equipment === weight ? '' : entry.equipment;
+  return { ...incoming, id, equipment: typed || incoming.equipment, note, transition, breakOverrideSec };
 }
 
 export function moved<T>(items: readonly T[], from: number, to: number): T[] {

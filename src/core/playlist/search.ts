@@ -1,9 +1,11 @@
 import type { Playlist } from '../../types/playlist';
-import { naturalOrder, searchableText, searchWords } from '../../utils/text';
+import { searchableText, searchWords } from '../../utils/text';
 import { resolveEntries, type Music } from './resolve';
+import type { Shelf } from './shelves';
 
 interface Indexed {
   playlist: Playlist;
+  program: Shelf['program'];
   key: string;
   songs: { title: string; key: string }[];
 }
@@ -12,24 +14,37 @@ export interface PlaylistMatch {
   playlist: Playlist;
   /** The song that matched, when the name alone did not. */
   song?: string;
+  /** On the first of each shelf, once a release is listed. */
+  heading?: string;
+  /** For a format whose class is listed too. */
+  isUnderClass: boolean;
 }
 
-export const indexPlaylists = (tables: Music): Indexed[] =>
-  [...tables.playlists.values()]
-    .sort((a, b) => naturalOrder(a.name, b.name))
-    .map((playlist) => ({
+export const indexPlaylists = (shelves: readonly Shelf[], tables: Music): Indexed[] =>
+  shelves.flatMap(({ program, playlists }) =>
+    playlists.map((playlist) => ({
       playlist,
+      program,
       key: searchableText(playlist.name),
       songs: resolveEntries(playlist, tables).map(({ title }) => ({ title, key: searchableText(title) })),
-    }));
+    })),
+  );
 
 export function findPlaylists(index: readonly Indexed[], query: string, archived: boolean): PlaylistMatch[] {
   const words = searchWords(query);
-  return index.flatMap(({ playlist, key, songs }): PlaylistMatch[] => {
+  const found = index.flatMap(({ playlist, program, key, songs }) => {
     if (playlist.archived !== archived) return [];
     const rest = words.filter((word) => !key.includes(word));
-    if (rest.length === 0) return [{ playlist }];
-    const song = songs.find((each) => rest.every((word) => each.key.includes(word)));
-    return song ? [{ playlist, song: song.title }] : [];
+    const song =
+      rest.length > 0 ? songs.find((each) => rest.every((word) => each.key.includes(word))) : undefined;
+    return song || rest.length === 0 ? { playlist, program, song: song?.title } : [];
   });
+  const ids = new Set<string | null>(found.map(({ playlist }) => playlist.id));
+  const hasReleases = found.some(({ program }) => program !== null);
+  return found.map(({ playlist, program, song }, at) => ({
+    playlist,
+    song,
+    heading: hasReleases && program !== found[at - 1]?.program ? (program ?? 'Your classes') : undefined,
+    isUnderClass: ids.has(playlist.parentId),
+  }));
 }

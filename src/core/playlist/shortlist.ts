@@ -1,5 +1,8 @@
 import type { Playlist } from '../../types/playlist';
 import { naturalOrder } from '../../utils/text';
+import { isAuthored, oldestFirst } from '../sync/stamps';
+import { shelvesOf, type Shelving } from './shelves';
+import { lastClasses, type PastClasses } from './taught';
 
 const RECENT_COUNT = 4;
 
@@ -8,11 +11,17 @@ export const favouritesOf = (all: Iterable<Playlist>): Playlist[] =>
     .filter((playlist) => playlist.favourite && !playlist.archived)
     .sort((a, b) => naturalOrder(a.name, b.name));
 
-/** The last taught, then the last edited, without favourites. */
-export function recentsOf(all: ReadonlyMap<string, Playlist>, taughtIds: readonly string[]): Playlist[] {
-  const taught = taughtIds.flatMap((id) => all.get(id) ?? []);
-  const edited = [...all.values()].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
-  return [...new Set([...taught, ...edited])]
-    .filter((playlist) => !playlist.favourite && !playlist.archived)
-    .slice(0, RECENT_COUNT);
+/** What Start shows. No playlist is in two of the lists. */
+export function shortlistsOf(tables: Shelving & PastClasses) {
+  const { playlists } = tables;
+  const [own, ...programs] = shelvesOf(tables).map((shelf) => shelf.playlists);
+  const isListed = ({ favourite, archived }: Playlist) => !favourite && !archived;
+
+  const taught = lastClasses(tables).playlistIds.flatMap((id) => playlists.get(id) ?? []);
+  const edited = [...own, ...programs.flat().filter(isAuthored)].sort(oldestFirst).reverse();
+  const recents = [...new Set([...taught, ...edited])].filter(isListed).slice(0, RECENT_COUNT);
+  const newestReleases = programs
+    .map(([newest]) => newest)
+    .filter((playlist) => isListed(playlist) && !recents.includes(playlist));
+  return { favourites: favouritesOf(playlists.values()), recents, newestReleases };
 }

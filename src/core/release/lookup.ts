@@ -1,3 +1,4 @@
+import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import type { Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
 import { classPlaylistId } from './identity';
@@ -43,6 +44,15 @@ export function findReleaseTrack(
     found[0]
   );
 }
+
+/** The release track that an entry of this playlist stands for. */
+export const sourceOf = (
+  { trackId, releaseId }: Pick<PlaylistEntry, 'trackId' | 'releaseId'>,
+  { id, parentId }: Pick<Playlist, 'id' | 'parentId'>,
+  releases: Tables['releases'],
+): TrackInRelease | null =>
+  releasesHolding(releases, trackId ?? '').find(({ release }) => release.id === releaseId) ??
+  findReleaseTrack(releases, trackId ?? '', parentId ?? id);
 
 /** Such as "Squats · 103", or "Track 2 · 103" where no notes name the slot. Empty outside a release. */
 export function slotText(found: TrackInRelease | null): string {

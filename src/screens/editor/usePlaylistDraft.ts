@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { newPlaylist } from '../../core/playlist/create';
-import { moved, replaceTrack, withTracks, type WeightOf } from '../../core/playlist/entries';
+import { entryFor, moved, replaceTrack, withTracks, type WeightOf } from '../../core/playlist/entries';
 import { resolveEntries } from '../../core/playlist/resolve';
 import { findReleaseTrack } from '../../core/release/lookup';
 import { useEntries, useMusic } from '../../hooks/useEntries';
@@ -46,7 +46,8 @@ export function usePlaylistDraft(playlistId: string | undefined) {
     removeEntry: (id: string) => editEntries((all) => all.filter((entry) => entry.id !== id)),
     addTracks: (tracks: Track[]) =>
       editEntries((all) => withTracks(all, tracks, weightOf, parent && resolveEntries(parent, music))),
-    replace: (entry: PlaylistEntry, track: Track) => changeEntry(replaceTrack(entry, track, weightOf)),
+    replace: (entry: PlaylistEntry, track: Track) =>
+      changeEntry(replaceTrack(entry, entryFor(track, weightOf), weightOf(entry.trackId))),
   };
 }
 

@@ -11,17 +11,7 @@ import { useTable } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 import type { Release } from '../../types/release';
 import { counted } from '../../utils/text';
-
-function Tile({ program, number }: Release) {
-  const mark = /^\d{1,3}$/.test(number) ? number : [...(number || program)].slice(0, 2).join('');
-  return (
-    <View className="h-16 w-16 items-center justify-center rounded-lg bg-accent-wash">
-      <Txt look="custom" color="accent" allowFontScaling={false} className="text-[24px] font-black uppercase">
-        {mark}
-      </Txt>
-    </View>
-  );
-}
+import { ReleaseTile } from './ReleaseTile';
 
 /** `children` is a control at the card's right edge. With it, the card also says what preparation could not do. */
 export function ReleaseCard({ release, children }: { release: Release; children?: ReactNode }) {
@@ -47,7 +37,7 @@ export function ReleaseCard({ release, children }: { release: Release; children?
           onPress={() => navigation.navigate(prepared ? 'Study' : 'Preparation', { releaseId: id })}
           className={`flex-1 flex-row items-center gap-3.5 self-stretch p-3.5 active:opacity-60 ${children ? 'pr-0' : ''}`}
         >
-          <Tile {...release} />
+          <ReleaseTile release={release} size={64} />
           <View className="flex-1 gap-1.5">
             <Txt look="heading" numberOfLines={3}>
               {releaseTitle(release)}

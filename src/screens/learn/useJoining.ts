@@ -1,13 +1,13 @@
 import { releaseTitle, UNNAMED_PROGRAM } from '../../core/release/identity';
+import { byProgram } from '../../core/release/programs';
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePrompts } from '../../hooks/usePrompts';
-import { useServices } from '../../hooks/useServices';
+import { useServices, useTable } from '../../hooks/useServices';
 import type { Release } from '../../types/release';
-import { useReleases } from './useReleases';
 
 export function useJoining() {
   const { releases, preparation } = useServices();
-  const all = useReleases();
+  const all = byProgram(useTable('releases').values()).flat();
   const prompts = usePrompts();
   const attempt = useAttempt();
 

@@ -5,6 +5,7 @@ import { Txt } from '../../components/Txt';
 import { summarise } from '../../core/playlist/summary';
 import { useEntries } from '../../hooks/useEntries';
 import { usePlaylistActions } from '../../hooks/usePlaylistActions';
+import { usePlaylistTaught } from '../../hooks/useTaught';
 import type { Playlist } from '../../types/playlist';
 import { PlaylistTile } from './PlaylistTile';
 import { Warnings, warningsOf } from './Warnings';
@@ -20,13 +21,14 @@ export function PlaylistRow({ playlist, song, canPress = () => true }: PlaylistR
   const actions = usePlaylistActions();
   const entries = useEntries(playlist);
   const summary = summarise(playlist, entries);
+  const detail = [summary.size, usePlaylistTaught(playlist.id)].filter(Boolean).join(' · ');
   const pressing = (action: (playlist: Playlist) => unknown) => () => canPress() && action(playlist);
   return (
     <View className="flex-row items-center rounded-xl border border-hairline bg-panel">
       <Pressable
         role="button"
         aria-label={playlist.name}
-        accessibilityHint={[summary.size, ...warningsOf(summary)].join(', ')}
+        accessibilityHint={[detail, ...warningsOf(summary)].join(', ')}
         onPress={pressing(actions.open)}
         className="min-h-[72px] flex-1 flex-row items-center gap-3 py-3 pl-3 active:opacity-60"
       >
@@ -38,7 +40,7 @@ export function PlaylistRow({ playlist, song, canPress = () => true }: PlaylistR
             </Txt>
             {playlist.favourite && <Icon name="star" size={16} color="accent" />}
           </View>
-          <Txt look="detail">{summary.size}</Txt>
+          <Txt look="detail">{detail}</Txt>
           {!!song && (
             <Txt look="detail" color="accent" numberOfLines={1}>
               With {song}

@@ -1,6 +1,9 @@
 import { View } from 'react-native';
 import { Txt } from '../../components/Txt';
+import { releaseOfClass } from '../../core/playlist/shelves';
+import { useTables } from '../../hooks/useServices';
 import type { Playlist, ResolvedEntry } from '../../types/playlist';
+import { ReleaseTile } from '../learn/ReleaseTile';
 import { TrackCover } from '../library/TrackCover';
 
 interface PlaylistTileProps {
@@ -11,6 +14,8 @@ interface PlaylistTileProps {
 
 /** A format shows its minutes, so that it is never taken for the full class. */
 export function PlaylistTile({ playlist, entries, size }: PlaylistTileProps) {
+  const release = releaseOfClass(playlist.id, useTables('releases', 'playlistBases'));
+  if (release) return <ReleaseTile release={release} size={size} />;
   if (playlist.formatMinutes === null) {
     const pictured = entries.find((entry) => entry.track?.coverUri);
     return <TrackCover track={pictured?.track ?? null} title={playlist.name} size={size} />;

@@ -1,11 +1,18 @@
 import fc from 'fast-check';
 import { createMemoryRecords } from '../../../test/fakes/memoryRecords';
 import { aPlaylist, aTrack } from '../../../test/support/records';
-import { moved, replaceTrack, withTracks } from '../../core/playlist/entries';
+import { entryFor, moved, replaceTrack, withTracks } from '../../core/playlist/entries';
 import { newFormat } from '../../core/playlist/formats';
 import { resolveEntries } from '../../core/playlist/resolve';
 import { openDatabase } from '../../database';
 import { createPlaylistService } from '../playlists';
+
+const replaced = (entry, track, weight = '') =>
+  replaceTrack(
+    entry,
+    entryFor(track, () => weight),
+    '',
+  );
 
 const TRACKS = ['A', 'B', 'C', 'D'].map((title) => aTrack(title));
 
@@ -58,7 +65,7 @@ const titlesOf = (entries) => entries.map(({ title }) => title).join('');
 test('a format follows its parent’s equipment, replaced tracks and order', async () => {
   const { edit, parent, formatEntries } = await withFormat();
   const [a, b, c] = parent.entries;
-  await edit(parent, { entries: [replaceTrack(c, TRACKS[3], () => ''), b, { ...a, equipment: 'Bar' }] });
+  await edit(parent, { entries: [replaced(c, TRACKS[3]), b, { ...a, equipment: 'Bar' }] });
   expect(formatEntries()).toMatchObject([{ title: 'D' }, { title: 'A', equipment: 'Bar' }]);
 });
 
@@ -95,7 +102,7 @@ test('a format keeps an order of its own', async () => {
 test('an entry removed from the parent stays in the format as it last was, and mends when it is put back', async () => {
   const { edit, parent, formatEntries } = await withFormat();
   const [a, ...rest] = parent.entries;
-  await edit(parent, { entries: [{ ...replaceTrack(a, TRACKS[3], () => 'Bar'), note: 'Smile' }, ...rest] });
+  await edit(parent, { entries: [{ ...replaced(a, TRACKS[3], 'Bar'), note: 'Smile' }, ...rest] });
   await edit(parent, { entries: rest });
   expect(formatEntries()).toMatchObject([
     { title: 'D', equipment: 'Bar', note: 'Smile', missing: 'left-parent', track: null },
@@ -119,7 +126,7 @@ test('a format still plays, and can be edited, once its parent is deleted', asyn
 
   const [a, c] = stored(format.id).entries;
   await edit(format, {
-    entries: [{ ...a, equipment: 'Mat', transition: null }, replaceTrack(c, TRACKS[3], () => '')],
+    entries: [{ ...a, equipment: 'Mat', transition: null }, replaced(c, TRACKS[3])],
   });
   const expected = [
     { title: 'A', note: 'Smile', equipment: 'Mat', transition: null, missing: null },
@@ -150,7 +157,7 @@ test('whatever is done in the editor, Save gives the entries that it showed', ()
             entries = withTracks(entries, [track], () => '', isFormat ? stored(parent.id).entries : []);
           else if (kind === 'remove') entries = swapped([]);
           else if (kind === 'move') entries = moved(entries, entries.indexOf(entry), other % entries.length);
-          else if (kind === 'replace') entries = swapped(replaceTrack(entry, track, () => ''));
+          else if (kind === 'replace') entries = swapped(replaced(entry, track));
           else entries = swapped({ ...entry, transition: 'stop' });
         }
         await edit(target, { entries });

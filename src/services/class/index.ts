@@ -15,8 +15,8 @@ import { lookAhead } from './lookAhead';
 import { keepResumePoint, type ResumeNeeds } from './resume';
 import { createRunner } from './runner';
 import { keepSetUps } from './setUps';
+import { recordTeaching } from './teaching';
 
-const RECENT_PLAYLISTS = 12;
 const START_TASKS_WITHIN_MS = 2000;
 /** A cued class takes in what analysis has found only once it has been left alone for this long. */
 const UNTOUCHED_MS = 5000;
@@ -32,7 +32,7 @@ const waitsForPlay = (snapshot: ClassSnapshot | null) =>
 type ClassNeeds = CueNeeds & ResumeNeeds & Pick<CommonNeeds, 'vibrate' | 'canSetVolume'>;
 
 export function createClassService(needs: ClassNeeds) {
-  const { player, audioSession, db, settings, notify, diagnostics } = needs;
+  const { player, audioSession, db, notify, diagnostics } = needs;
   const runner = createRunner(needs);
   const resumePoint = keepResumePoint(needs, runner);
   const setUps = keepSetUps(needs, runner);
@@ -41,12 +41,6 @@ export function createClassService(needs: ClassNeeds) {
   const startTasks = new Set<() => Promise<void>>();
   const snapshot = runner.store.getState;
   const running = () => isRunning(snapshot());
-
-  function recordAsRecent(playlistId: string) {
-    const others = settings.store.getState().recentPlaylistIds.filter((id) => id !== playlistId);
-    const recentPlaylistIds = [playlistId, ...others].slice(0, RECENT_PLAYLISTS);
-    settings.change({ recentPlaylistIds }).catch(diagnostics.report);
-  }
 
   async function makeWay() {
     if (startTasks.size === 0) return;
@@ -73,7 +67,6 @@ export function createClassService(needs: ClassNeeds) {
     if (refusal) throw new UserError(WHY_TAKEN[refusal]);
     runner.dispatchNow({ command: isPlay ? { type: 'play' } : command });
     if (!running()) audioSession.end();
-    else if (before.state === 'idle') recordAsRecent(before.playlistId);
   }
 
   const send = (command: ClassCommand): Promise<void> =>
@@ -112,10 +105,12 @@ export function createClassService(needs: ClassNeeds) {
   keepCuedClassFresh();
   lookAhead(needs, runner);
   announce(needs, runner);
+  const teaching = recordTeaching(needs, runner, resumePoint);
   player.listen((seen) => {
     runner.dispatch({ seen });
     settleInStop(player, snapshot(), seen);
     resumePoint.saveIfDue();
+    teaching.noteProgress();
   });
   audioSession.listen({
     onCommand: send,

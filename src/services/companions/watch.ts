@@ -18,13 +18,13 @@ export function serveWatch(needs: CompanionNeeds, watch: Watch, onStatus: WatchL
   const headsUpIdOf = (index: number) => `${launchedAt} ${index} ${headsUpCounts[index] ?? 0}`;
 
   function read(): WatchState {
-    const { headsUpSec, recentPlaylistIds } = settings.store.getState();
+    const { headsUpSec } = settings.store.getState();
     const current = watchClassAt(liveClass.store.getState(), {
       now: now(),
       headsUpMs: headsUpSec * 1000,
       headsUpIdOf,
     });
-    const playlists = current?.running ? [] : watchPlaylists(db.tables.getState(), recentPlaylistIds);
+    const playlists = current?.running ? [] : watchPlaylists(db.tables.getState());
     return { playlists, current, refusal };
   }
   const update = createFeed(read, watch.show, diagnostics.report);
@@ -45,6 +45,7 @@ export function serveWatch(needs: CompanionNeeds, watch: Watch, onStatus: WatchL
   });
   settings.store.subscribe(update);
   onMusicChange(needs, update);
+  db.tables.subscribe((tables, before) => tables.taughtClasses !== before.taughtClasses && void update());
   // In this order, so that there is an answer ready for the watch's first question.
   update()
     .then(() => watch.listen({ onCommand, onStatus }))

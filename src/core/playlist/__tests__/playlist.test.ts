@@ -1,12 +1,13 @@
+import { tablesWith } from '../../../../test/support/programs';
 import { aPlaylist, aTrack } from '../../../../test/support/records';
 import { byId } from '../../../utils/ids';
-import { replaceTrack, withTracks } from '../entries';
+import { entryFor, replaceTrack, withTracks } from '../entries';
 import { tablesOf } from '../../sync/tables';
 import { visiblePlaylists } from '../assemble';
 import { newFormat } from '../formats';
 import { resolveEntries } from '../resolve';
 import { findPlaylists, indexPlaylists } from '../search';
-import { recentsOf } from '../shortlist';
+import { shelvesOf } from '../shelves';
 import { summarise } from '../summary';
 
 test('a format’s length counts breaks, and leaves out missing tracks', () => {
@@ -33,13 +34,8 @@ test('search matches names and song titles, whatever the accents, and keeps arch
     aPlaylist('Pump 9', []),
     aPlaylist('Old pump', [song], { archived: true }),
   ];
-  const index = indexPlaylists({
-    playlists: byId(playlists),
-    tracks: byId([song]),
-    songChoices: byId([]),
-    songNames: byId([]),
-    songBpms: byId([]),
-  });
+  const tables = tablesWith({ playlistBases: playlists, tracks: [song] });
+  const index = indexPlaylists(shelvesOf(tables), tables);
   const found = (query, archived = false) =>
     findPlaylists(index, query, archived).map((match) => [match.playlist.name, match.song]);
   expect(found(' PUMP ')).toEqual([
@@ -55,29 +51,15 @@ test('a track brings its weight, but never overwrites typed equipment', () => {
   const weightOf = (id) => ({ 'track-Squats': 'Heavy bar', 'track-Lunges': 'Light bar' })[id] ?? '';
   const [entry] = withTracks([], [aTrack('Squats')], weightOf);
   expect(entry.equipment).toBe('Heavy bar');
-  expect(replaceTrack(entry, aTrack('Lunges'), weightOf).equipment).toBe('Light bar');
-  expect(replaceTrack({ ...entry, equipment: 'Mat' }, aTrack('Lunges'), weightOf).equipment).toBe('Mat');
+  const lunges = entryFor(aTrack('Lunges'), weightOf);
+  expect(replaceTrack(entry, lunges, 'Heavy bar').equipment).toBe('Light bar');
+  expect(replaceTrack({ ...entry, equipment: 'Mat' }, lunges, 'Heavy bar').equipment).toBe('Mat');
 });
 
 test('a format takes its parent’s tracks by reference, and others as its own', () => {
   const parent = aPlaylist('Full', [aTrack('A')]);
   const entries = withTracks([], [aTrack('A'), aTrack('B')], () => '', parent.entries);
   expect(entries.map((entry) => entry.parentEntryId)).toEqual([parent.entries[0].id, null]);
-});
-
-test('recents put taught before edited, without favourites or archived', () => {
-  const playlists = byId([
-    aPlaylist('Taught', [], { id: 'taught' }),
-    aPlaylist('Old', [], { updatedAt: '2026-01-01T00:00:00Z' }),
-    aPlaylist('New', [], { updatedAt: '2027-01-01T00:00:00Z' }),
-    aPlaylist('Star', [], { favourite: true }),
-    aPlaylist('Away', [], { archived: true }),
-  ]);
-  expect(recentsOf(playlists, ['deleted', 'taught']).map(({ name }) => name)).toEqual([
-    'Taught',
-    'New',
-    'Old',
-  ]);
 });
 
 test('an entry plays this device’s file of its song, unless its title names no song', () => {

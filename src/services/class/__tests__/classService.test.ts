@@ -1,6 +1,7 @@
 import { playlistEdit } from '../../../core/playlist/edits';
 import { withClassRig } from '../../../../test/support/classRig';
 import { classEndAt } from '../../../core/class/snapshot';
+import { lastClasses } from '../../../core/playlist/taught';
 
 const THREE = { One: 60, Two: 60, Three: 60 };
 const BREAKS = { betweenMode: 'break', breakSec: 10 };
@@ -15,11 +16,11 @@ describe('cueing', () => {
     await rig.liveClass.send({ type: 'next' });
     await rig.wait(5000);
     expect([rig.device.sounds, rig.device.card, rig.liveClass.isRunning()]).toEqual([[], null, false]);
-    expect(rig.settings.store.getState().recentPlaylistIds).toEqual([]);
+    expect(lastClasses(rig.db.tables.getState()).playlistIds).toEqual([]);
 
     await rig.liveClass.send({ type: 'play' });
     await rig.wait(100);
-    expect([rig.tracksHeard(), rig.settings.store.getState().recentPlaylistIds]).toEqual([['Two'], [id]]);
+    expect([rig.tracksHeard(), lastClasses(rig.db.tables.getState()).playlistIds]).toEqual([['Two'], [id]]);
   });
 
   check('a Play that comes while the class is being cued waits for it', async (rig) => {

@@ -1,0 +1,67 @@
+import type { Playlist } from '../../types/playlist';
+import type { Tables } from '../../types/records';
+import type { ReleaseName } from '../../types/release';
+import { naturalOrder } from '../../utils/text';
+import { groupsOf } from '../release/collections';
+import { classPlaylistId, releaseIdOf } from '../release/identity';
+import { byProgram } from '../release/programs';
+import { isAuthored } from '../sync/stamps';
+
+export type Shelving = Pick<Tables, 'playlists' | 'playlistBases' | 'releases'>;
+
+export interface Shelf {
+  /** Null for the user's own classes. */
+  program: string | null;
+  playlists: Playlist[];
+}
+
+// Deriving an id is slow, and records never change in place.
+const classIds = new WeakMap<object, string>();
+
+function classIdOf(record: object, releaseId: () => string): string {
+  if (!classIds.has(record)) classIds.set(record, classPlaylistId(releaseId()));
+  return classIds.get(record)!;
+}
+
+/** The release whose full class this is. One that only another device has is known by the class's first name. */
+export function releaseOfClass(
+  playlistId: string,
+  { releases, playlistBases }: Omit<Shelving, 'playlists'>,
+): ReleaseName | null {
+  for (const release of releases.values()) {
+    if (classIdOf(release, () => release.id) === playlistId) return release;
+  }
+  const base = playlistBases.get(playlistId);
+  if (!base || isAuthored(base)) return null;
+  const [, program = base.name, number = ''] = /^(.+) (\d+)$/.exec(base.name) ?? [];
+  return classIdOf(base, () => releaseIdOf({ program, number })) === playlistId ? { program, number } : null;
+}
+
+const byName = (a: Playlist, b: Playlist) => naturalOrder(a.name, b.name);
+const longestFirst = (a: Playlist, b: Playlist) =>
+  (b.formatMinutes ?? 0) - (a.formatMinutes ?? 0) || byName(a, b);
+
+/** The user's own classes by name, then each program's releases, newest first. Formats follow their class. */
+export function shelvesOf(tables: Shelving): Shelf[] {
+  const siblings = groupsOf([...tables.playlists.values()], ({ parentId }) => parentId ?? '');
+  const byParent = new Map(siblings.map((group) => [group[0].parentId, group]));
+  const withFormats = (playlist: Playlist): Playlist[] => [
+    playlist,
+    ...(byParent.get(playlist.id) ?? []).sort(longestFirst).flatMap(withFormats),
+  ];
+
+  const own: Playlist[] = [];
+  const released: (ReleaseName & { playlist: Playlist })[] = [];
+  for (const playlist of byParent.get(null) ?? []) {
+    const release = releaseOfClass(playlist.id, tables);
+    if (release) released.push({ program: release.program, number: release.number, playlist });
+    else own.push(playlist);
+  }
+  return [
+    { program: null, playlists: own.sort(byName).flatMap(withFormats) },
+    ...byProgram(released).map((group) => ({
+      program: group[0].program,
+      playlists: group.flatMap(({ playlist }) => withFormats(playlist)),
+    })),
+  ];
+}
