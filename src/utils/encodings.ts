@@ -25,19 +25,18 @@ const IN_TEXT_FILES = {
 const IN_ARCHIVES = { encodings: ['cp850', 'utf-8', 'cp866', ...EAST_ASIAN], leastConfidence: 0.015 };
 
 async function decode(bytes: Uint8Array, { encodings, leastConfidence }: Candidates): Promise<string | null> {
-  const [{ getBOMEncoding }, { chardet }, iconv] = await Promise.all([
-    import('@exodus/bytes/encoding-lite.js'),
-    import('jschardet'),
-    import('iconv-lite/web'),
-  ]);
-  const guess = chardet.detect(bytes, { includeEncodings: encodings, maxBytes: bytes.length + 1 });
+  const { chardet } = await import('jschardet');
+  const guess = chardet.detect(bytes, { includeEncodings: encodings });
   const encoding = guess.confidence < leastConfidence ? encodings[0] : guess.encoding;
-  // The detector does not say which way round a byte order mark is.
-  return encoding && iconv.decode(bytes, getBOMEncoding(bytes) ?? encoding);
+  return encoding && (await import('iconv-lite/web')).decode(bytes, encoding);
 }
 
-/** Null for bytes that are not text. */
-export const decodeText = (bytes: Uint8Array): Promise<string | null> => decode(bytes, IN_TEXT_FILES);
+/** Null for bytes that are not text. Unicode needs no detector, which is a megabyte to load. */
+export async function decodeText(bytes: Uint8Array): Promise<string | null> {
+  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
+  const text = legacyHookDecode(bytes);
+  return /[\0\ufffd]/.test(text) ? decode(bytes, IN_TEXT_FILES) : text;
+}
 
 const bytesOf = (latin1: string) => Uint8Array.from(latin1, (letter) => letter.charCodeAt(0));
 

@@ -16,6 +16,7 @@ export interface ListedLine {
 /** Why a track's lines could not be compared with its music; null if they were. */
 function whyUnchecked({ onBeat, musicUri, lines }: StudyTrack): string | null {
   if (!onBeat) return musicUri === null ? 'there is no music' : 'no steady beat was found';
+  if (lines.some((line) => line.untimed)) return 'the notes give no times';
   return lines.some(({ counts }) => countsIn(counts)) ? null : 'the notes give no counts';
 }
 

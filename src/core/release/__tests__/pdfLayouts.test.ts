@@ -233,8 +233,19 @@ const column = (...texts) => texts.map((text, index) => [100 + 12 * index, { 40:
 test.each([
   [['4x8 / A / Jab x2 4cts', 'Cross 4cts / 4reps'], { text: 'Jab x2 + Cross', reps: '4x' }],
   [
-    ['8x8 / Front Stance', 'Jab 2cts', 'Hook 2cts', 'Step and', 'knee 4cts / 8reps', 'Stay light'],
-    { text: 'Front Stance: Jab + Hook + Step and knee', reps: '8x', detail: 'Stay light' },
+    [
+      '8x8 / Front Stance',
+      'Jab 2cts',
+      'Hook 2cts',
+      'Step Forward On The Left With',
+      'Knee 4cts / 8reps',
+      'Stay light',
+    ],
+    {
+      text: 'Front Stance: Jab + Hook + Step Forward On The Left With Knee',
+      reps: '8x',
+      detail: 'Stay light',
+    },
   ],
   [['2x8 / Jab 8cts', 'Hook 8cts'], { text: 'Jab + Hook' }],
   [
@@ -318,5 +329,21 @@ test.each([0, 6])('a table with a row for each song, whose titles stand %d point
   expect(tracks).toMatchObject([
     { code: '1', slot: 'Tin Roof', durationMs: 130_000, lines },
     { code: '2', slot: 'Far Out', lines },
+  ]);
+});
+
+test('combinations whose time and counts are centred beside their rows', () => {
+  const lines = linesOf(
+    [100, { 40: 'TIME', 200: 'EXERCISE', 400: 'CTS', 450: 'REPS' }],
+    ...['Jab', 'Cross', 'Knee', 'Hop', 'Kick', 'Step'].map((move, index) => [
+      120 + 20 * index,
+      { 200: move, 400: '4', ...(index % 4 === 1 && { 450: '2x' }) },
+    ]),
+    [130, { 40: '0:00', 90: 'V1', 140: '2x8' }],
+    [190, { 40: '0:08', 90: 'C', 140: '4x8' }],
+  );
+  expect(lines.map(({ text, reps }) => `${text} ${reps}`)).toEqual([
+    'Jab + Cross 2x',
+    'Knee + Hop + Kick + Step 2x',
   ]);
 });

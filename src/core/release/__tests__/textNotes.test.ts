@@ -272,3 +272,11 @@ test('formats and long lines are cut, and said to be', () => {
   expect(formats.map(({ items }) => items.length)).toEqual(Array(8).fill(99));
   expect(remarks).toEqual(['Only its first 8 formats were read.', 'Line 1 was cut to 2,000 characters.']);
 });
+
+test.each(['2) repeat', 'Rest 0:30', 'Listen for the drop at 1:45', 'Track 3 is next', 'Keep Your Chest Up'])(
+  '“%s” under a line is its detail',
+  (detail) =>
+    expect(read(`1. Warm-up\n0:00 4x8 Walk\n${detail}\n0:40 Jog`).tracks).toMatchObject([
+      { lines: [{ detail }, { text: 'Jog' }] },
+    ]),
+);

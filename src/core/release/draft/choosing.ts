@@ -3,6 +3,7 @@ import type { Release } from '../../../types/release';
 import { sumOf } from '../../../utils/numbers';
 import { naturalOrder } from '../../../utils/text';
 import { bestOf } from '../collections';
+import { kindOf } from '../fileNames';
 import { looksLikeChoreography, startsAgainEarly } from '../notes/signs';
 import { fitNotes } from './fitNotes';
 import { pairUp } from './pairing';
@@ -66,7 +67,10 @@ export function chooseNotes(
     const fits = [...pairUp(tracks, songs)].some(
       ([{ lines }, { partner }]) => lines[0]?.printedMs < (partner.durationMs ?? Infinity),
     );
-    const isLikely = startsAgainEarly(found.notes) && (fits || tracks.every(({ code }) => code !== ''));
+    const isLikely =
+      kindOf(found.file.name) === 'text' &&
+      startsAgainEarly(found.notes) &&
+      (fits || tracks.every(({ code }) => code !== ''));
     const isKnown = tracks.some(
       ({ lines }) => lines.length > 1 && lines.every(({ text }) => storedTexts.has(text)),
     );

@@ -46,7 +46,7 @@ function settle(passages: readonly FittedTrack[], songs: readonly KnownSong[]) {
     const last = tracks.at(-1);
     const isTitle = song && !named.has(song) && (lines.length > 0 || !headed.has(song));
     const startsAgain = heading?.opens === 'likely' && last?.lines.length !== 0;
-    const standsOut = durationMs !== null || (needsTitles && heading?.apart && !isPart(heading.text));
+    const standsOut = heading?.apart && (durationMs !== null || needsTitles) && !isPart(track.slot);
     if (!heading || heading.opens === 'surely' || isTitle || startsAgain || (standsOut && lines.length > 0)) {
       tracks.push({ ...track, lines: [...lines] });
       if (song) named.add(song);

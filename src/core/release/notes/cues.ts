@@ -11,7 +11,7 @@ const TIME = String.raw`(?:(?:\d{1,2}:)?\d{1,2}[:.'’m]|:)[0-5]\d(?:[.,]\d{1,3}
 /** "1:05", "at :40", "[0:20 – 1:00]" or "0:20 → 1:00 (40s)", and a table's columns of end and length. */
 const SPAN = new RegExp(
   String.raw`(?<![\p{L}\d]|\d[:.'’])((?:${AT}) ?)?([[(])?"?(${TIME})"?(?:\s?(?:[-–—=>~${ARROWS}]{1,3}|${UNTIL})\s?(${TIME}|end(?=[\])]| \p{Lu})))?` +
-    String.raw`(?!\d| ?(?:kg|lbs?|[ap]m|[AP]M|Uhr)\b)( ?[Mm]ins?\b\.?)?(?:\t${TIME}(?=\t)){0,2}(?:\s[[(](?:\d+ ?[sm][\w ]{0,8}|${TIME})[\])])?[\])]?`,
+    String.raw`(?!\d| ?(?:kg|lbs?|[ap]m|[AP]M|Uhr)\b)( ?(?:mins?\b\.?|Min\.))?(?:\t${TIME}(?=\t)){0,2}(?:\s[[(](?:\d+ ?[sm][\w ]{0,8}|${TIME})[\])])?[\])]?`,
   'gu',
 );
 /** Words after which a time is a length or an end, as in "sprint for 0:30". */
@@ -126,7 +126,7 @@ function cuesIn(line: string, spans: Span[]): Timed[] {
   const cues = [{ span: spans[0], start: 0 }];
   const wordsBefore = ({ span, start }: (typeof cues)[number]) => {
     const words = line.slice(start, span.from);
-    return hasWords(words) ? trimmed(words.replace(/^(?:\d{1,3}[.)]|[a-z]\))\s/, '')) : '';
+    return hasWords(words) ? trimmed(words.replace(/^(?:\d{1,3}|[a-z])[.)]\s/, '')) : '';
   };
   for (const span of spans.slice(1)) {
     const last = cues[cues.length - 1];

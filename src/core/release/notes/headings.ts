@@ -9,7 +9,7 @@ const NUMBERED = new RegExp(
 /** With the bracket or dash before it. A span of time is the track's place in the class, and gives its length too. */
 const LENGTH = new RegExp(
   String.raw`(?:,| [-–—|])? [([]?(${CLOCK})(?: ?[-–—] ?(${CLOCK}))?(?!\d)[)\]]?(?: ?min(?:ute)?s?\b)?[)\]]?`,
-  'i',
+  'gi',
 );
 const LONGEST_HEADING = 300;
 const SONG_WITH_LENGTH = new RegExp(
@@ -41,7 +41,8 @@ export function readHeading(row: Row): Heading {
     .replace(/\t(?:MUSIC|TRACK FOCUS|WEIGHT)\b.*/, '')
     .replace(/\t/g, ' ')
     .replace(/^[#*= ]+|[*=: ]+$| ?[(–-] ?cont(?:inued|’d|'d|\.)?\)?$| continued$/gi, '');
-  const length = LENGTH.exec(whole);
+  const lengths = [...whole.matchAll(LENGTH)];
+  const length = lengths.find(([text]) => text.includes('(')) ?? lengths.at(0) ?? null;
   const [before, after] = length
     ? [whole.slice(0, length.index), whole.slice(length.index + length[0].length)]
     : [whole, ''];

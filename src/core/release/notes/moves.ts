@@ -13,7 +13,7 @@ const TIMES_LAST = new RegExp(` [x×](${AMOUNT})$`, 'i');
 const CTS_LAST = new RegExp(`(?:^| )(${AMOUNT}) ?cts?$`, 'i');
 const BARE_NUMBER = new RegExp(`^${AMOUNT}$`);
 const STANCE = /\b(?:stance|position|guard)\b/i;
-const WORDS_OF_A_NAME = /^(?:\p{Lu}\S* ){2,}\p{Lu}\S*$/u;
+const WORDS_OF_A_NAME = /^(?=.*\p{Ll})(?:\p{Lu}\S* ){2,}\p{Lu}\S*$/u;
 const LABELLED = /^\S+(?: \S+)?(?::| [–—-]) /;
 
 interface Action extends ActionRow {
@@ -69,34 +69,45 @@ const describes = (action: Action, name: Action) =>
   (LABELLED.test(action.words) && !LABELLED.test(name.words)) ||
   (SENTENCE.test(action.words) && !SENTENCE.test(name.words));
 
+const startsSmall = (action?: Action) => /^\p{Ll}/u.test(action?.words ?? '');
+
+/** The row with the cts or reps of what the first of `rows` begins. */
+function closingRow(rows: readonly Action[]): Action | undefined {
+  const last = rows.slice(0, 3).find((row, index) => row.closed || rows[index + 1]?.afresh);
+  return last?.closed ? last : undefined;
+}
+
+/** With no cts to end it, only its type or its capitals show that a printed row is the rest of a name. */
+function isRestOfName(move: Action, rows: readonly Action[]): boolean {
+  const [action, below] = rows;
+  if (startsSmall(action)) return !move.closed && !move.reps && !action.afresh && Boolean(closingRow(rows));
+  if (describes(action, move)) return false;
+  const readsAsName = action.afresh !== undefined && WORDS_OF_A_NAME.test(action.words);
+  if (move.closed) return readsAsName && WORDS_OF_A_NAME.test(move.words) && !move.cts && !action.cts;
+  return !action.afresh && Boolean(closingRow(rows) || readsAsName || (below && below.font !== action.font));
+}
+
 /**
- * What joins the first of `rows` to the move above it: a space for the rest of its name, a plus for the next move
+ * What joins the first of `following` to the move above it: a space for the rest of its name, a plus for the next move
  * of a combination, a colon after the stance that a combination starts from. Null for a description.
  */
-function jointAfter(move: Action, rows: readonly Action[], afterDetail: boolean): string | null {
-  const [action] = rows;
-  const nextCounts = rows.findIndex((row, index) => index > 0 && row.counts);
-  const own = rows.slice(0, nextCounts < 0 ? undefined : nextCounts);
-  const end = own.slice(0, 3).find((row, index) => row.closed || own[index + 1]?.afresh);
+function jointAfter(move: Action, following: readonly Action[], details: readonly Action[]): string | null {
+  const nextCounts = following.findIndex((row, index) => index > 0 && row.counts);
+  const rows = following.slice(0, nextCounts < 0 ? undefined : nextCounts);
+  const [action, closing] = [rows[0], closingRow(rows)];
   const isFull = countsIn(move.counts) !== null && countsIn(move.counts) === countsIn(move.reps + move.cts);
-  if (!move.counts || isFull || BREATH.test(action.words)) return null;
-  // With no cts to end it, only its type or its capitals show that a row is part of a name.
-  const isSetAsName = own[1]?.font !== undefined && own[1].font !== action.font;
-  if (!end?.closed && !isSetAsName && !WORDS_OF_A_NAME.test(action.words)) return null;
+  if (!move.counts || isFull || BREATH.test(action.words) || details.some(({ cts }) => cts)) return null;
 
-  const isOpen = !move.closed && !afterDetail;
-  if (/^\p{Ll}/u.test(action.words)) {
-    return isOpen && !action.afresh && !move.reps ? ' ' : null;
-  }
   // Reps on the last row count the whole combination.
-  const counted = own.filter((row) => row.cts);
-  const repsFollow = !move.reps && Boolean(counted.at(-1)?.reps);
-  const endsInCts = action.cts || /^\p{Ll}/u.test(end?.words ?? '');
-  if (move.closed) return end?.cts && ((repsFollow && endsInCts) || !describes(action, move)) ? ' + ' : null;
-  if (isOpen && STANCE.test(move.words) && repsFollow) return ': ';
-  if (!isOpen || describes(action, move)) return null;
-  if (!action.afresh) return ' ';
-  return repsFollow && counted.length > 1 ? ': ' : null;
+  const withCts = rows.filter(({ cts }) => cts);
+  const repsFollow = !move.reps && Boolean(withCts.at(-1)?.reps);
+  const isMove = Boolean(closing?.cts) && !startsSmall(action);
+  const mayBeStance = isMove && repsFollow && !move.cts;
+  if (mayBeStance && STANCE.test(move.words)) return ': ';
+  if (details.length === 0 && isRestOfName(move, rows)) return ' ';
+  if (mayBeStance) return withCts.length > 1 && !describes(action, move) ? ': ' : null;
+  const isInCombination = repsFollow && (closing === action || startsSmall(closing));
+  return isMove && move.closed && (isInCombination || !describes(action, move)) ? ' + ' : null;
 }
 
 /** Each row with counts starts a move. The rows after it finish its name, add to it or are detail. */
@@ -104,17 +115,17 @@ export function readMoves(rows: readonly ActionRow[]): { moves: Action[]; detail
   const actions = rows.map(readAction);
   const moves: Action[] = [];
   const details: string[] = [];
-  let afterDetail = false;
+  let sinceMove: Action[] = [];
   actions.forEach((action, index) => {
     const move = moves.at(-1);
     if (!move || (action.counts && move.counts)) {
       moves.push({ ...action });
-      afterDetail = false;
+      sinceMove = [];
       return;
     }
     move.counts ||= action.counts;
-    const joint = move.words && action.words ? jointAfter(move, actions.slice(index), afterDetail) : '';
-    afterDetail = joint === null;
+    const joint = move.words && action.words ? jointAfter(move, actions.slice(index), sinceMove) : '';
+    if (action.words) sinceMove = joint === null ? [...sinceMove, action] : [];
     if (joint === null) {
       const givesReps = !move.reps && (action.cts || action.counts);
       if (givesReps) move.reps = action.reps;

@@ -11,11 +11,27 @@ import type { Cell, FlowRow, Row } from './types';
 // In multiples of the type size.
 const ROW_GAP = 3;
 
-function endsTable(row: Row, above: Row, time: Cell): boolean {
-  const isHeading = row.cells[0].x < time.x + time.size && row.size >= time.size && readHeading(row).marked;
+function endsTable([above, row, below]: Row[], time: Cell): boolean {
+  const headsNextTable = below !== undefined && isTableHead(below);
+  const isHeading =
+    row.cells[0].x < time.x + time.size &&
+    (headsNextTable || row.size > 1.1 * time.size || (row.size >= time.size && readHeading(row).marked));
   const isFar = row.y - above.y > ROW_GAP * time.size && !row.cells.some(isCounts);
   const isLabel = startsWithLabel(row) && (row.cells.length === 1 || row.cells[0].x < time.x);
   return isFar || isHeading || isLabel || isTableHead(row) || readSong(row) !== null;
+}
+
+/** A centred time has as much of its entry below it as above. Null where the rows do not bear that out. */
+function startsByMirroring({ rows, times }: Table): number[] | null {
+  const starts: number[] = [];
+  let start = rows.findLastIndex((row, index) => index < times[0].index && isTableHead(row)) + 1;
+  for (const { index, cell } of times) {
+    if (start === 0 || start > index) return null;
+    starts.push(start);
+    const lastY = 2 * cell.y - rows[start].y;
+    start = rows.findIndex(({ y }) => Math.abs(y - lastY) < cell.size / 3) + 1;
+  }
+  return start === 0 ? null : starts;
 }
 
 /** Where each entry starts. Cells set in the middle of a tall row start above their time. */
@@ -38,7 +54,7 @@ function entryStarts(table: Table): number[] {
     return gapAbove(start) > 1.2 * gapAbove(index) && isMirrored;
   });
   const centred = halfLineAbove || inMiddle || afterWidestGap[0] < times[0].index;
-  return centred ? afterWidestGap : times.map(({ index }) => index);
+  return centred ? (startsByMirroring(table) ?? afterWidestGap) : times.map(({ index }) => index);
 }
 
 /** Reads a ruled page: one timed row for each entry, and the rows around the table as they are. */
@@ -51,7 +67,7 @@ export function readTable(table: Table, page: number): FlowRow[] {
   const body = times.flatMap(({ index, cell }, order): FlowRow[] => {
     const next = starts[order + 1] ?? rows.length;
     let end = index + 1;
-    while (end < next && !endsTable(rows[end], rows[end - 1], cell)) end++;
+    while (end < next && !endsTable(rows.slice(end - 1, end + 2), cell)) end++;
     const cells = rows.slice(starts[order], end).flatMap((row) => row.cells);
     const timed = { ...leadingTime(cell.text), entry: tableEntry(cells, cell, table) };
     return [{ ...rows[index], page, apart: false, timed }, ...untimed(end, next)];

@@ -39,7 +39,7 @@ function unwrapped(column: Cell[], columnEnd: number, counts: Cell[], figures: C
   return paragraphs.map((lines) => ({ ...lines[0], text: joinedText(lines) }));
 }
 
-function actionCells(columns: Cell[][], move: Cell[] | undefined) {
+function actionCells(columns: Cell[][], move: Cell[] | undefined, { exerciseEndX }: Table) {
   if (!move) return { actions: columns.flat(), others: [] };
   const [before, after] = [columns.slice(0, columns.indexOf(move)), columns.slice(columns.indexOf(move) + 1)];
   // An interval's work comes before its rest, and may be printed as a time.
@@ -47,9 +47,19 @@ function actionCells(columns: Cell[][], move: Cell[] | undefined) {
   const letters = before.find(([top]) => isLetter(top))?.filter(isLetter) ?? [];
   const figures = after.filter(([top]) => isFigure(top)).flatMap((column) => column.filter(isFigure));
   const used = new Set([...move, ...counts, ...letters, ...figures]);
-  const moves = unwrapped(move, after[0]?.[0].x ?? Infinity, counts, figures);
+  const moves = unwrapped(move, Math.min(after[0]?.[0].x ?? Infinity, exerciseEndX), counts, figures);
+  const besideItsMove = (cell: Cell) => ({
+    ...cell,
+    y: (moves.findLast(({ y }) => y < cell.y + cell.size / 2) ?? cell).y,
+  });
+  // Counts that are centred beside several moves belong with the first.
+  const leading = counts.map((cell, index) => ({
+    ...cell,
+    x: 0,
+    y: index === 0 ? Math.min(cell.y, move[0].y) : cell.y,
+  }));
   return {
-    actions: [...counts.map((cell) => ({ ...cell, x: 0 })), ...moves, ...figures],
+    actions: [...leading, ...moves, ...figures.map(besideItsMove)],
     others: columns.map((column) => column.filter((cell) => !used.has(cell))),
   };
 }
@@ -79,6 +89,7 @@ export function tableEntry(cells: readonly Cell[], time: Cell, table: Table): En
   const { actions, others } = actionCells(
     columns.filter((column) => !music.includes(column)),
     move,
+    table,
   );
   const coaching = cells.filter(
     (cell) => cell.y > time.y && overlap(cell, time) && /\p{Ll}/u.test(cell.text),

@@ -14,6 +14,8 @@ export interface Table {
   /** Where the column of counts begins; infinite if there is none. */
   countsX: number;
   exerciseHeading: Cell | undefined;
+  /** Where the heading after it begins; infinite if there is none. */
+  exerciseEndX: number;
 }
 
 const inLine = (a: Cell, b: Cell) => Math.abs(a.x - b.x) < 4 * a.size;
@@ -84,10 +86,13 @@ export function findTable(pageRows: readonly Row[]): Table | null {
 
   const timeCells = times.map(({ cell }) => cell);
   const body = withoutBlockNames(rows, timeCells);
+  const headings = rows.find(isTableHead)?.cells ?? [];
+  const exercise = headings.findIndex((cell) => /exercise|move/i.test(cell.text));
   return {
     rows: body,
     times: timeCells.map((cell) => ({ cell, index: body.findIndex((row) => row.cells.includes(cell)) })),
     countsX: mostCommon(counts, (cell) => `${Math.round(cell.x)}`)?.x ?? Infinity,
-    exerciseHeading: rows.find(isTableHead)?.cells.find((cell) => /exercise|move/i.test(cell.text)),
+    exerciseHeading: headings[exercise],
+    exerciseEndX: (exercise >= 0 && headings[exercise + 1]?.x) || Infinity,
   };
 }

@@ -36,9 +36,13 @@ const mayHoldCues = (row: FlowRow) =>
 
 /** Tells the cue "Sprint (0:30)" from the heading "Tailwind (3:30)" by the lines with a time around it. */
 function isCue({ row, typed }: Line, before: Line | undefined, after: Line | undefined, below?: FlowRow) {
-  if (typed?.form !== 'unsure') return true;
-  const [{ ms, endMs }] = typed.cues;
-  const nextMs = after?.typed?.cues[0].ms ?? NaN;
+  if (!typed) return false;
+  const [{ ms, endMs, shared }] = typed.cues;
+  const [lastMs, nextMs] = [before, after].map((line) => line?.typed?.cues[0].ms ?? NaN);
+  // A line's detail may mention a time that belongs elsewhere in the song.
+  const isDetail =
+    before?.typed?.form === 'timeFirst' && !row.apart && (ms < lastMs || (nextMs > lastMs && ms >= nextMs));
+  if (typed.form !== 'unsure') return typed.form !== 'wordsFirst' || shared || !isDetail;
   if (endMs) return !(nextMs >= ms && nextMs < endMs && (row.apart || readHeading(row).marked));
   // In a spreadsheet, a song's name may stand on each of its rows or only on the first.
   if (typed.opening && (nextMs > ms || after?.typed?.opening || before?.typed?.opening === typed.opening))

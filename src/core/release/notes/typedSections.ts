@@ -11,7 +11,7 @@ import type { FlowRow, Section, Timed } from './types';
 
 /** Enough for a heading over every part of every song. Further paragraphs are not tried as titles. */
 const MOST_SECTIONS = 5 * NOTES_LIMITS.tracks;
-const WHOLE_SENTENCE = /^\S+(?: \S+){3,}[.!]$/;
+const WHOLE_SENTENCE = /^(?=.* \p{Ll}+ )\S+(?: \S+){3,}[.!]$/u;
 
 /** A row that may be a heading, or the place where one is lacking. */
 interface Start extends Required<Pick<Section, 'opens'>> {
@@ -43,10 +43,13 @@ function* startsAmong(rows: readonly FlowRow[], from: number, to: number, body: 
     if (readSong(row)) {
       if (starts.length === 0) starts.push({ index, opens: 'surely' });
       starts[starts.length - 1].opens = 'surely';
-    } else if (marked && !isPart(slot)) {
-      starts.push({ index, heading: row, opens: 'perhaps', number: codeParts(code)?.number });
-    } else if (durationMs || (standsOut && canBeTitle(row))) {
-      const isSubheading = starts.length > 0 && (row.bulleted || !row.apart);
+    } else if (marked) {
+      // "2. Chorus" counts the parts of one song.
+      const number = isPart(slot) ? undefined : codeParts(code)?.number;
+      starts.push({ index, heading: row, opens: 'perhaps', number });
+    } else if ((durationMs && (standsOut || row.text.includes(')'))) || (standsOut && canBeTitle(row))) {
+      const isSubheading =
+        starts.length > 0 && !durationMs && row.size <= body.size && (row.bulleted || !row.apart);
       if (!isSubheading) starts.push({ index, heading: row, opens: 'perhaps' });
     }
     yield;
@@ -64,23 +67,33 @@ function plainStart(rows: readonly FlowRow[], from: number, to: number): Start {
 }
 
 /**
- * A number opens a track where it counts on from the track before. That leaves out a list of contents, and
- * numbered steps under a move.
+ * Where the times do not start again, a number opens a track if it counts on from the track before and is set like
+ * the other headings. That leaves out a list of contents, and numbered steps under a move.
  */
 function markNumbered(starts: readonly Start[]) {
-  let last = 0;
+  let last: Start | undefined;
+  const markOf = (start?: Start) =>
+    start?.heading?.text
+      .match(/^(\D*)\d+\w?(.?)/)
+      ?.slice(1)
+      .join();
+  const areApart = starts.some(
+    ({ heading, number = 0, hasLines }) => hasLines && number > 1 && heading?.apart,
+  );
   starts.forEach((start, order) => {
     const { number, heading, hasLines, opens } = start;
     if (number === undefined || !heading) return;
     const above = starts[order - 1];
-    const isStep = !heading.apart && above?.opens === 'perhaps' && above.index === start.index - 1;
+    const isUnderStep = above?.opens === 'perhaps' && above.index === start.index - 1;
+    const isSetAlike = heading.apart || (!areApart && !isUnderStep && markOf(start) === markOf(last));
     const next = starts.slice(order + 1).find((other) => other.hasLines && other.number !== undefined);
-    const isLettered = /\d[A-Z]/.test(readHeading(heading).code);
-    const countsOn = number + Number(isLettered) > last && (hasLines || number < (next?.number ?? Infinity));
-    const isCalledTrack = hasLines && /^track/i.test(heading.text);
-    if (opens === 'perhaps' && !isCalledTrack && (isStep || !countsOn)) return;
+    const step = number - (last?.number ?? 0) + Number(/\d[A-Z]/.test(readHeading(heading).code));
+    const countsOn =
+      step > 0 && (heading.apart || step <= 2) && (hasLines || number < (next?.number ?? Infinity));
+    const isCalledTrack = hasLines && /^(?:Track|TRACK) ?\w+\b(?! \p{Ll})/u.test(heading.text);
+    if (opens === 'perhaps' && !isCalledTrack && !(isSetAlike && countsOn)) return;
     start.opens = 'surely';
-    last = number;
+    last = start;
   });
 }
 
