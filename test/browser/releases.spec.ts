@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import { DEMO_BOOKLET, DEMO_VIDEO_STARTS_MS } from '../../dev/release/demoNotes';
 import { notesPdf } from '../../dev/release/notesPdf';
-import { withUserWork } from '../../src/core/release/userWork';
+import { startIdOf, withUserWork } from '../../src/core/release/userWork';
 import { tone, zipOf } from '../support/releases';
 import { APP_URL, DEV_URL } from './support/addresses';
 import {
@@ -156,11 +156,11 @@ test('case 15: a 2 GB video that is cancelled, killed or does not fit leaves no 
 test('case 16: corrected notes double no track, and keep a corrected start and a note', async ({ page }) => {
   await page.goto('/');
   await importRelease(page);
-  const [{ id: releaseId, tracks }] = await readRecords(page, 'releases');
+  const [{ id: releaseId, tracks, videoUri }] = await readRecords(page, 'releases');
   const stamp = { releaseId, updatedAt: new Date().toISOString() };
   await seedRecords(page, {
     notes: [{ id: tracks[1].lines[4].id, text: 'The third Add', ...stamp }],
-    corrections: [{ id: tracks[1].id, text: null, startMs: 42_000, skipped: false, ...stamp }],
+    corrections: [{ id: startIdOf(tracks[1].id, videoUri), startMs: 42_000, skipped: false, ...stamp }],
   });
 
   const corrected = structuredClone(DEMO_BOOKLET);
@@ -176,7 +176,8 @@ test('case 16: corrected notes double no track, and keep a corrected start and a
   }
   const [release] = await readRecords(page, 'releases');
   const squats = withUserWork(release.tracks[1], work);
-  expect([release.prepared, release.tracks.length, squats.videoStartMs]).toEqual([true, 4, 42_000]);
+  const { startMs } = work.corrections.get(startIdOf(squats.id, release.videoUri));
+  expect([release.prepared, release.tracks.length, startMs]).toEqual([true, 4, 42_000]);
   expect(squats.lines.filter((line) => line.userNote)).toMatchObject([{ text: 'Add a pulse' }]);
   expect(await readRecords(page, 'tracks')).toHaveLength(4);
 

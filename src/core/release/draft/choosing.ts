@@ -74,14 +74,17 @@ export function chooseNotes(
     const isKnown = tracks.some(
       ({ lines }) => lines.length > 1 && lines.every(({ text }) => storedTexts.has(text)),
     );
-    const isSure =
-      tracks.length > 0 && (namesASong || isKnown || isLikely || looksLikeChoreography(found.notes));
-    return { found, tracks, remarks, fits, isSure };
+    const isTimed = tracks.some(({ lines: [first] }) => first && !first.untimed);
+    // A glossary has counts too, but no times.
+    const speaksForItself =
+      looksLikeChoreography(found.notes) &&
+      (isTimed || tracks.every(({ code }) => code !== '') || songs.length === 0);
+    const isSure = tracks.length > 0 && (namesASong || isKnown || isLikely || speaksForItself);
+    return { found, tracks, remarks, fits, isTimed, isSure };
   });
   const hasBetter = fitted.some(({ isSure }) => isSure) || storedTexts.size > 0;
 
-  return fitted.map(({ found, tracks, remarks, fits, isSure }) => {
-    const isTimed = tracks.some(({ lines: [first] }) => first && !first.untimed);
+  return fitted.map(({ found, tracks, remarks, fits, isTimed, isSure }) => {
     const choice = choiceAbout([found], edits);
     const doubt = isTimed
       ? 'It has times, but no counts or reps, and it names none of the songs.'
@@ -91,12 +94,7 @@ export function chooseNotes(
       tracks,
       lineCount: sumOf(tracks, ({ lines }) => lines.length),
       remarks: [...found.notes.remarks, ...remarks].map((remark) => `${found.file.name}: ${remark}`),
-      used:
-        choice?.used ??
-        (isSure ||
-          (isTimed &&
-            !hasBetter &&
-            (fits || songs.length === 0 || (startsAgainEarly(found.notes) && songs.length === 1)))),
+      used: choice?.used ?? (isSure || (isTimed && !hasBetter && (fits || songs.length === 0))),
       doubt: isSure || choice ? null : doubt,
     };
   });
