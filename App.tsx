@@ -13,6 +13,7 @@ import { ServicesContext } from './src/hooks/useServices';
 import { RootStack } from './src/navigation/RootStack';
 import type { Ports } from './src/ports';
 import { ScreenOnForJobs } from './src/screens/jobs/ScreenOnForJobs';
+import { PreviewSound } from './src/screens/library/PreviewSound';
 import { startServices, type Services } from './src/services';
 import { colors } from './src/theme';
 import { messageOf } from './src/utils/errors';
@@ -57,6 +58,7 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
               <ServicesContext value={services}>
                 <RootStack />
                 <ScreenOnForJobs />
+                <PreviewSound />
                 {Extra && <Extra />}
               </ServicesContext>
             )}

@@ -15,11 +15,12 @@ interface PreviewState {
   /** The track that plays, or that waits at a place. */
   trackId: string | null;
   isPlaying: boolean;
+  player: Deck['player'] | null;
 }
 
 /** Plays one song outside a class. It uses Learn's decks, which give the sound up before a class starts. */
 export function createPreviewService({ files, liveClass, deckSlot, notify }: Needs) {
-  const store = createStore<PreviewState>(() => ({ trackId: null, isPlaying: false }));
+  const store = createStore<PreviewState>(() => ({ trackId: null, isPlaying: false, player: null }));
   let deck: Deck | null = null;
   let placeMs = 0;
   let rate = 1;
@@ -28,7 +29,8 @@ export function createPreviewService({ files, liveClass, deckSlot, notify }: Nee
     addressOf: (path) => files.uriOf(path),
     onDeck(opened) {
       deck = opened;
-      if (!deck) return store.setState({ isPlaying: false });
+      if (!deck) return store.setState({ isPlaying: false, player: null });
+      store.setState({ player: deck.player });
       if (placeMs > 0) deck.seek(placeMs);
       deck.setRate(rate);
       deck.setPlaying(store.getState().isPlaying);

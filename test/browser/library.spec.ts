@@ -1,3 +1,4 @@
+import { analysisPathOf } from '../../src/services/library/trackFiles';
 import { fixtureBytes, TONE_FILES } from '../support/audioFixtures';
 import { aPlaylist } from '../support/records';
 import { toneFile, toneFiles } from '../support/tones';
@@ -19,6 +20,7 @@ async function restart(page) {
 async function expectOnlyTracksFiles(page) {
   const used = (await readRecords(page, 'tracks')).flatMap(({ id, fileUri, coverUri }) => [
     `spares/tracks/${id}`,
+    analysisPathOf(fileUri),
     fileUri,
     coverUri ?? fileUri,
   ]);

@@ -57,3 +57,22 @@ export async function m4aIsCutShort(source: ByteSource): Promise<boolean> {
   }
   return false;
 }
+
+/** A recorder that does not know the size yet writes a placeholder above this. */
+const LARGEST_TRUE_SIZE = 0x7ff00000;
+const LARGEST_OGG_PAGE = 65_307;
+const LAST_PAGE_FLAG = 4;
+
+/** Whether a WAV or AIFF file is smaller than it says, or an Ogg file lacks its last page. */
+export async function endsEarly(source: ByteSource, { container, head, start }: Opening): Promise<boolean> {
+  if (container === 'wav' || container === 'aiff') {
+    const stated = viewOf(head).getUint32(4, container === 'wav');
+    return stated < LARGEST_TRUE_SIZE && stated * 0.99 > source.size - start;
+  }
+  if (container !== 'ogg') return false;
+  const tail = await source.read(Math.max(0, source.size - LARGEST_OGG_PAGE), LARGEST_OGG_PAGE);
+  const page = tail.findLastIndex(
+    (byte, at) => byte === 0x4f && latin1(tail.subarray(at, at + 5)) === 'OggS\0',
+  );
+  return page < 0 || !(tail[page + 5] & LAST_PAGE_FLAG);
+}

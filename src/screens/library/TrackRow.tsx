@@ -22,6 +22,7 @@ export function TrackRow({ track, target, fact, children }: TrackRowProps) {
   const { album, durationMs, missing, damaged, cutShort } = track;
   const { title, artist } = useNames(track);
   const bpm = useBpm(track);
+  const credits = [artist, album].filter(Boolean).join(' · ');
   const trouble = missing ? 'missing' : damaged ? 'damaged' : cutShort && 'cut short';
   const Body = target ? Pressable : View;
   return (
@@ -33,12 +34,16 @@ export function TrackRow({ track, target, fact, children }: TrackRowProps) {
       >
         <View className="flex-1 gap-0.5">
           <Txt look="row">{withBothEnds(title)}</Txt>
-          <View className="flex-row items-center gap-2">
-            {trouble && <Badge text={trouble} tone="trouble" />}
-            <Txt look="detail" numberOfLines={1} className="flex-1">
-              {[artist, album].filter(Boolean).join(' · ')}
+          {!!credits && (
+            <Txt look="detail" numberOfLines={1}>
+              {credits}
             </Txt>
-          </View>
+          )}
+          {trouble && (
+            <View className="flex-row">
+              <Badge text={trouble} tone="trouble" />
+            </View>
+          )}
           {!!fact && (
             <Txt look="detail" color="ink" numberOfLines={2}>
               {fact}

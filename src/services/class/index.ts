@@ -18,8 +18,7 @@ import { keepSetUps } from './setUps';
 import { recordTeaching } from './teaching';
 
 const START_TASKS_WITHIN_MS = 2000;
-/** A cued class takes in what analysis has found only once it has been left alone for this long. */
-const UNTOUCHED_MS = 5000;
+const GATHER_FINDINGS_MS = 5000;
 
 const WHY_TAKEN: Record<SoundHolder, string> = {
   call: 'A call or another app has the sound. Press Play when it has finished.',
@@ -41,6 +40,8 @@ export function createClassService(needs: ClassNeeds) {
   const startTasks = new Set<() => Promise<void>>();
   const snapshot = runner.store.getState;
   const running = () => isRunning(snapshot());
+  /** Whether a command has come since the class was opened. */
+  let isTouched = false;
 
   async function makeWay() {
     if (startTasks.size === 0) return;
@@ -49,6 +50,7 @@ export function createClassService(needs: ClassNeeds) {
   }
 
   async function obey(command: ClassCommand) {
+    isTouched = true;
     const before = snapshot();
     if (!before || before.state === 'ended') return;
     const isPlay = command.type === 'play' || command.type === 'toggle';
@@ -77,20 +79,18 @@ export function createClassService(needs: ClassNeeds) {
 
   function keepCuedClassFresh() {
     const cueAgain = () => void inTurn(cueing.cueAgain);
+    const followEdits = () => snapshot()?.state === 'idle' && void inTurn(cueing.followEdits);
+    // Analysis is no edit: it must not move a class that the user has begun to set up.
     let findingsTimer: ReturnType<typeof setTimeout> | undefined;
-    function followEdits() {
-      clearTimeout(findingsTimer);
+    function followFindings() {
       findingsTimer = undefined;
-      if (snapshot()?.state === 'idle') void inTurn(cueing.followEdits);
+      if (!isTouched) followEdits();
     }
     db.tables.subscribe((tables, before) => {
-      if (snapshot()?.state === 'idle' && differOnlyInFindings(tables, before))
-        findingsTimer ??= setTimeout(followEdits, UNTOUCHED_MS);
+      if (snapshot()?.state !== 'idle') return;
+      if (differOnlyInFindings(tables, before))
+        findingsTimer ??= setTimeout(followFindings, GATHER_FINDINGS_MS);
       else followEdits();
-    });
-    runner.store.subscribe((cued) => {
-      clearTimeout(findingsTimer);
-      findingsTimer &&= cued?.state === 'idle' ? setTimeout(followEdits, UNTOUCHED_MS) : undefined;
     });
     // In a browser the offer can come at any time, when the tab that had the class closes.
     resumePoint.offer.subscribe((point, before) => point && !before && cueAgain());
@@ -132,7 +132,10 @@ export function createClassService(needs: ClassNeeds) {
      * Makes a playlist ready and silent, at its saved place if it has one.
      * Rejects if it cannot play, and otherwise if another class is unfinished.
      */
-    cue: (playlistId: string) => inTurn(() => cueing.cue(playlistId)),
+    cue(playlistId: string) {
+      isTouched = false;
+      return inTurn(() => cueing.cue(playlistId));
+    },
     /** Cues and plays. Also rejects if the system refuses the sound. */
     start: (playlistId: string) => inTurn(() => cueing.cue(playlistId).then(() => obey({ type: 'play' }))),
     /** Cues from the start in place of the unfinished class, which ends only if this one can play. Ask first. */

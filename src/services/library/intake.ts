@@ -53,7 +53,7 @@ export function createIntake(
         const { tracks, leftovers } = tables;
         const admission = admit(
           tracks,
-          { ...stored, durationMs, cutShort, fileName: file.name },
+          { ...stored, durationMs, cutShort: cutShort || undefined, fileName: file.name },
           idOfFile(path),
           tags,
         );

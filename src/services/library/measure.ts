@@ -1,6 +1,6 @@
 import type { EncodedPacketSink, Input, InputAudioTrack } from 'mediabunny';
 import { findAiffSound } from '../../core/library/aiff';
-import { m4aIsCutShort, readOpening, type Opening } from '../../core/library/container';
+import { endsEarly, m4aIsCutShort, readOpening, type Opening } from '../../core/library/container';
 import { flacIsWhole } from '../../core/library/flac';
 import { findMp3Hole, mp3LengthHeader } from '../../core/library/mp3';
 import { Unfit } from '../../core/library/refusals';
@@ -19,7 +19,7 @@ export interface Measured {
   format: AudioFormat;
   durationMs: number;
   /** It ends before the length that it states. */
-  cutShort?: boolean;
+  cutShort: boolean;
   /** Present when a plain copy would not play, or not seek truly, everywhere. */
   rewrite?: Rewrite;
 }
@@ -28,7 +28,7 @@ const CODECS: Codec[] = ['mp3', 'aac', 'alac', 'flac', 'pcm', 'vorbis', 'opus'];
 /** FairPlay and Audible. */
 const PROTECTED_ENTRIES = ['drms', 'drmi', 'aavd', 'enca'];
 const SIZE_PROBES = 32;
-const LOST_SEC = 1;
+const LOST_SEC = 0.5;
 const ONLY_SIZES = { metadataOnly: true };
 
 async function audioTrackOf(input: Input): Promise<{ track: InputAudioTrack; codec: Codec }> {
@@ -86,7 +86,7 @@ async function measureInput(
     throw new Unfit('damaged');
 
   // Without a header, an MP3's stated length is only an estimate.
-  const cutShort = (header !== 'absent' && lostSec > LOST_SEC) || undefined;
+  const cutShort = (header !== 'absent' && lostSec > LOST_SEC) || (await endsEarly(source, opening));
   const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000), cutShort };
   if (container === 'aac')
     return { ...sound, format: { container: 'm4a', codec }, rewrite: repacked(source, 'm4a') };
@@ -95,12 +95,13 @@ async function measureInput(
   return misleads ? { ...sound, rewrite: repacked(source, 'mp3') } : sound;
 }
 
-async function measureAiff(source: ByteSource, start: number): Promise<Measured> {
-  const sound = await findAiffSound(source, start);
+async function measureAiff(source: ByteSource, opening: Opening): Promise<Measured> {
+  const sound = await findAiffSound(source, opening.start);
   return {
     container: 'aiff',
     format: { container: 'wav', codec: 'pcm' },
     durationMs: Math.round((sound.frames / sound.sampleRate) * 1000),
+    cutShort: await endsEarly(source, opening),
     rewrite: aiffAsWav(source, sound),
   };
 }
@@ -110,7 +111,7 @@ export async function measure(source: ByteSource): Promise<Measured> {
   const opening = await readOpening(source);
   const { container, start } = opening;
   if (container === 'foreign') throw new Unfit('unplayable');
-  if (container === 'aiff') return measureAiff(source, start);
+  if (container === 'aiff') return measureAiff(source, opening);
 
   const { MP3 } = await import('mediabunny');
   const input = await openMedia(source);

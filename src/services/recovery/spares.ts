@@ -3,14 +3,17 @@ import { SCHEMAS, type Records } from '../../types/records';
 import { jsonIn } from '../../utils/json';
 import { createSerialQueue } from '../../utils/serial';
 import { DiskFullError } from '../../utils/transfer';
+import { whenState } from '../../utils/whenState';
 import type { ClassService } from '../class';
 import type { Diagnostics } from '../diagnostics';
+import { isJob, type Jobs } from '../jobs';
 import type { CommonNeeds } from '../needs';
 
 const SPARED = ['releases', 'tracks'] as const;
 type Spared = (typeof SPARED)[number];
 export type SpareNeeds = Pick<CommonNeeds, 'db' | 'files'> & {
   liveClass: Pick<ClassService, 'isRunning' | 'whenIdle'>;
+  jobs: Pick<Jobs, 'store'>;
   diagnostics: Pick<Diagnostics, 'report'>;
 };
 
@@ -45,7 +48,7 @@ export function removeSpare(files: FileStore, collection: Spared, id: string): P
  * Keeps a spare copy of each track's and release's record among the files, which outlast a damaged database.
  * Gives the function that makes the copies that are lacking.
  */
-export function keepSpares({ db, files, liveClass, diagnostics }: SpareNeeds): () => Promise<void> {
+export function keepSpares({ db, files, liveClass, jobs, diagnostics }: SpareNeeds): () => Promise<void> {
   function renew(collection: Spared, id: string): Promise<void> {
     const path = pathOf(collection, id);
     return files.withLock(path, 'exclusive', () => {
@@ -61,13 +64,21 @@ export function keepSpares({ db, files, liveClass, diagnostics }: SpareNeeds): (
   }
 
   const inTurn = createSerialQueue();
+  // Even a small file costs a browser a good part of what a song does, so an import is not made to share the disk.
+  const renewSoon = (collection: Spared, id: string) =>
+    inTurn(async () => {
+      if (db.tables.getState()[collection].has(id))
+        await whenState(jobs.store, (all) => !all.some(isJob('musicImport')));
+      await renew(collection, id);
+    }).catch(report);
+
   db.tables.subscribe((tables, earlier) => {
     for (const collection of SPARED) {
       const [now, before] = [tables[collection], earlier[collection]];
       if (now === before) continue;
       const gone = [...before.keys()].filter((id) => !now.has(id));
       const changed = [...now.keys()].filter((id) => now.get(id) !== before.get(id));
-      for (const id of [...gone, ...changed]) inTurn(() => renew(collection, id)).catch(report);
+      for (const id of [...gone, ...changed]) void renewSoon(collection, id);
     }
   });
 
