@@ -1,21 +1,24 @@
+import type { Mix } from '../core/class/mix';
 import type { PlayerReport } from '../core/class/observations';
 import type { NowPlaying } from '../core/class/wording';
 import type { ClassCommand, InterruptionReason } from '../types/class';
 
-/** Plays a queue of files with no help from JavaScript. */
+/** Plays a queue of files with no help from JavaScript. What it pauses, replaces or unloads fades for a moment first. */
 export interface QueuePlayer {
-  /** Silences what was loaded, and loads these paused at `startMs` of the first. */
+  /** Loads these in place of what it had, paused at `startMs` of the first. */
   load(uris: string[], startMs: number): void;
   /** Replaces the queue from an item after the current one. */
   replaceFrom(item: number, uris: string[]): void;
   play(): void;
   pause(): void;
-  setVolume(volume: number): void;
+  /** Stops every sound at once, those that are fading too. */
+  silence(): void;
+  setMix(mix: Mix, beepUri: string | undefined): void;
   /** Reports the position now. */
   refresh(): void;
   unload(): void;
-  /** Reports are always about what is loaded now. */
-  listen(listener: (report: PlayerReport) => void): void;
+  /** Reports are always about what is loaded now. Ticks come while it plays, also where timers are stopped. */
+  listen(onReport: (report: PlayerReport) => void, onTick: () => void): void;
 }
 
 export type SoundHolder = 'call' | 'other-tab';

@@ -1,8 +1,10 @@
-import type { AudioCodec, InputAudioTrack } from 'mediabunny';
+import type { AudioCodec, EncodedPacket, InputAudioTrack } from 'mediabunny';
 import type { Stretch } from '../core/analysis/sound';
 import type { FileStore } from '../ports/library';
 import { UserError } from '../utils/errors';
-import { mediaTarget } from '../utils/media';
+import { mediaTarget, openMedia } from '../utils/media';
+import { clamp } from '../utils/numbers';
+import { paceBesideClass } from './jobs/pacer';
 
 /** Times come in whole milliseconds, so one this close to a packet's start means that start. */
 const ROUNDING_SEC = 0.001;
@@ -19,6 +21,7 @@ export interface CutFile {
   path: string;
   /** Where its 0:00 lies in the original. */
   zeroMs: number;
+  durationMs: number;
 }
 
 async function containerFor(codec: AudioCodec) {
@@ -32,8 +35,26 @@ async function containerFor(codec: AudioCodec) {
   ].find(({ format }) => format.getSupportedCodecs().includes(codec));
 }
 
+/** A packet of uncompressed sound can be a quarter of a second long, but can be cut at any sample. */
+async function samplesOf(audio: InputAudioTrack, { fromMs, toMs }: Stretch) {
+  const { EncodedPacketSink } = await import('mediabunny');
+  const sink = new EncodedPacketSink(audio);
+  const rate = await audio.getSampleRate();
+  const [first, end] = [fromMs, toMs].map((ms) => Math.round((ms / 1000) * rate));
+  function partOf(packet: EncodedPacket) {
+    const [start, length] = [Math.round(packet.timestamp * rate), Math.round(packet.duration * rate)];
+    if (start >= end) return null;
+    const [from, to] = [clamp(first - start, 0, length), clamp(end - start, 0, length)];
+    const frameBytes = packet.byteLength / length;
+    const data = packet.data.subarray(from * frameBytes, to * frameBytes);
+    return packet.clone({ data, timestamp: (start + from - first) / rate, duration: (to - from) / rate });
+  }
+  const packets = sink.packets((await sink.getPacket((first + 0.5) / rate)) ?? undefined);
+  return { zeroSec: first / rate, packets, partOf };
+}
+
 /** From the packet that holds `fromMs`, after the run-up that a decoder needs in order to start cleanly there. */
-async function packetsFrom(audio: InputAudioTrack, fromMs: number) {
+async function packetsOf(audio: InputAudioTrack, { fromMs, toMs }: Stretch) {
   const { EncodedPacketSink } = await import('mediabunny');
   const sink = new EncodedPacketSink(audio);
   const packetAt = async (seconds: number) =>
@@ -42,17 +63,22 @@ async function packetsFrom(audio: InputAudioTrack, fromMs: number) {
   const isMp3 = (await audio.getCodec()) === 'mp3';
   const longestRunUpSec = isMp3 ? MP3_RUN_UP_SAMPLES / (await audio.getSampleRate()) : Infinity;
   const runUpSec = Math.min(longestRunUpSec, (await audio.getPreRollDuration()) ?? 0);
-  return { zeroSec, longestRunUpSec, packets: sink.packets(await packetAt(zeroSec - runUpSec)) };
+  function partOf(packet: EncodedPacket) {
+    if (packet.timestamp + packet.duration > toMs / 1000 + ROUNDING_SEC) return null;
+    // The run-up gets negative times, which the container records as samples for a player to skip.
+    return packet.clone({ timestamp: Math.max(packet.timestamp - zeroSec, -longestRunUpSec) });
+  }
+  return { zeroSec, packets: sink.packets(await packetAt(zeroSec - runUpSec)), partOf };
 }
 
 /**
- * Copies a stretch of `audio` to `name` plus an extension, with nothing encoded again. Both ends move back to the
- * start of a packet, so a cut that begins where another ends carries on from it sample for sample.
+ * Copies a stretch of `audio` to `name` plus an extension, with nothing encoded again. In compressed sound both
+ * ends move back to the start of a packet, so a cut that begins where another ends carries on from it sample for sample.
  */
 export async function cutAudio(
   { files, pause }: Needs,
   audio: InputAudioTrack,
-  { fromMs, toMs }: Stretch,
+  stretch: Stretch,
   name: string,
 ): Promise<CutFile> {
   const { EncodedAudioPacketSource, Output } = await import('mediabunny');
@@ -60,7 +86,11 @@ export async function cutAudio(
   const container = codec && (await containerFor(codec));
   if (!codec || !decoderConfig || !container)
     throw new UserError('Its sound is of a kind that cannot be cut.');
-  const { zeroSec, longestRunUpSec, packets } = await packetsFrom(audio, fromMs);
+  const { zeroSec, packets, partOf } = await (codec.startsWith('pcm') ? samplesOf : packetsOf)(
+    audio,
+    stretch,
+  );
+  let endSec = 0;
 
   const path = `${name}.${container.extension}`;
   const writer = await files.create(path);
@@ -70,11 +100,11 @@ export async function cutAudio(
     output.addAudioTrack(source);
     await output.start();
     for await (const packet of packets) {
-      if (packet.timestamp + packet.duration > toMs / 1000 + ROUNDING_SEC) break;
+      const part = partOf(packet);
+      if (!part) break;
       await pause();
-      // The run-up gets negative times, which the container records as samples for a player to skip.
-      const timestamp = Math.max(packet.timestamp - zeroSec, -longestRunUpSec);
-      await source.add(packet.clone({ timestamp }), { decoderConfig });
+      await source.add(part, { decoderConfig });
+      endSec = part.timestamp + part.duration;
     }
     await output.finalize();
     await writer.close();
@@ -82,5 +112,20 @@ export async function cutAudio(
     await writer.abort();
     throw error;
   }
-  return { path, zeroMs: Math.round(zeroSec * 1000) };
+  return { path, zeroMs: Math.round(zeroSec * 1000), durationMs: Math.round(endSec * 1000) };
 }
+
+export type FileCutter = (path: string, stretch: Stretch, name: string) => Promise<CutFile>;
+
+/** `cutAudio` for one stored song. */
+export const createFileCutter =
+  (files: Pick<FileStore, 'create' | 'open'>): FileCutter =>
+  async (path, stretch, name) => {
+    const input = await openMedia(await files.open(path));
+    try {
+      const [audio] = await input.getAudioTracks();
+      return await cutAudio({ files, pause: paceBesideClass().pause }, audio, stretch, name);
+    } finally {
+      input.dispose();
+    }
+  };

@@ -7,6 +7,7 @@ import { createBackupService } from './backup';
 import { createClassService } from './class';
 import { createCloudService } from './cloud';
 import { createCompanionService } from './companions';
+import { createFileCutter } from './cutter';
 import { createDiagnostics } from './diagnostics';
 import { createJobs } from './jobs';
 import { createLearningService } from './learning';
@@ -47,6 +48,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     ...needs,
     diagnostics,
     library: createFileChecks({ ...needs, diagnostics }),
+    cutFile: createFileCutter(ports.files),
   });
   const library = createLibraryService({ ...needs, diagnostics, jobs, liveClass });
 

@@ -9,6 +9,16 @@ export type InterruptionReason = 'call' | 'other-audio' | 'output-lost' | 'playe
 
 export type Gap = { kind: 'break'; durationMs: number; beeps: boolean } | { kind: 'stop'; durationMs: 0 };
 
+/** The part of a song that a trim leaves, which plays from a file of its own. Times are the song's. */
+export interface Cut {
+  /** The folder that holds it. */
+  path: string;
+  fromMs: number;
+  /** Null for the song's own end. */
+  toMs: number | null;
+  songMs: number;
+}
+
 /** A copy of all that a class needs from an entry, so that no edit or sync can change it. */
 export interface ClassTrack extends Song {
   entryId: string;
@@ -21,6 +31,14 @@ export interface ClassTrack extends Song {
   /** Where in the song it starts, and how fast it plays. Convert times with `core/class/songTime`. */
   fromMs: number;
   rate: number;
+  /** The playlist's, which `rate` leaves when the tempo is changed for today. */
+  plannedRate: number;
+  isAtClassTempo: boolean;
+  /** The share of the volume that it plays at. */
+  gain: number;
+  cut: Cut | null;
+  /** Its cut could not be made, so it plays whole. */
+  isUncut?: true;
   /** The song's own, before `rate`. */
   bpm: number | null;
   equipment: string;
@@ -60,6 +78,8 @@ export interface ClassSnapshot extends ClassPlan, ClassPlace {
   changedByItself: boolean;
   /** From 0 to 1. */
   volume: number;
+  /** The music is down, for the instructor to talk over. */
+  talking: boolean;
   /** When the instructor wants the class to be over. It only informs, and never cuts the music. */
   finishBy: number | null;
 }
@@ -68,6 +88,8 @@ export interface ClassSnapshot extends ClassPlan, ClassPlace {
 export interface ClassSetUp extends Pick<ClassSnapshot, 'volume' | 'finishBy'> {
   /** Ids of entries. */
   leftOut: string[];
+  /** Those that differ from the playlist's, by entry id. */
+  rates: Record<string, number>;
 }
 
 export type ClassCommand =
@@ -75,6 +97,8 @@ export type ClassCommand =
   | { type: 'seek'; positionMs: number }
   | { type: 'seek-by'; deltaMs: number }
   | { type: 'volume'; volume: number }
+  | { type: 'talk' | 'fade-out'; on: boolean }
+  | { type: 'tempo'; rate: number | null }
   | { type: 'finish-by'; at: number | null }
   | { type: 'jump' | 'leave-out' | 'put-back'; index: number };
 

@@ -36,10 +36,12 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
     repeatsEvents: false,
     silentLoadFailure: false,
     ...switches,
-    /** By path: `{ durationMs, failsAtMs }`. Any other file is read as a WAV. */
+    /** By path: `{ durationMs, failsAtMs }`. A cut adds `{ cutFrom, zeroMs }` and is recorded as its song. Any other file is read as a WAV. */
     music: new Map(),
     playlists: new Set(),
     sounds: [],
+    /** Those that sounded over the music. */
+    intervalBeeps: [],
     card: null,
     mode: null,
     inCall: false,
@@ -84,9 +86,11 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
       const { samples, perMs } = readWav(bytes);
       return { durationMs: samples.length / perMs };
     },
-    startSound({ uri, ...sound }) {
-      device.sounds.push({ ...sound, path: pathOf(uri), at: clock.now, until: Infinity });
-      return device.sounds.at(-1);
+    startSound({ uri, isBeep, ...sound }) {
+      const { cutFrom: path = pathOf(uri), zeroMs = 0 } = device.music.get(pathOf(uri)) ?? {};
+      const record = isBeep ? device.intervalBeeps : device.sounds;
+      record.push({ ...sound, path, fromMs: zeroMs + sound.fromMs, at: clock.now, until: Infinity });
+      return record.at(-1);
     },
     onItemFailed(playlist, uri) {
       if (playlist === attached && !device.silentLoadFailure) tell('onItemFailed', { uri });
@@ -96,7 +100,8 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
     hearing() {
       const sound = device.sounds.at(-1);
       if (sound?.until !== Infinity) return null;
-      return { path: sound.path, positionMs: sound.fromMs + clock.now - sound.at, volume: sound.volume() };
+      const { path, fromMs, at, rate, levels } = sound;
+      return { path, positionMs: fromMs + (clock.now - at) * rate, volume: levels.at(-1)[1], rate };
     },
     /** When each beep was heard, read from the samples that were played. */
     beeps: () =>

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 const LOAD_MS = 30;
 const FLAC_MISS_SHARE = 0.05;
 export const BROWSER_TRANSITION_MS = 100;
+const BEEP_START_MS = { web: 100, ios: 30, android: 60 };
 
 /** expo-audio's playlist, with the quirks that its Swift, Kotlin and browser sources show. */
 export function createFakePlaylist(device, { sources, updateInterval }) {
@@ -16,13 +17,20 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
   let wantsToPlay = false;
   let sound = null;
   let tasks = [];
-  let preloadedVolume = 1;
+  let [volume, rate] = [1, 1];
+  let preloaded = [1, 1];
+  const isBeep = updateInterval >= 1000;
 
-  const positionNow = () => positionMs + (sound ? clock.now - sound.at : 0);
+  const positionNow = () => positionMs + (sound ? (clock.now - sound.at) * sound.rate : 0);
   const later = (ms, run) => tasks.push(clock.after(ms, run));
 
   function status() {
-    const common = { currentIndex: index, currentTime: positionNow() / 1000, didJustFinish: false };
+    const common = {
+      currentIndex: index,
+      currentTime: positionNow() / 1000,
+      playbackRate: rate,
+      didJustFinish: false,
+    };
     const duration = (file?.durationMs ?? 0) / 1000;
     // A browser attaches its handlers to a preloaded item too late to hear it load or fail.
     if (platform === 'web' && index > 0 && stage !== 'failed') {
@@ -51,11 +59,28 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
     emit();
   }
 
+  /** Android's events come from a timer of its own, also while the sound stands still. */
+  function tickWhileStalled() {
+    if (platform !== 'android' || !device.isRerouting || !wantsToPlay || !device.playlists.has(playlist))
+      return;
+    clock.after(updateInterval, tickWhileStalled);
+    emit();
+  }
+
   function startIfAble() {
     if (sound || !wantsToPlay || stage !== 'ready' || device.isRerouting) return;
-    sound = device.startSound({ uri: uris[index], fromMs: positionMs, volume: () => playlist.volume });
+    sound = device.startSound({
+      uri: uris[index],
+      fromMs: positionMs,
+      rate,
+      isBeep,
+      levels: [[clock.now, volume]],
+    });
     const failsAtMs = Math.max(positionMs, file.failsAtMs ?? Infinity);
-    later(Math.min(failsAtMs, file.durationMs) - positionMs, failsAtMs < file.durationMs ? fail : finish);
+    later(
+      Math.round((Math.min(failsAtMs, file.durationMs) - positionMs) / rate),
+      failsAtMs < file.durationMs ? fail : finish,
+    );
     tick();
   }
 
@@ -73,9 +98,10 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
     file = null;
     stage = 'loading';
     if (platform !== 'web') return open();
-    [playlist.volume, preloadedVolume] = [preloadedVolume, playlist.volume];
+    [[volume, rate], preloaded] = [preloaded, [volume, rate]];
     later(BROWSER_TRANSITION_MS, open);
-    emit();
+    // In a browser the playlist is itself JavaScript, so this word is never late.
+    listeners.forEach((listener) => listener(status()));
   }
 
   function runOut() {
@@ -108,7 +134,21 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
     };
 
   const playlist = {
-    volume: 1,
+    set volume(level) {
+      volume = level;
+      sound?.levels.push([clock.now, level]);
+    },
+    set playbackRate(wanted) {
+      if (wanted === rate) return;
+      const wasSounding = !!sound;
+      quieten();
+      rate = wanted;
+      if (wasSounding) startIfAble();
+    },
+    next: whileHeld(() => {
+      quieten();
+      advance();
+    }),
     isRegistered: true,
     isDead: false,
     /** iOS has restarted its media services, so each item fails and is dropped. */
@@ -120,7 +160,11 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
       runOut();
       emit();
     },
-    followRoute: () => (device.isRerouting ? quieten() : startIfAble()),
+    followRoute() {
+      if (!device.isRerouting) return startIfAble();
+      quieten();
+      tickWhileStalled();
+    },
     get currentStatus() {
       return whileHeld(status)();
     },
@@ -131,7 +175,8 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
     play: whileHeld(() => {
       if (platform === 'ios' && device.inCall) throw new Error('Session activation failed');
       wantsToPlay = platform === 'web' || stage !== 'failed';
-      startIfAble();
+      if (isBeep) later(BEEP_START_MS[platform], startIfAble);
+      else startIfAble();
     }),
     pause: whileHeld(() => {
       wantsToPlay = false;

@@ -16,11 +16,24 @@ export const rules = fc.record({
   beeps: fc.boolean(),
   singlePlay: sometimes(fc.boolean()).map(Boolean),
   singlePlayContinue: fc.boolean(),
+  evenLoudness: fc.boolean(),
   entries: fc
     .array(
       fc.record({
         transition: sometimes(modes),
         breakOverrideSec: sometimes(fc.integer({ min: 1, max: 12 })),
+        trim: sometimes(
+          fc.record({ startMs: fc.nat(8000), endMs: fc.option(fc.integer({ min: 12_000, max: 30_000 })) }),
+        ),
+        tempoPercent: sometimes(fc.integer({ min: -15, max: 15 })),
+        intervals: sometimes(
+          fc.record({
+            workSec: fc.integer({ min: 5, max: 8 }),
+            restSec: fc.nat(5),
+            rounds: fc.integer({ min: 1, max: 4 }),
+            startMs: fc.nat(10_000),
+          }),
+        ),
       }),
       { maxLength: TITLES.length },
     )
@@ -37,7 +50,24 @@ export const commands = fc.oneof(
   },
   fc.record({ type: fc.constant('seek'), positionMs: fc.integer({ min: -5000, max: 35_000 }) }),
   fc.record({ type: fc.constant('seek-by'), deltaMs: fc.constantFrom(-15_000, 15_000) }),
-  fc.record({ type: fc.constant('volume'), volume: fc.double() }),
+  fc.record({
+    type: fc.constant('volume'),
+    volume: fc.oneof(
+      fc.double(),
+      fc.nat(10).map((tenths) => tenths / 10),
+    ),
+  }),
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      type: fc.constantFrom('talk', 'fade-out'),
+      on: fc.constantFrom(true, true, false),
+    }),
+  },
+  fc.record({
+    type: fc.constant('tempo'),
+    rate: fc.option(fc.integer({ min: 80, max: 120 }).map((percent) => percent / 100)),
+  }),
   fc.record({ type: fc.constant('finish-by'), at: fc.option(fc.nat()) }),
   {
     weight: 2,
@@ -84,6 +114,9 @@ export const scenarios = fc.record({
   timersStopped: fc.boolean(),
   lengths,
   rules,
+  songs: fc
+    .array(fc.record({ loudness: fc.integer({ min: -20, max: -6 }) }), { maxLength: TITLES.length })
+    .map(byTitle),
   leftOutFirst: fc.oneof(fc.constant([]), fc.array(trackIndexes, { maxLength: 3 })),
   happenings: fc.oneof(fc.constant([]), {
     weight: 6,

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { classEndAt, isSounding, nextTrack } from '../../src/core/class/snapshot';
-import { BROWSER_TRANSITION_MS } from '../fakes/audioPlaylist';
 import { withClassRig } from '../support/classRig';
 import { checkMoment, checkOrder, checkSilenceAfterInterruptions } from './checks';
 import { scenarios } from './scenarios';
+import { checkIntervalBeeps, checkNoBeepMissing, checkVolume } from './soundChecks';
 
 const STEP_MS = 500;
 const LONGEST_CLASS_MS = 20 * 60_000;
@@ -58,7 +58,7 @@ function act(rig, playlist, { kind, command, isRemote, track, share }) {
   return isRemote && device.platform !== 'web' ? device.remote(command) : rig.liveClass.send(command);
 }
 
-async function teach(rig, { lengths, rules, leftOutFirst, timersStopped, happenings }) {
+async function teach(rig, { lengths, rules, songs, leftOutFirst, timersStopped, happenings }) {
   const { clock, device } = rig;
   const log = [];
   const isOver = () => !rig.snapshot() || rig.snapshot().state === 'ended';
@@ -69,7 +69,7 @@ async function teach(rig, { lengths, rules, leftOutFirst, timersStopped, happeni
   }
 
   clock.timersStopped = timersStopped && device.platform === 'android';
-  const playlist = await rig.addPlaylist(lengths, rules);
+  const playlist = await rig.addPlaylist(lengths, { ...rules, songs });
   await start(rig, playlist, leftOutFirst, log);
   let projectedEnd = classEndAt(rig.snapshot(), clock.now);
   for (const happening of happenings) {
@@ -101,12 +101,14 @@ async function teach(rig, { lengths, rules, leftOutFirst, timersStopped, happeni
 
   checkSilenceAfterInterruptions(device, log);
   checkOrder(rig, playlist, log);
+  checkVolume(rig);
+  checkIntervalBeeps(rig);
   assert.deepEqual([device.hearing(), device.card, device.playlists.size], [null, null, 0], 'Not cleared up');
   if (happenings.length > 0) return log;
 
-  const browserLagMs = device.platform === 'web' ? device.sounds.length * BROWSER_TRANSITION_MS : 0;
+  checkNoBeepMissing(rig);
   const lateMs = device.sounds.at(-1).until - projectedEnd;
-  assert(Math.abs(lateMs) <= 1000 + browserLagMs, `It ended ${lateMs} ms after the projected end`);
+  assert(Math.abs(lateMs) <= 1000, `It ended ${lateMs} ms after the projected end`);
   return [...log, { kind: 'undisturbed class' }];
 }
 

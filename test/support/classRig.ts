@@ -9,10 +9,10 @@ import { createMemoryFiles } from '../fakes/memoryFiles';
 import { createMemoryPreferences, createMemoryRecords } from '../fakes/memoryRecords';
 import { aPlaylist, aTrack } from './records';
 
-function playbackOn({ platform, audio, session, clock }) {
+function playbackOn({ platform, audio, session, clock, canSetVolume = true }) {
   if (platform !== 'web') return createPhonePlayback(audio, session, platform, () => clock.now);
   return {
-    player: createBrowserPlayer(audio.createAudioPlaylist),
+    player: createBrowserPlayer(audio.createAudioPlaylist, { now: () => clock.now, canSetVolume }),
     audioSession: { ...session, claim: async () => null, whenFree: async () => {}, listen() {} },
   };
 }
@@ -31,6 +31,13 @@ export async function withClassRig(options, job) {
   const errors = [];
   const isGone = (trackId) => !files.contents.get(db.tables.getState().tracks.get(trackId)?.fileUri)?.length;
 
+  async function cutFile(cutFrom, { fromMs, toMs }, path) {
+    const durationMs = Math.min(toMs, device.music.get(cutFrom).durationMs) - fromMs;
+    await files.write(path, Uint8Array.of(1));
+    device.music.set(path, { durationMs, cutFrom, zeroMs: fromMs });
+    return { path, zeroMs: fromMs, durationMs };
+  }
+
   const rig = {
     clock,
     device,
@@ -39,6 +46,8 @@ export async function withClassRig(options, job) {
     preferences,
     errors,
     notices: [],
+    /** Every snapshot, with its time. */
+    history: [],
     vibrations: [],
     wait: clock.advance,
     snapshot: () => rig.liveClass.store.getState(),
@@ -53,9 +62,11 @@ export async function withClassRig(options, job) {
         },
         diagnostics: { report: (error) => errors.push(error) },
         notify: (notice) => rig.notices.push(notice),
-        canSetVolume: true,
+        canSetVolume: device.canSetVolume ?? true,
+        cutFile,
         vibrate: () => rig.vibrations.push(clock.now),
       });
+      rig.liveClass.store.subscribe((snapshot) => snapshot && rig.history.push({ at: clock.now, snapshot }));
       await rig.wait(0);
     },
 
@@ -65,10 +76,10 @@ export async function withClassRig(options, job) {
       await rig.launch();
     },
 
-    /** `lengths` maps each title to its seconds, and `entries` adds fields by title. */
-    async addPlaylist(lengths, { entries = {}, ...fields } = {}) {
+    /** `lengths` maps each title to its seconds, and `entries` and `songs` add fields by title. */
+    async addPlaylist(lengths, { entries = {}, songs = {}, ...fields } = {}) {
       const tracks = Object.entries(lengths).map(([title, seconds]) =>
-        aTrack(title, { durationMs: Math.round(seconds * 1000), fileUri: title }),
+        aTrack(title, { durationMs: Math.round(seconds * 1000), fileUri: title, ...songs[title] }),
       );
       const playlist = aPlaylist('Tue Pump', tracks, fields);
       playlist.entries = playlist.entries.map((entry) => ({ ...entry, ...entries[entry.title] }));

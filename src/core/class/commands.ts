@@ -1,9 +1,12 @@
 import type { ClassCommand } from '../../types/class';
 import { clamp } from '../../utils/numbers';
+import { fadeOut, undoFadeOut } from './fadeOut';
 import { SILENCE } from './gapAudio';
+import { gliding } from './mix';
 import { hold, moveTo, placeAt, sound, trackStart, type Session } from './session';
 import { leaveOut, marked, putBack } from './skipping';
 import { indexAfter, indexBefore, isSounding, positionAt } from './snapshot';
+import { changeTempo } from './tempo';
 
 export const SEEK_STEP_MS = 15_000;
 export const RESTART_AFTER_MS = 3000;
@@ -32,7 +35,7 @@ const pause = (session: Session, now: number) =>
 
 function seek(session: Session, targetMs: number, now: number): Session {
   if (session.part !== 'track' || !Number.isFinite(targetMs)) return session;
-  const place = placeAt(session, now);
+  const place = placeAt(undoFadeOut(session, now), now);
   const positionMs = clamp(targetMs, 0, Math.max(place.positionMs, place.durationMs - SEEK_END_MARGIN_MS));
   return positionMs === place.positionMs ? session : moveTo(session, { ...place, positionMs }, now);
 }
@@ -87,6 +90,12 @@ export function obey(session: Session, command: ClassCommand, now: number): Sess
       return { ...session, finishBy: command.at };
     case 'volume':
       return Number.isFinite(command.volume) ? { ...session, volume: clamp(command.volume, 0, 1) } : session;
+    case 'talk':
+      return command.on === session.talking ? session : { ...gliding(session, now), talking: command.on };
+    case 'fade-out':
+      return command.on ? fadeOut(session, now) : undoFadeOut(session, now);
+    case 'tempo':
+      return changeTempo(session, command.rate, now);
     case 'end':
       return hold(session, 'ended', now);
   }

@@ -8,7 +8,15 @@ export interface QueueItem extends Pick<ClassPlace, 'index' | 'part'> {
   /** Where this file starts in its part, and how long that part is. A lengthened break is several files. */
   offsetMs: number;
   partMs: number;
+  /** The file's own length, which is played `rate` times as fast. */
   fileMs: number;
+  rate: number;
+}
+
+export function trackItem(order: readonly ClassTrack[], index: number): QueueItem {
+  const { cut, fileUri, durationMs, rate } = order[index];
+  const path = cut?.path ?? fileUri;
+  return { index, part: 'track', path, offsetMs: 0, partMs: durationMs, fileMs: durationMs * rate, rate };
 }
 
 function breakItems(index: number, sound: GapSound, partMs: number): QueueItem[] {
@@ -20,6 +28,7 @@ function breakItems(index: number, sound: GapSound, partMs: number): QueueItem[]
     offsetMs: at * SILENCE.durationMs,
     partMs,
     fileMs: file.durationMs,
+    rate: 1,
   }));
 }
 
@@ -28,16 +37,14 @@ export function queueFrom(order: ClassTrack[], place: ClassPlace): QueueItem[] {
   const items: QueueItem[] = [];
   let { index } = place;
   for (const item of timelineFrom({ ...place, order })) {
-    const { durationMs } = item;
     if (item.kind === 'track') {
       index = item.entry.index;
-      const path = item.entry.fileUri;
-      items.push({ index, part: 'track', path, offsetMs: 0, partMs: durationMs, fileMs: durationMs });
+      items.push(trackItem(order, index));
     } else if (item.kind === 'stop') {
-      const path = gapPath(SILENCE);
-      return [...items, { index, part: 'stop', path, offsetMs: 0, partMs: 0, fileMs: SILENCE.durationMs }];
+      const [path, fileMs] = [gapPath(SILENCE), SILENCE.durationMs];
+      return [...items, { index, part: 'stop', path, offsetMs: 0, partMs: 0, fileMs, rate: 1 }];
     } else if (items.length > 0) {
-      items.push(...breakItems(index, item, durationMs));
+      items.push(...breakItems(index, item, item.durationMs));
     } else {
       const files = breakItems(index, item, place.durationMs);
       items.push(...files.slice(files.findLastIndex((file) => file.offsetMs <= place.positionMs)));

@@ -1,6 +1,6 @@
 import type { ClassPlace, ClassPlan, ClassSnapshot, ClassState, ClassTrack } from '../../types/class';
 import { queueFrom, type QueueItem } from './queue';
-import { indexAfter, isSounding, positionAt } from './snapshot';
+import { gapFollowing, indexAfter, isSounding, positionAt } from './snapshot';
 
 /** The machine's whole state: the snapshot, and what the player must hold for it to be true. */
 export interface Session extends ClassSnapshot {
@@ -9,6 +9,8 @@ export interface Session extends ClassSnapshot {
   items: QueueItem[];
   at: number;
   silentSince: number | null;
+  /** The level from which the music last began to glide. */
+  glide: { from: number; since: number } | null;
 }
 
 export const trackStart = (order: readonly ClassTrack[], index: number): ClassPlace => ({
@@ -24,6 +26,13 @@ export const stopAfter = (index: number): ClassPlace => ({
   durationMs: 0,
   positionMs: 0,
 });
+
+/** The break, stop or track that follows a track. Null after the last. */
+export function placeAfter(order: readonly ClassTrack[], index: number): ClassPlace | null {
+  const [gap, next] = [gapFollowing(order, index), indexAfter(order, index)];
+  if (gap) return { index, part: gap.kind, durationMs: gap.durationMs, positionMs: 0 };
+  return next < 0 ? null : trackStart(order, next);
+}
 
 export function placeAt(snapshot: ClassSnapshot, now: number): ClassPlace {
   const { index, part, durationMs } = snapshot;
@@ -44,6 +53,8 @@ export function cueSession(
     interruption: null,
     changedByItself: false,
     volume: 1,
+    talking: false,
+    glide: null,
     finishBy: null,
     load: 0,
     items: queueFrom(plan.order, place),

@@ -1,6 +1,6 @@
 import type { ClassSnapshot, ClassTrack } from '../../types/class';
 import { queueFrom } from './queue';
-import { hold, moveTo, placeAt, stopAfter, trackStart, type Session } from './session';
+import { hold, moveTo, placeAfter, placeAt, stopAfter, trackStart, type Session } from './session';
 import {
   featuredIndex,
   gapFollowing,
@@ -35,8 +35,7 @@ export function followOrder(session: Session, now: number): Session {
 
   if (skipped && part === 'track') {
     const wasHeard = session.state !== 'idle' && positionAt(session, now) >= UNHEARD_MS;
-    if (!gap || !wasHeard) return moveTo(session, trackStart(order, next), now);
-    return moveTo(session, { index, part: gap.kind, durationMs: gap.durationMs, positionMs: 0 }, now);
+    return moveTo(session, (wasHeard && placeAfter(order, index)) || trackStart(order, next), now);
   }
   if (part === 'break' && gap?.kind === 'stop') return moveTo(session, stopAfter(index), now);
 

@@ -11,6 +11,10 @@ export const isRunning = (snapshot: ClassSnapshot | null): boolean =>
 export const isSounding = (snapshot: ClassSnapshot | null): boolean =>
   snapshot?.state === 'playing' || snapshot?.state === 'break';
 
+/** "Fade out" has brought the end of the track forward. */
+export const isFadingOut = ({ part, order, index, durationMs }: ClassSnapshot): boolean =>
+  part === 'track' && durationMs < order[index].durationMs;
+
 /** Names the track, break or stop in view. */
 export const placeOf = ({ playlistId, index, part }: ClassSnapshot): string =>
   `${playlistId} ${index} ${part}`;

@@ -1,6 +1,7 @@
-import type { ClassTrack } from '../../types/class';
+import type { ClassTrack, Cut } from '../../types/class';
 import { LIMITS } from '../../types/limits';
 import type { Playlist, ResolvedEntry } from '../../types/playlist';
+import { derivedId } from '../../utils/ids';
 
 // The song's time is a place in its file. The room's time is how long a track has been playing in a class.
 type Timed = Pick<ClassTrack, 'fromMs' | 'rate'>;
@@ -10,6 +11,7 @@ export const songMsAt = ({ fromMs, rate }: Timed, roomMs: number): number => fro
 /** Negative for a place before the part that plays. */
 export const roomMsAt = ({ fromMs, rate }: Timed, songMs: number): number => (songMs - fromMs) / rate;
 
+export const CUTS_FOLDER = 'cuts';
 export const SHORTEST_TRIM_MS = 1000;
 
 export interface PlayedPart extends Timed {
@@ -37,11 +39,24 @@ function tempoOf(entry: Shaped, { classBpm }: TempoRules): Pick<PlayedPart, 'rat
   return rate ? { rate, leftAlone: null } : { rate: 1, leftAlone: 'too-far' };
 }
 
-/** Which part of an entry's song plays, and how fast. A trim that leaves nothing of this file plays it whole. */
+/** A trim that leaves nothing of this file plays it whole. */
+function stretchOf({ trim, durationMs }: Shaped): Pick<PlayedPart, 'fromMs' | 'toMs'> {
+  const [fromMs, toMs] = [trim?.startMs ?? 0, Math.min(trim?.endMs ?? Infinity, durationMs)];
+  return toMs - fromMs >= SHORTEST_TRIM_MS ? { fromMs, toMs } : { fromMs: 0, toMs: durationMs };
+}
+
+/** Null for an entry that plays whole, or not at all. */
+export function cutOf(entry: ResolvedEntry): Cut | null {
+  const { track, durationMs: songMs } = entry;
+  const { fromMs, toMs } = stretchOf(entry);
+  if (!track || toMs - fromMs === songMs) return null;
+  const path = `${CUTS_FOLDER}/${derivedId(track.fileUri, fromMs, toMs)}`;
+  return { path, fromMs, toMs: toMs < songMs ? toMs : null, songMs };
+}
+
+/** Which part of an entry's song plays, and how fast. */
 export function playedPart(entry: Shaped, rules: TempoRules): PlayedPart {
-  const startMs = entry.trim?.startMs ?? 0;
-  const endMs = Math.min(entry.trim?.endMs ?? Infinity, entry.durationMs);
-  const [fromMs, toMs] = endMs - startMs >= SHORTEST_TRIM_MS ? [startMs, endMs] : [0, entry.durationMs];
+  const { fromMs, toMs } = stretchOf(entry);
   const tempo = tempoOf(entry, rules);
   return { fromMs, toMs, durationMs: Math.round((toMs - fromMs) / tempo.rate), ...tempo };
 }

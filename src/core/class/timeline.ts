@@ -4,7 +4,8 @@ import type { Tables } from '../../types/records';
 import type { Track } from '../../types/track';
 import { sumOf } from '../../utils/numbers';
 import { slotText, sourceOf } from '../release/lookup';
-import { playedPart } from './songTime';
+import { evenGains } from './gains';
+import { cutOf, playedPart } from './songTime';
 
 export type { Gap };
 export type PlayableEntry = ResolvedEntry & { track: Track };
@@ -60,8 +61,11 @@ export function planClass(
   entries: readonly ResolvedEntry[],
   releases: Tables['releases'],
 ): ClassPlan {
-  const order = entries.map(({ track, ...entry }): ClassTrack => {
-    const { durationMs, fromMs, rate } = playedPart(entry, playlist);
+  const playable: ResolvedEntry[] = entries.filter(isPlayable);
+  const gains = playlist.evenLoudness ? evenGains(entries.flatMap(({ track }) => track ?? [])) : [];
+  const order = entries.map((entry): ClassTrack => {
+    const { track } = entry;
+    const { durationMs, fromMs, rate, leftAlone } = playedPart(entry, playlist);
     return {
       entryId: entry.id,
       trackId: entry.trackId,
@@ -70,6 +74,10 @@ export function planClass(
       durationMs,
       fromMs,
       rate,
+      plannedRate: rate,
+      isAtClassTempo: !!playlist.classBpm && !leftAlone && typeof entry.tempoPercent !== 'number',
+      gain: gains[playable.indexOf(entry)] ?? 1,
+      cut: cutOf(entry),
       equipment: entry.equipment,
       note: entry.note,
       intervals: entry.intervals,

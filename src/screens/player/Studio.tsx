@@ -10,11 +10,12 @@ import { Countdown, StopStage } from './GapStage';
 import { TroubleBanner } from './TroubleBanner';
 import { ResumeBanner } from './ResumeOffer';
 import { ClassTimeLeft, RunningOrder } from './RunningOrder';
+import { SoundRow, TalkFrame } from './SoundRow';
 import { StudioHeader } from './StudioHeader';
 import { Tools } from './Tools';
 import { TouchLock } from './TouchLock';
 import { TrackStage } from './TrackStage';
-import { Transport, Volume } from './Transport';
+import { Transport } from './Transport';
 import { UpNext } from './UpNext';
 import { useScreenOn } from '../../hooks/useScreenOn';
 import { useStudioLayout } from './useStudioLayout';
@@ -79,10 +80,11 @@ export function Studio({ snapshot }: { snapshot: ClassSnapshot }) {
         )}
         <View className={`justify-end ${sideBySide ? '' : controlsWidth} ${isTablet ? 'gap-2' : ''}`}>
           <Transport snapshot={snapshot} size={size} />
-          <Volume volume={snapshot.volume} />
+          <SoundRow snapshot={snapshot} />
           <Tools snapshot={snapshot} withOrder={!isTablet} onLock={() => setLocked(true)} />
         </View>
       </View>
+      {snapshot.talking && <TalkFrame />}
       {locked && (
         <TouchLock padding={padding} controlsWidth={controlsWidth} onUnlock={() => setLocked(false)} />
       )}

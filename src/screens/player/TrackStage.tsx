@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { Slider } from '../../components/Slider';
 import { Txt } from '../../components/Txt';
 import { featuredTrack, positionAt } from '../../core/class/snapshot';
@@ -14,6 +13,7 @@ import { ClassCover } from './ClassCover';
 import { Equipment } from './Equipment';
 import { Measured, type Room } from './Measured';
 import { Slot } from './Slot';
+import { Tempo } from './Tempo';
 import type { StudioProps } from './useStudioLayout';
 
 const LONG_TITLE = 22;
@@ -87,7 +87,7 @@ function TrackHeading({ snapshot, size, brief }: StudioProps & { brief: boolean 
       <View className="flex-1 gap-1">
         {heading}
         <View className="flex-row items-center gap-2">
-          {track.bpm !== null && <Badge text={`${Math.round(track.bpm)} BPM`} />}
+          <Tempo snapshot={snapshot} />
           {!!track.artist && (
             <Txt color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink font-bold">
               {track.artist}

@@ -1,7 +1,4 @@
-import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Slider } from '../../components/Slider';
 import { TransportRow } from '../../components/TransportRow';
 import { isSounding, nextTrack, placeOf } from '../../core/class/snapshot';
 import { useServices } from '../../hooks/useServices';
@@ -44,31 +41,5 @@ export function Transport({ snapshot, size }: StudioProps) {
       onPrevious={() => send({ type: 'previous' })}
       onNext={nextTrack(snapshot) ? () => send({ type: 'next' }) : undefined}
     />
-  );
-}
-
-export function Volume({ volume }: { volume: number }) {
-  const { send, canSetVolume } = useServices().liveClass;
-  if (!canSetVolume) return null;
-  const setPercent = (percent: number) => void send({ type: 'volume', volume: percent / 100 });
-  return (
-    <View className="flex-row items-center gap-2 px-5">
-      <Icon
-        name={volume > 0 ? 'volume-low' : 'volume-off'}
-        size={22}
-        color={volume > 0 ? 'muted' : 'trouble'}
-      />
-      <Slider
-        quiet
-        label="Volume"
-        value={volume * 100}
-        max={100}
-        step={5}
-        textOf={(percent) => `${Math.round(percent)}%`}
-        onSlide={setPercent}
-        onChange={setPercent}
-      />
-      <Icon name="volume-high" size={22} color="muted" />
-    </View>
   );
 }

@@ -3,7 +3,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import { INTERRUPTION_TITLES } from '../../core/class/wording';
 import { useTable } from '../../hooks/useServices';
-import type { ClassSnapshot, InterruptionReason } from '../../types/class';
+import type { ClassSnapshot, ClassTrack, InterruptionReason } from '../../types/class';
 import type { Tables } from '../../types/records';
 import { counted } from '../../utils/text';
 import type { StudioProps } from './useStudioLayout';
@@ -16,23 +16,26 @@ const ADVICE: Record<InterruptionReason, { icon: IconName; text: string }> = {
   'needs-tap': { icon: 'gesture-tap', text: 'Press Play to go on from here.' },
 };
 
+const namesOf = ([{ title }, ...others]: ClassTrack[]) =>
+  `“${title}”${others.length > 0 ? ` and ${others.length} more` : ''}`;
+
 function troubleIn({ interruption, state, order }: ClassSnapshot, tracks: Tables['tracks']) {
   if (interruption) return { ...ADVICE[interruption], title: INTERRUPTION_TITLES[interruption] };
   if (state !== 'idle') return null;
   const missing = order.filter((track) => track.skipped === 'missing').length;
   const damaged = order.filter(({ trackId, skipped }) => !skipped && tracks.get(trackId ?? '')?.damaged);
-  if (missing + damaged.length === 0) return null;
-  const others = damaged.length > 1 ? ` and ${damaged.length - 1} more` : '';
-  const text = [
-    missing > 0 && `The class will skip ${missing === 1 ? 'it' : 'them'}.`,
-    damaged.length > 0 && `“${damaged[0].title}”${others} may cut out.`,
-  ];
-  return {
-    icon: 'music-note-off-outline' as const,
-    title:
-      missing > 0 ? `${counted(missing, 'track')} missing` : `${counted(damaged.length, 'track')} damaged`,
-    text: text.filter(Boolean).join(' '),
-  };
+  const uncut = order.filter(({ isUncut, skipped }) => !skipped && isUncut);
+  const troubles = [
+    missing > 0 && [
+      `${counted(missing, 'track')} missing`,
+      `The class will skip ${missing === 1 ? 'it' : 'them'}.`,
+    ],
+    damaged.length > 0 && [`${counted(damaged.length, 'track')} damaged`, `${namesOf(damaged)} may cut out.`],
+    uncut.length > 0 && [`${counted(uncut.length, 'trim')} not made`, `${namesOf(uncut)} will play whole.`],
+  ].filter((trouble) => trouble !== false);
+  if (troubles.length === 0) return null;
+  const text = troubles.map(([, sentence]) => sentence).join(' ');
+  return { icon: 'music-note-off-outline' as const, title: troubles[0][0], text };
 }
 
 export function TroubleBanner({ snapshot, size }: StudioProps) {

@@ -1,13 +1,16 @@
 import { cueSession, trackStart } from '../../core/class/session';
 import { withSetUp } from '../../core/class/setUp';
 import { indexAfter, isRunning } from '../../core/class/snapshot';
+import { roomMsAt, songMsAt } from '../../core/class/songTime';
 import { planClass } from '../../core/class/timeline';
 import { resolveEntries } from '../../core/playlist/resolve';
-import type { ClassPlace, ClassPlan, ResumePoint } from '../../types/class';
-import { messageOf, UserError } from '../../utils/errors';
+import type { ClassPlace, ClassPlan, ClassTrack, ResumePoint } from '../../types/class';
+import { UserError } from '../../utils/errors';
+import { clamp } from '../../utils/numbers';
 import type { CommonNeeds } from '../needs';
 import type { LibraryService } from '../library';
-import { readyPlan, type ClassFiles, type ReadyPlan } from './media';
+import type { Cuts } from './cuts';
+import { readyPlan, type ReadyPlan } from './media';
 import type { ResumeKeeper } from './resume';
 import type { Runner } from './runner';
 import type { SetUps } from './setUps';
@@ -33,14 +36,26 @@ export class UnfinishedClassError extends UserError {
   }
 }
 
-export type CueNeeds = Pick<CommonNeeds, 'db' | 'notify' | 'now'> & {
-  files: ClassFiles;
+export type CueNeeds = Pick<CommonNeeds, 'db' | 'files' | 'notify' | 'now'> & {
   library: Pick<LibraryService, 'checkFiles'>;
 };
 
+/** The same place in the song, though its cut may have been lost meanwhile. A fade that was under way is dropped. */
+function samePlace({ plan, place }: ResumePoint, order: ClassTrack[]): ClassPlace {
+  if (place.part !== 'track') return place;
+  const track = order[place.index];
+  const positionMs = Math.round(roomMsAt(track, songMsAt(plan.order[place.index], place.positionMs)));
+  return { ...place, durationMs: track.durationMs, positionMs: clamp(positionMs, 0, track.durationMs) };
+}
+
 /** Turns a playlist, or what a killed app left, into a class that is ready and silent. */
-export function createCueing(needs: CueNeeds, runner: Runner, resumePoint: ResumeKeeper, setUps: SetUps) {
-  const { db, files, library, notify, now } = needs;
+export function createCueing(
+  needs: CueNeeds & { cuts: Cuts },
+  runner: Runner,
+  resumePoint: ResumeKeeper,
+  setUps: SetUps,
+) {
+  const { db, library, now } = needs;
   const snapshot = runner.store.getState;
   let cuedJson = '';
 
@@ -50,24 +65,20 @@ export function createCueing(needs: CueNeeds, runner: Runner, resumePoint: Resum
     return playlist && planClass(playlist, resolveEntries(playlist, tables), tables.releases);
   }
 
-  const prepare = (plan: ClassPlan) =>
-    readyPlan(files, plan, (error) =>
-      notify({ tone: 'error', title: 'Breaks will wait for Play', detail: messageOf(error) }),
-    );
-
   async function load({ plan, uris }: ReadyPlan, place?: ClassPlace) {
     const cued = cueSession(plan, place);
     const setUp = await setUps.read(plan.playlistId, place !== undefined);
     runner.cue(setUp ? withSetUp(cued, setUp, now()) : cued, uris);
   }
 
-  async function cueResumePoint({ plan, place }: ResumePoint) {
-    const ready = await prepare(plan);
+  async function cueResumePoint(point: ResumePoint) {
+    const { plan, place } = point;
+    const ready = await readyPlan(needs, plan);
     const { order } = ready.plan;
     const next = indexAfter(order, place.index);
     const canStay = place.part === 'track' ? !order[place.index].skipped : next >= 0;
     if (!canStay && next < 0) throw new CueError('all-missing');
-    await load(ready, canStay ? place : trackStart(order, next));
+    await load(ready, canStay ? samePlace(point, order) : trackStart(order, next));
   }
 
   /** `beforeLoading` runs only once the playlist is known to play. */
@@ -76,9 +87,11 @@ export function createCueing(needs: CueNeeds, runner: Runner, resumePoint: Resum
     const plan = planOf(playlistId);
     if (!plan) throw new CueError('gone');
     if (plan.order.length === 0) throw new CueError('empty');
-    const ready = await prepare(plan);
-    if (indexAfter(ready.plan.order, -1) < 0) throw new CueError('all-missing');
+    if (indexAfter(plan.order, -1) < 0) throw new CueError('all-missing');
+    // First, so that a running class's commands never wait for another's cuts.
     await beforeLoading();
+    const ready = await readyPlan(needs, plan);
+    if (indexAfter(ready.plan.order, -1) < 0) throw new CueError('all-missing');
     cuedJson = JSON.stringify(plan);
     await load(ready);
   }

@@ -1,3 +1,5 @@
+import { gapPath, SINGLE_BEEP } from '../../core/class/gapAudio';
+import { mixAt } from '../../core/class/mix';
 import type { PlayerReport } from '../../core/class/observations';
 import type { QueueItem } from '../../core/class/queue';
 import type { Session } from '../../core/class/session';
@@ -12,22 +14,31 @@ function addressesOf(items: QueueItem[], uris: ReadyPlan['uris']): string[] {
   return found.includes('') ? found.slice(0, found.indexOf('')) : found;
 }
 
+export const setMix = (player: QueuePlayer, uris: ReadyPlan['uris'], session: Session, now: number) =>
+  player.setMix(mixAt(session, now), uris.get(gapPath(SINGLE_BEEP)));
+
+const hasSameFiles = (items: QueueItem[], others: QueueItem[]) =>
+  items === others ||
+  (items.length === others.length && items.every(({ path }, at) => path === others[at].path));
+
 /** Makes the player do what `session` says, given that it was doing what `before` said. */
 export function drive(
   player: QueuePlayer,
   uris: ReadyPlan['uris'],
   session: Session,
   before: Session | null,
+  now: number,
 ) {
   if (session.state === 'ended') return player.unload();
 
   const reloaded = session.load !== before?.load;
   if (reloaded) {
-    player.load(addressesOf(session.items, uris), session.positionMs - session.items[0].offsetMs);
-  } else if (session.items !== before.items) {
+    const [{ offsetMs, rate }] = session.items;
+    player.load(addressesOf(session.items, uris), (session.positionMs - offsetMs) * rate);
+  } else if (!hasSameFiles(session.items, before.items)) {
     player.replaceFrom(session.at + 1, addressesOf(session.items, uris).slice(session.at + 1));
   }
-  if (reloaded || session.volume !== before.volume) player.setVolume(session.volume);
+  setMix(player, uris, session, now);
   if (isSounding(session)) player.play();
   else if (session.items[session.at].part !== 'stop') player.pause();
 }

@@ -10,7 +10,9 @@ import { whenState } from '../../utils/whenState';
 import type { CommonNeeds } from '../needs';
 import { announce } from './announce';
 import { createCueing, type CueNeeds } from './cueing';
+import { createCuts, type CutsNeeds } from './cuts';
 import { settleInStop } from './drive';
+import { keepCuts } from './keepCuts';
 import { lookAhead } from './lookAhead';
 import { keepResumePoint, type ResumeNeeds } from './resume';
 import { createRunner } from './runner';
@@ -28,14 +30,15 @@ const WHY_TAKEN: Record<SoundHolder, string> = {
 const waitsForPlay = (snapshot: ClassSnapshot | null) =>
   snapshot !== null && snapshot.state !== 'ended' && !isSounding(snapshot);
 
-type ClassNeeds = CueNeeds & ResumeNeeds & Pick<CommonNeeds, 'vibrate' | 'canSetVolume'>;
+type ClassNeeds = CueNeeds & CutsNeeds & ResumeNeeds & Pick<CommonNeeds, 'vibrate' | 'canSetVolume'>;
 
 export function createClassService(needs: ClassNeeds) {
   const { player, audioSession, db, notify, diagnostics } = needs;
   const runner = createRunner(needs);
   const resumePoint = keepResumePoint(needs, runner);
   const setUps = keepSetUps(needs, runner);
-  const cueing = createCueing(needs, runner, resumePoint, setUps);
+  const cuts = createCuts(needs);
+  const cueing = createCueing({ ...needs, cuts }, runner, resumePoint, setUps);
   const inTurn = createSerialQueue();
   const startTasks = new Set<() => Promise<void>>();
   const snapshot = runner.store.getState;
@@ -103,6 +106,7 @@ export function createClassService(needs: ClassNeeds) {
   }
 
   keepCuedClassFresh();
+  keepCuts({ ...needs, cuts, runner, resumePoint, inTurn });
   lookAhead(needs, runner);
   announce(needs, runner);
   const teaching = recordTeaching(needs, runner, resumePoint);
@@ -111,7 +115,7 @@ export function createClassService(needs: ClassNeeds) {
     settleInStop(player, snapshot(), seen);
     resumePoint.saveIfDue();
     teaching.noteProgress();
-  });
+  }, runner.tick);
   audioSession.listen({
     onCommand: send,
     onInterruption: (reason) => {

@@ -1,8 +1,10 @@
 import { gapSoundsOf, renderGap } from '../../core/class/gapAudio';
-import type { FileStore } from '../../ports/library';
-import type { ClassPlan } from '../../types/class';
+import type { ClassPlan, ClassTrack } from '../../types/class';
+import { messageOf } from '../../utils/errors';
+import type { CommonNeeds } from '../needs';
+import type { Cuts } from './cuts';
 
-export type ClassFiles = Pick<FileStore, 'sizeOf' | 'uriOf' | 'write'>;
+type Needs = Pick<CommonNeeds, 'files' | 'notify'> & { cuts: Cuts };
 
 /** A plan with the address of every file that it can need, so that nothing is awaited while it plays. */
 export interface ReadyPlan {
@@ -10,12 +12,11 @@ export interface ReadyPlan {
   uris: ReadonlyMap<string, string>;
 }
 
-/** A gap whose sound cannot be written, on a full disk, has no address. The class then waits there for Play. */
-export async function readyPlan(
-  files: ClassFiles,
-  plan: ClassPlan,
-  onGapFailure: (error: unknown) => void,
-): Promise<ReadyPlan> {
+/**
+ * On a full disk the class still plays, and the user is told how: a track that cannot be cut plays whole, and at a
+ * gap whose sound cannot be written the class waits for Play.
+ */
+export async function readyPlan({ files, cuts, notify }: Needs, plan: ClassPlan): Promise<ReadyPlan> {
   const uris = new Map<string, string>();
   async function locate(path: string | null): Promise<boolean> {
     if (!path || !(await files.sizeOf(path))) return false;
@@ -23,18 +24,36 @@ export async function readyPlan(
     return true;
   }
 
+  const cutFailures: unknown[] = [];
+  async function withCut(track: ClassTrack): Promise<ClassTrack> {
+    const { cut, fileUri, rate } = track;
+    if (!cut) return track;
+    try {
+      const { path, zeroMs, durationMs } = await cuts.fileFor({ cut, fileUri });
+      uris.set(cut.path, await files.uriOf(path));
+      return { ...track, fromMs: zeroMs, durationMs: Math.round(durationMs / rate) };
+    } catch (error) {
+      cutFailures.push(error);
+      return { ...track, cut: null, isUncut: true, fromMs: 0, durationMs: Math.round(cut.songMs / rate) };
+    }
+  }
+
   const order = await Promise.all(
     plan.order.map(async (track) => {
       const [found] = await Promise.all([locate(track.fileUri), locate(track.coverUri)]);
-      return found ? track : { ...track, skipped: 'missing' as const };
+      return found ? withCut(track) : { ...track, skipped: 'missing' as const };
     }),
   );
-  const failures: unknown[] = [];
+  const gapFailures: unknown[] = [];
   for (const [path, sound] of gapSoundsOf(order)) {
     if (await locate(path)) continue;
-    await files.write(path, renderGap(sound)).catch((error) => failures.push(error));
+    await files.write(path, renderGap(sound)).catch((error) => gapFailures.push(error));
     await locate(path);
   }
-  if (failures.length > 0) onGapFailure(failures[0]);
+
+  const tell = (title: string, [error]: unknown[]) =>
+    error && notify({ tone: 'error', title, detail: messageOf(error) });
+  tell('A trim could not be made', cutFailures);
+  tell('Breaks will wait for Play', gapFailures);
   return { plan: { ...plan, order }, uris };
 }

@@ -13,7 +13,7 @@ const PLACE_KEY = 'eightahead.class.place';
 const SAVE_EVERY_MS = 3000;
 
 /** For a plan saved by version 1, which played every song whole and as it is. */
-const UNSHAPED = { fromMs: 0, rate: 1, slot: '' };
+const UNSHAPED = { fromMs: 0, rate: 1, plannedRate: 1, isAtClassTempo: false, gain: 1, cut: null, slot: '' };
 
 function planFrom(json: string): ClassPlan {
   const plan = JSON.parse(json) as ClassPlan;
@@ -72,6 +72,7 @@ export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
 
   return {
     offer,
+    read: () => inTurn(read),
     /** The offer, unless it has lapsed since it was made. */
     current: (): Promise<ResumePoint | null> =>
       inTurn(async () => {

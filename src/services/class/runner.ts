@@ -1,13 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 import { SILENCE_LIMIT_MS, step, type ClassEvent } from '../../core/class/machine';
+import { mixAt } from '../../core/class/mix';
 import type { Session } from '../../core/class/session';
 import { isRunning, isSounding } from '../../core/class/snapshot';
 import { nowPlaying } from '../../core/class/wording';
 import type { ClassSnapshot } from '../../types/class';
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
-import { drive } from './drive';
+import { drive, setMix } from './drive';
 import type { ReadyPlan } from './media';
+
+/** A browser does not smooth the steps of a volume, and its player ticks only four times a second. */
+const GLIDE_STEP_MS = 10;
+const LONGEST_TICK_MS = 300;
 
 export type RunnerNeeds = Pick<CommonNeeds, 'player' | 'audioSession' | 'settings' | 'now'> & {
   diagnostics: Pick<Diagnostics, 'report'>;
@@ -21,6 +26,7 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
   let driven: Session | null = null;
   let uris: ReadyPlan['uris'] = new Map();
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  let glideTimer: ReturnType<typeof setTimeout> | undefined;
   const tasks: (() => void)[] = [];
 
   // The player can report while it is being driven. That report waits until the change is complete.
@@ -39,7 +45,7 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
 
   function drivePlayer(next: Session) {
     try {
-      drive(player, uris, next, driven);
+      drive(player, uris, next, driven, now());
       driven = next;
     } catch (error) {
       driven = null;
@@ -60,6 +66,7 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
   function become(next: Session, before: Session | null) {
     session = next;
     drivePlayer(next);
+    tickWhileGliding();
     if (next.volume === before?.volume) guarded(() => tellSystem(next, before));
     if (next.silentSince !== before?.silentSince || !isRunning(next)) {
       clearTimeout(silenceTimer);
@@ -72,7 +79,9 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
   function dispatch(event: ClassEvent) {
     const load = session?.load;
     inOrder(() => {
-      const isAboutOldQueue = 'seen' in event && event.seen.type !== 'interruption' && load !== session?.load;
+      const isInterruption = 'seen' in event && event.seen.type === 'interruption';
+      if (isInterruption) guarded(player.silence);
+      const isAboutOldQueue = 'seen' in event && !isInterruption && load !== session?.load;
       if (!session || isAboutOldQueue) return;
       const next = step(session, event, {
         now: now(),
@@ -84,8 +93,24 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
 
   const passTime = () => dispatch({ seen: { type: 'time-passed' } });
 
+  function tick() {
+    passTime();
+    inOrder(() => {
+      if (driven && isSounding(driven)) setMix(player, uris, driven, now());
+      tickWhileGliding();
+    });
+  }
+
+  function tickWhileGliding() {
+    clearTimeout(glideTimer);
+    if (!driven || !isSounding(driven)) return;
+    const isGliding = mixAt(driven, now()).volume !== mixAt(driven, now() + LONGEST_TICK_MS).volume;
+    if (isGliding) glideTimer = setTimeout(tick, GLIDE_STEP_MS);
+  }
+
   return {
     store,
+    tick,
     dispatch,
     /** For an event from outside the player, which must meet the position as it is now. */
     dispatchNow(event: ClassEvent) {
@@ -102,7 +127,7 @@ export function createRunner({ player, audioSession, settings, now, diagnostics 
       });
     },
     uncue() {
-      session = null;
+      session = driven = null;
       player.unload();
       store.setState(null, true);
     },

@@ -46,5 +46,8 @@ export type Pacer = ReturnType<typeof createPacer>;
 const NO_CLASS = { isRunning: () => false, whenIdle: async () => {} };
 
 /** For short work that the user is waiting for, which goes on beside a class. */
+export const paceBesideClass = (signal = new AbortController().signal) =>
+  createPacer(NO_CLASS, signal, () => {});
+
 export const runInSlices = <Result>(steps: Steps<Result>, signal: AbortSignal): Promise<Result> =>
-  createPacer(NO_CLASS, signal, () => {}).run(steps);
+  paceBesideClass(signal).run(steps);

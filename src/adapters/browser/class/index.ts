@@ -31,7 +31,11 @@ function canSetVolume(): boolean {
 }
 
 export const createClassPorts = (): ClassPorts => ({
-  player: createBrowserPlayer(createAudioPlaylist, watchRefusals()),
+  player: createBrowserPlayer(createAudioPlaylist, {
+    now: () => performance.now(),
+    canSetVolume: canSetVolume(),
+    wasRefused: watchRefusals(),
+  }),
   canSetVolume: canSetVolume(),
   audioSession: createMediaSession(),
   vibrate: () => navigator.vibrate?.([200, 100, 200]),

@@ -1,6 +1,16 @@
 import type { QueuePlayer } from '../../../ports/class';
-import type { PlaylistHost } from '../../common/class/playlist';
+import type { CreatePlaylist, ExpoPlaylist, PlaylistHost } from '../../common/class/playlist';
 import { createQueuePlayer } from '../../common/class/queuePlayer';
 
-export const createBrowserPlayer = (open: PlaylistHost['open'], wasRefused?: () => boolean): QueuePlayer =>
-  createQueuePlayer({ open, close: (playlist) => playlist.destroy(), faultsAreSilent: true, wasRefused });
+export const createBrowserPlayer = (
+  createPlaylist: CreatePlaylist,
+  browser: Pick<PlaylistHost, 'now' | 'canSetVolume' | 'wasRefused'>,
+): QueuePlayer =>
+  createQueuePlayer({
+    ...browser,
+    open: (options) => createPlaylist(options) as ExpoPlaylist,
+    close: (playlist) => playlist.destroy(),
+    faultsAreSilent: true,
+    joinsLeaveHoles: true,
+    startDelayMs: 85,
+  });

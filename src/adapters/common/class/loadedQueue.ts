@@ -1,39 +1,96 @@
+import type { Mix } from '../../../core/class/mix';
 import type { PlayerReport } from '../../../core/class/observations';
-import type { ExpoPlaylist, PlaylistHost, PlaylistStatus } from './playlist';
+import { createBeeper } from './beeper';
+import { createFader } from './fader';
+import type { PlaylistHost, PlaylistStatus } from './playlist';
 import { judgeStall, POLL_MS } from './stall';
+import type { StartDelay } from './startDelay';
 
-const STATUS_INTERVAL_MS = 200;
+const EVENT_EVERY_MS = 50;
+/** Less often than events come, because on Android each read waits for the main thread. */
+const READ_EVERY_MS = 200;
+/** A beep or join that is nearer than this could fall between two reads. */
+const NEAR_MS = 500;
+/** Any nearer to the end of its file, a fade could run on into the next. */
+const ROOM_TO_FADE_MS = 800;
+
+interface Needs {
+  host: PlaylistHost;
+  beepDelay: StartDelay;
+  joinDelay: StartDelay;
+  report(seen: PlayerReport): void;
+  onTick(): void;
+}
 
 /** One expo-audio playlist, from its load until it is closed. It only ever moves forwards. */
 export function loadQueue(
-  host: PlaylistHost,
+  needs: Needs,
   { sources, startMs, isRetry }: { sources: string[]; startMs: number; isRetry: boolean },
-  listener: (report: PlayerReport) => void,
 ) {
+  const { host, joinDelay } = needs;
   const uris = [...sources];
-  const playlist = host.open({ sources, updateInterval: STATUS_INTERVAL_MS }, startMs) as ExpoPlaylist;
+  const playlist = host.open({ sources, updateInterval: EVENT_EVERY_MS });
+  host.attach?.(playlist, sources[0], startMs);
+  const beeper = createBeeper(host, needs.beepDelay);
+  const fader = createFader(playlist, host.now);
   let stage: 'seeking' | 'ready' | 'over' = startMs > 0 ? 'seeking' : 'ready';
   let last: { item: number; positionMs: number } | undefined;
-  let volume = 1;
+  let readAt = -Infinity;
+  let mix: Mix = { item: 0, volume: 1, rate: 1, joinAtMs: null, beep: null };
+  let timeJoin: ((playedMs: number) => void) | undefined;
+  /** Set while a beep or join is near. */
+  let alarm: ReturnType<typeof setTimeout> | undefined;
   let hasMoved = false;
   let isUnderWay = false;
   let stillPolls = 0;
   /** Set for as long as the queue is meant to be playing. */
   let watchdog: ReturnType<typeof setInterval> | undefined;
 
-  const report = (seen: PlayerReport) => stage !== 'over' && listener(seen);
+  const report = (seen: PlayerReport) => stage !== 'over' && needs.report(seen);
+
+  function clearAlarm() {
+    clearTimeout(alarm);
+    alarm = undefined;
+  }
+
+  /** Starts the next file early by as long as it takes to be heard, or says how long until then. */
+  function joinIfDue({ duration }: PlaylistStatus, positionMs: number): number {
+    const { joinAtMs, rate, item } = mix;
+    if (!host.joinsLeaveHoles || joinAtMs === null || item >= uris.length - 1) return Infinity;
+    // Where the two lengths disagree, a hole is better than a lost ending.
+    if (!(Math.abs(duration * 1000 - joinAtMs) < NEAR_MS)) return Infinity;
+    const waitMs = (Math.min(joinAtMs, duration * 1000) - positionMs) / rate - joinDelay.ms();
+    if (waitMs >= 2) return waitMs;
+    timeJoin = joinDelay.time();
+    playlist.next();
+    return Infinity;
+  }
+
+  function keepTime(status: PlaylistStatus, positionMs: number) {
+    clearAlarm();
+    if (!watchdog || !status.playing || mix.item !== status.currentIndex) return;
+    timeJoin?.(positionMs / mix.rate);
+    const untilMoving = mix.beep ? EVENT_EVERY_MS : Infinity;
+    const waitMs = isUnderWay
+      ? Math.min(beeper.follow(positionMs, mix.rate), joinIfDue(status, positionMs))
+      : untilMoving;
+    if (waitMs < NEAR_MS) alarm = setTimeout(refresh, waitMs);
+  }
 
   // An event can be late or repeated, so it is only a prompt to ask the player how things stand.
   function refresh(): PlaylistStatus {
     const status = playlist.currentStatus;
+    readAt = host.now();
     const { currentIndex: item } = status;
     const positionMs = status.currentTime * 1000 || 0;
     const isUnplaced = stage !== 'ready' || (startMs > 0 && item === 0 && !(status.duration > 0));
     const progress = last ? item - last.item || positionMs - last.positionMs : 0;
     if (isUnplaced || progress < 0) return status;
 
-    // In the browser, the next item keeps the volume that it was preloaded with.
-    if (item !== last?.item) playlist.volume = volume;
+    // In the browser, the next item keeps the volume and rate that it was preloaded with.
+    const isPreloaded = host.joinsLeaveHoles && item !== last?.item;
+    if (isPreloaded) fader.apply();
+    if (isPreloaded || Math.abs(status.playbackRate - mix.rate) > 0.001) playlist.playbackRate = mix.rate;
     if (progress > 0) {
       hasMoved = true;
       isUnderWay = item === last?.item;
@@ -41,6 +98,7 @@ export function loadQueue(
     }
     last = { item, positionMs };
     report({ type: 'position', ...last });
+    keepTime(status, positionMs + (isUnderWay ? (host.now() - readAt) * mix.rate : 0));
     return status;
   }
 
@@ -63,18 +121,35 @@ export function loadQueue(
     }
   }
 
+  function stopPlaying() {
+    clearInterval(watchdog);
+    watchdog = timeJoin = undefined;
+    clearAlarm();
+    beeper.silence();
+  }
+
   function pause() {
     if (!watchdog) return;
-    clearInterval(watchdog);
-    watchdog = undefined;
-    playlist.pause();
+    stopPlaying();
+    const { playing, duration, currentTime } = playlist.currentStatus;
+    const hasRoom = (duration - currentTime) * 1000 >= ROOM_TO_FADE_MS;
+    if (host.canSetVolume && playing && isUnderWay && hasRoom) fader.fadeAndPause();
+    else fader.pause();
+  }
+
+  function silence() {
+    if (!watchdog && !fader.isFading()) return;
+    if (watchdog) stopPlaying();
+    fader.pause();
   }
 
   const subscription = playlist.addListener('playlistStatusUpdate', (event: PlaylistStatus) => {
     if (stage === 'over') return;
-    refresh();
+    const isRoutine = isUnderWay && event.playing && event.currentIndex === last?.item && !alarm;
+    if (!isRoutine || Math.abs(host.now() - readAt) >= READ_EVERY_MS) refresh();
     if (event.error) report({ type: 'item-failed', item: event.currentIndex });
     if (event.didJustFinish) report({ type: 'queue-finished', item: event.currentIndex });
+    needs.onTick();
   });
 
   function settleSeek(hasLanded: boolean) {
@@ -96,17 +171,23 @@ export function loadQueue(
   return {
     refresh,
     pause,
+    silence,
+    whenQuiet: fader.whenQuiet,
     hasSounded: () => hasMoved,
     play() {
       if (watchdog) return;
       isUnderWay = false;
       stillPolls = 0;
+      fader.restore();
       // Where timers stop, on a locked Android phone, failures come as events.
       watchdog = setInterval(poll, POLL_MS);
       if (stage === 'ready') start();
     },
-    setVolume(level: number) {
-      playlist.volume = volume = level;
+    setMix(next: Mix, uri: string | undefined) {
+      fader.setVolume(next.volume);
+      if (next.rate !== mix.rate) playlist.playbackRate = next.rate;
+      mix = next;
+      beeper.expect(mix.beep && uri ? { ...mix.beep, item: mix.item, uri } : null);
     },
     replaceFrom(item: number, added: string[]) {
       for (let index = uris.length - 1; index >= item; index--) playlist.remove(index);
@@ -121,9 +202,13 @@ export function loadQueue(
     retire() {
       stage = 'over';
       subscription.remove();
+      beeper.expect(null);
       pause();
     },
-    close: () => host.close(playlist),
+    close() {
+      silence();
+      host.close(playlist);
+    },
   };
 }
 

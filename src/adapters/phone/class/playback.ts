@@ -1,6 +1,7 @@
 import type * as ExpoAudio from 'expo-audio';
 import type { ClassSession } from '../../../../native/class-session';
 import type { AudioSession, ClassPorts, QueuePlayer } from '../../../ports/class';
+import type { ExpoPlaylist } from '../../common/class/playlist';
 import { createQueuePlayer } from '../../common/class/queuePlayer';
 
 /** Speakers and cars send Play by themselves this soon after they connect, or after a call. */
@@ -17,30 +18,37 @@ export function createPhonePlayback(
   let droppedAt = -Infinity;
 
   const queue = createQueuePlayer({
-    open(options, startMs) {
+    open(options) {
       const playlist = audio.createAudioPlaylist(options);
       // On a phone this only unregisters it, so that expo-audio cannot resume it after a call.
       playlist.destroy();
-      session.attach(playlist, startMs > 0 && /\.flac$/.test(options.sources[0]));
-      return playlist;
+      return playlist as ExpoPlaylist;
     },
+    attach: (playlist, firstUri, startMs) =>
+      session.attach(playlist, startMs > 0 && /\.flac$/.test(firstUri)),
     close: (playlist) => playlist.release(),
+    now,
+    canSetVolume: true,
+    startDelayMs: 40,
+    joinsLeaveHoles: false,
     faultsAreSilent: false,
   });
 
   const player: QueuePlayer = {
     ...queue,
-    listen: (listener) =>
+    listen: (listener, onTick) =>
       queue.listen((report) => {
         // A dead playlist drops its items as if their files were bad.
         if (!session.isPlayerLost()) listener(report);
         else if (shown === 'playing') listener({ type: 'interruption', reason: 'player-lost' });
-      }),
+      }, onTick),
   };
 
   let modeIsSet = false;
   const audioSession: AudioSession = {
     async claim() {
+      // The class before this one may still be fading, and gives the sound back once it is quiet.
+      if (shown === 'nothing') queue.silence();
       if (!session.claim()) return 'call';
       if (modeIsSet) return null;
       // Never during a call: on Android, setting the mode would put the call on the loudspeaker.
@@ -62,7 +70,7 @@ export function createPhonePlayback(
     },
     end() {
       shown = 'nothing';
-      session.end();
+      queue.whenQuiet(() => session.end());
     },
     whenFree: async () => {},
     listen({ onCommand, onInterruption, onWaiting }) {

@@ -36,7 +36,9 @@ forAnyClass(
   'every playable track comes once, in order, and gaps come only between two',
   ({ playlist, entries }) => {
     const timeline = buildTimeline(entries, playlist);
-    expect(timeline.flatMap((item) => item.entry ?? [])).toEqual(entries.filter(({ track }) => track));
+    expect(timeline.flatMap((item) => item.entry?.id ?? [])).toEqual(
+      entries.flatMap(({ id, track }) => (track ? id : [])),
+    );
     expect(timeline.map(({ kind }) => kind[0]).join('')).toMatch(/^t([bs]?t)*$/);
   },
 );

@@ -90,6 +90,7 @@ describe('commands', () => {
       await rig.press('volume', { volume: 0.4 });
       expect(rig.device.hearing()).toMatchObject({ path: 'Two', volume: 0.4 });
       await rig.press('pause');
+      await rig.wait(200);
       expect(rig.device.hearing()).toBeNull();
       expect(rig.watch()).toMatchObject({
         current: { volume: 0.4, glance: { countdown: null }, headsUps: [] },

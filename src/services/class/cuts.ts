@@ -1,0 +1,72 @@
+import { cutOf, CUTS_FOLDER } from '../../core/class/songTime';
+import { resolveEntries, type Music } from '../../core/playlist/resolve';
+import type { ClassTrack } from '../../types/class';
+import type { CutFile, FileCutter } from '../cutter';
+import type { CommonNeeds } from '../needs';
+
+type Trimmed = Pick<ClassTrack, 'fileUri'> & { cut: NonNullable<ClassTrack['cut']> };
+
+export type CutsNeeds = Pick<CommonNeeds, 'db' | 'files'> & { cutFile: FileCutter };
+
+/** An archived playlist's cuts are made only if it is played. */
+const trimsIn = (music: Music): Trimmed[] =>
+  [...music.playlists.values()]
+    .filter(({ archived, entries }) => !archived && entries.some(({ trim }) => trim))
+    .flatMap((playlist) => resolveEntries(playlist, music))
+    .flatMap((entry) => {
+      const cut = cutOf(entry);
+      return cut && entry.track ? { cut, fileUri: entry.track.fileUri } : [];
+    });
+
+/** The files that trimmed entries play. Each is in a folder of its own, beside a record that says it is whole. */
+export function createCuts({ db, files, cutFile }: CutsNeeds) {
+  const tried = new Set<string>();
+  const alone = <T>(work: () => Promise<T>) => files.withLock(CUTS_FOLDER, 'exclusive', work);
+  const recordOf = ({ cut }: Trimmed) => `${cut.path}/cut.json`;
+
+  async function find(trimmed: Trimmed): Promise<CutFile | null> {
+    if (!(await files.sizeOf(recordOf(trimmed)))) return null;
+    const source = await files.open(recordOf(trimmed));
+    const bytes = await source.read(0, source.size).finally(source.close);
+    const file = JSON.parse(new TextDecoder().decode(bytes)) as CutFile;
+    return (await files.sizeOf(file.path)) ? file : null;
+  }
+
+  async function make(trimmed: Trimmed): Promise<CutFile> {
+    const { path, fromMs, toMs } = trimmed.cut;
+    const file = await cutFile(trimmed.fileUri, { fromMs, toMs: toMs ?? Infinity }, `${path}/sound`);
+    await files.write(recordOf(trimmed), new TextEncoder().encode(JSON.stringify(file)));
+    return file;
+  }
+
+  const fileFor = async (trimmed: Trimmed): Promise<CutFile> =>
+    (await find(trimmed)) ?? alone(async () => (await find(trimmed)) ?? make(trimmed));
+
+  return {
+    fileFor,
+
+    /** Makes what the playlists will need. A failure is left for cueing to meet again and tell. */
+    async makeAhead(mayGoOn: () => boolean) {
+      for (const trimmed of trimsIn(db.tables.getState())) {
+        if (!mayGoOn()) return;
+        if (tried.has(trimmed.cut.path)) continue;
+        tried.add(trimmed.cut.path);
+        await fileFor(trimmed).catch(() => null);
+      }
+    },
+
+    /** The cuts that no playlist needs, nor any of `playing`. */
+    async findUnused(playing: readonly ClassTrack[]): Promise<string[]> {
+      const paths = (await files.list(CUTS_FOLDER)).map((name) => `${CUTS_FOLDER}/${name}`);
+      const used = new Set([...trimsIn(db.tables.getState()), ...playing].map(({ cut }) => cut?.path));
+      return paths.filter((path) => !used.has(path));
+    },
+
+    async remove(path: string) {
+      tried.delete(path);
+      await files.remove(path);
+    },
+  };
+}
+
+export type Cuts = ReturnType<typeof createCuts>;
