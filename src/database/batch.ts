@@ -1,4 +1,4 @@
-import { isAuthored, stampAfter } from '../core/sync/stamps';
+import { isAuthored, stampAfter, type Stamped } from '../core/sync/stamps';
 import type { RecordChange } from '../ports/records';
 import {
   SCHEMAS,
@@ -12,8 +12,11 @@ import {
 
 /** A writer has to say which kind of fact it stores. */
 export interface Batch {
-  /** What the user has just done, and nothing else. It is stamped now, syncs and goes into a backup. */
-  author<C extends SyncedCollection>(collection: C, record: Unstamped<Records[C]>): void;
+  /**
+   * What the user has just done, and nothing else. It syncs and goes into a backup. It is stamped now, and even on a
+   * slow clock later than both the record that it replaces and `seen`.
+   */
+  author<C extends SyncedCollection>(collection: C, record: Unstamped<Records[C]>, seen?: Stamped): void;
   /** What the app has worked out for other devices to see. It never replaces what a user authored. */
   derive<C extends SyncedCollection>(collection: C, record: Unstamped<Records[C]>): void;
   /** A record that keeps the stamp it has, such as one from another device or a backup. */
@@ -33,8 +36,9 @@ export function createBatch(tables: Tables, nowMs: number): { batch: Batch; chan
   }
 
   const batch: Batch = {
-    author(collection, record) {
-      store(collection, { ...record, updatedAt: stampAfter(tables[collection].get(record.id), nowMs) });
+    author(collection, record, seen) {
+      const earliestMs = Date.parse(stampAfter(seen, nowMs));
+      store(collection, { ...record, updatedAt: stampAfter(tables[collection].get(record.id), earliestMs) });
     },
     derive(collection, record) {
       const replaced = tables[collection].get(record.id);

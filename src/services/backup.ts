@@ -1,4 +1,6 @@
 import { deletedPlaylists, visiblePlaylists } from '../core/playlist/assemble';
+import { forwarded } from '../core/playlist/forwards';
+import { nameToday } from '../core/release/renamings';
 import { readBackup, writeBackup } from '../core/sync/backup';
 import { SYNC_FILE_MB } from '../core/sync/file';
 import { newerIn } from '../core/sync/merge';
@@ -43,11 +45,13 @@ export function createBackupService({ db, files, picker, handOverFile, now }: Ne
         for (const { collection, record } of newerIn({ ...synced, playlistEdits: byId(harmless) }, tables)) {
           batch.copy(collection, record);
         }
-        for (const release of releases)
+        for (const release of releases.map((each) => nameToday(each.id, tables.renamings) ?? each))
           if (!tables.releases.has(release.id)) batch.keep('awaitedReleases', release);
       });
       const backedUp = visiblePlaylists({ ...synced, releasePlaylists: new Map() });
-      return deletedPlaylists(db.tables.getState()).filter(({ id }) => backedUp.has(id));
+      const tables = db.tables.getState();
+      const ids = [...backedUp.keys()].map((id) => forwarded(id, tables.forwards, tables.releasePlaylists));
+      return deletedPlaylists(tables).filter(({ id }) => ids.includes(id));
     },
   };
 }

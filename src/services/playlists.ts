@@ -40,7 +40,8 @@ export function createPlaylistService({ db, now, diagnostics }: Needs) {
       now(),
     );
     for (const edit of playlistEditsBetween(opened, draft, parent)) batch.author('playlistEdits', edit);
-    for (const edit of entryEditsBetween(opened, draft, lastTurn + 1)) batch.author('entryEdits', edit);
+    for (const edit of entryEditsBetween(opened, draft, lastTurn + 1))
+      batch.author('entryEdits', edit, opened);
   }
 
   // Once a song has been found by name it keeps that track, so that importing a namesake cannot silence it.
@@ -83,7 +84,8 @@ export function createPlaylistService({ db, now, diagnostics }: Needs) {
         const original = existing(id, tables);
         const copy = { ...original, id: newId(), name: withSuffix(original.name, ' copy') };
         const name = freeName(copy, tables.playlists.values());
-        batch.author('playlistBases', { ...copy, name, favourite: false, archived: false });
+        const follows = original.follows.filter((thing) => thing !== 'name');
+        batch.author('playlistBases', { ...copy, name, follows, favourite: false, archived: false });
         return copy.id;
       }),
 

@@ -98,6 +98,8 @@ export const entryEditSchema = stamped({
   playlistId: id,
   entryId: id,
   set: entrySchema.omit({ id: true }).partial().optional(),
+  /** The entry's track when a trim, a tempo or intervals were set. It also ends the edit's id. */
+  forTrackId: reference.nullish(),
   removed: z.literal(true).optional(),
   add: z
     .object({

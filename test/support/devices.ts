@@ -66,7 +66,8 @@ export async function startApp({ drive = createDrive(), name = 'phone', now = Da
     ...services,
     ...{ disk, store, notices, tables, all, named, edit },
     restart: () => startApp({ drive, name, now, ...disk }),
-    sync: () => exchange(name),
+    // An empty write waits for the writes that the sync set off.
+    sync: () => exchange(name).finally(() => db.write(() => {})),
     names: () =>
       all('playlists')
         .map((playlist) => playlist.name)

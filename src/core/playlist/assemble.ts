@@ -1,15 +1,10 @@
-import {
-  INHERITED_OPTIONS,
-  type EntryEdit,
-  type Playlist,
-  type PlaylistEdit,
-  type PlaylistEntry,
-} from '../../types/playlist';
+import { INHERITED_OPTIONS, type EntryEdit, type Playlist, type PlaylistEdit } from '../../types/playlist';
 import type { Records, StoredTables } from '../../types/records';
 import { byId } from '../../utils/ids';
 import { isAuthored, oldestFirst } from '../sync/stamps';
-import { assembleEntries, type Forward } from './assembleEntries';
-import { FOLLOWS_ALL, inheritedOptions } from './formats';
+import { assembleEntries, type AssembledEntries } from './assembleEntries';
+import { FOLLOWS_ALL, formatName, inheritedOptions } from './formats';
+import { forwarded, type Forwards } from './forwards';
 import { renumberedClashes } from './names';
 
 export const PLAYLIST_SOURCES = [
@@ -29,22 +24,12 @@ interface History {
   entryEdits: EntryEdit[];
 }
 
-interface Assembled {
+interface Assembled extends AssembledEntries {
   playlist: Playlist;
-  removed: PlaylistEntry[];
   state: 'visible' | 'deleted' | 'hidden';
   /** When it last laid claim to its name. */
   namedAt: string;
 }
-
-export const forwardIn =
-  (forwards: Sources['forwards']): Forward =>
-  (id, stopsAt) => {
-    for (let steps = forwards.size; steps > 0 && forwards.has(id) && !stopsAt(id); steps--) {
-      id = forwards.get(id)!.to;
-    }
-    return id;
-  };
 
 /** This device's own copy of a release's playlist comes first, unless the other was edited since in version 1. */
 export function baseOf(id: string, sources: Sources): History['base'] | undefined {
@@ -65,7 +50,7 @@ function optionsAfter({ base, edits }: History) {
   return { ...options, follows: FOLLOWS_ALL.filter((thing) => follows.has(thing)), namedAt };
 }
 
-function assembleOne(history: History, parent: Assembled | undefined, forward: Forward): Assembled {
+function assembleOne(history: History, parent: Assembled | undefined, forwards: Forwards): Assembled {
   const { base, edits, entryEdits } = history;
   const {
     deletedInVersion1,
@@ -78,13 +63,14 @@ function assembleOne(history: History, parent: Assembled | undefined, forward: F
   } = optionsAfter(history);
   const standsAlone = !parent || parent.state === 'deleted';
   const followsOrder = own.follows.includes('order');
-  const { entries, removed } = assembleEntries(base.entries, entryEdits, {
+  const assembled = assembleEntries(base.entries, entryEdits, {
     order: followsOrder ? places : order,
     followsOrder,
-    parent: parent && { entries: parent.playlist.entries, removed: parent.removed, isDeleted: standsAlone },
-    forward,
+    parent: parent && { ...parent, isDeleted: standsAlone },
+    forwards,
   });
-  const inherited = parent ? inheritedOptions(base, parent.playlist) : own;
+  const { entries } = assembled;
+  const inherited = parent ? inheritedOptions(own, parent.playlist) : own;
   const followed = INHERITED_OPTIONS.filter((option) => own.follows.includes(option));
   const playlist: Playlist = {
     ...own,
@@ -95,14 +81,13 @@ function assembleOne(history: History, parent: Assembled | undefined, forward: F
     updatedAt: [base, ...edits.slice(-1), ...entryEdits.slice(-1)].sort(oldestFirst).at(-1)!.updatedAt,
   };
   const state = deleted ? 'deleted' : hidden || parent?.state === 'hidden' ? 'hidden' : 'visible';
-  return { playlist, removed, state, namedAt };
+  return { ...assembled, playlist, state, namedAt };
 }
 
 /** Works out every playlist from its base, its edits and its parent. The order of the records does not matter. */
 function assemblePlaylists(sources: Sources): Assembled[] {
-  const { playlistBases, releasePlaylists } = sources;
-  const forward = forwardIn(sources.forwards);
-  const idToday = (id: string) => forward(id, (each) => releasePlaylists.has(each));
+  const { playlistBases, releasePlaylists, forwards } = sources;
+  const idToday = (id: string) => forwarded(id, forwards, releasePlaylists);
 
   const histories = new Map<string, History>();
   for (const id of [...playlistBases.keys(), ...releasePlaylists.keys()]) {
@@ -119,7 +104,7 @@ function assemblePlaylists(sources: Sources): Assembled[] {
     if (history && !assembled.has(id)) {
       // Marked first, so that two playlists which name each other as parent cannot loop.
       assembled.set(id, undefined);
-      assembled.set(id, assembleOne(history, assemble(idToday(history.base.parentId ?? '')), forward));
+      assembled.set(id, assembleOne(history, assemble(idToday(history.base.parentId ?? '')), forwards));
     }
     return assembled.get(id);
   }
@@ -129,12 +114,18 @@ function assemblePlaylists(sources: Sources): Assembled[] {
 export const deletedPlaylists = (sources: Sources): Playlist[] =>
   assemblePlaylists(sources).flatMap(({ playlist, state }) => (state === 'deleted' ? playlist : []));
 
-/** Of playlists with one name, the first to be given it by a user keeps it. */
+/** Of playlists with one name, the first to be given it by a user keeps it. The others get a number. */
 export function visiblePlaylists(sources: Sources): Map<string, Playlist> {
   const visible = assemblePlaylists(sources).filter(({ state }) => state === 'visible');
   const byClaim = visible
     .map(({ playlist, namedAt }) => ({ playlist, id: playlist.id, updatedAt: namedAt }))
-    .sort((a, b) => Number(isAuthored(b)) - Number(isAuthored(a)) || oldestFirst(a, b));
-  const playlistsIn = (list: { playlist: Playlist }[]) => list.map(({ playlist }) => playlist);
-  return byId([...playlistsIn(visible), ...renumberedClashes(playlistsIn(byClaim))]);
+    .sort((a, b) => Number(isAuthored(b)) - Number(isAuthored(a)) || oldestFirst(a, b))
+    .map(({ playlist }) => playlist);
+  const numbered = byId(renumberedClashes(byClaim));
+  const namedAfterParents = byClaim.map((playlist) => {
+    const parent = playlist.follows.includes('name') && numbered.get(playlist.parentId ?? '');
+    return parent ? { ...playlist, name: formatName(playlist, parent) } : playlist;
+  });
+  const renamed = numbered.size > 0 ? [...namedAfterParents, ...renumberedClashes(namedAfterParents)] : [];
+  return byId([...visible.map(({ playlist }) => playlist), ...renamed]);
 }

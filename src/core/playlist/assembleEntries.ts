@@ -2,15 +2,15 @@ import type { EntryEdit, PlaylistEntry } from '../../types/playlist';
 import { byId } from '../../utils/ids';
 import { isSameSong } from '../library/match';
 import { inOrderOf } from './formats';
+import { idAmong, type Forwards } from './forwards';
 import { followParent } from './resolve';
-
-/** Follows an id's forwards as far as the first that `stopsAt` accepts, or else to their end. */
-export type Forward = (id: string, stopsAt: (id: string) => boolean) => string;
 
 export interface AssembledEntries {
   entries: PlaylistEntry[];
   /** As they last were, since a format may still name them. */
   removed: PlaylistEntry[];
+  /** Pairs of a removed entry's id and that of the entry which put its song back, oldest first. */
+  putBack: [string, string][];
 }
 
 interface Surroundings {
@@ -18,10 +18,23 @@ interface Surroundings {
   order: string[] | undefined;
   followsOrder: boolean;
   parent: (AssembledEntries & { isDeleted: boolean }) | undefined;
-  forward: Forward;
+  forwards: Forwards;
 }
 
-type Addition = NonNullable<EntryEdit['add']>;
+type Addition = NonNullable<EntryEdit['add']> & { addedAt: string };
+type Change = Partial<PlaylistEntry>;
+
+/** By entry id, all that has been set. A trim made for a song that another device has replaced does not count. */
+function changesIn(edits: EntryEdit[]): Map<string, Change> {
+  const replacements = edits.filter(({ set }) => set?.trackId !== undefined);
+  const trackIds = new Map(replacements.map(({ entryId, set }) => [entryId, set?.trackId]));
+  const changes = new Map<string, Change>();
+  for (const { entryId, set, forTrackId } of edits) {
+    if (forTrackId !== undefined && trackIds.has(entryId) && forTrackId !== trackIds.get(entryId)) continue;
+    changes.set(entryId, { ...changes.get(entryId), ...set });
+  }
+  return changes;
+}
 
 /** The user's order, with whatever it does not list where that was put. */
 function arrangedIds(baseIds: string[], order: string[], additions: Addition[]): string[] {
@@ -38,48 +51,61 @@ function arrangedIds(baseIds: string[], order: string[], additions: Addition[]):
 }
 
 /** The parent's entry that each of a format's follows. A track that is put back in the parent is a new entry there. */
-function parentEntriesOf(entries: PlaylistEntry[], parent: AssembledEntries, forward: Forward) {
+function parentEntriesOf(entries: PlaylistEntry[], parent: AssembledEntries, forwards: Forwards) {
   const known = byId([...parent.entries, ...parent.removed]);
-  const named = entries.map(({ parentEntryId }) =>
-    known.get(forward(parentEntryId ?? '', (id) => known.has(id))),
-  );
-  const spare = parent.entries.filter((each) => !named.includes(each));
-  return named.map((parentEntry, index) => {
-    const isGone = parentEntry ? parent.removed.includes(parentEntry) : entries[index].parentEntryId !== null;
-    const putBack = isGone ? spare.findIndex((each) => isSameSong(each, parentEntry ?? entries[index])) : -1;
-    return putBack < 0 ? parentEntry : spare.splice(putBack, 1)[0];
+  const ids = entries.map(({ parentEntryId }) => parentEntryId && idAmong(known, parentEntryId, forwards));
+  for (const [removedId, newId] of parent.putBack) {
+    if (ids.includes(removedId) && !ids.includes(newId)) ids[ids.indexOf(removedId)] = newId;
+  }
+  // The song can also be there a second time, or have replaced another.
+  const spare = parent.entries.filter(({ id }) => !ids.includes(id));
+  return ids.map((id, index) => {
+    const named = known.get(id ?? '');
+    const isGone = id !== null && (!named || parent.removed.includes(named));
+    const twin = isGone ? spare.findIndex((each) => isSameSong(each, named ?? entries[index])) : -1;
+    return twin < 0 ? named : spare.splice(twin, 1)[0];
   });
 }
+
+/** An entry that follows has only a transition of its own, so anything else was set while the parent was deleted. */
+const wasEditedAlone = ({ transition, breakOverrideSec, ...rest }: Change = {}) =>
+  Object.keys(rest).length > 0;
 
 /** A playlist's entries after its edits, which come oldest first. */
 export function assembleEntries(
   base: PlaylistEntry[],
-  edits: EntryEdit[],
-  { order, followsOrder, parent, forward }: Surroundings,
+  storedEdits: EntryEdit[],
+  { order, followsOrder, parent, forwards }: Surroundings,
 ): AssembledEntries {
-  if (edits.length === 0 && !order && !parent) return { entries: base, removed: [] };
+  if (storedEdits.length === 0 && !order && !parent) return { entries: base, removed: [], putBack: [] };
 
-  const additions = edits.flatMap(({ add }) => add ?? []).sort((a, b) => a.turn - b.turn);
-  const unedited = byId([...base, ...additions.map(({ entry }) => entry)]);
-  const idToday = (id: string) => forward(id, (each) => unedited.has(each));
-  const changes = new Map<string, Partial<PlaylistEntry>>();
-  const removedIds = new Set<string>();
-  for (const { entryId, set, removed } of edits) {
-    const id = idToday(entryId);
-    if (removed) removedIds.add(id);
-    else changes.set(id, { ...changes.get(id), ...set });
-  }
+  const unedited = byId([...base, ...storedEdits.flatMap(({ add }) => add?.entry ?? [])]);
+  const idHere = (id: string) => idAmong(unedited, id, forwards);
+  const edits = storedEdits.map((edit) => ({ ...edit, entryId: idHere(edit.entryId) }));
+  const additions = edits
+    .flatMap(({ add, updatedAt }) =>
+      add ? { ...add, after: add.after && idHere(add.after), addedAt: updatedAt } : [],
+    )
+    .sort((a, b) => a.turn - b.turn);
+  const changes = changesIn(edits);
+  const removedAt = new Map(
+    edits.filter((edit) => edit.removed).map((edit) => [edit.entryId, edit.updatedAt]),
+  );
 
-  const all = arrangedIds(
-    base.map(({ id }) => id),
-    order?.map(idToday) ?? [],
-    additions.map((addition) => ({ ...addition, after: addition.after && idToday(addition.after) })),
-  ).flatMap((id) => (unedited.has(id) ? { ...unedited.get(id)!, ...changes.get(id) } : []));
-  const removed = all.filter(({ id }) => removedIds.has(id));
-  const own = all.filter(({ id }) => !removedIds.has(id));
-  if (!parent) return { entries: own, removed };
+  const baseIds = base.map(({ id }) => id);
+  const all = arrangedIds(baseIds, order?.map(idHere) ?? [], additions).flatMap((id) =>
+    unedited.has(id) ? { ...unedited.get(id)!, ...changes.get(id) } : [],
+  );
+  const own = all.filter(({ id }) => !removedAt.has(id));
+  const removed = all.filter(({ id }) => removedAt.has(id));
+  const putBack = additions.flatMap(({ entry, addedAt }) =>
+    removed
+      .filter((each) => removedAt.get(each.id)! <= addedAt && isSameSong(each, entry))
+      .map(({ id }): [string, string] => [id, entry.id]),
+  );
+  if (!parent) return { entries: own, removed, putBack };
 
-  const parentEntries = parentEntriesOf([...own, ...removed], parent, forward);
+  const parentEntries = parentEntriesOf([...own, ...removed], parent, forwards);
   const linked = own.map((entry, index) => {
     const [{ transition, breakOverrideSec }, parentEntry] = [entry, parentEntries[index]];
     return parentEntry ? { ...followParent(entry, parentEntry), transition, breakOverrideSec } : entry;
@@ -87,12 +113,9 @@ export function assembleEntries(
   const followed = byId(parent.entries);
   const entries = (followsOrder ? inOrderOf(parent.entries, linked) : linked).map((entry) => {
     const [parentEntry, change] = [followed.get(entry.parentEntryId ?? ''), changes.get(entry.id)];
-    // What was typed while the parent was deleted stays the format's own when the parent comes back.
-    const standsAlone =
-      parent.isDeleted || (change?.equipment ?? change?.note ?? change?.title) !== undefined;
-    return parentEntry && standsAlone
+    return parentEntry && (parent.isDeleted || wasEditedAlone(change))
       ? { ...followParent(entry, parentEntry), ...change, parentEntryId: null }
       : entry;
   });
-  return { entries, removed };
+  return { entries, removed, putBack };
 }

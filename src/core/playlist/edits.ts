@@ -22,6 +22,9 @@ const ENTRY_THINGS: Record<string, Exclude<keyof PlaylistEntry, 'id'>[]> = {
   intervals: ['intervals'],
 };
 
+/** These were set for one song, and are wrong for any other. */
+const THINGS_OF_THE_SONG = ['trim', 'tempo', 'intervals'];
+
 /** `set` holds one thing. */
 export const playlistEdit = (playlistId: string, set: PlaylistEdit['set']): Unstamped<PlaylistEdit> => ({
   id: `${playlistId}/${Object.keys(set)[0]}`,
@@ -48,9 +51,12 @@ export function playlistEditsBetween(
     (option) => !isSameValue(draft[option], opened[option]),
   ).map((option) => ({ [option]: draft[option] }));
   const ids = draft.entries.map(({ id }) => id);
+  const hasMoved = sharedIds(opened, draft) !== sharedIds(draft, opened);
+  // The two also differ if the parent was reordered or deleted while the editor was open.
+  const wasInParentsOrder = !!parent && sameAsParent(opened, parent).includes('order');
   const isReordered = opened.follows.includes('order')
-    ? !follows.includes('order')
-    : sharedIds(opened, draft) !== sharedIds(draft, opened);
+    ? !follows.includes('order') && (hasMoved || wasInParentsOrder)
+    : hasMoved;
   if (linksOf(opened) !== linksOf(draft)) {
     if (isReordered) sets.push({ order: ids });
     if (draft.formatMinutes) sets.push({ places: ids });
@@ -69,7 +75,7 @@ export function entryEditsBetween(
 ): Unstamped<EntryEdit>[] {
   const [before, after] = [byId(opened.entries), byId(draft.entries)];
   const lastKept = draft.entries.findLastIndex(({ id }) => before.has(id));
-  const edit = (entryId: string, thing: string, change: Pick<EntryEdit, 'set' | 'add' | 'removed'>) => ({
+  const edit = (entryId: string, thing: string, change: Partial<EntryEdit>) => ({
     id: `${draft.id}/${entryId}/${thing}`,
     playlistId: draft.id,
     entryId,
@@ -84,13 +90,15 @@ export function entryEditsBetween(
     }
     // An entry that stops following its parent's must hold all that it showed.
     const leftParent = was.parentEntryId !== entry.parentEntryId;
-    return Object.entries(ENTRY_THINGS)
-      .filter(([, fields]) => leftParent || fields.some((field) => !isSameValue(entry[field], was[field])))
-      .map(([thing, fields]) =>
-        edit(entry.id, thing, {
-          set: Object.fromEntries(fields.map((field) => [field, entry[field] ?? null])),
-        }),
-      );
+    return Object.entries(ENTRY_THINGS).flatMap(([thing, fields]) => {
+      const differs = leftParent || fields.some((field) => !isSameValue(entry[field], was[field]));
+      const set = Object.fromEntries(fields.map((field) => [field, entry[field] ?? null]));
+      if (!THINGS_OF_THE_SONG.includes(thing)) return differs ? edit(entry.id, thing, { set }) : [];
+      const { trackId } = entry;
+      return differs || trackId !== was.trackId
+        ? edit(entry.id, `${thing}/${trackId}`, { set, forTrackId: trackId })
+        : [];
+    });
   });
   const removed = opened.entries.filter(({ id }) => !after.has(id));
   return [...changed, ...removed.map(({ id }) => edit(id, 'removed', { removed: true }))];

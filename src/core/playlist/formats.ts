@@ -38,11 +38,16 @@ export function inOrderOf(parentEntries: PlaylistEntry[], entries: PlaylistEntry
   return entries.map((entry) => (places.has(entry.parentEntryId) ? references.shift()! : entry));
 }
 
-/** The parent's options, and its name with the format's own ending, such as " · 30 min, option 2". */
-export function inheritedOptions({ name, formatMinutes }: Playlist, parent: Playlist): Playlist {
-  const [, ending = ` · ${formatMinutes} min`] = /.*( · \d\d min.{0,12})$/.exec(name) ?? [];
-  return { ...parent, name: withSuffix(parent.name, ending) };
+/** The parent's name, the format's length, and the ", option 2" or " (2)" that tells it from others as long. */
+export function formatName({ name, formatMinutes }: Playlist, parent: Playlist): string {
+  const [, number = ''] = / min(, option \d+| \(\d+\))$/.exec(name) ?? [];
+  return withSuffix(parent.name, ` · ${formatMinutes} min${number}`);
 }
+
+export const inheritedOptions = (format: Playlist, parent: Playlist): Playlist => ({
+  ...parent,
+  name: formatName(format, parent),
+});
 
 export function sameAsParent(format: Playlist, parent: Playlist): Playlist['follows'] {
   const inherited = inheritedOptions(format, parent);

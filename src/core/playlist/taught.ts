@@ -3,7 +3,7 @@ import type { TaughtClass } from '../../types/taught';
 import { counted } from '../../utils/text';
 import { dayOf } from '../../utils/time';
 import { recordsByTrack, type Library } from '../library/match';
-import { forwardIn } from './assemble';
+import { forwarded } from './forwards';
 
 export type PastClasses = Pick<Tables, 'taughtClasses' | 'forwards'>;
 export type Taught = Library & PastClasses & Pick<Tables, 'taughtSongs'>;
@@ -24,8 +24,7 @@ export function lastClasses({ taughtClasses, forwards }: PastClasses): LastClass
   if (known?.forwards === forwards) return known;
 
   // Renaming a release gives its playlists new ids.
-  const playlistIdOf = ({ playlistId }: TaughtClass) =>
-    forwardIn(forwards)(playlistId, (id) => forwards.get(id)?.to === id);
+  const playlistIdOf = ({ playlistId }: TaughtClass) => forwarded(playlistId, forwards);
   const classes = [...taughtClasses.values()]
     .filter(({ forgotten }) => !forgotten)
     .sort((a, b) => (a.startedAt < b.startedAt ? -1 : 1));

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../types/limits';
-import type { Playlist, PlaylistEntry } from '../../types/playlist';
+import { INHERITED_OPTIONS, type Playlist, type PlaylistEntry } from '../../types/playlist';
 import type { Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
 import type { Track } from '../../types/track';
@@ -14,7 +14,7 @@ import { isAuthored, LAST_DERIVED_STAMP } from '../sync/stamps';
 import { findEntry, mergeEntries, ownersOf } from './entries';
 import { classPlaylistId, releaseTitle } from './identity';
 
-interface Plan extends Pick<Playlist, 'id' | 'name' | 'parentId' | 'formatMinutes'> {
+interface Plan extends Pick<Playlist, 'id' | 'name' | 'parentId' | 'formatMinutes' | 'follows'> {
   /** What tells it from the release's other playlists. */
   role: string;
   tracks: ReleaseTrack[];
@@ -26,17 +26,21 @@ function plansOf(release: Release): Plan[] {
   const formats = release.formats.map((format) => {
     const option = release.formats.filter(({ minutes }) => minutes === format.minutes).indexOf(format) + 1;
     const role = ` · ${format.minutes} min${option > 1 ? `, option ${option}` : ''}`;
+    const tracks = format.tracks.flatMap((id) => release.tracks.find((track) => track.id === id) ?? []);
+    const places = tracks.filter(({ extra }) => !extra).map((track) => release.tracks.indexOf(track));
+    const hasOwnOrder = places.some((place, index) => place < places[index - 1]);
     return {
       id: derivedId(release.id, 'format', format.minutes, option),
       role,
       name: withSuffix(name, role),
       parentId,
       formatMinutes: format.minutes,
-      tracks: format.tracks.flatMap((id) => release.tracks.find((track) => track.id === id) ?? []),
+      follows: hasOwnOrder ? INHERITED_OPTIONS : FOLLOWS_ALL,
+      tracks,
     };
   });
   const tracks = release.tracks.filter((track) => !track.extra);
-  const whole = { id: parentId, role: '', name, parentId: null, formatMinutes: null, tracks };
+  const whole = { id: parentId, role: '', name, parentId: null, formatMinutes: null, follows: [], tracks };
   return tracks.length > 0 ? [whole, ...formats.filter((plan) => plan.tracks.length > 0)] : [];
 }
 
@@ -90,10 +94,9 @@ export function basesOf(
       ? mergeEntries(edited.entries, [...asked.values()], wanted)
       : wanted.map(({ entry }) => entry);
     const owners = edited ? [] : [...ownersOf(old?.entries ?? [], wanted)];
-    const follows = old?.follows ?? (plan.parentId ? FOLLOWS_ALL : []);
     results.push({
       base: {
-        ...(edited ?? newPlaylist({ ...fields, follows, updatedAt: LAST_DERIVED_STAMP })),
+        ...(edited ?? newPlaylist({ ...fields, updatedAt: LAST_DERIVED_STAMP })),
         ...(edited?.name === oldPlan.name && { name: plan.name }),
         id: plan.id,
         parentId: parent?.id ?? null,

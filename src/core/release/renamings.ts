@@ -50,7 +50,7 @@ function stepsFrom(id: string, renamings: Stored['renamings']): Renaming[] {
 }
 
 /** Undefined if the release with this id was never renamed. */
-export const nameToday = (id: string, renamings: Stored['renamings']): ReleaseName | undefined =>
+export const nameToday = (id: string, renamings: Stored['renamings']): Renaming['to'] | undefined =>
   stepsFrom(id, renamings).at(-1)?.to;
 
 /** Two devices can each join one release into the other. The earliest step of such a circle does not count. */

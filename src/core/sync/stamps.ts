@@ -3,7 +3,7 @@
 /** Later than every derived stamp, and earlier than every authored one. */
 export const LAST_DERIVED_STAMP = '1970-12-31T00:00:00.000Z';
 
-interface Stamped {
+export interface Stamped {
   updatedAt: string;
 }
 

@@ -47,6 +47,14 @@ test('restoring keeps later work, and offers back what was deleted since', async
   expect(device.entriesOf('PUMP 9')[0].note).toBe('Later');
 });
 
+test('a backup from before a release was renamed knows it by its new name', async () => {
+  const { device, file } = await withWork();
+  await device.releases.rename(device.all('releases')[0].id, { program: 'LIFT', number: '9' });
+  await device.playlists.remove(device.named('LIFT 9 · 30 min').id);
+  expect(await device.backup.restore(file)).toMatchObject([{ name: 'LIFT 9 · 30 min' }]);
+  expect(device.all('awaitedReleases')).toEqual([]);
+});
+
 test('restoring deletes no playlist, even one that the backup knows as deleted', async () => {
   const { device, file } = await withWork();
   const tablet = await startApp();

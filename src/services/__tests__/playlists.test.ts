@@ -17,9 +17,11 @@ const replaced = (entry, track, weight = '') =>
 const TRACKS = ['A', 'B', 'C', 'D'].map((title) => aTrack(title));
 
 async function withFormat() {
-  const db = await openDatabase(createMemoryRecords(), Date.now);
+  let nowMs = Date.UTC(2027, 0, 1);
+  const now = () => nowMs++;
+  const db = await openDatabase(createMemoryRecords(), now);
   await db.write((batch) => TRACKS.forEach((track) => batch.keep('tracks', track)));
-  const playlists = createPlaylistService({ db, now: Date.now, diagnostics: { report: jest.fn() } });
+  const playlists = createPlaylistService({ db, now, diagnostics: { report: jest.fn() } });
   const parent = aPlaylist('Noël', TRACKS.slice(0, 3));
   const format = newFormat(parent, 30, new Set([parent.entries[0].id, parent.entries[2].id]));
   await playlists.addFormat(format, parent);

@@ -1,6 +1,6 @@
 import { pump9, startApp, twoDevices } from '../../../test/support/devices';
 import { aPlaylist } from '../../../test/support/records';
-import { moved, withTracks } from '../../core/playlist/entries';
+import { entryFor, moved, replaceTrack, withTracks } from '../../core/playlist/entries';
 import { newFormat } from '../../core/playlist/formats';
 
 const SONGS = { One: 1, Two: 2, Three: 3 };
@@ -11,6 +11,20 @@ const missingIn = (device, name) => device.entriesOf(name).map(({ missing }) => 
 const titlesIn = (device, name) => device.entriesOf(name).map(({ title }) => title);
 const formatOf = (parent, minutes, ...indexes) =>
   newFormat(parent, minutes, new Set(indexes.map((index) => parent.entries[index].id)));
+const withNotes = (printed, corrected) => ({
+  ...pump9(),
+  'PUMP 9/notes.txt': pump9()['PUMP 9/notes.txt'].replace(printed, corrected),
+});
+
+function replace(device, name, index, track) {
+  const { entries } = device.named(name);
+  const entry = replaceTrack(
+    entries[index],
+    entryFor(track, () => ''),
+    '',
+  );
+  return device.edit(device.named(name), { entries: entries.with(index, entry) });
+}
 
 async function withTuesday() {
   const devices = await twoDevices();
@@ -63,6 +77,20 @@ test('an editor that was left open saves only what was changed in it', async () 
   expect(a.entriesOf('Wed')).toMatchObject([{ title: 'Three' }, { title: 'Two', equipment: 'Bar' }]);
 });
 
+test('a trim stays with its song, when that was replaced elsewhere meanwhile', async () => {
+  const { a, b, sync, tracks } = await withTuesday();
+  const trimsOn = (device) => device.named('Tue').entries.map(({ trim }) => trim?.startMs);
+  for (const index of [1, 2]) await replace(a, 'Tue', index, await a.importSong('Four', 4));
+  await a.editEntry(a.named('Tue'), 2, { trim: { startMs: 100, endMs: null } });
+  for (const index of [1, 2])
+    await b.editEntry(b.named('Tue'), index, { trim: { startMs: 500, endMs: null } });
+  await sync();
+  expect([a, b].map(trimsOn)).toEqual(Array(2).fill([undefined, undefined, 100]));
+
+  await replace(a, 'Tue', 1, tracks[1]);
+  expect(trimsOn(a)).toEqual([undefined, undefined, 100]);
+});
+
 test('each device plays its own file of a song, also one imported again with another tag', async () => {
   const { a, b, tracks } = await withTuesday();
   await a.library.removeTracks([tracks[0].id]);
@@ -95,6 +123,69 @@ test('a shared format is the class that the sender hears', async () => {
   await a.playlists.addFormat(format, a.named('Tue'));
   await a.edit(a.named('Tue'), { breakSec: 40, entries: a.named('Tue').entries.slice(1) });
   expect(a.share.bundleOf(format.id).playlist).toMatchObject({ breakSec: 40, entries: [{ title: 'Three' }] });
+});
+
+describe('a format', () => {
+  const FORMAT = 'Tue · 30 min';
+  async function withFormat() {
+    const devices = await withTuesday();
+    const { a } = devices;
+    await a.playlists.addFormat(formatOf(a.named('Tue'), 30, 0, 1, 2), a.named('Tue'));
+    return devices;
+  }
+
+  test.each(['Tue · 30 min express', 'Tue · 35 min'])('keeps the name %s', async (name) => {
+    const { a } = await withFormat();
+    await a.edit(a.named(FORMAT), { name });
+    await a.edit(a.named('Tue'), { name: 'Wed' });
+    expect(a.names()).toEqual([name, 'Wed']);
+  });
+
+  test('is named after its parent also where that got a number', async () => {
+    const { a, b, sync } = await withFormat();
+    await b.playlists.save(aPlaylist('Wed', []));
+    await a.edit(a.named('Tue'), { name: 'Wed' });
+    await sync();
+    expect(b.names()).toEqual(['Wed', 'Wed (2)', 'Wed (2) · 30 min']);
+  });
+
+  test('follows an order that its parent got while its editor was open', async () => {
+    const { a } = await withFormat();
+    const opened = a.named(FORMAT);
+    await a.edit(a.named('Tue'), { entries: moved(a.named('Tue').entries, 2, 0) });
+    await a.edit(opened, { entries: opened.entries.slice(1) });
+    expect(titlesIn(a, FORMAT)).toEqual(['Three', 'Two']);
+  });
+
+  test('goes on following a track that was put back', async () => {
+    const { a, tracks } = await withFormat();
+    const change = (edit) => a.edit(a.named('Tue'), { entries: edit(a.named('Tue').entries) });
+    await change((entries) => entries.slice(0, 2));
+    await change((entries) => withTracks(entries, [tracks[2]], () => 'Mat'));
+    await replace(a, 'Tue', 2, await a.importSong('Four', 4));
+    expect(a.entriesOf(FORMAT)[2]).toMatchObject({ title: 'Four', missing: null });
+    await change((entries) => entries.slice(0, 2));
+    expect(a.entriesOf(FORMAT)[2]).toMatchObject({ title: 'Four', equipment: 'Mat', missing: 'left-parent' });
+  });
+
+  test.each([{ note: 'Smile' }, { tempoPercent: 4 }])(
+    'keeps %j, set while its parent was deleted, when that comes back',
+    async (change) => {
+      const { a } = await withFormat();
+      const { id } = a.named('Tue');
+      await a.playlists.remove(id);
+      await a.editEntry(a.named(FORMAT), 0, change);
+      await a.playlists.undelete([id]);
+      expect(a.entriesOf(FORMAT)[0]).toMatchObject(change);
+    },
+  );
+
+  test('of a release plays in the order that the notes print', async () => {
+    const device = await startApp();
+    await device.importRelease(pump9());
+    await device.importRelease(withNotes('1, 3', '1, 3, 2'));
+    expect(titlesIn(device, 'PUMP 9 · 30 min')).toEqual(['Alpha', 'Gamma', 'Beta']);
+  });
 });
 
 describe('a release on two devices, in different files', () => {
@@ -130,6 +221,40 @@ describe('a release on two devices, in different files', () => {
     await b.releases.remove(release.id, { withMusic: false });
     await sync();
     expect(ALL.flatMap((name) => missingIn(b, name))).toEqual(Array(6).fill(null));
+  });
+
+  test.each([
+    [true, []],
+    [false, ['LIFT 9', 'LIFT 9 · 30 min', 'LIFT 9 · 45 min']],
+  ])('a new name adds no playlists where it was deleted, with its music: %s', async (withMusic, names) => {
+    const { a, b, sync, release } = await withRelease();
+    await a.releases.remove(release.id, { withMusic });
+    await b.releases.rename(release.id, { program: 'LIFT', number: '9' });
+    await b.editEntry(b.named('LIFT 9'), 1, { equipment: 'Bar' });
+    await sync();
+    expect(a.names()).toEqual(names);
+    for (const name of names.slice(-1))
+      expect(a.entriesOf(name)).toMatchObject([{ note: 'Go low', equipment: 'Bar', missing: null }]);
+  });
+
+  test('edits reach a device that lacks the corrected notes', async () => {
+    const { a, b, sync } = await withRelease();
+    await b.importRelease(withNotes('2. Squats', '4. Squats'));
+    await b.editEntry(b.named('PUMP 9'), titlesIn(b, 'PUMP 9').indexOf('Beta'), { note: 'Lower' });
+    await sync();
+    expect(a.entriesOf('PUMP 9')[1]).toMatchObject({ title: 'Beta', note: 'Lower' });
+  });
+
+  test('a device with a slow clock can change what it sees', async () => {
+    const { a, drive } = await withRelease();
+    const slow = await startApp({ drive, now: () => Date.UTC(2027, 0, 1) });
+    await slow.importRelease(pump9());
+    await a.editEntry(a.named('PUMP 9'), 0, { tempoPercent: 2 });
+    for (const device of [a, slow]) await device.sync();
+    expect(slow.named('PUMP 9').entries[0].tempoPercent).toBe(2);
+    await slow.editEntry(slow.named('PUMP 9'), 0, { tempoPercent: 4 });
+    for (const device of [slow, a]) await device.sync();
+    expect(a.named('PUMP 9').entries[0].tempoPercent).toBe(4);
   });
 
   test.each([true, false])(

@@ -18,7 +18,8 @@ export function createReleaseService(needs: Needs) {
   markMissingMixes().catch(diagnostics.report);
   db.tables.subscribe((tables, before) => {
     if (tables.releases !== before.releases) markMissingMixes().catch(diagnostics.report);
-    if (tables.tracks !== before.tracks || tables.playlistEdits !== before.playlistEdits) refresh();
+    if ((['tracks', 'playlistEdits', 'forwards'] as const).some((name) => tables[name] !== before[name]))
+      refresh();
   });
 
   async function update(releaseId: string, change: (release: Release) => Release): Promise<void> {

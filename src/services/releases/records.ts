@@ -1,5 +1,6 @@
 import { songKey, trackFor } from '../../core/library/match';
 import { playlistEdit } from '../../core/playlist/edits';
+import { forwarded } from '../../core/playlist/forwards';
 import { isPlaceholderTitle } from '../../core/release/fileNames';
 import { classPlaylistId, releaseTitle } from '../../core/release/identity';
 import { largeFilesOf, withSteps } from '../../core/release/largeFiles';
@@ -161,8 +162,24 @@ export function undeleteWithRelease(batch: Batch, tables: Tables, releaseId: str
     batch.derive('playlistEdits', playlistEdit(id, { deleted: false }));
 }
 
+/**
+ * The playlists that a deleted release left here, hidden or not, take the ids and names that another device's renaming
+ * gave them. Otherwise they would be listed a second time.
+ */
+function renameLeftPlaylists(batch: Batch, { releases, releasePlaylists, playlistBases, forwards }: Tables) {
+  for (const left of releasePlaylists.values()) {
+    const renamed = playlistBases.get(forwarded(left.id, forwards));
+    if (!renamed || releasePlaylists.has(renamed.id)) continue;
+    if ([...releases.values()].flatMap(playlistIdsOf).includes(left.id)) continue;
+    const { id, name, parentId } = renamed;
+    batch.forget('releasePlaylists', left.id);
+    batch.keep('releasePlaylists', { ...left, id, name, parentId });
+  }
+}
+
 /** Brings what follows from each release up to date with the library, a sync or an upgrade. */
 export function refreshReleases(batch: Batch, tables: Tables) {
+  renameLeftPlaylists(batch, tables);
   for (const release of tables.releases.values()) {
     const refreshed = withMissingItems(release, tables.tracks);
     if (refreshed.missingItems.join() !== release.missingItems.join()) batch.keep('releases', refreshed);
