@@ -1,10 +1,15 @@
+import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Txt } from './Txt';
 
-export function Input({ invalid, className = '', ...rest }: TextInputProps & { invalid?: boolean }) {
+export function Input({
+  invalid,
+  className = '',
+  ...rest
+}: TextInputProps & { invalid?: boolean; ref?: Ref<TextInput> }) {
   return (
     <TextInput
       placeholderTextColor={colors.muted}

@@ -7,6 +7,7 @@ import { createBackupService } from './backup';
 import { createClassService } from './class';
 import { createCloudService } from './cloud';
 import { createCompanionService } from './companions';
+import { createCueService } from './cues';
 import { createFileCutter } from './cutter';
 import { createDiagnostics } from './diagnostics';
 import { createJobs } from './jobs';
@@ -72,6 +73,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     analysis: createAnalysisService(core),
     learning,
     preview: createPreviewService({ ...core, deckSlot: learning.deckSlot }),
+    cues: createCueService(core),
     share: createShareService(core),
     cloud: createCloudService({ ...core, releases }),
     backup: createBackupService(needs),

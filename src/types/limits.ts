@@ -9,6 +9,8 @@ export const LIMITS = {
   playlistNameLength: 60,
   tagLength: 300,
   noteLength: 2000,
+  cues: 500,
+  cuesLength: 50_000,
   breakSec: { min: 1, max: 120 },
   tempoPercent: 15,
   bpm: { min: 40, max: 240 },

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { connectionSchema } from './cloud';
+import { songCueSchema } from './cues';
 import { leftoverSchema } from './files';
 import {
   correctionSchema,
@@ -31,6 +32,7 @@ const SYNCED = {
   renamings: renamingSchema,
   songNames: songNameSchema,
   songBpms: songBpmSchema,
+  songCues: songCueSchema,
   notes: personalNoteSchema,
   learned: learnedMarkSchema,
   wordings: wordingSchema,

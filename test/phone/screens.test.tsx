@@ -24,6 +24,7 @@ async function launchWithPlaylist() {
   await type('Name', 'Tue Pump');
   await press('Add tracks', 'Select all', 'Add', 'Break', 'Edit 02 Heavy Weather');
   await type('Equipment', 'Heavy bar');
+  await type('Cues', '0:00 Set up\n0:03 Squat');
   await press('Stop', 'Done', 'Save');
   return phone;
 }
@@ -57,6 +58,7 @@ test('a class, from its first track to its end', async () => {
   await wait(20_000);
   await find(/Seconds until the next track/);
   await press('Notes', 'Return to class', 'Go now');
+  await find('Cue in 3 seconds');
   await wait(5000);
   await screen.findByText('Stopped');
   await press('Play');

@@ -1,6 +1,7 @@
 import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import { counted } from '../../utils/text';
 import { LIMITS } from '../../types/limits';
+import { intervalsProblem } from '../cues/intervals';
 import { nameProblem } from './names';
 import { trimProblems } from './trim';
 
@@ -33,6 +34,7 @@ export const entryProblem = ({ equipment, note, breakOverrideSec, ...entry }: Pl
   trimProblems(entry).start ??
   trimProblems(entry).end ??
   tempoProblem(entry.tempoPercent) ??
+  intervalsProblem(entry.intervals)?.text ??
   noteProblem(equipment) ??
   noteProblem(note) ??
   (breakOverrideSec === null ? null : secondsProblem(breakOverrideSec, LIMITS.breakSec));

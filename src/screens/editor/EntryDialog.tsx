@@ -8,8 +8,10 @@ import { DAMAGE_TEXT } from '../../core/library/songs';
 import { entryProblem, noteProblem } from '../../core/playlist/validate';
 import type { PlaylistEntry, ResolvedEntry } from '../../types/playlist';
 import { BpmField, useTypedBpm } from '../library/BpmField';
+import { CuesField, CuesInNote, useTypedCues } from '../library/CuesField';
 import { EntryTempo } from './EntryTempo';
 import { EntryTransition } from './EntryTransition';
+import { IntervalsFields } from './IntervalsFields';
 import { TrimFields } from './TrimFields';
 import type { PlaylistDraft } from './usePlaylistDraft';
 
@@ -34,12 +36,13 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
   const isOwn = own.parentEntryId === null;
   const change = (changes: Partial<PlaylistEntry>) => editing.changeEntry({ ...own, ...changes });
   const bpm = useTypedBpm(track);
-  const problem = entryProblem(own) ?? bpm.problem;
+  const cues = useTypedCues(track, draft.parentId ?? draft.id);
+  const problem = entryProblem(own) ?? bpm.problem ?? cues.problem;
   const [heldBy, setHeldBy] = useState<string | null>(null);
 
   async function finish() {
     setHeldBy(problem);
-    if (!problem && (await bpm.save())) onClose();
+    if (!problem && (await bpm.save()) && (await cues.save())) onClose();
   }
 
   function changeTrim({ trim }: Pick<PlaylistEntry, 'trim'>) {
@@ -82,8 +85,14 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
       {missing && <Callout tone="trouble" text={WHY_MISSING[missing]} />}
       {track?.damaged && <Callout tone="trouble" text={DAMAGE_TEXT} />}
       {(track || own.trim) && (
-        <TrimFields entry={entry} playlist={draft} onChange={isOwn ? changeTrim : undefined} />
+        <TrimFields
+          entry={entry}
+          playlist={draft}
+          marksMs={cues.marksMs}
+          onChange={isOwn ? changeTrim : undefined}
+        />
       )}
+      {track && <CuesField track={track} typed={cues} />}
       {isOwn ? (
         <>
           <Field
@@ -95,26 +104,33 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
           />
           <Field
             label="Note"
-            placeholder="Cues and reminders"
+            placeholder="Reminders"
             multiline
             value={own.note}
             onChangeText={(note) => change({ note })}
             error={noteProblem(own.note)}
           />
+          {track && <CuesInNote track={track} note={own.note} typed={cues} />}
+          <IntervalsFields entry={entry} playlist={draft} onChange={change} />
           <EntryTempo entry={entry} playlist={draft} onChange={change} />
         </>
       ) : (
-        !missing && <Callout text={`Trim, tempo, equipment and note follow ${parent?.name}.`} />
+        !missing && <Callout text={`Trim, tempo, intervals, equipment and note follow ${parent?.name}.`} />
       )}
       {track && <BpmField track={track} typed={bpm} />}
       <EntryTransition editing={editing} entry={own} onChange={change} />
       <View className="flex-row flex-wrap gap-2">
-        <Button label="Replace" icon="swap-horizontal" className="grow" onPress={onReplace} />
+        <Button
+          label="Replace"
+          icon="swap-horizontal"
+          className="grow"
+          onPress={async () => (await cues.save()) && onReplace()}
+        />
         <Button
           label="Remove"
           icon="playlist-remove"
           className="grow"
-          onPress={() => editing.removeEntry(own.id)}
+          onPress={async () => (await cues.save()) && editing.removeEntry(own.id)}
         />
       </View>
     </Dialog>

@@ -4,6 +4,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { playedPart } from '../../core/class/songTime';
 import { gapAfter, type TimeRules } from '../../core/class/timeline';
+import { intervalsText, misfitText } from '../../core/cues/intervals';
 import { shapeText } from '../../core/playlist/shapeWording';
 import { gapText } from '../../core/playlist/summary';
 import { entryProblem } from '../../core/playlist/validate';
@@ -51,11 +52,12 @@ export const EntryList = memo(function EntryList({
           detail={[lengthText(playedPart(item, rules).durationMs), item.artist].filter(Boolean).join(' · ')}
           track={item.track}
           shape={shapeText(item, rules)}
+          intervals={item.intervals ? intervalsText(item.intervals) : ''}
           equipment={item.equipment}
           note={item.note}
           transition={item.transition ? gapText(gapAfter(item, rules)) : ''}
           missing={item.missing !== null}
-          problem={entryProblem(item)}
+          problem={entryProblem(item) ?? misfitText(playedPart(item, rules), item.intervals)}
           onOpen={onOpen}
         />
       )}

@@ -15,6 +15,7 @@ interface EntryRowProps {
   number: number;
   title: string;
   detail: string;
+  intervals: string;
   equipment: string;
   note: string;
   /** Its trim and tempo. */
@@ -59,6 +60,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
             {props.detail}
           </Txt>
           <Fact icon="tune-variant" text={props.shape} />
+          <Fact icon="timer-outline" text={props.intervals} />
           <Fact icon="dumbbell" text={props.equipment} />
           <Fact icon="note-text-outline" text={props.note} />
           <Fact icon="arrow-right-bottom" text={props.transition} />

@@ -10,5 +10,7 @@ export function RunningClassNote({ playlistId }: { playlistId: string }) {
   const offer = useStore(resumeOffer);
   const taught = useTable('playlists').get(runningId ?? offer?.plan.playlistId ?? '');
   if (taught?.id !== playlistId && taught?.parentId !== playlistId) return null;
-  return <Callout text="Today’s class has begun and stays unchanged. Your edits apply from the next one." />;
+  return (
+    <Callout text="Today’s class has begun and stays unchanged. Your edits apply from the next one. Only cues show at once." />
+  );
 }

@@ -10,6 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { useNames } from '../../hooks/useSong';
 import type { Names, Track } from '../../types/track';
 import { BpmField, useTypedBpm } from './BpmField';
+import { CuesField, useTypedCues } from './CuesField';
 import { SongPlayer } from './SongPlayer';
 
 /** Where a song's title, artist and BPM are corrected. */
@@ -18,14 +19,15 @@ export function SongDialog({ track, onClose }: { track: Track; onClose: () => vo
   const attempt = useAttempt();
   const analysis = useAnalysis(track);
   const bpm = useTypedBpm(track);
+  const cues = useTypedCues(track);
   const [typed, type] = useState<Partial<Names>>({});
   const shown = { ...useNames(track), ...typed };
   const names = tidyNames(shown);
   const problems = namesProblems(names);
-  const hasProblem = !!(problems.title ?? problems.artist ?? bpm.problem);
+  const hasProblem = !!(problems.title ?? problems.artist ?? bpm.problem ?? cues.problem);
 
   async function finish() {
-    if (hasProblem || !(await bpm.save())) return;
+    if (hasProblem || !(await bpm.save()) || !(await cues.save())) return;
     const isTyped = Object.keys(typed).length > 0;
     if (await attempt('The name was not saved', () => isTyped && library.correctNames(track, names)))
       onClose();
@@ -58,7 +60,8 @@ export function SongDialog({ track, onClose }: { track: Track; onClose: () => vo
         />
       )}
       <BpmField track={track} typed={bpm} />
-      {!track.missing && <SongPlayer track={track} analysis={analysis} />}
+      {!track.missing && <SongPlayer track={track} analysis={analysis} marksMs={cues.marksMs} />}
+      <CuesField track={track} typed={cues} />
     </Dialog>
   );
 }

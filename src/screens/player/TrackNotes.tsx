@@ -1,36 +1,24 @@
-import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ChoreoRow, PersonalNoteLine, tenseOf } from '../../components/ChoreoRow';
 import { EmptyState } from '../../components/EmptyState';
 import { FollowingList } from '../../components/FollowingList';
 import { Txt } from '../../components/Txt';
 import { featuredTrack, positionAt } from '../../core/class/snapshot';
+import { songMsAt } from '../../core/class/songTime';
 import { lineIndexAt } from '../../core/learning/lines';
 import { releaseTitle } from '../../core/release/identity';
-import { findReleaseTrack } from '../../core/release/lookup';
-import { withUserWork } from '../../core/release/userWork';
 import { useTicking } from '../../hooks/useClass';
-import { useTable } from '../../hooks/useServices';
-import { useUserWork } from '../../hooks/useStudy';
+import { useSongLines } from '../../hooks/useCues';
 import type { ClassSnapshot } from '../../types/class';
 import { Equipment } from './Equipment';
 
-function useChoreography(trackId: string, playlistId: string) {
-  const releases = useTable('releases');
-  const work = useUserWork();
-  const classId = useTable('playlists').get(playlistId)?.parentId ?? playlistId;
-  return useMemo(() => {
-    const found = findReleaseTrack(releases, trackId, classId);
-    return found && { release: found.release, ...withUserWork(found.track, work) };
-  }, [releases, trackId, classId, work]);
-}
-
 export function TrackNotes({ snapshot }: { snapshot: ClassSnapshot }) {
-  const { trackId, equipment, note } = featuredTrack(snapshot);
-  const choreography = useChoreography(trackId ?? '', snapshot.playlistId);
-  const { lines = [], weight = '', focus = '', userNote = '' } = choreography ?? {};
+  const track = featuredTrack(snapshot);
+  const { equipment, note } = track;
+  const { choreography, lines } = useSongLines(track, snapshot.playlistId);
+  const { weight = '', focus = '', userNote = '' } = choreography ?? {};
   const current = useTicking((now) =>
-    snapshot.part === 'track' ? lineIndexAt(lines, positionAt(snapshot, now)) : -1,
+    snapshot.part === 'track' ? lineIndexAt(lines, songMsAt(track, positionAt(snapshot, now))) : -1,
   );
 
   if (!(equipment || note || weight || focus || userNote) && lines.length === 0) {

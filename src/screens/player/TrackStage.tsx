@@ -5,11 +5,13 @@ import { Txt } from '../../components/Txt';
 import { featuredTrack, positionAt } from '../../core/class/snapshot';
 import { countdownText } from '../../core/class/wording';
 import { useTicking } from '../../hooks/useClass';
+import { useCues } from '../../hooks/useCues';
 import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot } from '../../types/class';
 import { elapsedText, lengthText } from '../../utils/time';
 import { BigFigures } from './BigFigures';
 import { ClassCover } from './ClassCover';
+import { cuesHeightIn, CueStage } from './cues/CueStage';
 import { Equipment } from './Equipment';
 import { Measured, type Room } from './Measured';
 import { Slot } from './Slot';
@@ -23,7 +25,9 @@ const SIZES = {
   phone: { cover: 96, title: 32, longTitle: 24, coverFrom: 295 },
   tablet: { cover: 132, title: 46, longTitle: 34, coverFrom: 360 },
 };
-const SEEK_BAR_FROM = 150;
+/** What is left clear around the clock, as a share of the cues' height. */
+const AIR = 0.06;
+const SEEK_BAR_FROM = { plain: 150, withCues: 220 };
 
 function TimeLeft({ snapshot, room }: { snapshot: ClassSnapshot; room: Room }) {
   const text = useTicking((now) => countdownText(snapshot, now));
@@ -61,7 +65,13 @@ function SeekBar({ snapshot }: { snapshot: ClassSnapshot }) {
   );
 }
 
-function TrackHeading({ snapshot, size, brief }: StudioProps & { brief: boolean }) {
+function TrackHeading({
+  snapshot,
+  size,
+  isLow,
+  hasCues,
+}: StudioProps & { isLow: boolean; hasCues: boolean }) {
+  const brief = isLow || hasCues;
   const track = featuredTrack(snapshot);
   const { cover, title, longTitle } = SIZES[size];
   const fontSize = brief || track.title.length > LONG_TITLE ? longTitle : title;
@@ -80,6 +90,17 @@ function TrackHeading({ snapshot, size, brief }: StudioProps & { brief: boolean 
       </Txt>
     </View>
   );
+  if (hasCues) {
+    return (
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          {heading}
+          {size !== 'tight' && !isLow && <Equipment text={track.equipment} fontSize={16} color="muted" />}
+        </View>
+        <Tempo snapshot={snapshot} />
+      </View>
+    );
+  }
   if (brief) return heading;
   return (
     <View className={`flex-row items-center ${size === 'tight' ? 'gap-3' : 'gap-4 pt-2'}`}>
@@ -102,15 +123,41 @@ function TrackHeading({ snapshot, size, brief }: StudioProps & { brief: boolean 
 
 export function TrackStage({ snapshot, size }: StudioProps) {
   const [height, setHeight] = useState(Infinity);
+  const cues = useCues(featuredTrack(snapshot), snapshot.playlistId);
+  const hasCues = cues.length > 0;
   return (
     <View
       className="flex-1"
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
-      <TrackHeading snapshot={snapshot} size={size} brief={height < SIZES[size].coverFrom} />
-      <Measured>{(room) => <TimeLeft snapshot={snapshot} room={room} />}</Measured>
+      <TrackHeading
+        snapshot={snapshot}
+        size={size}
+        hasCues={hasCues}
+        isLow={height < SIZES[size].coverFrom}
+      />
+      <Measured>
+        {(room) => {
+          const cuesHeight = hasCues ? cuesHeightIn(room, size) : 0;
+          return (
+            <>
+              <View className="w-full flex-1 justify-center">
+                <TimeLeft
+                  snapshot={snapshot}
+                  room={{ ...room, height: room.height - cuesHeight * (1 + AIR) }}
+                />
+              </View>
+              {cuesHeight > 0 && (
+                <CueStage {...{ snapshot, size, cues }} width={room.width} height={cuesHeight} />
+              )}
+            </>
+          );
+        }}
+      </Measured>
       {/* A drag that outlasts its track must not seek in the next one. */}
-      {height >= SEEK_BAR_FROM && <SeekBar key={snapshot.index} snapshot={snapshot} />}
+      {height >= SEEK_BAR_FROM[hasCues ? 'withCues' : 'plain'] && (
+        <SeekBar key={snapshot.index} snapshot={snapshot} />
+      )}
     </View>
   );
 }

@@ -75,7 +75,7 @@ export function BackupSection() {
         <Row
           icon="content-save-outline"
           title="Save a backup"
-          hint="One small file with your playlists, notes and progress. It holds no music or video."
+          hint="One small file with your playlists, notes, cues and progress. It holds no music or video."
           onPress={() => attempt('The backup was not saved', backup.save)}
         />
         <Row

@@ -74,8 +74,8 @@ export function CloudSection() {
       <ServiceCard id="googleDrive" />
       <ServiceCard id="oneDrive" />
       <Txt look="detail" className="px-1">
-        Playlists, learning progress and your own notes and corrections sync. Music and release files are
-        never uploaded.
+        Playlists, learning progress and your own notes, cues and corrections sync. Music and release files
+        are never uploaded.
       </Txt>
     </Section>
   );

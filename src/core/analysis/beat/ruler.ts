@@ -18,6 +18,7 @@ export function createRuler({ beatsMs, downbeatsMs }: BeatGrid) {
   };
   return {
     timeOf,
+    beatAt,
     /** Where the music has no beat, the time itself. */
     beatsNear(ms: number, reachMs: number) {
       const first = Math.max(0, Math.ceil(beatAt(ms - reachMs)));

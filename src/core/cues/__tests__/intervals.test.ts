@@ -1,4 +1,4 @@
-import { intervalBoundaries } from '../intervals';
+import { intervalBoundaries, intervalsProblem, misfitText } from '../intervals';
 
 const intervals = { workSec: 20, restSec: 10, rounds: 2, startMs: 11_000 };
 const whole = { fromMs: 0, rate: 1, durationMs: 180_000, intervals };
@@ -16,4 +16,21 @@ test.each([
   expect(boundaries.map(({ atMs, begins, round }) => `${atMs / 1000} ${begins} ${round}`).join(', ')).toBe(
     expected,
   );
+});
+
+test.each([
+  [61_000, null],
+  [60_900, 'The rounds do not fit the song. They need 0:50 and have 0:49, enough for 1.'],
+  [5000, 'The rounds do not fit the song. They need 0:50 and have 0:00, enough for none.'],
+])('whether they fit in %d ms', (durationMs, text) => {
+  expect(misfitText({ ...whole, durationMs }, intervals)).toBe(text);
+});
+
+test.each([
+  ['workSec', 0],
+  ['restSec', 2.5],
+  ['rounds', 100],
+  ['startMs', NaN],
+])('%s of %d is refused', (field, value) => {
+  expect(intervalsProblem({ ...intervals, [field]: value }).field).toBe(field);
 });

@@ -3,13 +3,14 @@ import { UserError } from '../../../utils/errors';
 import { counted } from '../../../utils/text';
 import type { Steps } from '../../analysis/steps';
 import { plainText, rowOf } from './rows';
-import { readTyped } from './typed';
+import { readTyped, withCues } from './typed';
 import type { FlowRow, Notes } from './types';
 
 // Plain text is laid out as a page of one column, so that it is read by the same rules as a PDF.
 const TYPE_SIZE = 10;
 const HEADING_SIZE = 12;
 
+const LINE_BREAK = /\r\n|[\n\r\f\v\u2028\u2029]/;
 const MARKDOWN_HEADING = /^#{1,6} |^(\*\*|__)[^*_]+\1:?$/;
 const MARKDOWN =
   /^#{1,6} |\*\*\*?|(?<![\p{L}\d])__(?=[\p{L}\d])|(?<=\S)__(?![\p{L}\d_])|`|\\(?=[-.*_[\]()])/gu;
@@ -67,11 +68,19 @@ function* flowOf(lines: readonly string[]): Steps<FlowRow[]> {
   return rows;
 }
 
+/** The rows of a text that is about one song, each with its time if it has one. */
+export function* readTimedRows(source: string): Steps<FlowRow[]> {
+  const { text, offsetMs } = fromLrc(source);
+  const rows = yield* withCues(yield* flowOf(text.split(LINE_BREAK)));
+  for (const { timed } of rows) if (timed) timed.ms = Math.max(0, timed.ms - offsetMs);
+  return rows;
+}
+
 /** Reads plain text, Markdown or LRC. Throws a UserError if it is empty or past a limit. */
 export function* readTextNotes(source: string): Steps<Notes> {
   const { text, offsetMs } = fromLrc(source);
   yield;
-  const lines = text.split(/\r\n|[\n\r\f\v\u2028\u2029]/);
+  const lines = text.split(LINE_BREAK);
   const rows = yield* flowOf(lines);
   if (rows.length === 0) throw new UserError('It has no text in it.');
 

@@ -38,7 +38,7 @@ function runOnRows(rows: readonly FlowRow[], index: number): FlowRow[] {
   return following;
 }
 
-function timedLine({ ms, endMs = 0, rest, entry }: Timed, following: readonly FlowRow[]): PrintedLine {
+export function timedLine({ ms, endMs = 0, rest, entry }: Timed, following: readonly FlowRow[]): PrintedLine {
   const actions = following.map(({ text, cells, afresh }) => ({ text, afresh, font: fontOfWords(cells) }));
   const line = readEntry(ms, entry ?? runOnEntry(rest, actions));
   return endMs > ms && !line.counts ? { ...line, counts: `${Math.round((endMs - ms) / 1000)}s` } : line;

@@ -54,7 +54,7 @@ function isCue({ row, typed }: Line, before: Line | undefined, after: Line | und
 }
 
 /** Gives each cue a row of its own. */
-function* withCues(rows: readonly FlowRow[]): Steps<FlowRow[]> {
+export function* withCues(rows: readonly FlowRow[]): Steps<FlowRow[]> {
   const lines: Line[] = [];
   for (const printed of rows) {
     const row = withoutBullet(printed);
@@ -110,6 +110,11 @@ function nameAbove(flow: readonly FlowRow[]): ReleaseName | null {
   return name;
 }
 
+export const mistypedRemark = ({ timed, text }: FlowRow): string | null =>
+  !timed && NEARLY_TIMED.test(text)
+    ? `“${text.slice(0, 30)}” does not start with a time such as 1:05.`
+    : null;
+
 export function* readTyped(rows: readonly FlowRow[]): Steps<Notes> {
   const flow = yield* withCues(rows);
   const blocks = yield* formatBlocks(flow);
@@ -119,9 +124,8 @@ export function* readTyped(rows: readonly FlowRow[]): Steps<Notes> {
   let isPasted = false;
   for (const row of flow) {
     if (!inFormats.has(row)) body.push(row);
-    if (!row.timed && NEARLY_TIMED.test(row.text) && mistyped.length < NOTES_LIMITS.remarks) {
-      mistyped.push(`“${row.text.slice(0, 30)}” does not start with a time such as 1:05.`);
-    }
+    const remark = mistypedRemark(row);
+    if (remark && mistyped.length < NOTES_LIMITS.remarks) mistyped.push(remark);
     isPasted ||= isPrintedSong(row);
     yield;
   }

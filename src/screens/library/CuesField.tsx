@@ -1,0 +1,107 @@
+import { useMemo, useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { FieldError, Input } from '../../components/Field';
+import { Txt } from '../../components/Txt';
+import { snapToBar } from '../../core/cues/beats';
+import { atOtherTimes, cuesText, readCues, withCuesAdded } from '../../core/cues/typed';
+import { useAnalysis } from '../../hooks/useAnalysis';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useChoreography, useOwnCues } from '../../hooks/useCues';
+import { useServices } from '../../hooks/useServices';
+import type { OwnCue } from '../../types/cues';
+import type { Track } from '../../types/track';
+import { clamp } from '../../utils/numbers';
+import { counted } from '../../utils/text';
+
+const LINE_HEIGHT = 22;
+const MOST_MESSAGES = 3;
+
+/** A song's cues while they are being typed. `playlistId` says which release's lines stand beside them. */
+export function useTypedCues(track: Track | null, playlistId = '') {
+  const { cues: service } = useServices();
+  const attempt = useAttempt();
+  const { id = '', durationMs = 0 } = track ?? {};
+  const stored = cuesText(useOwnCues(id));
+  const releaseLines = useChoreography(id, playlistId)?.lines ?? [];
+  const [edit, setEdit] = useState<{ opened: string; text: string }>();
+  const text = edit?.text ?? stored;
+  const { cues, problems, remarks } = useMemo(() => readCues(text, durationMs), [text, durationMs]);
+  const type = (typed: string) => setEdit({ opened: edit?.opened ?? stored, text: typed });
+  return {
+    ...{ text, cues, problems, releaseLines, type },
+    remarks: edit ? remarks : [],
+    problem: (edit && problems[0]) ?? null,
+    marksMs: [...releaseLines, ...cues].map(({ startMs }) => startMs),
+    add: (added: readonly OwnCue[]) => type(withCuesAdded(text, added)),
+    save: () => attempt('The cues were not saved', () => track && edit && service.save(track, edit)),
+  };
+}
+
+type TypedCues = ReturnType<typeof useTypedCues>;
+
+function firstOf(messages: readonly string[]): string {
+  const more = messages.length - MOST_MESSAGES;
+  return [...messages.slice(0, MOST_MESSAGES), ...(more > 0 ? [`And ${more} more.`] : [])].join('\n');
+}
+
+export function CuesField({ track, typed }: { track: Track; typed: TypedCues }) {
+  const { preview } = useServices();
+  const input = useRef<TextInput>(null);
+  const grid = useAnalysis(track)?.grid ?? null;
+  const hasPlayhead = useStore(preview.store, ({ trackId }) => trackId === track.id);
+  const { text, problems, remarks, releaseLines } = typed;
+
+  function cueHere() {
+    typed.add([{ startMs: snapToBar(preview.positionMs(track.id) ?? 0, grid), words: '' }]);
+    input.current?.focus();
+  }
+
+  const beside =
+    releaseLines.length > 0 ? `, beside its release’s ${counted(releaseLines.length, 'line')}` : '';
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-end justify-between gap-2">
+        <Txt look="label" aria-hidden>
+          Cues
+        </Txt>
+        <Button label="Cue here" icon="flag-plus-outline" disabled={!hasPlayhead} onPress={cueHere} />
+      </View>
+      <Input
+        ref={input}
+        aria-label="Cues"
+        placeholder={'0:15 Seated flat\n1:00 Stand and climb'}
+        multiline
+        invalid={problems.length > 0}
+        value={text}
+        onChangeText={typed.type}
+        style={{
+          lineHeight: LINE_HEIGHT,
+          height: LINE_HEIGHT * (clamp(text.split('\n').length, 2, 8) + 1.5),
+        }}
+      />
+      <FieldError error={firstOf(problems)} />
+      <Txt look="detail" color={remarks.length > 0 ? 'ink' : 'muted'} aria-live="polite">
+        {firstOf(remarks) || `A time and words on each line. The song has them in every playlist${beside}.`}
+      </Txt>
+    </View>
+  );
+}
+
+/** Offers the timed lines of an entry's note that are not cues yet. The note stays as it is. */
+export function CuesInNote({ track, note, typed }: { track: Track; note: string; typed: TypedCues }) {
+  const timed = useMemo(() => readCues(note, track.durationMs).cues, [note, track]);
+  const offered = atOtherTimes(timed, typed.cues).filter(({ words }) => words);
+  if (offered.length === 0) return null;
+  return (
+    <Callout
+      tone="accent"
+      icon="flag-outline"
+      text={`This note has ${counted(offered.length, 'timed line')}.`}
+    >
+      <Button label="Use as cues" onPress={() => typed.add(offered)} />
+    </Callout>
+  );
+}
