@@ -46,6 +46,8 @@ export interface ClassTrack extends Song {
   slot: string;
   note: string;
   intervals?: Intervals | null;
+  /** Where they began in the room's time, once the tempo has changed while they ran. */
+  intervalsBeganMs?: number;
   /** What follows it, unless it turns out to be the last. */
   gap: Gap | null;
   skipped: 'missing' | 'failed' | 'left-out' | null;

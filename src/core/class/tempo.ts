@@ -1,6 +1,7 @@
 import type { ClassSnapshot, ClassTrack } from '../../types/class';
 import { LIMITS } from '../../types/limits';
 import { clamp } from '../../utils/numbers';
+import { intervalsBeganAfter } from '../cues/intervals';
 import { trackItem } from './queue';
 import type { Session } from './session';
 import { featuredIndex, positionAt } from './snapshot';
@@ -30,11 +31,19 @@ export function withRates(session: Session, rates: Record<string, number>, now: 
 
   const { index, part, anchoredAt } = session;
   const stretch = part === 'track' ? session.order[index].rate / order[index].rate : 1;
+  const positionMs = Math.round(positionAt(session, now) * stretch);
+  if (stretch !== 1) {
+    order[index].intervalsBeganMs = intervalsBeganAfter(
+      session.order[index],
+      positionAt(session, now),
+      positionMs,
+    );
+  }
   return {
     ...session,
     order,
     durationMs: Math.round(session.durationMs * stretch),
-    positionMs: Math.round(positionAt(session, now) * stretch),
+    positionMs,
     anchoredAt: anchoredAt === null ? null : now,
     items: session.items.map((item) => (item.part === 'track' ? trackItem(order, item.index) : item)),
   };

@@ -4,7 +4,10 @@ import { intervalsSchema, type Intervals } from '../../types/playlist';
 import { elapsedText, lengthText } from '../../utils/time';
 import { roomMsAt } from '../class/songTime';
 
-export type IntervalTrack = Pick<ClassTrack, 'intervals' | 'fromMs' | 'rate' | 'durationMs'>;
+export type IntervalTrack = Pick<
+  ClassTrack,
+  'intervals' | 'intervalsBeganMs' | 'fromMs' | 'rate' | 'durationMs'
+>;
 
 export interface IntervalBoundary {
   /** In the room's time. */
@@ -17,7 +20,13 @@ export interface IntervalBoundary {
 
 /** Intervals that would start before a trim start with it, so that no round is lost. */
 const startOf = (track: IntervalTrack, { startMs }: Intervals) =>
-  Math.max(0, Math.round(roomMsAt(track, startMs)));
+  track.intervalsBeganMs ?? Math.max(0, Math.round(roomMsAt(track, startMs)));
+
+/** A change of tempo gives the same place in the music another room's time. Rounds that have begun move with it. */
+export function intervalsBeganAfter(track: IntervalTrack, positionMs: number, newPositionMs: number) {
+  const startMs = track.intervals ? startOf(track, track.intervals) : Infinity;
+  return positionMs > startMs ? startMs + newPositionMs - positionMs : undefined;
+}
 
 /** The changes that fall inside the track, in order. */
 export function intervalBoundaries(track: IntervalTrack): IntervalBoundary[] {

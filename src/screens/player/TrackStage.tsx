@@ -8,23 +8,14 @@ import { useTicking } from '../../hooks/useClass';
 import { useCues } from '../../hooks/useCues';
 import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot } from '../../types/class';
+import type { Cue } from '../../types/cues';
 import { elapsedText, lengthText } from '../../utils/time';
 import { BigFigures } from './BigFigures';
-import { ClassCover } from './ClassCover';
 import { cuesHeightIn, CueStage } from './cues/CueStage';
-import { Equipment } from './Equipment';
 import { Measured, type Room } from './Measured';
-import { Slot } from './Slot';
-import { Tempo } from './Tempo';
+import { TrackHeading } from './TrackHeading';
 import type { StudioProps } from './useStudioLayout';
 
-const LONG_TITLE = 22;
-/** In a stage lower than `coverFrom`, the title is one line and has no cover, so that the clock keeps its size. */
-const SIZES = {
-  tight: { cover: 52, title: 22, longTitle: 18, coverFrom: 200 },
-  phone: { cover: 96, title: 32, longTitle: 24, coverFrom: 295 },
-  tablet: { cover: 132, title: 46, longTitle: 34, coverFrom: 360 },
-};
 /** What is left clear around the clock, as a share of the cues' height. */
 const AIR = 0.06;
 const SEEK_BAR_FROM = { plain: 150, withCues: 220 };
@@ -65,59 +56,16 @@ function SeekBar({ snapshot }: { snapshot: ClassSnapshot }) {
   );
 }
 
-function TrackHeading({
-  snapshot,
-  size,
-  isLow,
-  hasCues,
-}: StudioProps & { isLow: boolean; hasCues: boolean }) {
-  const brief = isLow || hasCues;
-  const track = featuredTrack(snapshot);
-  const { cover, title, longTitle } = SIZES[size];
-  const fontSize = brief || track.title.length > LONG_TITLE ? longTitle : title;
-  const heading = (
-    <View>
-      <Slot text={track.slot} fontSize={title / 2} color="accent" />
-      <Txt
-        look="custom"
-        role="heading"
-        aria-level={2}
-        numberOfLines={brief ? 1 : 2}
-        className="font-black"
-        style={{ fontSize, lineHeight: fontSize * 1.2 }}
-      >
-        {track.title}
-      </Txt>
-    </View>
-  );
-  if (hasCues) {
-    return (
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          {heading}
-          {size !== 'tight' && !isLow && <Equipment text={track.equipment} fontSize={16} color="muted" />}
-        </View>
-        <Tempo snapshot={snapshot} />
-      </View>
-    );
-  }
-  if (brief) return heading;
+function ClockAndCues({ snapshot, size, cues, room }: StudioProps & { cues: readonly Cue[]; room: Room }) {
+  const { width } = room;
+  const cuesHeight = cues.length > 0 ? cuesHeightIn(room, size) : 0;
   return (
-    <View className={`flex-row items-center ${size === 'tight' ? 'gap-3' : 'gap-4 pt-2'}`}>
-      <ClassCover track={track} size={cover} />
-      <View className="flex-1 gap-1">
-        {heading}
-        <View className="flex-row items-center gap-2">
-          <Tempo snapshot={snapshot} />
-          {!!track.artist && (
-            <Txt color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink font-bold">
-              {track.artist}
-            </Txt>
-          )}
-        </View>
-        {size !== 'tight' && <Equipment text={track.equipment} fontSize={16} color="ink" />}
+    <>
+      <View className="w-full flex-1 justify-center">
+        <TimeLeft snapshot={snapshot} room={{ width, height: room.height - cuesHeight * (1 + AIR) }} />
       </View>
-    </View>
+      {cuesHeight > 0 && <CueStage {...{ snapshot, size, cues, width }} height={cuesHeight} />}
+    </>
   );
 }
 
@@ -130,30 +78,8 @@ export function TrackStage({ snapshot, size }: StudioProps) {
       className="flex-1"
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
-      <TrackHeading
-        snapshot={snapshot}
-        size={size}
-        hasCues={hasCues}
-        isLow={height < SIZES[size].coverFrom}
-      />
-      <Measured>
-        {(room) => {
-          const cuesHeight = hasCues ? cuesHeightIn(room, size) : 0;
-          return (
-            <>
-              <View className="w-full flex-1 justify-center">
-                <TimeLeft
-                  snapshot={snapshot}
-                  room={{ ...room, height: room.height - cuesHeight * (1 + AIR) }}
-                />
-              </View>
-              {cuesHeight > 0 && (
-                <CueStage {...{ snapshot, size, cues }} width={room.width} height={cuesHeight} />
-              )}
-            </>
-          );
-        }}
-      </Measured>
+      <TrackHeading {...{ snapshot, size, hasCues }} stageHeight={height} />
+      <Measured>{(room) => <ClockAndCues {...{ snapshot, size, cues, room }} />}</Measured>
       {/* A drag that outlasts its track must not seek in the next one. */}
       {height >= SEEK_BAR_FROM[hasCues ? 'withCues' : 'plain'] && (
         <SeekBar key={snapshot.index} snapshot={snapshot} />
