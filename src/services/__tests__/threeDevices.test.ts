@@ -60,6 +60,10 @@ const ON_A_DEVICE = {
 const ON_A_PLAYLIST = {
   star: ({ device, did }, { id, favourite }) =>
     device.playlists.setFavourite(id, did(`${id} favourite`, !favourite)),
+  remove: ({ device, did }, { id }) => did(`${id} deleted`, true) && device.playlists.remove(id),
+};
+
+const IN_THE_EDITOR = {
   setBreak: ({ device, pick, did }, playlist) =>
     device.edit(playlist, {
       breakSec: did(`${playlist.id} breakSec`, 1 + ((playlist.breakSec + (pick % 99)) % 120)),
@@ -82,8 +86,20 @@ const ON_A_PLAYLIST = {
   addFormat: ({ device }, parent) =>
     parent.formatMinutes ??
     device.playlists.addFormat(newFormat(parent, 45, new Set([parent.entries[0].id])), parent),
-  remove: ({ device, did }, { id }) => did(`${id} deleted`, true) && device.playlists.remove(id),
 };
+
+/** An entry plays if its song is here, and a format follows its parent, unless a user's act says otherwise. */
+function expectDerivedFacts(device, acts) {
+  const wasSet = (thing) => acts.some((act) => act.thing.endsWith(thing));
+  for (const { id, name, parentId, breakSec } of device.all('playlists')) {
+    const parent = device.tables().playlists.get(parentId);
+    if (parent && !wasSet(`${id} breakSec`)) expect(breakSec).toBe(parent.breakSec);
+    for (const { title, parentEntryId, missing } of device.entriesOf(name)) {
+      const files = device.all('tracks').filter((track) => track.title === title);
+      if (files.length === 1 && !wasSet(`${parentEntryId} removed`)) expect(missing).toBeNull();
+    }
+  }
+}
 
 async function sync(device, drive, fault) {
   device.disk.records.failWrites = fault === 'disk full';
@@ -102,11 +118,12 @@ const step = fc.record({
   // Steps in the same millisecond, or exactly an hour apart, make equal stamps.
   afterMs: fc.constantFrom(0, 0, 1, 5000, HOUR),
   action: fc.constantFrom(
-    ...Object.keys({ ...ON_A_DEVICE, ...ON_A_PLAYLIST }),
+    ...Object.keys({ ...ON_A_DEVICE, ...ON_A_PLAYLIST, ...IN_THE_EDITOR }),
     ...Array(6).fill('sync'),
     'restart',
   ),
   pick: fc.nat(1000),
+  openedBeforeSync: fc.boolean(),
   fault: fc.constantFrom(
     ...Array(8).fill(null),
     'list',
@@ -126,7 +143,7 @@ async function play(steps) {
       startApp({ drive, name: `device${index}`, now: () => nowMs + skew }),
     ),
   );
-  const [acts, backups] = [[], []];
+  const [acts, backups, beforeSync] = [[], [], []];
   const seen = devices.map(() => new Map());
 
   /** Each change that a device shows uses up one act of a user on that very thing. */
@@ -143,19 +160,24 @@ async function play(steps) {
     }
   }
 
-  for (const [number, { index, afterMs, action, pick, fault }] of steps.entries()) {
+  await ON_A_DEVICE.accept({ device: devices[0], pick: 0 });
+  for (const device of devices) await sync(device, drive);
+
+  for (const [number, { index, afterMs, action, pick, openedBeforeSync, fault }] of steps.entries()) {
     nowMs += afterMs;
     const device = devices[index];
     const did = (thing, value) => acts.push({ thing, value, index, shownOn: new Set() }) && value;
     const user = { device, pick, backups, did, mark: `Step ${number}` };
+    if (action === 'sync') beforeSync[index] = device.all('playlists');
+    const outdated = openedBeforeSync && action in IN_THE_EDITOR && beforeSync[index];
     const playlist = among(
-      device.all('playlists').filter(({ entries }) => entries.length > 0),
+      (outdated || device.all('playlists')).filter(({ entries }) => entries.length > 0),
       pick,
     );
     if (action === 'sync') await sync(device, drive, fault);
     else if (action === 'restart') devices[index] = await device.restart();
     else if (action in ON_A_DEVICE) await ON_A_DEVICE[action](user);
-    else if (playlist) await ON_A_PLAYLIST[action](user, playlist);
+    else if (playlist) await (ON_A_PLAYLIST[action] ?? IN_THE_EDITOR[action])(user, playlist);
     explainChanges(index);
   }
 
@@ -182,6 +204,7 @@ test('on three devices, an authored value changes or returns only because a user
           );
           if (lastWords.length > 0) expect(lastWords.map((act) => act.value)).toContain(value);
         }
+        expectDerivedFacts(device, acts);
         const playlists = device.all('playlists');
         expect(playlists.filter((playlist) => nameProblem(playlist, playlists))).toEqual([]);
 
