@@ -47,7 +47,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
 
   return (
     <Page
-      title={playlists.has(draft.id) ? 'Edit playlist' : 'New playlist'}
+      title={editing.opened.name ? 'Edit playlist' : 'New playlist'}
       label={parent && `Format of ${parent.name}`}
       onBack={onBack}
       fixed

@@ -6,7 +6,7 @@ import { usePrompts } from '../../hooks/usePrompts';
 import { useServices } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 import type { Release } from '../../types/release';
-import { counted } from '../../utils/text';
+import { counted, naturalOrder } from '../../utils/text';
 import { useJoining } from './useJoining';
 
 const WORK_STAYS = 'Your own notes, edits and progress come back if you import it again.';
@@ -59,14 +59,16 @@ export function useReleaseMenu(onRename: (releaseId: string) => void) {
 
   function deleteAll(release: Release) {
     const tables = db.tables.getState();
-    const own = playlistsOf(release, tables.playlists);
+    const names = playlistsOf(release, tables.playlists)
+      .map(({ name }) => name)
+      .sort(naturalOrder);
     const tracks = tracksOnlyIn(release, tables);
     const doubtful = tracks.filter(({ cameWithRelease }) => !cameWithRelease);
     const sureCount = tracks.length - doubtful.length;
     const title = `Delete ${releaseTitle(release)}?`;
     const message = [
-      `Its video and notes go from this device${sureCount > 0 ? `, with ${counted(sureCount, 'track')} that no other playlist uses` : ''}.`,
-      own.length > 0 && `Its playlists are hidden here: ${own.map(({ name }) => name).join(', ')}.`,
+      `Its ${release.videoUri ? 'video and notes' : 'notes'} go from this device${sureCount > 0 ? `, with ${counted(sureCount, 'track')} that no other playlist uses` : ''}.`,
+      names.length > 0 && `Its playlists are hidden here: ${names.join(', ')}.`,
       WORK_STAYS,
       doubtful.length > 0 &&
         `These songs may have been in your Library before it: ${doubtful.map((track) => track.title).join(', ')}.`,
