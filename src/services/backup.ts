@@ -1,13 +1,11 @@
 import { deletedPlaylists, visiblePlaylists } from '../core/playlist/assemble';
 import { forwarded } from '../core/playlist/forwards';
 import { nameToday } from '../core/release/renamings';
-import { readBackup, writeBackup } from '../core/sync/backup';
+import { readBackup, toRestore, writeBackup } from '../core/sync/backup';
 import { SYNC_FILE_MB } from '../core/sync/file';
-import { newerIn } from '../core/sync/merge';
 import type { IncomingFile } from '../types/files';
 import type { Playlist } from '../types/playlist';
 import { UserError } from '../utils/errors';
-import { byId } from '../utils/ids';
 import { unreadable } from './library/failures';
 import type { CommonNeeds } from './needs';
 
@@ -34,17 +32,11 @@ export function createBackupService({ db, files, picker, handOverFile, now }: Ne
 
     pick: async (): Promise<IncomingFile | undefined> => (await picker.pickFiles('any'))[0],
 
-    /** Merges a backup in, as a sync would, and gives those of its playlists that have been deleted since. */
+    /** Merges a backup in, and gives those of its playlists that have been deleted since. */
     async restore(file: IncomingFile): Promise<Playlist[]> {
       const { synced, releases } = readBackup(await textOf(file));
       await db.write((batch, tables) => {
-        const harmless = [...synced.playlistEdits.values()].filter(
-          ({ playlistId, set }) =>
-            !((set.deleted ?? set.deletedInVersion1) && tables.playlists.has(playlistId)),
-        );
-        for (const { collection, record } of newerIn({ ...synced, playlistEdits: byId(harmless) }, tables)) {
-          batch.copy(collection, record);
-        }
+        for (const { collection, record } of toRestore(synced, tables)) batch.copy(collection, record);
         for (const release of releases.map((each) => nameToday(each.id, tables.renamings) ?? each))
           if (!tables.releases.has(release.id)) batch.keep('awaitedReleases', release);
       });

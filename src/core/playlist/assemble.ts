@@ -122,10 +122,16 @@ export function visiblePlaylists(sources: Sources): Map<string, Playlist> {
     .sort((a, b) => Number(isAuthored(b)) - Number(isAuthored(a)) || oldestFirst(a, b))
     .map(({ playlist }) => playlist);
   const numbered = byId(renumberedClashes(byClaim));
-  const namedAfterParents = byClaim.map((playlist) => {
-    const parent = playlist.follows.includes('name') && numbered.get(playlist.parentId ?? '');
-    return parent ? { ...playlist, name: formatName(playlist, parent) } : playlist;
-  });
-  const renamed = numbered.size > 0 ? [...namedAfterParents, ...renumberedClashes(namedAfterParents)] : [];
-  return byId([...visible.map(({ playlist }) => playlist), ...renamed]);
+  const formats = byId(
+    byClaim.flatMap((playlist) => {
+      const parent = playlist.follows.includes('name') && numbered.get(playlist.parentId ?? '');
+      return parent ? { ...playlist, name: formatName(playlist, parent) } : [];
+    }),
+  );
+  // A format takes its parent's number into its name, which changes what clashes.
+  const clashes =
+    formats.size > 0
+      ? renumberedClashes(byClaim.map((each) => formats.get(each.id) ?? each))
+      : numbered.values();
+  return byId([...visible.map(({ playlist }) => playlist), ...formats.values(), ...clashes]);
 }

@@ -111,19 +111,21 @@ export function basesOf(
   return results;
 }
 
-/** Version 1's "Delete release" deleted the class and its formats on every device, all at one moment. */
-export function deletedWithRelease(
-  releaseId: string,
-  { playlistEdits }: Tables,
-): { at: string; ids: string[] } {
-  const at = playlistEdits.get(
-    playlistEdit(classPlaylistId(releaseId), { deletedInVersion1: true }).id,
-  )?.updatedAt;
-  const ids = (at ? [...playlistEdits.values()] : [])
+/**
+ * What version 1's "Delete release" took from every device before `importedAt`: the class and its formats, all at one
+ * moment. Deleting only the class instead made its formats stand alone at that moment.
+ */
+export function deletedWithRelease(releaseId: string, importedAt: string, tables: Tables): string[] {
+  const { playlistBases, playlistEdits } = tables;
+  const deletion = playlistEdit(classPlaylistId(releaseId), { deletedInVersion1: true });
+  const at = playlistEdits.get(deletion.id)?.updatedAt;
+  if (!at || at >= importedAt) return [];
+  const stoodAloneThen = (base: Playlist) => base.formatMinutes && !base.parentId && base.updatedAt === at;
+  if ([...playlistBases.values()].some(stoodAloneThen)) return [];
+  return [...playlistEdits.values()]
     .filter(({ set, updatedAt }) => set.deletedInVersion1 && updatedAt === at)
     .map(({ playlistId }) => playlistId)
     .filter((id) => !playlistEdits.has(playlistEdit(id, { deleted: false }).id));
-  return { at: at ?? '', ids };
 }
 
 /** The release's class, with every format of it, the user's own included. */

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { SCHEMAS, type SyncedTables, type Tables } from '../../types/records';
 import { UserError } from '../../utils/errors';
+import { byId } from '../../utils/ids';
 import { jsonIn } from '../../utils/json';
 import { readSyncFile, writeSyncFile } from './file';
+import { newerIn, type Version } from './merge';
 
 const releasesSchema = z.array(SCHEMAS.awaitedReleases).default([]);
 
@@ -21,4 +23,13 @@ export function readBackup(text: string): { synced: SyncedTables; releases: z.in
   if (synced === 'damaged' || !releases)
     throw new UserError('This file is damaged, or is not an EightAhead backup.');
   return { synced, releases };
+}
+
+/** What a sync would take from the backup, less its deletions of playlists and notes that are here. */
+export function toRestore(backup: SyncedTables, tables: Tables): Version[] {
+  const playlistEdits = [...backup.playlistEdits.values()].filter(
+    ({ playlistId, set }) => !(set.deleted ?? set.deletedInVersion1) || !tables.playlists.has(playlistId),
+  );
+  const notes = [...backup.notes.values()].filter(({ id, text }) => text || !tables.notes.get(id)?.text);
+  return newerIn({ ...backup, playlistEdits: byId(playlistEdits), notes: byId(notes) }, tables);
 }

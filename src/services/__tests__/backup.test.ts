@@ -55,13 +55,15 @@ test('a backup from before a release was renamed knows it by its new name', asyn
   expect(device.all('awaitedReleases')).toEqual([]);
 });
 
-test('restoring deletes no playlist, even one that the backup knows as deleted', async () => {
+test('restoring deletes no playlist or note, even one that the backup knows as deleted', async () => {
   const { device, file } = await withWork();
   const tablet = await startApp();
   await tablet.backup.restore(file);
   await device.playlists.remove(device.named('Tue').id);
+  await device.db.write((batch) => batch.author('notes', { ...device.all('notes')[0], text: '' }));
   await tablet.backup.restore(await device.saveBackup());
   expect(tablet.names()).toContain('Tue');
+  expect(tablet.all('notes')).toMatchObject([{ text: 'Chest up' }]);
 });
 
 test.each([

@@ -237,6 +237,15 @@ describe('a release on two devices, in different files', () => {
       expect(a.entriesOf(name)).toMatchObject([{ note: 'Go low', equipment: 'Bar', missing: null }]);
   });
 
+  test('all that was typed returns with the same files after it was renamed and deleted', async () => {
+    const { b, release } = await withRelease();
+    const id = await b.releases.rename(release.id, { program: 'LIFT', number: '9' });
+    await b.releases.remove(id, { withMusic: true });
+    await b.importRelease(pump9());
+    expect(b.names()).toEqual(['LIFT 9', 'LIFT 9 · 30 min', 'LIFT 9 · 45 min']);
+    expect(b.entriesOf('LIFT 9')[1]).toMatchObject({ note: 'Go low', missing: null });
+  });
+
   test('edits reach a device that lacks the corrected notes', async () => {
     const { a, b, sync } = await withRelease();
     await b.importRelease(withNotes('2. Squats', '4. Squats'));

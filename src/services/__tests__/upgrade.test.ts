@@ -99,3 +99,17 @@ test.each([
   await sync();
   expect(a.names()).toEqual(expected);
 });
+
+test('at an import, a class that version 1 deleted by itself stays deleted', async () => {
+  const other = await startApp();
+  await other.importRelease(pump9());
+  const [whole, format] = other.all('playlists');
+  const { a, sync, drive } = await twoDevices();
+  putOldFile(drive, 'phone', {
+    tombstones: [tombstone(whole, '2027-01-03')],
+    playlists: [oldCopy(format, '2027-01-03', { parentId: null })],
+  });
+  await sync();
+  await a.importRelease(pump9());
+  expect(a.names()).toEqual(['PUMP 9 · 30 min']);
+});

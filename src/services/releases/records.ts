@@ -157,8 +157,7 @@ export function forgetRelease(batch: Batch, tables: Tables, release: Release, hi
 }
 
 export function undeleteWithRelease(batch: Batch, tables: Tables, releaseId: string, importedAt: string) {
-  const { at, ids } = deletedWithRelease(releaseId, tables);
-  for (const id of importedAt > at ? ids : [])
+  for (const id of deletedWithRelease(releaseId, importedAt, tables))
     batch.derive('playlistEdits', playlistEdit(id, { deleted: false }));
 }
 

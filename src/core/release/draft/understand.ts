@@ -12,27 +12,36 @@ import type { DraftBasis, DraftEdit, FileProblem, Found, ReleaseDraft } from './
 
 const adoptedBy = (edit?: DraftEdit) => (edit?.kind === 'adopt' ? edit.file : null);
 
+/** Whether the files hold most songs of the class that was made for this release id. */
+function holdClassOf(releaseId: string, files: Found[], stored: Tables): boolean {
+  const entries = baseOf(classPlaylistId(releaseId), stored)?.entries ?? [];
+  const isPicked = ({ durationMs }: Song) =>
+    files.some((file) => file.kind === 'audio' && Math.abs(file.durationMs - durationMs) < 1000);
+  return entries.filter(isPicked).length * 2 > entries.length;
+}
+
 /**
  * A name can still have a class after its release was deleted here, renamed, or made on another device. The user's
  * work hangs on it, so only the same songs may have it.
  */
 function unusedName(files: Found[], taken: Set<string>, stored: Tables): ReleaseName {
   const songs = files.filter((file) => file.kind === 'audio');
-  const isPicked = ({ durationMs }: Song) =>
-    songs.some((song) => Math.abs(song.durationMs - durationMs) < 1000);
   for (let number = 1; ; number++) {
     const name = { program: UNNAMED_PROGRAM, number: `${number}` };
     const id = releaseIdOf(name);
     if (taken.has(id)) continue;
     const entries = baseOf(classPlaylistId(id), stored)?.entries ?? [];
-    const isSameMusic = entries.filter(isPicked).length * 2 > entries.length;
     const newName = nameToday(id, stored.renamings);
     // The songs of a video or a long file are not known yet.
-    if (!isSameMusic && (newName || (entries.length > 0 && songs.length > 1))) continue;
+    if (!holdClassOf(id, files, stored) && (newName || (entries.length > 0 && songs.length > 1))) continue;
     taken.add(id);
     return newName ?? name;
   }
 }
+
+/** The name that the user has since given to the release which these very songs came in as. */
+const renamedSince = (name: ReleaseName, files: Found[], stored: Tables) =>
+  holdClassOf(releaseIdOf(name), files, stored) ? nameToday(releaseIdOf(name), stored.renamings) : null;
 
 /** The stored release that the files name apart from their notes, if it was made of these very songs. */
 function importedBefore(files: Found[], { releases, tracks: library }: Tables) {
@@ -96,7 +105,10 @@ export function understand(
       target ??
       typed ??
       (own
-        ? (releaseNamed(own, stored.releases) ?? importedBefore(group, stored) ?? own)
+        ? (releaseNamed(own, stored.releases) ??
+          importedBefore(group, stored) ??
+          renamedSince(own, group, stored) ??
+          own)
         : unusedName(group, taken, stored));
     const edits = earlier.flatMap((draft) => draft.edits);
     return draftOf({ program, number, renamed: typed?.renamed, found: files, edits }, stored);
