@@ -25,11 +25,15 @@ export function readBackup(text: string): { synced: SyncedTables; releases: z.in
   return { synced, releases };
 }
 
-/** What a sync would take from the backup, less its deletions of playlists and notes that are here. */
+/** What a sync would take from the backup, less its deletions of playlists, notes and cues that are here. */
 export function toRestore(backup: SyncedTables, tables: Tables): Version[] {
   const playlistEdits = [...backup.playlistEdits.values()].filter(
     ({ playlistId, set }) => !(set.deleted ?? set.deletedInVersion1) || !tables.playlists.has(playlistId),
   );
-  const notes = [...backup.notes.values()].filter(({ id, text }) => text || !tables.notes.get(id)?.text);
-  return newerIn({ ...backup, playlistEdits: byId(playlistEdits), notes: byId(notes) }, tables);
+  const notes = [...backup.notes.values()].filter(({ id, text }) => text || !tables.notes.has(id));
+  const cues = [...backup.songCues.values()].filter(
+    ({ id, words }) => words !== null || !tables.songCues.has(id),
+  );
+  const harmless = { playlistEdits: byId(playlistEdits), notes: byId(notes), songCues: byId(cues) };
+  return newerIn({ ...backup, ...harmless }, tables);
 }

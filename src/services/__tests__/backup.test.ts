@@ -1,6 +1,7 @@
 import { incomingFile } from '../../../test/fakes/memoryFiles';
 import { pump9, startApp } from '../../../test/support/devices';
 import { aPlaylist } from '../../../test/support/records';
+import { songOf } from '../../core/library/match';
 import { stillToImport } from '../../core/library/toImport';
 import { writeBackup } from '../../core/sync/backup';
 
@@ -9,7 +10,10 @@ async function withWork() {
   const { id: releaseId, tracks } = await device.importRelease(pump9());
   await device.db.write((batch) => batch.author('notes', { id: tracks[0].id, releaseId, text: 'Chest up' }));
   await device.editEntry(device.named('PUMP 9'), 0, { note: 'Smile' });
-  await device.playlists.save(aPlaylist('Tue', [await device.importSong('One', 1)]));
+  const track = await device.importSong('One', 1);
+  await device.playlists.save(aPlaylist('Tue', [track]));
+  const cue = { id: 'cue', ...songOf(track), startMs: 0, words: 'Sprint' };
+  await device.db.write((batch) => batch.author('songCues', cue));
   return { device, file: await device.saveBackup() };
 }
 
@@ -55,15 +59,17 @@ test('a backup from before a release was renamed knows it by its new name', asyn
   expect(device.all('awaitedReleases')).toEqual([]);
 });
 
-test('restoring deletes no playlist or note, even one that the backup knows as deleted', async () => {
+test('restoring deletes no playlist, note or cue, even one that the backup knows as deleted', async () => {
   const { device, file } = await withWork();
   const tablet = await startApp();
   await tablet.backup.restore(file);
   await device.playlists.remove(device.named('Tue').id);
   await device.db.write((batch) => batch.author('notes', { ...device.all('notes')[0], text: '' }));
+  await device.db.write((batch) => batch.author('songCues', { ...device.all('songCues')[0], words: null }));
   await tablet.backup.restore(await device.saveBackup());
   expect(tablet.names()).toContain('Tue');
   expect(tablet.all('notes')).toMatchObject([{ text: 'Chest up' }]);
+  expect(tablet.all('songCues')).toMatchObject([{ words: 'Sprint' }]);
 });
 
 test.each([
