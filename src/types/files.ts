@@ -7,8 +7,8 @@ export interface ByteSource {
   size: number;
   /** Each read waits for another process, so a few large ones are faster than many small ones. */
   readsAreSlow?: boolean;
-  /** Shorter than asked at the end of the file. */
-  read(offset: number, length: number): Promise<Uint8Array>;
+  /** Shorter than asked at the end of the file. A caller that will not change the bytes can be spared a copy. */
+  read(offset: number, length: number, use?: 'read-only'): Promise<Uint8Array>;
   close(): void;
 }
 

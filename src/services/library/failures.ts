@@ -20,9 +20,9 @@ export function unreadable(cause: unknown): never {
 /** A view of the source for parsers: it stops at a cancel, marks its own failures, and stays open. */
 export const lend = (source: ByteSource, signal?: AbortSignal): ByteSource => ({
   ...source,
-  async read(offset, length) {
+  async read(...request) {
     throwIfAborted(signal);
-    return source.read(offset, length).catch(unreadable);
+    return source.read(...request).catch(unreadable);
   },
   close() {},
 });

@@ -20,7 +20,8 @@ export async function fingerprint(
   for (let block = 0; block < blocks; block++) {
     throwIfAborted(signal);
     onProgress?.(block * BLOCK_BYTES);
-    hashes.set(await sha256(await source.read(block * BLOCK_BYTES, BLOCK_BYTES)), block * HASH_BYTES);
+    const bytes = await source.read(block * BLOCK_BYTES, BLOCK_BYTES, 'read-only');
+    hashes.set(await sha256(bytes), block * HASH_BYTES);
   }
   return idFromHash(await sha256(hashes));
 }

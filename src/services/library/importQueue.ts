@@ -13,7 +13,7 @@ import type { CommonNeeds } from '../needs';
 import type { Intake } from './intake';
 
 /** Files in hand at once, so that one is parsed while others wait for the disk. */
-const LANES = 3;
+const LANES = 4;
 
 type Needs = Pick<CommonNeeds, 'notify'> & { jobs: Pick<Jobs, 'run'> };
 

@@ -11,14 +11,15 @@ const storedFile = async (path: string) => (await fileAt(path)).getFile();
 /** Each `slice` holds the page until the browser's main process answers, so a song is read in one piece. */
 function sourceOf(blob: Blob): ByteSource {
   let whole: Promise<ArrayBuffer> | undefined;
-  const bytesBetween = async (start: number, end: number) =>
-    blob.size > PIECE_BYTES
-      ? blob.slice(start, end).arrayBuffer()
-      : (await (whole ??= blob.arrayBuffer())).slice(start, end);
   return {
     size: blob.size,
     readsAreSlow: true,
-    read: async (offset, length) => new Uint8Array(await bytesBetween(offset, offset + length)),
+    async read(offset, length, use) {
+      const end = offset + length;
+      if (blob.size > PIECE_BYTES) return new Uint8Array(await blob.slice(offset, end).arrayBuffer());
+      const bytes = new Uint8Array(await (whole ??= blob.arrayBuffer()));
+      return use === 'read-only' ? bytes.subarray(offset, end) : bytes.slice(offset, end);
+    },
     close: () => (whole = undefined),
   };
 }
