@@ -64,7 +64,8 @@ export function ShareScreen({ navigation, route }: ScreenProps<'Share'>) {
           <Summary bundle={bundle} />
           <Paths bundle={bundle} />
           <Txt look="detail">
-            Titles, lengths, breaks and equipment are shared. Your music and notes stay with you.
+            Titles, lengths, breaks, trims, tempo and equipment are shared. Your music and notes stay with
+            you.
           </Txt>
         </>
       ) : (

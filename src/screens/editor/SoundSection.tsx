@@ -31,7 +31,7 @@ export function SoundSection({ editing, onOpen }: { editing: PlaylistDraft; onOp
         <View className="px-4 py-3">
           <TempoField
             label="Class tempo"
-            hint={`In BPM. Songs are brought to it by up to ${LIMITS.tempoPercent} %, counting half and double. Empty is off.`}
+            hint={`Brings every song within ${LIMITS.tempoPercent}\u00a0% to this BPM, or to half or double it`}
             placeholder="Off"
             format={BPM}
             range={LIMITS.bpm}

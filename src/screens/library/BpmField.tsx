@@ -41,9 +41,10 @@ function hintFor({ beatIsSure, failedAnalyses }: Track, bpm: SongBpm | null): st
 
 export function BpmField({ track, typed }: { track: Track; typed: ReturnType<typeof useTypedBpm> }) {
   const bpm = useBpm(track);
+  const shown = typed.value === undefined ? (bpm?.value ?? null) : typed.value;
   const times = (factor: number) => ({
-    disabled: !bpm || bpmProblem(bpm.value * factor) !== null,
-    onPress: () => bpm && typed.give(bpm.value * factor),
+    disabled: !shown || bpmProblem(shown * factor) !== null,
+    onPress: () => shown && typed.give(shown * factor),
   });
   return (
     <View className="gap-2">
@@ -56,7 +57,7 @@ export function BpmField({ track, typed }: { track: Track; typed: ReturnType<typ
           format={BPM}
           keyboardType="decimal-pad"
           className="min-w-0 flex-1"
-          value={typed.value === undefined ? (bpm?.value ?? null) : typed.value}
+          value={shown}
           invalid={!!typed.problem}
           onChange={typed.type}
           onBlur={typed.save}
