@@ -3,7 +3,7 @@ import { latin1 } from '../../core/library/container';
 import type { ByteSource } from '../../types/files';
 import type { Container, TrackTags } from '../../types/library';
 import { LIMITS } from '../../types/limits';
-import { decodeTag } from '../../utils/encodings';
+import { decodeTags } from '../../utils/encodings';
 import { openMedia, readMetadata } from '../../utils/media';
 import { isOutsideFailure } from './failures';
 
@@ -14,13 +14,17 @@ export interface Cover {
   extension: string;
 }
 
-/** The tags of WAV and older MP3 files are meant to be Latin-1, but programs write them in any encoding. */
-const tidy = async (text = '') =>
-  [...(await decodeTag(text.slice(0, 4 * LIMITS.tagLength))).replace(/[\s\0-\x1f]+/g, ' ')]
-    .slice(0, LIMITS.tagLength)
-    .join('')
-    .trim()
-    .normalize();
+const tidy = (text: string) =>
+  [...text.replace(/[\s\0-\x1f]+/g, ' ')].slice(0, LIMITS.tagLength).join('').trim().normalize();
+
+/** The tags of MP4, FLAC and Ogg are always Unicode. ID3 and WAV tags that claim Latin-1 may hold any encoding. */
+async function namesIn(
+  { title, artist, albumartist, album }: Partial<ICommonTagsResult>,
+  container: Container,
+) {
+  const texts = [title, artist, albumartist, album].map((text = '') => text.slice(0, 4 * LIMITS.tagLength));
+  return (['m4a', 'flac', 'ogg'].includes(container) ? texts : await decodeTags(texts)).map(tidy);
+}
 
 function coverAmong(pictures: ICommonTagsResult['picture'] = []): Cover | null {
   const bytes = (pictures.find(({ type }) => type === 'Cover (front)') ?? pictures[0])?.data;
@@ -54,11 +58,11 @@ export async function readTags(source: ByteSource, container: Container, fileNam
     if (isOutsideFailure(error)) throw error;
   }
   const discNumber = found.disk?.no ?? 1;
+  const [title, artist, albumArtist, album] = await namesIn(found, container);
   const tags: TrackTags = {
-    title:
-      (await tidy(found.title)) || (await tidy(fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, ''))) || 'Untitled',
-    artist: (await tidy(found.artist)) || (await tidy(found.albumartist)),
-    album: await tidy(found.album),
+    title: title || tidy(fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, '')) || 'Untitled',
+    artist: artist || albumArtist,
+    album,
     ...(discNumber > 1 && { discNumber }),
     trackNumber: found.track?.no || null,
   };

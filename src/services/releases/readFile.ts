@@ -19,6 +19,8 @@ const MISSING_SECONDS = 5;
 const DOCUMENT = /^(?:\xef\xbb\xbf)?\s*(?:\{\\rtf|PK\x03\x04|\xd0\xcf\x11\xe0|<(?:!doctype|html|\?xml))/i;
 const SAVE_AS_TEXT =
   'It is a word processor’s or spreadsheet’s own file, such as Word or RTF. Open it there, and save or export it as plain text (.txt) or as a PDF. Renaming it is not enough.';
+const ENCODING_GUESSED =
+  'Its encoding had to be guessed. If some letters look wrong, save the file as UTF-8 and add it again.';
 
 type Readers = Pick<Needs, 'files' | 'library' | 'readPdf' | 'canPlayVideo'>;
 
@@ -68,11 +70,13 @@ async function readDocument(readers: Readers, file: SampledFile, signal: AbortSi
       notes: await runInSlices(readPdfNotes(await readers.readPdf(bytes)), signal),
     };
   }
-  const text = await decodeText(bytes);
+  const { text, isGuessed } = await decodeText(bytes);
   if (text === null) throw new UserError('It is not plain text. Save it as plain text (.txt) or as a PDF.');
-  return kind === 'list' || isCueSheet(text)
-    ? { kind: 'list', file, tracks: await runInSlices(readTrackList(text), signal) }
-    : { kind: 'notes', file, notes: await runInSlices(readTextNotes(text), signal) };
+  if (kind === 'list' || isCueSheet(text))
+    return { kind: 'list', file, tracks: await runInSlices(readTrackList(text), signal) };
+  const notes = await runInSlices(readTextNotes(text), signal);
+  if (isGuessed) notes.remarks.push(ENCODING_GUESSED);
+  return { kind: 'notes', file, notes };
 }
 
 /** What a file holds. Throws a UserError that says why, if it is of no use. */

@@ -19,7 +19,7 @@ export async function openBrowserArchive(files: Pick<FileStore, 'create'>, zip: 
   const sources = new Map<ArchiveEntry, FileEntry>(
     listed.map((entry) => [
       {
-        path: decoded?.[old.indexOf(entry)] ?? entry.filename,
+        path: decoded[old.indexOf(entry)] ?? entry.filename,
         size: entry.uncompressedSize,
         encrypted: entry.encrypted,
       },

@@ -1,31 +1,44 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type * as ZipArchive from 'react-native-zip-archive';
 import type { DeviceFiles } from '../../../../native/device-files';
+import { MOST_ARCHIVE_ENTRIES } from '../../../core/release/screening';
 import type { FileStore } from '../../../ports/library';
 import type { ReleasePorts } from '../../../ports/release';
 import type { ArchiveEntry } from '../../../types/documents';
-import { decodeNames, isGibberish } from '../../../utils/encodings';
+import type { ByteSource } from '../../../types/files';
+import { decodeNames } from '../../../utils/encodings';
 import { DiskFullError, throwIfAborted } from '../../../utils/transfer';
 import { isOnlyInCloud } from '../library/drafts';
 
 const PROGRESS_MS = 250;
+const DIRECTORY_BYTES = 256 * MOST_ARCHIVE_ENTRIES;
 
 type Zip = Pick<typeof ZipArchive, 'listContents' | 'unzip'>;
 
 /** The library takes a plain path, and does not decode a URI. */
 const pathOf = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
-/** Each file, with the name by which the library knows it. iOS gives a name that is not UTF-8 as Latin-1 by itself. */
-async function listEntries(zip: Zip, archivePath: string) {
+/** The end of an archive, where its directory is, with a letter for each byte. */
+async function readDirectory(source: ByteSource): Promise<string> {
+  const length = Math.min(source.size, DIRECTORY_BYTES);
+  return latin1toString(await source.read(source.size - length, length).finally(() => source.close()));
+}
+
+/**
+ * Each file, with the name by which the library knows it. It gives a name that is not UTF-8 as Latin-1, on Android
+ * when asked and on iOS without saying so. Such a name stands in the directory letter for letter.
+ */
+async function listEntries(zip: Zip, archivePath: string, directory: string) {
   const asUtf8 = await zip.listContents(archivePath);
   const charset = asUtf8.some(({ path }) => path.includes('\ufffd')) ? 'ISO-8859-1' : 'UTF-8';
-  const listed = (charset === 'UTF-8' ? asUtf8 : await zip.listContents(archivePath, charset)).filter(
-    (entry) => !entry.isDirectory,
-  );
-  const paths = listed.map(({ path }) => path);
-  const decoded = charset !== 'UTF-8' || isGibberish(paths.join()) ? await decodeNames(paths) : paths;
+  const listed = (charset === 'UTF-8' ? asUtf8 : await zip.listContents(archivePath, charset))
+    .filter((entry) => !entry.isDirectory)
+    .slice(0, MOST_ARCHIVE_ENTRIES + 1);
+  const old = listed.map(({ path }) => path).filter((path) => directory.lastIndexOf(path) >= 0);
+  const decoded = await decodeNames(old);
   const names = new Map<ArchiveEntry, string>(
-    listed.map(({ path, size, isEncrypted }, index) => [
-      { path: decoded?.[index] ?? path, size, encrypted: isEncrypted },
+    listed.map(({ path, size, isEncrypted }) => [
+      { path: decoded[old.indexOf(path)] ?? path, size, encrypted: isEncrypted },
       path,
     ]),
   );
@@ -38,13 +51,14 @@ export function createPhoneArchives(
   native: DeviceFiles,
 ): ReleasePorts['openArchive'] {
   return async (file, scratchFolder, transfer) => {
-    let uri = file.content as string;
-    // Nor can it read the content: address that Android's picker gives, or download a file.
-    if (!uri.startsWith('file:') || isOnlyInCloud(native, uri)) {
-      await files.copyIn(file, `${scratchFolder}/archive.zip`, transfer);
-      uri = await files.uriOf(`${scratchFolder}/archive.zip`);
-    }
-    const { charset, names } = await listEntries(zip, pathOf(uri));
+    const picked = file.content as string;
+    // The library can neither read the content: address that Android's picker gives nor download a file.
+    const copy =
+      picked.startsWith('file:') && !isOnlyInCloud(native, picked) ? null : `${scratchFolder}/archive.zip`;
+    if (copy) await files.copyIn(file, copy, transfer);
+    const uri = copy ? await files.uriOf(copy) : picked;
+    const directory = await readDirectory(await files.open(copy ?? file));
+    const { charset, names } = await listEntries(zip, pathOf(uri), directory);
     const outlet = `${scratchFolder}/entry`;
 
     /** The one file in the outlet. Each platform spells an entry's name in its own way. */

@@ -91,7 +91,5 @@ export function* readTextNotes(source: string): Steps<Notes> {
   const long = lines.findIndex((line) => line.trim().length > LIMITS.noteLength);
   if (long >= 0)
     notes.remarks.push(`Line ${long + 1} was cut to ${counted(LIMITS.noteLength, 'character')}.`);
-  if (text.includes('\ufffd'))
-    notes.remarks.push('Some letters could not be read. Save the file as UTF-8 and add it again.');
   return notes;
 }

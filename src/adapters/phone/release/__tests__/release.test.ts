@@ -9,8 +9,10 @@ const ZIP = zipOf({ 'Music/': '', 'Music/01 Noël.mp3': 'song', 'notes.txt': 'wo
 const DOCUMENTS = '/My App/';
 
 /** Like react-native-zip-archive, the stand-in knows only plain paths. */
-function phone(overrides) {
+function phone(overrides, zip = ZIP) {
   const files = createMemoryFiles();
+  const openFile = files.open;
+  files.open = (file) => openFile(typeof file === 'string' ? file : { ...file, content: new Blob([zip]) });
   files.uriOf = async (path) => encodeURI(`file://${DOCUMENTS}${path}`);
   files.copyIn = (_, path) => files.write(path, ZIP);
   const contentsAt = (path) =>
@@ -54,11 +56,14 @@ test.each([
   ['iOS', () => 'Caf\x82.mp3'],
   ['Android', (charset) => (charset === 'ISO-8859-1' ? 'Caf\x82.mp3' : 'Caf\ufffd.mp3')],
 ])('a name in a DOS code page is decoded on %s, and its entry still unpacks', async (_, nameIn) => {
-  const { files, open } = phone(({ write }) => ({
-    listContents: async (_, charset) => [{ path: nameIn(charset), size: 1 }],
-    unzip: async (_, target, { entries: [path], charset }) =>
-      path === nameIn(charset) && write(`${target.replace(DOCUMENTS, '')}/${path}`, new Uint8Array(1)),
-  }));
+  const { files, open } = phone(
+    ({ write }) => ({
+      listContents: async (_, charset) => [{ path: nameIn(charset), size: 1 }],
+      unzip: async (_, target, { entries: [path], charset }) =>
+        path === nameIn(charset) && write(`${target.replace(DOCUMENTS, '')}/${path}`, new Uint8Array(1)),
+    }),
+    Buffer.from('PK\x01\x02Caf\x82.mp3', 'latin1'),
+  );
   const archive = await open();
   await archive.unpack(archive.entries[0], 'out', {});
   expect([archive.entries[0].path, await files.sizeOf('out')]).toEqual(['Café.mp3', 1]);
