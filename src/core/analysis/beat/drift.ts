@@ -1,17 +1,17 @@
 import { clamp } from '../../../utils/numbers';
 import type { Steps } from '../steps';
 import { indexOfLargest, mapWithMean } from './series';
-import type { Section } from './tempo';
+import type { Segment } from './tempo';
 
 /** How much longer or shorter than usual a beat may be. */
 const MOST_STRETCH = 0.12;
 /** What stretching a beat costs, against the fit that it gains. */
 const STIFFNESS = 25;
 
-/** How well a beat would fit at each of a section's frames, by its own stroke and a straight or swung off-beat. */
+/** How well a beat would fit at each of a segment's frames, by its own stroke and a straight or swung off-beat. */
 export function* beatFits(
   pulse: Float32Array,
-  { from, to, period, usualClarity }: Section,
+  { from, to, period, usualClarity }: Segment,
 ): Steps<Float32Array> {
   const strokes = yield* mapWithMean(pulse.subarray(from, to), 1, (_, mean) => mean);
   const straight = Math.round(period / 2);

@@ -8,9 +8,9 @@ import { trackBeats } from './phase';
 import { pulseOf } from './pulse';
 import { meanOf } from './series';
 import { splice, type Run } from './splice';
-import { findSections } from './tempo';
+import { findSegments } from './tempo';
 
-/** A section's ends are only rough, so each is followed this far into its neighbours. */
+/** A segment's ends are only rough, so each is followed this far into its neighbours. */
 const OVERLAP_FRAMES = 8 * FRAME_RATE;
 /** As a share of the usual rise: about 50 dB down. */
 const SILENT = 0.05;
@@ -65,11 +65,11 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
   let whole: Run = { beats: [], downbeats: [] };
   const spans: Span[] = [];
   let sureFrames = 0;
-  for (const section of yield* atBeatLevel(yield* findSections(pulse, onsets.spectra))) {
-    const from = Math.max(soundFrom, section.from - OVERLAP_FRAMES);
-    const to = Math.min(soundTo, section.to + OVERLAP_FRAMES);
-    const { runs, drifts } = yield* trackBeats(pulse.all, section, from, to);
-    const isSure = section.usualClarity >= (drifts ? SURE_CLARITY.drifting : SURE_CLARITY.rigid);
+  for (const segment of yield* atBeatLevel(yield* findSegments(pulse, onsets.spectra))) {
+    const from = Math.max(soundFrom, segment.from - OVERLAP_FRAMES);
+    const to = Math.min(soundTo, segment.to + OVERLAP_FRAMES);
+    const { runs, drifts } = yield* trackBeats(pulse.all, segment, from, to);
+    const isSure = segment.usualClarity >= (drifts ? SURE_CLARITY.drifting : SURE_CLARITY.rigid);
     for (const run of runs) {
       for (const beats of yield* leaveOffBeat(run, pulse, onsets)) {
         if (beats.length < 2) continue;

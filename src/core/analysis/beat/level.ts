@@ -2,11 +2,11 @@ import { sumOf } from '../../../utils/numbers';
 import type { Steps } from '../steps';
 import { FRAME_RATE } from './onsets';
 import { indexOfLargest, valueAt } from './series';
-import type { Section } from './tempo';
+import type { Segment } from './tempo';
 
 const SLOWEST_BPM = 52;
 const FASTEST_BPM = 215;
-/** How many of a section's pulses one beat may last, from a half to four. */
+/** How many of a segment's pulses one beat may last, from a half to four. */
 const LENGTHS = Float32Array.from({ length: 600 }, (_, step) => 2 ** (step / 200 - 1));
 /** At a shorter lag, a stroke is only being compared with itself. */
 const SHORTEST_LAG = 12;
@@ -15,7 +15,7 @@ const SEQUENCED = 0.8;
 const SAME_PULSE = 0.06;
 
 /** The tempo that a listener expects of this kind of sound. */
-function expectedBpm({ period, likeness, pace }: Section, regularity: number): number {
+function expectedBpm({ period, likeness, pace }: Segment, regularity: number): number {
   // Short, regular sounds are counted fast, and held, loose ones slowly.
   if (regularity < SEQUENCED)
     return Math.min(170, 142 * 2 ** (2.2 * (pace - 0.7) + 0.55 * (regularity - 0.5)));
@@ -26,10 +26,10 @@ function expectedBpm({ period, likeness, pace }: Section, regularity: number): n
 }
 
 /** How likely each length is to be the beat, in log odds. The weights were fitted together: see docs/beat.md. */
-function oddsOf(section: Section): Float32Array {
-  const { period, likeness } = section;
+function oddsOf(segment: Segment): Float32Array {
+  const { period, likeness } = segment;
   const regularity = Math.max(...likeness.all.subarray(SHORTEST_LAG)) + 0.1;
-  const expected = expectedBpm(section, regularity);
+  const expected = expectedBpm(segment, regularity);
 
   return LENGTHS.map((length) => {
     const bpm = (60 * FRAME_RATE) / (length * period);
@@ -46,20 +46,20 @@ function oddsOf(section: Section): Float32Array {
 }
 
 /**
- * Turns each section's pulse into the beat that a listener would count.
- * Sections of nearly one pulse, as a drifting band makes, are decided together.
+ * Turns each segment's pulse into the beat that a listener would count.
+ * Segments of nearly one pulse, as a drifting band makes, are decided together.
  */
-export function* atBeatLevel(sections: Section[]): Steps<Section[]> {
+export function* atBeatLevel(segments: Segment[]): Steps<Segment[]> {
   const votes = [];
-  for (const section of sections) {
-    votes.push({ ...section, odds: oddsOf(section) });
+  for (const segment of segments) {
+    votes.push({ ...segment, odds: oddsOf(segment) });
     yield;
   }
   const decided = [];
-  for (const section of sections) {
-    const alike = votes.filter(({ period }) => Math.abs(period / section.period - 1) < SAME_PULSE);
+  for (const segment of segments) {
+    const alike = votes.filter(({ period }) => Math.abs(period / segment.period - 1) < SAME_PULSE);
     const totals = LENGTHS.map((_, index) => sumOf(alike, ({ from, to, odds }) => (to - from) * odds[index]));
-    decided.push({ ...section, period: section.period * LENGTHS[indexOfLargest(totals)] });
+    decided.push({ ...segment, period: segment.period * LENGTHS[indexOfLargest(totals)] });
     yield;
   }
   return decided;

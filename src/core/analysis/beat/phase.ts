@@ -3,7 +3,7 @@ import type { Steps } from '../steps';
 import { beatFits, driftingBeats } from './drift';
 import { BEATS_PER_FOLD, fold, PHASES, sharpenPeriod, type Clock } from './fold';
 import { steadiestPath, stretchesOf, valueAt } from './series';
-import type { Section } from './tempo';
+import type { Segment } from './tempo';
 
 /** Costs are in the unit of `fitOf`, where a clear bar on the beat earns about 2. */
 const NUDGE_COST = 1.5;
@@ -52,16 +52,16 @@ function* rigidBeats(pulse: Float32Array, clock: Clock): Steps<number[][]> {
   );
 }
 
-/** The frames of a section's beats between two frames, in runs that overlap where the music jumps. */
+/** The frames of a segment's beats between two frames, in runs that overlap where the music jumps. */
 export function* trackBeats(
   pulse: Float32Array,
-  section: Section,
+  segment: Segment,
   from: number,
   to: number,
 ): Steps<{ runs: number[][]; drifts: boolean }> {
-  const rigid = yield* rigidBeats(pulse, { from, to, period: yield* sharpenPeriod(pulse, section) });
-  const fits = yield* beatFits(pulse, { ...section, from, to });
-  const drifting = (yield* driftingBeats(fits, section.period)).map((frame) => from + frame);
+  const rigid = yield* rigidBeats(pulse, { from, to, period: yield* sharpenPeriod(pulse, segment) });
+  const fits = yield* beatFits(pulse, { ...segment, from, to });
+  const drifting = (yield* driftingBeats(fits, segment.period)).map((frame) => from + frame);
   const meanFit = (beats: number[]) => sumOf(beats, (frame) => valueAt(fits, frame - from)) / beats.length;
   const drifts = meanFit(drifting) > WANDER_GAIN * meanFit(rigid.flat());
   return { runs: drifts ? [drifting] : rigid, drifts };

@@ -33,7 +33,7 @@ const NOISE_PACE = 0.9;
 type Likeness = Record<keyof Pulse, Float32Array>;
 
 /** Frames with one tempo. */
-export interface Section extends Clock {
+export interface Segment extends Clock {
   /** The median, so that a short clear passage does not speak for a long vague one. */
   usualClarity: number;
   pace: number;
@@ -101,17 +101,17 @@ function changeCost(from: number, to: number): number {
   return CROSS_RHYTHMS.some((cross) => Math.abs(ratio / cross - 1) < 0.012) ? CROSS_RHYTHM_COST : CHANGE_COST;
 }
 
-const isClear = ({ from, to, likeness, period }: Section) =>
+const isClear = ({ from, to, likeness, period }: Segment) =>
   clarityOf(likeness, period) >= LEAST_CLARITY + CHANCE_CLARITY / Math.sqrt((to - from) / HOP);
 
-const isMusic = ({ likeness, period, pace }: Section) =>
+const isMusic = ({ likeness, period, pace }: Segment) =>
   clarityOf(likeness, period) > HELD_NOTE_CLARITY && pace < NOISE_PACE;
 
 /**
  * Stretches with no clear beat are left out, unless a neighbour's tempo can run through them.
  * Music that is unclear throughout gets the best guess.
  */
-export function* findSections(pulse: Pulse, spectra: Float32Array): Steps<Section[]> {
+export function* findSegments(pulse: Pulse, spectra: Float32Array): Steps<Segment[]> {
   const correlations = yield* correlate(pulse);
   const evidence: Float32Array[] = [];
   for (const likeness of correlations) {
@@ -120,7 +120,7 @@ export function* findSections(pulse: Pulse, spectra: Float32Array): Steps<Sectio
   }
   const path = yield* steadiestPath(evidence, changeCost);
 
-  const sections: Section[] = [];
+  const segments: Segment[] = [];
   for (const { start, end } of stretchesOf(path)) {
     const from = start * HOP;
     const to = Math.min(end * HOP, pulse.all.length);
@@ -128,7 +128,7 @@ export function* findSections(pulse: Pulse, spectra: Float32Array): Steps<Sectio
     const likeness = yield* meanLikeness(correlations.slice(start, end));
     const pace = yield* paceOf(spectra, from, to);
     const usualClarity = median(evidence.slice(start, end).map((clarities) => clarities[path[start]]));
-    sections.push({ from, to, period, likeness, pace, usualClarity });
+    segments.push({ from, to, period, likeness, pace, usualClarity });
   }
-  return sections.filter(sections.some(isClear) ? isClear : isMusic);
+  return segments.filter(segments.some(isClear) ? isClear : isMusic);
 }
