@@ -21,9 +21,9 @@ const IN_TEXT_FILES = {
 
 /**
  * UTF-8 and other alphabets have their bytes above ASCII in runs, where Latin accents stand apart. Offered Cyrillic
- * all the same, the detector reads "Déjà Vu" as "Dйjа Vu".
+ * all the same, the detector reads "Déjà Vu" as "Dйjа Vu". A repeated byte, such as a no-break space, makes no run.
  */
-const RUN_OF_BYTES = /[\xc2-\xdf][\x80-\xbf]|[\x80-\xff]{3}/;
+const RUN_OF_BYTES = /[\xc2-\xdf][\x80-\xbf]|(?:([\x80-\xff])(?!\1)){3}/;
 
 async function decode(bytes: Uint8Array, { latin, others, leastConfidence = 0 }: Candidates) {
   const iconv = await import('iconv-lite/web');

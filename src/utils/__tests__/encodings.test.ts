@@ -9,7 +9,7 @@ test.each([
   ['utf-16be', 'Plié'],
   ['cp1252', 'Café Neon, don’t stop, 3½x'],
   ['cp1252', 'Größer'],
-  ['cp1252', 'Plié à la seconde, relevé très haut'],
+  ['cp1252', '•\u00a0\u00a0\u00a0Plié à la seconde, relevé très haut'],
   ['cp1250', 'Przysiad głęboki, wykrok w tył'],
   ['cp1251', 'Шаг на месте, присед'],
   ['cp932', '足踏み スクワット'],
