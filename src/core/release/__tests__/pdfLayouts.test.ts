@@ -347,3 +347,29 @@ test('combinations whose time and counts are centred beside their rows', () => {
     'Knee + Hop + Kick + Step 2x',
   ]);
 });
+
+test.each([
+  [['2x *Half Moon Into', '*Star Pose* 16cts'], 'Half Moon Into Star Pose'],
+  [['2x *Half Moon', '*Balance', '*Hold* – Stay long 16cts'], 'Half Moon Balance'],
+  [['*Wide Stance Squat With', '*Reach* 8cts / 4reps'], 'Wide Stance Squat With Reach'],
+  [['*Jab* 4cts', '*Stepping Cross With', '*Hook* 4cts / 4reps'], 'Jab + Stepping Cross With Hook'],
+  [['*Tree', 'Return to *Mountain* 32cts'], 'Tree'],
+])('a name in bold goes on in the next bold row, however early it wraps: %j', ([first, ...rest], text) => {
+  const rows = [
+    'MUSIC Low Sun 3:10 mins',
+    '0:05 / Intro / The longest row of the column by far',
+    `4x8 / A / ${first}`,
+    ...rest,
+  ];
+  const runs = rows.flatMap((row, line) =>
+    row.split('*').map((piece, index, pieces) => ({
+      text: piece,
+      x: 40 + pieces.slice(0, index).join('').length * 4.5,
+      y: 60 + line * 12,
+      width: piece.length * 4.5,
+      size: 10,
+      font: index % 2 ? 'bold' : 'plain',
+    })),
+  );
+  expect(runSteps(readPdfNotes({ pages: [{ width: 600, runs }] })).tracks[0].lines).toMatchObject([{ text }]);
+});

@@ -157,6 +157,7 @@ const timeline = (text, songs = SONGS, name) =>
 test.each([
   ['a bare title', (title) => title],
   ['title, dash, artist and length', (title, artist, n) => `${n}. ${title} — ${artist} (2:30)`],
+  ['a dash that touches the title', (title, artist) => `${title}- ${artist}`],
   ['artist first, in quotes', (title, artist, n) => `Song ${n}: ${artist} – “${title}”`],
   ['“by” and a remark', (title, artist) => `${title} by ${artist}, 2:30, nice and steady`],
   ['slot, title and artist', (title, artist) => `Hills: ${title} von ${artist}`],
@@ -182,6 +183,7 @@ describe.each([
     '- **$1** – $2',
     '**$1 $2**',
     '$1\n\n$2',
+    '$2\n$1',
     '| $1 | $2 |',
     '"$1";"2:09";"$2"',
     '↳ $1 → 2:09 (40s)\t$2',
@@ -220,6 +222,8 @@ test.each([
   ['Sprint: 0:30, 1:10\nRecover: 0:00, 0:50', '0 Recover, 30 Sprint, 50 Recover, 70 Sprint'],
   ['Start easy. At 0:30 add a gear, then at 1:05 stand up.', '30 add a gear, 65 stand up'],
   ['Sit at 0:10 and stand at 0:50', '10 Sit, 50 stand'],
+  ['0:00 Sit\nSprint:\n0:20-0:30\n0:50-1:00\n1:10 Rest', '0 Sit, 20 Sprint, 50 Sprint, 70 Rest'],
+  ['1:40\n0:00\nSit\n0:20\nStand', '0 Sit, 20 Stand'],
   ['0:10 Sprint for 0:30', '10 Sprint for 0:30'],
   ['0:10 Tabata 20:10 Burpees', '10 Tabata 20:10 Burpees'],
   ['[offset:-2000]\n[00:08.50][00:48.00]<00:08.50>Knees', '10.5 Knees, 50 Knees'],
@@ -279,4 +283,26 @@ test.each(['2) repeat', 'Rest 0:30', 'Listen for the drop at 1:45', 'Track 3 is 
     expect(read(`1. Warm-up\n0:00 4x8 Walk\n${detail}\n0:40 Jog`).tracks).toMatchObject([
       { lines: [{ detail }, { text: 'Jog' }] },
     ]),
+);
+
+test.each(['Song,Move,Time', 'Move;Start;Song', 'Duration\tStart time\t#\tTitle\tCue'])(
+  'a spreadsheet with the columns %j',
+  (head) => {
+    const rows = [
+      [1, 'Tin Roof', '0:00', '"Walk, tall"'],
+      [1, 'Tin Roof', '0:40', 'Jog'],
+      [2, 'Step by Step', '0:15', 'Climb'],
+    ].map(([number, song, time, move]) =>
+      head
+        .replace('#', number)
+        .replace('Duration', '0:20')
+        .replace(/Start( time)?|Time/, time)
+        .replace(/Song|Title/, song)
+        .replace(/Move|Cue/, move),
+    );
+    expect(timeline([head, ...rows].join('\r\n'))).toEqual([
+      'Tin Roof: 0 Walk, tall, 40 Jog',
+      'Step by Step: 15 Climb',
+    ]);
+  },
 );

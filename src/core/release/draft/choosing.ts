@@ -3,11 +3,11 @@ import type { Release } from '../../../types/release';
 import { sumOf } from '../../../utils/numbers';
 import { naturalOrder } from '../../../utils/text';
 import { bestOf } from '../collections';
-import { kindOf } from '../fileNames';
-import { looksLikeChoreography, startsAgainEarly } from '../notes/signs';
+import { isPlaceholderTitle, kindOf } from '../fileNames';
+import { looksLikeChoreography, neverStartsAgain, startsAgainEarly } from '../notes/signs';
 import { fitNotes } from './fitNotes';
 import { pairUp } from './pairing';
-import type { DraftEdit, Found, FoundNotes, KnownSong } from './types';
+import type { DraftEdit, FittedTrack, Found, FoundNotes, KnownSong } from './types';
 
 /** The user's last word on any of these files. */
 const choiceAbout = (files: readonly Found[], edits: readonly DraftEdit[]) =>
@@ -51,6 +51,18 @@ function inOrderOfIssue(notes: FoundNotes[]): FoundNotes[] {
   return notes.sort((a, b) => isCorrection(a) - isCorrection(b) || naturalOrder(a.file.name, b.file.name));
 }
 
+const areUntitled = (songs: readonly KnownSong[]) => songs.every(({ title }) => isPlaceholderTitle(title));
+
+/** Whether the tracks' times can be times in these songs. An agenda's go on from each item to the next. */
+function fitsMusic(tracks: readonly FittedTrack[], songs: readonly KnownSong[]): boolean {
+  const goOn = tracks.filter(({ lines }) => lines.length > 0).length > 1 && neverStartsAgain(tracks);
+  const mayNameEachSong = tracks.length === songs.length && areUntitled(songs);
+  if (goOn && !mayNameEachSong) return false;
+  return [...pairUp(tracks, songs)].some(
+    ([{ lines }, { partner }]) => lines[0]?.printedMs < (partner.durationMs ?? Infinity),
+  );
+}
+
 /**
  * A file that has no sign of choreography and names none of the songs may be an agenda or a licence. It is
  * questioned, and used only if it has times, there are no better notes and it fits whatever music there is.
@@ -64,9 +76,7 @@ export function chooseNotes(
   const storedTexts = new Set(stored?.tracks.flatMap(({ lines }) => lines.map(({ text }) => text)));
   const fitted = inOrderOfIssue(files.filter((file) => file.kind === 'notes')).map((found) => {
     const { tracks, remarks, namesASong } = fitNotes(found, songs);
-    const fits = [...pairUp(tracks, songs)].some(
-      ([{ lines }, { partner }]) => lines[0]?.printedMs < (partner.durationMs ?? Infinity),
-    );
+    const fits = fitsMusic(tracks, songs);
     const isLikely =
       kindOf(found.file.name) === 'text' &&
       startsAgainEarly(found.notes) &&
@@ -79,12 +89,13 @@ export function chooseNotes(
     const speaksForItself =
       looksLikeChoreography(found.notes) &&
       (isTimed || tracks.every(({ code }) => code !== '') || songs.length === 0);
-    const isSure = tracks.length > 0 && (namesASong || isKnown || isLikely || speaksForItself);
-    return { found, tracks, remarks, fits, isTimed, isSure };
+    const isSure =
+      tracks.length > 0 && (namesASong || isKnown || speaksForItself || (isLikely && areUntitled(songs)));
+    return { found, tracks, remarks, fits, isTimed, isSure, isLikely: isSure || isLikely };
   });
-  const hasBetter = fitted.some(({ isSure }) => isSure) || storedTexts.size > 0;
+  const hasBetter = fitted.some(({ isLikely }) => isLikely) || storedTexts.size > 0;
 
-  return fitted.map(({ found, tracks, remarks, fits, isTimed, isSure }) => {
+  return fitted.map(({ found, tracks, remarks, fits, isTimed, isSure, isLikely }) => {
     const choice = choiceAbout([found], edits);
     const doubt = isTimed
       ? 'It has times, but no counts or reps, and it names none of the songs.'
@@ -94,7 +105,7 @@ export function chooseNotes(
       tracks,
       lineCount: sumOf(tracks, ({ lines }) => lines.length),
       remarks: [...found.notes.remarks, ...remarks].map((remark) => `${found.file.name}: ${remark}`),
-      used: choice?.used ?? (isSure || (isTimed && !hasBetter && (fits || songs.length === 0))),
+      used: choice?.used ?? (isLikely || (isTimed && !hasBetter && (fits || songs.length === 0))),
       doubt: isSure || choice ? null : doubt,
     };
   });

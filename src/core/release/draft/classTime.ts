@@ -1,24 +1,17 @@
 // Some instructors time their notes from the start of the class. Lines are kept by the start of their song.
 import { sumOf } from '../../../utils/numbers';
+import { neverStartsAgain } from '../notes/signs';
 import { pairUp, SAME_LENGTH_MS } from './pairing';
 import type { FittedTrack, KnownSong } from './types';
 
 export const LONGEST_TRACK_MS = 15 * 60_000;
 
-/** Whoever times the very start of the first song times the start of the others. */
+/** Notes whose first song has a cue this early would have early cues in the other songs too. */
 const VERY_START_MS = 20_000;
 const REMARK = 'Its times run on through the class. Each track’s were counted from the start of its song.';
 
 const firstMs = ({ lines }: FittedTrack) => lines[0]?.printedMs ?? NaN;
 const lastMs = ({ lines }: FittedTrack) => lines.at(-1)?.printedMs ?? NaN;
-
-const neverStartsAgain = (tracks: readonly FittedTrack[]) =>
-  tracks
-    .filter(({ lines }) => lines.length > 0)
-    .every(
-      (track, index, all) =>
-        index === 0 || (firstMs(track) > firstMs(all[index - 1]) && firstMs(track) >= lastMs(all[index - 1])),
-    );
 
 const from = (startMs: number, track: FittedTrack, toMs = Infinity): FittedTrack => ({
   ...track,
@@ -75,6 +68,7 @@ export function inSongTime(tracks: FittedTrack[], songs: readonly KnownSong[]) {
   const pauses = tracks
     .slice(1)
     .map((track, index) => firstMs(track) - firstMs(tracks[index]) - lengthOf(tracks[index]));
+  // Times taken from a class as it was taught have a short break after every song.
   const hasPauses = firstMs(tracks[0]) === 0 && pauses.every((ms) => ms > 0 && ms <= 2 * VERY_START_MS);
   let endMs = 0;
   return {

@@ -5,15 +5,15 @@ import { joinedLines } from '../notes/rows';
 import { isSlotName } from '../notes/signs';
 import type { FittedTrack, KnownSong } from './types';
 
-/** Split by this, a heading has its parts at the even places and what parts them at the odd ones. */
-const BETWEEN_PARTS = /( [-/|·] | ?[–—] ?|[:,;] | (?:by|von|de|par|av|af|di|van|por) )/i;
+/** Splitting by this keeps the separators, at the odd indexes. */
+const BETWEEN_PARTS = /( [-/|·] | ?[–—] ?|[-:,;] | (?:by|von|de|par|av|af|di|van|por) )/i;
 const MOST_PIECES = 15;
 
 const unquoted = (text: string) => text.replace(/^["“„«‘] ?(.*?) ?["”“»’]$/, '$1');
 
 /** Gives a function that finds the song in a track's heading, and sorts the heading's other parts around it. */
 export function headingReader(songs: readonly KnownSong[]) {
-  // A title that is only the artist's name is what came of reading such a heading the wrong way round.
+  // A stored track has its artist as its title if "Title - Artist" was read before there was music.
   const titled = songs
     .filter(({ title, artist }) => !isPlaceholderTitle(title) && title !== artist)
     .reverse();
@@ -32,6 +32,7 @@ export function headingReader(songs: readonly KnownSong[]) {
 
     const between = (from: number, to?: number) => unquoted(pieces.slice(from, to).join(''));
     const count = Math.min(pieces.length, MOST_PIECES);
+    // A title can hold separators itself, so each run of parts is tried, longest first.
     for (let length = count; length > 0; length -= 2) {
       for (let from = count - length; from >= 0; from -= 2) {
         const [text, to] = [between(from, from + length), from + length];
@@ -43,7 +44,7 @@ export function headingReader(songs: readonly KnownSong[]) {
         const [before, after] = [between(0, Math.max(0, from - 1)), between(to + 1)];
         const slot = before && !isArtist(before) ? before : isSlotName(after) ? after : '';
         const artist = after !== slot && (!song.artist || isArtist(after)) ? after : '';
-        // A file's name is often a title with its accents and punctuation lost.
+        // A tag spells the title best. An untagged file's name has often lost its accents and punctuation.
         const title = exact && (song.artist || !track.title) ? song.title : text;
         const focus = joinedLines(after === slot || after === artist ? '' : after, track.focus);
         return { song, track: { ...track, slot, title, artist, focus } };

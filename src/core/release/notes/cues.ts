@@ -24,7 +24,7 @@ const CLAUSE_END = new RegExp(String.raw`[,;>|→•\t]|[.!](?= )| (?:[/–—-]
 const SEPARATOR = /[\s.,;:>|→•/=–—-]/;
 const AND_AT_AN_END = new RegExp(`^(?:(?:${AND}) ){1,2}|(?: (?:${AND})){1,2}$`, 'gi');
 
-/** "20:10" after a cue's time is a pattern of work and rest. */
+/** A time this long after the line's last is no cue, as in "0:10 Tabata 20:10". */
 const FURTHEST_CUE_MS = 8 * 60_000;
 
 interface Span {
@@ -38,7 +38,7 @@ interface Span {
 }
 
 export interface TypedLine {
-  /** What stands before the cues and is none of theirs, such as a song's title and length. */
+  /** Words before the cues that belong to no cue, such as a song's title and length. */
   opening: string;
   cues: Timed[];
   /** `song` has a title and length, then cues. In `unsure`, one time follows words and may be a song's length. */
@@ -54,11 +54,12 @@ function timeMs(time: string): number {
 
 function spansIn(text: string): Span[] {
   const spans: Span[] = [];
-  for (const { 0: whole, 1: at, 2: bracket, 3: start, 4: end, 5: minutes, index: from } of text.matchAll(
-    SPAN,
-  )) {
+  for (const match of text.matchAll(SPAN)) {
+    const [whole, at, bracket, start, end, minutes] = match;
+    const from = match.index;
     const last = spans.at(-1);
     const before = text.slice(last?.to ?? 0, from);
+    // "1.05" is a time only where nothing else is likely.
     const isDecimal = !start.includes(':') && !at && !bracket && !end && (last || hasWords(before));
     const isLength = minutes && !at && !end;
     if (isDecimal || isLength || NO_START.test(before.slice(-10))) continue;
@@ -91,27 +92,36 @@ function openingEnd(line: string): number {
   const [before, after] = [line.slice(0, first.from), line.slice(first.to, second?.from)];
   if (!hasWords(before)) return 0;
   const [{ ms, endMs }] = first.times;
+  // "Tailwind (3:30) 0:20 Sit"
   const isLength = second && !first.announced && !endMs && second.times[0].ms < ms;
   if (isLength) return first.to + Math.max(0, after.lastIndexOf('\t'));
+  if (!hasWords(after) || !/^\s/.test(after)) return 0;
+
   const isTableRow = before.endsWith('\t');
+  // "Start easy. At 0:30 add a gear"
   const isClause = /[,;.] $/.test(before) && first.announced;
+  // "Tailwind: 0:20 Sit, 0:50 Stand"
   const isList = second
     ? /[:–—-] $/.test(before) && hasWords(line.slice(second.to))
     : before.endsWith(': ') && /^ \p{Lu}/u.test(after);
-  return hasWords(after) && /^\s/.test(after) && (isTableRow || isClause || isList) ? first.from : 0;
+  return isTableRow || isClause || isList ? first.from : 0;
 }
 
-/** Where the cue of `span` begins in the words since the last one. Null if its time is only a part of them. */
+/** Where the cue of `span` begins, after that of `last`. Null if its time is only a part of the last cue's words. */
 function cueStart(line: string, last: Span, span: Span, lastHasWordsFirst: boolean): number | null {
   const laterMs = span.times[0].ms - last.times[0].ms;
-  if (laterMs > FURTHEST_CUE_MS || (laterMs <= 0 && !span.announced)) return null;
+  if (laterMs > FURTHEST_CUE_MS || laterMs <= 0) return null;
   const ends = [...line.slice(last.to, span.from).matchAll(CLAUSE_END)].map(({ index }) => last.to + index);
   const opensClause =
     ends.length > 0 && !hasWords(line.slice(ends.at(-1), span.from).replace(CLAUSE_END, ''));
   const next = trimmed(line.slice(span.to, span.to + 20));
-  if (opensClause && hasWords(next) && !(lastHasWordsFirst && ends.length > 1)) return span.from;
+  // "0:10 sit, 0:40 stand"
+  if (opensClause && hasWords(next)) return span.from;
+  // "Sit at 0:10, stand at 0:40"
   if (lastHasWordsFirst) return ends.find((end) => /[.;]/.test(line[end])) ?? ends[0] ?? last.to;
+  // "0:10 Sit, stand at 0:40"
   if (ends.length > 0 && !opensClause && span.announced) return ends[ends.length - 1];
+  // "0:10 Sit 0:40 Stand", but not "0:10 Sprint (0:30) Fast"
   return /^\p{Lu}/u.test(next) && (last.bracketed || !span.bracketed) ? span.from : null;
 }
 
@@ -145,7 +155,7 @@ function cuesIn(line: string, spans: Span[]): Timed[] {
 /** Null for a line with no time in it. */
 export function readTypedLine(line: string): TypedLine | null {
   if (!/\d/.test(line)) return null;
-  // A song's heading may be followed by a sentence with no time.
+  // "Tailwind (3:30). Start easy. At 0:30 add a gear" has both a heading and a clause before its cue.
   const headingEnd = openingEnd(line);
   const opening = line.slice(0, headingEnd && headingEnd + openingEnd(line.slice(headingEnd)));
   const rest = line.slice(opening.length);

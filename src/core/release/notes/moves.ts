@@ -1,5 +1,4 @@
 // What a timed line says to do: its counts, its moves and reps, and the rows that only describe them.
-import { countsIn } from '../../analysis/beat/counts';
 import { AMOUNT, BREATH, LEADING_COUNTS, SENTENCE } from './patterns';
 import type { ActionRow } from './types';
 
@@ -12,9 +11,9 @@ const REPS_LAST = new RegExp(`(?:^| )(${AMOUNT}) ?(?:[x×]|reps?)$|^[x×](${AMOU
 const TIMES_LAST = new RegExp(` [x×](${AMOUNT})$`, 'i');
 const CTS_LAST = new RegExp(`(?:^| )(${AMOUNT}) ?cts?$`, 'i');
 const BARE_NUMBER = new RegExp(`^${AMOUNT}$`);
-const STANCE = /\b(?:stance|position|guard)\b/i;
+const STANCE = /\b(?:stance|position|guard)\b\S*(?: \S+)?$/i;
 const WORDS_OF_A_NAME = /^(?=.*\p{Ll})(?:\p{Lu}\S* ){2,}\p{Lu}\S*$/u;
-const LABELLED = /^\S+(?: \S+)?(?::| [–—-]) /;
+const LABELLED = /^\S+(?: \S+)?(?::| [–—-])(?: |$)/;
 
 interface Action extends ActionRow {
   counts: string;
@@ -24,6 +23,8 @@ interface Action extends ActionRow {
   words: string;
   /** Its cts or reps follow the words, so the move ends here. */
   closed: boolean;
+  /** Its words end in the type that sets a move's name off from its counts. */
+  isEmphasised?: boolean;
 }
 
 export const fieldsOf = (text: string): string[] =>
@@ -71,20 +72,31 @@ const describes = (action: Action, name: Action) =>
 
 const startsSmall = (action?: Action) => /^\p{Ll}/u.test(action?.words ?? '');
 
-/** The row with the cts or reps of what the first of `rows` begins. */
+/** Names are set in a type of their own, such as bold. One that has not ended goes on in the next row of that type. */
+const goesOnInType = (name: Action, next: Action) =>
+  Boolean(name.isEmphasised && next.isEmphasised) &&
+  next.startFont === next.font &&
+  !name.closed &&
+  !LABELLED.test(next.words);
+
+/** The first of `rows` may wrap. This is the row where it ends in cts or reps, if it does. */
 function closingRow(rows: readonly Action[]): Action | undefined {
-  const last = rows.slice(0, 3).find((row, index) => row.closed || rows[index + 1]?.afresh);
+  const last = rows
+    .slice(0, 3)
+    .find((row, index) => row.closed || (rows[index + 1]?.afresh && !goesOnInType(row, rows[index + 1])));
   return last?.closed ? last : undefined;
 }
 
-/** With no cts to end it, only its type or its capitals show that a printed row is the rest of a name. */
-function isRestOfName(move: Action, rows: readonly Action[]): boolean {
-  const [action, below] = rows;
-  if (startsSmall(action)) return !move.closed && !move.reps && !action.afresh && Boolean(closingRow(rows));
-  if (describes(action, move)) return false;
-  const readsAsName = action.afresh !== undefined && WORDS_OF_A_NAME.test(action.words);
+/** Whether the first of `rows` is the rest of the move's name, because the row above had no room for it. */
+function wrapsFrom(move: Action, rows: readonly Action[]): boolean {
+  const [action] = rows;
+  const isPrinted = action.afresh !== undefined;
+  const readsAsName = isPrinted && WORDS_OF_A_NAME.test(action.words) && !describes(action, move);
+  // A table can have its reps beside the first line of a name.
   if (move.closed) return readsAsName && WORDS_OF_A_NAME.test(move.words) && !move.cts && !action.cts;
-  return !action.afresh && Boolean(closingRow(rows) || readsAsName || (below && below.font !== action.font));
+  if (action.afresh) return false;
+  if (!closingRow(rows)) return readsAsName;
+  return startsSmall(action) ? !move.reps : !describes(action, move);
 }
 
 /**
@@ -95,24 +107,30 @@ function jointAfter(move: Action, following: readonly Action[], details: readonl
   const nextCounts = following.findIndex((row, index) => index > 0 && row.counts);
   const rows = following.slice(0, nextCounts < 0 ? undefined : nextCounts);
   const [action, closing] = [rows[0], closingRow(rows)];
-  const isFull = countsIn(move.counts) !== null && countsIn(move.counts) === countsIn(move.reps + move.cts);
-  if (!move.counts || isFull || BREATH.test(action.words) || details.some(({ cts }) => cts)) return null;
+  if (!move.counts || BREATH.test(action.words) || details.some(({ cts }) => cts)) return null;
 
-  // Reps on the last row count the whole combination.
   const withCts = rows.filter(({ cts }) => cts);
-  const repsFollow = !move.reps && Boolean(withCts.at(-1)?.reps);
   const isMove = Boolean(closing?.cts) && !startsSmall(action);
-  const mayBeStance = isMove && repsFollow && !move.cts;
-  if (mayBeStance && STANCE.test(move.words)) return ': ';
-  if (details.length === 0 && isRestOfName(move, rows)) return ' ';
-  if (mayBeStance) return withCts.length > 1 && !describes(action, move) ? ': ' : null;
-  const isInCombination = repsFollow && (closing === action || startsSmall(closing));
-  return isMove && move.closed && (isInCombination || !describes(action, move)) ? ' + ' : null;
+  // A combination has its reps on its last row.
+  const isInCombination = isMove && !move.reps && Boolean(withCts.at(-1)?.reps);
+  const mayFollowStance = isInCombination && !move.cts;
+  const isRightBelow = details.length === 0;
+
+  if (mayFollowStance && STANCE.test(move.words)) return ': ';
+  if (isRightBelow && wrapsFrom(move, rows)) return ' ';
+  if (mayFollowStance && withCts.length > 1 && !describes(action, move)) return ': ';
+  if (isRightBelow && goesOnInType(move, action)) return ' ';
+  if (!isMove || !move.closed) return null;
+  return (isInCombination && closing === action) || !describes(action, move) ? ' + ' : null;
 }
 
 /** Each row with counts starts a move. The rows after it finish its name, add to it or are detail. */
 export function readMoves(rows: readonly ActionRow[]): { moves: Action[]; details: string[] } {
-  const actions = rows.map(readAction);
+  const nameFont = rows.slice(0, 1).find(({ startFont, font }) => startFont && startFont !== font)?.font;
+  const actions = rows.map((row) => ({
+    ...readAction(row),
+    isEmphasised: Boolean(nameFont) && row.font === nameFont,
+  }));
   const moves: Action[] = [];
   const details: string[] = [];
   let sinceMove: Action[] = [];

@@ -19,7 +19,7 @@ const COLON_FIRST = /^\p{L}[\p{L} ]{1,20}:/u;
 
 const sameType = (a: Cell, b: Cell) => a.font === b.font && a.size === b.size;
 
-/** A label that we do not know is set like `label`, in a way that the first line of its text is not. */
+/** An unknown label shares the type, the capitals or the colon that set `label` off from `first`, its text. */
 function isLikeLabel(cell: Cell, label: Cell, first: Cell): boolean {
   const sharesOnly = (form: RegExp) =>
     form.test(cell.text) && form.test(label.text) && !form.test(first.text);

@@ -12,7 +12,7 @@ import { nameInNotes, withoutMargins } from './margins';
 import { readMusicList, withListedSongs } from './musicList';
 import { EIGHTS_ANYWHERE, isCounts, isTime, leadingTime } from './patterns';
 import { cellsOf } from './rows';
-import { splitIntoSections } from './sections';
+import { splitBooklet } from './bookletTracks';
 import { looksLikeChoreography, startsAgainEarly } from './signs';
 import { readSongTable } from './songTable';
 import { readTable } from './table';
@@ -49,6 +49,8 @@ interface Page {
 const isNamed = (track: NotesTrack) => track.code !== '' || track.title !== '';
 const withoutTimes = (flow: FlowRow[]) => flow.map((row) => ({ ...row, timed: undefined }));
 const startsWithCue = (row: Row) => isTime(row) && /[\p{L}/]/u.test(leadingTime(row.text).rest);
+const headsSongColumn = ({ cells }: Row) =>
+  cells.length > 2 && cells.slice(0, 2).some(({ text }) => SONG_COLUMN.test(text));
 
 /** A list of songs has times too, but they are lengths: none has counts or a move after it. */
 const holdsMoves = (rows: readonly Row[]) =>
@@ -72,7 +74,7 @@ const isFromBooklet = (row: FlowRow) =>
 
 function* readBooklet(pages: readonly Page[]): Steps<Omit<Notes, 'name'>> {
   const flow = pages.flatMap((page) => (isFormatsPage(page.rows) ? [] : page.flow));
-  const { tracks: found, remarks } = yield* readTracks(yield* splitIntoSections(flow));
+  const { tracks: found, remarks } = yield* readTracks(yield* splitBooklet(flow));
   const named = found.filter(isNamed);
   const strays = sumOf(found, (track) => (isNamed(track) ? 0 : track.lines.length));
   if (named.length > 0 && strays > 0)
@@ -91,20 +93,22 @@ function* readBooklet(pages: readonly Page[]): Steps<Omit<Notes, 'name'>> {
   };
 }
 
-/** Only a table keeps the times that were found in it. In other rows, a time can stand anywhere. */
+/** A page of an instructor's own notes. Only a table keeps its times: in other rows they are looked for anew. */
+function typedRows({ rows, flow }: Page, page: number): FlowRow[] {
+  const songTable = readSongTable(rows, page);
+  if (songTable) return songTable;
+  if (rows.some(headsSongColumn)) return withoutTimes(asFlow(rows, page));
+  const entries = flow.filter((row) => row.timed?.entry);
+  // A bullet, a time and a move make no table.
+  if (entries.some(({ cells }) => cells.length > cells.findIndex(isTime) + 2)) return flow;
+  const mayHaveColumns = entries.length === 0 && rows.some(startsWithCue);
+  return withoutTimes(mayHaveColumns ? flow : asFlow(rows, page));
+}
+
 function* typedFlow(pages: readonly Page[]): Steps<FlowRow[]> {
   const typed: FlowRow[][] = [];
-  for (const [page, { rows, flow }] of pages.entries()) {
-    const hasSongColumn = rows.some(
-      ({ cells }) => cells.length > 2 && cells.slice(0, 2).some(({ text }) => SONG_COLUMN.test(text)),
-    );
-    const entries = flow.filter((row) => row.timed?.entry);
-    // A bullet, a time and a move make no table.
-    const isTable = !hasSongColumn && entries.some(({ cells }) => cells.length > cells.findIndex(isTime) + 2);
-    const hasColumns = !hasSongColumn && entries.length === 0 && rows.some(startsWithCue);
-    const read =
-      readSongTable(rows, page) ?? (isTable ? flow : withoutTimes(hasColumns ? flow : asFlow(rows, page)));
-    typed.push(read.map((row, index) => (index === 0 ? { ...row, apart: true } : row)));
+  for (const [number, page] of pages.entries()) {
+    typed.push(typedRows(page, number).map((row, index) => (index === 0 ? { ...row, apart: true } : row)));
     yield;
   }
   return typed.flat();

@@ -32,6 +32,17 @@ export function looksLikeChoreography({ tracks }: Pick<Notes, 'tracks'>): boolea
   });
 }
 
-/** A weaker sign, which an agenda with two sessions has too: the times start again near 0:00. */
+/** Each track's times carry on from the last one's. */
+export function neverStartsAgain(tracks: readonly NotesTrack[]): boolean {
+  const times = tracks
+    .map(({ lines }) => lines.map(({ printedMs }) => printedMs))
+    .filter(({ length }) => length > 0);
+  return times.slice(1).every(([firstMs], index) => {
+    const before = times[index];
+    return firstMs > before[0] && firstMs >= before[before.length - 1];
+  });
+}
+
+/** A weaker sign of choreography, which an agenda with two sessions has too: the times start again near 0:00. */
 export const startsAgainEarly = ({ tracks }: Pick<Notes, 'tracks'>): boolean =>
-  tracks.filter(startsEarly).length > 1;
+  tracks.filter(startsEarly).length > 1 && !neverStartsAgain(tracks);

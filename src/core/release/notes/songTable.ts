@@ -72,6 +72,7 @@ export function readSongTable(rows: readonly Row[], page: number): FlowRow[] | n
     columnsOf(beside.filter(isLeft))
       .find((column, at) => column.every(at === 0 ? isNumber : isTime))
       ?.map(({ y }) => y) ?? runs.map(([line]) => (beside.find((cell) => cell.y > line.y - size) ?? line).y);
+  // Headings that stand above their cues make no table.
   const isBesideCues = runs.some((run) =>
     beside.some(
       (cell) =>

@@ -3,6 +3,7 @@ import { UserError } from '../../../utils/errors';
 import { counted } from '../../../utils/text';
 import type { Steps } from '../../analysis/steps';
 import { plainText, rowOf } from './rows';
+import { rowRewriter } from './spreadsheet';
 import { readTyped, withCues } from './typed';
 import type { FlowRow, Notes } from './types';
 
@@ -51,8 +52,9 @@ function cellsIn(line: string): string[] {
 function* flowOf(lines: readonly string[]): Steps<FlowRow[]> {
   const rows: FlowRow[] = [];
   let isDoubleSpaced = true;
-  for (const [y, whole] of lines.entries()) {
-    const line = whole.trim().slice(0, LIMITS.noteLength);
+  const rewrite = rowRewriter(lines[0].slice(0, LIMITS.noteLength));
+  for (const [y, whole] of lines.slice(rewrite ? 1 : 0).entries()) {
+    const line = (rewrite?.(whole.slice(0, LIMITS.noteLength)) ?? whole).trim().slice(0, LIMITS.noteLength);
     const size = MARKDOWN_HEADING.test(line) ? HEADING_SIZE : TYPE_SIZE;
     const cells = cellsIn(line).map((text, x) => ({ text, x, y, width: 1, size, font: '' }));
     yield;

@@ -10,7 +10,7 @@ import { isTableHead, readHeading, readSong } from './headings';
 import { readParagraphs, startsWithLabel } from './paragraphs';
 import { LEADING_COUNTS } from './patterns';
 import { fontOfWords, joinedLines } from './rows';
-import type { FlowRow, Notes, NotesTrack, Section, Timed } from './types';
+import type { FlowRow, Notes, NotesTrack, TrackRows, Timed } from './types';
 
 /** Rows past these would not fit in a line's text and detail. */
 const ROWS_IN_AN_ENTRY = 40;
@@ -39,13 +39,18 @@ function runOnRows(rows: readonly FlowRow[], index: number): FlowRow[] {
 }
 
 export function timedLine({ ms, endMs = 0, rest, entry }: Timed, following: readonly FlowRow[]): PrintedLine {
-  const actions = following.map(({ text, cells, afresh }) => ({ text, afresh, font: fontOfWords(cells) }));
+  const actions = following.map(({ text, cells, afresh }) => ({
+    text,
+    afresh,
+    startFont: cells[0].font,
+    font: fontOfWords(cells),
+  }));
   const line = readEntry(ms, entry ?? runOnEntry(rest, actions));
   return endMs > ms && !line.counts ? { ...line, counts: `${Math.round((endMs - ms) / 1000)}s` } : line;
 }
 
 /** Typed notes keep every row, as focus or detail. Of a booklet's, those that have no place are `unread`. */
-function* readSection({ heading, rows, opens }: Section, isUntimed: boolean) {
+function* readTrack({ heading, rows, opens }: TrackRows, isUntimed: boolean) {
   if (rows.length > ROWS_IN_A_TRACK) throw new UserError(TOO_MANY_LINES);
   const named = heading && readHeading(heading);
   const { weight, focus, used } = readParagraphs(rows, isUntimed);
@@ -104,13 +109,13 @@ const wasCut = ({ weight, focus, lines }: NotesTrack) =>
 export const trackLabel = ({ code, slot, title }: Pick<NotesTrack, 'code' | 'slot' | 'title'>): string =>
   title || slot || `Track ${code}`.trim();
 
-export function* readTracks(sections: readonly Section[]): Steps<Pick<Notes, 'tracks' | 'remarks'>> {
-  const isUntimed = sections.every(({ rows }) => rows.every((row) => !row.timed));
+export function* readTracks(groups: readonly TrackRows[]): Steps<Pick<Notes, 'tracks' | 'remarks'>> {
+  const isUntimed = groups.every(({ rows }) => rows.every((row) => !row.timed));
   const tracks: NotesTrack[] = [];
   const unread: string[][] = [];
   let count = 0;
-  for (const section of sections) {
-    const read = yield* readSection(section, isUntimed);
+  for (const group of groups) {
+    const read = yield* readTrack(group, isUntimed);
     const [{ track }, last] = [read, tracks.at(-1)];
     unread.push(read.unread);
     if (last && continues(track, last)) {
@@ -119,7 +124,7 @@ export function* readTracks(sections: readonly Section[]): Steps<Pick<Notes, 'tr
       last.focus ||= track.focus;
     } else {
       tracks.push(track);
-      if (section.opens !== 'perhaps') count++;
+      if (group.opens !== 'perhaps') count++;
     }
     if (count > NOTES_LIMITS.tracks) throw new UserError(`It has more than ${NOTES_LIMITS.tracks} tracks.`);
     if (tracks[tracks.length - 1].lines.length > NOTES_LIMITS.linesInATrack)

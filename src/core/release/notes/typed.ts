@@ -6,11 +6,12 @@ import { NOTES_LIMITS } from '../screening';
 import { readTypedLine, type TypedLine } from './cues';
 import { isFormatHeading, readFormats } from './formats';
 import { isPrintedSong, readHeading, readSong } from './headings';
+import { isMoveOf, withMovesAbove } from './loneTimes';
 import { startsWithLabel } from './paragraphs';
 import { rowOf } from './rows';
-import { splitIntoSections } from './sections';
+import { splitBooklet } from './bookletTracks';
 import { readTracks } from './tracks';
-import { splitTyped, waitsForMove } from './typedSections';
+import { splitTyped } from './typedTracks';
 import type { FlowRow, Notes } from './types';
 
 /** Word writes its bullets as letters of a symbol font, and its second level as an "o". */
@@ -34,23 +35,39 @@ function withoutBullet(row: FlowRow): FlowRow {
 const mayHoldCues = (row: FlowRow) =>
   !row.timed && !startsWithLabel(row) && !readSong(row) && !A_LENGTH.test(row.text);
 
-/** Tells the cue "Sprint (0:30)" from the heading "Tailwind (3:30)" by the lines with a time around it. */
-function isCue({ row, typed }: Line, before: Line | undefined, after: Line | undefined, below?: FlowRow) {
-  if (!typed) return false;
-  const [{ ms, endMs, shared }] = typed.cues;
-  const [lastMs, nextMs] = [before, after].map((line) => line?.typed?.cues[0].ms ?? NaN);
-  // A line's detail may mention a time that belongs elsewhere in the song.
-  const isDetail =
-    before?.typed?.form === 'timeFirst' && !row.apart && (ms < lastMs || (nextMs > lastMs && ms >= nextMs));
-  if (typed.form !== 'unsure') return typed.form !== 'wordsFirst' || shared || !isDetail;
-  if (endMs) return !(nextMs >= ms && nextMs < endMs && (row.apart || readHeading(row).marked));
-  // In a spreadsheet, a song's name may stand on each of its rows or only on the first.
-  if (typed.opening && (nextMs > ms || after?.typed?.opening || before?.typed?.opening === typed.opening))
-    return true;
+const startOf = (line?: Line) => line?.typed?.cues[0].ms ?? NaN;
+
+/** Detail such as "Listen for the drop at 1:45" stands right under a cue, and its time is out of turn. */
+function onlyMentionsTime(line: Line, before?: Line, after?: Line): boolean {
+  const [lastMs, ms, nextMs] = [before, line, after].map(startOf);
+  const isOutOfTurn = ms < lastMs || (lastMs < nextMs && nextMs <= ms);
+  return before?.typed?.form === 'timeFirst' && !line.row.apart && isOutOfTurn;
+}
+
+/** Tells the heading "Tailwind (3:30)" from the cue "Sprint (0:30)" by the lines with a time before and after it. */
+function givesSongLength(
+  { row }: Line,
+  { cues, opening }: TypedLine,
+  [before, after]: Line[],
+  below?: FlowRow,
+) {
+  const [{ ms, endMs }] = cues;
+  const nextMs = startOf(after);
+  // A song's span in the class takes in the times under it.
+  if (endMs) return nextMs >= ms && nextMs < endMs && (row.apart || readHeading(row).marked);
+  // A table's row has words on both sides of its time.
+  if (opening) return nextMs <= ms && !after.typed?.opening;
   const forms = [before, after].flatMap((line) => line?.typed?.form ?? []);
-  if (forms.includes('timeFirst') || forms[0] === 'song') return false;
-  if (below && below === after?.row && !below.apart) return nextMs > ms;
-  return ms === 0 || (row.apart ? Boolean(row.bulleted) || nextMs > ms : true);
+  if (forms.includes('timeFirst') || forms[0] === 'song') return true;
+  const isRightAboveCue = below?.apart === false && below === after?.row;
+  const isPlacedLikeHeading = isRightAboveCue || (row.apart && !row.bulleted);
+  return isPlacedLikeHeading && ms > 0 && !(nextMs > ms);
+}
+
+function isCue(line: Line, around: Line[], below?: FlowRow): boolean {
+  if (line.typed?.form === 'unsure') return !givesSongLength(line, line.typed, around, below);
+  const isLoneMention = line.typed?.form === 'wordsFirst' && line.typed.cues.length === 1;
+  return !(isLoneMention && onlyMentionsTime(line, ...around));
 }
 
 /** Gives each cue a row of its own. */
@@ -66,13 +83,13 @@ export function* withCues(rows: readonly FlowRow[]): Steps<FlowRow[]> {
   let [order, lastOpening] = [0, ''];
   for (const [index, line] of lines.entries()) {
     const { row, typed } = line;
-    if (typed && isCue(line, withTimes[order - 1], withTimes[order + 1], lines[index + 1]?.row)) {
+    if (typed && isCue(line, [withTimes[order - 1], withTimes[order + 1]], lines[index + 1]?.row)) {
       const { opening, cues } = typed;
       // A spreadsheet may name the song on every row.
       const opens = opening !== '' && opening !== lastOpening;
       if (opens) flow.push({ ...row, text: (lastOpening = opening), apart: true });
       flow.push(...cues.map((timed, at) => ({ ...row, timed, apart: row.apart && !opens && at === 0 })));
-    } else if (waitsForMove(flow.at(-1)?.timed, row)) {
+    } else if (isMoveOf(flow.at(-1), row)) {
       flow.push({ ...row, apart: false });
     } else {
       flow.push(row);
@@ -83,7 +100,7 @@ export function* withCues(rows: readonly FlowRow[]): Steps<FlowRow[]> {
   return flow;
 }
 
-/** Each format's heading, with its list as far as the next blank line. A list that times follow is a track. */
+/** Each format's heading, with its list as far as the next blank line. A list with timed lines right under it is a track's heading instead. */
 function* formatBlocks(rows: readonly FlowRow[]): Steps<FlowRow[][]> {
   const blocks: FlowRow[][] = [];
   let block: FlowRow[] | undefined;
@@ -116,7 +133,8 @@ export const mistypedRemark = ({ timed, text }: FlowRow): string | null =>
     : null;
 
 export function* readTyped(rows: readonly FlowRow[]): Steps<Notes> {
-  const flow = yield* withCues(rows);
+  const asTyped = yield* withCues(rows);
+  const flow = (yield* withMovesAbove(asTyped)) ?? asTyped;
   const blocks = yield* formatBlocks(flow);
   const inFormats = new Set(blocks.flat());
   const body: FlowRow[] = [];
@@ -129,7 +147,8 @@ export function* readTyped(rows: readonly FlowRow[]): Steps<Notes> {
     isPasted ||= isPrintedSong(row);
     yield;
   }
-  const { tracks, remarks } = yield* readTracks(yield* (isPasted ? splitIntoSections : splitTyped)(body));
+  const { tracks, remarks } = yield* readTracks(yield* (isPasted ? splitBooklet : splitTyped)(body));
   const formats = yield* readFormats(blocks, remarks);
+  if (flow !== asTyped) remarks.push('Each time that stands alone was given to the move above it.');
   return { name: nameAbove(flow), tracks, formats, remarks: [...remarks, ...mistyped] };
 }

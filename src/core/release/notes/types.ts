@@ -10,8 +10,10 @@ export interface Cell extends TextRun {
 /** One printed row of what a line says to do. */
 export interface ActionRow {
   text: string;
+  /** The fonts that it starts in, and that its words end in. */
+  startFont?: string;
   font?: string;
-  /** The row above left room for its first word, so it is not the rest of that row. */
+  /** The row above left room for its first word, so it is not the rest of that row. Only a PDF says. */
   afresh?: boolean;
 }
 
@@ -61,8 +63,7 @@ export interface TypedHeading {
   opens: 'surely' | 'likely' | 'perhaps';
 }
 
-/** One track's rows. */
-export interface Section {
+export interface TrackRows {
   heading: FlowRow | undefined;
   rows: FlowRow[];
   opens?: TypedHeading['opens'];

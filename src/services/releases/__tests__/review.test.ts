@@ -155,6 +155,23 @@ test('an agenda is questioned, and is left out beside music until the user says 
   expect(drafts()[0].tracks.flatMap(({ lines }) => lines.map(({ text }) => text))).toContain('Welcome');
 });
 
+test.each([
+  ['go on from item to item is left out', '0:02', false],
+  ['start again could be notes, and is only questioned', '0:00', true],
+])('a numbered agenda whose times %s', async (_, time, used) => {
+  const { drafts } = await reviewing({
+    'PUMP 9/01 Alpha.wav': tone(10),
+    'PUMP 9/02 Beta.wav': tone(16),
+    'PUMP 9/Agenda.txt': `1. Welcome\n0:00 Hello\n0:01 News\n\n2. Budget\n${time} Figures`,
+  });
+  expect(drafts()[0].notes).toMatchObject([{ used, doubt: expect.stringContaining('none of the songs') }]);
+});
+
+test('the review says that an encoding was guessed', async () => {
+  const { drafts } = await reviewing({ 'PUMP 9.txt': Buffer.from('1. Warm-up\n0:00 Plié', 'latin1') });
+  expect(drafts()[0].remarks).toEqual([expect.stringContaining('had to be guessed')]);
+});
+
 test('a lone text with no times, or a lone playlist, is named with its cause', async () => {
   const { review } = await releaseDevice();
   expect(await review({ 'terms.txt': 'All rights reserved', 'a.m3u': 'a.mp3' })).toMatchObject({

@@ -3,7 +3,7 @@ import { bestOf } from '../collections';
 import { isFormatHeading } from './formats';
 import { isTableHead, readHeading, readSong } from './headings';
 import { startsWithLabel } from './paragraphs';
-import type { FlowRow, Section } from './types';
+import type { FlowRow, TrackRows } from './types';
 
 const LATEST_FIRST_LINE_MS = 45_000;
 const ROWS_IN_A_HEADER = 30;
@@ -34,7 +34,7 @@ export function startsAgain(times: readonly number[], order: number): boolean {
 }
 
 /** In a booklet, a track begins at its heading, at its song's name, or where the times start again. */
-export function* splitIntoSections(rows: readonly FlowRow[]): Steps<Section[]> {
+export function* splitBooklet(rows: readonly FlowRow[]): Steps<TrackRows[]> {
   const timedAt = [...rows.keys()].filter((index) => rows[index].timed);
   const times = timedAt.map((index) => rows[index].timed?.ms ?? 0);
   const starts: { index: number; heading?: FlowRow }[] = [];
