@@ -10,6 +10,7 @@ import { paceBesideClass } from './jobs/pacer';
 const ROUNDING_SEC = 0.001;
 /** The most whole frames that an MP3's header can tell a player to skip. */
 const MP3_RUN_UP_SAMPLES = 4608;
+const TRIM_WITHIN_MS = 28;
 
 interface Needs {
   files: Pick<FileStore, 'create'>;
@@ -23,6 +24,8 @@ export interface CutFile {
   zeroMs: number;
   durationMs: number;
 }
+
+const isUncompressed = (codec: AudioCodec | null) => !!codec?.startsWith('pcm');
 
 async function containerFor(codec: AudioCodec) {
   const media = await import('mediabunny');
@@ -86,10 +89,7 @@ export async function cutAudio(
   const container = codec && (await containerFor(codec));
   if (!codec || !decoderConfig || !container)
     throw new UserError('Its sound is of a kind that cannot be cut.');
-  const { zeroSec, packets, partOf } = await (codec.startsWith('pcm') ? samplesOf : packetsOf)(
-    audio,
-    stretch,
-  );
+  const { zeroSec, packets, partOf } = await (isUncompressed(codec) ? samplesOf : packetsOf)(audio, stretch);
   let endSec = 0;
 
   const path = `${name}.${container.extension}`;
@@ -115,15 +115,26 @@ export async function cutAudio(
   return { path, zeroMs: Math.round(zeroSec * 1000), durationMs: Math.round(endSec * 1000) };
 }
 
+/** At a low sample rate a packet is long, and its end can be near enough to `ms` when its start is not. */
+async function nearEnough(audio: InputAudioTrack, ms: number): Promise<number> {
+  if (ms === 0 || ms === Infinity || isUncompressed(await audio.getCodec())) return ms;
+  const { EncodedPacketSink } = await import('mediabunny');
+  const packet = await new EncodedPacketSink(audio).getPacket(ms / 1000);
+  if (!packet) return ms;
+  const [startMs, endMs] = [packet.timestamp * 1000, (packet.timestamp + packet.duration) * 1000];
+  return ms - startMs > TRIM_WITHIN_MS && endMs - ms <= TRIM_WITHIN_MS ? endMs : ms;
+}
+
 export type FileCutter = (path: string, stretch: Stretch, name: string) => Promise<CutFile>;
 
-/** `cutAudio` for one stored song. */
+/** `cutAudio` for a trim of a stored song. */
 export const createFileCutter =
   (files: Pick<FileStore, 'create' | 'open'>): FileCutter =>
-  async (path, stretch, name) => {
+  async (path, { fromMs, toMs }, name) => {
     const input = await openMedia(await files.open(path));
     try {
       const [audio] = await input.getAudioTracks();
+      const stretch = { fromMs: await nearEnough(audio, fromMs), toMs: await nearEnough(audio, toMs) };
       return await cutAudio({ files, pause: paceBesideClass().pause }, audio, stretch, name);
     } finally {
       input.dispose();

@@ -62,6 +62,11 @@ export function SoundRow({ snapshot }: { snapshot: ClassSnapshot }) {
         onSlide={setPercent}
         onChange={setPercent}
       />
+      {volume === 0 && (
+        <View className="pointer-events-none absolute left-1/2 rounded-full bg-trouble-wash p-1">
+          <Icon name="volume-off" size={22} color="trouble" />
+        </View>
+      )}
       <Toggle
         label="Fade out"
         icon="trending-down"
@@ -76,5 +81,5 @@ export function SoundRow({ snapshot }: { snapshot: ClassSnapshot }) {
 
 /** Shows across the room that the music is down. */
 export const TalkFrame = () => (
-  <View aria-hidden className="pointer-events-none absolute inset-0 border-[7px] border-accent" />
+  <View aria-hidden className="pointer-events-none absolute inset-0 border-x-8 border-y-4 border-accent" />
 );

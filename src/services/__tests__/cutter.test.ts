@@ -2,7 +2,7 @@ import { createMemoryFiles } from '../../../test/fakes/memoryFiles';
 import { fixtureBytes } from '../../../test/support/audioFixtures';
 import { heardPackets } from '../../../test/support/packets';
 import { openMedia } from '../../utils/media';
-import { cutAudio } from '../cutter';
+import { createFileCutter, cutAudio } from '../cutter';
 
 async function cutterOf(name, pause = async () => {}) {
   const files = createMemoryFiles();
@@ -26,6 +26,19 @@ it.each(['mp3', 'm4a', 'flac', 'wav', 'ogg', 'opus'])(
     expect(cuts[2].zeroMs).toBeLessThanOrEqual(1401);
   },
 );
+
+it.each(['mp3', 'm4a', 'wav', 'ogg', 'opus'])('trims a .%s within 30 ms', async (type) => {
+  const { files } = await cutterOf(`tone.${type}`);
+  for (const fromMs of [400, 415, 430, 445]) {
+    const { zeroMs, durationMs } = await createFileCutter(files)(
+      `tone.${type}`,
+      { fromMs, toMs: fromMs + 1000 },
+      'cut',
+    );
+    expect(Math.abs(zeroMs - fromMs)).toBeLessThanOrEqual(30);
+    expect(Math.abs(zeroMs + durationMs - fromMs - 1000)).toBeLessThanOrEqual(30);
+  }
+});
 
 it('leaves no file when it is stopped', async () => {
   const { files, cut } = await cutterOf('tone.mp3', () => Promise.reject(new Error('Cancelled')));

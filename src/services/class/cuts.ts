@@ -1,10 +1,11 @@
 import { cutOf, CUTS_FOLDER } from '../../core/class/songTime';
 import { resolveEntries, type Music } from '../../core/playlist/resolve';
-import type { ClassTrack } from '../../types/class';
+import type { ClassTrack, Cut } from '../../types/class';
+import { UserError } from '../../utils/errors';
 import type { CutFile, FileCutter } from '../cutter';
 import type { CommonNeeds } from '../needs';
 
-type Trimmed = Pick<ClassTrack, 'fileUri'> & { cut: NonNullable<ClassTrack['cut']> };
+type Trimmed = Pick<ClassTrack, 'fileUri'> & { cut: Cut };
 
 export type CutsNeeds = Pick<CommonNeeds, 'db' | 'files'> & { cutFile: FileCutter };
 
@@ -35,6 +36,7 @@ export function createCuts({ db, files, cutFile }: CutsNeeds) {
   async function make(trimmed: Trimmed): Promise<CutFile> {
     const { path, fromMs, toMs } = trimmed.cut;
     const file = await cutFile(trimmed.fileUri, { fromMs, toMs: toMs ?? Infinity }, `${path}/sound`);
+    if (file.durationMs <= 0) throw new UserError('Its file has no sound in that part.');
     await files.write(recordOf(trimmed), new TextEncoder().encode(JSON.stringify(file)));
     return file;
   }

@@ -2,6 +2,7 @@ import type { Mix } from '../../../core/class/mix';
 import type { PlayerReport } from '../../../core/class/observations';
 import { createBeeper } from './beeper';
 import { createFader } from './fader';
+import { createJoiner } from './joiner';
 import type { PlaylistHost, PlaylistStatus } from './playlist';
 import { judgeStall, POLL_MS } from './stall';
 import type { StartDelay } from './startDelay';
@@ -27,17 +28,17 @@ export function loadQueue(
   needs: Needs,
   { sources, startMs, isRetry }: { sources: string[]; startMs: number; isRetry: boolean },
 ) {
-  const { host, joinDelay } = needs;
+  const { host } = needs;
   const uris = [...sources];
   const playlist = host.open({ sources, updateInterval: EVENT_EVERY_MS });
   host.attach?.(playlist, sources[0], startMs);
   const beeper = createBeeper(host, needs.beepDelay);
+  const joiner = host.joinsLeaveHoles ? createJoiner(playlist, needs.joinDelay) : null;
   const fader = createFader(playlist, host.now);
   let stage: 'seeking' | 'ready' | 'over' = startMs > 0 ? 'seeking' : 'ready';
   let last: { item: number; positionMs: number } | undefined;
   let readAt = -Infinity;
   let mix: Mix = { item: 0, volume: 1, rate: 1, joinAtMs: null, beep: null };
-  let timeJoin: ((playedMs: number) => void) | undefined;
   /** Set while a beep or join is near. */
   let alarm: ReturnType<typeof setTimeout> | undefined;
   let hasMoved = false;
@@ -53,26 +54,16 @@ export function loadQueue(
     alarm = undefined;
   }
 
-  /** Starts the next file early by as long as it takes to be heard, or says how long until then. */
-  function joinIfDue({ duration }: PlaylistStatus, positionMs: number): number {
-    const { joinAtMs, rate, item } = mix;
-    if (!host.joinsLeaveHoles || joinAtMs === null || item >= uris.length - 1) return Infinity;
-    // Where the two lengths disagree, a hole is better than a lost ending.
-    if (!(Math.abs(duration * 1000 - joinAtMs) < NEAR_MS)) return Infinity;
-    const waitMs = (Math.min(joinAtMs, duration * 1000) - positionMs) / rate - joinDelay.ms();
-    if (waitMs >= 2) return waitMs;
-    timeJoin = joinDelay.time();
-    playlist.next();
-    return Infinity;
-  }
-
-  function keepTime(status: PlaylistStatus, positionMs: number) {
+  function startWhatIsDue({ playing, currentIndex, duration }: PlaylistStatus, readMs: number) {
     clearAlarm();
-    if (!watchdog || !status.playing || mix.item !== status.currentIndex) return;
-    timeJoin?.(positionMs / mix.rate);
+    if (!watchdog || !playing || mix.item !== currentIndex) return;
+    const positionMs = readMs + (host.now() - readAt) * mix.rate;
     const untilMoving = mix.beep ? EVENT_EVERY_MS : Infinity;
     const waitMs = isUnderWay
-      ? Math.min(beeper.follow(positionMs, mix.rate), joinIfDue(status, positionMs))
+      ? Math.min(
+          beeper.follow(positionMs, mix.rate),
+          joiner?.follow(positionMs, duration * 1000, mix) ?? Infinity,
+        )
       : untilMoving;
     if (waitMs < NEAR_MS) alarm = setTimeout(refresh, waitMs);
   }
@@ -98,7 +89,7 @@ export function loadQueue(
     }
     last = { item, positionMs };
     report({ type: 'position', ...last });
-    keepTime(status, positionMs + (isUnderWay ? (host.now() - readAt) * mix.rate : 0));
+    startWhatIsDue(status, positionMs);
     return status;
   }
 
@@ -123,7 +114,8 @@ export function loadQueue(
 
   function stopPlaying() {
     clearInterval(watchdog);
-    watchdog = timeJoin = undefined;
+    watchdog = undefined;
+    joiner?.stopTiming();
     clearAlarm();
     beeper.silence();
   }
