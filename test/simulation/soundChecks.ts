@@ -48,8 +48,8 @@ export function checkIntervalBeeps({ device, history }) {
 }
 
 /** For a class that nothing disturbed. */
-export function checkNoBeepMissing({ device, snapshot }) {
-  const due = snapshot().order.flatMap((track) => (track.skipped ? [] : beepTimes(track)));
+export function checkNoBeepMissing({ device, history, startedAt }) {
+  const due = shownAt(history, startedAt).order.flatMap((track) => (track.skipped ? [] : beepTimes(track)));
   const least = due.filter((atMs) => atMs >= FIRST_BEEP_MS + device.eventDelayMs).length;
   const heard = device.intervalBeeps.length;
   assert(

@@ -24,7 +24,8 @@ export interface Mix {
   /** Where the next item should follow with no hole. Null before a stop or the end. */
   joinAtMs: number | null;
   /** The next interval beep, once it is near. */
-  beep: { atMs: number; volume: number } | null;
+  beepAtMs: number | null;
+  beepVolume: number;
 }
 
 const between = (from: number, to: number, share: number) =>
@@ -78,6 +79,7 @@ export function mixAt(session: Session, now: number): Mix {
     volume: volume * levelAt(session, next, now),
     rate,
     joinAtMs: next && next.part !== 'stop' ? fileMs : null,
-    beep: beeps ? { atMs: beepMs * rate, volume: volume * beepGain(session) } : null,
+    beepAtMs: beeps ? beepMs * rate : null,
+    beepVolume: order[index].intervals ? volume * beepGain(session) : 0,
   };
 }

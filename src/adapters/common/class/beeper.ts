@@ -1,3 +1,5 @@
+import { SINGLE_BEEP } from '../../../core/class/gapAudio';
+import type { Mix } from '../../../core/class/mix';
 import type { ExpoPlaylist, PlaylistHost } from './playlist';
 import type { StartDelay } from './startDelay';
 
@@ -9,11 +11,9 @@ const LATE_MS = 200;
 const SAME_BEEP_MS = 500;
 
 interface Beep {
-  uri: string;
   /** The item of the music's queue, and the place in its file. */
   item: number;
   atMs: number;
-  volume: number;
 }
 
 /** Sounds beeps over the music. Each has a playlist of its own, so none follows unless JavaScript starts it. */
@@ -21,6 +21,7 @@ export function createBeeper(host: PlaylistHost, delay: StartDelay) {
   let ready: { beep: Beep; playlist: ExpoPlaylist } | undefined;
   let sounding: { since: number; playlist: ExpoPlaylist; time(playedMs: number): void } | undefined;
   let last: Beep | undefined;
+  let volume = 0;
 
   function silence() {
     const playlist = sounding?.playlist;
@@ -29,18 +30,23 @@ export function createBeeper(host: PlaylistHost, delay: StartDelay) {
     if (playlist) host.close(playlist);
   }
 
-  function expect(beep: Beep | null) {
-    const isDone = beep && beep.item === last?.item && beep.atMs < last.atMs + SAME_BEEP_MS;
-    if (beep && !isDone) {
-      ready = { beep, playlist: ready?.playlist ?? host.open({ sources: [beep.uri], updateInterval: 1000 }) };
-    } else if (ready) {
-      host.close(ready.playlist);
-      ready = undefined;
-    }
+  function expect({ item, beepAtMs: atMs, beepVolume }: Mix, uri: string | undefined) {
+    if (sounding && beepVolume !== volume) sounding.playlist.volume = beepVolume;
+    volume = beepVolume;
+    if (atMs === null || !uri || (item === last?.item && atMs < last.atMs + SAME_BEEP_MS))
+      return expectNone();
+    const playlist = ready?.playlist ?? host.open({ sources: [uri], updateInterval: 1000 });
+    ready = { beep: { item, atMs }, playlist };
+  }
+
+  function expectNone() {
+    if (ready) host.close(ready.playlist);
+    ready = undefined;
   }
 
   return {
     expect,
+    expectNone,
     silence,
 
     /** Sounds the expected beep if the moving music has reached it, and otherwise says how long until it does. */
@@ -48,7 +54,7 @@ export function createBeeper(host: PlaylistHost, delay: StartDelay) {
       if (sounding) {
         const { playing, currentTime } = sounding.playlist.currentStatus;
         if (playing) sounding.time(currentTime * 1000);
-        if (host.now() - sounding.since >= 1000) silence();
+        if (host.now() - sounding.since >= SINGLE_BEEP.durationMs) silence();
       }
       if (!ready) return Infinity;
       const { beep, playlist } = ready;
@@ -59,7 +65,7 @@ export function createBeeper(host: PlaylistHost, delay: StartDelay) {
       ready = undefined;
       last = beep;
       sounding = { since: host.now(), playlist, time: delay.time() };
-      playlist.volume = beep.volume;
+      playlist.volume = volume;
       try {
         if (waitMs > -LATE_MS) playlist.play();
       } catch {

@@ -38,7 +38,7 @@ export function loadQueue(
   let stage: 'seeking' | 'ready' | 'over' = startMs > 0 ? 'seeking' : 'ready';
   let last: { item: number; positionMs: number } | undefined;
   let readAt = -Infinity;
-  let mix: Mix = { item: 0, volume: 1, rate: 1, joinAtMs: null, beep: null };
+  let mix: Mix = { item: 0, volume: 1, rate: 1, joinAtMs: null, beepAtMs: null, beepVolume: 0 };
   /** Set while a beep or join is near. */
   let alarm: ReturnType<typeof setTimeout> | undefined;
   let hasMoved = false;
@@ -58,7 +58,7 @@ export function loadQueue(
     clearAlarm();
     if (!watchdog || !playing || mix.item !== currentIndex) return;
     const positionMs = readMs + (host.now() - readAt) * mix.rate;
-    const untilMoving = mix.beep ? EVENT_EVERY_MS : Infinity;
+    const untilMoving = mix.beepAtMs === null ? Infinity : EVENT_EVERY_MS;
     const waitMs = isUnderWay
       ? Math.min(
           beeper.follow(positionMs, mix.rate),
@@ -175,11 +175,12 @@ export function loadQueue(
       watchdog = setInterval(poll, POLL_MS);
       if (stage === 'ready') start();
     },
-    setMix(next: Mix, uri: string | undefined) {
+    setMix(next: Mix, beepUri: string | undefined) {
       fader.setVolume(next.volume);
       if (next.rate !== mix.rate) playlist.playbackRate = next.rate;
-      mix = next;
-      beeper.expect(mix.beep && uri ? { ...mix.beep, item: mix.item, uri } : null);
+      // On a full disk, the queue ends before a break that has no file.
+      mix = next.item < uris.length - 1 ? next : { ...next, joinAtMs: null };
+      beeper.expect(mix, beepUri);
     },
     replaceFrom(item: number, added: string[]) {
       for (let index = uris.length - 1; index >= item; index--) playlist.remove(index);
@@ -194,7 +195,7 @@ export function loadQueue(
     retire() {
       stage = 'over';
       subscription.remove();
-      beeper.expect(null);
+      beeper.expectNone();
       pause();
     },
     close() {
