@@ -14,9 +14,9 @@ export async function openLibrary(ports = {}) {
   const context = { records: createMemoryRecords(), ...createMemoryLibraryPorts(), ...ports };
   const db = await openDatabase(context.records, () => 0);
   const needs = {
+    preferences: createMemoryPreferences(),
     ...context,
     db,
-    preferences: createMemoryPreferences(),
     liveClass: { usesTrack: () => false },
     notify: (notice) => notices.push(notice),
     diagnostics: { report: (error) => reported.push(error) },

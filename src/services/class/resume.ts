@@ -2,7 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import { SILENCE_LIMIT_MS } from '../../core/class/machine';
 import { placeAt } from '../../core/class/session';
 import { isRunning, isSounding } from '../../core/class/snapshot';
+import type { Preferences } from '../../ports/records';
 import type { ClassPlace, ClassPlan, ClassSnapshot, ResumePoint } from '../../types/class';
+import { jsonIn } from '../../utils/json';
 import { createSerialQueue } from '../../utils/serial';
 import type { CommonNeeds } from '../needs';
 import type { Runner, RunnerNeeds } from './runner';
@@ -15,9 +17,10 @@ const SAVE_EVERY_MS = 3000;
 /** For a plan saved by version 1, which played every song whole and as it is. */
 const UNSHAPED = { fromMs: 0, rate: 1, plannedRate: 1, isAtClassTempo: false, gain: 1, cut: null, slot: '' };
 
-function planFrom(json: string): ClassPlan {
-  const plan = JSON.parse(json) as ClassPlan;
-  return { ...plan, order: plan.order.map((track) => ({ ...UNSHAPED, ...track })) };
+/** Of the class that is running in any tab, or that a killed app left. */
+export async function savedPlan(preferences: Preferences): Promise<ClassPlan | undefined> {
+  const plan = jsonIn((await preferences.getItem(PLAN_KEY)) ?? '') as ClassPlan | undefined;
+  return plan && { ...plan, order: plan.order.map((track) => ({ ...UNSHAPED, ...track })) };
 }
 
 export type ResumeNeeds = Pick<CommonNeeds, 'preferences'> & RunnerNeeds;
@@ -31,11 +34,11 @@ export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
   let savedAt = 0;
 
   async function read(): Promise<ResumePoint | null> {
-    const [plan, place] = await Promise.all([preferences.getItem(PLAN_KEY), preferences.getItem(PLACE_KEY)]);
+    const [plan, place] = await Promise.all([savedPlan(preferences), preferences.getItem(PLACE_KEY)]);
     if (!plan || !place || isRunning(store.getState())) return null;
     const saved = JSON.parse(place) as { place: ClassPlace; savedAt: number };
     if (now() - saved.savedAt >= SILENCE_LIMIT_MS) return null;
-    return { plan: planFrom(plan), place: saved.place };
+    return { plan, place: saved.place };
   }
 
   const renewOffer = async () => offer.setState(await read(), true);

@@ -1,3 +1,4 @@
+import { savedPlan } from '../class/resume';
 import type { CommonNeeds } from '../needs';
 import type { Jobs } from '../jobs';
 import { createCorrections } from './corrections';
@@ -5,7 +6,7 @@ import { createImportQueue } from './importQueue';
 import { createIntake } from './intake';
 import { createFileChecks } from './missingFiles';
 import { createRemoval, type RemovalNeeds } from './removal';
-import { createTrackFiles } from './trackFiles';
+import { createTrackFiles, pathsOf } from './trackFiles';
 
 type Needs = RemovalNeeds &
   Pick<CommonNeeds, 'records' | 'picker' | 'sha256' | 'canPlay' | 'notify'> & {
@@ -13,11 +14,13 @@ type Needs = RemovalNeeds &
   };
 
 export function createLibraryService(needs: Needs) {
-  const { files, picker, diagnostics } = needs;
+  const { files, picker, preferences, diagnostics } = needs;
   const trackFiles = createTrackFiles(needs);
   const intake = createIntake(needs, trackFiles);
-  // Only at the start: later, a class may be playing the file that a track had before it was relinked.
-  trackFiles.removeLeftovers().catch(diagnostics.report);
+  // A class may still need the file that a track had before it was relinked or cut again.
+  savedPlan(preferences)
+    .then((plan) => trackFiles.removeLeftovers((path) => !plan?.order.flatMap(pathsOf).includes(path)))
+    .catch(diagnostics.report);
   return {
     ...intake,
     ...createImportQueue(needs, intake.addFile),

@@ -1,3 +1,4 @@
+import { createMemoryPreferences } from '../../../../test/fakes/memoryRecords';
 import { incomingFile } from '../../../../test/fakes/memoryFiles';
 import { fixtureBytes } from '../../../../test/support/audioFixtures';
 import { fixture, openLibrary } from '../../../../test/support/library';
@@ -176,6 +177,22 @@ describe('missing files', () => {
     await library.removeTracks([track.id]);
     expect(files.contents.size).toBe(0);
   });
+});
+
+test('a file that was relinked during a class stays for as long as that class can be resumed', async () => {
+  const preferences = createMemoryPreferences();
+  const { add, library, files, records } = await openLibrary({ preferences });
+  const { track } = await add(tone(200));
+  await preferences.setItem('eightahead.class.plan', JSON.stringify({ order: [track] }));
+  await library.relink(track.id, tone(300));
+  async function outlastsAStart() {
+    await openLibrary({ preferences, files, records });
+    await new Promise(setImmediate);
+    return files.contents.has(track.fileUri);
+  }
+  expect(await outlastsAStart()).toBe(true);
+  await preferences.removeItem('eightahead.class.plan');
+  expect(await outlastsAStart()).toBe(false);
 });
 
 test('a tab that opens spares the file that another has stored and not yet recorded', async () => {
