@@ -1,7 +1,7 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { lastClasses, lastTaughtAt, taughtText } from '../core/playlist/taught';
-import { slotText, type TrackInRelease } from '../core/release/lookup';
+import { findReleaseTrack, slotText } from '../core/release/lookup';
 import { dayOf } from '../utils/time';
 import { useTables } from './useServices';
 
@@ -18,13 +18,13 @@ export function usePlaylistTaught(playlistId: string): string {
   return taughtText(last ? Date.parse(last.startedAt) : 0, useToday());
 }
 
+export const useTaught = () =>
+  useTables('taughtClasses', 'taughtSongs', 'forwards', 'tracks', 'songChoices', 'songNames', 'releases');
+
 /** Gives a track's line for a row, such as "Squats · 103 · taught 6 days ago". Either half can be absent. */
 export function useSlotLine() {
-  const tables = useTables('taughtClasses', 'taughtSongs', 'forwards', 'tracks', 'songChoices', 'songNames');
+  const tables = useTaught();
   const today = useToday();
-  return useCallback(
-    (trackId: string | null, source: TrackInRelease | null) =>
-      [slotText(source), taughtText(lastTaughtAt(trackId ?? '', tables), today)].filter(Boolean).join(' · '),
-    [tables, today],
-  );
+  return (trackId: string, source = findReleaseTrack(tables.releases, trackId)) =>
+    [slotText(source), taughtText(lastTaughtAt(trackId, tables), today)].filter(Boolean).join(' · ');
 }

@@ -6,8 +6,8 @@ export type Routes = {
   Library: undefined;
   /** With an id, that playlist has just been saved and is brought into view. */
   Playlists: { savedId?: string } | undefined;
-  /** Without an id, a new playlist. */
-  Editor: { playlistId?: string };
+  /** Without an id, a new playlist, which starts with `trackIds`. */
+  Editor: { playlistId?: string; trackIds?: string[] };
   /** Without an id, the class that is running. */
   Player: { playlistId?: string } | undefined;
   Notes: undefined;

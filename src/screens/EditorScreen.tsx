@@ -1,14 +1,14 @@
-import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useAttempt } from '../hooks/useAttempt';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { usePickerStep } from '../hooks/usePickerStep';
 import { usePrompts } from '../hooks/usePrompts';
 import { useServices } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
 import { EditorForm, type EditorStep } from './editor/EditorForm';
 import { FormatPicker } from './editor/FormatPicker';
-import { TrackChoice, TrackPicker } from './editor/TrackPicker';
-import { usePlaylistDraft, type PlaylistDraft } from './editor/usePlaylistDraft';
+import { ReplacePicker } from './editor/ReplacePicker';
+import { TrackPicker } from './editor/TrackPicker';
+import { usePlaylistDraft } from './editor/usePlaylistDraft';
 
 const DELETED_MEANWHILE = {
   title: 'Keep this playlist?',
@@ -17,52 +17,12 @@ const DELETED_MEANWHILE = {
   action: { label: 'Keep' },
 };
 
-function StepPage({
-  step,
-  editing,
-  onBack,
-}: {
-  step: EditorStep;
-  editing: PlaylistDraft;
-  onBack: () => void;
-}) {
-  switch (step.kind) {
-    case 'format':
-      return <FormatPicker editing={editing} onBack={onBack} />;
-    case 'add':
-      return (
-        <TrackPicker
-          entryCount={editing.entries.length}
-          onBack={onBack}
-          onAdd={(tracks) => {
-            editing.addTracks(tracks);
-            onBack();
-          }}
-        />
-      );
-    case 'replace':
-      return (
-        <TrackChoice
-          label="Replace"
-          title={step.entry.title}
-          onBack={onBack}
-          onPress={(track) => {
-            editing.replace(step.entry, track);
-            onBack();
-          }}
-        />
-      );
-  }
-}
-
 export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
-  const { playlists, preview } = useServices();
+  const { playlists } = useServices();
   const attempt = useAttempt();
   const prompts = usePrompts();
-  const editing = usePlaylistDraft(route.params.playlistId);
-  const [step, setStep] = useState<EditorStep | null>(null);
-  const endStep = () => setStep(null);
-  const liftGuard = useLeaveGuard(editing.unsaved, step ? endStep : undefined);
+  const editing = usePlaylistDraft(route.params);
+  const { step, ticks, beginStep, endStep, stepBack, liftGuard } = usePickerStep<EditorStep>(editing.unsaved);
 
   const save = () =>
     attempt('Could not save', async () => {
@@ -79,20 +39,25 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   return (
     <View className="flex-1">
       <View aria-hidden={!!step} className={`flex-1 ${step ? 'web:invisible' : ''}`}>
-        <EditorForm
-          editing={editing}
-          onSave={save}
-          onBack={navigation.goBack}
-          onStep={(next) => {
-            Keyboard.dismiss();
-            preview.stop();
-            setStep(next);
-          }}
-        />
+        <EditorForm editing={editing} onSave={save} onBack={navigation.goBack} onStep={beginStep} />
       </View>
       {step && (
         <View className="absolute inset-0 bg-page">
-          <StepPage step={step} editing={editing} onBack={endStep} />
+          {step.kind === 'add' && (
+            <TrackPicker
+              entryCount={editing.entries.length}
+              ticks={ticks}
+              onBack={stepBack}
+              onAdd={(tracks) => {
+                editing.addTracks(tracks);
+                endStep();
+              }}
+            />
+          )}
+          {step.kind === 'format' && (
+            <FormatPicker editing={editing} ticks={ticks} onBack={stepBack} onDone={endStep} />
+          )}
+          {step.kind === 'replace' && <ReplacePicker editing={editing} index={step.index} onDone={endStep} />}
         </View>
       )}
     </View>

@@ -8,7 +8,9 @@ import { Page } from '../components/Page';
 import type { TrackOrder } from '../core/library/search';
 import { useImportMusic } from '../hooks/useImportMusic';
 import { useJobRunning } from '../hooks/useJob';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useHasCloud, useServices, useTable } from '../hooks/useServices';
+import { dropTicksQuestion, useTicks } from '../hooks/useTicks';
 import { useTrackSearch } from '../hooks/useTrackSearch';
 import { useWideLayout } from '../hooks/useWideLayout';
 import type { ScreenProps } from '../navigation/routes';
@@ -20,7 +22,6 @@ import { SelectionBar } from './library/SelectionBar';
 import { SortButton, TRACK_SEARCH_HINT } from './library/SortButton';
 import { ToImportList, useToImport } from './library/ToImportList';
 import { TrackList } from './library/TrackList';
-import { useSelection } from './library/useSelection';
 import { useUnlistedFiles } from './recovery/UnlistedFiles';
 
 type Shown = 'all' | 'missing' | 'to-import';
@@ -34,7 +35,10 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const wide = useWideLayout();
   const hasRefusals = useHasRefusals();
   const unlisted = useUnlistedFiles();
-  const { selected, select, toggle } = useSelection();
+  const ticks = useTicks();
+  const [isSelecting, setSelecting] = useState(false);
+  if (ticks.ticked.size > 0 && !isSelecting) setSelecting(true);
+  useLeaveGuard(ticks.ticked.size > 0, { question: dropTicksQuestion(ticks.ticked) });
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<TrackOrder>('album');
   const [chosen, choose] = useState<Shown>('all');
@@ -50,6 +54,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   ].filter(({ count }) => count > 0);
   const shown = (views.find(({ value }) => value === chosen) ?? views.at(0))?.value;
   const listed = shown === 'missing' ? found.filter(({ missing }) => missing) : found;
+
+  function endSelecting() {
+    ticks.clear();
+    setSelecting(false);
+  }
 
   const importButton = (
     <Button label="Import music" icon="plus" kind="filled" className="grow" onPress={importMusic} />
@@ -99,18 +108,18 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       label={counted(tracks.size, 'track')}
       onBack={navigation.goBack}
       actions={
-        (selected || shown !== 'to-import') && (
+        (isSelecting || shown !== 'to-import') && (
           <Button
             kind="plain"
             className="-mr-3"
-            label={selected ? 'Done' : 'Select'}
-            name={selected ? 'Done' : 'Select tracks'}
-            onPress={() => select(selected ? null : new Set())}
+            label={isSelecting ? 'Done' : 'Select'}
+            name={isSelecting ? 'Done' : 'Select tracks'}
+            onPress={isSelecting ? endSelecting : () => setSelecting(true)}
           />
         )
       }
       footer={
-        selected ? <SelectionBar listed={listed} selected={selected} onSelect={select} /> : restingFooter
+        isSelecting ? <SelectionBar listed={listed} ticks={ticks} onDone={endSelecting} /> : restingFooter
       }
       fixed
     >
@@ -135,7 +144,12 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       {shown === 'to-import' ? (
         <ToImportList items={toImport} />
       ) : (
-        <TrackList tracks={listed} query={query} selected={selected} onToggle={toggle} />
+        <TrackList
+          tracks={listed}
+          query={query}
+          ticked={isSelecting ? ticks.ticked : null}
+          onToggle={ticks.toggle}
+        />
       )}
     </Page>
   );

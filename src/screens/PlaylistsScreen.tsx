@@ -91,13 +91,19 @@ export function PlaylistsScreen({ navigation, route }: ScreenProps<'Playlists'>)
         </>
       }
     >
-      <SearchField
-        label="Search playlists"
-        placeholder="Name or song title"
-        value={query}
-        onChange={setQuery}
-      />
-      <Chips label="Show" options={FILTERS} value={archived} onChange={setArchived} />
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="grow-[3] basis-72">
+          <SearchField
+            label="Search playlists"
+            placeholder="Name or song title"
+            value={query}
+            onChange={setQuery}
+          />
+        </View>
+        <View className="grow basis-52">
+          <Chips label="Show" options={FILTERS} value={archived} onChange={setArchived} />
+        </View>
+      </View>
       <TiedMatchCallout />
       {matches.length === 0 ? (
         <NoMatches searching={query.trim() !== ''} archived={archived} />

@@ -12,15 +12,19 @@ import { titleOf } from '../core/release/draft/finish';
 import type { DraftTrack } from '../core/release/draft/types';
 import { releaseTitle } from '../core/release/identity';
 import { useJobRunning, useWatchJob } from '../hooks/useJob';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { usePickerStep } from '../hooks/usePickerStep';
 import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
-import { TrackChoice, TrackPicker } from './editor/TrackPicker';
+import { TrackChoice } from './editor/TrackChoice';
+import { TrackPicker } from './editor/TrackPicker';
 import { JobView } from './jobs/JobView';
 import { Accepted } from './releaseImport/Accepted';
 import { DraftReview } from './releaseImport/DraftReview';
 import { Problems } from './releaseImport/Problems';
 import { Sources } from './releaseImport/Sources';
+
+/** Songs are chosen for the release, or for one track of a draft. */
+type LibraryStep = 'any' | { index: number; track: DraftTrack };
 
 export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseImport'>) {
   const { releases, preparation, jobs } = useServices();
@@ -29,12 +33,9 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
   // Drafts may be waiting from an import that was left running.
   const target = useTable('releases').get((drafts.length > 0 ? targetId : route.params?.releaseId) ?? '');
   const corrected = drafts.some(({ renamed, edits }) => renamed || edits.length > 0);
-  /** Set while songs are being chosen, for the release or for one track of a draft. */
-  const [inLibrary, setInLibrary] = useState<'any' | { index: number; track: DraftTrack }>();
+  const { step, ticks, beginStep, endStep, stepBack } = usePickerStep<LibraryStep>(corrected && !working);
   const [savedId, setSavedId] = useState<string>();
   const focused = useIsFocused();
-  const closeLibrary = () => setInLibrary(undefined);
-  useLeaveGuard(corrected && !working, inLibrary && closeLibrary);
   useWatchJob('releaseImport');
   useEffect(
     () => () => {
@@ -68,26 +69,27 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
     );
   }
 
-  if (inLibrary) {
-    return inLibrary === 'any' ? (
+  if (step) {
+    return step === 'any' ? (
       <TrackPicker
         entryCount={0}
-        onBack={closeLibrary}
+        ticks={ticks}
+        onBack={stepBack}
         onAdd={(songs) => {
-          closeLibrary();
+          endStep();
           void releases.takeSongs(songs, target?.id);
         }}
       />
     ) : (
       <TrackChoice
         title="Choose its music"
-        label={titleOf(inLibrary.track)}
-        onBack={closeLibrary}
+        label={titleOf(step.track)}
+        onBack={stepBack}
         onPress={(song) => {
-          closeLibrary();
-          releases.edit(inLibrary.index, {
+          endStep();
+          releases.edit(step.index, {
             kind: 'music',
-            track: inLibrary.track,
+            track: step.track,
             audio: libraryAudio(song),
           });
         }}
@@ -95,7 +97,7 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
     );
   }
 
-  const sources = <Sources releaseId={target?.id} onOpenLibrary={() => setInLibrary('any')} />;
+  const sources = <Sources releaseId={target?.id} onOpenLibrary={() => beginStep('any')} />;
   const failed = !!failure && <Callout tone="trouble" text={failure} />;
   if (drafts.length === 0) {
     return (
@@ -139,7 +141,7 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
             drafts={drafts}
             index={index}
             nameIsFixed={!!target}
-            onOpenLibrary={(track) => setInLibrary({ index, track })}
+            onOpenLibrary={(track) => beginStep({ index, track })}
           />
         </View>
       ))}

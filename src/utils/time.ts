@@ -18,6 +18,10 @@ const TIME_OF_DAY = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute
 
 export const timeOfDayText = (epochMs: number): string => TIME_OF_DAY.format(epochMs);
 
+const DAY = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
+
+export const dayText = (epochMs: number): string => DAY.format(epochMs);
+
 /** "1:05.3" */
 export function tenthsText(ms: number): string {
   const tenths = Math.max(0, Math.round(ms / 100));

@@ -20,16 +20,18 @@ async function dragMouse(page, locator, right, down) {
   await page.mouse.up();
 }
 
-async function dragFinger(page, from, right, down) {
+async function dragFinger(page, from, right, down, whileHeld) {
   const session = await page.context().newCDPSession(page);
   const touch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', [from]);
   for (let step = 1; step <= 12; step++) {
     await touch('touchMove', [{ x: from.x + (right * step) / 12, y: from.y + (down * step) / 12 }]);
   }
+  await whileHeld?.();
   await touch('touchEnd', []);
 }
 
+const handleOf = (page, title) => button(page, `Edit ${title}`).locator('..').getByTestId('drag-handle');
 const storedEntries = async (page) => (await readPlaylists(page))[0].entries;
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -125,6 +127,22 @@ test.describe('by touch', () => {
     await expect(button(page, 'Class 1')).not.toBeInViewport();
     expect(await archived()).toEqual(['Class 0']);
   });
+
+  test('a track held at the foot of the editor scrolls it, and a finger beside the handles only scrolls', async ({
+    page,
+  }) => {
+    const tracks = Array.from({ length: 30 }, (_, index) => aTrack(`Song ${index + 1}`));
+    await seedRecords(page, { playlistBases: [aPlaylist('Long', tracks)] });
+    await fromMenu(page, 'Long', 'Edit');
+    await expect(radio(page, 'Continue')).toBeInViewport();
+    const from = await centreOf(handleOf(page, 'Song 1'));
+    await dragFinger(page, from, 0, 800 - from.y, () => expect(button(page, 'Add format')).toBeInViewport());
+    await expect(button(page, 'Edit Song 1')).toContainText('30. Song 1');
+
+    await dragFinger(page, await centreOf(button(page, 'Edit Song 1')), 0, 450);
+    await expect(button(page, 'Add format')).not.toBeInViewport();
+    await expect(button(page, 'Edit Song 1')).toContainText('30. Song 1');
+  });
 });
 
 test('the editor reorders by drag, replaces in place, and keeps it all over a restart', async ({ page }) => {
@@ -135,11 +153,8 @@ test('the editor reorders by drag, replaces in place, and keeps it all over a re
     entries: { Abs: { equipment: 'Mat', note: 'Slow down', transition: 'Break', breakSec: 45 } },
   });
   await fromMenu(page, 'Tue Pump', 'Edit');
-  // The list takes a drag only once it has measured its rows.
-  await expect(async () => {
-    await dragMouse(page, button(page, 'Edit Chest').locator('..').getByTestId('drag-handle'), 0, -200);
-    await expect(button(page, 'Edit Chest')).toContainText('1', { timeout: 3000 });
-  }).toPass({ timeout: 30_000 });
+  await dragMouse(page, handleOf(page, 'Abs'), 0, -60);
+  await expect(button(page, 'Edit Abs')).toContainText('2. Abs');
   await button(page, 'Edit Abs').click();
   await button(page, 'Replace').click();
   await button(page, 'Lunges').click();
@@ -175,6 +190,10 @@ test('the editor names what is wrong, and asks before it drops changes', async (
   await button(page, 'New playlist').click();
   await button(page, 'Save').click();
   await expect(text(page, 'Give the playlist a name.')).toBeVisible();
+  await field(page, 'Name').fill('Tue \u200b Pump');
+  await expect(text(page, 'Another playlist already has this name.')).toBeVisible();
+  await field(page, 'Name').fill('\u200b');
+  await expect(text(page, 'Give the playlist a name.')).toBeVisible();
   await field(page, 'Name').fill(' tue pump');
   await expect(text(page, 'Another playlist already has this name.')).toBeVisible();
   await radio(page, 'Break').click();
@@ -188,6 +207,21 @@ test('the editor names what is wrong, and asks before it drops changes', async (
   await button(page, 'Discard').click();
   await expect(button(page, 'New playlist')).toBeVisible();
   expect(await readPlaylists(page)).toHaveLength(1);
+});
+
+test('an entry says what it inherits, and an emptied break cannot be saved', async ({ page }) => {
+  await seedRecords(page, {
+    playlistBases: [aPlaylist('Tue Pump', [aTrack('Run')], { betweenMode: 'break' })],
+  });
+  await fromMenu(page, 'Tue Pump', 'Edit');
+  await button(page, 'Edit Run').click();
+  const dialog = page.getByRole('dialog');
+  await expect(radio(dialog, 'As playlist (Break 15 s)')).toBeChecked();
+  await radio(dialog, 'Break').click();
+  await field(dialog, 'This break').fill('');
+  await button(dialog, 'Done').click();
+  await expect(text(dialog, 'from 1 to 120')).toBeVisible();
+  await expect(page.getByText('NaN')).toHaveCount(0);
 });
 
 test('a playlist can be duplicated and deleted, and a second tab sees both', async ({ page, context }) => {
@@ -207,10 +241,13 @@ test('a playlist can be duplicated and deleted, and a second tab sees both', asy
   await expect(button(otherTab, 'Tue Pump')).toBeHidden();
 });
 
-test('the heads-up lead time is kept over a restart', async ({ page }) => {
+test('the heads-up lead time is kept over a restart, and a refused one is not', async ({ page }) => {
   await goTo(page, 'Settings');
   await expect(field(page, 'Heads-up lead time')).toHaveValue('20');
   await button(page, 'Longer').click();
+  await field(page, 'Heads-up lead time').clear();
+  await field(page, 'Heads-up lead time').pressSequentially('150', { delay: 50 });
+  await expect(text(page, 'from 5 to 120')).toBeVisible();
   await page.reload();
   await goTo(page, 'Settings');
   await expect(field(page, 'Heads-up lead time')).toHaveValue('25');

@@ -1,9 +1,17 @@
-import type { PlaylistEntry } from '../../types/playlist';
+import type { Playlist, PlaylistEntry } from '../../types/playlist';
+import type { Tables } from '../../types/records';
 import type { Track } from '../../types/track';
+import { sourceOf } from '../release/lookup';
 import { newEntry, referenceTo } from './create';
+import { resolveEntries, type Music } from './resolve';
 
 /** The equipment that a track's release prints for it, if any. */
-export type WeightOf = (trackId: string | null) => string;
+type WeightOf = (trackId: string) => string;
+
+export const weightsIn =
+  (playlist: Playlist, releases: Tables['releases']): WeightOf =>
+  (trackId) =>
+    sourceOf({ trackId }, playlist, releases)?.track.weight ?? '';
 
 export const entryFor = (track: Track, weightOf: WeightOf): PlaylistEntry =>
   newEntry(track, { trackId: track.id, equipment: weightOf(track.id) });
@@ -34,6 +42,19 @@ export function withTracks(
     );
   }
   return result;
+}
+
+export function addTracks(
+  playlist: Playlist,
+  tracks: readonly Track[],
+  tables: Music & Pick<Tables, 'releases'>,
+): Playlist {
+  const parent = tables.playlists.get(playlist.parentId ?? '');
+  const weightOf = weightsIn(playlist, tables.releases);
+  return {
+    ...playlist,
+    entries: withTracks(playlist.entries, tracks, weightOf, parent && resolveEntries(parent, tables)),
+  };
 }
 
 /** Keeps the entry's id, so that formats follow, and whatever the user typed. `weight` came with its old track. */

@@ -98,14 +98,18 @@ export function swapFor(
   return { slotName: slot.name, start, weights, choices };
 }
 
-/** All the parts go and come together. Each entry that stays keeps what the user typed. */
+/**
+ * All the parts go and come together. Each entry that stays keeps what the user typed, which for a format's
+ * entry is only in `shown`.
+ */
 export function swapped(
   entries: readonly PlaylistEntry[],
   { start, weights }: Swap,
   choice: SlotChoice,
+  shown = entries,
 ): PlaylistEntry[] {
   const incoming = entriesOf(choice).map((entry, part) =>
-    part < weights.length ? replaceTrack(entries[start + part], entry, weights[part]) : entry,
+    part < weights.length ? replaceTrack(shown[start + part], entry, weights[part]) : entry,
   );
   return [...entries.slice(0, start), ...incoming, ...entries.slice(start + weights.length)];
 }

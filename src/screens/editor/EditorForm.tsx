@@ -1,6 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useCallback, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Page } from '../../components/Page';
@@ -9,18 +8,18 @@ import { Panel, Section } from '../../components/Section';
 import { nameProblem } from '../../core/playlist/names';
 import { summarise } from '../../core/playlist/summary';
 import { useTable } from '../../hooks/useServices';
-import type { PlaylistEntry } from '../../types/playlist';
 import { GuideLink } from '../guide/GuideLink';
 import { EntryDialog } from './EntryDialog';
 import { EntryList } from './EntryList';
 import { FormatsSection } from './FormatsSection';
+import { MixButton } from './MixButton';
 import { RunningClassNote } from './RunningClassNote';
 import { SoundSection } from './SoundSection';
 import { TotalBar } from './TotalBar';
 import { TransitionsSection } from './TransitionsSection';
 import type { PlaylistDraft } from './usePlaylistDraft';
 
-export type EditorStep = { kind: 'add' | 'format' } | { kind: 'replace'; entry: PlaylistEntry };
+export type EditorStep = { kind: 'add' | 'format' } | { kind: 'replace'; index: number };
 
 interface EditorFormProps {
   editing: PlaylistDraft;
@@ -33,18 +32,21 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
   const { draft, entries, parent, change } = editing;
   const { betweenMode, breakSec, beeps, singlePlay, singlePlayContinue, classBpm } = draft;
   const playlists = useTable('playlists');
-  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const [scroller, setScroller] = useState<ScrollView | null>(null);
   const [openId, setOpenId] = useState<string | null>(null);
   const [tried, setTried] = useState(false);
   const nameError = nameProblem(draft, draft.name === editing.opened.name ? [] : playlists.values());
   const openIndex = entries.findIndex(({ id }) => id === openId);
+  const replace = useCallback((index: number) => onStep({ kind: 'replace', index }), [onStep]);
 
   function onceNamed(action: () => void) {
     setTried(true);
-    if (nameError) scroller.current?.scrollTo({ y: 0 });
+    if (nameError) scroller?.scrollTo({ y: 0 });
     else action();
   }
 
+  const isEmpty = entries.length === 0;
+  const transitions = <TransitionsSection draft={draft} entries={entries} onChange={change} />;
   return (
     <Page
       title={editing.opened.name ? 'Edit playlist' : 'New playlist'}
@@ -57,11 +59,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
         </TotalBar>
       }
     >
-      <Animated.ScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="handled"
-        style={{ marginHorizontal: -16 }}
-      >
+      <ScrollView ref={setScroller} keyboardShouldPersistTaps="handled" style={{ marginHorizontal: -16 }}>
         <View className="gap-6 px-4 pb-6 pt-1">
           <RunningClassNote playlistId={draft.id} />
           <View className="gap-2">
@@ -81,8 +79,9 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
               />
             </Panel>
           </View>
+          {!isEmpty && transitions}
           <Section label="Tracks">
-            {entries.length === 0 ? (
+            {isEmpty ? (
               <Panel>
                 <Row
                   title="No tracks yet"
@@ -92,22 +91,32 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
             ) : (
               <EntryList
                 entries={entries}
+                sources={editing.sources}
                 scroller={scroller}
+                onSwap={replace}
                 onOpen={setOpenId}
                 onMove={editing.move}
                 {...{ betweenMode, breakSec, beeps, singlePlay, singlePlayContinue, classBpm }}
               />
             )}
-            <Button label="Add tracks" icon="plus" onPress={() => onStep({ kind: 'add' })} />
+            <View className="flex-row flex-wrap gap-2">
+              <Button
+                label="Add tracks"
+                icon="plus"
+                className="grow"
+                onPress={() => onStep({ kind: 'add' })}
+              />
+              {isEmpty && !parent && <MixButton editing={editing} />}
+            </View>
           </Section>
-          <TransitionsSection draft={draft} entries={entries} onChange={change} />
+          {isEmpty && transitions}
           <SoundSection editing={editing} onOpen={setOpenId} />
-          {draft.parentId === null && entries.length > 0 && (
+          {draft.parentId === null && !isEmpty && (
             <FormatsSection parentId={draft.id} onAdd={() => onceNamed(() => onStep({ kind: 'format' }))} />
           )}
           <GuideLink guide="playlist" />
         </View>
-      </Animated.ScrollView>
+      </ScrollView>
       {openIndex >= 0 && (
         <EntryDialog
           editing={editing}
@@ -115,7 +124,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
           onClose={() => setOpenId(null)}
           onReplace={() => {
             setOpenId(null);
-            onStep({ kind: 'replace', entry: entries[openIndex] });
+            replace(openIndex);
           }}
         />
       )}

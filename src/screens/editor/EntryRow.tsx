@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/Button';
+import { DRAG_HANDLE } from '../../components/dragList';
 import { FieldError } from '../../components/Field';
 import { Icon, type IconName } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
@@ -14,6 +15,8 @@ interface EntryRowProps {
   track: Track | null;
   number: number;
   title: string;
+  /** Its slot, and when it was last taught. */
+  slot: string;
   detail: string;
   intervals: string;
   equipment: string;
@@ -25,6 +28,8 @@ interface EntryRowProps {
   missing: boolean;
   problem: string | null;
   onOpen: (id: string) => void;
+  /** For a track of a release. */
+  onSwap?: (index: number) => void;
 }
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
@@ -41,46 +46,45 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   return (
-    <View className="flex-row rounded-[10px] border border-hairline bg-panel">
-      <View className="flex-row items-center">
-        <Txt look="detail" figures className="min-w-7 text-center font-bold">
-          {props.number}
-        </Txt>
-        <PreviewCover track={props.track} title={props.title} />
-      </View>
+    <View className="flex-row items-center rounded-[10px] border border-hairline bg-panel pl-2">
+      <PreviewCover track={props.track} title={props.title} />
       <Pressable
         role="button"
         aria-label={`Edit ${props.title}`}
+        accessibilityHint={props.slot}
         onPress={() => props.onOpen(props.id)}
-        className="min-h-[62px] flex-1 flex-row items-center gap-2 py-2.5 pl-3 active:opacity-60"
+        className="min-h-[62px] flex-1 justify-center gap-0.5 py-2.5 pl-2.5 active:opacity-60"
       >
-        <View className="flex-1 gap-0.5">
-          <Txt look="row">{withBothEnds(props.title)}</Txt>
-          <Txt look="detail" numberOfLines={1}>
-            {props.detail}
+        <Txt look="row">{`${props.number}. ${withBothEnds(props.title)}`}</Txt>
+        {!!props.slot && (
+          <Txt look="detail" color="accent">
+            {props.slot}
           </Txt>
-          <Fact icon="tune-variant" text={props.shape} />
-          <Fact icon="timer-outline" text={props.intervals} />
-          <Fact icon="dumbbell" text={props.equipment} />
-          <Fact icon="note-text-outline" text={props.note} />
-          <Fact icon="arrow-right-bottom" text={props.transition} />
-          <FieldError error={props.problem} />
-          {(props.missing || props.track?.damaged) && (
-            <View className="flex-row">
-              <Badge text={props.missing ? 'missing' : 'damaged'} tone="trouble" />
-            </View>
-          )}
-        </View>
+        )}
+        <Txt look="detail" numberOfLines={1}>
+          {props.detail}
+        </Txt>
+        <Fact icon="tune-variant" text={props.shape} />
+        <Fact icon="timer-outline" text={props.intervals} />
+        <Fact icon="dumbbell" text={props.equipment} />
+        <Fact icon="note-text-outline" text={props.note} />
+        <Fact icon="arrow-right-bottom" text={props.transition} />
+        {(props.missing || props.track?.damaged) && (
+          <View className="flex-row">
+            <Badge text={props.missing ? 'missing' : 'damaged'} tone="trouble" />
+          </View>
+        )}
+        <FieldError error={props.problem} />
       </Pressable>
-      <Sortable.Handle>
-        <View
-          aria-hidden
-          testID="drag-handle"
-          className="w-12 grow items-center justify-center web:cursor-grab"
-        >
-          <Icon name="drag-horizontal-variant" color="muted" />
-        </View>
-      </Sortable.Handle>
+      {props.onSwap && (
+        <IconButton
+          label={`Swap ${props.title}`}
+          icon="swap-horizontal"
+          size={44}
+          onPress={() => props.onSwap?.(props.number - 1)}
+        />
+      )}
+      {DRAG_HANDLE}
     </View>
   );
 });

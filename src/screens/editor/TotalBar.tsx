@@ -7,8 +7,8 @@ import { warningsOf } from '../playlists/Warnings';
 
 export function TotalBar({ summary, children }: { summary: PlaylistSummary; children: ReactNode }) {
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-3">
+      <View className="min-w-[140px] flex-1">
         <Txt look="row" figures>
           {summary.size}
         </Txt>

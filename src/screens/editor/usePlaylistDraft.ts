@@ -1,24 +1,30 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { newPlaylist } from '../../core/playlist/create';
-import { entryFor, moved, replaceTrack, withTracks, type WeightOf } from '../../core/playlist/entries';
-import { resolveEntries } from '../../core/playlist/resolve';
-import { findReleaseTrack } from '../../core/release/lookup';
-import { useEntries, useMusic } from '../../hooks/useEntries';
-import { useTable } from '../../hooks/useServices';
+import { addTracks, entryFor, moved, replaceTrack, weightsIn } from '../../core/playlist/entries';
+import { sourceOf } from '../../core/release/lookup';
+import { useEntries } from '../../hooks/useEntries';
+import { useServices, useTables } from '../../hooks/useServices';
+import type { Routes } from '../../navigation/routes';
 import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import type { Track } from '../../types/track';
 import { isSameValue } from '../../utils/json';
 
-export function usePlaylistDraft(playlistId: string | undefined) {
-  const music = useMusic();
-  const { playlists } = music;
-  const releases = useTable('releases');
+export function usePlaylistDraft({ playlistId, trackIds = [] }: Routes['Editor']) {
+  const tables = useServices().db.tables.getState;
+  const { playlists, releases } = useTables('playlists', 'releases');
   const [opened, setOpened] = useState(
     () => playlists.get(playlistId ?? '') ?? newPlaylist({ evenLoudness: true }),
   );
-  const [draft, setDraft] = useState(opened);
+  const [draft, setDraft] = useState(() => {
+    const tracks = trackIds.flatMap((trackId) => tables().tracks.get(trackId) ?? []);
+    return addTracks(opened, tracks, tables());
+  });
+  const { id, parentId } = draft;
   const entries = useEntries(draft);
-  const parent = playlists.get(draft.parentId ?? '');
+  const sources = useMemo(
+    () => entries.map((entry) => sourceOf(entry, { id, parentId }, releases)),
+    [entries, id, parentId, releases],
+  );
 
   const editEntries = useCallback(
     (edit: (entries: PlaylistEntry[]) => PlaylistEntry[]) =>
@@ -27,14 +33,14 @@ export function usePlaylistDraft(playlistId: string | undefined) {
   );
   const changeEntry = (changed: PlaylistEntry) =>
     editEntries((all) => all.map((entry) => (entry.id === changed.id ? changed : entry)));
-  const weightOf: WeightOf = (trackId) =>
-    (trackId && findReleaseTrack(releases, trackId, draft.parentId ?? draft.id)?.track.weight) || '';
 
   return {
     opened,
     draft,
     entries,
-    parent,
+    /** The release track of each entry. */
+    sources,
+    parent: playlists.get(parentId ?? ''),
     unsaved: !isSameValue(draft, opened),
     markSaved: () => setOpened(draft),
     change: (changes: Partial<Playlist>) => setDraft((before) => ({ ...before, ...changes })),
@@ -43,11 +49,12 @@ export function usePlaylistDraft(playlistId: string | undefined) {
       (from: number, to: number) => editEntries((all) => moved(all, from, to)),
       [editEntries],
     ),
-    removeEntry: (id: string) => editEntries((all) => all.filter((entry) => entry.id !== id)),
-    addTracks: (tracks: Track[]) =>
-      editEntries((all) => withTracks(all, tracks, weightOf, parent && resolveEntries(parent, music))),
-    replace: (entry: PlaylistEntry, track: Track) =>
-      changeEntry(replaceTrack(entry, entryFor(track, weightOf), weightOf(entry.trackId))),
+    removeEntry: (entryId: string) => editEntries((all) => all.filter((entry) => entry.id !== entryId)),
+    addTracks: (tracks: Track[]) => setDraft((before) => addTracks(before, tracks, tables())),
+    replace(index: number, track: Track) {
+      const incoming = entryFor(track, weightsIn(draft, releases));
+      changeEntry(replaceTrack(entries[index], incoming, sources[index]?.track.weight ?? ''));
+    },
   };
 }
 

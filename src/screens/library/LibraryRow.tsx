@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { usePrompts } from '../../hooks/usePrompts';
 import { useNames } from '../../hooks/useSong';
+import { useSlotLine } from '../../hooks/useTaught';
 import type { Track } from '../../types/track';
 import { PickRow } from './PickRow';
 import { TrackRow } from './TrackRow';
@@ -10,19 +11,26 @@ import { useTrackActions } from './useTrackActions';
 
 interface LibraryRowProps {
   track: Track;
-  /** Undefined unless tracks are being selected. */
-  selected?: boolean;
-  onToggle: (trackId: string) => void;
+  isSelecting: boolean;
+  tick: number | undefined;
+  onToggle: (trackIds: string[]) => void;
   onEdit: (trackId: string) => void;
 }
 
-export const LibraryRow = memo(function LibraryRow({ track, selected, onToggle, onEdit }: LibraryRowProps) {
+export const LibraryRow = memo(function LibraryRow({
+  track,
+  isSelecting,
+  tick,
+  onToggle,
+  onEdit,
+}: LibraryRowProps) {
   const { menu } = usePrompts();
   const { remove, relink, bpmChoices } = useTrackActions();
   // An id, because the list hands this row to other tracks as it scrolls.
   const [relinking, setRelinking] = useState<string | null>(null);
   const { id, missing, damaged, cutShort } = track;
   const { title } = useNames(track);
+  const fact = useSlotLine()(id);
 
   async function startRelink() {
     setRelinking(id);
@@ -35,15 +43,15 @@ export const LibraryRow = memo(function LibraryRow({ track, selected, onToggle, 
       { label: 'Edit title, artist and BPM', icon: 'pencil-outline', run: () => onEdit(id) },
       ...bpmChoices(track),
       ...(damaged || cutShort ? [{ label: 'Relink', icon: 'link-variant' as const, run: startRelink }] : []),
-      { label: 'Select', icon: 'checkbox-marked-circle-outline', run: () => onToggle(id) },
+      { label: 'Select', icon: 'checkbox-marked-circle-outline', run: () => onToggle([id]) },
       { label: 'Delete track', icon: 'trash-can-outline', danger: true, run: () => remove([track]) },
     ]);
 
-  if (selected !== undefined) {
-    return <PickRow track={track} ticked={selected} onPress={() => onToggle(id)} />;
+  if (isSelecting) {
+    return <PickRow track={track} fact={fact} tick={tick} onPress={() => onToggle([id])} />;
   }
   return (
-    <TrackRow track={track}>
+    <TrackRow track={track} fact={fact}>
       <View className="-ml-3 flex-row items-center">
         {missing && (
           <Button

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { RowList } from '../../components/RowList';
 import { Txt } from '../../components/Txt';
 import { useTable } from '../../hooks/useServices';
+import type { Ticked } from '../../hooks/useTicks';
 import type { Track } from '../../types/track';
 import { UnlistedFiles, useUnlistedFiles } from '../recovery/UnlistedFiles';
 import { LibraryRow } from './LibraryRow';
@@ -12,8 +13,9 @@ import { SongDialog } from './SongDialog';
 interface TrackListProps {
   tracks: Track[];
   query: string;
-  selected: ReadonlySet<string> | null;
-  onToggle: (trackId: string) => void;
+  /** Null unless tracks are being selected. */
+  ticked: Ticked | null;
+  onToggle: (trackIds: string[]) => void;
 }
 
 /** Rows then change in place as a search narrows, and none is moved or mounted again. */
@@ -26,16 +28,22 @@ const Notices = () => (
   </>
 );
 
-export function TrackList({ tracks, query, selected, onToggle }: TrackListProps) {
+export function TrackList({ tracks, query, ticked, onToggle }: TrackListProps) {
   const hasRefusals = useHasRefusals();
   const unlisted = useUnlistedFiles();
   const [editedId, edit] = useState('');
   const edited = useTable('tracks').get(editedId);
   const renderItem = useCallback(
     ({ item }: { item: Track }) => (
-      <LibraryRow track={item} selected={selected?.has(item.id)} onToggle={onToggle} onEdit={edit} />
+      <LibraryRow
+        track={item}
+        isSelecting={!!ticked}
+        tick={ticked?.get(item.id)}
+        onToggle={onToggle}
+        onEdit={edit}
+      />
     ),
-    [selected, onToggle],
+    [ticked, onToggle],
   );
   return (
     <View className="flex-1">
