@@ -4,8 +4,8 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 const FROM_THE_TOP = { disabled: true };
-/** Every row drawn out of sight is drawn again for each letter of a search. */
 const TWO_ROWS = 124;
+const LONG_LIST = 200;
 
 interface RowListProps<Item> extends FlashListProps<Item> {
   /** The list returns to its top when this changes. */
@@ -18,6 +18,8 @@ interface RowListProps<Item> extends FlashListProps<Item> {
 export function RowList<Item>({ query, reveal = -1, onRevealed, ...props }: RowListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   const offset = useRef(0);
+  // Each letter of a search redraws every row of a long list, so none is drawn out of sight until it is scrolled.
+  const [drawsAhead, setDrawsAhead] = useState((props.data?.length ?? 0) < LONG_LIST);
   useEffect(() => {
     if (offset.current > 0) list.current?.scrollToTop();
   }, [query]);
@@ -37,10 +39,13 @@ export function RowList<Item>({ query, reveal = -1, onRevealed, ...props }: RowL
   return (
     <FlashList
       ref={list}
-      drawDistance={TWO_ROWS}
+      drawDistance={drawsAhead ? TWO_ROWS : 0}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
-      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.y;
+        setDrawsAhead(true);
+      }}
       onLoad={() => {
         list.current?.scrollToOffset({ offset: offset.current, animated: false });
         setLoaded(true);

@@ -6,17 +6,16 @@ import { EmptyState } from '../components/EmptyState';
 import { SearchField } from '../components/Field';
 import { Page } from '../components/Page';
 import type { TrackOrder } from '../core/library/search';
-import { useImportMusic } from '../hooks/useImportMusic';
 import { useJobRunning } from '../hooks/useJob';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
-import { useHasCloud, useServices, useTable } from '../hooks/useServices';
+import { useServices, useTable } from '../hooks/useServices';
 import { dropTicksQuestion, useTicks } from '../hooks/useTicks';
 import { useTrackSearch } from '../hooks/useTrackSearch';
 import { useWideLayout } from '../hooks/useWideLayout';
 import type { ScreenProps } from '../navigation/routes';
 import { counted } from '../utils/text';
 import { GuideLink } from './guide/GuideLink';
-import { JobView } from './jobs/JobView';
+import { ImportBar } from './library/ImportBar';
 import { useHasRefusals } from './library/Refusals';
 import { SelectionBar } from './library/SelectionBar';
 import { SortButton, TRACK_SEARCH_HINT } from './library/SortButton';
@@ -27,10 +26,8 @@ import { useUnlistedFiles } from './recovery/UnlistedFiles';
 type Shown = 'all' | 'missing' | 'to-import';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
-  const { library, jobs } = useServices();
-  const importMusic = useImportMusic();
+  const { library } = useServices();
   const tracks = useTable('tracks');
-  const hasCloud = useHasCloud();
   const importing = useJobRunning('musicImport');
   const wide = useWideLayout();
   const hasRefusals = useHasRefusals();
@@ -60,24 +57,6 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
     setSelecting(false);
   }
 
-  const importButton = (
-    <Button label="Import music" icon="plus" kind="filled" className="grow" onPress={importMusic} />
-  );
-  const cloudButton = hasCloud && (
-    <Button
-      label="Cloud"
-      name="Import from cloud"
-      icon="cloud-download-outline"
-      onPress={() => navigation.navigate('CloudBrowser', { purpose: 'music' })}
-    />
-  );
-  const importBar = (
-    <View className="flex-row flex-wrap gap-2">
-      {importButton}
-      {cloudButton}
-    </View>
-  );
-
   if (!shown && !importing) {
     return (
       <Page title="Library" onBack={navigation.goBack} fixed>
@@ -86,22 +65,13 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           title="No music yet"
           text="Import your own audio files. They are copied into EightAhead, so classes play without internet."
         >
-          {importBar}
+          <ImportBar />
           <GuideLink guide="import" />
         </EmptyState>
       </Page>
     );
   }
 
-  const importProgress = (
-    <View className="flex-row items-center gap-4">
-      <View className="flex-1">
-        <JobView kind="musicImport" compact />
-      </View>
-      <Button label="Cancel" name="Cancel import" onPress={() => jobs.cancel('musicImport')} />
-    </View>
-  );
-  const restingFooter = importing ? importProgress : importBar;
   return (
     <Page
       title="Library"
@@ -119,7 +89,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         )
       }
       footer={
-        isSelecting ? <SelectionBar listed={listed} ticks={ticks} onDone={endSelecting} /> : restingFooter
+        isSelecting ? <SelectionBar listed={listed} ticks={ticks} onDone={endSelecting} /> : <ImportBar />
       }
       fixed
     >

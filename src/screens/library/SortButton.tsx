@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { IconButton } from '../../components/Button';
 import type { TrackOrder } from '../../core/library/search';
 import { usePrompts } from '../../hooks/usePrompts';
@@ -10,7 +11,7 @@ const ORDERS: [TrackOrder, string][] = [
 
 export const TRACK_SEARCH_HINT = 'Title, artist or BPM';
 
-export function SortButton({
+export const SortButton = memo(function SortButton({
   order,
   onChange,
 }: {
@@ -36,4 +37,4 @@ export function SortButton({
       onPress={choose}
     />
   );
-}
+});
