@@ -4,10 +4,11 @@ import { createLoudnessMeter } from '../../core/analysis/loudness';
 import { NOT_ANALYSED } from '../../core/library/songs';
 import { SAMPLE_RATE } from '../../types/media';
 import type { Findings, Track } from '../../types/track';
-import { isSameValue, jsonIn } from '../../utils/json';
+import { isSameValue } from '../../utils/json';
 import type { Pacer } from '../jobs/pacer';
 import { analysisPathOf } from '../library/trackFiles';
 import type { CommonNeeds } from '../needs';
+import { readJson } from '../readWhole';
 
 /** Decoders disagree about a whole file's length by much less than this. */
 const LOST_MS = 1000;
@@ -28,19 +29,11 @@ const analysisSchema = z.object({
 
 export type Analysis = z.infer<typeof analysisSchema>;
 
-export type AnalyseNeeds = Pick<CommonNeeds, 'files' | 'decoder'> & Pacer;
+type AnalyseNeeds = Pick<CommonNeeds, 'files' | 'decoder'> & Pacer;
 type OnChunk = (chunk: Float32Array, decodedMs: number) => void;
 
-export async function savedAnalysis(
-  { files }: Pick<CommonNeeds, 'files'>,
-  { fileUri }: Track,
-): Promise<Analysis | undefined> {
-  const path = analysisPathOf(fileUri);
-  if (!(await files.sizeOf(path))) return undefined;
-  const source = await files.open(path);
-  const bytes = await source.read(0, source.size).finally(() => source.close());
-  return analysisSchema.safeParse(jsonIn(new TextDecoder().decode(bytes))).data;
-}
+export const savedAnalysis = async ({ files }: Pick<CommonNeeds, 'files'>, { fileUri }: Track) =>
+  analysisSchema.safeParse(await readJson(files, analysisPathOf(fileUri))).data;
 
 async function decodeAndMeasure({ decoder, pause, run }: AnalyseNeeds, track: Track, onChunk: OnChunk) {
   const [finder, meter] = [createBeatFinder(), createLoudnessMeter()];

@@ -1,6 +1,7 @@
 import type { Sound } from '../../core/analysis/sound';
 import type { FileStore } from '../../ports/library';
 import { derivedId } from '../../utils/ids';
+import { readWhole } from '../readWhole';
 
 /** Raise it when the analysis changes, so that older results are not taken for its own. */
 const VERSION = 1;
@@ -23,12 +24,7 @@ export function savedSteps(files: FileStore, folder: string, isTrusted = () => t
       if (keeps()) await files.write(path, made);
       return made;
     }
-    const source = await files.open(path);
-    try {
-      return await source.read(0, source.size);
-    } finally {
-      source.close();
-    }
+    return readWhole(files, path);
   }
 
   return {

@@ -1,6 +1,5 @@
 import type { FileStore } from '../../ports/library';
 import { SCHEMAS, type Records } from '../../types/records';
-import { jsonIn } from '../../utils/json';
 import { createSerialQueue } from '../../utils/serial';
 import { DiskFullError } from '../../utils/transfer';
 import { whenState } from '../../utils/whenState';
@@ -8,6 +7,7 @@ import type { ClassService } from '../class';
 import type { Diagnostics } from '../diagnostics';
 import { isJob, type Jobs } from '../jobs';
 import type { CommonNeeds } from '../needs';
+import { readJson } from '../readWhole';
 
 const SPARED = ['releases', 'tracks'] as const;
 type Spared = (typeof SPARED)[number];
@@ -28,15 +28,7 @@ export async function readSpare<C extends Spared>(
   collection: C,
   id: string,
 ): Promise<Records[C] | undefined> {
-  const path = pathOf(collection, id);
-  if (!(await files.sizeOf(path))) return undefined;
-  const source = await files.open(path);
-  try {
-    return SCHEMAS[collection].safeParse(jsonIn(new TextDecoder().decode(await source.read(0, source.size))))
-      .data;
-  } finally {
-    source.close();
-  }
+  return SCHEMAS[collection].safeParse(await readJson(files, pathOf(collection, id))).data;
 }
 
 export function removeSpare(files: FileStore, collection: Spared, id: string): Promise<void> {

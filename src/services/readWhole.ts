@@ -1,0 +1,11 @@
+import type { FileStore } from '../ports/library';
+import { jsonIn } from '../utils/json';
+
+export async function readWhole(files: Pick<FileStore, 'open'>, path: string): Promise<Uint8Array> {
+  const source = await files.open(path);
+  return source.read(0, source.size).finally(() => source.close());
+}
+
+/** Undefined when the file is absent, or is not JSON. */
+export const readJson = async (files: Pick<FileStore, 'open' | 'sizeOf'>, path: string): Promise<unknown> =>
+  (await files.sizeOf(path)) ? jsonIn(new TextDecoder().decode(await readWhole(files, path))) : undefined;
