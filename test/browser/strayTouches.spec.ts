@@ -135,7 +135,9 @@ test('a Pause that a stop overtakes starts nothing, while keys and repeats count
   await doubleTap(button(page, 'Next'));
   await doubleTap(button(page, 'Forward 15 seconds'));
   await expectToHear(page, 103);
-  expect((await sounding(page))[0].position).toBeGreaterThanOrEqual(30);
+  // What was playing before each seek takes a moment to fade.
+  const position = async () => (await sounding(page)).at(-1)?.position;
+  await expect.poll(position, { timeout: 3000 }).toBeGreaterThanOrEqual(30);
 });
 
 test('lifting the finger after "Hold to unlock" presses nothing', async ({ page, context }) => {
