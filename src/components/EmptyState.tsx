@@ -8,7 +8,7 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   text: string;
-  /** At most one button. */
+  /** At most one filled button. */
   children?: ReactNode;
 }
 

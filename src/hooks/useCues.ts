@@ -3,7 +3,7 @@ import { positionAt } from '../core/class/snapshot';
 import { createBeatCounter } from '../core/cues/beats';
 import { ownCuesOf, withOwnCues } from '../core/cues/lines';
 import { createCueFollower, scheduleCues } from '../core/cues/schedule';
-import { findReleaseTrack } from '../core/release/lookup';
+import { sourceOf } from '../core/release/lookup';
 import { withUserWork } from '../core/release/userWork';
 import type { ClassSnapshot, ClassTrack } from '../types/class';
 import type { Cue, CueMoment, OwnCue } from '../types/cues';
@@ -27,11 +27,12 @@ export function useOwnCues(trackId: string): OwnCue[] {
 export function useChoreography(trackId: string, playlistId: string) {
   const releases = useTable('releases');
   const work = useUserWork();
-  const classId = useTable('playlists').get(playlistId)?.parentId ?? playlistId;
+  const { parentId = null, entries = [] } = useTable('playlists').get(playlistId) ?? {};
+  const releaseId = entries.find((entry) => entry.trackId === trackId)?.releaseId;
   return useMemo(() => {
-    const found = findReleaseTrack(releases, trackId, classId);
+    const found = sourceOf({ trackId, releaseId }, { id: playlistId, parentId }, releases);
     return found && { release: found.release, ...withUserWork(found.track, work) };
-  }, [releases, trackId, classId, work]);
+  }, [releases, trackId, releaseId, playlistId, parentId, work]);
 }
 
 /** `lines` are the release's and the song's own. */

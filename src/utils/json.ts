@@ -12,4 +12,4 @@ const textOf = (value: unknown) =>
   JSON.stringify(value ?? null, (_, each) => (Number.isNaN(each) ? 'NaN' : each));
 
 /** A field that was never set is the same as one that is null. */
-export const isSameValue = (a: unknown, b: unknown): boolean => textOf(a) === textOf(b);
+export const isSameValue = (a: unknown, b: unknown): boolean => a === b || textOf(a) === textOf(b);

@@ -89,7 +89,7 @@ test('the hairline colour leaves the width of a border alone', async () => {
   expect(await find('Library')).toHaveStyle({ borderWidth: 1, borderColor: colors.hairline });
 });
 
-test('a release, from import to study', async () => {
+test('a release, from import to study and a mix', async () => {
   const phone = await launch();
   phone.picked = filesOf({ ...MUSIC, 'PUMP 108.txt': NOTES });
   await press('Learn', 'Import release', 'Choose files', 'Prepare');
@@ -104,4 +104,8 @@ test('a release, from import to study', async () => {
   await screen.findByText('Not checked, since no steady beat was found: First Light.');
   await press('Close', 'Learning mode');
   expect(screen.queryByText(/Deadlift/)).toBeNull();
+  await press('Back', 'Back', 'Playlists', 'New playlist', 'Mix by slot', 'PUMP');
+  await screen.findByText('Warm-up · 108');
+  await press('Swap First Light', 'Back', 'Save');
+  await find(/^PUMP mix/);
 });

@@ -1,5 +1,7 @@
+import { useMemo, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import { clamp } from '../../utils/numbers';
 
 export const HANDLE_WIDTH = 44;
@@ -19,17 +21,18 @@ export interface Drag {
 }
 
 interface DragNeeds {
-  list: View | null;
-  scroller: ScrollView | null;
+  list: RefObject<View | null>;
+  scroller: RefObject<ScrollView | null>;
   /** Null when it is over. */
   onDrag: (drag: Drag | null) => void;
-  /** Called in every frame, with the held row's place in the list. */
-  onTop: (top: number) => void;
+  /** The held row's place in the list. */
+  liftedTop: SharedValue<number>;
   onDrop: (from: number, to: number) => void;
 }
 
 /** Lifts the row at `y` in the list. The rows are measured only now, so the list takes a drag as soon as it shows. */
-function lift(y: number, { list, scroller, onDrag, onTop, onDrop }: DragNeeds) {
+function lift(y: number, { onDrag, liftedTop, onDrop, ...refs }: DragNeeds) {
+  const [list, scroller] = [refs.list.current, refs.scroller.current];
   const page = scroller?.getNativeScrollRef();
   if (!list || !page) return undefined;
   const [listBox, pageBox] = [list.getBoundingClientRect(), page.getBoundingClientRect()];
@@ -46,7 +49,7 @@ function lift(y: number, { list, scroller, onDrag, onTop, onDrop }: DragNeeds) {
 
   function follow() {
     const top = startTop + travel + offset - startOffset;
-    onTop(clamp(top - listBox.top, 0, listBox.height - height));
+    liftedTop.set(clamp(top - listBox.top, 0, listBox.height - height));
     const to = rows.filter(
       (row, index) => index !== from && row.top + row.height / 2 < (index < from ? top : top + height),
     ).length;
@@ -88,7 +91,7 @@ function lift(y: number, { list, scroller, onDrag, onTop, onDrop }: DragNeeds) {
 }
 
 /** One gesture for the whole column of handles, since one for each row makes a long list slow to draw. */
-export function dragGesture(needs: DragNeeds) {
+function dragGesture(needs: DragNeeds) {
   // An object, because the worklets compiler gives each of a gesture's callbacks its own copy of a variable.
   const hand: { row?: ReturnType<typeof lift> } = {};
   return Gesture.Pan()
@@ -102,3 +105,9 @@ export function dragGesture(needs: DragNeeds) {
       hand.row = undefined;
     });
 }
+
+export const useDragGesture = ({ list, scroller, liftedTop, onDrag, onDrop }: DragNeeds) =>
+  useMemo(
+    () => dragGesture({ list, scroller, liftedTop, onDrag, onDrop }),
+    [list, scroller, liftedTop, onDrag, onDrop],
+  );

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -8,7 +8,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { Icon } from '../Icon';
-import { dragGesture, HANDLE_WIDTH, type Drag } from './drag';
+import { HANDLE_WIDTH, useDragGesture, type Drag } from './drag';
 
 const GAP = 8;
 const STEP_ASIDE = { duration: 150 };
@@ -54,26 +54,23 @@ interface DragListProps {
   /** Each with its key. */
   rows: ReactElement[];
   /** The page that the list lies in. */
-  scroller: ScrollView | null;
+  scroller: RefObject<ScrollView | null>;
   onMove: (from: number, to: number) => void;
 }
 
 /** Rows that are reordered by their handles. A row is a plain view until a drag passes it. */
 export function DragList({ rows, scroller, onMove }: DragListProps) {
-  const [list, setList] = useState<View | null>(null);
+  const list = useRef<View>(null);
   const [drag, setDrag] = useState<Drag | null>(null);
   const top = useSharedValue(0);
-  const gesture = useMemo(
-    () => dragGesture({ list, scroller, onDrag: setDrag, onTop: (y) => top.set(y), onDrop: onMove }),
-    [list, scroller, top, onMove],
-  );
+  const gesture = useDragGesture({ list, scroller, liftedTop: top, onDrag: setDrag, onDrop: onMove });
   const isPassed = ({ from, reach }: Drag, index: number) =>
     index !== from && index >= reach[0] && index <= reach[1];
 
   return (
     <View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View ref={setList} collapsable={false} style={styles.list}>
+        <View ref={list} collapsable={false} style={styles.list}>
           {rows.map((row, index) => (
             <View key={row.key} collapsable={false} style={index === drag?.from && styles.emptied}>
               {drag && isPassed(drag, index) ? (

@@ -12,7 +12,7 @@ export const PRIVACY_POLICY = [
   },
   {
     heading: 'Your own cloud',
-    text: 'If you connect a cloud service, the app talks to it directly. It lists the folders that you open, reads the files that you choose, and keeps your playlists, notes and progress in a sync folder. None of this passes through us or is used for anything else, and your sign-in stays on your device. To stop, disconnect the service in Settings and delete the folder.',
+    text: 'If you connect a cloud service, the app talks to it directly. It lists the folders that you open, reads the files that you choose, and keeps your playlists, notes, progress and the classes that you taught in a sync folder. None of this passes through us or is used for anything else, and your sign-in stays on your device. To stop, disconnect the service in Settings and delete the folder.',
   },
   {
     heading: 'Sharing',

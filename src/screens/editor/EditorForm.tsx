@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
@@ -10,7 +10,7 @@ import { summarise } from '../../core/playlist/summary';
 import { useTable } from '../../hooks/useServices';
 import { GuideLink } from '../guide/GuideLink';
 import { EntryDialog } from './EntryDialog';
-import { EntryList } from './EntryList';
+import { EntryList, useReachedCount } from './EntryList';
 import { FormatsSection } from './FormatsSection';
 import { MixButton } from './MixButton';
 import { RunningClassNote } from './RunningClassNote';
@@ -32,7 +32,8 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
   const { draft, entries, parent, change } = editing;
   const { betweenMode, breakSec, beeps, singlePlay, singlePlayContinue, classBpm } = draft;
   const playlists = useTable('playlists');
-  const [scroller, setScroller] = useState<ScrollView | null>(null);
+  const scroller = useRef<ScrollView>(null);
+  const { reachedCount, onScroll } = useReachedCount();
   const [openId, setOpenId] = useState<string | null>(null);
   const [tried, setTried] = useState(false);
   const nameError = nameProblem(draft, draft.name === editing.opened.name ? [] : playlists.values());
@@ -41,7 +42,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
 
   function onceNamed(action: () => void) {
     setTried(true);
-    if (nameError) scroller?.scrollTo({ y: 0 });
+    if (nameError) scroller.current?.scrollTo({ y: 0 });
     else action();
   }
 
@@ -59,7 +60,13 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
         </TotalBar>
       }
     >
-      <ScrollView ref={setScroller} keyboardShouldPersistTaps="handled" style={{ marginHorizontal: -16 }}>
+      <ScrollView
+        ref={scroller}
+        onScroll={onScroll}
+        scrollEventThrottle={50}
+        keyboardShouldPersistTaps="handled"
+        style={{ marginHorizontal: -16 }}
+      >
         <View className="gap-6 px-4 pb-6 pt-1">
           <RunningClassNote playlistId={draft.id} />
           <View className="gap-2">
@@ -93,6 +100,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
                 entries={entries}
                 sources={editing.sources}
                 scroller={scroller}
+                reachedCount={reachedCount}
                 onSwap={replace}
                 onOpen={setOpenId}
                 onMove={editing.move}

@@ -4,7 +4,7 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { DRAG_HANDLE } from '../../components/dragList';
 import { FieldError } from '../../components/Field';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import type { Track } from '../../types/track';
 import { withBothEnds } from '../../utils/text';
@@ -27,35 +27,51 @@ interface EntryRowProps {
   transition: string;
   missing: boolean;
   problem: string | null;
+  /** Until the page is scrolled near it, a row has only its words, which are the quick part to draw. */
+  isReached: boolean;
   onOpen: (id: string) => void;
   /** For a track of a release. */
   onSwap?: (index: number) => void;
 }
 
-function Fact({ icon, text }: { icon: IconName; text: string }) {
-  if (text === '') return null;
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <Icon name={icon} size={15} color="accent" />
-      <Txt look="detail" color="ink" numberOfLines={1} className="shrink">
-        {text}
-      </Txt>
-    </View>
-  );
-}
+const FACT_ICONS = [
+  ['shape', 'tune-variant'],
+  ['intervals', 'timer-outline'],
+  ['equipment', 'dumbbell'],
+  ['note', 'note-text-outline'],
+  ['transition', 'arrow-right-bottom'],
+] as const;
 
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
+  const { title, number, track, isReached, onSwap } = props;
+  const roomForControls = `pl-[54px] ${onSwap ? 'pr-[88px]' : 'pr-[44px]'}`;
+  const facts = FACT_ICONS.filter(([fact]) => props[fact] !== '').map(([fact, icon]) => {
+    const words = (
+      <Txt key={fact} look="detail" color="ink" numberOfLines={1} className="shrink">
+        {props[fact]}
+      </Txt>
+    );
+    if (!isReached) return words;
+    return (
+      <View key={fact} className="flex-row items-center gap-1.5">
+        <Icon name={icon} size={15} color="accent" />
+        {words}
+      </View>
+    );
+  });
   return (
-    <View className="flex-row items-center rounded-[10px] border border-hairline bg-panel pl-2">
-      <PreviewCover track={props.track} title={props.title} />
+    <View
+      className={`flex-row items-center rounded-[10px] border border-hairline bg-panel ${isReached ? 'pl-[8px]' : roomForControls}`}
+    >
+      {isReached && <PreviewCover track={track} title={title} />}
       <Pressable
         role="button"
-        aria-label={`Edit ${props.title}`}
+        aria-label={`Edit ${title}`}
         accessibilityHint={props.slot}
         onPress={() => props.onOpen(props.id)}
         className="min-h-[62px] flex-1 justify-center gap-0.5 py-2.5 pl-2.5 active:opacity-60"
       >
-        <Txt look="row">{`${props.number}. ${withBothEnds(props.title)}`}</Txt>
+        <Txt look="row">{`${number}. ${withBothEnds(title)}`}</Txt>
         {!!props.slot && (
           <Txt look="detail" color="accent">
             {props.slot}
@@ -64,27 +80,23 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
         <Txt look="detail" numberOfLines={1}>
           {props.detail}
         </Txt>
-        <Fact icon="tune-variant" text={props.shape} />
-        <Fact icon="timer-outline" text={props.intervals} />
-        <Fact icon="dumbbell" text={props.equipment} />
-        <Fact icon="note-text-outline" text={props.note} />
-        <Fact icon="arrow-right-bottom" text={props.transition} />
-        {(props.missing || props.track?.damaged) && (
+        {facts}
+        {(props.missing || track?.damaged) && (
           <View className="flex-row">
             <Badge text={props.missing ? 'missing' : 'damaged'} tone="trouble" />
           </View>
         )}
-        <FieldError error={props.problem} />
+        {props.problem !== null && <FieldError error={props.problem} />}
       </Pressable>
-      {props.onSwap && (
+      {isReached && onSwap && (
         <IconButton
-          label={`Swap ${props.title}`}
+          label={`Swap ${title}`}
           icon="swap-horizontal"
           size={44}
-          onPress={() => props.onSwap?.(props.number - 1)}
+          onPress={() => onSwap(number - 1)}
         />
       )}
-      {DRAG_HANDLE}
+      {isReached && DRAG_HANDLE}
     </View>
   );
 });

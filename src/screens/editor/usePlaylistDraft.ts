@@ -17,7 +17,7 @@ export function usePlaylistDraft({ playlistId, trackIds = [] }: Routes['Editor']
   );
   const [draft, setDraft] = useState(() => {
     const tracks = trackIds.flatMap((trackId) => tables().tracks.get(trackId) ?? []);
-    return addTracks(opened, tracks, tables());
+    return tracks.length > 0 ? addTracks(opened, tracks, tables()) : opened;
   });
   const { id, parentId } = draft;
   const entries = useEntries(draft);

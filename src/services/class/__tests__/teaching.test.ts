@@ -71,11 +71,20 @@ check('a killed class keeps what it had, and the next one is a class of its own'
   expect(rig.taught()).toEqual([['One', 'Two'], ['One']]);
 });
 
-check('at another tempo, half is half of the song', async (rig) => {
+check('as the tempo changes, half is half of the song', async (rig) => {
   await rig.startClass(THREE, { entries: { One: { tempoPercent: 15 } } });
-  await rig.wait(42_000);
+  await rig.wait(20_000);
+  await rig.after({ type: 'tempo', rate: 0.9 }, 28);
   expect(rig.taught()).toEqual([[]]);
-  await rig.wait(3000);
+  await rig.wait(4000);
+  expect(rig.taught()).toEqual([['One']]);
+});
+
+check('of a trimmed track, half of the part that plays is enough', async (rig) => {
+  await rig.startClass(THREE, { entries: { One: { trim: { startMs: 60_000, endMs: 90_000 } } } });
+  await rig.wait(13_000);
+  expect(rig.taught()).toEqual([[]]);
+  await rig.wait(4000);
   expect(rig.taught()).toEqual([['One']]);
 });
 
