@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { isRunning } from '../core/class/snapshot';
 import type { ClassSnapshot } from '../types/class';
@@ -10,11 +10,20 @@ export const useClass = (): ClassSnapshot | null => useStore(useServices().liveC
 
 export const useClassRunning = (): boolean => useStore(useServices().liveClass.store, isRunning);
 
+const tickListeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
+/** One timer serves every clock, so that they are all drawn in the same frame. */
+function onEveryTick(listener: () => void) {
+  if (tickListeners.size === 0) timer = setInterval(() => tickListeners.forEach((each) => each()), TICK_MS);
+  tickListeners.add(listener);
+  return () => {
+    tickListeners.delete(listener);
+    if (tickListeners.size === 0) clearInterval(timer);
+  };
+}
+
 /** A value that follows the clock. The component draws again only when the value changes, so round it. */
 export function useTicking<T extends string | number | null>(valueAt: (now: number) => T): T {
-  const subscribe = useCallback((onTick: () => void) => {
-    const timer = setInterval(onTick, TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return useSyncExternalStore(subscribe, () => valueAt(Date.now()));
+  return useSyncExternalStore(onEveryTick, () => valueAt(Date.now()));
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { COUNTED_BEATS } from '../../../core/cues/beats';
@@ -23,6 +24,11 @@ interface NextProps extends Room {
   moment: CueMoment;
 }
 
+const Dash = memo(function Dash({ height, isLit }: { height: number; isLit: boolean }) {
+  const opacity = isLit ? 1 : 0.18;
+  return <View style={{ flex: 1, height, borderRadius: height, backgroundColor: colors.accent, opacity }} />;
+});
+
 /** The rule between the two moves. In the count, one more dash of it lights with each number. */
 function Dashes({ next, moment, height }: Omit<NextProps, 'width'>) {
   const count = next?.countInMs.length ?? COUNTED_BEATS;
@@ -30,16 +36,7 @@ function Dashes({ next, moment, height }: Omit<NextProps, 'width'>) {
   return (
     <View aria-hidden className="flex-row" style={{ gap: height }}>
       {Array.from({ length: count }, (_, dash) => (
-        <View
-          key={dash}
-          style={{
-            flex: 1,
-            height,
-            borderRadius: height,
-            backgroundColor: colors.accent,
-            opacity: dash < lit ? 1 : 0.18,
-          }}
-        />
+        <Dash key={dash} height={height} isLit={dash < lit} />
       ))}
     </View>
   );

@@ -86,7 +86,7 @@ export function Figures({ text, fontSize, color }: { text: string; fontSize: num
       color={color}
       allowFontScaling={false}
       className="font-black"
-      style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT, height: fontSize * LINE_HEIGHT }}
+      style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT }}
     >
       {text}
     </Txt>
