@@ -13,7 +13,7 @@ import { useTable } from './useServices';
 import { useUserWork } from './useStudy';
 
 /** A change is made this early, so that it is on the screen when its beat sounds. */
-const DRAWING_MS = 25;
+const DRAWING_MS = 20;
 
 const drawnPosition = (snapshot: ClassSnapshot) => positionAt(snapshot, Date.now()) + DRAWING_MS;
 

@@ -10,6 +10,8 @@ import type { StartDelay } from './startDelay';
 const EVENT_EVERY_MS = 50;
 /** Less often than events come, because on Android each read waits for the main thread. */
 const READ_EVERY_MS = 200;
+/** Sound begins a little after Play. Frequent reads keep the class's clock, and so the count, from running ahead of it. */
+const STARTING = { forMs: 500, readEveryMs: 35 };
 /** A beep or join that is nearer than this could fall between two reads. */
 const NEAR_MS = 500;
 /** Any nearer to the end of its file, a fade could run on into the next. */
@@ -38,6 +40,7 @@ export function loadQueue(
   let stage: 'seeking' | 'ready' | 'over' = startMs > 0 ? 'seeking' : 'ready';
   let last: { item: number; positionMs: number } | undefined;
   let readAt = -Infinity;
+  let startedAt = -Infinity;
   let mix: Mix = { item: 0, volume: 1, rate: 1, joinAtMs: null, beepAtMs: null, beepVolume: 0 };
   /** Set while a beep or join is near. */
   let alarm: ReturnType<typeof setTimeout> | undefined;
@@ -65,7 +68,9 @@ export function loadQueue(
           joiner?.follow(positionMs, duration * 1000, mix) ?? Infinity,
         )
       : untilMoving;
-    if (waitMs < NEAR_MS) alarm = setTimeout(refresh, waitMs);
+    const isStarting = Math.abs(readAt - startedAt) < STARTING.forMs;
+    const readInMs = isStarting ? Math.min(waitMs, STARTING.readEveryMs) : waitMs;
+    if (readInMs < NEAR_MS) alarm = setTimeout(refresh, readInMs);
   }
 
   // An event can be late or repeated, so it is only a prompt to ask the player how things stand.
@@ -104,6 +109,7 @@ export function loadQueue(
   }
 
   function start() {
+    startedAt = host.now();
     try {
       playlist.play();
     } catch {
