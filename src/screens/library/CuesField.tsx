@@ -25,13 +25,13 @@ export function useTypedCues(track: Track | null, playlistId = '') {
   const attempt = useAttempt();
   const { id = '', durationMs = 0 } = track ?? {};
   const stored = cuesText(useOwnCues(id));
-  const releaseLines = useChoreography(id, playlistId)?.lines ?? [];
+  const { lines: releaseLines = [], userNote: noteFromLearn = '' } = useChoreography(id, playlistId) ?? {};
   const [edit, setEdit] = useState<{ opened: string; text: string }>();
   const text = edit?.text ?? stored;
   const { cues, problems, remarks } = useMemo(() => readCues(text, durationMs), [text, durationMs]);
   const type = (typed: string) => setEdit({ opened: edit?.opened ?? stored, text: typed });
   return {
-    ...{ text, cues, problems, releaseLines, type },
+    ...{ text, cues, problems, releaseLines, noteFromLearn, type },
     remarks: edit ? remarks : [],
     problem: (edit && problems[0]) ?? null,
     marksMs: [...releaseLines, ...cues].map(({ startMs }) => startMs),
@@ -90,16 +90,19 @@ export function CuesField({ track, typed }: { track: Track; typed: TypedCues }) 
   );
 }
 
-/** Offers the timed lines of an entry's note that are not cues yet. The note stays as it is. */
+/** Offers the timed lines that are not cues yet, from an entry's note and from the track's note in Learn. */
 export function CuesInNote({ track, note, typed }: { track: Track; note: string; typed: TypedCues }) {
-  const timed = useMemo(() => readCues(note, track.durationMs).cues, [note, track]);
-  const offered = atOtherTimes(timed, typed.cues).filter(({ words }) => words);
+  const notes = `${note}\n${typed.noteFromLearn}`;
+  const timed = useMemo(() => readCues(notes, track.durationMs).cues, [notes, track]);
+  const offered = atOtherTimes(timed, typed.cues)
+    .map((cue) => ({ ...cue, words: cue.words.split('\n')[0] }))
+    .filter(({ words }) => words);
   if (offered.length === 0) return null;
   return (
     <Callout
       tone="accent"
       icon="flag-outline"
-      text={`This note has ${counted(offered.length, 'timed line')}.`}
+      text={`Your notes have ${counted(offered.length, 'timed line')}.`}
     >
       <Button label="Use as cues" onPress={() => typed.add(offered)} />
     </Callout>
