@@ -14,7 +14,7 @@ import { KilledImports } from './recovery/KilledImports';
 import { UnlistedFiles } from './recovery/UnlistedFiles';
 import { Destinations } from './start/Destinations';
 import { FavouriteCard } from './start/FavouriteCard';
-import { Shelf } from './start/Shelf';
+import { PlaylistGroup } from './start/PlaylistGroup';
 import { StorageAdvice } from './start/StorageAdvice';
 
 function FirstStep() {
@@ -65,9 +65,9 @@ export function StartScreen({ navigation }: ScreenProps<'Start'>) {
       <Destinations />
       <StorageAdvice closable />
       {favourites.length + recents.length + newestReleases.length === 0 && <FirstStep />}
-      <Shelf label="Favourites" playlists={favourites} card={FavouriteCard} />
-      <Shelf label="Recent" playlists={recents} card={PlaylistRow} />
-      <Shelf label="Newest releases" playlists={newestReleases} card={PlaylistRow} />
+      <PlaylistGroup label="Favourites" playlists={favourites} card={FavouriteCard} />
+      <PlaylistGroup label="Recent" playlists={recents} card={PlaylistRow} />
+      <PlaylistGroup label="Newest releases" playlists={newestReleases} card={PlaylistRow} />
       <LearningRow />
     </Page>
   );

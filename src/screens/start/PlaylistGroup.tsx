@@ -4,13 +4,13 @@ import { Section } from '../../components/Section';
 import { useWideLayout } from '../../hooks/useWideLayout';
 import type { Playlist } from '../../types/playlist';
 
-interface ShelfProps {
+interface PlaylistGroupProps {
   label: string;
   playlists: readonly Playlist[];
   card: ComponentType<{ playlist: Playlist }>;
 }
 
-export function Shelf({ label, playlists, card: Card }: ShelfProps) {
+export function PlaylistGroup({ label, playlists, card: Card }: PlaylistGroupProps) {
   const wide = useWideLayout();
   if (playlists.length === 0) return null;
   return (
