@@ -6,14 +6,14 @@ import { gliding } from './mix';
 import { hold, moveTo, placeAt, sound, trackStart, type Session } from './session';
 import { leaveOut, marked, putBack } from './skipping';
 import { indexAfter, indexBefore, isSounding, positionAt } from './snapshot';
-import { changeTempo } from './tempo';
+import { changeTempo, withRoundsAsPlanned } from './tempo';
 
 export const SEEK_STEP_MS = 15_000;
 export const RESTART_AFTER_MS = 3000;
 const SEEK_END_MARGIN_MS = 1000;
 
 function goToTrack(session: Session, index: number, now: number): Session {
-  return index < 0 ? session : moveTo(session, trackStart(session.order, index), now);
+  return index < 0 ? session : moveTo(withRoundsAsPlanned(session), trackStart(session.order, index), now);
 }
 
 const next = (session: Session, now: number) =>

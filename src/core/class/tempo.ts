@@ -49,6 +49,12 @@ export function withRates(session: Session, rates: Record<string, number>, now: 
   };
 }
 
+/** Rounds that a change of tempo has moved stay moved only until their track is left or started again. */
+export function withRoundsAsPlanned(session: Session): Session {
+  if (session.order.every((track) => track.intervalsBeganMs === undefined)) return session;
+  return { ...session, order: session.order.map((track) => ({ ...track, intervalsBeganMs: undefined })) };
+}
+
 /** The tracks that a change of tempo reaches: the featured one and, if it is at the class tempo, all later ones that are. */
 export function tracksInStep(snapshot: ClassSnapshot): ClassTrack[] {
   const [featured, ...later] = snapshot.order.slice(featuredIndex(snapshot));

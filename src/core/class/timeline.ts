@@ -84,7 +84,7 @@ export function planClass(
       slot: slotText(sourceOf(entry, playlist, releases)),
       fileUri: track?.fileUri ?? '',
       coverUri: track?.coverUri ?? null,
-      bpm: entry.bpm,
+      bpm: entry.bpmIsSure ? entry.bpm : null,
       gap: gapAfter(entry, playlist),
       skipped: track ? null : 'missing',
     };

@@ -1,9 +1,7 @@
 import { withClassRig } from '../../../../test/support/classRig';
 
-const findBpm = ({ db }) =>
-  db.write((batch, { tracks }) =>
-    batch.keep('tracks', { ...tracks.get('track-A'), bpm: 128, beatIsSure: true }),
-  );
+const findBpm = ({ db }, { beatIsSure = true } = {}) =>
+  db.write((batch, { tracks }) => batch.keep('tracks', { ...tracks.get('track-A'), bpm: 128, beatIsSure }));
 
 test.each([
   ['takes in an analysis while nobody has touched it', [], { bpm: 128, index: 0 }],
@@ -19,3 +17,11 @@ test.each([
     expect({ bpm: rig.snapshot().order[0].bpm, index: rig.snapshot().index }).toEqual(expected);
   }),
 );
+
+test('a class names no BPM that is in doubt', () =>
+  withClassRig({}, async (rig) => {
+    const { id } = await rig.addPlaylist({ A: 30 });
+    await findBpm(rig, { beatIsSure: false });
+    await rig.liveClass.cue(id);
+    expect(rig.snapshot().order[0].bpm).toBeNull();
+  }));
