@@ -22,7 +22,7 @@ function bundleFor(platform) {
 }
 
 for (const [platform, count] of Object.entries(PLAYABLE)) {
-  test(`the ${platform} bundle starts, reads notes, imports music and plays a class while locked`, async () => {
+  test(`the ${platform} bundle starts, reads notes, imports and analyses music, and plays a class while locked`, async () => {
     const { press, change, see, clock, device, ...phone } = await startPhone(platform, bundleFor(platform));
     // The services catch many errors, which then show only as reports.
     await press('Settings');
@@ -37,6 +37,7 @@ for (const [platform, count] of Object.entries(PLAYABLE)) {
     phone.putInPicker(TONE_FILES.map((name) => [name, fixtureBytes(name)]));
     await press('Import music');
     await see(`${count} tracks imported`);
+    await see('120 BPM');
 
     const [{ values }] = phone.database.sqlite.exec("SELECT value FROM records WHERE collection = 'tracks'");
     for (const { fileUri, durationMs } of values.map(([json]) => JSON.parse(json))) {

@@ -54,12 +54,26 @@ function sqliteModule({ database }) {
   };
 }
 
+/** Decodes every file as half a minute of a drum at 120 BPM. */
+function decoderModule({ hermes }) {
+  function createSoundReader(_uri, _stream, _fromMs, sampleRate) {
+    const beat = Float32Array.from({ length: sampleRate / 2 }, (_, at) => Math.sin(at / 8) * 0.997 ** at);
+    let beatsLeft = 60;
+    return {
+      read: async () => hermes.ownBytes(new Uint8Array(beatsLeft-- > 0 ? beat.buffer : 0)),
+      close: async () => {},
+    };
+  }
+  return { SoundReader: classOf(createSoundReader) };
+}
+
 /** The `expo` global, through which each Expo library reaches its native module. */
 export function expoGlobal(phone) {
   const { device, fileSystem, picked, platform } = phone;
   const modules = {
     ClassSession: device.session,
     DeviceFiles: fileSystem.native,
+    MediaDecoder: decoderModule(phone),
     FileSystem: fileSystemModule(phone),
     ExpoSQLite: sqliteModule(phone),
     ExpoAudio: {
