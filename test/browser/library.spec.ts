@@ -188,7 +188,7 @@ test('deleting asks first and names the playlists it touches', async ({ page }) 
   await button(page, 'Select all').click();
   await button(page, 'Delete 2').click();
   await button(page, 'Delete').click();
-  await expect(rows(page)).toHaveCount(0);
+  await expect(page.getByText('0 tracks', { exact: true })).toBeVisible();
   await expectOnlyTracksFiles(page);
 });
 

@@ -1,7 +1,17 @@
 import { joinRecords, releaseRecords, taughtRecords, TEN_SLOTS } from '../support/programs';
 import { aPlaylist } from '../support/records';
 import { toneFiles } from '../support/tones';
-import { button, expect, goTo, readPlaylists, readRecords, seedRecords, test, text } from './support/app';
+import {
+  button,
+  chooseFiles,
+  expect,
+  goTo,
+  readPlaylists,
+  readRecords,
+  seedRecords,
+  test,
+  text,
+} from './support/app';
 import { countdown, headsUp } from './support/class';
 import { importMusic } from './support/library';
 import { field, fromMenu, radio } from './support/playlists';
@@ -25,6 +35,14 @@ async function press(page, ...names) {
   for (const name of names) await button(page, name).click();
 }
 
+/** From now on, the page's `inputs` lists every tap and every key. */
+const countInputs = (page) =>
+  page.evaluate(() => {
+    window.inputs = [];
+    for (const type of ['pointerdown', 'beforeinput'])
+      addEventListener(type, () => window.inputs.push(type), true);
+  });
+
 /** PUMP 101, 102 and 103, taught 20, 13 and 6 days ago, and COMBAT 7. Every track is a 4-second tone. */
 async function seedReleases(page, more = {}) {
   await importMusic(page, toneFiles(['Tone'], 4));
@@ -43,10 +61,7 @@ test.beforeEach(({ page }) => page.goto('/'));
 
 test('a ten-slot mix plays after 7 taps, names its slots, and is not next week’s mix', async ({ page }) => {
   await seedReleases(page);
-  await page.evaluate(() => {
-    window.inputs = [];
-    for (const type of ['pointerdown', 'input']) addEventListener(type, () => window.inputs.push(type), true);
-  });
+  await countInputs(page);
   await press(page, 'Playlists', 'New playlist', 'Mix by slot', 'PUMP');
   await expect(button(page, 'Edit Song 101.2')).toContainText(
     /Squats · 101 · taught 20 days ago.*Bar 101\.2/,
@@ -120,7 +135,7 @@ test('the Library’s selection goes into a playlist, with Undo, or into a new o
   for (const target of ['Tue', 'New playlist']) {
     await press(page, 'Select tracks');
     for (const title of ['Song 7.3', 'Song 7.1']) await tick(page, title).click();
-    await press(page, 'Add to playlist', target);
+    await press(page, 'Back', 'Keep selecting', 'Add to playlist', target);
     if (target !== 'Tue') break;
     await expect.poll(() => titlesIn(page, 'Tue')).toEqual(['Song 7.3', 'Song 7.1']);
     await press(page, 'Undo');
@@ -156,7 +171,19 @@ test('on a phone on its side, the picker shows four rows', async ({ page }) => {
   await expectToFit(page, 'picker');
 });
 
-test('the empty Start leads to importing a release', async ({ page }) => {
+test('from the empty Start, a release plays after 6 taps', async ({ page }) => {
+  const notes = 'PUMP 9\n\n1. Warm-up - Alpha\n0:00 Set up\n\n2. Squats - Beta\n0:00 Squat';
+  await countInputs(page);
   await press(page, 'Import release');
-  await expect(button(page, 'Choose files')).toBeVisible();
+  await chooseFiles(page, 'Choose files', [
+    ...toneFiles(['01 Alpha', '02 Beta'], 10),
+    { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.from(notes) },
+  ]);
+  await press(page, 'Prepare');
+  await expect(button(page, 'Learn PUMP 9')).toContainText('lines learned');
+  await press(page, 'Back');
+  await expect(page.getByRole('heading', { name: /Recent|Newest/ })).toHaveText('Newest releases');
+  await press(page, 'PUMP 9', 'Play');
+  await expect(headsUp(page)).toContainText('Squats · 9');
+  expect(await page.evaluate('inputs')).toEqual(Array(6).fill('pointerdown'));
 });

@@ -1,5 +1,5 @@
 import { memo, startTransition, useState, type RefObject } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, type ScrollView } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 import { DragList } from '../../components/dragList';
 import { playedPart } from '../../core/class/songTime';
 import { gapAfter, type TimeRules } from '../../core/class/timeline';
