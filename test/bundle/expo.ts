@@ -54,11 +54,11 @@ function sqliteModule({ database }) {
   };
 }
 
-/** Decodes every file as half a minute of a drum at 120 BPM. */
+/** Decodes every file as a minute of a drum at 120 BPM. */
 function decoderModule({ hermes }) {
   function createSoundReader(_uri, _stream, _fromMs, sampleRate) {
     const beat = Float32Array.from({ length: sampleRate / 2 }, (_, at) => Math.sin(at / 8) * 0.997 ** at);
-    let beatsLeft = 60;
+    let beatsLeft = 120;
     return {
       read: async () => hermes.ownBytes(new Uint8Array(beatsLeft-- > 0 ? beat.buffer : 0)),
       close: async () => {},

@@ -53,7 +53,10 @@ function createModules({ platform, clock, hermes, complaints, vibrations }) {
         get: (target, name) => target[name] ?? (() => hermes.ownObject()),
       },
     ),
-    __reanimatedModuleProxy: orNothing({ getStaticFeatureFlag: (name) => flags[name] }),
+    __reanimatedModuleProxy: orNothing({
+      getStaticFeatureFlag: (name) => flags[name],
+      getSettledUpdates: () => [],
+    }),
   };
 }
 
