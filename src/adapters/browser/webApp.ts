@@ -5,6 +5,18 @@ import { openRoot } from './library/opfs';
 /** Every browser on an iPhone or iPad is Safari inside. */
 const isSafari = () => /AppleWebKit/.test(navigator.userAgent) && !/Chrome\//.test(navigator.userAgent);
 
+const QUIET_MS = 1000;
+
+/** Chromium puts off a change of workers for minutes if the page fetches anything at that moment. */
+const whenFetchingEnds = () =>
+  new Promise((resolve) => {
+    let timer = setTimeout(resolve, QUIET_MS);
+    new PerformanceObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, QUIET_MS);
+    }).observe({ type: 'resource' });
+  });
+
 /** Moves to a version that an earlier visit fetched, unless the user has begun something in this one. */
 async function takeUpdate(workers: ServiceWorkerContainer) {
   // The app drops a link from the address once it has read it.
@@ -15,6 +27,7 @@ async function takeUpdate(workers: ServiceWorkerContainer) {
     addEventListener(type, () => untouched.abort(), { capture: true, signal });
 
   const waiting = (await workers.getRegistration())?.waiting;
+  if (waiting) await whenFetchingEnds();
   if (!waiting || signal.aborted) return untouched.abort();
   workers.addEventListener('controllerchange', () => location.replace(openedAt), { signal });
   waiting.postMessage('just loaded');
