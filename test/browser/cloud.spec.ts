@@ -86,7 +86,7 @@ test('music comes in from a cloud folder with progress, and a cancel leaves no c
   );
   await button(page, 'Cancel').click();
   await expect(text(page, '2 tracks imported')).toBeVisible();
-  expect(await temporaryFiles(page)).toEqual([]);
+  await expect.poll(() => temporaryFiles(page)).toEqual([]);
 
   await page.getByRole('checkbox', { name: /Slow Tide/ }).click();
   await expectAccessible(page);
@@ -94,7 +94,7 @@ test('music comes in from a cloud folder with progress, and a cancel leaves no c
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
   const titles = (await readRecords(page, 'tracks')).map(({ title }) => title);
   expect(titles.sort()).toEqual(['First Light', 'Heavy Weather', 'Slow Tide']);
-  expect(await temporaryFiles(page)).toEqual([]);
+  await expect.poll(() => temporaryFiles(page)).toEqual([]);
 });
 
 test('a cloud file that is not music is named', async ({ page }) => {
@@ -143,11 +143,11 @@ test('a release from the cloud has the tracks and lines of a picked one, and a k
   await expect(text(page, 'File 6 of 6')).toBeVisible();
   expect((await temporaryFiles(page)).filter((path) => path.startsWith('staging'))).toHaveLength(5);
   await page.reload();
-  await expect.poll(() => temporaryFiles(page).catch(() => null)).toEqual([]);
+  await expect.poll(() => temporaryFiles(page)).toEqual([]);
 
   await fetchRelease();
   const fromCloud = await savedIds(page);
-  await expect.poll(() => temporaryFiles(page).catch(() => null)).toEqual([]);
+  await expect.poll(() => temporaryFiles(page)).toEqual([]);
   const tablet = await browser.newPage();
   await tablet.goto('/');
   await chooseRelease(tablet);

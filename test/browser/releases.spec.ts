@@ -23,15 +23,14 @@ import { chooseRelease, DEMO_FILES, importRelease, prepareRelease } from './supp
 const file = (name, bytes) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
 const bar = (page, name) => page.getByRole('progressbar', { name });
 
-/** When each of the tracks' finished steps was written. */
-const finishedSteps = (page, releaseId) =>
-  page.evaluate(async (id) => {
-    let folder = await navigator.storage.getDirectory();
-    for (const name of ['releases', id, 'steps']) folder = await folder.getDirectoryHandle(name);
+/** When each track's analysis was written. */
+const finishedSteps = (page) =>
+  page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('analyses');
     const times = {};
     for await (const [name, entry] of folder) times[name] = (await entry.getFile()).lastModified;
     return times;
-  }, releaseId);
+  });
 
 test('acceptance 11: preparation outlasts a reload, and the release then opens with no progress bar', async ({
   page,
@@ -45,15 +44,14 @@ test('acceptance 11: preparation outlasts a reload, and the release then opens w
     const { move } = FileSystemFileHandle.prototype;
     let saved = 0;
     FileSystemFileHandle.prototype.move = function (folder, name) {
-      window.held ||= folder.name === 'steps' && ++saved > 2;
+      window.held ||= folder.name === 'analyses' && ++saved > 2;
       return window.held ? new Promise(() => {}) : move.call(this, folder, name);
     };
   });
   await button(page, 'Prepare').click();
   await page.waitForFunction(() => window.held, null, { timeout: 60_000 });
   await expect(bar(page, 'Preparation progress')).toBeVisible();
-  const [{ id }] = await readRecords(page, 'releases');
-  const beforeReload = await finishedSteps(page, id);
+  const beforeReload = await finishedSteps(page);
   expect(beforeReload).not.toEqual({});
 
   await page.reload();
@@ -62,7 +60,7 @@ test('acceptance 11: preparation outlasts a reload, and the release then opens w
   await expect(page.getByRole('heading', { name: 'Learn', exact: true })).toBeVisible({ timeout: 90_000 });
   await expect(text(page, '4 tracks · 0 of 32 lines learned')).toBeVisible();
   await expectAccessible(page);
-  expect(await finishedSteps(page, id)).toMatchObject(beforeReload);
+  expect(await finishedSteps(page)).toMatchObject(beforeReload);
   const [{ tracks }] = await readRecords(page, 'releases');
   expect(tracks.map(({ videoStartMs }) => videoStartMs && Math.round(videoStartMs / 50) * 50)).toEqual([
     ...DEMO_VIDEO_STARTS_MS,
@@ -188,7 +186,7 @@ test('case 16: corrected notes double no track, and keep a corrected start and a
   await expect(page.getByRole('dialog')).toContainText('TEMPO 8 · 45 min');
   await button(page, 'Delete').click();
   await expect(text(page, 'No releases yet')).toBeVisible();
-  await expect(async () => expect(await storedFiles(page)).toEqual([])).toPass();
+  await expect.poll(() => storedFiles(page)).toEqual([]);
 });
 
 test('locked notes are named as such, and the music can be corrected and saved', async ({ page }) => {

@@ -6,11 +6,7 @@ import { importMusic, storedFiles } from './support/library';
 import { expectAccessible } from './support/quality';
 import { DEMO_FILES, importRelease } from './support/releases';
 
-const filesLike = (page, pattern) =>
-  storedFiles(page).then(
-    (paths) => paths.filter((path) => pattern.test(path)),
-    () => null,
-  );
+const filesLike = async (page, pattern) => (await storedFiles(page)).filter((path) => pattern.test(path));
 
 async function fromMenu(page, choice) {
   for (const name of ['More for TEMPO 8', choice, 'Delete']) await button(page, name).click();
