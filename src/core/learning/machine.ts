@@ -8,7 +8,7 @@ import {
   moveTo,
   openTrack,
   sendDeck,
-  sourceOf,
+  studySourceOf,
   trackMsOf,
   type DeckName,
   type StudySession,
@@ -37,7 +37,7 @@ const tracksAfter = ({ tracks, track }: StudySession) => tracks.slice(tracks.ind
 
 /** The first moment of the track that can be played. */
 const firstMsOf = (session: StudySession) =>
-  sourceOf(session, session.track) === 'video' ? session.track.videoSpans[0].fromMs : 0;
+  studySourceOf(session, session.track) === 'video' ? session.track.videoSpans[0].fromMs : 0;
 
 const restart = (session: StudySession) => openTrack(session, session.track, firstMsOf(session));
 
@@ -123,7 +123,8 @@ function takeEdits(session: StudySession, tracks: readonly StudyTrack[]): StudyS
   if (!track) return tracks.length > 0 ? openTrack({ ...session, tracks }, tracks[0]) : session;
   const edited = { ...session, tracks, track };
   const stays =
-    track.videoStartMs === before.videoStartMs && sourceOf(session, track) === sourceOf(session, before);
+    track.videoStartMs === before.videoStartMs &&
+    studySourceOf(session, track) === studySourceOf(session, before);
   return stays ? edited : { ...openTrack(edited, track, trackMsOf(session)), leftOut: false };
 }
 

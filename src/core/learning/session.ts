@@ -45,7 +45,7 @@ export const leaderOf = ({ source }: StudySession): DeckName | null => LEADERS[s
 export const canPlay = ({ source, musicFailed }: StudySession): boolean =>
   source === 'music' ? !musicFailed : source !== 'notes';
 
-export function sourceOf({ hasVideo }: StudySession, track: StudyTrack): StudySource {
+export function studySourceOf({ hasVideo }: StudySession, track: StudyTrack): StudySource {
   if (hasVideo && !track.skipped) return isPlaced(track) ? 'video' : 'search';
   return track.musicUri === null ? 'notes' : 'music';
 }
@@ -71,7 +71,7 @@ export function moveTo(session: StudySession, positionMs: number): StudySession 
 export const enter = (
   session: StudySession,
   track: StudyTrack,
-  source = sourceOf(session, track),
+  source = studySourceOf(session, track),
 ): StudySession => ({
   ...session,
   track,
@@ -84,7 +84,7 @@ export function openTrack(
   session: StudySession,
   track: StudyTrack,
   positionMs = 0,
-  source = sourceOf(session, track),
+  source = studySourceOf(session, track),
 ): StudySession {
   return moveTo(enter(session, track, source), source === 'search' ? markOf(track) : positionMs);
 }
