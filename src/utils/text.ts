@@ -56,8 +56,10 @@ export function withBothEnds(title: string): string {
   return `${letters.slice(0, END_LETTERS).join('').trimEnd()}… ${letters.slice(-END_LETTERS).join('').trimStart()}`;
 }
 
+const withCommas = new Intl.NumberFormat('en').format;
+
 export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
-  `${count.toLocaleString('en')} ${count === 1 ? noun : plural}`;
+  `${withCommas(count)} ${count === 1 ? noun : plural}`;
 
 /** Orders "Track 2" before "Track 10". */
 export const naturalOrder = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;

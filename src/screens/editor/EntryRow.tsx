@@ -42,23 +42,41 @@ const FACT_ICONS = [
   ['transition', 'arrow-right-bottom'],
 ] as const;
 
+function Details(row: EntryRowProps) {
+  const facts = FACT_ICONS.filter(([fact]) => row[fact] !== '');
+  if (!row.isReached) {
+    const lines = [row.slot, row.detail, ...facts.map(([fact]) => row[fact])].filter(Boolean);
+    return (
+      <Txt look="detail" numberOfLines={lines.length}>
+        {lines.join('\n')}
+      </Txt>
+    );
+  }
+  return (
+    <>
+      {!!row.slot && (
+        <Txt look="detail" color="accent">
+          {row.slot}
+        </Txt>
+      )}
+      <Txt look="detail" numberOfLines={1}>
+        {row.detail}
+      </Txt>
+      {facts.map(([fact, icon]) => (
+        <View key={fact} className="flex-row items-center gap-1.5">
+          <Icon name={icon} size={15} color="accent" />
+          <Txt look="detail" color="ink" numberOfLines={1} className="shrink">
+            {row[fact]}
+          </Txt>
+        </View>
+      ))}
+    </>
+  );
+}
+
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   const { title, number, track, isReached, onSwap } = props;
   const roomForControls = `pl-[54px] ${onSwap ? 'pr-[88px]' : 'pr-[44px]'}`;
-  const facts = FACT_ICONS.filter(([fact]) => props[fact] !== '').map(([fact, icon]) => {
-    const words = (
-      <Txt key={fact} look="detail" color="ink" numberOfLines={1} className="shrink">
-        {props[fact]}
-      </Txt>
-    );
-    if (!isReached) return words;
-    return (
-      <View key={fact} className="flex-row items-center gap-1.5">
-        <Icon name={icon} size={15} color="accent" />
-        {words}
-      </View>
-    );
-  });
   return (
     <View
       className={`flex-row items-center rounded-[10px] border border-hairline bg-panel ${isReached ? 'pl-[8px]' : roomForControls}`}
@@ -72,15 +90,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
         className="min-h-[62px] flex-1 justify-center gap-0.5 py-2.5 pl-2.5 active:opacity-60"
       >
         <Txt look="row">{`${number}. ${withBothEnds(title)}`}</Txt>
-        {!!props.slot && (
-          <Txt look="detail" color="accent">
-            {props.slot}
-          </Txt>
-        )}
-        <Txt look="detail" numberOfLines={1}>
-          {props.detail}
-        </Txt>
-        {facts}
+        <Details {...props} />
         {(props.missing || track?.damaged) && (
           <View className="flex-row">
             <Badge text={props.missing ? 'missing' : 'damaged'} tone="trouble" />
