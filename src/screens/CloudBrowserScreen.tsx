@@ -5,7 +5,7 @@ import { Button } from '../components/Button';
 import { Chips } from '../components/Chips';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
-import { namesOf, parentOf } from '../core/cloud/paths';
+import { pathNames, parentOf } from '../core/cloud/paths';
 import { CLOUD_LOOKS } from '../hooks/cloud/useCloudConnection';
 import { useCloudImport } from '../hooks/cloud/useCloudImport';
 import { useServices, useTable } from '../hooks/useServices';
@@ -27,7 +27,7 @@ export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrow
   const home = folderPath ?? '';
   const folder = place.folder ?? home;
   const open = (next: string) => setPlace({ id, folder: next });
-  const isBelowHome = namesOf(folder).length > namesOf(home).length;
+  const isBelowHome = pathNames(folder).length > pathNames(home).length;
 
   usePreventRemove(isBelowHome && !running, ({ data: { action } }) => {
     if (action.type === 'GO_BACK' || action.type === 'POP') open(parentOf(folder));

@@ -2,7 +2,7 @@ import { lengthOf, overlapOf, type Stretch } from './sound';
 import type { Steps } from './steps';
 
 /** Lengths are printed, and counters shown, in whole seconds. */
-export const SAME_LENGTH_MS = 1600;
+export const COUNTER_SLACK_MS = 1600;
 /** The coach's talk before the next track, where nothing marks the music's end. */
 export const MOST_TALK_MS = 60_000;
 const EXACT = 3;
@@ -29,8 +29,8 @@ function fitOf(passage: Passage, { lengthMs, within }: Expected): number {
   const { trackMs, spareMs = 0, hiddenMs = 0 } = passage;
   if (
     lengthMs !== null &&
-    trackMs - lengthMs <= SAME_LENGTH_MS &&
-    lengthMs - trackMs <= SAME_LENGTH_MS + hiddenMs
+    trackMs - lengthMs <= COUNTER_SLACK_MS &&
+    lengthMs - trackMs <= COUNTER_SLACK_MS + hiddenMs
   )
     return EXACT;
   if (within && overlapOf(passage, within) < lengthOf(passage) / 2) return 0;

@@ -21,7 +21,7 @@ export const latin1 = (bytes: Uint8Array): string => String.fromCharCode(...byte
 export const viewOf = (bytes: Uint8Array): DataView =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
-export interface Opening {
+export interface FileStart {
   /** `foreign` is sound in a container that the app does not play. */
   container: Container | 'foreign' | null;
   /** Where the container starts, after any ID3 tags. */
@@ -30,7 +30,7 @@ export interface Opening {
 }
 
 /** Tells the container from the bytes, since names and the picker's media types are often wrong. */
-export async function readOpening(source: ByteSource): Promise<Opening> {
+export async function readOpening(source: ByteSource): Promise<FileStart> {
   let start = 0;
   let head = await source.read(0, HEAD_BYTES);
   for (let tags = 0; tags < MOST_LEADING_TAGS && latin1(head.subarray(0, 3)) === 'ID3'; tags++) {
@@ -64,7 +64,7 @@ const LARGEST_OGG_PAGE = 65_307;
 const LAST_PAGE_FLAG = 4;
 
 /** Whether a WAV or AIFF file is smaller than it says, or an Ogg file lacks its last page. */
-export async function endsEarly(source: ByteSource, { container, head, start }: Opening): Promise<boolean> {
+export async function endsEarly(source: ByteSource, { container, head, start }: FileStart): Promise<boolean> {
   if (container === 'wav' || container === 'aiff') {
     const stated = viewOf(head).getUint32(4, container === 'wav');
     return stated < LARGEST_TRUE_SIZE && stated * 0.99 > source.size - start;

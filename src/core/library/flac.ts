@@ -1,5 +1,5 @@
 import type { ByteSource } from '../../types/files';
-import { viewOf, type Opening } from './container';
+import { viewOf, type FileStart } from './container';
 
 const TAIL_BYTES = 128 * 1024;
 const LONGEST_HEADER = 16;
@@ -30,7 +30,7 @@ function numberInHeader(header: Uint8Array): number | null {
  * Whether the last frame that a FLAC file announces is there (RFC 9639). Frames do not state their size,
  * so the only other way to know is to search every byte of the file.
  */
-export async function flacIsWhole(source: ByteSource, { head }: Opening): Promise<boolean> {
+export async function flacIsWhole(source: ByteSource, { head }: FileStart): Promise<boolean> {
   if (head.length < 26) return false;
   const info = viewOf(head);
   const blockSamples = info.getUint16(10);

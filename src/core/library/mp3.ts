@@ -1,12 +1,12 @@
 import type { ByteSource } from '../../types/files';
-import { latin1, viewOf, type Opening } from './container';
+import { latin1, viewOf, type FileStart } from './container';
 
 /** An ID3v1 tag and part of a frame. */
 const TRAILING_BYTES = 512;
 const HAS_FRAMES_AND_BYTES = 0b11;
 
 /** Whether an MP3 opens with a length header that fits its size. A cut or joined file keeps a false one. */
-export function mp3LengthHeader({ head, start }: Opening, fileSize: number): 'true' | 'false' | 'absent' {
+export function mp3LengthHeader({ head, start }: FileStart, fileSize: number): 'true' | 'false' | 'absent' {
   const at = latin1(head.subarray(0, 42)).search(/Xing|Info/);
   if (at < 0 || head.length < at + 16) return 'absent';
   const view = viewOf(head);

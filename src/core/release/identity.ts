@@ -22,7 +22,7 @@ export const plainKey = (title: string): string => compactKey(title.replace(/[([
 
 export const releaseTitle = ({ program, number }: ReleaseName): string => `${program} ${number}`.trim();
 
-export function nameProblem(name: ReleaseName): string | null {
+export function releaseNameProblem(name: ReleaseName): string | null {
   if (compactKey(name.program) === '') return 'Give the program a name.';
   const isTooLong = [...releaseTitle(name)].length > LIMITS.playlistNameLength;
   return isTooLong ? `Program and number can have ${LIMITS.playlistNameLength} characters together.` : null;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Txt } from '../../components/Txt';
-import { namesOf, parentOf } from '../../core/cloud/paths';
+import { pathNames, parentOf } from '../../core/cloud/paths';
 import { CLOUD_LOOKS } from '../../hooks/cloud/useCloudConnection';
 import type { CloudId } from '../../types/cloud';
 
@@ -12,7 +12,7 @@ export interface FolderPlace {
 }
 
 export function PathBar({ id, folder, onOpen }: FolderPlace) {
-  const names = [CLOUD_LOOKS[id].name, ...namesOf(folder)];
+  const names = [CLOUD_LOOKS[id].name, ...pathNames(folder)];
   return (
     <View className="flex-row items-center gap-3">
       <IconButton

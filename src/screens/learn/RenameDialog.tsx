@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Dialog } from '../../components/Dialog';
 import { FieldError } from '../../components/Field';
-import { nameProblem, releaseTitle } from '../../core/release/identity';
+import { releaseNameProblem, releaseTitle } from '../../core/release/identity';
 import { releaseNamed } from '../../core/release/renamings';
 import { useServices, useTable } from '../../hooks/useServices';
 import type { Release, ReleaseName } from '../../types/release';
@@ -43,7 +43,7 @@ export function RenameDialog({ release, onClose }: { release: Release; onClose: 
       }
     >
       <NameFields name={name} onChange={change} />
-      <FieldError error={nameProblem(name) ?? failure} />
+      <FieldError error={releaseNameProblem(name) ?? failure} />
       {joins && (
         <Callout
           tone="accent"

@@ -64,7 +64,7 @@ function BreakButton({ label, size, onPress }: { label: string; size: StudioSize
   );
 }
 
-export function Countdown({ snapshot, size }: StudioProps) {
+export function BreakStage({ snapshot, size }: StudioProps) {
   const { send } = useServices().liveClass;
   return (
     <View className={`flex-1 ${size === 'tight' ? 'gap-1 pb-1' : 'gap-3'}`}>

@@ -6,7 +6,7 @@ import { Txt } from '../../components/Txt';
 import { placeOf } from '../../core/class/snapshot';
 import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot } from '../../types/class';
-import { Countdown, StopStage } from './GapStage';
+import { BreakStage, StopStage } from './GapStage';
 import { TroubleBanner } from './TroubleBanner';
 import { ResumeBanner } from './ResumeOffer';
 import { ClassTimeLeft, RunningOrder } from './RunningOrder';
@@ -22,7 +22,7 @@ import { useStudioLayout } from './useStudioLayout';
 import { useTransportKeys } from './useTransportKeys';
 import { useUntouchable } from './useUntouchable';
 
-const STAGES = { track: TrackStage, break: Countdown, stop: StopStage };
+const STAGES = { track: TrackStage, break: BreakStage, stop: StopStage };
 /** Points that no banner or long heads-up can take from the stage, whose clock comes first. */
 const LEAST_STAGE = { tight: 104, phone: 210, tablet: 260 };
 const SIDE_WIDTH = 'w-[42%] min-w-[320px] max-w-[400px]';

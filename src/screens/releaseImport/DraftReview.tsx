@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { FieldError } from '../../components/Field';
 import { Panel, Section } from '../../components/Section';
-import { releaseNameProblem } from '../../core/release/draft/corrections';
+import { draftNameProblem } from '../../core/release/draft/corrections';
 import type { DraftTrack, ReleaseDraft } from '../../core/release/draft/types';
 import { releaseTitle } from '../../core/release/identity';
 import { useServices } from '../../hooks/useServices';
@@ -35,7 +35,7 @@ export function DraftReview({ drafts, index, nameIsFixed, onOpenLibrary }: Draft
       {!nameIsFixed && (
         <View className="gap-2">
           <NameFields name={draft} onChange={(name) => releases.correct(index, name)} />
-          <FieldError error={releaseNameProblem(draft, drafts)} />
+          <FieldError error={draftNameProblem(draft, drafts)} />
           {addsTo !== null && (
             <Callout
               tone="accent"

@@ -24,7 +24,7 @@ export interface FoundFile extends CloudItem {
 }
 
 /** For `catch`: a failure of this file or folder alone gives its refusal, and any other is thrown on. */
-export const leaveOut =
+export const refuseItem =
   ({ name }: CloudItem) =>
   (error: unknown): Refusal => {
     if (isItemFailure(error)) return refusalFor(name, error);
@@ -47,7 +47,7 @@ export async function filesAmong(
     for (const item of items) {
       throwIfAborted(signal);
       if (item.isFolder) {
-        const contents = await contentsOf(store, item.path, purpose).catch(leaveOut(item));
+        const contents = await contentsOf(store, item.path, purpose).catch(refuseItem(item));
         if (Array.isArray(contents)) await walk(contents, joinPath(folder, item.name));
         else refusals.push(contents);
       } else if (found.set(item.path, { ...item, folder }).size > limit) {

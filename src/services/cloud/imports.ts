@@ -20,7 +20,7 @@ import type { Jobs } from '../jobs';
 import type { LibraryService } from '../library';
 import { refusalFor } from '../library/failures';
 import type { ReleaseService } from '../releases';
-import { filesAmong, leaveOut, type FoundFile } from './contents';
+import { filesAmong, refuseItem, type FoundFile } from './contents';
 
 const DOWNLOADS = 'downloads';
 const MOST_NAMED = 3;
@@ -89,7 +89,7 @@ export function createImports({ files, library, releases, notify, diagnostics, j
       try {
         return await library.addFile(await download(file, path), { source, signal });
       } catch (error) {
-        return leaveOut(file)(error);
+        return refuseItem(file)(error);
       } finally {
         await files.remove(path);
       }
@@ -132,7 +132,7 @@ export function createImports({ files, library, releases, notify, diagnostics, j
         for (const file of found) {
           // iOS tells a file's kind by its extension. The rest of a remote name stays out of the path.
           const path: string = `${staging}/${staged.length}${/\.\w{1,5}$/.exec(file.name)?.[0] ?? ''}`;
-          const result = await download(file, path).catch(leaveOut(file));
+          const result = await download(file, path).catch(refuseItem(file));
           if ('reason' in result) refusals.push(result);
           else staged.push({ ...result, folder: joinPath(top, file.folder), path });
         }

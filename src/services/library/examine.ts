@@ -5,11 +5,11 @@ import type { ByteSource, IncomingFile } from '../../types/files';
 import type { Refusal, TrackTags } from '../../types/library';
 import { throwIfAborted } from '../../utils/transfer';
 import { lend, refusalFor, unreadable } from './failures';
-import { measure, type Measured } from './measure';
+import { measure, type MeasuredAudio } from './measure';
 import { readTags, type Cover } from './tags';
 
 /** A file that is fit to become a track. */
-export interface Examined extends Measured {
+export interface Examined extends MeasuredAudio {
   file: IncomingFile;
   source: ByteSource;
   tags: TrackTags;

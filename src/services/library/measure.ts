@@ -1,6 +1,6 @@
 import type { EncodedPacketSink, Input, InputAudioTrack } from 'mediabunny';
 import { findAiffSound } from '../../core/library/aiff';
-import { endsEarly, m4aIsCutShort, readOpening, type Opening } from '../../core/library/container';
+import { endsEarly, m4aIsCutShort, readOpening, type FileStart } from '../../core/library/container';
 import { flacIsWhole } from '../../core/library/flac';
 import { findMp3Hole, mp3LengthHeader } from '../../core/library/mp3';
 import { Unfit } from '../../core/library/refusals';
@@ -12,7 +12,7 @@ import { openMedia } from '../../utils/media';
 import { isOutsideFailure } from './failures';
 import { aiffAsWav, repacked, type Rewrite } from './rewrite';
 
-export interface Measured {
+export interface MeasuredAudio {
   /** Of the file as it came. */
   container: Container;
   /** Of the file as it will be stored. */
@@ -65,9 +65,9 @@ async function countSeconds(track: InputAudioTrack, packets: EncodedPacketSink):
 async function measureInput(
   input: Input,
   source: ByteSource,
-  opening: Opening,
+  opening: FileStart,
   container: Container,
-): Promise<Measured> {
+): Promise<MeasuredAudio> {
   const { EncodedPacketSink } = await import('mediabunny');
   const { track, codec } = await audioTrackOf(input);
   const packets = new EncodedPacketSink(track);
@@ -95,7 +95,7 @@ async function measureInput(
   return misleads ? { ...sound, rewrite: repacked(source, 'mp3') } : sound;
 }
 
-async function measureAiff(source: ByteSource, opening: Opening): Promise<Measured> {
+async function measureAiff(source: ByteSource, opening: FileStart): Promise<MeasuredAudio> {
   const sound = await findAiffSound(source, opening.start);
   return {
     container: 'aiff',
@@ -107,7 +107,7 @@ async function measureAiff(source: ByteSource, opening: Opening): Promise<Measur
 }
 
 /** Finds what sound a file holds and how long it truly lasts. */
-export async function measure(source: ByteSource): Promise<Measured> {
+export async function measure(source: ByteSource): Promise<MeasuredAudio> {
   const opening = await readOpening(source);
   const { container, start } = opening;
   if (container === 'foreign') throw new Unfit('unplayable');

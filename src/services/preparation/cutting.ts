@@ -12,7 +12,7 @@ import type { Preparation } from './preparation';
 import { withShares, type Report } from './progress';
 
 /** The audio of one part of a long file. */
-export interface Cut extends Required<Pick<Track, 'id' | 'fileUri' | 'durationMs' | 'part'>> {
+export interface PartFile extends Required<Pick<Track, 'id' | 'fileUri' | 'durationMs' | 'part'>> {
   /** Where a new file waits until it goes into the library. */
   waitsAt?: string;
 }
@@ -63,7 +63,7 @@ export async function cutParts(
   file: LongFile,
   parts: readonly Stretch[],
   report: Report,
-): Promise<Cut[]> {
+): Promise<PartFile[]> {
   const input = await openMedia(await preparation.files.open(file.uri));
   try {
     const audio = (await input.getAudioTracks())[streamOf(file)];
@@ -79,7 +79,7 @@ export async function cutParts(
       await preparation.pause();
     }
 
-    const cuts: Cut[] = [];
+    const cuts: PartFile[] = [];
     for (const [plan, reportPart] of withShares(plans, ({ asked }) => lengthOf(asked), report)) {
       reportPart(0);
       const { id, stored, asked, fromMs } = plan;

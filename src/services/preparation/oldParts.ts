@@ -1,6 +1,6 @@
 import type { Tables } from '../../types/records';
 import type { Release } from '../../types/release';
-import { cutParts, isOldPart, trackIdOf, type Cut } from './cutting';
+import { cutParts, isOldPart, trackIdOf, type PartFile } from './cutting';
 import { openLongFiles } from './longFile';
 import { locateParts } from './parts';
 import type { Preparation } from './preparation';
@@ -19,7 +19,7 @@ export async function cutOldPartsAgain(preparation: Preparation): Promise<void> 
   const { tracks: library, releases } = preparation.db.tables.getState();
   const release = releases.get(preparation.releaseId);
   if (!release) return;
-  const cuts: Cut[] = [];
+  const cuts: PartFile[] = [];
   const { sources } = await openLongFiles(preparation, release);
   for (const file of await locateParts(preparation, release, sources)) {
     const held = [];

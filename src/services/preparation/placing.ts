@@ -11,7 +11,7 @@ import { readCounter } from './counter';
 import type { Preparation } from './preparation';
 import { silencesOf, soundOfStream, type LongFile } from './longFile';
 import { withShares } from './progress';
-import { nameOf, soundOfTrack } from './tracks';
+import { quotedTitle, soundOfTrack } from './tracks';
 
 type Placement = Pick<ReleaseTrack, 'videoStartMs' | 'videoRate' | 'videoSpans' | 'likelyStartMs'>;
 
@@ -31,7 +31,7 @@ function createListener(preparation: Preparation, video: LongFile) {
     question: string,
     compare: (track: Recording, video: Recording) => Steps<Result>,
   ) =>
-    preparation.attempt(track.fileUri, nameOf(track), () =>
+    preparation.attempt(track.fileUri, quotedTitle(track), () =>
       preparation.savedWith(video.uri).json(['heard', question, stream, track.fileUri], async () => {
         const wanted = await preparation.run(trackRecording(await soundOfTrack(preparation, track)));
         if (held?.stream !== stream) {

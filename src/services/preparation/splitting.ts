@@ -8,7 +8,7 @@ import { byId } from '../../utils/ids';
 import { elapsedText } from '../../utils/time';
 import { recordTrack } from '../library/trackFiles';
 import { putRelease } from '../releases/records';
-import { cutParts, type Cut } from './cutting';
+import { cutParts, type PartFile } from './cutting';
 import type { LongFile } from './longFile';
 import { locateParts } from './parts';
 import { placementOf } from './placing';
@@ -17,7 +17,7 @@ import { withShares } from './progress';
 
 export interface Split {
   tracks: ReleaseTrack[];
-  cuts: Cut[];
+  cuts: PartFile[];
 }
 
 /** Corrected notes can show that a part was given to the wrong track. */
@@ -28,7 +28,7 @@ const withoutCut = (track: ReleaseTrack): ReleaseTrack => ({
   ...NOT_CUT,
 });
 
-function withCut(track: ReleaseTrack, file: LongFile, part: Part, cut: Cut): ReleaseTrack {
+function withCut(track: ReleaseTrack, file: LongFile, part: Part, cut: PartFile): ReleaseTrack {
   const { zeroMs } = cut.part;
   const span = { fromMs: 0, toMs: cut.durationMs, videoStartMs: zeroMs };
   return {
@@ -53,7 +53,7 @@ export async function splitTracks(
 ): Promise<Split | null> {
   const { attempt, progress } = preparation;
   const files = await locateParts(preparation, release, sources);
-  const found: { file: LongFile; part: Part; cut: Cut }[] = [];
+  const found: { file: LongFile; part: Part; cut: PartFile }[] = [];
   for (const [file, report] of withShares(files, (each) => each.durationMs, progress.of('splitting'))) {
     const cuts = await attempt(file.uri, file.name, () => cutParts(preparation, file, file.parts, report));
     if (!cuts) return null;
@@ -80,7 +80,7 @@ export async function splitTracks(
 }
 
 /** Notes that come later name a part, unless the user has. */
-function libraryTrack(release: Release, { waitsAt, ...audio }: Cut, stored: Track | undefined): Track {
+function libraryTrack(release: Release, { waitsAt, ...audio }: PartFile, stored: Track | undefined): Track {
   const index = release.tracks.findIndex(({ trackId }) => trackId === audio.id);
   const { title, artist } = release.tracks[index];
   const tags = { title, artist, fileName: title, album: releaseTitle(release), trackNumber: index + 1 };
@@ -108,7 +108,7 @@ export function storeWithParts(
   { db, library }: Preparation,
   before: Release,
   release: Release,
-  cuts: readonly Cut[],
+  cuts: readonly PartFile[],
 ): Promise<boolean> {
   const moves = cuts.flatMap(({ waitsAt, fileUri }) => (waitsAt ? { from: waitsAt, to: fileUri } : []));
   return library.takeFiles(moves, () =>

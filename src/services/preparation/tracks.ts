@@ -31,7 +31,7 @@ export const soundOfTrack = (
   make = () => decodeSound(preparation, fileUri),
 ) => preparation.scratch.sound(['sound', fileUri], make);
 
-export const nameOf = ({ title }: { title: string }): string => `“${title}”`;
+export const quotedTitle = ({ title }: { title: string }): string => `“${title}”`;
 
 /** By library track. With `keepSound`, the one decoding also serves the search in the video. */
 export async function findBeats(preparation: Preparation, tracks: readonly Track[], keepSound: boolean) {
@@ -41,7 +41,7 @@ export async function findBeats(preparation: Preparation, tracks: readonly Track
     (each) => each.durationMs,
     preparation.progress.of('beat'),
   )) {
-    const analysis = await preparation.attempt(track.fileUri, nameOf(track), async () => {
+    const analysis = await preparation.attempt(track.fileUri, quotedTitle(track), async () => {
       const soundOf = createSoundMaker();
       const pieces: Sound[] = [];
       const found = await analyse(preparation, track, (chunk, decodedMs) => {

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { releaseNameProblem } from '../../core/release/draft/corrections';
+import { draftNameProblem } from '../../core/release/draft/corrections';
 import type {
   DraftBasis,
   DraftEdit,
@@ -16,7 +16,7 @@ import { UserError } from '../../utils/errors';
 import { gather } from './gather';
 import type { Needs } from './needs';
 import { saveDraft } from './saveDraft';
-import type { Storage } from './storage';
+import type { ReleaseStorage } from './storage';
 
 interface ImportState {
   /** The stored release that the user chose to add these files to. */
@@ -36,9 +36,9 @@ const READY_TO_CHECK: Notice = {
 };
 
 /** One import at a time: read files, let the user correct what was understood, save. */
-export function createImporter(needs: Needs, storage: Storage) {
+export function createImporter(needs: Needs, storage: ReleaseStorage) {
   const store = createStore<ImportState>(() => IDLE);
-  let session: (ReturnType<Storage['claimStaging']> & { source: TrackSource }) | null = null;
+  let session: (ReturnType<ReleaseStorage['claimStaging']> & { source: TrackSource }) | null = null;
 
   async function endSession() {
     const ending = session;
@@ -124,7 +124,7 @@ export function createImporter(needs: Needs, storage: Storage) {
       const saved: string[] = [];
       await run({ releaseId: store.getState().targetId }, async (job) => {
         const { drafts } = store.getState();
-        const [problem] = drafts.flatMap((draft) => releaseNameProblem(draft, drafts) ?? []);
+        const [problem] = drafts.flatMap((draft) => draftNameProblem(draft, drafts) ?? []);
         if (problem) throw new UserError(problem);
         if (drafts.some(isEmpty)) throw new UserError('Everything is left out. Use a file, or add one.');
         for (const draft of drafts) {

@@ -1,6 +1,11 @@
 import { baseOf } from '../../core/playlist/assemble';
 import { playlistEdit } from '../../core/playlist/edits';
-import { classPlaylistId, nameProblem, releaseFolder, releaseTitle } from '../../core/release/identity';
+import {
+  classPlaylistId,
+  releaseNameProblem,
+  releaseFolder,
+  releaseTitle,
+} from '../../core/release/identity';
 import { haveTwoVideos, joined, renamed, type Moved } from '../../core/release/joining';
 import { withoutVideo } from '../../core/release/largeFiles';
 import { playlistIdsOf } from '../../core/release/playlists';
@@ -128,7 +133,7 @@ export function createRenaming(needs: Needs) {
         const to = { ...name, id: idForName(name, tables) };
         const [release, target] = [tables.releases.get(releaseId), tables.releases.get(to.id)];
         if (!release) throw new UserError('The release has been deleted or renamed.');
-        const problem = nameProblem(name);
+        const problem = releaseNameProblem(name);
         if (problem) throw new UserError(problem);
         if (target && haveTwoVideos(release, target)) {
           throw new UserError(

@@ -14,13 +14,13 @@ import { sumOf } from '../../utils/numbers';
 import { throwIfAborted } from '../../utils/transfer';
 import type { Needs } from './needs';
 import { putRelease, undeleteWithRelease } from './records';
-import type { Storage } from './storage';
+import type { ReleaseStorage } from './storage';
 import { undoImport } from './unfinished';
 
 /** Stores a draft's files, then its records in one write. After a failure, a cancel or a kill, all is as before. */
 export async function saveDraft(
   needs: Needs,
-  storage: Storage,
+  storage: ReleaseStorage,
   { draft, later, source }: { draft: ReleaseDraft; later: ReleaseDraft[]; source: TrackSource },
   { signal, report }: Job,
 ): Promise<string> {

@@ -53,4 +53,4 @@ export function createStorage({ files, library, diagnostics }: Needs) {
   };
 }
 
-export type Storage = ReturnType<typeof createStorage>;
+export type ReleaseStorage = ReturnType<typeof createStorage>;

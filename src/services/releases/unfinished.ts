@@ -1,7 +1,7 @@
 import { releasesHolding } from '../../core/release/lookup';
 import { unfinishedImportSchema, type UnfinishedImport } from '../../types/release';
 import type { Needs } from './needs';
-import type { Storage } from './storage';
+import type { ReleaseStorage } from './storage';
 
 /** Removes what an import had copied before it stopped, unless something else has come to use it. */
 export async function undoImport({ db, library, liveClass }: Needs, { paths, trackIds }: UnfinishedImport) {
@@ -18,7 +18,7 @@ export async function undoImport({ db, library, liveClass }: Needs, { paths, tra
 }
 
 /** Undoes the imports that the app was killed in. Each stays on record until the user has read of it. */
-export async function undoKilledImports(needs: Needs, storage: Storage): Promise<void> {
+export async function undoKilledImports(needs: Needs, storage: ReleaseStorage): Promise<void> {
   const { db, records } = needs;
   for (const { id } of db.tables.getState().unfinishedImports.values()) {
     await storage.whileChanging(id, async () => {

@@ -1,6 +1,6 @@
 import { newId } from '../../../utils/ids';
 import { DiskFullError } from '../../../utils/transfer';
-import { fileAt, listFolder, openRoot, placeOf, removeEntry } from './opfs';
+import { fileAt, listFolder, openRoot, folderAndName, removeEntry } from './opfs';
 
 const FOLDER = 'drafts';
 const lockOf = (tab: string) => `eightahead.drafts.${tab}`;
@@ -80,7 +80,7 @@ export function createDrafts() {
       close: () =>
         open
           .close()
-          .then(async () => draft.move(...(await placeOf(path, true))))
+          .then(async () => draft.move(...(await folderAndName(path, true))))
           .catch(fail),
     };
   };

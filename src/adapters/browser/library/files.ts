@@ -2,7 +2,7 @@ import type { FileStore } from '../../../ports/library';
 import type { ByteSource } from '../../../types/files';
 import { throwIfAborted } from '../../../utils/transfer';
 import { createDrafts } from './drafts';
-import { fileAt, ifAbsent, listFolder, placeOf, removeEntry } from './opfs';
+import { fileAt, ifAbsent, listFolder, folderAndName, removeEntry } from './opfs';
 
 const PIECE_BYTES = 16 * 1024 ** 2;
 
@@ -74,7 +74,7 @@ export function createBrowserFiles(): FileStore {
       return url;
     },
 
-    move: async (from, to) => (await fileAt(from)).move(...(await placeOf(to, true))),
+    move: async (from, to) => (await fileAt(from)).move(...(await folderAndName(to, true))),
     // A page with no locks can store no files either, so its work fails with the reason.
     withLock: async (name, mode, work) =>
       navigator.locks?.request(`eightahead.${name}`, { mode }, () => work()) ?? work(),

@@ -34,13 +34,16 @@ async function folderAt(names: string[], create: boolean): Promise<FolderHandle>
 
 const namesIn = (path: string) => path.split('/').filter(Boolean);
 
-export async function placeOf(path: string, create = false): Promise<[FileSystemDirectoryHandle, string]> {
+export async function folderAndName(
+  path: string,
+  create = false,
+): Promise<[FileSystemDirectoryHandle, string]> {
   const names = namesIn(path);
   return [await folderAt(names.slice(0, -1), create), names[names.length - 1]];
 }
 
 export async function fileAt(path: string, create = false): Promise<FileHandle> {
-  const [folder, name] = await placeOf(path, create);
+  const [folder, name] = await folderAndName(path, create);
   return (await folder.getFileHandle(name, { create })) as FileHandle;
 }
 
@@ -59,6 +62,6 @@ export async function listFolder(path: string): Promise<string[]> {
 }
 
 export const removeEntry = (path: string): Promise<void> =>
-  placeOf(path)
+  folderAndName(path)
     .then(([folder, name]) => folder.removeEntry(name, { recursive: true }))
     .catch(ifAbsent(undefined));

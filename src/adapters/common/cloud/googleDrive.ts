@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CloudError, isItemFailure, onFailure } from '../../../core/cloud/errors';
-import { joinPath, lastNameOf, namesOf, parentOf } from '../../../core/cloud/paths';
+import { joinPath, lastNameOf, pathNames, parentOf } from '../../../core/cloud/paths';
 import type { CloudStore } from '../../../ports/cloud';
 import type { CloudItem } from '../../../types/cloud';
 import { newId } from '../../../utils/ids';
@@ -128,7 +128,7 @@ export function createGoogleDriveStore(needs: StoreNeeds, urls: { api: string; u
   async function walkTo(folder: string, { create = false } = {}) {
     let ids = ['root'];
     const trail: string[] = [];
-    for (const name of namesOf(folder).map((each) => each.replaceAll(SLASH, '/'))) {
+    for (const name of pathNames(folder).map((each) => each.replaceAll(SLASH, '/'))) {
       const found = foldersAmong(await childrenOf(ids, name.endsWith(SHORTCUT) ? undefined : name)).get(name);
       ids = found ?? (create ? [await createFolder(ids[0], name)] : []);
       trail.push(...ids);

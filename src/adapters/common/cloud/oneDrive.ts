@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CloudError, onFailure } from '../../../core/cloud/errors';
-import { joinPath, namesOf } from '../../../core/cloud/paths';
+import { joinPath, pathNames } from '../../../core/cloud/paths';
 import type { CloudStore } from '../../../ports/cloud';
 import type { CloudItem } from '../../../types/cloud';
 import { replyOf, textOf } from './answers';
@@ -50,7 +50,7 @@ export function createOneDriveStore(needs: StoreNeeds, urls: { api: string }): C
   /** A path cannot pass through a shortcut, so what lies below one is addressed from its target. */
   async function urlOf(path: string, action: '' | '/children' | '/content' = '') {
     let [top, below, walked] = [ownTop, '', ''];
-    for (const name of namesOf(path)) {
+    for (const name of pathNames(path)) {
       below += `/${encodeURIComponent(name)}`;
       walked = joinPath(walked, name);
       if (!shortcuts.has(walked)) {

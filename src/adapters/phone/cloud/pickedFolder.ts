@@ -1,6 +1,6 @@
 import type { PickedFolderModule } from '../../../../native/platform-drive';
 import { CloudError } from '../../../core/cloud/errors';
-import { joinPath, lastNameOf, namesOf, parentOf } from '../../../core/cloud/paths';
+import { joinPath, lastNameOf, pathNames, parentOf } from '../../../core/cloud/paths';
 import type { CloudAccount } from '../../../ports/cloud';
 import type { Secret } from '../../common/cloud/tokens';
 import { readThrough, type DeviceFiles } from './deviceFiles';
@@ -40,14 +40,14 @@ export function createPickedFolderAccount(
   async function locate(path: string) {
     if (path.startsWith('content://')) return path;
     let uri: string | undefined = await topUri();
-    for (const name of namesOf(path)) uri = uri && (await childUri(uri, name));
+    for (const name of pathNames(path)) uri = uri && (await childUri(uri, name));
     return uri;
   }
 
   async function putJson(path: string, data: unknown) {
     const text = JSON.stringify(data);
     let parent = await topUri();
-    for (const name of namesOf(parentOf(path))) {
+    for (const name of pathNames(parentOf(path))) {
       parent = (await childUri(parent, name)) ?? (await folders.create(parent, name, true));
     }
     const existing = await childUri(parent, lastNameOf(path));

@@ -11,7 +11,7 @@ const ODD_BAR_COST = 40;
 export function* findDownbeats(beats: number[], { spectra, chroma }: Onsets): Steps<number[]> {
   const timbres = yield* timbresOf(beats, spectra, BAND_COUNT);
   const chords = yield* timbresOf(beats, chroma, PITCH_CLASSES);
-  const cues = [
+  const clues = [
     { values: yield* measure(chords, chordChange(1)), weight: 1 },
     { values: yield* measure(chords, chordChange(2)), weight: 1 },
     { values: yield* measure(timbres, contrast(2)), weight: 1 },
@@ -20,7 +20,7 @@ export function* findDownbeats(beats: number[], { spectra, chroma }: Onsets): St
     { values: yield* measure(timbres, bassEntry), weight: 0.3 },
   ];
   const accents = new Float32Array(beats.length);
-  for (const { values, weight } of cues) {
+  for (const { values, weight } of clues) {
     const mean = yield* meanOf(values);
     if (mean > 0) values.forEach((value, beat) => (accents[beat] += (weight * value) / mean));
   }

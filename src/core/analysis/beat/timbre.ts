@@ -8,8 +8,8 @@ const BASS_BANDS = 4;
 const FAR_ROWS = [5, 6, 7, 8, 9, 10, 11];
 
 /** Measures something at one beat, given the timbre from each beat to the next. */
-export type Cue = (timbres: Float32Array[], beat: number) => number;
-/** How many beats a cue may look either way. */
+export type Clue = (timbres: Float32Array[], beat: number) => number;
+/** How many beats a clue may look either way. */
 const REACH = 4;
 
 /** The mean spectrum, or chroma, from each beat to the next. */
@@ -31,11 +31,11 @@ export function* timbresOf(beats: number[], spectra: Float32Array, bands: number
   return timbres;
 }
 
-/** A cue at every beat; 0 for the few at either end. */
-export function* measure(timbres: Float32Array[], cue: Cue): Steps<Float32Array> {
+/** A clue at every beat; 0 for the few at either end. */
+export function* measure(timbres: Float32Array[], clue: Clue): Steps<Float32Array> {
   const values = new Float32Array(timbres.length + 1);
   for (let beat = REACH; beat + REACH <= timbres.length; beat++) {
-    values[beat] = cue(timbres, beat);
+    values[beat] = clue(timbres, beat);
     if (beat % BEATS_PER_STEP === 0) yield;
   }
   return values;
@@ -68,16 +68,16 @@ function shapeOf(timbre: Float32Array): Float32Array {
   return timbre.map((level) => level / size);
 }
 
-export const bassEntry: Cue = (timbres, beat) => gainOver(timbres[beat - 1], timbres[beat], BASS_BANDS);
+export const bassEntry: Clue = (timbres, beat) => gainOver(timbres[beat - 1], timbres[beat], BASS_BANDS);
 
 /** What this beat holds that none of the last four did. */
-export const surprise: Cue = (timbres, beat) =>
+export const surprise: Clue = (timbres, beat) =>
   Math.min(...timbres.slice(beat - REACH, beat).map((past) => gainOver(past, timbres[beat], BAND_COUNT)));
 
-/** A cue that compares the sum of the last `span` beats with that of the next. */
+/** A clue that compares the sum of the last `span` beats with that of the next. */
 const comparing =
   (compare: (before: Float32Array, after: Float32Array) => number) =>
-  (span: number): Cue =>
+  (span: number): Clue =>
   (timbres, beat) =>
     compare(timbres.slice(beat - span, beat).reduce(add), timbres.slice(beat, beat + span).reduce(add));
 

@@ -1,6 +1,6 @@
 import { sumOf } from '../../../utils/numbers';
 import { median } from '../median';
-import { SAME_LENGTH_MS } from '../passages';
+import { COUNTER_SLACK_MS } from '../passages';
 import { lengthOf, overlapOf, type Stretch } from '../sound';
 import type { Steps } from '../steps';
 import type { Clues, Listed, Part } from './parts';
@@ -38,13 +38,13 @@ function startsBetweenPauses(
     const rest = lengthsMs.slice(index);
     const joinMs = (durationMs - startsMs[index] - sumOf(rest, Number)) / rest.length;
     const expectedMs = startsMs[index] + lengthsMs[index] + joinMs;
-    const reachMs = SAME_LENGTH_MS + Math.abs(joinMs);
+    const reachMs = COUNTER_SLACK_MS + Math.abs(joinMs);
     const [longest] = silences
       .filter(
         (silence) => overlapOf(silence, { fromMs: expectedMs - reachMs, toMs: expectedMs + reachMs }) > 0,
       )
       .sort((a, b) => lengthOf(b) - lengthOf(a));
-    if (!longest && joinMs > SAME_LENGTH_MS) return [];
+    if (!longest && joinMs > COUNTER_SLACK_MS) return [];
     // A silence that lasts well beyond the join is the next track's own opening.
     startsMs.push(Math.round(longest && longest.toMs <= expectedMs + reachMs ? longest.toMs : expectedMs));
   }
@@ -73,7 +73,7 @@ function layOut(tracks: readonly Listed[], { silences, durationMs }: Clues): Lay
     missedMs: isFaded ? fromMs - fadeInsMs[index] : 0,
   }));
   const joinsMs = isFaded ? fadeInsMs.map((fromMs) => fromMs + overlapMs / 2) : startsMs;
-  const isExact = Math.abs(spareMs) <= SAME_LENGTH_MS;
+  const isExact = Math.abs(spareMs) <= COUNTER_SLACK_MS;
   return parts.length > 0 ? [{ parts, joinsMs: joinsMs.slice(1), isPlain, isExact }] : [];
 }
 

@@ -1,6 +1,6 @@
 import { sumOf } from '../../../utils/numbers';
 import { quantile } from '../median';
-import { SAME_LENGTH_MS, type Passage } from '../passages';
+import { COUNTER_SLACK_MS, type Passage } from '../passages';
 import { lengthOf, overlapOf, SAMPLES_PER_MS, type Sound, type Stretch } from '../sound';
 import type { Steps } from '../steps';
 
@@ -74,7 +74,7 @@ export function passagesBetween(
   });
   const isWholeTrack = ({ trackMs, hiddenMs }: ReturnType<typeof between>) =>
     lengthsMs.some(
-      (lengthMs) => Math.abs(trackMs + hiddenMs / 2 - lengthMs) <= hiddenMs / 2 + SAME_LENGTH_MS,
+      (lengthMs) => Math.abs(trackMs + hiddenMs / 2 - lengthMs) <= hiddenMs / 2 + COUNTER_SLACK_MS,
     );
   const passages: Passage[] = [];
   for (let first = 0, last = 1; last < gaps.length; first = last++) {

@@ -1,7 +1,7 @@
 // Some instructors time their notes from the start of the class. Lines are kept by the start of their song.
 import { sumOf } from '../../../utils/numbers';
 import { neverStartsAgain } from '../notes/signs';
-import { pairUp, SAME_LENGTH_MS } from './pairing';
+import { pairUp, PRINTED_SLACK_MS } from './pairing';
 import type { FittedTrack, KnownSong } from './types';
 
 export const LONGEST_TRACK_MS = 15 * 60_000;
@@ -35,7 +35,7 @@ function dealtOut(track: FittedTrack, songs: readonly KnownSong[]): FittedTrack[
   return songs.map(({ code, title }, index) => {
     const startOf = (count: number) =>
       wholeSeconds(sumOf(songs.slice(0, count), (song) => song.durationMs ?? 0));
-    const toMs = index + 1 < songs.length ? startOf(index + 1) - SAME_LENGTH_MS : Infinity;
+    const toMs = index + 1 < songs.length ? startOf(index + 1) - PRINTED_SLACK_MS : Infinity;
     const own = from(startOf(index), { ...track, lines: left }, toMs);
     left = left.filter(({ printedMs }) => printedMs >= toMs);
     return { ...own, code, title, slot: '', source: `${track.source}/${index}` };
@@ -62,7 +62,7 @@ export function inSongTime(tracks: FittedTrack[], songs: readonly KnownSong[]) {
       ? lastMs(track) > LONGEST_TRACK_MS ||
         (firstMs(timed[0]) < VERY_START_MS && firstMs(track) >= 3 * VERY_START_MS)
       : lastMs(track) >= lengthOf(track);
-  const startsOnTime = Math.abs(firstMs(tracks[1]) - lengthOf(tracks[0])) <= SAME_LENGTH_MS;
+  const startsOnTime = Math.abs(firstMs(tracks[1]) - lengthOf(tracks[0])) <= PRINTED_SLACK_MS;
   if (!startsOnTime && !timed.slice(1).some(overruns)) return asPrinted;
 
   const pauses = tracks

@@ -1,7 +1,7 @@
 // A draft is worked out afresh whenever its files or its name change, and the user's corrections are then made again.
 import type { Track } from '../../../types/track';
 import { NOT_CUT } from '../create';
-import { nameProblem, releaseIdOf } from '../identity';
+import { releaseNameProblem, releaseIdOf } from '../identity';
 import type { DraftAudio, DraftEdit, DraftTrack, ReleaseDraft } from './types';
 import { audioKey, trackOfFile } from './withMusic';
 
@@ -114,9 +114,10 @@ export function withEdit(draft: ReleaseDraft, edit: DraftEdit): ReleaseDraft {
   }
 }
 
-export function releaseNameProblem(draft: ReleaseDraft, all: readonly ReleaseDraft[]): string | null {
+export function draftNameProblem(draft: ReleaseDraft, all: readonly ReleaseDraft[]): string | null {
   const taken = all.some((other) => other !== draft && releaseIdOf(other) === releaseIdOf(draft));
   return (
-    nameProblem(draft) ?? (taken ? 'Another release in this import has the same program and number.' : null)
+    releaseNameProblem(draft) ??
+    (taken ? 'Another release in this import has the same program and number.' : null)
   );
 }

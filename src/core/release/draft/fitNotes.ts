@@ -5,7 +5,7 @@ import { readTrackName, stemKey, stemOf } from '../fileNames';
 import { compactKey, releaseTitle } from '../identity';
 import { isPart, untimedLine } from '../notes/entry';
 import { joinedLines } from '../notes/rows';
-import { trackLabel } from '../notes/tracks';
+import { trackName } from '../notes/tracks';
 import type { NotesTrack } from '../notes/types';
 import { NOTES_LIMITS } from '../screening';
 import { inSongTime, outlastsAnySong } from './classTime';
@@ -104,10 +104,10 @@ export function fitNotes({ notes, file }: FoundNotes, songs: readonly KnownSong[
     const early = lines.find((line, index) => line.printedMs < lines[index - 1]?.printedMs);
     if (early)
       remarks.push(
-        `In “${trackLabel(track)}”, ${elapsedText(early.printedMs)} is printed after a later time. The lines were put in order of time.`,
+        `In “${trackName(track)}”, ${elapsedText(early.printedMs)} is printed after a later time. The lines were put in order of time.`,
       );
     if (lines.length > NOTES_LIMITS.linesInATrack)
-      remarks.push(`“${trackLabel(track)}” was cut to its first ${NOTES_LIMITS.linesInATrack} lines.`);
+      remarks.push(`“${trackName(track)}” was cut to its first ${NOTES_LIMITS.linesInATrack} lines.`);
     return { ...track, lines: lines.slice(0, NOTES_LIMITS.linesInATrack).sort(byTime) };
   });
   return { tracks, remarks, namesASong: settled.namesASong || Boolean(byFile?.namesASong) };

@@ -20,7 +20,7 @@ interface Evidence {
 }
 
 /** Printed lengths are whole seconds, and encoders pad. */
-export const SAME_LENGTH_MS = 2500;
+export const PRINTED_SLACK_MS = 2500;
 const OTHER_LENGTH_MS = 15_000;
 const ENOUGH = 3;
 /** More than an equal code scores, and less than an equal title. */
@@ -60,8 +60,8 @@ function compare(a: Prepared, b: Prepared): { score: number; evidence: Evidence 
   const title = titleScore(a, b);
   const code = a.code !== '' && a.code === b.code;
   const apartMs = Math.abs(a.durationMs - b.durationMs);
-  const length = apartMs <= SAME_LENGTH_MS;
-  const lengthScore = length ? 3.5 - apartMs / SAME_LENGTH_MS / 2 : apartMs > OTHER_LENGTH_MS ? -3 : 0;
+  const length = apartMs <= PRINTED_SLACK_MS;
+  const lengthScore = length ? 3.5 - apartMs / PRINTED_SLACK_MS / 2 : apartMs > OTHER_LENGTH_MS ? -3 : 0;
   const slot = a.slotKey !== '' && a.slotKey === b.slotKey ? 1 : 0;
   return {
     score: title + (code ? 3 : a.number === b.number ? 1 : 0) + lengthScore + slot,
@@ -77,7 +77,7 @@ function partnersInOrder(lefts: Prepared[], rights: Prepared[], compared: Return
   const inOrder = alignInOrder(lefts.length, rights.length, (from, to) => {
     const apartMs = Math.abs(lefts[from].durationMs - rights[to].durationMs);
     const hasNoTitle = lefts[from].key === '' || rights[to].key === '';
-    if (apartMs <= SAME_LENGTH_MS && hasNoTitle) return 10 - apartMs / SAME_LENGTH_MS;
+    if (apartMs <= PRINTED_SLACK_MS && hasNoTitle) return 10 - apartMs / PRINTED_SLACK_MS;
     const isCounted = lefts.length === rights.length && from === to && rights[to].code === `${to + 1}`;
     return Number.isNaN(apartMs) && isCounted && rights[to].key === '' && lefts[0].number === 1
       ? 1

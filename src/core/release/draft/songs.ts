@@ -5,7 +5,7 @@ import { codeParts } from '../codes';
 import { bestOf } from '../collections';
 import { extensionOf, stemKey } from '../fileNames';
 import { compactKey } from '../identity';
-import { pairUp, SAME_LENGTH_MS } from './pairing';
+import { pairUp, PRINTED_SLACK_MS } from './pairing';
 import { inPlayingOrder, isExtraName } from './playingOrder';
 import type { DraftAudio, DraftTrack, Found, FoundAudio, FoundList } from './types';
 
@@ -115,7 +115,7 @@ const runsAddingUpTo = ({ durationMs }: DraftAudio, tracks: readonly DraftTrack[
     .flatMap((_, first) => TRACKS_SHARING.map((count) => tracks.slice(first, first + count)))
     .filter((run) => {
       const spareMs = (durationMs - sumOf(run, (track) => track.durationMs ?? NaN)) / (run.length - 1);
-      return spareMs >= -SAME_LENGTH_MS && spareMs <= LONGEST_PAUSE_MS;
+      return spareMs >= -PRINTED_SLACK_MS && spareMs <= LONGEST_PAUSE_MS;
     });
 
 const haveNumberOf = ({ code }: { code: string }, run: readonly DraftTrack[]) =>

@@ -2,7 +2,7 @@ import { bestOf, groupsOf } from '../collections';
 import { readHeading, readSong } from './headings';
 import { BREATH, isCounts, isTime, leadingTime, SENTENCE } from './patterns';
 import { rightEdge, rowsOf } from './rows';
-import type { Cell, FlowRow, Row } from './types';
+import type { Cell, FlowRow, PrintedRow } from './types';
 import { carriesOn, hadRoom } from './wrapping';
 
 /** As a share of the page's width. */
@@ -12,11 +12,11 @@ const NARROWEST_COLUMN = 0.2;
 const PARAGRAPH_GAP = 2.6;
 const RAGGED_COLUMN_END = 14;
 
-const leftMargin = (rows: readonly Row[]) =>
+const leftMargin = (rows: readonly PrintedRow[]) =>
   rows.reduce((left, row) => Math.min(left, row.cells[0].x), Infinity);
 
 /** Where each column after the first begins, given cells that are known to begin a line. */
-export function guttersAt(starts: readonly Cell[], rows: readonly Row[], pageWidth: number): number[] {
+export function guttersAt(starts: readonly Cell[], rows: readonly PrintedRow[], pageWidth: number): number[] {
   let columnStart = leftMargin(rows);
   return [...starts]
     .sort((a, b) => a.x - b.x)
@@ -27,13 +27,13 @@ export function guttersAt(starts: readonly Cell[], rows: readonly Row[], pageWid
     });
 }
 
-export function inColumns(cells: readonly Cell[], gutters: readonly number[]): Row[][] {
+export function inColumns(cells: readonly Cell[], gutters: readonly number[]): PrintedRow[][] {
   const edges = [-Infinity, ...gutters, Infinity];
   return edges.slice(1).map((edge, index) => rowsOf(cells.filter(({ x }) => x >= edges[index] && x < edge)));
 }
 
 /** A second column with no time in it shows as sentences or moves that line up near the middle. */
-function untimedColumnStart(rows: readonly Row[], pageWidth: number): Cell[] {
+function untimedColumnStart(rows: readonly PrintedRow[], pageWidth: number): Cell[] {
   const cells = rows.flatMap((row) => row.cells);
   const nearMiddle = cells.filter(
     ({ x, text }) =>
@@ -47,9 +47,9 @@ function untimedColumnStart(rows: readonly Row[], pageWidth: number): Cell[] {
 }
 
 /** Cuts the page at each track heading that runs across both columns: the second stops just above it. */
-function bandsOf(rows: readonly Row[], gutter: number): Row[][] {
+function bandsOf(rows: readonly PrintedRow[], gutter: number): PrintedRow[][] {
   const right = rows.filter((row) => row.cells.some((cell) => cell.x >= gutter));
-  const bands: Row[][] = [[]];
+  const bands: PrintedRow[][] = [[]];
   for (const row of rows) {
     const spans =
       row.size > right[0]?.size &&
@@ -63,7 +63,7 @@ function bandsOf(rows: readonly Row[], gutter: number): Row[][] {
 }
 
 /** How many rows at the top hold the heading and a song that is set beside it, past the gutter. */
-function headerLength(rows: readonly Row[], gutter: number): number {
+function headerLength(rows: readonly PrintedRow[], gutter: number): number {
   const length = rows.findIndex((row) => readSong(row)) + 1;
   const cells = rows.slice(0, length).flatMap((row) => row.cells);
   const hasMoves = cells.some(({ text }) => isCounts({ text }) || /^\d+:\d\d (?!min)/i.test(text));
@@ -72,7 +72,7 @@ function headerLength(rows: readonly Row[], gutter: number): number {
 
 /** A move with its reps first has nothing to mark its end, so only its width shows that it wraps. */
 function withMovesUnwrapped(column: readonly FlowRow[], columnWidth: number): FlowRow[] {
-  const lastCell = ({ cells }: Row) => cells[cells.length - 1];
+  const lastCell = ({ cells }: PrintedRow) => cells[cells.length - 1];
   const entries = column.slice(Math.max(0, column.findIndex(isTime)));
   const widest = Math.max(...entries.map((row) => rightEdge(lastCell(row))));
   const rows: FlowRow[] = [];
@@ -92,17 +92,17 @@ function withMovesUnwrapped(column: readonly FlowRow[], columnWidth: number): Fl
   return rows;
 }
 
-function flowRow(row: Row, above: Row | undefined, page: number): FlowRow {
+function flowRow(row: PrintedRow, above: PrintedRow | undefined, page: number): FlowRow {
   const apart = above !== undefined && row.y - above.y > PARAGRAPH_GAP * Math.min(row.size, above.size);
   return { ...row, page, apart, timed: isTime(row) ? leadingTime(row.text) : undefined };
 }
 
-export const asFlow = (rows: readonly Row[], page: number): FlowRow[] =>
+export const asFlow = (rows: readonly PrintedRow[], page: number): FlowRow[] =>
   rows.map((row, index) => flowRow(row, rows[index - 1], page));
 
 /** Reads a page of running text column by column. */
-export function readColumns(rows: readonly Row[], pageWidth: number, page: number): FlowRow[] {
-  const cellsIn = (band: readonly Row[]) => band.flatMap((row) => row.cells);
+export function readColumns(rows: readonly PrintedRow[], pageWidth: number, page: number): FlowRow[] {
+  const cellsIn = (band: readonly PrintedRow[]) => band.flatMap((row) => row.cells);
   const lengths = rows
     .filter((row) => readSong(row))
     .map((row) => row.cells.find(({ text }) => /:\d\d/.test(text)));

@@ -4,7 +4,7 @@ import { bestOf } from '../collections';
 import { NOTES_LIMITS } from '../screening';
 import { CLOCK, EIGHTS_ANYWHERE } from './patterns';
 import { rightEdge } from './rows';
-import type { Cell, NotesFormat, Row } from './types';
+import type { Cell, NotesFormat, PrintedRow } from './types';
 
 const HEADING = /^[^\d.]{0,30}\b(\d\d)[ ‑–-]?min(?:ute)?s?(?=\b|format)([^.]{0,200})$/i;
 const ITEM = new RegExp(
@@ -27,7 +27,7 @@ interface OpenFormat extends NotesFormat {
 export const isFormatHeading = (text: string): boolean =>
   HEADING.test(text) && (/format|express|class|option/i.test(text) || /^\W*\d\d\W?min\w*(:|$)/i.test(text));
 
-export function isFormatsPage(rows: readonly Row[]): boolean {
+export function isFormatsPage(rows: readonly PrintedRow[]): boolean {
   const cells = rows.flatMap((row) => row.cells);
   return (
     cells.some((cell) => isFormatHeading(cell.text)) &&
@@ -49,7 +49,7 @@ function listedCodes(text: string): string[] {
 }
 
 /** Lists stand under their headings, side by side or one after another. */
-function* formatsOnPage(rows: readonly Row[]): Steps<OpenFormat[]> {
+function* formatsOnPage(rows: readonly PrintedRow[]): Steps<OpenFormat[]> {
   const formats: OpenFormat[] = [];
   let open: OpenFormat[] = [];
   for (const row of rows) {
@@ -93,7 +93,10 @@ function* formatsOnPage(rows: readonly Row[]): Steps<OpenFormat[]> {
 }
 
 /** Says in `remarks` what it leaves out. */
-export function* readFormats(pages: readonly (readonly Row[])[], remarks: string[]): Steps<NotesFormat[]> {
+export function* readFormats(
+  pages: readonly (readonly PrintedRow[])[],
+  remarks: string[],
+): Steps<NotesFormat[]> {
   const [sure, unsure]: OpenFormat[][] = [[], []];
   for (const rows of pages) {
     for (const format of yield* formatsOnPage(rows)) {

@@ -1,6 +1,6 @@
 import { PRINTED_CODE, tidyCode } from '../codes';
 import { CLOCK, clockMs, LEADING_COUNTS } from './patterns';
-import type { NotesTrack, Row } from './types';
+import type { NotesTrack, PrintedRow } from './types';
 
 const SONG_WORDS = String.raw`(?:SONG|Song|Lied|Titel|Piste|Pista|Canción|Nummer|Låt)(?= ?#?\d+(?:[.:)]| [-–—]))`;
 const NUMBERED = new RegExp(
@@ -20,9 +20,9 @@ const SONG_ALONE = /^(?:music|song):\s?(.+)$/i;
 const COLUMN_NAMES =
   /\b(block|time|music|part|lyrics?|counts?|seq|sequence|exercise|move|cts|reps|sets|work|rest|pace|coaching)\b/gi;
 
-export type Song = Pick<NotesTrack, 'title' | 'durationMs'>;
+export type PrintedSong = Pick<NotesTrack, 'title' | 'durationMs'>;
 
-interface Heading extends Song, Pick<NotesTrack, 'code' | 'slot'> {
+interface Heading extends PrintedSong, Pick<NotesTrack, 'code' | 'slot'> {
   /** "3." or "Track 3", where a bare "3" might begin any sentence. */
   marked: boolean;
   /** What follows the length. */
@@ -35,7 +35,7 @@ const sentenceCase = (text: string) =>
     : text;
 
 /** Reads "03. CHEST", "Track 3: Chest – Title (2:33)" or a bare title. */
-export function readHeading(row: Row): Heading {
+export function readHeading(row: PrintedRow): Heading {
   const whole = row.text
     .slice(0, LONGEST_HEADING)
     .replace(/\t(?:MUSIC|TRACK FOCUS|WEIGHT)\b.*/, '')
@@ -65,18 +65,18 @@ export function readHeading(row: Row): Heading {
   };
 }
 
-export function isTableHead({ text }: Row): boolean {
+export function isTableHead({ text }: PrintedRow): boolean {
   const names = text.match(COLUMN_NAMES) ?? [];
   return names.length >= 2 && !/\d/.test(text) && names.length * 2 >= text.split(/[\s/]+/).length;
 }
 
 /** Reads "MUSIC Title 3:12 mins". */
-export function readSong(row: Row): Song | null {
+export function readSong(row: PrintedRow): PrintedSong | null {
   if (!/music|song/i.test(row.text) || isTableHead(row)) return null;
   const [, title, length] = SONG_WITH_LENGTH.exec(row.text) ?? SONG_ALONE.exec(row.text) ?? [];
   return title ? { title: title.replace(/\t/g, ' '), durationMs: length ? clockMs(length) : null } : null;
 }
 
 /** A booklet's header, as opposed to a typed "Music: Title". */
-export const isPrintedSong = (row: Row): boolean =>
+export const isPrintedSong = (row: PrintedRow): boolean =>
   /(?:^|\t)MUSIC\s/i.test(row.text) && readSong(row) !== null;

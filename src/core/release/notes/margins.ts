@@ -5,15 +5,15 @@ import { compactKey, releaseTitle } from '../identity';
 import { isNumbered, readReleaseName } from '../releaseName';
 import { EIGHTS_ANYWHERE, LEADING_CLOCK } from './patterns';
 import { rowsOf } from './rows';
-import type { Cell, Row } from './types';
+import type { Cell, PrintedRow } from './types';
 
 const COPYRIGHT = /[©℗]|\(c\) ?\d{4}|all rights reserved/i;
 
-const withoutDigits = (row: Row) => row.text.replace(/[\d\s]/g, '');
+const withoutDigits = (row: PrintedRow) => row.text.replace(/[\d\s]/g, '');
 
 /** A first or last row that stands clear of the rest, or is in smaller type. */
-function edgeRows(rows: Row[]): Row[] {
-  const standsOut = (row: Row | undefined, neighbour: Row | undefined) =>
+function edgeRows(rows: PrintedRow[]): PrintedRow[] {
+  const standsOut = (row: PrintedRow | undefined, neighbour: PrintedRow | undefined) =>
     row &&
     neighbour &&
     (Math.abs(row.y - neighbour.y) > 3 * neighbour.size || row.size < neighbour.size) &&
@@ -28,14 +28,15 @@ function edgeRows(rows: Row[]): Row[] {
 
 /** Takes copyright lines, page numbers and running heads off the pages. */
 export function* withoutMargins(pages: Cell[][]): Steps<{ bodies: Cell[][]; margins: string[] }> {
-  const edges: Row[][] = [];
+  const edges: PrintedRow[][] = [];
   for (const cells of pages) {
     edges.push(edgeRows(rowsOf(cells)));
     yield;
   }
   const repeats = new Map<string, number>();
   for (const key of edges.flat().map(withoutDigits)) repeats.set(key, (repeats.get(key) ?? 0) + 1);
-  const isRunning = (row: Row) => (repeats.get(withoutDigits(row)) ?? 0) >= Math.max(2, pages.length / 3);
+  const isRunning = (row: PrintedRow) =>
+    (repeats.get(withoutDigits(row)) ?? 0) >= Math.max(2, pages.length / 3);
 
   const margins: string[] = [];
   const bodies = pages.map((cells, page) => {

@@ -4,7 +4,7 @@ import { compactKey } from '../identity';
 import { guttersAt, inColumns } from './columns';
 import { CLOCK, clockMs } from './patterns';
 import { rowsOf } from './rows';
-import type { Cell, NotesTrack, Row } from './types';
+import type { Cell, NotesTrack, PrintedRow } from './types';
 
 const BONUS_WORD = String.raw`(?:BONUS|Bonus|ALTERNATIVE|Alternative|ALT)`;
 const NUMBERED = new RegExp(String.raw`^(${BONUS_WORD} )?(${CODE})[.:]?(?: |$)`);
@@ -15,11 +15,12 @@ const CREDIT = /^(courtesy|written|produced|published|licen[sc]ed|under licen[sc
 type ListedSong = Pick<NotesTrack, 'code' | 'title' | 'artist' | 'durationMs' | 'bonus'>;
 
 const isNumber = ({ text }: Cell) => text.replace(NUMBERED, '') === '';
-const textOf = (row: Row | undefined) => row?.text.replace(/\t/g, ' ') ?? '';
-const sameType = ({ cells: [a] }: Row, { cells: [b] }: Row) => a.font === b.font && a.size === b.size;
+const textOf = (row: PrintedRow | undefined) => row?.text.replace(/\t/g, ' ') ?? '';
+const sameType = ({ cells: [a] }: PrintedRow, { cells: [b] }: PrintedRow) =>
+  a.font === b.font && a.size === b.size;
 
 /** Each "Title (3:12)" with its artist, and the height of its first line. */
-function entriesIn(rows: readonly Row[], hasNumberColumn: boolean) {
+function entriesIn(rows: readonly PrintedRow[], hasNumberColumn: boolean) {
   return rows.flatMap((row, index) => {
     const [, before, length, after] = WITH_LENGTH.exec(textOf(row)) ?? [];
     if (!length) return [];
@@ -40,7 +41,7 @@ function entriesIn(rows: readonly Row[], hasNumberColumn: boolean) {
 }
 
 /** A number leads its title, or stands anywhere beside its songs. "Bonus" goes with the nearest song. */
-function songsInColumn(rows: readonly Row[]): ListedSong[] {
+function songsInColumn(rows: readonly PrintedRow[]): ListedSong[] {
   const cells = rows.flatMap((row) => row.cells);
   const labels = cells.filter(({ text }) => BONUS.test(text));
   const titleX = cells.find(({ text }) => WITH_LENGTH.test(text))?.x ?? 0;
@@ -66,7 +67,7 @@ function songsInColumn(rows: readonly Row[]): ListedSong[] {
 }
 
 /** Reads the page of "01 Title (3:12)", each with its artist underneath. */
-export function readMusicList(rows: readonly Row[], pageWidth: number): ListedSong[] {
+export function readMusicList(rows: readonly PrintedRow[], pageWidth: number): ListedSong[] {
   if (!rows.some((row) => WITH_LENGTH.test(row.text))) return [];
   const cells = rows.flatMap((row) => row.cells);
   const numbers = cells.filter(({ text }) => NUMBERED.test(text) || BONUS.test(text));

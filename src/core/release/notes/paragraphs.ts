@@ -1,6 +1,6 @@
 import { isTableHead, readSong } from './headings';
 import { fontOfWords, joinedLines, rightEdge } from './rows';
-import type { Cell, FlowRow, Row } from './types';
+import type { Cell, FlowRow, PrintedRow } from './types';
 
 const LABELS = {
   weight: /^(?:weight ?selection\b:?|(?:weights?|equipment)(?: ?[:=]|$)) ?/i,
@@ -12,7 +12,7 @@ const MOST_ROWS = 8;
 const isLabel = ({ text }: Cell) =>
   LABELS.weight.test(text) || LABELS.focus.test(text) || OTHER_LABEL.test(text);
 
-export const startsWithLabel = (row: Row): boolean => isLabel(row.cells[0]);
+export const startsWithLabel = (row: PrintedRow): boolean => isLabel(row.cells[0]);
 
 const CAPITALS_FIRST = /^\p{Lu}{3,}(?!\p{Ll})/u;
 const COLON_FIRST = /^\p{L}[\p{L} ]{1,20}:/u;
@@ -47,7 +47,7 @@ function linesUnder(label: RegExp, rows: readonly FlowRow[], mostRows: number, u
     .slice(Math.max(0, start - MOST_ROWS), start + MOST_ROWS)
     .flatMap((row) => row.cells)
     .find((cell) => cell.x >= rightEdge(labelCell) && (isLabel(cell) || isTwin(cell)));
-  const within = (row: Row) =>
+  const within = (row: PrintedRow) =>
     row.cells.filter(({ x, size }) => x > labelCell.x - size && x < (neighbour?.x ?? Infinity) - size);
   const lineOf = (cells: Cell[]) => ({
     ...cells[cells.length - 1],

@@ -19,7 +19,7 @@ import { readTable } from './table';
 import { findTable } from './tableShape';
 import { readTracks } from './tracks';
 import { readTyped } from './typed';
-import type { Cell, FlowRow, Notes, NotesTrack, Row } from './types';
+import type { Cell, FlowRow, Notes, NotesTrack, PrintedRow } from './types';
 import { unwrappedRows } from './wrapping';
 
 const PROBLEMS = {
@@ -41,19 +41,19 @@ const LATEST_FIRST_CUE_MS = 3 * 60_000;
 const SONG_COLUMN = /^(?:song|title|track|titel|lied|titre|canción)\b/i;
 
 interface Page {
-  rows: Row[];
+  rows: PrintedRow[];
   width: number;
   flow: FlowRow[];
 }
 
 const isNamed = (track: NotesTrack) => track.code !== '' || track.title !== '';
 const withoutTimes = (flow: FlowRow[]) => flow.map((row) => ({ ...row, timed: undefined }));
-const startsWithCue = (row: Row) => isTime(row) && /[\p{L}/]/u.test(leadingTime(row.text).rest);
-const headsSongColumn = ({ cells }: Row) =>
+const startsWithCue = (row: PrintedRow) => isTime(row) && /[\p{L}/]/u.test(leadingTime(row.text).rest);
+const headsSongColumn = ({ cells }: PrintedRow) =>
   cells.length > 2 && cells.slice(0, 2).some(({ text }) => SONG_COLUMN.test(text));
 
 /** A list of songs has times too, but they are lengths: none has counts or a move after it. */
-const holdsMoves = (rows: readonly Row[]) =>
+const holdsMoves = (rows: readonly PrintedRow[]) =>
   rows.some(
     (row) =>
       startsWithCue(row) ||
@@ -63,7 +63,7 @@ const holdsMoves = (rows: readonly Row[]) =>
       (row.cells.length > 2 && row.cells[0].text.length < 10 && isTime(row.cells[1])),
   );
 
-function flowOf(rows: Row[], width: number, page: number): FlowRow[] {
+function flowOf(rows: PrintedRow[], width: number, page: number): FlowRow[] {
   const table = findTable(rows);
   const flow = table ? readTable(table, page) : readColumns(rows, width, page);
   return holdsMoves(rows) ? flow : withoutTimes(flow);

@@ -1,6 +1,6 @@
 import type { TextRun } from '../../../types/documents';
 import { LIMITS } from '../../../types/limits';
-import type { Cell, Row } from './types';
+import type { Cell, PrintedRow } from './types';
 
 // In multiples of the type size.
 const SAME_BASELINE = 0.4;
@@ -20,7 +20,7 @@ export function fontOfWords(cells: readonly Cell[]): string {
 export const joinedLines = (...texts: (string | undefined)[]): string =>
   texts.filter(Boolean).join('\n').replace(/\t/g, ' ').slice(0, LIMITS.noteLength);
 
-export const rowOf = (cells: Cell[]): Row => ({
+export const rowOf = (cells: Cell[]): PrintedRow => ({
   cells,
   text: cells
     .map((cell) => cell.text)
@@ -31,7 +31,7 @@ export const rowOf = (cells: Cell[]): Row => ({
 });
 
 /** Top to bottom, each from left to right. */
-export function rowsOf(cells: readonly Cell[]): Row[] {
+export function rowsOf(cells: readonly Cell[]): PrintedRow[] {
   const groups: Cell[][] = [];
   for (const cell of [...cells].sort((a, b) => a.y - b.y)) {
     const group = groups.at(-1);

@@ -5,7 +5,7 @@ import { readTypedLine } from './cues';
 import { isTime } from './patterns';
 import { rightEdge, rowOf, rowsOf } from './rows';
 import { columnsOf } from './tableEntry';
-import type { Cell, FlowRow, Row } from './types';
+import type { Cell, FlowRow, PrintedRow } from './types';
 import { carriesOn, joinedText } from './wrapping';
 
 const isNumber = ({ text }: Cell) => /^\d{1,2}[A-Za-z]?\.?$/.test(text);
@@ -53,7 +53,7 @@ function headingOf(cells: readonly Cell[]): Cell {
 }
 
 /** Each song's heading and then its cues. Null for any other page. */
-export function readSongTable(rows: readonly Row[], page: number): FlowRow[] | null {
+export function readSongTable(rows: readonly PrintedRow[], page: number): FlowRow[] | null {
   const cues = rows.flatMap((row) => row.cells).filter((cell) => timesIn(cell).length > 0);
   if (cues.length === 0 || cues.some(({ x, size }) => Math.abs(x - cues[0].x) > size)) return null;
   const [{ x, size }] = cues;

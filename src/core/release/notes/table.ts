@@ -6,12 +6,12 @@ import { isCounts, leadingTime } from './patterns';
 import { rightEdge } from './rows';
 import { tableEntry } from './tableEntry';
 import type { Table } from './tableShape';
-import type { Cell, FlowRow, Row } from './types';
+import type { Cell, FlowRow, PrintedRow } from './types';
 
 // In multiples of the type size.
 const ROW_GAP = 3;
 
-function endsTable([above, row, below]: Row[], time: Cell): boolean {
+function endsTable([above, row, below]: PrintedRow[], time: Cell): boolean {
   const headsNextTable = below !== undefined && isTableHead(below);
   const isHeading =
     row.cells[0].x < time.x + time.size &&

@@ -3,12 +3,12 @@ import { cutAtColumn, cutAtMatch, spans } from './cutting';
 import { isTableHead, readSong } from './headings';
 import { CLOCK, EIGHTS_ANYWHERE, isCounts, isTime, leadingTime } from './patterns';
 import { rightEdge, rowOf } from './rows';
-import type { Cell, Row } from './types';
+import type { Cell, PrintedRow } from './types';
 
 const CLOCK_AFTER_BLOCK = new RegExp(String.raw`(?<=^[\p{L}\d ]{1,10} )${CLOCK}`, 'u');
 
 export interface Table {
-  rows: Row[];
+  rows: PrintedRow[];
   /** The rows that have a time, by index. */
   times: { index: number; cell: Cell }[];
   /** Where the column of counts begins; infinite if there is none. */
@@ -20,7 +20,7 @@ export interface Table {
 
 const inLine = (a: Cell, b: Cell) => Math.abs(a.x - b.x) < 4 * a.size;
 
-function cutByContent(row: Row): Row {
+function cutByContent(row: PrintedRow): PrintedRow {
   if (isTableHead(row)) return rowOf(row.cells.flatMap((cell) => cutAtMatch(cell, /(?<= )(exercise|move)/i)));
   if (!EIGHTS_ANYWHERE.test(row.text)) return row;
   const [first, ...rest] = row.cells;
@@ -29,8 +29,8 @@ function cutByContent(row: Row): Row {
   );
 }
 
-function withCellsParted(pageRows: readonly Row[]): Row[] {
-  const isTimed = (row: Row) => row.cells.some(isTime) && !readSong(row);
+function withCellsParted(pageRows: readonly PrintedRow[]): PrintedRow[] {
+  const isTimed = (row: PrintedRow) => row.cells.some(isTime) && !readSong(row);
   const timed = pageRows.filter(isTimed);
   const columns = groupsOf(
     timed.flatMap((row) => row.cells),
@@ -42,13 +42,13 @@ function withCellsParted(pageRows: readonly Row[]): Row[] {
     .filter((x) =>
       timed.every((row) => row.cells.every((cell) => !spans(cell, x) || cutAtColumn(cell, x).length > 1)),
     );
-  const cutByColumn = (row: Row) =>
+  const cutByColumn = (row: PrintedRow) =>
     rowOf(columns.reduce((cells, x) => cells.flatMap((cell) => cutAtColumn(cell, x)), row.cells));
   return pageRows.map((row) => cutByContent(isTimed(row) ? cutByColumn(row) : row));
 }
 
 /** A block's name is merged over several rows, so it lands anywhere among their lines. */
-function withoutBlockNames(rows: readonly Row[], times: readonly Cell[]): Row[] {
+function withoutBlockNames(rows: readonly PrintedRow[], times: readonly Cell[]): PrintedRow[] {
   const isBlockName = (cell: Cell) => {
     if (rightEdge(cell) > times[0].x || times.includes(cell)) return false;
     const [above, below] = [times.findLast(({ y }) => y < cell.y), times.find(({ y }) => y >= cell.y)];
@@ -62,7 +62,7 @@ function withoutBlockNames(rows: readonly Row[], times: readonly Cell[]): Row[] 
 }
 
 /** Tells a table, where counts stand beside their time, from running text, where they stand under it. */
-export function findTable(pageRows: readonly Row[]): Table | null {
+export function findTable(pageRows: readonly PrintedRow[]): Table | null {
   const rows = withCellsParted(pageRows);
   const allTimes = rows.flatMap((row, index) =>
     readSong(row) ? [] : row.cells.filter(isTime).map((cell) => ({ index, cell })),

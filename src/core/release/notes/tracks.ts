@@ -106,7 +106,7 @@ const wasCut = ({ weight, focus, lines }: NotesTrack) =>
   Math.max(weight.length, focus.length) >= LIMITS.noteLength ||
   lines.some(({ text, detail }) => Math.max(text.length, detail.length) >= LIMITS.noteLength);
 
-export const trackLabel = ({ code, slot, title }: Pick<NotesTrack, 'code' | 'slot' | 'title'>): string =>
+export const trackName = ({ code, slot, title }: Pick<NotesTrack, 'code' | 'slot' | 'title'>): string =>
   title || slot || `Track ${code}`.trim();
 
 export function* readTracks(groups: readonly TrackRows[]): Steps<Pick<Notes, 'tracks' | 'remarks'>> {
@@ -134,7 +134,7 @@ export function* readTracks(groups: readonly TrackRows[]): Steps<Pick<Notes, 'tr
   const remarks = tracks
     .filter(wasCut)
     .map(
-      (track) => `In “${trackLabel(track)}”, a text was cut to ${counted(LIMITS.noteLength, 'character')}.`,
+      (track) => `In “${trackName(track)}”, a text was cut to ${counted(LIMITS.noteLength, 'character')}.`,
     );
   const left = unread.flat();
   if (left.length > 0) {

@@ -26,7 +26,7 @@ export interface Entry {
 }
 
 /** The cells on one baseline. */
-export interface Row {
+export interface PrintedRow {
   cells: Cell[];
   /** The cells, with a tab between them. */
   text: string;
@@ -47,7 +47,7 @@ export interface Timed {
 }
 
 /** A row in reading order. */
-export interface FlowRow extends Row, Pick<ActionRow, 'afresh'> {
+export interface FlowRow extends PrintedRow, Pick<ActionRow, 'afresh'> {
   page: number;
   /** Clear space or a blank line comes before it. */
   apart: boolean;

@@ -2,7 +2,7 @@
 import { isTableHead } from './headings';
 import { CLOCK } from './patterns';
 import { fontOfWords, rightEdge, rowsOf } from './rows';
-import type { Cell, Row } from './types';
+import type { Cell, PrintedRow } from './types';
 
 // In multiples of the type size.
 const LETTER = 0.6;
@@ -76,7 +76,7 @@ function withSong(cells: readonly Cell[], label: Cell): readonly Cell[] {
 }
 
 /** A page's rows, with each label, length and "MUSIC Title 3:12 mins" in one cell. */
-export function unwrappedRows(printed: readonly Cell[]): Row[] {
+export function unwrappedRows(printed: readonly Cell[]): PrintedRow[] {
   const cells = printed.filter(({ text }) => SECOND_WORD.test(text)).reduce(withSecondWord, printed);
   const labels = rowsOf(cells)
     .filter((row) => !isTableHead(row))

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Row } from '../../../components/Row';
-import { namesOf } from '../../../core/cloud/paths';
+import { pathNames } from '../../../core/cloud/paths';
 import { useCloudConnection } from '../../../hooks/cloud/useCloudConnection';
 import { useClassRunning } from '../../../hooks/useClass';
 import { useServices } from '../../../hooks/useServices';
@@ -45,7 +45,7 @@ export function SyncRows({ id }: { id: CloudId }) {
   const last = lastSync ? dateText(lastSync) : 'Not yet';
   return (
     <>
-      <Row title="Folder" hint={namesOf(folderPath).join(' / ') || 'Top folder'}>
+      <Row title="Folder" hint={pathNames(folderPath).join(' / ') || 'Top folder'}>
         <Button label="Change" name={`Change ${name} folder`} onPress={() => setChoosing(true)} />
       </Row>
       <Row title="Last sync" hint={classRunning ? `${last} · Waits until the class ends` : last}>
