@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { DEV_URL } from './support/addresses';
 import { button, expect, goTo, readRecords, test } from './support/app';
 import {
   classStatus,
@@ -9,8 +10,9 @@ import {
   seedPlaylist,
   sounding,
 } from './support/class';
+import { newCloudFolder } from './support/cloud';
 import { field } from './support/playlists';
-import { chooseRelease } from './support/releases';
+import { chooseRelease, importRelease } from './support/releases';
 
 test.use({ hasTouch: true });
 
@@ -31,8 +33,8 @@ async function doubleTap(control) {
   await page.touchscreen.tap(...spot);
 }
 
-test('a double tap on the main control of each screen and dialog is one action', async ({ page }) => {
-  test.setTimeout(300_000);
+/** Gives a function that double-taps a button, expects one control to be pressed, and waits for a title. */
+async function doubleTapper(page) {
   await page.addInitScript(`
     window.pressed = new Set();
     addEventListener('click', ({ target }) => {
@@ -40,13 +42,17 @@ test('a double tap on the main control of each screen and dialog is one action',
       if (control) pressed.add(control);
     }, true);
   `);
-  async function twice(name, title, scope = page) {
+  return async function twice(name, title, scope = page) {
     await page.evaluate(() => pressed.clear());
     await doubleTap(button(scope, name));
     expect(await page.evaluate(() => [...pressed].map(({ ariaLabel }) => ariaLabel)), name).toHaveLength(1);
     if (title) await expectTitle(page, title, 90_000);
-  }
+  };
+}
 
+test('a double tap on the main control of each screen and dialog is one action', async ({ page }) => {
+  test.setTimeout(300_000);
+  const twice = await doubleTapper(page);
   await importTones(page, { One: 100, Two: 101 });
   await seedPlaylist(page, 'Stretch', ['Two']);
   await twice('Library', 'Library');
@@ -104,6 +110,43 @@ test('a double tap on the main control of each screen and dialog is one action',
   await twice('Re-sync', 'Re-sync');
   await twice('Accept Hold', 'Re-sync');
   await expect.poll(() => readRecords(page, 'corrections')).toHaveLength(1);
+});
+
+test('so is one in the cloud folders, and in the dialogs of songs, mixes and releases', async ({ page }) => {
+  test.setTimeout(300_000);
+  const twice = await doubleTapper(page);
+  const folder = await newCloudFolder();
+  await page.goto(DEV_URL);
+  await twice('Settings', 'Settings');
+  await twice('Connect Dropbox');
+  await button(page, folder).click();
+  await twice('Use this folder', 'Settings');
+  await twice('Privacy policy', 'Privacy policy');
+  await goTo(page, 'Library');
+  await twice('Import from cloud');
+  for (const name of ['Up one folder', 'Music']) await button(page, name).click();
+  await page.getByRole('checkbox', { name: /Slow Tide/ }).click();
+  await twice('Import 1 item', 'Library');
+  await twice('Options for Slow Tide', 'Slow Tide');
+  await twice('Edit title, artist and BPM', 'Edit song');
+  await twice('Done', 'Library');
+
+  await importRelease(page);
+  await twice('More for TEMPO 8');
+  await twice('Rename', 'Rename release');
+  await twice('Save', 'Learn');
+
+  await goTo(page, 'Playlists');
+  await twice('New playlist', 'New playlist');
+  await field(page, 'Name').fill('Mix');
+  await twice('Mix by slot', 'Mix by slot');
+  await twice('TEMPO', 'New playlist');
+  await twice('Swap Last Mile', 'Last Mile');
+  await twice('Slow Tide', 'New playlist');
+  await twice('Save', 'Playlists');
+  await twice('Mix', 'First Light');
+  await twice('Tempo, 120 BPM', 'Tempo for today');
+  await twice('Done', 'First Light');
 });
 
 test('a tap that was meant for the break leaves the next track alone', async ({ page }) => {
