@@ -8,7 +8,7 @@ import { isSameValue } from '../../utils/json';
 import type { Pacer } from '../jobs/pacer';
 import { analysisPathOf } from '../library/trackFiles';
 import type { CommonNeeds } from '../needs';
-import { readJson } from '../readWhole';
+import { readJson, writeJson } from '../wholeFiles';
 
 /** Decoders disagree about a whole file's length by much less than this. */
 const LOST_MS = 1000;
@@ -57,8 +57,7 @@ export function analyse(needs: AnalyseNeeds, track: Track, onChunk: OnChunk): Pr
     if (saved) return saved;
     const analysis = await decodeAndMeasure(needs, track, onChunk);
     // The track may have been deleted meanwhile.
-    if (await needs.files.sizeOf(track.fileUri))
-      await needs.files.write(path, new TextEncoder().encode(JSON.stringify(analysis)));
+    if (await needs.files.sizeOf(track.fileUri)) await writeJson(needs.files, path, analysis);
     return analysis;
   });
 }

@@ -3,7 +3,9 @@ import { resolveEntries, type Music } from '../../core/playlist/resolve';
 import type { ClassTrack, Cut } from '../../types/class';
 import { UserError } from '../../utils/errors';
 import type { CutFile, FileCutter } from '../cutter';
+import { pathsIn } from '../library/trackFiles';
 import type { CommonNeeds } from '../needs';
+import { readWhole, writeJson } from '../wholeFiles';
 
 type Trimmed = Pick<ClassTrack, 'fileUri'> & { cut: Cut };
 
@@ -27,8 +29,7 @@ export function createCuts({ db, files, cutFile }: CutsNeeds) {
 
   async function find(trimmed: Trimmed): Promise<CutFile | null> {
     if (!(await files.sizeOf(recordOf(trimmed)))) return null;
-    const source = await files.open(recordOf(trimmed));
-    const bytes = await source.read(0, source.size).finally(source.close);
+    const bytes = await readWhole(files, recordOf(trimmed));
     const file = JSON.parse(new TextDecoder().decode(bytes)) as CutFile;
     return (await files.sizeOf(file.path)) ? file : null;
   }
@@ -37,7 +38,7 @@ export function createCuts({ db, files, cutFile }: CutsNeeds) {
     const { path, fromMs, toMs } = trimmed.cut;
     const file = await cutFile(trimmed.fileUri, { fromMs, toMs: toMs ?? Infinity }, `${path}/sound`);
     if (file.durationMs <= 0) throw new UserError('Its file has no sound in that part.');
-    await files.write(recordOf(trimmed), new TextEncoder().encode(JSON.stringify(file)));
+    await writeJson(files, recordOf(trimmed), file);
     return file;
   }
 
@@ -59,7 +60,7 @@ export function createCuts({ db, files, cutFile }: CutsNeeds) {
 
     /** The cuts that no playlist needs, nor any of `playing`. */
     async findUnused(playing: readonly ClassTrack[]): Promise<string[]> {
-      const paths = (await files.list(CUTS_FOLDER)).map((name) => `${CUTS_FOLDER}/${name}`);
+      const paths = await pathsIn(files, CUTS_FOLDER);
       const used = new Set([...trimsIn(db.tables.getState()), ...playing].map(({ cut }) => cut?.path));
       return paths.filter((path) => !used.has(path));
     },

@@ -1,7 +1,7 @@
 import type { Sound } from '../../core/analysis/sound';
 import type { FileStore } from '../../ports/library';
 import { derivedId } from '../../utils/ids';
-import { readWhole } from '../readWhole';
+import { readWhole } from '../wholeFiles';
 
 /** Raise it when the analysis changes, so that older results are not taken for its own. */
 const VERSION = 1;

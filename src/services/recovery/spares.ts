@@ -7,7 +7,7 @@ import type { ClassService } from '../class';
 import type { Diagnostics } from '../diagnostics';
 import { isJob, type Jobs } from '../jobs';
 import type { CommonNeeds } from '../needs';
-import { readJson } from '../readWhole';
+import { readJson, writeJson } from '../wholeFiles';
 
 const SPARED = ['releases', 'tracks'] as const;
 type Spared = (typeof SPARED)[number];
@@ -45,9 +45,7 @@ export function keepSpares({ db, files, liveClass, jobs, diagnostics }: SpareNee
     const path = pathOf(collection, id);
     return files.withLock(path, 'exclusive', () => {
       const record = db.tables.getState()[collection].get(id);
-      return record
-        ? files.write(path, new TextEncoder().encode(JSON.stringify(record)))
-        : files.remove(path);
+      return record ? writeJson(files, path, record) : files.remove(path);
     });
   }
 

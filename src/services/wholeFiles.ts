@@ -9,3 +9,6 @@ export async function readWhole(files: Pick<FileStore, 'open'>, path: string): P
 /** Undefined when the file is absent, or is not JSON. */
 export const readJson = async (files: Pick<FileStore, 'open' | 'sizeOf'>, path: string): Promise<unknown> =>
   (await files.sizeOf(path)) ? jsonIn(new TextDecoder().decode(await readWhole(files, path))) : undefined;
+
+export const writeJson = (files: Pick<FileStore, 'write'>, path: string, value: object): Promise<void> =>
+  files.write(path, new TextEncoder().encode(JSON.stringify(value)));
