@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Button } from '../components/Button';
 import { Chips } from '../components/Chips';
 import { EmptyState } from '../components/EmptyState';
-import { SearchField } from '../components/Field';
 import { Page } from '../components/Page';
 import type { TrackOrder } from '../core/library/search';
 import { useJobRunning } from '../hooks/useJob';
@@ -18,7 +17,7 @@ import { GuideLink } from './guide/GuideLink';
 import { ImportBar } from './library/ImportBar';
 import { useHasRefusals } from './library/Refusals';
 import { SelectionBar } from './library/SelectionBar';
-import { SortButton, TRACK_SEARCH_HINT } from './library/SortButton';
+import { TrackSearchBar } from './library/TrackSearchBar';
 import { ToImportList, useToImport } from './library/ToImportList';
 import { TrackList } from './library/TrackList';
 import { useUnlistedFiles } from './recovery/UnlistedFiles';
@@ -95,17 +94,14 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
     >
       <View className={wide ? 'flex-row items-center gap-3' : 'gap-3'}>
         {shown !== 'to-import' && (
-          <View className="grow flex-row items-center gap-2">
-            <View className="flex-1">
-              <SearchField
-                label="Search library"
-                placeholder={TRACK_SEARCH_HINT}
-                value={query}
-                onChange={setQuery}
-              />
-            </View>
-            <SortButton order={order} onChange={setOrder} />
-          </View>
+          <TrackSearchBar
+            label="Search library"
+            query={query}
+            onQuery={setQuery}
+            order={order}
+            onOrder={setOrder}
+            className="grow"
+          />
         )}
         {shown && views.some(({ value }) => value !== 'all') && (
           <Chips label="Show" options={views} value={shown} onChange={choose} />

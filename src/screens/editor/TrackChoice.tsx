@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { EmptyState } from '../../components/EmptyState';
-import { SearchField } from '../../components/Field';
 import { Page } from '../../components/Page';
 import { RowList } from '../../components/RowList';
 import type { TrackOrder } from '../../core/library/search';
@@ -13,7 +12,7 @@ import type { Ticked } from '../../hooks/useTicks';
 import { useTrackSearch } from '../../hooks/useTrackSearch';
 import type { Track } from '../../types/track';
 import { PickRow } from '../library/PickRow';
-import { SortButton, TRACK_SEARCH_HINT } from '../library/SortButton';
+import { TrackSearchBar } from '../library/TrackSearchBar';
 import { TrackRow } from '../library/TrackRow';
 import { PickerPage } from './PickerPage';
 
@@ -62,17 +61,13 @@ export function TrackChoice({ ticked, onPress, footer, shortlist, ...page }: Tra
 
   const controls = (
     <>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <SearchField
-            label="Search tracks"
-            placeholder={TRACK_SEARCH_HINT}
-            value={query}
-            onChange={setQuery}
-          />
-        </View>
-        {showsAll && <SortButton order={order} onChange={setOrder} />}
-      </View>
+      <TrackSearchBar
+        label="Search tracks"
+        query={query}
+        onQuery={setQuery}
+        order={showsAll ? order : null}
+        onOrder={setOrder}
+      />
       {shortlist && (
         <Chips
           label="Show"

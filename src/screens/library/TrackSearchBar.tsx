@@ -1,5 +1,7 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { SearchField } from '../../components/Field';
 import type { TrackOrder } from '../../core/library/search';
 import { usePrompts } from '../../hooks/usePrompts';
 
@@ -9,9 +11,7 @@ const ORDERS: [TrackOrder, string][] = [
   ['bpm', 'BPM'],
 ];
 
-export const TRACK_SEARCH_HINT = 'Title, artist or BPM';
-
-export const SortButton = memo(function SortButton({
+const SortButton = memo(function SortButton({
   order,
   onChange,
 }: {
@@ -38,3 +38,31 @@ export const SortButton = memo(function SortButton({
     />
   );
 });
+
+interface TrackSearchBarProps {
+  label: string;
+  query: string;
+  onQuery: (query: string) => void;
+  /** Null while the list has an order of its own. */
+  order: TrackOrder | null;
+  onOrder: (order: TrackOrder) => void;
+  className?: string;
+}
+
+export function TrackSearchBar({
+  label,
+  query,
+  onQuery,
+  order,
+  onOrder,
+  className = '',
+}: TrackSearchBarProps) {
+  return (
+    <View className={`flex-row items-center gap-2 ${className}`}>
+      <View className="flex-1">
+        <SearchField label={label} placeholder="Title, artist or BPM" value={query} onChange={onQuery} />
+      </View>
+      {order && <SortButton order={order} onChange={onOrder} />}
+    </View>
+  );
+}
