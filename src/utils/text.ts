@@ -61,5 +61,9 @@ const withCommas = new Intl.NumberFormat('en').format;
 export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
   `${withCommas(count)} ${count === 1 ? noun : plural}`;
 
+/** Such as "One, Two and 3 more". */
+export const firstFew = (names: readonly string[], most: number): string =>
+  names.slice(0, most).join(', ') + (names.length > most ? ` and ${names.length - most} more` : '');
+
 /** Orders "Track 2" before "Track 10". */
 export const naturalOrder = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;

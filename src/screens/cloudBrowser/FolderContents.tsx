@@ -7,7 +7,7 @@ import { Txt } from '../../components/Txt';
 import { suits } from '../../core/cloud/purposes';
 import { useCloudFolder } from '../../hooks/cloud/useCloudFolder';
 import type { CloudChoice, CloudItem } from '../../types/cloud';
-import { counted } from '../../utils/text';
+import { counted, firstFew } from '../../utils/text';
 import { ItemRow } from './ItemRow';
 import { ListingState } from './ListingState';
 import { PathBar, type FolderPlace } from './PathBar';
@@ -17,9 +17,8 @@ const MOST_NAMED = 10;
 /** Music can lie among them under an unusual name, so none is passed over in silence. */
 function OtherFiles({ files }: { files: CloudItem[] }) {
   if (files.length === 0) return null;
-  const names = files.slice(0, MOST_NAMED).map(({ name }) => name);
-  const more = files.length > MOST_NAMED ? ` and ${files.length - MOST_NAMED} more` : '';
-  return <Txt look="detail" className="py-2">{`Not taken for music: ${names.join(', ')}${more}`}</Txt>;
+  const names = files.map(({ name }) => name);
+  return <Txt look="detail" className="py-2">{`Not taken for music: ${firstFew(names, MOST_NAMED)}`}</Txt>;
 }
 
 interface FolderContentsProps extends FolderPlace {

@@ -8,7 +8,7 @@ import { usePrompts } from '../../hooks/usePrompts';
 import { useServices } from '../../hooks/useServices';
 import type { Track } from '../../types/track';
 import { UserError } from '../../utils/errors';
-import { counted, searchKey } from '../../utils/text';
+import { counted, firstFew, searchKey } from '../../utils/text';
 import { lengthText } from '../../utils/time';
 
 const MOST_NAMED = 8;
@@ -19,8 +19,7 @@ const OCTAVES = [
 
 function listed(noun: string, names: string[]): string[] {
   if (names.length === 0) return [];
-  const more = names.length > MOST_NAMED ? ` and ${names.length - MOST_NAMED} more` : '';
-  return [`${counted(names.length, noun)}: ${names.slice(0, MOST_NAMED).join(', ')}${more}`];
+  return [`${counted(names.length, noun)}: ${firstFew(names, MOST_NAMED)}`];
 }
 
 function consequences({ playlists, releases }: ReturnType<typeof usersOf>): string {
