@@ -3,15 +3,15 @@ import { Keyboard } from 'react-native';
 import { useLeaveGuard } from './useLeaveGuard';
 import { usePrompts } from './usePrompts';
 import { useServices } from './useServices';
-import { dropTicksQuestion, useTicks } from './useTicks';
+import { dropSelectionQuestion, useSelection } from './useSelection';
 
-/** For a form that opens pickers over itself. Back leaves the picker first, and drops neither ticks nor `unsaved` work unasked. */
+/** For a form that opens pickers over itself. Back leaves the picker first, and drops neither a selection nor `unsaved` work unasked. */
 export function usePickerStep<Step>(unsaved: boolean) {
   const { preview } = useServices();
   const { confirm } = usePrompts();
   const [step, setStep] = useState<Step | null>(null);
-  const ticks = useTicks();
-  const hasTicks = ticks.ticked.size > 0;
+  const selection = useSelection();
+  const hasSelection = selection.ticked.size > 0;
 
   const beginStep = useCallback(
     (next: Step) => {
@@ -24,13 +24,13 @@ export function usePickerStep<Step>(unsaved: boolean) {
 
   function endStep() {
     setStep(null);
-    ticks.clear();
+    selection.clear();
   }
 
   async function stepBack() {
-    if (!hasTicks || (await confirm(dropTicksQuestion(ticks.ticked)))) endStep();
+    if (!hasSelection || (await confirm(dropSelectionQuestion(selection.ticked)))) endStep();
   }
 
-  const liftGuard = useLeaveGuard(unsaved || hasTicks, { stepBack: step ? stepBack : undefined });
-  return { step, ticks, beginStep, endStep, stepBack, liftGuard };
+  const liftGuard = useLeaveGuard(unsaved || hasSelection, { stepBack: step ? stepBack : undefined });
+  return { step, selection, beginStep, endStep, stepBack, liftGuard };
 }

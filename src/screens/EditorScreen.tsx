@@ -22,7 +22,9 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
   const attempt = useAttempt();
   const prompts = usePrompts();
   const editing = usePlaylistDraft(route.params);
-  const { step, ticks, beginStep, endStep, stepBack, liftGuard } = usePickerStep<EditorStep>(editing.unsaved);
+  const { step, selection, beginStep, endStep, stepBack, liftGuard } = usePickerStep<EditorStep>(
+    editing.unsaved,
+  );
 
   const save = () =>
     attempt('Could not save', async () => {
@@ -46,7 +48,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
           {step.kind === 'add' && (
             <TrackPicker
               entryCount={editing.entries.length}
-              ticks={ticks}
+              selection={selection}
               onBack={stepBack}
               onAdd={(tracks) => {
                 editing.addTracks(tracks);
@@ -55,7 +57,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>) {
             />
           )}
           {step.kind === 'format' && (
-            <FormatPicker editing={editing} ticks={ticks} onBack={stepBack} onDone={endStep} />
+            <FormatPicker editing={editing} selection={selection} onBack={stepBack} onDone={endStep} />
           )}
           {step.kind === 'replace' && <ReplacePicker editing={editing} index={step.index} onDone={endStep} />}
         </View>

@@ -8,7 +8,7 @@ import type { TrackOrder } from '../core/library/search';
 import { useJobRunning } from '../hooks/useJob';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useServices, useTable } from '../hooks/useServices';
-import { dropTicksQuestion, useTicks } from '../hooks/useTicks';
+import { dropSelectionQuestion, useSelection } from '../hooks/useSelection';
 import { useTrackSearch } from '../hooks/useTrackSearch';
 import { useWideLayout } from '../hooks/useWideLayout';
 import type { ScreenProps } from '../navigation/routes';
@@ -31,10 +31,10 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const wide = useWideLayout();
   const hasRefusals = useHasRefusals();
   const unlisted = useUnlistedFiles();
-  const ticks = useTicks();
+  const selection = useSelection();
   const [isSelecting, setSelecting] = useState(false);
-  if (ticks.ticked.size > 0 && !isSelecting) setSelecting(true);
-  useLeaveGuard(ticks.ticked.size > 0, { question: dropTicksQuestion(ticks.ticked) });
+  if (selection.ticked.size > 0 && !isSelecting) setSelecting(true);
+  useLeaveGuard(selection.ticked.size > 0, { question: dropSelectionQuestion(selection.ticked) });
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<TrackOrder>('album');
   const [chosen, choose] = useState<Shown>('all');
@@ -52,7 +52,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const listed = shown === 'missing' ? found.filter(({ missing }) => missing) : found;
 
   function endSelecting() {
-    ticks.clear();
+    selection.clear();
     setSelecting(false);
   }
 
@@ -88,7 +88,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         )
       }
       footer={
-        isSelecting ? <SelectionBar listed={listed} ticks={ticks} onDone={endSelecting} /> : <ImportBar />
+        isSelecting ? (
+          <SelectionBar listed={listed} selection={selection} onDone={endSelecting} />
+        ) : (
+          <ImportBar />
+        )
       }
       fixed
     >
@@ -113,8 +117,8 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         <TrackList
           tracks={listed}
           query={query}
-          ticked={isSelecting ? ticks.ticked : null}
-          onToggle={ticks.toggle}
+          ticked={isSelecting ? selection.ticked : null}
+          onToggle={selection.toggle}
         />
       )}
     </Page>

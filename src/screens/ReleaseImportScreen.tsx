@@ -33,7 +33,7 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
   // Drafts may be waiting from an import that was left running.
   const target = useTable('releases').get((drafts.length > 0 ? targetId : route.params?.releaseId) ?? '');
   const corrected = drafts.some(({ renamed, edits }) => renamed || edits.length > 0);
-  const { step, ticks, beginStep, endStep, stepBack } = usePickerStep<LibraryStep>(corrected && !working);
+  const { step, selection, beginStep, endStep, stepBack } = usePickerStep<LibraryStep>(corrected && !working);
   const [savedId, setSavedId] = useState<string>();
   const focused = useIsFocused();
   useWatchJob('releaseImport');
@@ -73,7 +73,7 @@ export function ReleaseImportScreen({ navigation, route }: ScreenProps<'ReleaseI
     return step === 'any' ? (
       <TrackPicker
         entryCount={0}
-        ticks={ticks}
+        selection={selection}
         onBack={stepBack}
         onAdd={(songs) => {
           endStep();

@@ -5,7 +5,7 @@ import {
   canPlay,
   enter,
   leaderOf,
-  moveTo,
+  goToPosition,
   openTrack,
   sendDeck,
   studySourceOf,
@@ -93,13 +93,16 @@ function isAtEnd({ ended, source, track, deckMs, videoLengthMs }: StudySession):
 function play(session: StudySession): StudySession {
   if (session.playing || !canPlay(session)) return session;
   if (!isAtEnd(session)) return { ...session, playing: true };
-  const again = moveTo(session, session.source === 'search' ? markOf(session.track) : firstMsOf(session));
+  const again = goToPosition(
+    session,
+    session.source === 'search' ? markOf(session.track) : firstMsOf(session),
+  );
   return { ...(isAtEnd(again) ? seekBy(again, -SEEK_STEP_MS) : again), playing: true };
 }
 
 function seek(session: StudySession, positionMs: number): StudySession {
   const lengthMs = session.source === 'search' ? session.videoLengthMs : session.track.durationMs;
-  return moveTo(session, clamp(positionMs, 0, lengthMs || Infinity));
+  return goToPosition(session, clamp(positionMs, 0, lengthMs || Infinity));
 }
 
 /** In a video this can leave the track, to reach what the coach says before it. */
@@ -113,7 +116,10 @@ function seekBy(session: StudySession, deltaMs: number): StudySession {
 /** A track can start before the video does. */
 function nudge(session: StudySession, deltaMs: number): StudySession {
   const { positionMs, track, videoLengthMs } = session;
-  return moveTo(session, clamp(positionMs + deltaMs, -trackLengthMs(track) / 2, videoLengthMs || Infinity));
+  return goToPosition(
+    session,
+    clamp(positionMs + deltaMs, -trackLengthMs(track) / 2, videoLengthMs || Infinity),
+  );
 }
 
 /** Takes in changed records. Only a change to the track's place moves the deck. */

@@ -60,7 +60,7 @@ export const sendDeck = (session: StudySession, deckMs: number): StudySession =>
 });
 
 /** Goes to a position, or to the nearest one that the video holds. */
-export function moveTo(session: StudySession, positionMs: number): StudySession {
+export function goToPosition(session: StudySession, positionMs: number): StudySession {
   if (session.source !== 'video') return { ...sendDeck(session, Math.max(0, positionMs)), positionMs };
   const { ms, outsideMs } = toVideoTime(session.track, positionMs);
   const leftOut = Math.abs(outsideMs) > LEFT_OUT_MS;
@@ -86,7 +86,7 @@ export function openTrack(
   positionMs = 0,
   source = studySourceOf(session, track),
 ): StudySession {
-  return moveTo(enter(session, track, source), source === 'search' ? markOf(track) : positionMs);
+  return goToPosition(enter(session, track, source), source === 'search' ? markOf(track) : positionMs);
 }
 
 /** A silent session at the place where the release was left. It must have a track. */

@@ -8,7 +8,7 @@ import { summarise } from '../../core/playlist/summary';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useServices } from '../../hooks/useServices';
 import { useSlotLine } from '../../hooks/useTaught';
-import type { Ticks } from '../../hooks/useTicks';
+import type { ListSelection } from '../../hooks/useSelection';
 import type { FormatMinutes } from '../../types/playlist';
 import { PickRow } from '../library/PickRow';
 import { PickerPage } from './PickerPage';
@@ -22,12 +22,12 @@ const LENGTHS = [
 
 interface FormatPickerProps {
   editing: PlaylistDraft;
-  ticks: Ticks;
+  selection: ListSelection;
   onBack: () => void;
   onDone: () => void;
 }
 
-export function FormatPicker({ editing, ticks: { ticked, toggle }, onBack, onDone }: FormatPickerProps) {
+export function FormatPicker({ editing, selection: { ticked, toggle }, onBack, onDone }: FormatPickerProps) {
   const { draft, entries, sources } = editing;
   const { playlists, notify } = useServices();
   const attempt = useAttempt();

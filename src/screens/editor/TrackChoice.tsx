@@ -8,7 +8,7 @@ import { RowList } from '../../components/RowList';
 import type { TrackOrder } from '../../core/library/search';
 import { useImportMusic } from '../../hooks/useImportMusic';
 import { useSlotLine } from '../../hooks/useTaught';
-import type { Ticked } from '../../hooks/useTicks';
+import type { Ticked } from '../../hooks/useSelection';
 import { useTrackSearch } from '../../hooks/useTrackSearch';
 import type { Track } from '../../types/track';
 import { PickRow } from '../library/PickRow';

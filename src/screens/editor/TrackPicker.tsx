@@ -4,7 +4,7 @@ import { FieldError } from '../../components/Field';
 import { Txt } from '../../components/Txt';
 import { entryCountProblem } from '../../core/playlist/validate';
 import { useTable } from '../../hooks/useServices';
-import type { Ticks } from '../../hooks/useTicks';
+import type { ListSelection } from '../../hooks/useSelection';
 import type { Track } from '../../types/track';
 import { sumOf } from '../../utils/numbers';
 import { counted } from '../../utils/text';
@@ -14,22 +14,22 @@ import { TrackChoice } from './TrackChoice';
 
 interface TrackPickerProps {
   entryCount: number;
-  ticks: Ticks;
+  selection: ListSelection;
   /** In the order ticked. */
   onAdd: (tracks: Track[]) => void;
   onBack: () => void;
 }
 
-export function TrackPicker({ entryCount, ticks, onAdd, onBack }: TrackPickerProps) {
+export function TrackPicker({ entryCount, selection, onAdd, onBack }: TrackPickerProps) {
   const tracks = useTable('tracks');
-  const chosen = [...ticks.ticked.keys()].flatMap((id) => tracks.get(id) ?? []);
+  const chosen = [...selection.ticked.keys()].flatMap((id) => tracks.get(id) ?? []);
   const problem = entryCountProblem(entryCount + chosen.length);
   return (
     <TrackChoice
       title="Add tracks"
       onBack={onBack}
-      ticked={ticks.ticked}
-      onPress={({ id }) => ticks.toggle([id])}
+      ticked={selection.ticked}
+      onPress={({ id }) => selection.toggle([id])}
       footer={(shown) => (
         <>
           <Txt look="detail" figures>
@@ -38,7 +38,7 @@ export function TrackPicker({ entryCount, ticks, onAdd, onBack }: TrackPickerPro
           </Txt>
           <FieldError error={problem} />
           <View className="flex-row flex-wrap gap-2">
-            <SelectAllButton listed={shown} ticks={ticks} />
+            <SelectAllButton listed={shown} selection={selection} />
             <Button
               label="Add"
               kind="filled"

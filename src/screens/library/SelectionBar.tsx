@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useTable } from '../../hooks/useServices';
-import type { Ticks } from '../../hooks/useTicks';
+import type { ListSelection } from '../../hooks/useSelection';
 import type { Track } from '../../types/track';
 import { SelectAllButton } from './SelectAllButton';
 import { useAddToPlaylist } from './useAddToPlaylist';
@@ -9,20 +9,20 @@ import { useTrackActions } from './useTrackActions';
 
 interface SelectionBarProps {
   listed: Track[];
-  ticks: Ticks;
+  selection: ListSelection;
   onDone: () => void;
 }
 
-export function SelectionBar({ listed, ticks, onDone }: SelectionBarProps) {
+export function SelectionBar({ listed, selection, onDone }: SelectionBarProps) {
   const { remove } = useTrackActions();
   const addToPlaylist = useAddToPlaylist();
   const tracks = useTable('tracks');
-  const chosen = [...ticks.ticked.keys()].flatMap((id) => tracks.get(id) ?? []);
+  const chosen = [...selection.ticked.keys()].flatMap((id) => tracks.get(id) ?? []);
   // A track that the search has hidden since is not deleted unseen.
-  const inView = listed.filter(({ id }) => ticks.ticked.has(id));
+  const inView = listed.filter(({ id }) => selection.ticked.has(id));
   return (
     <View className="flex-row flex-wrap gap-2">
-      <SelectAllButton listed={listed} ticks={ticks} />
+      <SelectAllButton listed={listed} selection={selection} />
       <Button
         label={inView.length > 0 ? `Delete ${inView.length}` : 'Delete'}
         kind="danger"

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RowList } from '../../components/RowList';
 import { Txt } from '../../components/Txt';
 import { useTable } from '../../hooks/useServices';
-import type { Ticked } from '../../hooks/useTicks';
+import type { Ticked } from '../../hooks/useSelection';
 import type { Track } from '../../types/track';
 import { UnlistedFiles, useUnlistedFiles } from '../recovery/UnlistedFiles';
 import { LibraryRow } from './LibraryRow';

@@ -3,7 +3,7 @@ import { Txt } from '../../components/Txt';
 import { featuredTrack } from '../../core/class/snapshot';
 import { ClassCover } from './ClassCover';
 import { Equipment } from './Equipment';
-import { Slot } from './Slot';
+import { SlotLabel } from './SlotLabel';
 import { Tempo } from './Tempo';
 import type { StudioProps } from './useStudioLayout';
 
@@ -29,7 +29,7 @@ export function TrackHeading({
   const fontSize = brief || track.title.length > LONG_TITLE ? longTitle : title;
   const heading = (
     <View>
-      <Slot text={track.slot} fontSize={title / 2} color="accent" />
+      <SlotLabel text={track.slot} fontSize={title / 2} color="accent" />
       <Txt
         look="custom"
         role="heading"

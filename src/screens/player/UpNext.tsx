@@ -4,7 +4,7 @@ import { gapAhead, nextTrack } from '../../core/class/snapshot';
 import { gapText } from '../../core/playlist/summary';
 import { lengthText } from '../../utils/time';
 import { Equipment } from './Equipment';
-import { Slot } from './Slot';
+import { SlotLabel } from './SlotLabel';
 import type { StudioProps } from './useStudioLayout';
 
 const TITLE_SIZES = {
@@ -51,7 +51,7 @@ export function UpNext({ snapshot, size }: StudioProps) {
           </Txt>
         )}
       </View>
-      <Slot text={next?.slot ?? ''} fontSize={fontSize * 0.7} color={color ?? 'muted'} />
+      <SlotLabel text={next?.slot ?? ''} fontSize={fontSize * 0.7} color={color ?? 'muted'} />
       <Txt
         look="custom"
         color={color}

@@ -8,14 +8,14 @@ import { Txt } from '../../components/Txt';
 import { stillToImport } from '../../core/library/toImport';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useServices } from '../../hooks/useServices';
-import { useTicks } from '../../hooks/useTicks';
+import { useSelection } from '../../hooks/useSelection';
 import type { Navigation } from '../../navigation/routes';
 import type { Playlist } from '../../types/playlist';
 
 function DeletedSince({ deleted, onClose }: { deleted: Playlist[]; onClose: () => void }) {
   const { playlists } = useServices();
   const attempt = useAttempt();
-  const { ticked: unwanted, toggle } = useTicks();
+  const { ticked: unwanted, toggle } = useSelection();
   const wanted = deleted.map(({ id }) => id).filter((id) => !unwanted.has(id));
 
   async function bringBack() {

@@ -3,7 +3,7 @@ import type { Color } from '../../theme';
 
 const SMALLEST = 13;
 
-export function Slot({ text, fontSize, color }: { text: string; fontSize: number; color: Color }) {
+export function SlotLabel({ text, fontSize, color }: { text: string; fontSize: number; color: Color }) {
   if (!text) return null;
   return (
     <Txt

@@ -6,11 +6,11 @@ export type Ticked = ReadonlyMap<string, number>;
 
 const NONE: Ticked = new Map();
 
-export function useTicks() {
+export function useSelection() {
   const [ticked, setTicked] = useState(NONE);
   return {
     ticked,
-    /** Ticks those of `ids` that are not ticked yet, or clears them all if there are none. */
+    /** ListSelection those of `ids` that are not ticked yet, or clears them all if there are none. */
     toggle: useCallback((ids: readonly string[]) => {
       setTicked((before) => {
         const after = new Set([...before.keys(), ...ids]);
@@ -22,9 +22,9 @@ export function useTicks() {
   };
 }
 
-export type Ticks = ReturnType<typeof useTicks>;
+export type ListSelection = ReturnType<typeof useSelection>;
 
-export const dropTicksQuestion = ({ size }: Ticked) => ({
+export const dropSelectionQuestion = ({ size }: Ticked) => ({
   title: 'Discard your selection?',
   message: `You have ticked ${counted(size, 'track')}.`,
   cancelLabel: 'Keep selecting',
