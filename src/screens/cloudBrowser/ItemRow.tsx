@@ -13,7 +13,7 @@ interface ItemRowProps {
 
 const PART = 'flex-row items-center gap-3 py-2 active:opacity-60';
 
-/** A tap selection a file. It opens a folder, which is ticked by its box alone. */
+/** A tap ticks a file. It opens a folder, which is ticked by its box alone. */
 export function ItemRow({ item: { name, isFolder, size }, ticked, onTick, onOpen }: ItemRowProps) {
   const words = (
     <>
