@@ -1,6 +1,6 @@
 import { deletedPlaylists, visiblePlaylists } from '../core/playlist/assemble';
 import { forwarded } from '../core/playlist/forwards';
-import { nameToday } from '../core/release/renamings';
+import { nameToday } from '../core/release/changes/renamings';
 import { readBackup, toRestore, writeBackup } from '../core/sync/backup';
 import { SYNC_FILE_MB } from '../core/sync/file';
 import type { IncomingFile } from '../types/files';

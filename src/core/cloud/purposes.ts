@@ -1,5 +1,5 @@
 import type { CloudItem, CloudPurpose } from '../../types/cloud';
-import { kindOf } from '../release/fileNames';
+import { kindOf } from '../release/files/fileNames';
 
 const RARE_AUDIO = /\.(aax?|ac3|aifc|alac|amr|ape|au|caf|dff|dsf|m4r|mka|mp2|mpc|wave|weba|wv)$/i;
 

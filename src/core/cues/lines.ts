@@ -3,7 +3,7 @@ import type { Tables } from '../../types/records';
 import type { WorkedLine } from '../../types/release';
 import { newestOf, recordsByTrack, type Library } from '../library/match';
 import { joinedLines } from '../release/notes/rows';
-import { timedLine } from '../release/notes/tracks';
+import { timedLine } from '../release/notes/lines/readLine';
 import { WORDLESS_CUE } from './typed';
 
 export type CueTables = Library & Pick<Tables, 'songCues'>;

@@ -3,8 +3,8 @@ import { LIMITS } from '../../types/limits';
 import { counted } from '../../utils/text';
 import { lengthText, placeText } from '../../utils/time';
 import { runSteps } from '../analysis/steps';
-import { readTimedRows } from '../release/notes/text';
-import { mistypedRemark } from '../release/notes/typed';
+import { readTimedRows } from '../release/notes/text/readText';
+import { mistypedRemark } from '../release/notes/times/timedRows';
 
 /** What the Player calls a cue that has only a time. */
 export const WORDLESS_CUE = 'Change';

@@ -1,7 +1,7 @@
 import type { Tables } from '../../types/records';
 import type { NamedSong, Names, Song, Track } from '../../types/track';
 import { searchKey } from '../../utils/text';
-import { isPlaceholderTitle, readTrackName } from '../release/fileNames';
+import { isPlaceholderTitle, readTrackName } from '../release/files/trackName';
 
 /** Two files of one song differ in length by no more than this. */
 export const SAME_LENGTH_MS = 2000;

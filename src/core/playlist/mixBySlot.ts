@@ -3,7 +3,7 @@ import type { Tables } from '../../types/records';
 import type { Release } from '../../types/release';
 import type { Track } from '../../types/track';
 import { trackFor } from '../library/match';
-import { bestOf } from '../release/collections';
+import { bestOf } from '../../utils/collections';
 import type { TrackInRelease } from '../release/lookup';
 import { byProgram } from '../release/programs';
 import { isExtra, slotsOf, type SlotOption } from '../release/slots';

@@ -2,7 +2,7 @@ import type { Playlist } from '../../types/playlist';
 import type { Tables } from '../../types/records';
 import type { ReleaseName } from '../../types/release';
 import { naturalOrder } from '../../utils/text';
-import { groupsOf } from '../release/collections';
+import { groupsOf } from '../../utils/collections';
 import { classPlaylistId, releaseIdOf } from '../release/identity';
 import { byProgram } from '../release/programs';
 import { isAuthored } from '../sync/stamps';

@@ -1,7 +1,7 @@
 import type { ReleaseTrack } from '../../types/release';
+import { bestOf } from '../../utils/collections';
 import { lengthOf, overlapOf, type Stretch } from '../analysis/sound';
 import type { Part } from '../analysis/splitting/parts';
-import { bestOf } from './collections';
 
 /** How far from where printed lengths put it the pause between two songs can be. */
 const REACH_MS = 3000;

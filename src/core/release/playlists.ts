@@ -11,7 +11,7 @@ import { playlistEdit } from '../playlist/edits';
 import { FOLLOWS_ALL } from '../playlist/formats';
 import { withSuffix } from '../playlist/names';
 import { isAuthored, LAST_DERIVED_STAMP } from '../sync/stamps';
-import { findEntry, mergeEntries, ownersOf } from './entries';
+import { findEntry, mergeEntries, ownersOf } from './changes/entries';
 import { classPlaylistId, releaseTitle } from './identity';
 
 interface Plan extends Pick<Playlist, 'id' | 'name' | 'parentId' | 'formatMinutes' | 'follows'> {

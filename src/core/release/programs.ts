@@ -1,6 +1,6 @@
 import type { ReleaseName } from '../../types/release';
+import { groupsOf } from '../../utils/collections';
 import { naturalOrder } from '../../utils/text';
-import { groupsOf } from './collections';
 import { compactKey } from './identity';
 
 const MARK_LETTERS = 5;

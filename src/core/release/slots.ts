@@ -1,6 +1,6 @@
 import type { Release, ReleaseTrack } from '../../types/release';
+import { groupsOf } from '../../utils/collections';
 import { codeParts } from './codes';
-import { groupsOf } from './collections';
 import { compactKey } from './identity';
 
 /** What one release has for a slot: a track, or its A and B parts. */

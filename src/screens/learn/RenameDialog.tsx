@@ -4,7 +4,7 @@ import { Callout } from '../../components/Callout';
 import { Dialog } from '../../components/Dialog';
 import { FieldError } from '../../components/Field';
 import { releaseNameProblem, releaseTitle } from '../../core/release/identity';
-import { releaseNamed } from '../../core/release/renamings';
+import { releaseNamed } from '../../core/release/changes/renamings';
 import { useServices, useTable } from '../../hooks/useServices';
 import type { Release, ReleaseName } from '../../types/release';
 import { messageOf } from '../../utils/errors';

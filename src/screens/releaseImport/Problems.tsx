@@ -1,6 +1,6 @@
 import { Callout } from '../../components/Callout';
 import { Txt } from '../../components/Txt';
-import { groupsOf } from '../../core/release/collections';
+import { groupsOf } from '../../utils/collections';
 import type { FileProblem } from '../../core/release/draft/types';
 import { counted } from '../../utils/text';
 

@@ -1,6 +1,6 @@
-import { groupsOf } from '../../core/release/collections';
+import { groupsOf } from '../../utils/collections';
 import { ownerIdOf, roleOf } from '../../core/release/largeFiles';
-import { idForName, releaseNamed } from '../../core/release/renamings';
+import { idForName, releaseNamed } from '../../core/release/changes/renamings';
 import type { Batch } from '../../database/batch';
 import type { Job } from '../../types/job';
 import type { Unlisted } from '../../types/library';

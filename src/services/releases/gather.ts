@@ -1,9 +1,9 @@
 import { LIMITS } from '../../types/limits';
-import { groupsOf } from '../../core/release/collections';
+import { groupsOf } from '../../utils/collections';
 import { homeOf } from '../../core/release/draft/grouping';
 import type { FileProblem, Found, StagedFile } from '../../core/release/draft/types';
-import { kindOf, pathParts } from '../../core/release/fileNames';
-import { sizeProblem } from '../../core/release/screening';
+import { kindOf, pathParts } from '../../core/release/files/fileNames';
+import { sizeProblem } from '../../core/release/files/screening';
 import type { Job } from '../../types/job';
 import { UserError } from '../../utils/errors';
 import { counted } from '../../utils/text';

@@ -1,11 +1,11 @@
 import { LIMITS } from '../../types/limits';
 import { latin1 } from '../../core/library/container';
 import type { Found, FoundVideo, SampledFile } from '../../core/release/draft/types';
-import { kindOf } from '../../core/release/fileNames';
-import { readPdfNotes } from '../../core/release/notes/pdf';
-import { readTextNotes } from '../../core/release/notes/text';
-import { NOTES_LIMITS } from '../../core/release/screening';
-import { isCueSheet, readTrackList } from '../../core/release/trackLists';
+import { kindOf } from '../../core/release/files/fileNames';
+import { readPdfNotes } from '../../core/release/notes/pdf/readPdf';
+import { readTextNotes } from '../../core/release/notes/text/readText';
+import { NOTES_LIMITS } from '../../core/release/notes/limits';
+import { isCueSheet, readTrackList } from '../../core/release/files/trackLists';
 import { decodeText } from '../../utils/encodings';
 import { UserError } from '../../utils/errors';
 import { openMedia } from '../../utils/media';

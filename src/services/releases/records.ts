@@ -1,10 +1,10 @@
 import { songKey, trackFor } from '../../core/library/match';
 import { playlistEdit } from '../../core/playlist/edits';
 import { forwarded } from '../../core/playlist/forwards';
-import { isPlaceholderTitle } from '../../core/release/fileNames';
+import { isPlaceholderTitle } from '../../core/release/files/trackName';
 import { classPlaylistId, releaseTitle } from '../../core/release/identity';
 import { largeFilesOf, withSteps } from '../../core/release/largeFiles';
-import { matchLines } from '../../core/release/lineMatching';
+import { matchLines } from '../../core/release/changes/lineMatching';
 import { withMissingItems } from '../../core/release/missing';
 import { baseOf } from '../../core/playlist/assemble';
 import { releasesHolding } from '../../core/release/lookup';

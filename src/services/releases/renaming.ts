@@ -6,10 +6,10 @@ import {
   releaseFolder,
   releaseTitle,
 } from '../../core/release/identity';
-import { haveTwoVideos, joined, renamed, type Moved } from '../../core/release/joining';
+import { haveTwoVideos, joined, renamed, type Moved } from '../../core/release/changes/joining';
 import { withoutVideo } from '../../core/release/largeFiles';
 import { playlistIdsOf } from '../../core/release/playlists';
-import { contentsOf, idForName, renamingDue } from '../../core/release/renamings';
+import { contentsOf, idForName, renamingDue } from '../../core/release/changes/renamings';
 import { isAuthored } from '../../core/sync/stamps';
 import type { Batch } from '../../database/batch';
 import type { Tables, Unstamped } from '../../types/records';

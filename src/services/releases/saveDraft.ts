@@ -4,7 +4,7 @@ import { filesToSplit, finishDraft, titleOf } from '../../core/release/draft/fin
 import type { DraftAudio, ReleaseDraft, SampledFile } from '../../core/release/draft/types';
 import { classPlaylistId, releaseFolder, releaseTitle } from '../../core/release/identity';
 import { contentKeyOf, largeFilesOf } from '../../core/release/largeFiles';
-import { idForName } from '../../core/release/renamings';
+import { idForName } from '../../core/release/changes/renamings';
 import type { Batch } from '../../database/batch';
 import type { Job } from '../../types/job';
 import type { UnfinishedImport } from '../../types/release';

@@ -1,6 +1,6 @@
 import type { StagedFile } from '../../core/release/draft/types';
-import { kindOf, pathParts, stemOf } from '../../core/release/fileNames';
-import { archiveProblem, sizeProblem } from '../../core/release/screening';
+import { kindOf, pathParts, stemOf } from '../../core/release/files/fileNames';
+import { archiveProblem, sizeProblem } from '../../core/release/files/screening';
 import type { Job } from '../../types/job';
 import { UserError } from '../../utils/errors';
 import { newId } from '../../utils/ids';

@@ -1,6 +1,6 @@
 import type { FileEntry } from '@zip.js/zip.js';
 import { latin1 } from '../../../core/library/container';
-import { MOST_ARCHIVE_ENTRIES } from '../../../core/release/screening';
+import { MOST_ARCHIVE_ENTRIES } from '../../../core/release/files/screening';
 import type { FileStore } from '../../../ports/library';
 import type { Archive } from '../../../ports/release';
 import type { ArchiveEntry } from '../../../types/documents';

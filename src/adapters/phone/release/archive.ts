@@ -1,7 +1,7 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import type * as ZipArchive from 'react-native-zip-archive';
 import type { DeviceFiles } from '../../../../native/device-files';
-import { MOST_ARCHIVE_ENTRIES } from '../../../core/release/screening';
+import { MOST_ARCHIVE_ENTRIES } from '../../../core/release/files/screening';
 import type { FileStore } from '../../../ports/library';
 import type { ReleasePorts } from '../../../ports/release';
 import type { ArchiveEntry } from '../../../types/documents';

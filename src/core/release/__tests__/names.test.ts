@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { inCodeOrder } from '../codes';
-import { kindOf, readTrackName, stemOf } from '../fileNames';
+import { kindOf, stemOf } from '../files/fileNames';
+import { readTrackName } from '../files/trackName';
 import { releaseIdOf } from '../identity';
-import { readReleaseName } from '../releaseName';
+import { readReleaseName } from '../files/releaseName';
 
 test.each([
   ['PROGRAM92.mp4', 'PROGRAM', '92'],

@@ -1,5 +1,5 @@
 import { runSteps } from '../../analysis/steps';
-import { readPdfNotes } from '../notes/pdf';
+import { readPdfNotes } from '../notes/pdf/readPdf';
 
 /** Pages from rows of `[y, { x: text }]`, in 10-point type. */
 const typeset = (...pages) =>

@@ -7,8 +7,8 @@ import { notesPdf } from '../../../../dev/release/notesPdf';
 import { pdfText } from '../../../adapters/common/release/pdfText';
 import { UserError } from '../../../utils/errors';
 import { runSteps } from '../../analysis/steps';
-import { fitNotes } from '../draft/fitNotes';
-import { readPdfNotes } from '../notes/pdf';
+import { fitNotes } from '../draft/notes/fitNotes';
+import { readPdfNotes } from '../notes/pdf/readPdf';
 
 const read = async (pdf) => runSteps(readPdfNotes(await pdfText(getDocument, new Uint8Array(await pdf))));
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { runSteps } from '../../analysis/steps';
-import { fitNotes } from '../draft/fitNotes';
-import { readTextNotes } from '../notes/text';
+import { fitNotes } from '../draft/notes/fitNotes';
+import { readTextNotes } from '../notes/text/readText';
 
 /** `songs` are `[title, seconds, artist]`. */
 function read(text, songs = [], name = '.txt') {

@@ -1,12 +1,13 @@
 // Which of the videos and notes that were handed in are used, unless the user says otherwise.
 import type { Release } from '../../../types/release';
+import { bestOf } from '../../../utils/collections';
 import { sumOf } from '../../../utils/numbers';
 import { naturalOrder } from '../../../utils/text';
-import { bestOf } from '../collections';
-import { isPlaceholderTitle, kindOf } from '../fileNames';
+import { kindOf } from '../files/fileNames';
+import { isPlaceholderTitle } from '../files/trackName';
 import { looksLikeChoreography, neverStartsAgain, startsAgainEarly } from '../notes/signs';
-import { fitNotes } from './fitNotes';
-import { pairUp } from './pairing';
+import { pairUp } from '../pairing';
+import { fitNotes } from './notes/fitNotes';
 import type { DraftEdit, FittedTrack, Found, FoundNotes, KnownSong } from './types';
 
 /** The user's last word on any of these files. */

@@ -1,9 +1,9 @@
 // A draft is worked out afresh whenever its files or its name change, and the user's corrections are then made again.
 import type { Track } from '../../../types/track';
 import { NOT_CUT } from '../create';
-import { releaseNameProblem, releaseIdOf } from '../identity';
+import { releaseIdOf, releaseNameProblem } from '../identity';
+import { audioKey, trackOfFile } from './music/withMusic';
 import type { DraftAudio, DraftEdit, DraftTrack, ReleaseDraft } from './types';
-import { audioKey, trackOfFile } from './withMusic';
 
 /** A track that only a file made has nothing left once the file is taken from it. */
 const isOnlyMusic = ({ lines, durationMs, slot }: DraftTrack) =>

@@ -1,25 +1,25 @@
 import type { Tables } from '../../../types/records';
 import type { Release, ReleaseTrack } from '../../../types/release';
+import { groupsOf } from '../../../utils/collections';
 import { counted } from '../../../utils/text';
+import { releaseNamed } from '../changes/renamings';
 import { codeParts, sameCode } from '../codes';
-import { groupsOf } from '../collections';
-import { pathParts } from '../fileNames';
+import { pathParts } from '../files/fileNames';
+import { isNumbered, sameRelease } from '../files/releaseName';
 import { releaseTitle } from '../identity';
-import { releaseNamed } from '../renamings';
-import { isNumbered, sameRelease } from '../releaseName';
-import { NOTES_LIMITS } from '../screening';
+import { NOTES_LIMITS } from '../notes/limits';
+import { pairUp } from '../pairing';
 import { chooseNotes, chooseVideo } from './choosing';
-import { LONGEST_TRACK_MS } from './classTime';
 import { withEdit } from './corrections';
 import { copyKey } from './grouping';
+import { isExtraName } from './music/playingOrder';
+import { songsIn } from './music/songs';
+import { withMusic } from './music/withMusic';
 import { nameOf } from './naming';
-import { pairUp } from './pairing';
-import { isExtraName } from './playingOrder';
-import { songsIn } from './songs';
+import { LONGEST_TRACK_MS } from './notes/classTime';
+import { withNotes } from './notes/withNotes';
 import { withoutSuperseded } from './superseded';
 import type { DraftAudio, DraftBasis, DraftTrack, KnownSong, ReleaseDraft } from './types';
-import { withMusic } from './withMusic';
-import { withNotes } from './withNotes';
 
 function storedTrack(track: ReleaseTrack, library: Tables['tracks']): DraftTrack {
   const song = library.get(track.trackId ?? '');

@@ -4,7 +4,7 @@ import { counted } from '../../../utils/text';
 import { lengthText } from '../../../utils/time';
 import { countsIn } from '../../analysis/beat/counts';
 import { idMaker, newLines, NOT_PLACED } from '../create';
-import { isPlaceholderTitle } from '../fileNames';
+import { isPlaceholderTitle } from '../files/trackName';
 import { compactKey } from '../identity';
 import { missingItemsOf } from '../missing';
 import type { DraftAudio, DraftTrack, ReleaseDraft, SampledFile } from './types';

@@ -1,12 +1,12 @@
 import type { ReleaseName } from '../../../types/release';
+import { bestOf, groupsOf, mostCommon } from '../../../utils/collections';
 import { sumOf } from '../../../utils/numbers';
-import { bestOf, groupsOf, mostCommon } from '../collections';
-import { pathParts, stemKey } from '../fileNames';
-import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
-import { NOTES_LIMITS } from '../screening';
+import { pathParts, stemKey } from '../files/fileNames';
+import { isNumbered, readReleaseName, sameRelease } from '../files/releaseName';
+import { NOTES_LIMITS } from '../notes/limits';
+import { pairUp } from '../pairing';
+import { DISC_LAST, inPlayingOrder } from './music/playingOrder';
 import { folderNames, nameOf, ownName } from './naming';
-import { pairUp } from './pairing';
-import { DISC_LAST, inPlayingOrder } from './playingOrder';
 import type { Found } from './types';
 
 /** The innermost folder with a release's name, or else the folder or archive that was picked. */

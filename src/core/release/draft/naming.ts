@@ -1,9 +1,9 @@
 import type { ReleaseName } from '../../../types/release';
-import { groupsOf, bestOf } from '../collections';
-import { kindOf, pathParts, stemOf } from '../fileNames';
+import { bestOf, groupsOf } from '../../../utils/collections';
+import { kindOf, pathParts, stemOf } from '../files/fileNames';
+import { isNumbered, readReleaseName, sameRelease } from '../files/releaseName';
 import { releaseIdOf } from '../identity';
 import { looksLikeChoreography, startsAgainEarly } from '../notes/signs';
-import { isNumbered, readReleaseName, sameRelease } from '../releaseName';
 import type { Found } from './types';
 
 /** "Agenda 3.pdf", "Licence 2.txt" and "Playlist 2.m3u" name a release only where nothing else does. */

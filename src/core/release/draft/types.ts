@@ -1,8 +1,8 @@
 import type { IncomingFile } from '../../../types/files';
 import type { Inspection } from '../../../types/library';
 import type { ReleaseFormat, ReleaseName, ReleaseTrack } from '../../../types/release';
+import type { ListedTrack } from '../files/trackLists';
 import type { Notes, NotesTrack } from '../notes/types';
-import type { ListedTrack } from '../trackLists';
 
 export interface StagedFile extends IncomingFile {
   /** Where it lies under STAGING_FOLDER, if it was unpacked or downloaded. It can then be moved, not copied. */

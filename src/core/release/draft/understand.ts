@@ -1,10 +1,10 @@
 import type { Tables } from '../../../types/records';
 import type { ReleaseName } from '../../../types/release';
 import type { Song, Track } from '../../../types/track';
+import { bestOf } from '../../../utils/collections';
 import { baseOf } from '../../playlist/assemble';
-import { bestOf } from '../collections';
+import { nameToday, releaseNamed } from '../changes/renamings';
 import { classPlaylistId, releaseIdOf, UNNAMED_PROGRAM } from '../identity';
-import { nameToday, releaseNamed } from '../renamings';
 import { draftOf } from './draftOf';
 import { groupIntoReleases } from './grouping';
 import { nameOf } from './naming';

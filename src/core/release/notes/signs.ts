@@ -1,5 +1,5 @@
 import { compactKey } from '../identity';
-import { isPart } from './entry';
+import { isPart } from './lines/readLine';
 import type { Notes, NotesTrack } from './types';
 
 const SLOTS =
