@@ -8,6 +8,9 @@ export class DecodingInterrupted extends UserError {
   }
 }
 
+export const undecodable = (part: 'sound' | 'picture', cause: unknown) =>
+  new UserError(`The file’s ${part} is damaged, or in a format that this device cannot decode.`, { cause });
+
 /**
  * Decodes only as fast as it is read, and leaving the loop frees it. Times are a player's.
  * Every failure is a UserError.

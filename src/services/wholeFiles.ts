@@ -10,5 +10,5 @@ export async function readWhole(files: Pick<FileStore, 'open'>, path: string): P
 export const readJson = async (files: Pick<FileStore, 'open' | 'sizeOf'>, path: string): Promise<unknown> =>
   (await files.sizeOf(path)) ? jsonIn(new TextDecoder().decode(await readWhole(files, path))) : undefined;
 
-export const writeJson = (files: Pick<FileStore, 'write'>, path: string, value: object): Promise<void> =>
+export const writeJson = (files: Pick<FileStore, 'write'>, path: string, value: unknown): Promise<void> =>
   files.write(path, new TextEncoder().encode(JSON.stringify(value)));

@@ -1,20 +1,16 @@
 import { trackFor } from '../../core/library/match';
-import { DecodingInterrupted } from '../../ports/media';
 import type { Job } from '../../types/job';
 import type { Findings, Track } from '../../types/track';
-import { UserError } from '../../utils/errors';
-import { DiskFullError, pause } from '../../utils/transfer';
 import type { ClassService } from '../class';
 import type { Diagnostics } from '../diagnostics';
 import type { Jobs } from '../jobs';
 import { createPacer } from '../jobs/pacer';
 import type { CommonNeeds } from '../needs';
 import { analyse, findingsOf, savedAnalysis, storeFindings, type Analysis } from './analyse';
+import { tryTwice } from './tryTwice';
 
 export type { Analysis };
 
-const RETRY_MS = 500;
-const MOST_INTERRUPTIONS = 10;
 /** After this many starts of the app, a file is tried again only when its waveform is asked for. */
 const MOST_FAILED_ANALYSES = 3;
 /** A write redraws every list of tracks or playlists, so a larger library gathers more findings for each. */
@@ -34,27 +30,20 @@ export function createAnalysisService(needs: Needs) {
   const failed = new Set<string>();
   let running: Promise<unknown> | null = null;
 
-  /** Rejects only for a cancel or a full disk. */
+  /** Rejects only for what is no fault of the file. */
   async function attempt(track: Track, signal: AbortSignal): Promise<Findings> {
-    const pacer = createPacer(liveClass, signal, () => {});
-    const { bpm, fileUri, failedAnalyses = 0 } = track;
+    const { bpm, fileUri, damaged, failedAnalyses } = track;
+    const paced = { ...needs, ...createPacer(liveClass, signal) };
     let hasSound = false;
-    let [failures, interruptions] = [0, 0];
-    while (failures < 2 && interruptions < MOST_INTERRUPTIONS && (await files.sizeOf(fileUri))) {
-      if (failures > 0) await pause(RETRY_MS, signal);
-      try {
-        return findingsOf(track, await analyse({ ...needs, ...pacer }, track, () => (hasSound = true)));
-      } catch (error) {
-        if (signal.aborted || error instanceof DiskFullError) throw error;
-        if (!(error instanceof UserError)) diagnostics.report(error);
-        if (error instanceof DecodingInterrupted) interruptions++;
-        else failures++;
-      }
-    }
+    const analysis = await tryTwice(
+      async () => ((await files.sizeOf(fileUri)) ? analyse(paced, track, () => (hasSound = true)) : null),
+      { signal, diagnostics },
+    );
+    if (analysis) return findingsOf(track, analysis);
     failed.add(fileUri);
-    if (failures < 2) return { bpm, damaged: track.damaged, failedAnalyses: track.failedAnalyses };
+    if (!(await files.sizeOf(fileUri))) return { bpm, damaged, failedAnalyses };
     // A file that gives no sound at all may only be in a format that this device plays but cannot decode.
-    return { bpm, failedAnalyses: failedAnalyses + 1, ...(hasSound ? { damaged: true } : {}) };
+    return { bpm, failedAnalyses: (failedAnalyses ?? 0) + 1, damaged: hasSound || undefined };
   }
 
   /** Those of the playlists come first, from the playlist that was changed last. */

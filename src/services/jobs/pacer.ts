@@ -9,16 +9,16 @@ const SLICE_MS = 10;
 export function createPacer(
   liveClass: Pick<ClassService, 'isRunning' | 'whenIdle'>,
   signal: AbortSignal,
-  showWaiting: (waiting: boolean) => void,
+  showWaiting?: (waiting: boolean) => void,
 ) {
   let sliceEnd = 0;
 
   async function endSlice() {
     await letOthersRun();
     if (liveClass.isRunning()) {
-      showWaiting(true);
+      showWaiting?.(true);
       await liveClass.whenIdle(signal);
-      showWaiting(false);
+      showWaiting?.(false);
     }
     throwIfAborted(signal);
     sliceEnd = performance.now() + SLICE_MS;
@@ -46,8 +46,7 @@ export type Pacer = ReturnType<typeof createPacer>;
 const NO_CLASS = { isRunning: () => false, whenIdle: async () => {} };
 
 /** For short work that the user is waiting for, which goes on beside a class. */
-export const paceBesideClass = (signal = new AbortController().signal) =>
-  createPacer(NO_CLASS, signal, () => {});
+export const paceBesideClass = (signal = new AbortController().signal) => createPacer(NO_CLASS, signal);
 
 export const runInSlices = <Result>(steps: Steps<Result>, signal: AbortSignal): Promise<Result> =>
   paceBesideClass(signal).run(steps);

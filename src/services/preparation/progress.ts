@@ -1,6 +1,4 @@
-import { STAGE_LABELS } from '../../core/analysis/stages';
 import type { Job } from '../../types/job';
-import type { PreparationProgress, PreparationStage } from '../../types/preparation';
 import { clamp, sumOf } from '../../utils/numbers';
 import { counted } from '../../utils/text';
 
@@ -9,12 +7,16 @@ const SHOW_EVERY_MS = 250;
 const SETTLING_MS = 1000;
 const ENOUGH_TO_TELL = { ms: 1500, fraction: 0.04 };
 
-const STARTING: PreparationProgress = {
-  stage: 'opening',
-  fraction: 0,
-  secondsLeft: null,
-  waitingForClass: false,
+const STAGE_LABELS = {
+  opening: 'Opening the files',
+  splitting: 'Splitting the music into tracks',
+  beat: 'Finding the beat',
+  decoding: 'Decoding the sound',
+  placing: 'Finding the tracks in the video',
+  counter: 'Reading the on-screen counter',
 };
+
+type Stage = keyof typeof STAGE_LABELS;
 
 /** Takes how far one stage has come, from 0 to 1. */
 export type Report = (fraction: number) => void;
@@ -32,70 +34,52 @@ export function withShares<Item>(
   });
 }
 
-function timeLeft({ secondsLeft, waitingForClass }: PreparationProgress): string {
-  if (waitingForClass) return 'Waiting while the class plays';
-  if (secondsLeft === null) return 'Working out the time left';
-  const seconds = 5 * Math.max(1, Math.ceil(secondsLeft / 5));
+function timeLeftText(ms?: number): string {
+  if (ms === undefined) return 'Working out the time left';
+  const seconds = 5 * Math.max(1, Math.ceil(ms / 5000));
   return `About ${seconds < 60 ? counted(seconds, 'second') : counted(Math.round(seconds / 60), 'minute')} left`;
 }
 
 export function createProgress(job: Job, now: () => number) {
-  const show = (progress: PreparationProgress) =>
-    job.report({
-      step: STAGE_LABELS[progress.stage],
-      fraction: progress.fraction,
-      detail: timeLeft(progress),
-    });
-  show(STARTING);
-
-  let state = STARTING;
-  let shownAt = 0;
+  const done = new Map<string, number>();
+  let costs: [stage: string, cost: number][] = [];
+  let shown = { stage: 'opening' as Stage, fraction: 0, at: 0 };
   let paceFrom = { at: 0, fraction: 0 };
-  let stages: { stage: PreparationStage; cost: number; done: number }[] = [];
 
-  function advance(stage: PreparationStage) {
+  const show = (detail: string) =>
+    job.report({ step: STAGE_LABELS[shown.stage], fraction: shown.fraction, detail });
+  show(timeLeftText());
+
+  function advance(stage: Stage) {
     const at = now();
-    const share = sumOf(stages, ({ cost, done }) => cost * done) / (sumOf(stages, ({ cost }) => cost) || 1);
-    const fraction = Math.max(state.fraction, share);
+    const spent = sumOf(costs, ([each, cost]) => cost * (done.get(each) ?? 0));
+    const fraction = Math.max(shown.fraction, spent / (sumOf(costs, ([, cost]) => cost) || 1));
     // Decoding pictures goes at a pace of its own.
-    if (stage === 'counter' && state.stage === 'placing') paceFrom = { at, fraction };
+    if (stage === 'counter' && shown.stage === 'placing') paceFrom = { at, fraction };
     if (at <= paceFrom.at) paceFrom.fraction = fraction;
-    if (stage === state.stage && at - shownAt < SHOW_EVERY_MS) return;
+    if (stage === shown.stage && at - shown.at < SHOW_EVERY_MS) return;
 
-    const pace = (fraction - paceFrom.fraction) / (at - paceFrom.at);
-    const canTell =
-      at - paceFrom.at >= ENOUGH_TO_TELL.ms && fraction - paceFrom.fraction >= ENOUGH_TO_TELL.fraction;
-    shownAt = at;
-    show(
-      (state = {
-        ...state,
-        stage,
-        fraction,
-        secondsLeft: canTell ? Math.ceil((1 - fraction) / pace / 1000) : null,
-      }),
-    );
+    const [elapsedMs, gained] = [at - paceFrom.at, fraction - paceFrom.fraction];
+    const canTell = elapsedMs >= ENOUGH_TO_TELL.ms && gained >= ENOUGH_TO_TELL.fraction;
+    shown = { stage, fraction, at };
+    show(timeLeftText(canTell ? ((1 - fraction) * elapsedMs) / gained : undefined));
   }
 
   return {
     /** Sets what each stage is expected to cost, in any one unit. What an earlier round has done stays done. */
-    plan(costs: Partial<Record<PreparationStage, number>>) {
+    plan(expected: Partial<Record<Stage, number>>) {
       paceFrom.at = now() + SETTLING_MS;
-      stages = Object.entries(costs).map(([stage, cost]) => ({
-        stage: stage as PreparationStage,
-        cost,
-        done: stages.find((each) => each.stage === stage)?.done ?? 0,
-      }));
+      costs = Object.entries(expected);
     },
     of:
-      (stage: PreparationStage): Report =>
+      (stage: Stage): Report =>
       (fraction) => {
-        const planned = stages.find((each) => each.stage === stage);
-        if (planned) planned.done = Math.max(planned.done, clamp(fraction, 0, 1));
+        done.set(stage, clamp(fraction, done.get(stage) ?? 0, 1));
         advance(stage);
       },
-    showWaiting(waitingForClass: boolean) {
-      paceFrom = { at: now(), fraction: state.fraction };
-      show((state = { ...state, waitingForClass, secondsLeft: null }));
+    showWaiting(isWaiting: boolean) {
+      paceFrom = { at: now(), fraction: shown.fraction };
+      show(isWaiting ? 'Waiting while the class plays' : timeLeftText());
     },
   };
 }

@@ -1,8 +1,7 @@
 import type { Input } from 'mediabunny';
 import type { FileStore } from '../../../ports/library';
-import { DecodingInterrupted, type MediaPorts } from '../../../ports/media';
+import { DecodingInterrupted, undecodable, type MediaPorts } from '../../../ports/media';
 import { openMedia } from '../../../utils/media';
-import { undecodable } from '../../common/media/errors';
 import { readPicture } from './picture';
 import { readSound } from './sound';
 

@@ -1,9 +1,8 @@
 import type { AppState } from 'react-native';
 import type { NativeDecoder, Reader } from '../../../../native/media-decoder';
 import type { FileStore } from '../../../ports/library';
-import { DecodingInterrupted, type MediaDecoder } from '../../../ports/media';
+import { DecodingInterrupted, undecodable, type MediaDecoder } from '../../../ports/media';
 import { SAMPLE_RATE } from '../../../types/media';
-import { undecodable } from '../../common/media/errors';
 
 /** A decoder that starts mid-stream needs a few packets to settle. */
 const RUN_UP_MS = 500;
