@@ -8,6 +8,17 @@ export function groupsOf<T>(items: readonly T[], keyOf: (item: T) => string): T[
   return [...groups.values()];
 }
 
+/** Neighbours that belong together, where `joins` says whether an item goes on the run before it. */
+export function runsOf<T>(items: readonly T[], joins: (item: T, run: readonly T[]) => boolean): T[][] {
+  const runs: T[][] = [];
+  for (const item of items) {
+    const run = runs.at(-1);
+    if (run && joins(item, run)) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}
+
 /** The first of those that score highest. */
 export function bestOf<T>(items: readonly T[], scoreOf: (item: T) => number): T | undefined {
   let best: { item: T; score: number } | undefined;

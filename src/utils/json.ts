@@ -1,7 +1,7 @@
-/** Undefined for text that is not JSON, which every schema then refuses. */
-export function jsonIn(text: string): unknown {
+/** Undefined for no text, or text that is not JSON, which every schema then refuses. */
+export function jsonIn(text: string | null): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text ?? '');
   } catch {
     return undefined;
   }

@@ -1,4 +1,5 @@
 import type { Track } from '../../types/track';
+import { runsOf } from '../../utils/collections';
 import { sumOf } from '../../utils/numbers';
 import { median } from '../analysis/median';
 
@@ -16,12 +17,7 @@ function loudnessTogether(tracks: Measured[]): number | null {
 
 /** Consecutive tracks of one album count as one piece, since their balance is meant. */
 function loudnessByAlbum(tracks: readonly Measured[]): (number | null)[] {
-  const runs: Measured[][] = [];
-  for (const track of tracks) {
-    const run = runs.at(-1);
-    if (track.album && run?.[0].album === track.album) run.push(track);
-    else runs.push([track]);
-  }
+  const runs = runsOf(tracks, ({ album }, [first]) => !!album && album === first.album);
   return runs.flatMap((run) => Array<number | null>(run.length).fill(loudnessTogether(run)));
 }
 

@@ -1,5 +1,6 @@
 import type { Cue, CueMoment } from '../../types/cues';
 import type { WorkedLine } from '../../types/release';
+import { runsOf } from '../../utils/collections';
 import { searchKey } from '../../utils/text';
 import { roomMsAt } from '../class/songTime';
 import { joinedLines } from '../release/notes/rows';
@@ -68,12 +69,7 @@ function withIntervals(cues: Cue[], track: IntervalTrack): Cue[] {
 }
 
 function withRepeats(cues: readonly Cue[]): Cue[] {
-  const runs: Cue[][] = [];
-  for (const cue of cues) {
-    const run = runs.at(-1);
-    if (run && searchKey(run[0].text) === searchKey(cue.text)) run.push(cue);
-    else runs.push([cue]);
-  }
+  const runs = runsOf(cues, ({ text }, [first]) => searchKey(text) === searchKey(first.text));
   return runs.flatMap((run) =>
     run.length === 1 ? run : run.map((cue, index) => ({ ...cue, repeat: `${index + 1} of ${run.length}` })),
   );
