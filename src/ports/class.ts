@@ -21,7 +21,7 @@ export interface QueuePlayer {
   listen(onReport: (report: PlayerReport) => void, onTick: () => void): void;
 }
 
-export type SoundHolder = 'call' | 'other-tab';
+export type SoundRefusal = 'call' | 'background' | 'other-tab';
 
 export interface SessionListener {
   onCommand(command: ClassCommand): void;
@@ -33,7 +33,7 @@ export interface SessionListener {
 /** The system's side of playing: the right to make sound, the lock screen and the headset. */
 export interface AudioSession {
   /** Takes the sound before each start, or says why it cannot be had. */
-  claim(): Promise<SoundHolder | null>;
+  claim(): Promise<SoundRefusal | null>;
   show(card: NowPlaying): void;
   /** Clears the lock screen and gives the sound back. */
   end(): void;

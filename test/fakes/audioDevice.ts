@@ -45,6 +45,7 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
     card: null,
     mode: null,
     inCall: false,
+    isInBackground: false,
     isSpeakerphoneOn: false,
     isRerouting: false,
     reroutedAt: 0,
@@ -57,15 +58,20 @@ export function createAudioDevice({ clock, files, platform, ...switches }) {
       },
     },
     session: {
-      attach(playlist, seeksInFlac) {
-        attached = Object.assign(playlist, { seeksInFlac });
+      attach(playlist, isIndexed) {
+        attached = Object.assign(playlist, { isIndexed });
         if (areMediaServicesDown) playlist.die();
       },
-      isPlayerLost: () => attached.isDead,
+      ...(platform === 'ios' && {
+        forbidExternalPlayback: (playlist) => void (playlist.allowsExternalPlayback = false),
+        isPlayerLost: () => attached.isDead,
+      }),
       claim() {
-        if (device.inCall) return false;
+        if (device.inCall) return 'call';
+        if (platform === 'ios' && device.isInBackground && !isClaimed) return 'background';
         device.isSpeakerphoneOn = false;
-        return (isClaimed = true);
+        isClaimed = true;
+        return 'granted';
       },
       show: (card) => void (device.card = card),
       end() {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 
 const LOAD_MS = 30;
-const FLAC_MISS_SHARE = 0.05;
+/** Unless it has indexed a FLAC or MP3 file, iOS seeks as if every second took as many bytes. */
+const SEEK_MISS_SHARE = 0.05;
 export const BROWSER_TRANSITION_MS = 100;
 const BEEP_START_MS = { web: 100, ios: 30, android: 60 };
 
@@ -150,6 +151,7 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
       advance();
     }),
     isRegistered: true,
+    allowsExternalPlayback: platform === 'ios',
     isDead: false,
     /** iOS has restarted its media services, so each item fails and is dropped. */
     die() {
@@ -174,6 +176,7 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
     },
     play: whileHeld(() => {
       if (platform === 'ios' && device.inCall) throw new Error('Session activation failed');
+      assert(!playlist.allowsExternalPlayback, 'AirPlay would hand this file to a TV in place of the class');
       wantsToPlay = platform === 'web' || stage !== 'failed';
       if (isBeep) later(BEEP_START_MS[platform], startIfAble);
       else startIfAble();
@@ -185,8 +188,8 @@ export function createFakePlaylist(device, { sources, updateInterval }) {
     }),
     seekTo: whileHeld((seconds) => {
       assert(!sound, 'The start of the file was heard before the seek');
-      if (platform === 'ios' && uris[index].endsWith('.flac') && !playlist.seeksInFlac)
-        seconds *= 1 - FLAC_MISS_SHARE;
+      if (platform === 'ios' && /\.(flac|mp3)$/.test(uris[index]) && !playlist.isIndexed)
+        seconds *= 1 - SEEK_MISS_SHARE;
       const landing = platform === 'ios' ? Math.floor(seconds * 40) * 25 : Math.round(seconds * 1000);
       if (platform === 'web') return Promise.resolve((positionMs = landing));
       return new Promise((resolve) => clock.after(LOAD_MS + 5, () => resolve((positionMs = landing))));

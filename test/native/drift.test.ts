@@ -75,27 +75,27 @@ describe('the watch', () => {
 test.each([
   ['ClassSession', 'swift', 'class-session', 'SessionEvents'],
   ['ClassSession', 'kt', 'class-session', 'SessionEvents'],
+  ['DeviceFiles', 'swift', 'device-files', null],
+  ['DeviceFiles', 'kt', 'device-files', null],
   ['WatchLink', 'swift', 'watch-link', 'WatchEvents'],
-])('%s in .%s has the functions and events of its bridge', (name, extension, folder, events) => {
+])('%s in .%s has the functions and events of its bridge', (name, extension, folder, eventsType) => {
   const bridge = declarationsIn(`native/${folder}/index.ts`);
-  const membersOf = (type) => Object.keys(shapeOf(bridge[type])).sort();
+  const membersOf = (type) =>
+    bridge[type].members
+      .filter(({ questionToken: isIosOnly }) => !isIosOnly || extension === 'swift')
+      .map((member) => member.name.text)
+      .filter((member) => member !== 'addListener')
+      .sort();
+  const events = eventsType ? membersOf(eventsType) : [];
   const source = sourceOf(new RegExp(`${name}Module\\.${extension}$`));
   expect(source).toContain(`Name("${name}")`);
-  expect([...namesIn(source, /Function\("(\w+)"\)/g), 'addListener'].sort()).toEqual(membersOf(name));
-  expect(namesIn(/Events\(.*/.exec(source)[0], /"(\w+)"/g)).toEqual(membersOf(events));
-  expect(namesIn(source, /"(on[A-Z]\w+)"/g)).toEqual(membersOf(events));
-});
-
-test('DeviceFiles has the functions of its bridge, the optional ones on iOS alone', () => {
-  const { members } = declarationsIn('native/device-files/index.ts').DeviceFiles;
-  const named = (some) => some.map(({ name }) => name.text).sort();
-  const functionsIn = (pattern) => namesIn(sourceOf(pattern), /Function\("(\w+)"\)/g);
-  expect(functionsIn(/DeviceFilesModule\.swift/)).toEqual(named(members));
-  expect(functionsIn(/DeviceFilesModule\.kt/)).toEqual(named(members.filter((each) => !each.questionToken)));
+  expect(namesIn(source, /Function\("(\w+)"\)/g)).toEqual(membersOf(name));
+  expect(namesIn(/Events\(.*/.exec(source)?.[0] ?? '', /"(\w+)"/g)).toEqual(events);
+  expect(namesIn(source, /"(on[A-Z]\w+)"/g)).toEqual(events);
 });
 
 describe('the class session', () => {
-  const { SessionCard, SessionCommand, SessionInterruption } = declarationsIn(
+  const { SessionCard, SessionCommand, SessionInterruption, ClaimAnswer } = declarationsIn(
     'native/class-session/index.ts',
   );
   const without = (declaration, word) => shapeOf(declaration).filter((each) => each !== word);
@@ -106,6 +106,7 @@ describe('the class session', () => {
     expect(namesIn(sourceOf(/class-session.*swift/), /(?:onLost\?|interrupt)\("([\w-]+)"/g)).toEqual(
       without(SessionInterruption, 'call'),
     );
+    expect(namesIn(sourceOf(/SoundClaim\.swift/), /return "(\w+)"/g)).toEqual(shapeOf(ClaimAnswer));
   });
 
   test('has them in Kotlin, where no player is lost', () => {
@@ -114,6 +115,9 @@ describe('the class session', () => {
     expect(namesIn(player, /(?:"type" to|\)|else) "(\w+)"/g)).toEqual(shapeOf(SessionCommand));
     expect(namesIn(sourceOf(/SoundClaim\.kt/), /"([a-z-]+)"/g)).toEqual(
       without(SessionInterruption, 'player-lost'),
+    );
+    expect(namesIn(sourceOf(/ClassSessionModule\.kt/), /claim\(\)\) "(\w+)" else "(\w+)"/g)).toEqual(
+      without(ClaimAnswer, 'background'),
     );
   });
 });

@@ -14,6 +14,7 @@ function statusText(snapshot: ClassSnapshot): string {
   if (snapshot.interruption) return INTERRUPTION_TITLES[snapshot.interruption];
   if (snapshot.state === 'idle') return snapshot.playlistName;
   if (snapshot.state === 'paused') return 'Paused';
+  if (snapshot.talking) return 'Talk is on';
   const { number, count } = trackNumber(snapshot);
   return `${snapshot.part === 'track' ? 'Track' : 'Before track'} ${number} of ${count}`;
 }

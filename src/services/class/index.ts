@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { SILENCE_LIMIT_MS } from '../../core/class/machine';
 import { isRunning, isSounding } from '../../core/class/snapshot';
 import { differOnlyInFindings } from '../../core/library/songs';
-import type { SoundHolder } from '../../ports/class';
+import type { SoundRefusal } from '../../ports/class';
 import type { ClassCommand, ClassSnapshot } from '../../types/class';
 import { messageOf, UserError } from '../../utils/errors';
 import { createSerialQueue } from '../../utils/serial';
@@ -22,8 +22,9 @@ import { recordTeaching } from './teaching';
 const START_TASKS_WITHIN_MS = 2000;
 const GATHER_FINDINGS_MS = 5000;
 
-const WHY_TAKEN: Record<SoundHolder, string> = {
+const WHY_REFUSED: Record<SoundRefusal, string> = {
   call: 'A call or another app has the sound. Press Play when it has finished.',
+  background: 'Open EightAhead on your iPhone, then press Play.',
   'other-tab': 'A class is on in another tab. End it there first.',
 };
 
@@ -69,7 +70,7 @@ export function createClassService(needs: ClassNeeds) {
 
     if (!running()) await makeWay();
     const refusal = await audioSession.claim();
-    if (refusal) throw new UserError(WHY_TAKEN[refusal]);
+    if (refusal) throw new UserError(WHY_REFUSED[refusal]);
     runner.dispatchNow({ command: isPlay ? { type: 'play' } : command });
     if (!running()) audioSession.end();
   }
@@ -131,6 +132,8 @@ export function createClassService(needs: ClassNeeds) {
     store: runner.store as Omit<StoreApi<ClassSnapshot | null>, 'setState'>,
     /** Never rejects. A Play that the system refuses shows a toast and leaves the state as it was. */
     send,
+    /** A Play that rejects if the system refuses the sound, in place of the toast. */
+    play: () => inTurn(() => obey({ type: 'play' })),
     canSetVolume: needs.canSetVolume,
     /**
      * Makes a playlist ready and silent, at its saved place if it has one.

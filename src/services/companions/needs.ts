@@ -8,7 +8,7 @@ export interface CompanionNeeds extends Pick<
   CommonNeeds,
   'liveActivity' | 'homeWidget' | 'watch' | 'db' | 'settings' | 'now'
 > {
-  liveClass: Pick<ClassService, 'store' | 'send' | 'cue'>;
+  liveClass: Pick<ClassService, 'store' | 'send' | 'play' | 'cue'>;
   diagnostics: Pick<Diagnostics, 'report'>;
 }
 

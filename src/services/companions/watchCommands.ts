@@ -1,4 +1,4 @@
-import { isSounding, placeOf } from '../../core/class/snapshot';
+import { placeOf } from '../../core/class/snapshot';
 import type { WatchCommand } from '../../types/companions';
 import { UserError } from '../../utils/errors';
 import type { CompanionNeeds } from './needs';
@@ -8,18 +8,7 @@ const LATE_MS = 4000;
 
 /** Its function rejects with what the watch should say. */
 export function createWatchCommands({ liveClass, now }: CompanionNeeds) {
-  const snapshot = liveClass.store.getState;
   let lastSentAt = -Infinity;
-
-  async function play() {
-    await liveClass.send({ type: 'play' });
-    const after = snapshot();
-    if (!after || after.state === 'ended') throw new UserError('That class is over.');
-    if (isSounding(after)) return;
-    // iOS can also refuse to begin a class in the background, and the refusal looks the same.
-    const otherwise = after.state === 'idle' ? ' If not, press Play on the iPhone.' : '';
-    throw new UserError(`A call or another app has your iPhone’s sound.${otherwise}`);
-  }
 
   return async ({ action, sentAt, place, playlistId = '', volume = NaN }: WatchCommand): Promise<void> => {
     if (Math.abs(now() - sentAt) > LATE_MS)
@@ -28,7 +17,7 @@ export function createWatchCommands({ liveClass, now }: CompanionNeeds) {
     if (sentAt <= lastSentAt && lastSentAt <= now() + LATE_MS) return;
     lastSentAt = sentAt;
 
-    const current = snapshot();
+    const current = liveClass.store.getState();
     switch (action) {
       case 'choose':
         return liveClass.cue(playlistId);
@@ -39,9 +28,10 @@ export function createWatchCommands({ liveClass, now }: CompanionNeeds) {
       case 'play':
       case 'next':
       case 'previous':
+        if (!current || current.state === 'ended') throw new UserError('That class is over.');
         // Meant for another track, these would put the wrong one on.
-        if (current && place !== placeOf(current)) return;
-        return action === 'play' ? play() : liveClass.send({ type: action });
+        if (place !== placeOf(current)) return;
+        return action === 'play' ? liveClass.play() : liveClass.send({ type: action });
     }
   };
 }

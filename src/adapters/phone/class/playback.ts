@@ -6,6 +6,8 @@ import { createQueuePlayer } from '../../common/class/queuePlayer';
 
 /** Speakers and cars send Play by themselves this soon after they connect, or after a call. */
 const AUTOMATIC_PLAY_MS = 2000;
+/** In these, iOS guesses where a time lies unless it has indexed the file. */
+const NEEDS_INDEX = /\.(flac|mp3)$/;
 
 export function createPhonePlayback(
   audio: Pick<typeof ExpoAudio, 'createAudioPlaylist' | 'setAudioModeAsync'>,
@@ -22,10 +24,11 @@ export function createPhonePlayback(
       const playlist = audio.createAudioPlaylist(options);
       // On a phone this only unregisters it, so that expo-audio cannot resume it after a call.
       playlist.destroy();
+      session.forbidExternalPlayback?.(playlist);
       return playlist as ExpoPlaylist;
     },
     attach: (playlist, firstUri, startMs) =>
-      session.attach(playlist, startMs > 0 && /\.flac$/.test(firstUri)),
+      session.attach(playlist, startMs > 0 && NEEDS_INDEX.test(firstUri)),
     close: (playlist) => playlist.release(),
     now,
     canSetVolume: true,
@@ -39,7 +42,7 @@ export function createPhonePlayback(
     listen: (listener, onTick) =>
       queue.listen((report) => {
         // A dead playlist drops its items as if their files were bad.
-        if (!session.isPlayerLost()) listener(report);
+        if (!session.isPlayerLost?.()) listener(report);
         else if (shown === 'playing') listener({ type: 'interruption', reason: 'player-lost' });
       }, onTick),
   };
@@ -49,7 +52,8 @@ export function createPhonePlayback(
     async claim() {
       // The class before this one may still be fading, and gives the sound back once it is quiet.
       if (shown === 'nothing') queue.silence();
-      if (!session.claim()) return 'call';
+      const answer = session.claim();
+      if (answer !== 'granted') return answer;
       if (modeIsSet) return null;
       // Never during a call: on Android, setting the mode would put the call on the loudspeaker.
       await audio.setAudioModeAsync({

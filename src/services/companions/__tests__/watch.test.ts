@@ -148,6 +148,19 @@ describe('commands', () => {
   );
 });
 
+test(
+  'says that Talk is on, since the crown cannot bring the music back up',
+  inClass(async (rig) => {
+    const statuses = [];
+    for (const on of [true, false]) {
+      await rig.liveClass.send({ type: 'talk', on });
+      await rig.wait(0);
+      statuses.push(rig.watch().current.glance.status);
+    }
+    expect(statuses).toEqual(['Talk is on', 'Track 1 of 3']);
+  }),
+);
+
 test('after a kill, choosing the class cues its saved place until Resume is declined', () =>
   withCompanions(async (rig) => {
     const { id } = await rig.startClass(TRACKS);
@@ -163,16 +176,20 @@ test('after a kill, choosing the class cues its saved place until Resume is decl
   }));
 
 describe('when the phone cannot do it', () => {
-  test('a refused start is explained, and not shown as playing', () =>
+  test.each([
+    ['in a call', { inCall: true }, /^A call .* when it has finished/],
+    ['in the background', { isInBackground: true }, /^Open EightAhead on your iPhone/],
+  ])('a start that is refused %s is explained, and not shown as playing', (_, phone, advice) =>
     withCompanions(async (rig) => {
       await rig.press('choose', { playlistId: (await rig.addPlaylist(TRACKS)).id });
-      rig.device.ring();
+      Object.assign(rig.device, phone);
       await rig.press('play');
       expect(rig.watch()).toMatchObject({
         current: { running: false, glance: { countdown: null } },
-        refusal: { text: expect.stringMatching(/^A call/) },
+        refusal: { text: expect.stringMatching(advice) },
       });
-    }));
+    }),
+  );
 
   test(
     'a Play during a call is dropped',

@@ -105,13 +105,14 @@ test('a class that was cued before iOS reset its media services starts with one 
     expect(device.hearing()).toMatchObject({ path: 'One', positionMs: 0 });
   }));
 
-test('a seek in a FLAC file lands where it was aimed on iOS', () =>
+test.each(['long.flac', 'long.mp3'])('a seek in %s lands where it was aimed on iOS', (name) =>
   withClassRig({ platform: 'ios' }, async ({ startClass, wait, device, liveClass }) => {
-    await startClass({ 'long.flac': 300 });
+    await startClass({ [name]: 300 });
     await liveClass.send({ type: 'seek', positionMs: 200_000 });
     await wait(100);
     expect(device.sounds.at(-1).fromMs).toBe(200_000);
-  }));
+  }),
+);
 
 test('starting a class leaves Android’s speakerphone off', () =>
   withClassRig({ platform: 'android' }, async ({ startClass, device }) => {
