@@ -6,13 +6,8 @@ module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
   config.resolver.assetExts.push('wasm');
-  // jschardet has a build for Node and one for browsers, and names neither for phones, which lack Node's zlib.
-  config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(
-      name === 'jschardet' ? { ...context, unstable_conditionNames: ['browser'] } : context,
-      name,
-      platform,
-    );
+  // Without this, phones would get the Node build of a library that has none for them, such as jschardet.
+  config.resolver.unstable_conditionNames = ['browser'];
   // Build settings are inlined into cached modules, so a cache made with other settings must not be used.
   const buildSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   config.cacheVersion = JSON.stringify(buildSettings.sort());

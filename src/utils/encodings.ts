@@ -1,52 +1,72 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { bestOf } from './collections';
 
-/** The encodings that the detector may choose from. The fewer there are, the less often it errs on a few words. */
-interface Candidates {
-  /** For the Latin alphabet, the likeliest first. */
+/** What the detector may choose from. The fewer there are, the less often it errs on a few words. */
+interface Encodings {
+  /** For the Latin alphabet. */
   latin: string[];
   others: string[];
-  /** Below this the likeliest is taken. */
-  leastConfidence?: number;
 }
 
 const MULTIBYTE = ['utf-8', 'cp932', 'gb18030', 'big5hkscs', 'cp949'];
 const IN_TAGS = { latin: ['cp1252'], others: ['cp1251', ...MULTIBYTE] };
-/** Windows names the files in a ZIP archive in the code pages of DOS. */
 const IN_ARCHIVES = { latin: ['cp850'], others: ['cp866', ...MULTIBYTE] };
 const IN_TEXT_FILES = {
-  latin: ['cp1252', 'cp1250', 'cp1254', 'utf-16', 'utf-16-le', 'utf-16-be'],
+  latin: ['cp1252', 'cp1250', 'cp1254', 'mac-roman', 'utf-8', 'utf-16-le', 'utf-16-be'],
   others: ['cp1251', 'cp1253', 'cp1255', 'cp1256', ...MULTIBYTE],
-  leastConfidence: 0.05,
 };
 
-/**
- * UTF-8 and other alphabets have their bytes above ASCII in runs, where Latin accents stand apart. Offered Cyrillic
- * all the same, the detector reads "Déjà Vu" as "Dйjа Vu". A repeated byte, such as a no-break space, makes no run.
- */
-const RUN_OF_BYTES = /[\xc2-\xdf][\x80-\xbf]|(?:([\x80-\xff])(?!\1)){3}/;
+/** The detector's scores are close on English text, where a “½” alone would tip it to cp1250. */
+const HEAD_STARTS: Record<string, number> = { cp1252: 1.25, 'mac-roman': 1.2 };
 
-async function decode(bytes: Uint8Array, { latin, others, leastConfidence = 0 }: Candidates) {
-  const iconv = await import('iconv-lite/web');
-  const includeEncodings = RUN_OF_BYTES.test(latin1toString(bytes)) ? [...latin, ...others] : latin;
-  if (includeEncodings.length === 1) return iconv.decode(bytes, latin[0]);
-  const { encoding, confidence } = (await import('jschardet')).chardet.detect(bytes, { includeEncodings });
-  return encoding && iconv.decode(bytes, confidence < leastConfidence ? latin[0] : encoding);
+/** Three unlike bytes above ASCII, closer than accents stand. Offered Cyrillic, the detector reads "Déjà" as "Dйjа". */
+const OTHER_ALPHABET = /(?:([\x80-\xff])(?!\1).?){3}/;
+
+/** Where the detector's name for an encoding is not the decoder's. */
+const LABELS: Record<string, string> = {
+  cp932: 'shift_jis',
+  cp949: 'euc-kr',
+  big5hkscs: 'big5',
+  'mac-roman': 'macintosh',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+};
+
+/** Bytes 128 to 255 in the names that Western Windows writes into a ZIP archive. The decoder lacks this encoding. */
+const CP850 =
+  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜø£Ø×ƒáíóúñÑªº¿®¬½¼¡«»░▒▓│┤ÁÂÀ©╣║╗╝¢¥┐' +
+  '└┴┬├─┼ãÃ╚╔╩╦╠═╬¤ðÐÊËÈıÍÎÏ┘┌█▄¦Ì▀ÓßÔÒõÕµþÞÚÛÙýÝ¯´\xad±‗¾¶§÷¸°¨·¹³²■\xa0';
+
+/** Null for bytes that are not text. The detector is slow to load, so it is asked only where there is a choice. */
+async function guessEncoding(bytes: Uint8Array, { latin, others }: Encodings): Promise<string | null> {
+  const includeEncodings = OTHER_ALPHABET.test(latin1toString(bytes)) ? [...latin, ...others] : latin;
+  if (includeEncodings.length === 1) return latin[0];
+  const { chardet } = await import('jschardet');
+  const guesses = chardet.detectAll(bytes, { includeEncodings, compatNames: false, ignoreThreshold: true });
+  const best = bestOf(guesses, ({ encoding, confidence }) => confidence * (HEAD_STARTS[encoding ?? ''] ?? 1));
+  return best?.encoding ?? null;
 }
 
-/** `text` is null for bytes that are not text. Valid Unicode needs no detector, which is a megabyte to load. */
-export async function decodeText(bytes: Uint8Array): Promise<{ text: string | null; isGuessed: boolean }> {
-  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
-  const unicode = legacyHookDecode(bytes);
-  const isGuessed = /[\0\ufffd]/.test(unicode);
-  return { text: isGuessed ? await decode(bytes, IN_TEXT_FILES) : unicode, isGuessed };
+function decodeAs(encoding: string, bytes: Uint8Array): string {
+  if (encoding !== 'cp850') return legacyHookDecode(bytes, LABELS[encoding] ?? encoding);
+  return Array.from(bytes, (byte) => CP850[byte - 128] ?? String.fromCharCode(byte)).join('');
 }
 
-/** Decodes those texts that can have a letter for each byte. Together they give the detector more to go on. */
-async function decodeTogether(texts: readonly string[], candidates: Candidates): Promise<string[]> {
-  const open = texts.filter((text) => /[\x80-\xff]/.test(text) && !/[^\0-\xff]/.test(text));
-  const joined = open.map((text) => text.replace(/[\0-\x1f]/g, ' ')).join('\n');
-  const decoded = joined ? (await decode(latin1fromString(joined), candidates))?.split('\n') : [];
-  return texts.map((text) => decoded?.[open.indexOf(text)] ?? text);
+/** `text` is null for bytes that are not text. */
+export async function decodeText(bytes: Uint8Array, encodings: Encodings = IN_TEXT_FILES) {
+  const unicode = decodeAs('utf-8', bytes);
+  if (!/[\0\ufffd]/.test(unicode)) return { text: unicode, isGuessed: false };
+  const encoding = await guessEncoding(bytes, encodings);
+  return { text: encoding && decodeAs(encoding, bytes), isGuessed: true };
+}
+
+/** Decodes anew the texts that were read as Latin-1. Together they give the detector more to go on. */
+async function decodeTogether(texts: readonly string[], encodings: Encodings): Promise<string[]> {
+  const undecoded = texts.filter((text) => /[\x80-\xff]/.test(text) && !/[^\0-\xff]/.test(text));
+  const lines = undecoded.map((text) => text.replace(/[\0-\x1f]/g, ' ')).join('\n');
+  const decoded = (await decodeText(latin1fromString(lines), encodings)).text?.split('\n');
+  return texts.map((text) => decoded?.[undecoded.indexOf(text)] ?? text);
 }
 
 /** One file's tags, read as Latin-1. */

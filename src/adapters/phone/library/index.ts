@@ -1,4 +1,4 @@
-import { TextDecoder as FullTextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder as FullTextDecoder } from '@exodus/bytes/encoding.js';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
@@ -9,7 +9,7 @@ import { createPhoneFiles } from './files';
 import { createPhonePicker } from './picker';
 import { phoneCanPlay, phoneCanPlayVideo } from './playable';
 
-// Expo's reads only UTF-8, and mediabunny cannot open a WAV or M4A with UTF-16 tags without a full one.
+// Expo's reads only UTF-8. mediabunny needs UTF-16 for tags, and jschardet rules out any encoding that it lacks.
 globalThis.TextDecoder = FullTextDecoder;
 
 const fileSystem = { Directory, File, FileMode, Paths, native: deviceFiles };
