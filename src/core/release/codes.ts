@@ -4,6 +4,8 @@ export const CODE = String.raw`[A-Z]?\d{1,2}[A-Za-z]?`;
 /** Also 03/04, which notes print for one track that takes the place of two. */
 export const PRINTED_CODE = String.raw`${CODE}(?:(?:[/–-]| ?[+&] ?)${CODE})?`;
 
+export const HIGHEST_TRACK_NUMBER = 40;
+
 interface CodeParts {
   prefix: string;
   number: number;

@@ -12,7 +12,7 @@ export const NOT_PLACED = {
 export const NOT_CUT = { cutFrom: null, hasCoachVoice: false, missedMs: 0 };
 
 /** Gives equal things different ids by counting them. */
-export function idMaker(ownerId: string) {
+function idMaker(ownerId: string) {
   const seen = new Map<string, number>();
   return (...parts: (string | number)[]): string => {
     const key = parts.join('\n');
@@ -22,11 +22,21 @@ export function idMaker(ownerId: string) {
   };
 }
 
+/** A renumbered track never takes the id of another `stored` track, since the user's work on that one hangs on it. */
+export function trackIdMaker(releaseId: string, stored: readonly ReleaseTrack[] = []) {
+  const nextId = idMaker(releaseId);
+  return function idOf({ code, title }: Pick<ReleaseTrack, 'code' | 'title'>, was?: ReleaseTrack): string {
+    if (was?.code === code && compactKey(was.title) === compactKey(title)) return was.id;
+    const id = nextId(code, compactKey(title));
+    return stored.some((track) => track.id === id) ? idOf({ code, title }) : id;
+  };
+}
+
 export const newReleaseTrack = (
   releaseId: string,
   fields: Pick<ReleaseTrack, 'code' | 'title'> & Partial<ReleaseTrack>,
 ): ReleaseTrack => ({
-  id: idMaker(releaseId)(fields.code, compactKey(fields.title)),
+  id: trackIdMaker(releaseId)(fields),
   trackId: null,
   slot: '',
   artist: '',

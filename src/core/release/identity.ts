@@ -20,6 +20,13 @@ export const compactKey = (text: string): string =>
 /** Also equal for a song and its "(Club Mix)". */
 export const plainKey = (title: string): string => compactKey(title.replace(/[([][^)\]]*[)\]]/g, ''));
 
+/** Whether the letters of `short` come in `long`, in that order. */
+export function abbreviates(short: string, long: string): boolean {
+  let found = 0;
+  for (const letter of long) if (short.startsWith(letter, found)) found += letter.length;
+  return found === short.length;
+}
+
 export const releaseTitle = ({ program, number }: ReleaseName): string => `${program} ${number}`.trim();
 
 export function releaseNameProblem(name: ReleaseName): string | null {
@@ -33,3 +40,6 @@ export const releaseIdOf = ({ program, number }: ReleaseName): string =>
   derivedId('release', compactKey(program) + compactKey(number).replace(/^0+(?=\d)/, ''));
 
 export const classPlaylistId = (releaseId: string): string => derivedId(releaseId, 'class');
+
+/** The id of a release track's entry in one of the release's playlists. */
+export const entryIdOf = (playlistId: string, trackId: string): string => derivedId(playlistId, trackId);

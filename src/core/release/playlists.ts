@@ -12,7 +12,7 @@ import { FOLLOWS_ALL } from '../playlist/formats';
 import { withSuffix } from '../playlist/names';
 import { isAuthored, LAST_DERIVED_STAMP } from '../sync/stamps';
 import { findEntry, mergeEntries, ownersOf } from './changes/entries';
-import { classPlaylistId, releaseTitle } from './identity';
+import { classPlaylistId, entryIdOf, releaseTitle } from './identity';
 
 interface Plan extends Pick<Playlist, 'id' | 'name' | 'parentId' | 'formatMinutes' | 'follows'> {
   /** What tells it from the release's other playlists. */
@@ -51,7 +51,7 @@ function entryFor(track: ReleaseTrack, plan: Plan, parent: Playlist | undefined)
   const entryIn = (playlistId: string) =>
     newEntry(
       { ...track, durationMs: Math.min(track.durationMs ?? 0, LIMITS.audioMs) },
-      { id: derivedId(playlistId, track.id), trackId: track.trackId, equipment: track.weight },
+      { id: entryIdOf(playlistId, track.id), trackId: track.trackId, equipment: track.weight },
     );
   const own = entryIn(plan.id);
   const sought = parent && plan.parentId !== null && entryIn(parent.id);

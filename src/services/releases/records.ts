@@ -4,44 +4,18 @@ import { forwarded } from '../../core/playlist/forwards';
 import { isPlaceholderTitle } from '../../core/release/files/trackName';
 import { classPlaylistId, releaseTitle } from '../../core/release/identity';
 import { largeFilesOf, withSteps } from '../../core/release/largeFiles';
-import { matchLines } from '../../core/release/changes/lineMatching';
 import { withMissingItems } from '../../core/release/missing';
 import { baseOf } from '../../core/playlist/assemble';
 import { releasesHolding } from '../../core/release/lookup';
-import { matchStarts, USER_WORK } from '../../core/release/userWork';
 import { basesOf, deletedWithRelease, playlistIdsOf, tracksOnlyIn } from '../../core/release/playlists';
 import { isAuthored } from '../../core/sync/stamps';
 import type { Batch } from '../../database/batch';
 import type { Playlist } from '../../types/playlist';
 import { SCHEMAS, type Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
+import { carryAllWork, carryFormerWork } from './carryWork';
 
 type EarlierOf = (track: ReleaseTrack) => ReleaseTrack | undefined;
-
-/** Copied, not moved: another device may still have the old notes, and so the old ids. */
-function carryWork(batch: Batch, tables: Tables, [from, to]: [string, string]) {
-  for (const collection of USER_WORK) {
-    const work = tables[collection].get(from);
-    if (work && work.updatedAt > (tables[collection].get(to)?.updatedAt ?? '')) {
-      batch.copy(collection, { ...work, id: to });
-    }
-  }
-}
-
-/** `earlier` gives, by id, the track of `before` that each of the release's carries on from. */
-export function carryAllWork(
-  batch: Batch,
-  tables: Tables,
-  before: Release,
-  release: Release,
-  earlier: ReadonlyMap<string, ReleaseTrack>,
-) {
-  for (const [id, was] of earlier) {
-    carryWork(batch, tables, [was.id, id]);
-    for (const pair of matchStarts(tables, was.id, id)) carryWork(batch, tables, pair);
-  }
-  for (const pair of matchLines(release.tracks, earlier, before.tracks)) carryWork(batch, tables, pair);
-}
 
 /**
  * Untagged music that came in before its notes is still called "Track 3" in the library, or after its artist. Its
@@ -136,6 +110,7 @@ export function putRelease(
   if (before) dropOutdatedParts(batch, tables, before, release, earlierOf);
   nameMusic(batch, tables, before ?? release, release);
   if (before && earlier) carryAllWork(batch, tables, before, release, earlier);
+  else if (earlier) carryFormerWork(batch, tables, release);
 }
 
 /** Whichever of its tracks stay belong to the library from now on, unless another release has them too. */

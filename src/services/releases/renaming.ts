@@ -15,8 +15,9 @@ import type { Batch } from '../../database/batch';
 import type { Tables, Unstamped } from '../../types/records';
 import type { Release, ReleaseName, Renaming } from '../../types/release';
 import { UserError } from '../../utils/errors';
+import { carryAllWork } from './carryWork';
 import type { Needs } from './needs';
-import { carryAllWork, putRelease } from './records';
+import { putRelease } from './records';
 import { refuseIfItsClassRuns } from './removal';
 
 /** By id, the track of `before` that each of the moved release's carries on from. */

@@ -1,7 +1,6 @@
 import type { Release, ReleaseTrack, Renaming } from '../../../types/release';
-import { idMaker, newLines } from '../create';
+import { newLines, trackIdMaker } from '../create';
 import { isPlaceholderTitle } from '../files/trackName';
-import { compactKey } from '../identity';
 import { contentKeyOf } from '../largeFiles';
 import { pairUp } from '../pairing';
 import { hasOwnAudio } from '../parts';
@@ -19,9 +18,11 @@ interface Row {
 
 /** Gives tracks and lines the ids that an import under this name would, so that other devices agree. */
 function underName(release: Release, name: Renaming['to'], rows: readonly Row[]): Moved {
-  const idOf = idMaker(name.id);
-  const tracks = rows.map(({ track }) => {
-    const id = idOf(track.code, compactKey(track.title));
+  const stored = release.id === name.id ? release.tracks : [];
+  const idOf = trackIdMaker(name.id, stored);
+  const tracks = rows.map(({ track, origins }) => {
+    const was = origins.find((origin) => stored.includes(origin));
+    const id = idOf(track, was);
     return { ...track, id, lines: newLines(id, track.lines) };
   });
   const newIds = new Map(
@@ -69,7 +70,8 @@ function joinTracks(first: readonly ReleaseTrack[], second: readonly ReleaseTrac
     if (!pair) return alone(track);
     const { partner, evidence } = pair;
     const clashes = [hasOwnAudio, hasNotes].some((has) => has(track) && has(partner));
-    const isSame = evidence.title || (track.trackId !== null && track.trackId === partner.trackId);
+    const isSame =
+      evidence.title || evidence.moves || (track.trackId !== null && track.trackId === partner.trackId);
     return clashes && !isSame ? alone(track) : together(track, partner);
   });
   const paired = new Set(rows.flatMap(({ origins }) => origins));

@@ -3,7 +3,7 @@ import { sumOf } from '../../../utils/numbers';
 import { counted } from '../../../utils/text';
 import { lengthText } from '../../../utils/time';
 import { countsIn } from '../../analysis/beat/counts';
-import { idMaker, newLines, NOT_PLACED } from '../create';
+import { newLines, NOT_PLACED, trackIdMaker } from '../create';
 import { isPlaceholderTitle } from '../files/trackName';
 import { compactKey } from '../identity';
 import { missingItemsOf } from '../missing';
@@ -89,7 +89,7 @@ export function finishDraft(
     !before?.tracks.some((stored) => stored.id === track.id) &&
     before?.tracks.some((stored) => stored.trackId !== null && stored.trackId === musicOf(track));
 
-  const idOf = idMaker(id);
+  const idOf = trackIdMaker(id, before?.tracks);
   const newIds = new Map<string, string>();
   const earlier = new Map<string, ReleaseTrack>();
   const tracks = draft.tracks
@@ -97,8 +97,8 @@ export function finishDraft(
     .map((track): ReleaseTrack => {
       const { audio, weight, focus, extra } = track;
       const [title, trackId, code] = [titleOf(track), musicOf(track), track.code || (audio?.code ?? '')];
-      const ownId = idOf(code, compactKey(title));
       const was = before?.tracks.find((stored) => stored.id === track.id);
+      const ownId = idOf({ code, title }, was);
       newIds.set(track.id, ownId);
       if (was) earlier.set(ownId, was);
       const onTheBeat = new Map(was?.lines.map(({ id, startMs, resyncMs }) => [id, { startMs, resyncMs }]));

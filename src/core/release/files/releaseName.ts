@@ -1,5 +1,5 @@
 import type { ReleaseName } from '../../../types/release';
-import { compactKey } from '../identity';
+import { abbreviates, compactKey } from '../identity';
 
 /** Words that say what a file or folder holds, and not whose it is. */
 const CONTENT_WORDS =
@@ -43,12 +43,6 @@ export function readReleaseName(source: string): ReleaseName | null {
 
 export const isNumbered = (name: ReleaseName | null): name is ReleaseName =>
   name !== null && /^\d+$/.test(name.number);
-
-function abbreviates(short: string, long: string): boolean {
-  let found = 0;
-  for (const letter of long) if (short.startsWith(letter, found)) found += letter.length;
-  return found === short.length;
-}
 
 /** True also for "LW12" and "LIFTWAVE 12". */
 export function sameRelease(a: ReleaseName, b: ReleaseName): boolean {

@@ -1,4 +1,4 @@
-import { CODE, codeParts, tidyCode } from '../codes';
+import { CODE, codeParts, HIGHEST_TRACK_NUMBER, tidyCode } from '../codes';
 import { compactKey } from '../identity';
 
 interface TrackName {
@@ -9,7 +9,6 @@ interface TrackName {
   title: string;
 }
 
-const HIGHEST_TRACK_NUMBER = 40;
 const AFTER_CODE = String.raw`(?:[ _.):–-]+|$)`;
 const RELEASE_FIRST = new RegExp(
   String.raw`^(?!track)\p{L}[\p{L}™_ ]+\d{1,3}[ _-]+(?=(track[ _]?)?\d\d\D)`,
