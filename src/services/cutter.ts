@@ -1,10 +1,12 @@
-import type { AudioCodec, EncodedPacket, InputAudioTrack } from 'mediabunny';
+import type { EncodedPacket, InputAudioTrack } from 'mediabunny';
 import type { Stretch } from '../core/analysis/sound';
-import type { FileStore } from '../ports/library';
+import { alacDescriptionIn, withDescription } from '../core/library/m4a';
+import type { FileStore, FileWriter } from '../ports/library';
 import { UserError } from '../utils/errors';
-import { mediaTarget, openMedia } from '../utils/media';
+import { openMedia, writeAudio } from '../utils/media';
 import { clamp } from '../utils/numbers';
 import { paceBesideClass } from './jobs/pacer';
+import { writeWhole } from './wholeFiles';
 
 /** Times come in whole milliseconds, so one this close to a packet's start means that start. */
 const ROUNDING_SEC = 0.001;
@@ -13,9 +15,20 @@ const MP3_RUN_UP_SAMPLES = 4608;
 const TRIM_WITHIN_MS = 28;
 
 interface Needs {
-  files: Pick<FileStore, 'create'>;
+  files: Pick<FileStore, 'create' | 'open'>;
   /** Awaited between packets. If it throws, the cut is given up and leaves no file. */
   pause(): Promise<void>;
+}
+
+/** One audio stream of a stored file. */
+interface Original {
+  path: string;
+  audio: InputAudioTrack;
+}
+
+interface Wrapping {
+  extension: string;
+  write(writer: FileWriter, packets: AsyncIterable<EncodedPacket>): Promise<void>;
 }
 
 export interface CutFile {
@@ -25,17 +38,54 @@ export interface CutFile {
   durationMs: number;
 }
 
-const isUncompressed = (codec: AudioCodec | null) => !!codec?.startsWith('pcm');
+const isUncompressed = async (audio: InputAudioTrack) => (await audio.getCodec())?.startsWith('pcm');
 
-async function containerFor(codec: AudioCodec) {
+/** Null for a codec that mediabunny does not know. */
+async function wrappingFor(audio: InputAudioTrack): Promise<Wrapping | null> {
   const media = await import('mediabunny');
-  return [
-    { extension: 'mp3', format: new media.Mp3OutputFormat() },
-    { extension: 'flac', format: new media.FlacOutputFormat() },
-    { extension: 'wav', format: new media.WavOutputFormat() },
-    { extension: 'ogg', format: new media.OggOutputFormat() },
-    { extension: 'm4a', format: new media.Mp4OutputFormat() },
-  ].find(({ format }) => format.getSupportedCodecs().includes(codec));
+  const [codec, decoderConfig] = [await audio.getCodec(), await audio.getDecoderConfig()];
+  if (!codec || !decoderConfig) return null;
+  const formats = {
+    mp3: new media.Mp3OutputFormat(),
+    flac: new media.FlacOutputFormat(),
+    wav: new media.WavOutputFormat(),
+    ogg: new media.OggOutputFormat(),
+    m4a: new media.Mp4OutputFormat(),
+  };
+  for (const [extension, format] of Object.entries(formats)) {
+    if (!format.getSupportedCodecs().includes(codec)) continue;
+    return {
+      extension,
+      write: (writer, packets) => writeAudio(writer, format, { codec, decoderConfig, packets }),
+    };
+  }
+  return null;
+}
+
+/**
+ * mediabunny reads ALAC's packets but cannot write them. An M4A indexes them exactly as it does FLAC's, so they are
+ * written as FLAC, and the original's description of its codec then takes the place of FLAC's.
+ */
+async function alacWrapping(files: Needs['files'], { path, audio }: Original): Promise<Wrapping | null> {
+  const { Mp4OutputFormat } = await import('mediabunny');
+  const source = await files.open(path);
+  const description = await alacDescriptionIn(source).finally(() => source.close());
+  if (!description) return null;
+  const decoderConfig = {
+    codec: 'flac',
+    sampleRate: await audio.getSampleRate(),
+    numberOfChannels: await audio.getNumberOfChannels(),
+    description: new TextEncoder().encode('fLaC'.padEnd(42, '\0')),
+  };
+  return {
+    extension: 'm4a',
+    async write(writer, packets) {
+      let index!: { moov: Uint8Array; at: number };
+      const format = new Mp4OutputFormat({ fastStart: false, onMoov: (moov, at) => (index = { moov, at }) });
+      await writeAudio(writer, format, { codec: 'flac', decoderConfig, packets });
+      await writer.write(withDescription(index.moov, description), index.at);
+    },
+  };
 }
 
 /** A packet of uncompressed sound can be a quarter of a second long, but can be cut at any sample. */
@@ -75,49 +125,41 @@ async function packetsOf(audio: InputAudioTrack, { fromMs, toMs }: Stretch) {
 }
 
 /**
- * Copies a stretch of `audio` to `name` plus an extension, with nothing encoded again. In compressed sound both
+ * Copies a stretch of `original` to `name` plus an extension, with nothing encoded again. In compressed sound both
  * ends move back to the start of a packet, so a cut that begins where another ends carries on from it sample for sample.
  */
 export async function cutAudio(
   { files, pause }: Needs,
-  audio: InputAudioTrack,
+  original: Original,
   stretch: Stretch,
   name: string,
 ): Promise<CutFile> {
-  const { EncodedAudioPacketSource, Output } = await import('mediabunny');
-  const [codec, decoderConfig] = [await audio.getCodec(), await audio.getDecoderConfig()];
-  const container = codec && (await containerFor(codec));
-  if (!codec || !decoderConfig || !container)
-    throw new UserError('Its sound is of a kind that cannot be cut.');
-  const { zeroSec, packets, partOf } = await (isUncompressed(codec) ? samplesOf : packetsOf)(audio, stretch);
+  const { audio } = original;
+  const wrapping = (await wrappingFor(audio)) ?? (await alacWrapping(files, original));
+  if (!wrapping) throw new UserError('Its sound is of a kind that cannot be cut.');
+  const { zeroSec, packets, partOf } = await ((await isUncompressed(audio)) ? samplesOf : packetsOf)(
+    audio,
+    stretch,
+  );
   let endSec = 0;
-
-  const path = `${name}.${container.extension}`;
-  const writer = await files.create(path);
-  try {
-    const output = new Output({ format: container.format, target: await mediaTarget(writer) });
-    const source = new EncodedAudioPacketSource(codec);
-    output.addAudioTrack(source);
-    await output.start();
+  async function* parts() {
     for await (const packet of packets) {
       const part = partOf(packet);
-      if (!part) break;
+      if (!part) return;
       await pause();
-      await source.add(part, { decoderConfig });
+      yield part;
       endSec = part.timestamp + part.duration;
     }
-    await output.finalize();
-    await writer.close();
-  } catch (error) {
-    await writer.abort();
-    throw error;
   }
+
+  const path = `${name}.${wrapping.extension}`;
+  await writeWhole(files, path, (writer) => wrapping.write(writer, parts()));
   return { path, zeroMs: Math.round(zeroSec * 1000), durationMs: Math.round(endSec * 1000) };
 }
 
 /** At a low sample rate a packet is long, and its end can be near enough to `ms` when its start is not. */
 async function nearEnough(audio: InputAudioTrack, ms: number): Promise<number> {
-  if (ms === 0 || ms === Infinity || isUncompressed(await audio.getCodec())) return ms;
+  if (ms === 0 || ms === Infinity || (await isUncompressed(audio))) return ms;
   const { EncodedPacketSink } = await import('mediabunny');
   const packet = await new EncodedPacketSink(audio).getPacket(ms / 1000);
   if (!packet) return ms;
@@ -129,13 +171,13 @@ export type FileCutter = (path: string, stretch: Stretch, name: string) => Promi
 
 /** `cutAudio` for a trim of a stored song. */
 export const createFileCutter =
-  (files: Pick<FileStore, 'create' | 'open'>): FileCutter =>
+  (files: Needs['files']): FileCutter =>
   async (path, { fromMs, toMs }, name) => {
     const input = await openMedia(await files.open(path));
     try {
       const [audio] = await input.getAudioTracks();
       const stretch = { fromMs: await nearEnough(audio, fromMs), toMs: await nearEnough(audio, toMs) };
-      return await cutAudio({ files, pause: paceBesideClass().pause }, audio, stretch, name);
+      return await cutAudio({ files, pause: paceBesideClass().pause }, { path, audio }, stretch, name);
     } finally {
       input.dispose();
     }

@@ -1,4 +1,4 @@
-import type { FileStore } from '../ports/library';
+import type { FileStore, FileWriter } from '../ports/library';
 import { jsonIn } from '../utils/json';
 
 export async function readWhole(files: Pick<FileStore, 'open'>, path: string): Promise<Uint8Array> {
@@ -12,3 +12,19 @@ export const readJson = async (files: Pick<FileStore, 'open' | 'sizeOf'>, path: 
 
 export const writeJson = (files: Pick<FileStore, 'write'>, path: string, value: unknown): Promise<void> =>
   files.write(path, new TextEncoder().encode(JSON.stringify(value)));
+
+/** Has `fill` write a file piece by piece. If that fails, no file is left. */
+export async function writeWhole(
+  files: Pick<FileStore, 'create'>,
+  path: string,
+  fill: (writer: FileWriter) => Promise<void>,
+): Promise<void> {
+  const writer = await files.create(path);
+  try {
+    await fill(writer);
+    await writer.close();
+  } catch (error) {
+    await writer.abort();
+    throw error;
+  }
+}

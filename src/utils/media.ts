@@ -1,4 +1,4 @@
-import type { Input, Target } from 'mediabunny';
+import type { AudioCodec, EncodedPacket, Input, OutputFormat } from 'mediabunny';
 import type { IAudioMetadata, IOptions } from 'music-metadata';
 import type { ByteSource } from '../types/files';
 import type { Container } from '../types/library';
@@ -22,18 +22,29 @@ export async function openMedia(source: ByteSource): Promise<Input> {
   });
 }
 
-/** Close the writer after `output.finalize()`, or abort it on failure. */
-export async function mediaTarget(writer: {
-  write(bytes: Uint8Array, position: number): Promise<void>;
-}): Promise<Target> {
-  const { StreamTarget } = await import('mediabunny');
-  return new StreamTarget(
+export interface AudioStream {
+  codec: AudioCodec;
+  decoderConfig: AudioDecoderConfig;
+  packets: AsyncIterable<EncodedPacket>;
+}
+
+/** Wraps packets in a container as they are. It leaves the writer open. */
+export async function writeAudio(
+  writer: { write(bytes: Uint8Array, position: number): Promise<void> },
+  format: OutputFormat,
+  { codec, decoderConfig, packets }: AudioStream,
+): Promise<void> {
+  const { EncodedAudioPacketSource, Output, StreamTarget } = await import('mediabunny');
+  const target = new StreamTarget(
     new WritableStream({ write: ({ data, position }) => writer.write(data, position) }),
-    {
-      chunked: true,
-      chunkSize: WRITE_BYTES,
-    },
+    { chunked: true, chunkSize: WRITE_BYTES },
   );
+  const output = new Output({ format, target });
+  const track = new EncodedAudioPacketSource(codec);
+  output.addAudioTrack(track);
+  await output.start();
+  for await (const packet of packets) await track.add(packet, { decoderConfig });
+  await output.finalize();
 }
 
 /** music-metadata cannot tell the container itself under Metro, and finds no tags when given a wrong one. */

@@ -7,7 +7,7 @@ export async function heardPackets(bytes) {
     source: new BufferSource(bytes),
   }).getPrimaryAudioTrack();
   const heard = [];
-  const isUncompressed = (await audio.getCodec()).startsWith('pcm');
+  const isUncompressed = (await audio.getCodec())?.startsWith('pcm');
   for await (const { data, timestamp, duration } of new EncodedPacketSink(audio).packets()) {
     if (isUncompressed) heard.push(...data);
     // A FLAC frame's header and closing checksum change with its number.

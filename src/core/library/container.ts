@@ -42,22 +42,6 @@ export async function readOpening(source: ByteSource): Promise<FileStart> {
   return { container: SIGNATURES.find(([pattern]) => pattern.test(signature))?.[1] ?? null, start, head };
 }
 
-const MOST_BOXES = 64;
-
-/** An M4A's index can be whole while the sound that it points to is cut off. */
-export async function m4aIsCutShort(source: ByteSource): Promise<boolean> {
-  for (let at = 0, count = 0; at + 16 <= source.size && count < MOST_BOXES; count++) {
-    const header = await source.read(at, 16);
-    const view = viewOf(header);
-    const size =
-      view.getUint32(0) === 1 ? view.getUint32(8) * 2 ** 32 + view.getUint32(12) : view.getUint32(0);
-    if (size < 8) break;
-    at += size;
-    if (at > source.size) return latin1(header.subarray(4, 8)) === 'mdat';
-  }
-  return false;
-}
-
 /** A recorder that does not know the size yet writes a placeholder above this. */
 const LARGEST_TRUE_SIZE = 0x7ff00000;
 const LARGEST_OGG_PAGE = 65_307;

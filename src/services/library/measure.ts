@@ -1,7 +1,8 @@
 import type { EncodedPacketSink, Input, InputAudioTrack } from 'mediabunny';
 import { findAiffSound } from '../../core/library/aiff';
-import { endsEarly, m4aIsCutShort, readOpening, type FileStart } from '../../core/library/container';
+import { endsEarly, readOpening, type FileStart } from '../../core/library/container';
 import { flacIsWhole } from '../../core/library/flac';
+import { m4aIsCutShort } from '../../core/library/m4a';
 import { findMp3Hole, mp3LengthHeader } from '../../core/library/mp3';
 import { Unfit } from '../../core/library/refusals';
 import { LIMITS } from '../../types/limits';
@@ -89,10 +90,10 @@ async function measureInput(
   const cutShort = (header !== 'absent' && lostSec > LOST_SEC) || (await endsEarly(source, opening));
   const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000), cutShort };
   if (container === 'aac')
-    return { ...sound, format: { container: 'm4a', codec }, rewrite: repacked(source, 'm4a') };
+    return { ...sound, format: { container: 'm4a', codec }, rewrite: repacked(source) };
   const misleads =
     header === 'false' || (header === 'absent' && !(await hasConstantRate(packets, stated, seconds)));
-  return misleads ? { ...sound, rewrite: repacked(source, 'mp3') } : sound;
+  return misleads ? { ...sound, rewrite: repacked(source) } : sound;
 }
 
 async function measureAiff(source: ByteSource, opening: FileStart): Promise<MeasuredAudio> {

@@ -6,6 +6,7 @@ import type { Tables } from '../../types/records';
 import { trackSchema, type Track } from '../../types/track';
 import { throwIfAborted } from '../../utils/transfer';
 import type { CommonNeeds } from '../needs';
+import { writeWhole } from '../wholeFiles';
 import type { Examined } from './examine';
 import { idFromHash } from './fingerprint';
 
@@ -31,21 +32,16 @@ export function createTrackFiles({
       if (!present || present !== (size ?? present)) await store();
     });
 
-  async function storeAudio({ file, rewrite }: Examined, path: string, transfer: Transfer) {
+  function storeAudio({ file, rewrite }: Examined, path: string, transfer: Transfer) {
     if (!rewrite) return files.copyIn(file, path, transfer);
-    const writer = await files.create(path);
-    try {
-      await rewrite({
+    return writeWhole(files, path, (writer) =>
+      rewrite({
         write(bytes, position = 0) {
           transfer.onProgress?.(position);
           return writer.write(bytes, position);
         },
-      });
-      await writer.close();
-    } catch (error) {
-      await writer.abort();
-      throw error;
-    }
+      }),
+    );
   }
 
   async function pathsInUse(leaving: ReadonlySet<string>): Promise<Set<string>> {

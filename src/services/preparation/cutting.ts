@@ -44,7 +44,12 @@ async function cutAnew(preparation: Preparation, file: LongFile, audio: InputAud
   const { files, library, scratch, scratchFolder } = preparation;
   const name = idOfStretch(file, stretch);
   async function cut() {
-    const { path, zeroMs } = await cutAudio(preparation, audio, stretch, `${scratchFolder}/${name}`);
+    const { path, zeroMs } = await cutAudio(
+      preparation,
+      { path: file.uri, audio },
+      stretch,
+      `${scratchFolder}/${name}`,
+    );
     const inspected = await library.inspect(await files.asIncoming(path));
     if (inspected.kind === 'refused') throw new UserError(inspected.message);
     const fileUri = path.replace(scratchFolder, TRACKS);
