@@ -1,5 +1,5 @@
 import type { ByteSource } from '../../types/files';
-import { latin1, viewOf } from './container';
+import { latin1, viewOf } from './bytes';
 import { Unfit } from './refusals';
 
 const MOST_CHUNKS = 256;

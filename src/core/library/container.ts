@@ -1,5 +1,6 @@
 import type { ByteSource } from '../../types/files';
 import type { Container } from '../../types/library';
+import { latin1, readTail, viewOf } from './bytes';
 
 const HEAD_BYTES = 4096;
 const MOST_LEADING_TAGS = 16;
@@ -16,12 +17,7 @@ const SIGNATURES: [RegExp, Container | 'foreign'][] = [
   [/^(0&\xb2u|.E\xdf\xa3|MAC |wvpk|MPCK|DSD |caff|#!AMR|MThd)/, 'foreign'],
 ];
 
-export const latin1 = (bytes: Uint8Array): string => String.fromCharCode(...bytes);
-
-export const viewOf = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-
-export interface FileStart {
+export interface FileOpening {
   /** `foreign` is sound in a container that the app does not play. */
   container: Container | 'foreign' | null;
   /** Where the container starts, after any ID3 tags. */
@@ -30,7 +26,7 @@ export interface FileStart {
 }
 
 /** Tells the container from the bytes, since names and the picker's media types are often wrong. */
-export async function readOpening(source: ByteSource): Promise<FileStart> {
+export async function readOpening(source: ByteSource): Promise<FileOpening> {
   let start = 0;
   let head = await source.read(0, HEAD_BYTES);
   for (let tags = 0; tags < MOST_LEADING_TAGS && latin1(head.subarray(0, 3)) === 'ID3'; tags++) {
@@ -48,13 +44,16 @@ const LARGEST_OGG_PAGE = 65_307;
 const LAST_PAGE_FLAG = 4;
 
 /** Whether a WAV or AIFF file is smaller than it says, or an Ogg file lacks its last page. */
-export async function endsEarly(source: ByteSource, { container, head, start }: FileStart): Promise<boolean> {
+export async function endsEarly(
+  source: ByteSource,
+  { container, head, start }: FileOpening,
+): Promise<boolean> {
   if (container === 'wav' || container === 'aiff') {
     const stated = viewOf(head).getUint32(4, container === 'wav');
     return stated < LARGEST_TRUE_SIZE && stated * 0.99 > source.size - start;
   }
   if (container !== 'ogg') return false;
-  const tail = await source.read(Math.max(0, source.size - LARGEST_OGG_PAGE), LARGEST_OGG_PAGE);
+  const tail = await readTail(source, LARGEST_OGG_PAGE);
   const page = tail.findLastIndex(
     (byte, at) => byte === 0x4f && latin1(tail.subarray(at, at + 5)) === 'OggS\0',
   );

@@ -1,5 +1,6 @@
 import type { ByteSource } from '../../types/files';
-import { viewOf, type FileStart } from './container';
+import { readTail, viewOf } from './bytes';
+import type { FileOpening } from './container';
 
 const TAIL_BYTES = 128 * 1024;
 const LONGEST_HEADER = 16;
@@ -30,12 +31,12 @@ function numberInHeader(header: Uint8Array): number | null {
  * Whether the last frame that a FLAC file announces is there (RFC 9639). Frames do not state their size,
  * so the only other way to know is to search every byte of the file.
  */
-export async function flacIsWhole(source: ByteSource, { head }: FileStart): Promise<boolean> {
+export async function flacIsWhole(source: ByteSource, { head }: FileOpening): Promise<boolean> {
   if (head.length < 26) return false;
   const info = viewOf(head);
   const blockSamples = info.getUint16(10);
   const totalSamples = (head[21] & 0xf) * 2 ** 32 + info.getUint32(22);
-  const tail = await source.read(Math.max(0, source.size - TAIL_BYTES), TAIL_BYTES);
+  const tail = await readTail(source, TAIL_BYTES);
   for (let at = tail.length - 6; at >= 0; at--) {
     if (tail[at] !== 0xff || (tail[at + 1] & 0xfe) !== 0xf8) continue;
     const number = numberInHeader(tail.subarray(at, at + LONGEST_HEADER));

@@ -1,5 +1,7 @@
 import type { ByteSource } from '../../types/files';
-import { latin1, viewOf } from './container';
+import type { Codec } from '../../types/library';
+import { latin1, viewOf } from './bytes';
+import { findHole, isAllZeros } from './holes';
 
 const MOST_BOXES = 64;
 const HEADER_BYTES = 8;
@@ -26,10 +28,15 @@ async function boxesIn(source: ByteSource, from: number, to: number): Promise<Bo
   return boxes;
 }
 
-/** An M4A's index can be whole while the sound that it points to is cut off. */
-export async function m4aIsCutShort(source: ByteSource): Promise<boolean> {
-  const last = (await boxesIn(source, 0, source.size)).at(-1);
-  return last?.name === 'mdat' && last.end > source.size;
+/** An M4A's index can be whole while the sound that it points to is cut off, or has zeros in its place. */
+export async function m4aLacksSound(source: ByteSource, codec: Codec): Promise<boolean> {
+  const boxes = await boxesIn(source, 0, source.size);
+  const sound = boxes.filter(({ name }) => name === 'mdat');
+  if (sound.some(({ end }) => end > source.size)) return true;
+  if (codec === 'pcm' || sound.length === 0) return false;
+  // In a fragmented file, zeros also hide the boxes that follow.
+  const end = boxes.some(({ name }) => name === 'moof') ? source.size : sound[0].end;
+  return (await findHole(source, [sound[0].start, end], isAllZeros)) !== null;
 }
 
 /** The `stsd` box of the file's ALAC track, which holds what a decoder must know. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createBeatFinder } from '../../core/analysis/beat';
 import { createLoudnessMeter } from '../../core/analysis/loudness';
+import { createDropoutFinder } from '../../core/library/dropouts';
 import { NOT_ANALYSED } from '../../core/library/songs';
 import { SAMPLE_RATE } from '../../types/media';
 import type { Findings, Track } from '../../types/track';
@@ -12,6 +13,8 @@ import { readJson, writeJson } from '../wholeFiles';
 
 /** Decoders disagree about a whole file's length by much less than this. */
 const LOST_MS = 1000;
+/** A waveform above this at its end has not faded out. */
+const STILL_PLAYING = 0.05;
 
 const analysisSchema = z.object({
   grid: z.object({
@@ -25,6 +28,7 @@ const analysisSchema = z.object({
   /** Levels from 0 to 1, evenly spread over what was decoded. */
   waveform: z.array(z.number()),
   decodedMs: z.number(),
+  dropsOut: z.boolean(),
 });
 
 export type Analysis = z.infer<typeof analysisSchema>;
@@ -36,7 +40,7 @@ export const savedAnalysis = async ({ files }: Pick<CommonNeeds, 'files'>, { fil
   analysisSchema.safeParse(await readJson(files, analysisPathOf(fileUri))).data;
 
 async function decodeAndMeasure({ decoder, pause, run }: AnalyseNeeds, track: Track, onChunk: OnChunk) {
-  const [finder, meter] = [createBeatFinder(), createLoudnessMeter()];
+  const [finder, meter, dropouts] = [createBeatFinder(), createLoudnessMeter(), createDropoutFinder()];
   let decodedMs = 0;
   await pause();
   for await (const chunk of decoder.samples(track.fileUri)) {
@@ -45,8 +49,14 @@ async function decodeAndMeasure({ decoder, pause, run }: AnalyseNeeds, track: Tr
     onChunk(chunk, decodedMs);
     await run(finder.push(chunk));
     await run(meter.push(chunk));
+    dropouts.push(chunk);
   }
-  return { grid: await run(finder.finish()), ...(await run(meter.finish())), decodedMs };
+  return {
+    grid: await run(finder.finish()),
+    ...(await run(meter.finish())),
+    decodedMs,
+    dropsOut: dropouts.hasFound(),
+  };
 }
 
 /** Decodes a file only the first time that anyone asks, in any tab. `onChunk` hears that decoding. */
@@ -62,11 +72,17 @@ export function analyse(needs: AnalyseNeeds, track: Track, onChunk: OnChunk): Pr
   });
 }
 
-export const findingsOf = (track: Track, { grid, loudness, decodedMs }: Analysis): Findings => ({
-  bpm: grid.bpm,
-  beatIsSure: grid.sure,
-  ...(loudness !== null && { loudness }),
-  ...(decodedMs < track.durationMs - LOST_MS && { damaged: true }),
+const isDamaged = ({ durationMs, fileUri, cutShort }: Track, { decodedMs, dropsOut, waveform }: Analysis) =>
+  decodedMs < durationMs - LOST_MS ||
+  // Zeros in any other format are not valid sound, so its silence was put there on purpose.
+  (dropsOut && fileUri.endsWith('.wav')) ||
+  (cutShort && waveform.at(-1)! > STILL_PLAYING);
+
+export const findingsOf = (track: Track, analysis: Analysis): Findings => ({
+  bpm: analysis.grid.bpm,
+  beatIsSure: analysis.grid.sure,
+  ...(analysis.loudness !== null && { loudness: analysis.loudness }),
+  ...(isDamaged(track, analysis) && { damaged: true }),
 });
 
 /** One write for them all. A track that has been given another file since is left as it is. */

@@ -1,9 +1,9 @@
 import type { EncodedPacketSink, Input, InputAudioTrack } from 'mediabunny';
 import { findAiffSound } from '../../core/library/aiff';
-import { endsEarly, readOpening, type FileStart } from '../../core/library/container';
+import { endsEarly, readOpening, type FileOpening } from '../../core/library/container';
 import { flacIsWhole } from '../../core/library/flac';
-import { m4aIsCutShort } from '../../core/library/m4a';
-import { findMp3Hole, mp3LengthHeader } from '../../core/library/mp3';
+import { m4aLacksSound } from '../../core/library/m4a';
+import { findMp3Hole, framesBreakOff, mp3LengthHeader } from '../../core/library/frames';
 import { Unfit } from '../../core/library/refusals';
 import { LIMITS } from '../../types/limits';
 import type { ByteSource } from '../../types/files';
@@ -66,7 +66,7 @@ async function countSeconds(track: InputAudioTrack, packets: EncodedPacketSink):
 async function measureInput(
   input: Input,
   source: ByteSource,
-  opening: FileStart,
+  opening: FileOpening,
   container: Container,
 ): Promise<MeasuredAudio> {
   const { EncodedPacketSink } = await import('mediabunny');
@@ -79,7 +79,7 @@ async function measureInput(
   const stated = await track.getDurationFromMetadata();
   const statesLength = header === 'true' || (container === 'flac' && (await flacIsWhole(source, opening)));
   const seconds = (statesLength ? stated : null) ?? (await countSeconds(track, packets));
-  if (container === 'm4a' && (await m4aIsCutShort(source))) throw new Unfit('damaged');
+  if (container === 'm4a' && (await m4aLacksSound(source, codec))) throw new Unfit('damaged');
   const hole = header && (await findMp3Hole(source, opening.start, first.data));
   const lostSec = (stated ?? 0) - seconds;
   // Frames that were counted past the hole show it to be a tag, between two files that were joined.
@@ -87,7 +87,10 @@ async function measureInput(
     throw new Unfit('damaged');
 
   // Without a header, an MP3's stated length is only an estimate.
-  const cutShort = (header !== 'absent' && lostSec > LOST_SEC) || (await endsEarly(source, opening));
+  const cutShort =
+    header === 'absent' || container === 'aac'
+      ? await framesBreakOff(source, ((await packets.getPacket(seconds - first.duration / 2)) ?? first).data)
+      : lostSec > LOST_SEC || (await endsEarly(source, opening));
   const sound = { container, format: { container, codec }, durationMs: Math.round(seconds * 1000), cutShort };
   if (container === 'aac')
     return { ...sound, format: { container: 'm4a', codec }, rewrite: repacked(source) };
@@ -96,7 +99,7 @@ async function measureInput(
   return misleads ? { ...sound, rewrite: repacked(source) } : sound;
 }
 
-async function measureAiff(source: ByteSource, opening: FileStart): Promise<MeasuredAudio> {
+async function measureAiff(source: ByteSource, opening: FileOpening): Promise<MeasuredAudio> {
   const sound = await findAiffSound(source, opening.start);
   return {
     container: 'aiff',

@@ -1,5 +1,5 @@
 import type { IAudioMetadata, ICommonTagsResult } from 'music-metadata';
-import { latin1 } from '../../core/library/container';
+import { latin1 } from '../../core/library/bytes';
 import type { ByteSource } from '../../types/files';
 import type { Container, TrackTags } from '../../types/library';
 import { LIMITS } from '../../types/limits';

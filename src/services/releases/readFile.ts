@@ -1,5 +1,5 @@
 import { LIMITS } from '../../types/limits';
-import { latin1 } from '../../core/library/container';
+import { latin1 } from '../../core/library/bytes';
 import type { Found, FoundVideo, SampledFile } from '../../core/release/draft/types';
 import { kindOf } from '../../core/release/files/fileNames';
 import { readPdfNotes } from '../../core/release/notes/pdf/readPdf';

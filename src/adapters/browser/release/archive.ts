@@ -1,5 +1,5 @@
 import type { FileEntry } from '@zip.js/zip.js';
-import { latin1 } from '../../../core/library/container';
+import { latin1 } from '../../../core/library/bytes';
 import { MOST_ARCHIVE_ENTRIES } from '../../../core/release/files/screening';
 import type { FileStore } from '../../../ports/library';
 import type { Archive } from '../../../ports/release';

@@ -1,5 +1,5 @@
 import type { ByteSource } from '../../../types/files';
-import { latin1, viewOf } from '../../library/container';
+import { latin1, viewOf } from '../../library/bytes';
 
 const MOST_BOXES = 64;
 const MOST_CHAPTERS = 200;

@@ -143,6 +143,29 @@ test('a file whose sound ends early, or breaks off, is marked and kept', async (
   expect(await app.disk.files.list('tracks')).toHaveLength(2);
 });
 
+const thenSilence = (sound, seconds) =>
+  Float32Array.from([...sound, ...Array(seconds * SAMPLE_RATE).fill(0)]);
+const MID_SONG = MUSIC.subarray(0, 9.5 * SAMPLE_RATE);
+const FADED = MID_SONG.map((sample, at) => sample * Math.min(1, (MID_SONG.length - at) / (2 * SAMPLE_RATE)));
+
+test.each([
+  ['breaks off into silence', thenSilence(MID_SONG, 5), {}, true],
+  ['was cut short in mid-song', MID_SONG, { cutShort: true }, true],
+  ['fades into silence', thenSilence(FADED, 5), {}, undefined],
+  ['stops dead two seconds before its end', thenSilence(MID_SONG, 2), {}, undefined],
+  ['is a beep and a rest', thenSilence(MUSIC.subarray(0, SAMPLE_RATE), 10), {}, undefined],
+  ['was cut short after its fade', FADED, { cutShort: true }, undefined],
+])('whether a WAV file that %s is damaged', async (_, sound, marks, damaged) => {
+  const app = await phone();
+  app.decoder.samples = async function* () {
+    yield sound;
+  };
+  const track = await app.importSong('A', 10);
+  await app.db.write((batch) => batch.keep('tracks', { ...track, ...marks }));
+  await app.analyse();
+  expect(app.track('A').damaged).toBe(damaged);
+});
+
 test('an analysis goes with its track', async () => {
   const app = await phone();
   const { id } = await app.importSong('A', 15);

@@ -31,13 +31,32 @@ describe.each([true, false])('an MP3 (length header: %s)', (hasLengthHeader) => 
   });
 });
 
-test.each(['minute.mp3', 'tone.flac', 'tone.wav', 'tone.aiff', 'tone.opus'])(
-  '%s is said to be cut short only if it is',
-  async (name) => {
-    const bytes = name === 'minute.mp3' ? minuteMp3() : fixtureBytes(name);
-    const { library, notices } = await openLibrary();
-    await library.importFiles([incomingFile(name, bytes)], 'local');
-    await library.importFiles([incomingFile(name, bytes.subarray(0, bytes.length * 0.7))], 'local');
-    expect(notices.map(({ detail }) => detail)).toEqual(['', '1 file cut short']);
-  },
-);
+const MADE = {
+  'minute.mp3': minuteMp3,
+  'long.aac': () => Buffer.concat(Array(61).fill(fixtureBytes('tone.aac'))),
+};
+const bytesOf = (name) => MADE[name]?.() ?? fixtureBytes(name);
+
+test.each([
+  ...['minute.mp3', 'constant-no-header.mp3', 'variable-no-header.mp3'],
+  ...['tone.aac', 'tone.flac', 'tone.wav', 'tone.aiff', 'tone.opus'],
+])('%s is said to be cut short only if it is', async (name) => {
+  const bytes = bytesOf(name);
+  const { library, notices } = await openLibrary();
+  await library.importFiles([incomingFile(name, bytes)], 'local');
+  await library.importFiles([incomingFile(name, bytes.subarray(0, bytes.length * 0.7))], 'local');
+  expect(notices.map(({ detail }) => detail)).toEqual(['', '1 file cut short']);
+});
+
+test.each([1, 0.8])('raw AAC with zeros from its middle to %d of its length is cut short', async (to) => {
+  const { track } = await add(broken(bytesOf('long.aac'), 0.5, to, 'zeros'));
+  expect([track.cutShort, track.durationMs < 70_000]).toEqual([true, true]);
+});
+
+test('an M4A with zeros in place of sound is refused as damaged', async () => {
+  const { add: addFile, files } = await openLibrary();
+  const { track } = await addFile(incomingFile('song', bytesOf('long.aac')));
+  const m4a = files.contents.get(track.fileUri);
+  expect((await add(m4a)).kind).toBe('added');
+  expect(await add(broken(m4a, 0.5, 0.8, 'zeros'))).toMatchObject({ kind: 'refused', reason: 'damaged' });
+});

@@ -6,7 +6,7 @@ import { fixtureBytes, TONE_FILES } from '../../../../test/support/audioFixtures
 import { fixture, openLibrary } from '../../../../test/support/library';
 import { readOpening } from '../../../core/library/container';
 import { flacIsWhole } from '../../../core/library/flac';
-import { mp3LengthHeader } from '../../../core/library/mp3';
+import { mp3LengthHeader } from '../../../core/library/frames';
 import { LIMITS } from '../../../types/limits';
 import { encodeWav } from '../../../utils/wav';
 

@@ -1,12 +1,14 @@
 import type { ByteSource } from '../../types/files';
-import { latin1, viewOf, type FileStart } from './container';
+import { latin1, readTail, viewOf } from './bytes';
+import type { FileOpening } from './container';
+import { findHole, isAllZeros } from './holes';
 
 /** An ID3v1 tag and part of a frame. */
 const TRAILING_BYTES = 512;
 const HAS_FRAMES_AND_BYTES = 0b11;
 
 /** Whether an MP3 opens with a length header that fits its size. A cut or joined file keeps a false one. */
-export function mp3LengthHeader({ head, start }: FileStart, fileSize: number): 'true' | 'false' | 'absent' {
+export function mp3LengthHeader({ head, start }: FileOpening, fileSize: number): 'true' | 'false' | 'absent' {
   const at = latin1(head.subarray(0, 42)).search(/Xing|Info/);
   if (at < 0 || head.length < at + 16) return 'absent';
   const view = viewOf(head);
@@ -16,12 +18,12 @@ export function mp3LengthHeader({ head, start }: FileStart, fileSize: number): '
     : 'false';
 }
 
-const PROBES = 16;
-/** Holds five of the largest frames. Noise has as many as three of their headers once in 30,000 probes. */
-const PROBE_BYTES = 8192;
+/** Noise holds this many frame headers once in 30,000 probes. */
 const HEADERS_PER_PROBE = 3;
 /** An APE tag's footer, and an ID3v1 tag after it. */
 const FOOTER_BYTES = 32 + 128;
+/** Holds two of AAC's largest frames. */
+const TAIL_BYTES = 16_384;
 
 /** Frames of one stream agree in version, layer and sample rate. */
 function holdsFrames(bytes: Uint8Array, frame: Uint8Array): boolean {
@@ -35,7 +37,7 @@ function holdsFrames(bytes: Uint8Array, frame: Uint8Array): boolean {
 
 /** An APE tag at the end can hold a large picture. */
 async function endOfFrames(source: ByteSource): Promise<number> {
-  const tail = await source.read(Math.max(0, source.size - FOOTER_BYTES), FOOTER_BYTES);
+  const tail = await readTail(source, FOOTER_BYTES);
   const at = latin1(tail.subarray(0, -16)).lastIndexOf('APETAGEX');
   return source.size - (at < 0 ? 0 : viewOf(tail).getUint32(at + 12, true));
 }
@@ -46,11 +48,21 @@ export async function findMp3Hole(
   start: number,
   frame: Uint8Array,
 ): Promise<number | null> {
-  const length = (await endOfFrames(source)) - start - PROBE_BYTES;
-  for (let probe = 0; probe < PROBES && length > 0; probe++) {
-    const offset = Math.floor((length * (probe + 0.5)) / PROBES);
-    if (!holdsFrames(await source.read(start + offset, PROBE_BYTES), frame))
-      return (offset + PROBE_BYTES) / (source.size - start);
-  }
-  return null;
+  const end = await findHole(
+    source,
+    [start, await endOfFrames(source)],
+    (bytes) => !holdsFrames(bytes, frame),
+  );
+  return end && (end - start) / (source.size - start);
+}
+
+/**
+ * Raw AAC and an MP3 without a header state no length. One that was cut short has the start of another frame after
+ * its last whole one, ends in zeros, or has more frames beyond a hole.
+ */
+export async function framesBreakOff(source: ByteSource, lastWhole: Uint8Array): Promise<boolean> {
+  const tail = await readTail(source, TAIL_BYTES);
+  const at = latin1(tail).lastIndexOf(latin1(lastWhole));
+  if (at < 0) return isAllZeros(tail) || holdsFrames(tail, lastWhole);
+  return /^\xff[\xe2-\xfd]/.test(latin1(tail.subarray(at + lastWhole.length)));
 }
