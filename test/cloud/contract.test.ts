@@ -9,6 +9,11 @@ const SUBJECTS = {
   Dropbox: (patienceMs) => overHttp(dropbox, patienceMs),
   'Google Drive': (patienceMs) => overHttp(googleDrive, patienceMs),
   OneDrive: (patienceMs) => overHttp(oneDrive, patienceMs),
+  async 'OneDrive without signed addresses'(patienceMs) {
+    const subject = await overHttp(oneDrive, patienceMs);
+    subject.remote.signsNoUrls = true;
+    return subject;
+  },
   'iCloud Drive': iCloud,
   'a picked folder': pickedFolder,
 };
@@ -116,110 +121,122 @@ describe.each(Object.entries(SUBJECTS))('the store for %s', (_, open) => {
   });
 });
 
-describe.each(['Dropbox', 'Google Drive', 'OneDrive'])('a download from %s', (service) => {
-  const LONG = randomBytes(RANGE_BYTES + 300_000);
-  const SHORT = LONG.subarray(0, 300_000);
+describe.each(['Dropbox', 'Google Drive', 'OneDrive', 'OneDrive without signed addresses'])(
+  'a download from %s',
+  (service) => {
+    const LONG = randomBytes(RANGE_BYTES + 300_000);
+    const SHORT = LONG.subarray(0, 300_000);
 
-  async function holding(bytes, patienceMs) {
-    const subject = await connected(SUBJECTS[service](patienceMs));
-    const node = subject.drive.put('a.mp4', bytes);
-    const [{ path }] = await subject.store.list('');
-    return {
-      ...subject,
-      node,
-      download: (transfer) => subject.store.download(path, 'copy', transfer),
-      isWhole: () => bytes.equals(subject.files.contents.get('copy')),
-    };
-  }
+    async function holding(bytes, patienceMs) {
+      const subject = await connected(SUBJECTS[service](patienceMs));
+      const node = subject.drive.put('a.mp4', bytes);
+      const [{ path }] = await subject.store.list('');
+      return {
+        ...subject,
+        node,
+        download: (transfer) => subject.store.download(path, 'copy', transfer),
+        isWhole: () => bytes.equals(subject.files.contents.get('copy')),
+      };
+    }
 
-  test('comes in bounded ranges, and a reset costs only the one that it hit', async () => {
-    const { download, isWhole, remote } = await holding(LONG);
-    remote.nextFaults = [null, 'drop'];
-    await download();
-    expect(isWhole()).toBe(true);
-    expect(remote.contentLengths).toEqual([RANGE_BYTES, 300_000, expect.any(Number)]);
-    expect(remote.contentLengths[2]).toBeLessThanOrEqual(300_000);
-  });
-
-  test.each([
-    ['stalls', { nextFaults: ['stall'] }],
-    ['ends early with no error', { nextFaults: ['short'] }],
-    ['is reset where ranges are ignored', { nextFaults: ['drop', 'drop'], ignoresRanges: true }],
-    ['meets an outage', { nextReplies: Array(5).fill([503, '<html>Down</html>']) }],
-  ])('that %s is made whole', async (_, switches) => {
-    const { download, isWhole, remote } = await holding(SHORT, 1500);
-    Object.assign(remote, structuredClone(switches));
-    await download();
-    expect(isWhole()).toBe(true);
-  });
-
-  test.each([
-    ['is never as long as the file', ({ remote }) => (remote.nextFaults = Array(9).fill('short')), 'damaged'],
-    ['has no network', ({ remote }) => remote.stop(), 'unreachable'],
-    ['is not allowed', ({ node }) => (node.withheld = true), 'withheld'],
-  ])('that %s fails as that, and leaves no file', async (_, spoil, kind) => {
-    const subject = await holding(SHORT);
-    spoil(subject);
-    await expect(subject.download()).rejects.toMatchObject({ kind });
-    expect(subject.files.contents.size).toBe(0);
-  });
-
-  test('is never joined from two versions of the file', async () => {
-    const { download, drive, node, files, remote } = await holding(SHORT, 1500);
-    remote.nextFaults = ['stall'];
-    const onProgress = () => drive.fill(node, Buffer.alloc(SHORT.length));
-    await expect(download({ onProgress })).rejects.toMatchObject({ kind: 'changed' });
-    expect(files.contents.size).toBe(0);
-  });
-
-  test('of an empty file gives an empty file', async () => {
-    const { download, isWhole } = await holding(Buffer.alloc(0));
-    await download();
-    expect(isWhole()).toBe(true);
-  });
-
-  test('can be cancelled while it waits to try again', async () => {
-    const { download, remote } = await holding(SHORT);
-    remote.nextReplies = Array(2).fill([503, '', { 'Retry-After': '59' }]);
-    await expect(download({ signal: AbortSignal.timeout(200) })).rejects.toMatchObject({
-      name: 'AbortError',
+    test('comes in bounded ranges, and a reset costs only the one that it hit', async () => {
+      const { download, isWhole, remote } = await holding(LONG);
+      remote.nextFaults = [null, 'drop'];
+      await download();
+      expect(isWhole()).toBe(true);
+      expect(remote.contentLengths).toEqual([RANGE_BYTES, 300_000, expect.any(Number)]);
+      expect(remote.contentLengths[2]).toBeLessThanOrEqual(300_000);
     });
-  });
-});
 
-describe.each(['Google Drive', 'OneDrive'])('a colleague’s folder in %s', (service) => {
-  async function withShortcut() {
-    const subject = await connected(SUBJECTS[service]());
-    const { drive } = subject;
-    const shared = drive.foreignFolder('Their name for it');
-    drive.addShortcut(drive.add(drive.at(''), 'Gym'), 'From Jo', shared);
-    return { ...subject, shared, song: drive.put('Pump/a.mp3', 'abc', shared) };
-  }
+    test.each([
+      ['stalls', { nextFaults: ['stall'] }],
+      ['ends early with no error', { nextFaults: ['short'] }],
+      ['is reset where ranges are ignored', { nextFaults: ['drop', 'drop'], ignoresRanges: true }],
+      ['meets an outage', { nextReplies: Array(5).fill([503, '<html>Down</html>']) }],
+    ])('that %s is made whole', async (_, switches) => {
+      const { download, isWhole, remote } = await holding(SHORT, 1500);
+      Object.assign(remote, structuredClone(switches));
+      await download();
+      expect(isWhole()).toBe(true);
+    });
 
-  test('is listed and downloaded through its shortcut', async () => {
-    const { store, files } = await withShortcut();
-    expect(await store.list('Gym')).toMatchObject([{ name: 'From Jo', path: 'Gym/From Jo', isFolder: true }]);
-    const [folder] = await store.list('Gym/From Jo');
-    const [file] = await store.list(folder.path);
-    await store.download(file.path, 'copy');
-    expect([file.name, file.size, files.contents.get('copy').length]).toEqual(['a.mp3', 3, 3]);
-  });
+    test.each([
+      [
+        'is never as long as the file',
+        ({ remote }) => (remote.nextFaults = Array(9).fill('short')),
+        'damaged',
+      ],
+      ['has no network', ({ remote }) => remote.stop(), 'unreachable'],
+      ['is not allowed', ({ node }) => (node.withheld = true), 'withheld'],
+    ])('that %s fails as that, and leaves no file', async (_, spoil, kind) => {
+      const subject = await holding(SHORT);
+      spoil(subject);
+      await expect(subject.download()).rejects.toMatchObject({ kind });
+      expect(subject.files.contents.size).toBe(0);
+    });
 
-  test('gives one file through a shortcut to that file', async () => {
-    const { store, drive, files, song } = await withShortcut();
-    drive.addShortcut(drive.add(drive.at(''), 'Singles'), 'b.mp3', song);
-    const [file] = await store.list('Singles');
-    await store.download(file.path, 'copy');
-    expect([file.name, file.size, files.contents.get('copy').length]).toEqual(['b.mp3', 3, 3]);
-  });
+    test('is never joined from two versions of the file', async () => {
+      const { download, drive, node, files, remote } = await holding(SHORT, 1500);
+      remote.nextFaults = ['stall'];
+      const onProgress = () => drive.fill(node, Buffer.alloc(SHORT.length));
+      await expect(download({ onProgress })).rejects.toMatchObject({ kind: 'changed' });
+      expect(files.contents.size).toBe(0);
+    });
 
-  test('can be the sync folder, also after a restart, and says so if it is read-only', async () => {
-    const { store, drive, shared, restart } = await withShortcut();
-    await store.putJson('Gym/From Jo/Sync/a.json', 1);
-    expect(String(drive.at('Sync/a.json', shared).bytes)).toBe('1');
-    expect(await restart().store.getJson('Gym/From Jo/Sync/a.json')).toBe(1);
+    test('of an empty file gives an empty file', async () => {
+      const { download, isWhole } = await holding(Buffer.alloc(0));
+      await download();
+      expect(isWhole()).toBe(true);
+    });
 
-    shared.readOnly = true;
-    await expect(store.putJson('Gym/From Jo/b.json', 1)).rejects.toMatchObject({ kind: 'read-only' });
-  });
-});
+    test('can be cancelled while it waits to try again', async () => {
+      const { download, remote } = await holding(SHORT);
+      remote.nextReplies = Array(2).fill([503, '', { 'Retry-After': '59' }]);
+      await expect(download({ signal: AbortSignal.timeout(200) })).rejects.toMatchObject({
+        name: 'AbortError',
+      });
+    });
+  },
+);
+
+describe.each(['Google Drive', 'OneDrive', 'OneDrive without signed addresses'])(
+  'a colleague’s folder in %s',
+  (service) => {
+    async function withShortcut() {
+      const subject = await connected(SUBJECTS[service]());
+      const { drive } = subject;
+      const shared = drive.foreignFolder('Their name for it');
+      drive.addShortcut(drive.add(drive.at(''), 'Gym'), 'From Jo', shared);
+      return { ...subject, shared, song: drive.put('Pump/a.mp3', 'abc', shared) };
+    }
+
+    test('is listed and downloaded through its shortcut', async () => {
+      const { store, files } = await withShortcut();
+      expect(await store.list('Gym')).toMatchObject([
+        { name: 'From Jo', path: 'Gym/From Jo', isFolder: true },
+      ]);
+      const [folder] = await store.list('Gym/From Jo');
+      const [file] = await store.list(folder.path);
+      await store.download(file.path, 'copy');
+      expect([file.name, file.size, files.contents.get('copy').length]).toEqual(['a.mp3', 3, 3]);
+    });
+
+    test('gives one file through a shortcut to that file', async () => {
+      const { store, drive, files, song } = await withShortcut();
+      drive.addShortcut(drive.add(drive.at(''), 'Singles'), 'b.mp3', song);
+      const [file] = await store.list('Singles');
+      await store.download(file.path, 'copy');
+      expect([file.name, file.size, files.contents.get('copy').length]).toEqual(['b.mp3', 3, 3]);
+    });
+
+    test('can be the sync folder, also after a restart, and says so if it is read-only', async () => {
+      const { store, drive, shared, restart } = await withShortcut();
+      await store.putJson('Gym/From Jo/Sync/a.json', 1);
+      expect(String(drive.at('Sync/a.json', shared).bytes)).toBe('1');
+      expect(await restart().store.getJson('Gym/From Jo/Sync/a.json')).toBe(1);
+
+      shared.readOnly = true;
+      await expect(store.putJson('Gym/From Jo/b.json', 1)).rejects.toMatchObject({ kind: 'read-only' });
+    });
+  },
+);

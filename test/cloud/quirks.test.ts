@@ -171,6 +171,14 @@ test('OneDrive: a folder that is no longer shared does not ask for a new sign-in
   await expect(store.list('Club')).rejects.toMatchObject({ kind: 'withheld' });
 });
 
+test('OneDrive: an account that may see a file but not download it stays signed in', async () => {
+  const { store, drive, remote } = await connected(overHttp(oneDrive));
+  drive.put('a.json', '1');
+  await store.list('');
+  Object.assign(remote, { signsNoUrls: true, nextReplies: [null, oneDrive.missingScope] });
+  await expect(store.getJson('a.json')).rejects.toMatchObject({ kind: 'withheld' });
+});
+
 test("OneDrive: the token does not follow a page's link to another server", async () => {
   const { store, remote } = await connected(overHttp(oneDrive));
   const other = (await connected(overHttp(oneDrive))).remote;

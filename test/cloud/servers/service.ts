@@ -39,6 +39,8 @@ export async function startService(dialect) {
     /** For each answer with a file's content: "drop" or "stall" halfway, end it "short", or null. */
     nextFaults: [],
     ignoresRanges: false,
+    /** As OneDrive does from April 2027. */
+    signsNoUrls: false,
     /** The length of each answer with a file's content. */
     contentLengths: [],
     stop: () => server.close().closeAllConnections(),

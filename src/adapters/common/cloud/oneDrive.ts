@@ -10,6 +10,9 @@ import { readingBy, type FileRequest } from './download';
 /** Without this, Microsoft Graph hides what "Add shortcut to My files" has made. */
 const WITH_SHORTCUTS = { Prefer: 'Include-Feature=AddToOneDrive' };
 
+/** A download address that needs no token. Microsoft withdraws these from April 2027. */
+const SIGNED_URL = /[?&]tempauth=|\.1drv\.com\//;
+
 const facts = z.object({
   size: z.number().default(0),
   cTag: z.string().nullable().default(null),
@@ -33,9 +36,10 @@ export function createOneDriveStore(needs: StoreNeeds, urls: { api: string }): C
   const ownTop = `${urls.api}/me/drive/root`;
   const otherDrives = `${urls.api}/drives/`;
 
-  // Only the user's own drive can tell that the sign-in is no longer good.
+  // A refused download, or a refusal by someone else's drive, does not mean that the sign-in is no longer good.
   const readFailure: FailureReader = (status, _body, { url, method, anonymous }) => {
-    const denials = anonymous ? [401, 403, 423] : url.startsWith(otherDrives) ? [400, 403, 423] : [];
+    const isDownload = anonymous || (!method && url.endsWith('/content'));
+    const denials = isDownload ? [401, 403, 423] : url.startsWith(otherDrives) ? [400, 403, 423] : [];
     if (!denials.includes(status)) return undefined;
     return method ? 'read-only' : 'withheld';
   };
@@ -93,12 +97,12 @@ export function createOneDriveStore(needs: StoreNeeds, urls: { api: string }): C
     return { size: item.size, version: item.cTag, url: item['@microsoft.graph.downloadUrl'] };
   }
 
-  // "/content" redirects to a host that refuses the token, by a redirect that browsers may not follow.
-  // The address used instead can expire within minutes, so each range asks for a new one.
+  // Where there is a signed address, "/content" only redirects to it, which a browser may not follow.
+  // Such an address can expire within minutes, so each range asks for a new one.
   async function open(path: string, request: FileRequest) {
     const { url } = await describe(path, request);
-    if (!url) throw new CloudError('withheld');
-    return call({ ...request, url, anonymous: true });
+    if (url && SIGNED_URL.test(url)) return call({ ...request, url, anonymous: true });
+    return call({ ...request, url: await urlOf(path, '/content') });
   }
 
   return {
