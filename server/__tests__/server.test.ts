@@ -1,4 +1,6 @@
+import { buildSync } from 'esbuild';
 import { Client } from 'pg';
+import { dependencies } from '../package.json';
 import { aBundle, fullBundle, minimalBundle, TRICKY_NAME } from '../../test/support/bundles';
 import { createThrowAwayDatabase } from '../../test/support/database';
 import { postJson, spawnShareServer, untilHealthy } from '../../test/support/shareServer';
@@ -190,6 +192,18 @@ test('error reports are counted by day, and cannot carry free text', async () =>
   expect(await send({ ...report, message: 'Tue Pump' })).toBe(204);
   expect(await send({ ...report, kind: 'Tue Pump' })).toBe(400);
   expect(await database.sql('SELECT report, times FROM error_reports')).toEqual([{ report, times: 2 }]);
+});
+
+test('every package that the server loads is its own dependency, so that it can be installed alone', () => {
+  const { metafile } = buildSync({
+    entryPoints: ['server/index.ts'],
+    platform: 'node',
+    external: Object.keys(dependencies),
+    bundle: true,
+    write: false,
+    metafile: true,
+  });
+  expect(Object.keys(metafile.inputs).filter((file) => file.includes('node_modules'))).toEqual([]);
 });
 
 test('a missing setting stops the start and is named', async () => {

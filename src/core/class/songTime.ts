@@ -2,6 +2,7 @@ import type { ClassTrack, Cut } from '../../types/class';
 import { LIMITS } from '../../types/limits';
 import type { Playlist, ResolvedEntry } from '../../types/playlist';
 import { derivedId } from '../../utils/ids';
+import { SHORTEST_TRIM_MS } from '../playlist/trim';
 
 // The song's time is a place in its file. The room's time is how long a track has been playing in a class.
 type Timed = Pick<ClassTrack, 'fromMs' | 'rate'>;
@@ -12,7 +13,6 @@ export const songMsAt = ({ fromMs, rate }: Timed, roomMs: number): number => fro
 export const roomMsAt = ({ fromMs, rate }: Timed, songMs: number): number => (songMs - fromMs) / rate;
 
 export const CUTS_FOLDER = 'cuts';
-export const SHORTEST_TRIM_MS = 1000;
 
 export interface PlayedPart extends Timed {
   /** Like `fromMs`, in the song's time. */

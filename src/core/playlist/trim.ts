@@ -2,11 +2,11 @@ import type { PlaylistEntry } from '../../types/playlist';
 import { clamp } from '../../utils/numbers';
 import { lengthText } from '../../utils/time';
 import type { BeatGrid } from '../analysis/beat';
-import { SHORTEST_TRIM_MS } from '../class/songTime';
 
 type Trim = NonNullable<PlaylistEntry['trim']>;
 type Part = { fromMs: number; toMs: number };
 
+export const SHORTEST_TRIM_MS = 1000;
 /** Half of a slow bar. Further from any bar, the music has no beat there. */
 const SNAP_MS = 2400;
 /** A playhead or a handle this near to an end of the song means that end. */
