@@ -128,6 +128,43 @@ test('voice off puts the music file under the muted video, at the same place', a
   expect(await videoSeconds(page)).toBeGreaterThan(11.9);
 });
 
+test('where a browser loads and plays nothing without a tap, each player waits with Play offered', async ({
+  page,
+}) => {
+  // As Safari does on an iPhone.
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    const tapped = new WeakSet();
+    addEventListener('canplay', (event) => tapped.has(event.target) || event.stopPropagation(), true);
+    HTMLMediaElement.prototype.play = async function () {
+      if (!tapped.has(this)) {
+        if (window.event?.type !== 'click') throw new DOMException('Not allowed.', 'NotAllowedError');
+        tapped.add(this);
+        if (this.readyState > 2) setTimeout(() => this.dispatchEvent(new Event('canplay')));
+      }
+      return play.call(this);
+    };
+  });
+  await openStudy(page);
+  await studySwitch(page, 'Voice off').click();
+  await button(page, 'Play').click();
+  await expect.poll(() => media(page)).toMatchObject([{ paused: true }, { paused: true }]);
+  await button(page, 'Play').click();
+  await expect(currentLine(page)).toContainText('Deadlift');
+  expect(await media(page)).toMatchObject([{ paused: false }, { paused: false }]);
+
+  await goTo(page, 'Library');
+  await button(page, 'Preview First Light').click();
+  await expect.poll(() => media(page)).toMatchObject([{ paused: true }]);
+  await button(page, 'Preview First Light').click();
+  await expect.poll(() => videoSeconds(page)).toBeGreaterThan(0.5);
+
+  await goTo(page, 'Learn');
+  await button(page, 'Watch the guide').click();
+  await expect(page.locator('video')).toHaveJSProperty('controls', true);
+  expect(await media(page)).toMatchObject([{ paused: true }]);
+});
+
 test('a track that is not in the video can be skipped or set, and re-sync moves a late line', async ({
   page,
 }) => {

@@ -10,10 +10,13 @@ const IOS_RELEASE_MS = 300;
 /** Android tells streams apart by id, iOS only by label and language. */
 const streamKey = ({ id, label, language }: AudioTrack) => `${id} ${label} ${language}`;
 
+/** Music goes through expo-video too, so that one library holds the sound while the user learns. */
 export function createDeck(
   player: VideoPlayer,
   listener: (event: DeckEvent) => void,
   platform: string,
+  /** Reports that a browser has refused to play something. */
+  onRefusal?: (listener: () => void) => { remove(): void },
 ): Deck {
   let loaded = false;
   let waiting = true;
@@ -27,10 +30,18 @@ export function createDeck(
   // Otherwise AirPlay hands a TV one file as a video, and the picture and the music are two.
   player.allowsExternalPlayback = false;
 
+  // A phone's player must load first. Safari loads nothing until it is asked to play.
+  const takesCalls = () => loaded || platform === 'web';
+
   function seek(ms: number) {
     target = { ms, since: Date.now() };
     waiting = true;
-    if (loaded) player.currentTime = ms / 1000;
+    if (takesCalls()) player.currentTime = ms / 1000;
+  }
+
+  function catchUp() {
+    if (target) seek(target.ms);
+    if (wantsToPlay && takesCalls()) player.play();
   }
 
   // iOS gives the old position until a seek has landed.
@@ -49,12 +60,18 @@ export function createDeck(
     const pictures = player.availableVideoTracks;
     if (pictures.length > 0 && pictures.every(({ isSupported }) => !isSupported)) return listener('failed');
     loaded = true;
-    if (target) seek(target.ms);
-    if (wantsToPlay) player.play();
+    catchUp();
     listener('changed');
   }
 
   const subscriptions = [
+    // In a browser this tells that the player has its view, before which it ignores every call.
+    player.addListener('sourceChange', () => loaded || catchUp()),
+    onRefusal?.(() => {
+      if (!wantsToPlay || player.playing) return;
+      wantsToPlay = false;
+      listener('paused');
+    }),
     player.addListener('statusChange', ({ status }) => {
       if (status === 'error') return listener('failed');
       waiting = status !== 'readyToPlay';
@@ -87,7 +104,7 @@ export function createDeck(
     setPlaying(playing) {
       if (playing === wantsToPlay) return;
       wantsToPlay = playing;
-      if (loaded) player[playing ? 'play' : 'pause']();
+      if (takesCalls()) player[playing ? 'play' : 'pause']();
     },
     setRate(next) {
       if (next !== rate) player.playbackRate = rate = next;
@@ -105,7 +122,7 @@ export function createDeck(
       return true;
     },
     async release() {
-      for (const subscription of subscriptions) subscription.remove();
+      for (const subscription of subscriptions) subscription?.remove();
       player.pause();
       player.release();
       if (platform === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_RELEASE_MS));

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Ports } from '../../ports';
-import { learningPorts } from '../common/learning';
 import { createClassPorts } from './class';
 import { createCloudPorts } from './cloud';
 import { createCompanionPorts } from './companions';
+import { learningPorts } from './learning';
 import { createLibraryPorts } from './library';
 import { createMediaPorts } from './media';
 import { createPhoneRecords } from './records';

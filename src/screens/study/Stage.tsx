@@ -60,7 +60,9 @@ export function Stage({ study, height }: { study: Study; height: number }) {
         </View>
       )}
       {/* In a browser, expo-video plays only through a view. */}
-      {Platform.OS === 'web' && music && <VideoView player={music.player} style={{ display: 'none' }} />}
+      {Platform.OS === 'web' && music && (
+        <VideoView player={music.player} playsInline style={{ display: 'none' }} />
+      )}
       <View>
         {!!message && (
           <Txt role="status" className={`px-4 py-2.5 text-center ${shown && video ? 'bg-scrim' : ''}`}>

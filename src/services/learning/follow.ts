@@ -14,7 +14,10 @@ const MOST_STEPS = 4;
 /** Keeps the music file under the muted video. A small drift is mended by speed, since a seek is heard. */
 export function followVideo(music: Deck, video: Deck, track: WorkedTrack) {
   const { ms, outsideMs } = toMusicTime(track, video.positionMs());
-  const sounds = video.isMoving() && outsideMs === 0 && ms < music.durationMs() - DRIFT_STEP_MS * MOST_STEPS;
+  const isLoaded = music.durationMs() > 0;
+  const hasEnded = isLoaded && ms >= music.durationMs() - DRIFT_STEP_MS * MOST_STEPS;
+  const plays = video.isMoving() && outsideMs === 0 && !hasEnded;
+  const sounds = plays && isLoaded;
   const driftMs = music.positionMs() - ms;
   const isAstray = sounds ? Math.abs(driftMs) > JUMP_MS : Math.abs(driftMs - HEAD_START_MS) > DRIFT_STEP_MS;
   if (isAstray) music.seek(ms + HEAD_START_MS);
@@ -22,5 +25,5 @@ export function followVideo(music: Deck, video: Deck, track: WorkedTrack) {
     const steps = clamp(Math.trunc(driftMs / DRIFT_STEP_MS), -MOST_STEPS, MOST_STEPS);
     music.setRate(1 - steps * RATE_STEP);
   }
-  music.setPlaying(sounds);
+  music.setPlaying(plays);
 }
