@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import Fastify, { type FastifyError } from 'fastify';
-import { BUNDLE_BYTES, TOO_BIG } from '../src/core/share/bundle';
+import { TOO_BIG } from '../src/core/share/bundle';
+import { LIMITS } from '../src/types/limits';
 import { addLimits } from './limits';
 import { HTML, troublePage } from './page';
 import { addRoutes, PAGE_ROUTE } from './routes';
@@ -27,7 +28,7 @@ function refusalFor({ statusCode = 500, message }: FastifyError) {
 // Fastify's request log stays off: it would hold callers' addresses and link ids.
 async function createApp(storage: Storage, settings: ServerSettings, log: Log) {
   const app = Fastify({
-    bodyLimit: BUNDLE_BYTES,
+    bodyLimit: LIMITS.bundleBytes,
     routerOptions: { maxParamLength: 2048 },
     requestTimeout: 30_000,
     trustProxy: settings.TRUSTED_PROXIES,

@@ -6,7 +6,7 @@ import { Page } from '../components/Page';
 import { Txt } from '../components/Txt';
 import type { ShareBundle } from '../core/share/bundle';
 import { toCode } from '../core/share/qr';
-import { useServices } from '../hooks/useServices';
+import { useServices, useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';
 import { messageOf } from '../utils/errors';
 import { CodeOverlay } from './share/CodeOverlay';
@@ -49,6 +49,7 @@ function Paths({ bundle }: { bundle: ShareBundle }) {
 export function ShareScreen({ navigation, route }: ScreenProps<'Share'>) {
   const { share } = useServices();
   const { playlistId } = route.params;
+  const playlist = useTable('playlists').get(playlistId);
   const { bundle, problem } = useMemo(() => {
     try {
       return { bundle: share.bundleOf(playlistId) };
@@ -61,11 +62,11 @@ export function ShareScreen({ navigation, route }: ScreenProps<'Share'>) {
     <Page title="Share" onBack={navigation.goBack} fixed={!bundle}>
       {bundle ? (
         <>
-          <Summary bundle={bundle} />
+          {playlist && <Summary playlist={playlist} />}
           <Paths bundle={bundle} />
           <Txt look="detail">
-            Titles, lengths, breaks, trims, tempo and equipment are shared. Your music and notes stay with
-            you.
+            Titles, breaks, trims, tempo, intervals and equipment are shared. Your music, cues and notes stay
+            with you.
           </Txt>
         </>
       ) : (

@@ -2,6 +2,7 @@ import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import type { Tables } from '../../types/records';
 import type { Track } from '../../types/track';
 import { sourceOf } from '../release/lookup';
+import { receivedShape } from '../share/convert';
 import { newEntry, referenceTo } from './create';
 import { resolveEntries, type Music } from './resolve';
 
@@ -61,7 +62,15 @@ export function addTracks(
 export function replaceTrack(entry: PlaylistEntry, incoming: PlaylistEntry, weight: string): PlaylistEntry {
   const { id, note, transition, breakOverrideSec } = entry;
   const typed = entry.equipment === weight ? '' : entry.equipment;
-  return { ...incoming, id, equipment: typed || incoming.equipment, note, transition, breakOverrideSec };
+  return {
+    ...incoming,
+    ...receivedShape(entry, incoming),
+    id,
+    equipment: typed || incoming.equipment,
+    note,
+    transition,
+    breakOverrideSec,
+  };
 }
 
 export function moved<T>(items: readonly T[], from: number, to: number): T[] {

@@ -1,19 +1,19 @@
 import { z } from 'zod';
-import { UserError } from '../../utils/errors';
 import { LIMITS } from '../../types/limits';
-import { intervalsSchema } from '../../types/playlist';
+import { formatMinutes, intervalsSchema, playlistSchema } from '../../types/playlist';
+import { UserError } from '../../utils/errors';
+import { jsonIn } from '../../utils/json';
 import { nameProblem } from '../playlist/names';
 import { trimProblems } from '../playlist/trim';
 
 export const BUNDLE_VERSION = 1;
-export const BUNDLE_BYTES = LIMITS.bundleBytes;
 
-export const TOO_BIG = `This playlist is too big to share. The limit is ${BUNDLE_BYTES / 1024} KB.`;
+export const TOO_BIG = `This playlist is too big to share. The limit is ${LIMITS.bundleBytes / 1024} KB.`;
 export const DAMAGED = 'This shared playlist is damaged and cannot be read.';
 const NEWER = 'This playlist comes from a newer version of EightAhead. Update the app to open it.';
 
 const words = z.string().max(LIMITS.noteLength, `more than ${LIMITS.noteLength} characters`);
-const mode = z.enum(['continue', 'break', 'stop']);
+const mode = playlistSchema.shape.betweenMode;
 const breakSec = z.int().min(LIMITS.breakSec.min).max(LIMITS.breakSec.max);
 const songMs = z.int().min(0).max(LIMITS.audioMs);
 
@@ -50,7 +50,7 @@ const bundleSchema = z.object({
     beeps: z.boolean().optional(),
     singlePlay: z.boolean().optional(),
     singlePlayContinue: z.boolean().optional(),
-    formatMinutes: z.literal([45, 30]).optional(),
+    formatMinutes: formatMinutes.optional(),
     classBpm: z.number().min(LIMITS.bpm.min).max(LIMITS.bpm.max).optional(),
   }),
   createdAt: z.iso.datetime({ offset: true }),
@@ -62,20 +62,13 @@ export function refuseNewer(version: unknown): void {
   if (typeof version === 'number' && version > BUNDLE_VERSION) throw new UserError(NEWER);
 }
 
-function parseJson(json: string): { version?: unknown } | null {
-  try {
-    return JSON.parse(json);
-  } catch {
-    throw new UserError(DAMAGED);
-  }
-}
-
-/** The one door for bundles, in the app and the server. It drops every field that it does not know. */
+/** Checks every bundle, in the app and the server. It drops every field that it does not know. */
 export function readBundle(json: string): ShareBundle {
-  if (json.length > BUNDLE_BYTES || new TextEncoder().encode(json).length > BUNDLE_BYTES) {
+  if (new TextEncoder().encode(json).length > LIMITS.bundleBytes) {
     throw new UserError(TOO_BIG);
   }
-  const value = parseJson(json);
+  const value = jsonIn(json) as { version?: unknown } | null | undefined;
+  if (value === undefined) throw new UserError(DAMAGED);
   refuseNewer(value?.version);
   const { data, error } = bundleSchema.safeParse(value);
   if (data) return data;

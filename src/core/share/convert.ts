@@ -1,6 +1,6 @@
-import type { Playlist, ResolvedEntry } from '../../types/playlist';
+import type { Playlist, PlaylistEntry, ResolvedEntry } from '../../types/playlist';
 import { playedPart } from '../class/songTime';
-import { isNameless } from '../library/match';
+import { isNameless, SAME_LENGTH_MS } from '../library/match';
 import { newEntry, newPlaylist } from '../playlist/create';
 import { trimOf } from '../playlist/trim';
 import { BUNDLE_VERSION, readBundle, type ShareBundle } from './bundle';
@@ -11,11 +11,22 @@ function namesToSend(entry: ResolvedEntry) {
   return { title, artist };
 }
 
-/** As it plays here, so that it fits the length that is sent with it. */
-function trimToSend(entry: ResolvedEntry) {
-  const { fromMs, toMs } = playedPart(entry, {});
-  return trimOf(Math.round(fromMs), toMs < entry.durationMs ? Math.round(toMs) : null) ?? undefined;
+/** The trim as it plays in a file of this length. */
+function fittedTrim({ trim, durationMs }: Pick<PlaylistEntry, 'trim' | 'durationMs'>) {
+  const { fromMs, toMs } = playedPart({ trim, durationMs, bpm: null, bpmIsSure: false }, {});
+  return trimOf(Math.round(fromMs), toMs < durationMs ? Math.round(toMs) : null);
 }
+
+/** The receiver lacks a BPM that was typed here, so the class tempo would give them another speed. */
+function tempoToSend(entry: ResolvedEntry, playlist: Playlist) {
+  const { rate } = playedPart(entry, playlist);
+  const asFound = { ...entry, bpm: entry.track?.bpm ?? null, bpmIsSure: !!entry.track?.beatIsSure };
+  return rate === playedPart(asFound, playlist).rate
+    ? entry.tempoPercent
+    : Math.round((rate - 1) * 10_000) / 100;
+}
+
+export const isSent = ({ missing }: ResolvedEntry): boolean => missing !== 'left-parent';
 
 export function toBundle(playlist: Playlist, entries: readonly ResolvedEntry[], nowMs: number): ShareBundle {
   const { name, betweenMode, breakSec, beeps, singlePlay, singlePlayContinue } = playlist;
@@ -29,8 +40,8 @@ export function toBundle(playlist: Playlist, entries: readonly ResolvedEntry[], 
         equipment: entry.equipment || undefined,
         transition: entry.transition ?? undefined,
         breakOverrideSec: entry.breakOverrideSec ?? undefined,
-        trim: trimToSend(entry),
-        tempoPercent: entry.tempoPercent ?? undefined,
+        trim: fittedTrim(entry) ?? undefined,
+        tempoPercent: tempoToSend(entry, playlist) ?? undefined,
         intervals: entry.intervals ?? undefined,
       })),
       betweenMode,
@@ -52,3 +63,10 @@ export const toPlaylist = ({ playlist }: ShareBundle, trackIds: readonly (string
     ...playlist,
     entries: playlist.entries.map((entry, index) => newEntry(entry, { ...entry, trackId: trackIds[index] })),
   });
+
+/** A received song that matched nothing, replaced by one of its length, is taken to be that song under other tags. */
+export function receivedShape(entry: PlaylistEntry, { durationMs }: PlaylistEntry): Partial<PlaylistEntry> {
+  const { trackId, trim, tempoPercent, intervals } = entry;
+  if (trackId !== null || Math.abs(entry.durationMs - durationMs) > SAME_LENGTH_MS) return {};
+  return { trim: fittedTrim({ trim, durationMs }), tempoPercent, intervals };
+}

@@ -1,5 +1,6 @@
+import { LIMITS } from '../../types/limits';
 import { UserError } from '../../utils/errors';
-import { BUNDLE_BYTES, TOO_BIG } from './bundle';
+import { TOO_BIG } from './bundle';
 
 const MARK = new TextEncoder().encode('8AHD');
 const HEADER_BYTES = MARK.length + 4;
@@ -16,7 +17,7 @@ export function toFrame(text: string): Uint8Array {
 
 function bodyLength(header: Uint8Array): number {
   const length = new DataView(header.buffer).getUint32(MARK.length);
-  if (length > BUNDLE_BYTES) throw new UserError(TOO_BIG);
+  if (length > LIMITS.bundleBytes) throw new UserError(TOO_BIG);
   return length;
 }
 

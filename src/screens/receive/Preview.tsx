@@ -4,8 +4,10 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { Panel, Section } from '../../components/Section';
-import type { ShareBundle } from '../../core/share/bundle';
 import { matchesOf } from '../../core/library/match';
+import { resolveEntries } from '../../core/playlist/resolve';
+import type { ShareBundle } from '../../core/share/bundle';
+import { toPlaylist } from '../../core/share/convert';
 import { useTieQuestion } from '../../hooks/share/useTieQuestion';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMusic } from '../../hooks/useEntries';
@@ -30,7 +32,8 @@ export function Preview({ bundle, onAccepted, onDecline }: PreviewProps) {
 
   const { entries } = bundle.playlist;
   const matches = useMemo(() => entries.map((entry) => matchesOf(entry, library)), [entries, library]);
-  const tracks = matches.map((best, index): Track | undefined => (best.length > 1 ? chosen[index] : best[0]));
+  const trackIds = matches.map((best, index) => (best.length > 1 ? chosen[index] : best.at(0))?.id ?? null);
+  const playlist = toPlaylist(bundle, trackIds);
   const found = matches.filter((best) => best.some((track) => !track.missing)).length;
   const openTie = matches.findIndex((best, index) => best.length > 1 && !chosen[index]);
 
@@ -41,10 +44,7 @@ export function Preview({ bundle, onAccepted, onDecline }: PreviewProps) {
     if (openTie >= 0) return choose(openTie);
     setSaving(true);
     const saved = await attempt('The playlist was not saved', async () => {
-      const name = await share.accept(
-        bundle,
-        tracks.map((track) => track?.id ?? null),
-      );
+      const name = await share.accept(bundle, trackIds);
       notify({ tone: 'success', title: `Added “${name}”` });
     });
     if (saved) onAccepted();
@@ -62,18 +62,18 @@ export function Preview({ bundle, onAccepted, onDecline }: PreviewProps) {
         </View>
       }
     >
-      <Summary bundle={bundle} />
+      <Summary playlist={playlist} />
       {found < entries.length && (
         <Callout text="Missing tracks stay in the playlist, and link up when you import their music." />
       )}
       <Section label={`${found} of ${entries.length} in your library`}>
         <Panel>
-          {entries.map((entry, index) => (
+          {resolveEntries(playlist, library).map((entry, index) => (
             <PreviewRow
               key={index}
               number={index + 1}
               entry={entry}
-              track={tracks[index]}
+              playlist={playlist}
               onChoose={matches[index].length > 1 ? () => choose(index) : undefined}
             />
           ))}

@@ -3,31 +3,33 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
-import type { ShareBundle } from '../../core/share/bundle';
-import type { Track } from '../../types/track';
+import { playedPart } from '../../core/class/songTime';
+import { intervalsText } from '../../core/cues/intervals';
+import { shapeText } from '../../core/playlist/shapeWording';
+import type { Playlist, ResolvedEntry } from '../../types/playlist';
 import { lengthText } from '../../utils/time';
 
 interface PreviewRowProps {
   number: number;
-  entry: ShareBundle['playlist']['entries'][number];
-  track?: Track;
+  entry: ResolvedEntry;
+  playlist: Playlist;
   /** Given where several tracks match equally well. */
   onChoose?: () => void;
 }
 
-function Match({ entry, track, onChoose }: PreviewRowProps) {
+function Match({ entry: { title, trackId, missing }, onChoose }: PreviewRowProps) {
   if (onChoose) {
-    const label = track ? 'Change' : 'Choose';
+    const label = trackId ? 'Change' : 'Choose';
     return (
       <Button
         label={label}
-        name={`${label} a match for ${entry.title}`}
-        kind={track ? 'outlined' : 'filled'}
+        name={`${label} a match for ${title}`}
+        kind={trackId ? 'outlined' : 'filled'}
         onPress={onChoose}
       />
     );
   }
-  if (!track || track.missing) return <Badge text="Missing" tone="trouble" />;
+  if (missing) return <Badge text="Missing" tone="trouble" />;
   return (
     <View accessible role="img" aria-label="Matched">
       <Icon name="check-circle" color="accent" />
@@ -36,8 +38,12 @@ function Match({ entry, track, onChoose }: PreviewRowProps) {
 }
 
 export function PreviewRow(props: PreviewRowProps) {
-  const { number, entry, track, onChoose } = props;
-  const details = [entry.artist, lengthText(entry.durationMs), entry.equipment, onChoose && track?.fileName];
+  const { number, entry, playlist, onChoose } = props;
+  const length = lengthText(playedPart(entry, playlist).durationMs);
+  const details = [length, entry.artist, entry.equipment, onChoose && entry.track?.fileName];
+  const shape = [shapeText(entry, playlist), entry.intervals && intervalsText(entry.intervals)]
+    .filter(Boolean)
+    .join('\n');
   return (
     <View className="min-h-[62px] flex-row items-center gap-3 px-3 py-2">
       <Txt look="detail" figures className="min-w-5 text-center font-bold">
@@ -50,6 +56,11 @@ export function PreviewRow(props: PreviewRowProps) {
         <Txt look="detail" numberOfLines={2}>
           {details.filter(Boolean).join(' · ')}
         </Txt>
+        {!!shape && (
+          <Txt look="detail" color="ink">
+            {shape}
+          </Txt>
+        )}
       </View>
       <Match {...props} />
     </View>

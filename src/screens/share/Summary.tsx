@@ -1,16 +1,17 @@
 import { View } from 'react-native';
 import { Txt } from '../../components/Txt';
 import { playedPart } from '../../core/class/songTime';
-import type { ShareBundle } from '../../core/share/bundle';
+import { isSent } from '../../core/share/convert';
+import { useEntries } from '../../hooks/useEntries';
+import type { Playlist } from '../../types/playlist';
 import { sumOf } from '../../utils/numbers';
 import { counted } from '../../utils/text';
 import { lengthText } from '../../utils/time';
 
-export function Summary({ bundle }: { bundle: ShareBundle }) {
-  const { name, entries, formatMinutes } = bundle.playlist;
-  const length = lengthText(
-    sumOf(entries, (entry) => playedPart({ ...entry, bpm: null, bpmIsSure: false }, {}).durationMs),
-  );
+export function Summary({ playlist }: { playlist: Playlist }) {
+  const { name, formatMinutes } = playlist;
+  const entries = useEntries(playlist).filter(isSent);
+  const length = lengthText(sumOf(entries, (entry) => playedPart(entry, playlist).durationMs));
   const format = formatMinutes ? `${formatMinutes}-minute format · ` : '';
   return (
     <View className="gap-1">

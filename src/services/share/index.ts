@@ -1,7 +1,7 @@
 import { freeName } from '../../core/playlist/names';
 import { resolveEntries } from '../../core/playlist/resolve';
 import type { ShareBundle } from '../../core/share/bundle';
-import { toBundle, toPlaylist } from '../../core/share/convert';
+import { isSent, toBundle, toPlaylist } from '../../core/share/convert';
 import { findShareLink } from '../../core/share/links';
 import { readCode } from '../../core/share/qr';
 import { UserError } from '../../utils/errors';
@@ -29,7 +29,7 @@ export function createShareService(needs: Needs) {
       const tables = db.tables.getState();
       const playlist = tables.playlists.get(playlistId);
       if (!playlist) throw new UserError('This playlist has been deleted.');
-      const entries = resolveEntries(playlist, tables).filter(({ missing }) => missing !== 'left-parent');
+      const entries = resolveEntries(playlist, tables).filter(isSent);
       if (entries.length === 0) throw new UserError('Add a track to this playlist first.');
       return toBundle(playlist, entries, now());
     },

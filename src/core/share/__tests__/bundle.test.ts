@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { aBundle, fullBundle, minimalBundle } from '../../../../test/support/bundles';
 import { aPlaylist, aTrack, tablesWith } from '../../../../test/support/records';
+import { LIMITS } from '../../../types/limits';
 import { newPlaylist, referenceTo } from '../../playlist/create';
+import { entryFor, replaceTrack } from '../../playlist/entries';
 import { resolveEntries } from '../../playlist/resolve';
-import { BUNDLE_BYTES, readBundle } from '../bundle';
+import { readBundle } from '../bundle';
 import { toBundle, toPlaylist } from '../convert';
 import { anyBundle, damaged, orRefusal, SEEDED } from './arbitraries';
 
@@ -45,6 +47,41 @@ test('trims, tempo and intervals travel, and even loudness does not', () => {
   const received = unmatched(bundleOf(playlist));
   expect(received).toMatchObject({ classBpm: 128, entries: [shape] });
   expect(received.evenLoudness).toBeUndefined();
+});
+
+test('a song whose BPM the sender typed is sent with the tempo that it plays at', () => {
+  const tracks = [
+    aTrack('Found', { bpm: 120, beatIsSure: true }),
+    aTrack('In doubt', { bpm: 90, beatIsSure: false }),
+    aTrack('Misheard', { bpm: 120, beatIsSure: true }),
+    aTrack('Confirmed', { bpm: 120, beatIsSure: true }),
+  ];
+  const songBpms = [123, 90, 120].map((bpm, index) => ({
+    ...tracks[index + 1],
+    trackId: tracks[index + 1].id,
+    bpm,
+  }));
+  const { entries } = bundleOf(aPlaylist('Ride', tracks, { classBpm: 128 }), { tracks, songBpms }).playlist;
+  expect(entries.map(({ tempoPercent }) => tempoPercent)).toEqual([undefined, 4.07, 0, undefined]);
+});
+
+test('a missing song keeps its shape when a file of its length replaces it, and not for any other', () => {
+  const shape = {
+    trim: { startMs: 15_000, endMs: 214_900 },
+    tempoPercent: -4,
+    intervals: { workSec: 20, restSec: 10, rounds: 2, startMs: 20_000 },
+  };
+  const [missing] = unmatched(aBundle({ entries: [{ ...run, ...shape }] })).entries;
+  const replaced = (entry, durationMs) =>
+    replaceTrack(
+      entry,
+      entryFor(aTrack('Run (feat. B)', { durationMs }), () => ''),
+      '',
+    );
+  expect(replaced(missing, 216_000)).toMatchObject(shape);
+  expect(replaced(missing, 213_500).trim).toEqual({ startMs: 15_000, endMs: null });
+  expect(replaced(missing, 218_000).trim).toBeUndefined();
+  expect(replaced({ ...missing, trackId: 'found' }, 216_000).trim).toBeUndefined();
 });
 
 test('notes, paths and ids stay behind', () => {
@@ -98,8 +135,8 @@ test('the limits themselves are allowed, and size is counted in bytes', () => {
     read(aBundle({ name: '🏋'.repeat(60), entries: Array(200).fill(run) })).playlist.entries,
   ).toHaveLength(200);
   const json = JSON.stringify(minimalBundle);
-  expect(readBundle(json.padEnd(BUNDLE_BYTES))).toEqual(minimalBundle);
-  expect(() => readBundle(json.replace('Run', 'Rün').padEnd(BUNDLE_BYTES))).toThrow('256 KB');
+  expect(readBundle(json.padEnd(LIMITS.bundleBytes))).toEqual(minimalBundle);
+  expect(() => readBundle(json.replace('Run', 'Rün').padEnd(LIMITS.bundleBytes))).toThrow('256 KB');
 });
 
 test('fuzz: a sound bundle reads back the same', () => {

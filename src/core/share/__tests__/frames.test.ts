@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { BUNDLE_BYTES } from '../bundle';
+import { LIMITS } from '../../../types/limits';
 import { createFrameReader, toFrame } from '../frames';
 import { orRefusal, SEEDED } from './arbitraries';
 
@@ -18,8 +18,8 @@ test('a frame is the mark, a length and UTF-8', () => {
 });
 
 test('a frame past the limit is refused from its header alone', () => {
-  expect(readInChunks(toFrame('x'.repeat(BUNDLE_BYTES)), 1400)).toHaveLength(BUNDLE_BYTES);
-  expect(() => readInChunks(toFrame('x'.repeat(BUNDLE_BYTES + 1)).subarray(0, 8), 8)).toThrow('256 KB');
+  expect(readInChunks(toFrame('x'.repeat(LIMITS.bundleBytes)), 1400)).toHaveLength(LIMITS.bundleBytes);
+  expect(() => readInChunks(toFrame('x'.repeat(LIMITS.bundleBytes + 1)).subarray(0, 8), 8)).toThrow('256 KB');
 });
 
 test('fuzz: text survives any chunking, and a frame cut short gives nothing', () => {
