@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '../components/Button';
+import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
 import { Section } from '../components/Section';
@@ -16,9 +16,12 @@ import { useReleaseMenu } from './learn/useReleaseMenu';
 import { KilledImports } from './recovery/KilledImports';
 import { UnlistedFiles } from './recovery/UnlistedFiles';
 
+const FIRST_SCREENFUL = 10;
+
 export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
   const releases = useTable('releases');
-  const programs = byProgram(releases.values());
+  const shownCount = useDeferredValue(Infinity, FIRST_SCREENFUL);
+  const programs = byProgram(byProgram(releases.values()).flat().slice(0, shownCount));
   const [renamingId, setRenamingId] = useState<string | null>(null);
   const renaming = releases.get(renamingId ?? '');
   const showMenu = useReleaseMenu(setRenamingId);
@@ -49,14 +52,7 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>) {
             <Section key={program[0].program} label={program[0].program}>
               {program.map((release) => (
                 <View key={release.id}>
-                  <ReleaseCard release={release}>
-                    <IconButton
-                      label={`More for ${releaseTitle(release)}`}
-                      icon="dots-vertical"
-                      color="muted"
-                      onPress={() => showMenu(release)}
-                    />
-                  </ReleaseCard>
+                  <ReleaseCard release={release} onMenu={() => showMenu(release)} />
                 </View>
               ))}
             </Section>

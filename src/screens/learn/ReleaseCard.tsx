@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/Button';
 import { Txt } from '../../components/Txt';
 import { releaseTitle } from '../../core/release/identity';
 import { missingBadges } from '../../core/release/missing';
@@ -13,19 +14,23 @@ import type { Release } from '../../types/release';
 import { counted } from '../../utils/text';
 import { ReleaseTile } from './ReleaseTile';
 
-/** `children` is a control at the card's right edge. With it, the card also says what preparation could not do. */
-export function ReleaseCard({ release, children }: { release: Release; children?: ReactNode }) {
+interface ReleaseCardProps {
+  release: Release;
+  /** With a menu, the card also says what preparation could not do. */
+  onMenu?: () => void;
+}
+
+const Card = memo(function Card({ release, onMenu, learned, total }: ReleaseCardProps & ReturnType<typeof learnedCount>) {
   const navigation = useNavigation<Navigation>();
   const { id, prepared, tracks } = release;
   const job = useJob('preparation', id);
-  const { learned, total } = learnedCount(release, useTable('learned'));
 
   const size = tracks.length > 0 ? counted(tracks.length, 'track') : 'No tracks yet';
   const detail = prepared && total > 0 ? `${size} · ${learned} of ${counted(total, 'line')} learned` : size;
   const state = prepared ? null : job ? `Preparing ${Math.floor(job.fraction * 100)}%` : 'Not prepared';
   const badges = missingBadges(release.missingItems);
   if (tracks.some((track) => track.hasCoachVoice)) badges.push('Has the coach’s voice');
-  const problem = prepared && !!children && release.problem;
+  const problem = prepared && !!onMenu && release.problem;
 
   return (
     <View className="grow rounded-xl border border-hairline bg-panel">
@@ -35,7 +40,7 @@ export function ReleaseCard({ release, children }: { release: Release; children?
           aria-label={`Learn ${releaseTitle(release)}`}
           accessibilityHint={[detail, state, ...badges].filter(Boolean).join(', ')}
           onPress={() => navigation.navigate(prepared ? 'Study' : 'Preparation', { releaseId: id })}
-          className={`flex-1 flex-row items-center gap-3.5 self-stretch p-3.5 active:opacity-60 ${children ? 'pr-0' : ''}`}
+          className={`flex-1 flex-row items-center gap-3.5 self-stretch p-3.5 active:opacity-60 ${onMenu ? 'pr-0' : ''}`}
         >
           <ReleaseTile release={release} size={64} />
           <View className="flex-1 gap-1.5">
@@ -58,7 +63,7 @@ export function ReleaseCard({ release, children }: { release: Release; children?
             )}
           </View>
         </Pressable>
-        {children}
+        {onMenu && <IconButton label={`More for ${releaseTitle(release)}`} icon="dots-vertical" color="muted" onPress={onMenu} />}
       </View>
       {!!problem && (
         <Txt look="detail" className="border-t border-hairline p-3.5">
@@ -67,4 +72,9 @@ export function ReleaseCard({ release, children }: { release: Release; children?
       )}
     </View>
   );
+});
+
+/** Marking a line draws only its own release's card again. */
+export function ReleaseCard(props: ReleaseCardProps) {
+  return <Card {...props} {...learnedCount(props.release, useTable('learned'))} />;
 }

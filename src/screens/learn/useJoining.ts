@@ -2,12 +2,11 @@ import { releaseTitle, UNNAMED_PROGRAM } from '../../core/release/identity';
 import { byProgram } from '../../core/release/programs';
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePrompts } from '../../hooks/usePrompts';
-import { useServices, useTable } from '../../hooks/useServices';
+import { useServices } from '../../hooks/useServices';
 import type { Release } from '../../types/release';
 
 export function useJoining() {
-  const { releases, preparation } = useServices();
-  const all = byProgram(useTable('releases').values()).flat();
+  const { db, releases, preparation } = useServices();
   const prompts = usePrompts();
   const attempt = useAttempt();
 
@@ -28,7 +27,8 @@ export function useJoining() {
     join: (release: Release) =>
       prompts.menu(
         `Join ${releaseTitle(release)} with`,
-        all
+        byProgram(db.tables.getState().releases.values())
+          .flat()
           .filter(({ id }) => id !== release.id)
           .map((other) => ({ label: releaseTitle(other), run: () => joinWith(release, other) })),
       ),

@@ -99,9 +99,10 @@ export function useReleaseMenu(onRename: (releaseId: string) => void) {
 
   return (release: Release) => {
     const [releaseId, playlistId] = [release.id, classPlaylistId(release.id)];
-    const deleted = playlistIdsOf(release).filter((id) => !db.tables.getState().playlists.has(id));
+    const tables = db.tables.getState();
+    const deleted = playlistIdsOf(release).filter((id) => !tables.playlists.has(id));
     const choices: (Parameters<typeof prompts.menu>[1][number] | false)[] = [
-      db.tables.getState().playlists.has(playlistId) && {
+      tables.playlists.has(playlistId) && {
         label: 'Open class',
         icon: 'play-circle-outline',
         run: () => navigation.navigate('Player', { playlistId }),
@@ -117,7 +118,7 @@ export function useReleaseMenu(onRename: (releaseId: string) => void) {
         run: () => navigation.navigate('ReleaseImport', { releaseId }),
       },
       { label: 'Rename', icon: 'pencil-outline', run: () => onRename(releaseId) },
-      db.tables.getState().releases.size > 1 && {
+      tables.releases.size > 1 && {
         label: 'Join with another release',
         icon: 'call-merge',
         run: () => join(release),

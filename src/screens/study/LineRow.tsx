@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { IconButton } from '../../components/Button';
 import { ChoreoRow, type LineTense } from '../../components/ChoreoRow';
 import { Icon } from '../../components/Icon';
@@ -16,6 +17,10 @@ interface LineRowProps {
   hidden: boolean;
   onEdit: (line: WorkedLine) => void;
 }
+
+/** Any edit makes every line anew, though it changes one. */
+const isSameRow = ({ line, ...rest }: LineRowProps, { line: nextLine, ...nextRest }: LineRowProps) =>
+  shallow(line, nextLine) && shallow(rest, nextRest);
 
 export const LineRow = memo(function LineRow({ study, line, when, hidden, onEdit }: LineRowProps) {
   const attempt = useAttempt();
@@ -65,4 +70,4 @@ export const LineRow = memo(function LineRow({ study, line, when, hidden, onEdit
       </View>
     </View>
   );
-});
+}, isSameRow);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/Button';
@@ -15,11 +15,15 @@ import { NoteDialog, type NoteSubject } from './NoteDialog';
 import { StartFinder } from './StartFinder';
 import { learnedText } from './TrackIndex';
 
+const SCREENFUL = 16;
+
 export function StudyNotes({ study, track }: { study: Study; track: StudyTrack }) {
   const current = useStore(study.store, (state) =>
     state.source === 'search' ? -1 : lineIndexAt(track.lines, state.positionMs),
   );
   const hiding = useStore(study.store, (state) => state.learningMode);
+  // The lines in sight answer the switch at once, and the rest follow.
+  const hidingFarLines = useDeferredValue(hiding);
   const hasVideo = useStore(study.store, (state) => state.video !== null);
   const searching = useStore(study.store, (state) => state.source === 'search');
   const [subject, setSubject] = useState<NoteSubject | null>(null);
@@ -27,16 +31,16 @@ export function StudyNotes({ study, track }: { study: Study; track: StudyTrack }
   useEffect(
     () =>
       study.store.subscribe((state, before) => {
-        if (state.seeks !== before.seeks || state.track.id !== before.track.id) list.current?.letGo();
+        if (state.seeks !== before.seeks) list.current?.letGo();
       }),
     [study],
   );
   const edit = useCallback(
     (line?: WorkedLine) => {
       list.current?.hold();
-      setSubject({ track, line });
+      setSubject({ track: study.store.getState().track, line });
     },
-    [track],
+    [study],
   );
 
   const header = (
@@ -66,6 +70,7 @@ export function StudyNotes({ study, track }: { study: Study; track: StudyTrack }
         <StartFinder study={study} track={track} />
       ) : (
         <FollowingList
+          key={track.id}
           ref={list}
           label="Choreography"
           header={header}
@@ -76,7 +81,7 @@ export function StudyNotes({ study, track }: { study: Study; track: StudyTrack }
               study={study}
               line={line}
               when={tenseOf(index, current)}
-              hidden={hiding && index > current}
+              hidden={index > current && (index > current + SCREENFUL ? hidingFarLines : hiding)}
               onEdit={edit}
             />
           )}
