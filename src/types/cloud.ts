@@ -30,8 +30,8 @@ export interface CloudItem {
 /** `refused` lasts until the user reconnects. */
 export type SyncActivity = 'syncing' | 'retrying' | 'refused';
 
-/** What the user is browsing for. */
-export type CloudPurpose = 'music' | 'release' | 'folder';
+/** What the user is importing. */
+export type CloudPurpose = 'music' | 'release';
 
 export interface CloudChoice {
   source: CloudId;

@@ -62,7 +62,7 @@ export const counted = (count: number, noun: string, plural = `${noun}s`): strin
   `${withCommas(count)} ${count === 1 ? noun : plural}`;
 
 /** Such as "One, Two and 3 more". */
-export const firstFew = (names: readonly string[], most: number): string =>
+export const listText = (names: readonly string[], most: number): string =>
   names.slice(0, most).join(', ') + (names.length > most ? ` and ${names.length - most} more` : '');
 
 /** Orders "Track 2" before "Track 10". */

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { parseJson } from '../../src/adapters/common/cloud/answers';
+import { readJsonFile } from '../../src/adapters/common/cloud/answers';
 import { CloudError } from '../../src/core/cloud/errors';
 import { joinPath } from '../../src/core/cloud/paths';
 import { openDatabase } from '../../src/database';
@@ -26,7 +26,7 @@ export function createMemoryStore(drive, files) {
           version: String(revision),
         }),
       ),
-    getJson: (path) => drive.at(path) && parseJson(String(drive.at(path).bytes)),
+    getJson: (path) => drive.at(path) && readJsonFile(String(drive.at(path).bytes)),
     putJson: (path, data) => void drive.put(path, JSON.stringify(data)),
     download(path, destination, transfer) {
       if (!drive.at(path)) throw new CloudError('not-found');

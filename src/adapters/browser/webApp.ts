@@ -1,5 +1,6 @@
 import type { WebApp } from '../../ports/webApp';
 import { messageOf } from '../../utils/errors';
+import { pause } from '../../utils/transfer';
 import { openRoot } from './library/opfs';
 
 /** Every browser on an iPhone or iPad is Safari inside. */
@@ -8,14 +9,16 @@ const isSafari = () => /AppleWebKit/.test(navigator.userAgent) && !/Chrome\//.te
 const QUIET_MS = 1000;
 
 /** Chromium puts off a change of workers for minutes if the page fetches anything at that moment. */
-const whenFetchingEnds = () =>
-  new Promise((resolve) => {
-    let timer = setTimeout(resolve, QUIET_MS);
-    new PerformanceObserver(() => {
-      clearTimeout(timer);
-      timer = setTimeout(resolve, QUIET_MS);
-    }).observe({ type: 'resource' });
-  });
+async function whenFetchingEnds() {
+  let hasFetched = true;
+  const fetches = new PerformanceObserver(() => (hasFetched = true));
+  fetches.observe({ type: 'resource' });
+  while (hasFetched) {
+    hasFetched = false;
+    await pause(QUIET_MS);
+  }
+  fetches.disconnect();
+}
 
 /** Moves to a version that an earlier visit fetched, unless the user has begun something in this one. */
 async function takeUpdate(workers: ServiceWorkerContainer) {

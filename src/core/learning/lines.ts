@@ -9,9 +9,3 @@ export const lineIndexAt = (lines: readonly Pick<WorkedLine, 'startMs'>[], posit
 
 export const trackLengthMs = (track: WorkedTrack): number =>
   track.durationMs ?? track.lines.at(-1)?.startMs ?? 0;
-
-/** Reads "1:05" or "1:05.3". */
-export function typedTimeMs(text: string): number | null {
-  const found = /^(\d{1,3}):([0-5]\d(?:[.,]\d{1,3})?)$/.exec(text.normalize('NFKC').trim());
-  return found && Math.round(Number(found[1]) * 60_000 + Number(found[2].replace(',', '.')) * 1000);
-}

@@ -1,18 +1,11 @@
-import { QueryClient, useQuery } from '@tanstack/react-query';
-import type { CloudId, CloudPurpose } from '../../types/cloud';
+import { useQuery } from '@tanstack/react-query';
+import type { CloudId } from '../../types/cloud';
+import { queryClient } from '../queryClient';
 import { useServices } from '../useServices';
 
-// Offline, a listing must fail and say so. The stores do their own retrying.
-const client = new QueryClient({
-  defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 0 } },
-});
-
-export function useCloudFolder(id: CloudId, folder: string, purpose: CloudPurpose) {
+export function useCloudFolder(id: CloudId, folder: string) {
   const { cloud } = useServices();
-  return useQuery(
-    { queryKey: [id, folder, purpose], queryFn: () => cloud.list(id, folder, purpose) },
-    client,
-  );
+  return useQuery({ queryKey: [id, folder], queryFn: () => cloud.list(id, folder) }, queryClient);
 }
 
 export type FolderListing = ReturnType<typeof useCloudFolder>;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -6,8 +5,9 @@ import { RowList } from '../../components/RowList';
 import { Txt } from '../../components/Txt';
 import { suits } from '../../core/cloud/purposes';
 import { useCloudFolder } from '../../hooks/cloud/useCloudFolder';
-import type { CloudChoice, CloudItem } from '../../types/cloud';
-import { counted, firstFew } from '../../utils/text';
+import { useSelection } from '../../hooks/useSelection';
+import type { CloudChoice, CloudItem, CloudPurpose } from '../../types/cloud';
+import { counted, listText } from '../../utils/text';
 import { ItemRow } from './ItemRow';
 import { ListingState } from './ListingState';
 import { PathBar, type FolderPlace } from './PathBar';
@@ -18,27 +18,20 @@ const MOST_NAMED = 10;
 function OtherFiles({ files }: { files: CloudItem[] }) {
   if (files.length === 0) return null;
   const names = files.map(({ name }) => name);
-  return <Txt look="detail" className="py-2">{`Not taken for music: ${firstFew(names, MOST_NAMED)}`}</Txt>;
+  return <Txt look="detail" className="py-2">{`Not taken for music: ${listText(names, MOST_NAMED)}`}</Txt>;
 }
 
 interface FolderContentsProps extends FolderPlace {
-  purpose: 'music' | 'release';
+  purpose: CloudPurpose;
   onImport: (choice: CloudChoice) => void;
 }
 
 export function FolderContents({ purpose, onImport, ...place }: FolderContentsProps) {
   const { id, folder, onOpen } = place;
-  // A release can use any file, so its listing is the whole folder.
-  const listing = useCloudFolder(id, folder, 'release');
-  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
+  const listing = useCloudFolder(id, folder);
+  const { ticked, toggle } = useSelection();
   const items = listing.data?.filter((item) => suits(purpose, item));
   const others = <OtherFiles files={listing.data?.filter((item) => !suits(purpose, item)) ?? []} />;
-
-  function tick(path: string) {
-    const next = new Set(ticked);
-    if (!next.delete(path)) next.add(path);
-    setTicked(next);
-  }
 
   return (
     <>
@@ -66,7 +59,7 @@ export function FolderContents({ purpose, onImport, ...place }: FolderContentsPr
                 <ItemRow
                   item={item}
                   ticked={ticked.has(item.path)}
-                  onTick={() => tick(item.path)}
+                  onTick={() => toggle([item.path])}
                   onOpen={() => onOpen(item.path)}
                 />
               )}

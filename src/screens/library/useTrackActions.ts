@@ -8,7 +8,7 @@ import { usePrompts } from '../../hooks/usePrompts';
 import { useServices } from '../../hooks/useServices';
 import type { Track } from '../../types/track';
 import { UserError } from '../../utils/errors';
-import { counted, firstFew, searchKey } from '../../utils/text';
+import { counted, listText, searchKey } from '../../utils/text';
 import { lengthText } from '../../utils/time';
 
 const MOST_NAMED = 8;
@@ -19,7 +19,7 @@ const OCTAVES = [
 
 function listed(noun: string, names: string[]): string[] {
   if (names.length === 0) return [];
-  return [`${counted(names.length, noun)}: ${firstFew(names, MOST_NAMED)}`];
+  return [`${counted(names.length, noun)}: ${listText(names, MOST_NAMED)}`];
 }
 
 function consequences({ playlists, releases }: ReturnType<typeof usersOf>): string {

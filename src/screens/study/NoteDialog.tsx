@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Field, FieldError } from '../../components/Field';
-import { typedTimeMs } from '../../core/learning/lines';
 import { noteProblem } from '../../core/playlist/validate';
 import type { Study } from '../../hooks/useStudy';
 import type { WorkedLine, WorkedTrack } from '../../types/release';
 import { messageOf } from '../../utils/errors';
-import { lengthText, tenthsText } from '../../utils/time';
+import { lengthText, msIn, tenthsText } from '../../utils/time';
 
 export interface NoteSubject {
   track: WorkedTrack;
@@ -17,8 +16,8 @@ export interface NoteSubject {
 
 function timeProblem(typed: string, { durationMs }: WorkedTrack): string | null {
   if (typed.trim() === '') return null;
-  const ms = typedTimeMs(typed);
-  if (ms === null) return 'Enter minutes and seconds, such as 1:05 or 1:05.3.';
+  const ms = msIn(typed);
+  if (Number.isNaN(ms)) return 'Enter minutes and seconds, such as 1:05 or 1:05.3.';
   return durationMs !== null && ms > durationMs ? `The track ends at ${lengthText(durationMs)}.` : null;
 }
 
@@ -41,7 +40,7 @@ export function NoteDialog({
     const changes = {
       ...(note !== before.note && { note: note.trim() }),
       ...(text !== before.text && { text: text.trim() || null }),
-      ...(time !== before.time && { startMs: typedTimeMs(time) }),
+      ...(time !== before.time && { startMs: time.trim() ? msIn(time) : null }),
     };
     study.edit(id, changes).then(onClose, (error) => setFailure(messageOf(error)));
   }

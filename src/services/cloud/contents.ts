@@ -10,11 +10,10 @@ import { counted, naturalOrder } from '../../utils/text';
 import { throwIfAborted } from '../../utils/transfer';
 import { refusalFor } from '../library/failures';
 
-/** What a folder holds that is of use for the purpose, folders first. */
-export async function contentsOf(store: CloudStore, folder: string, purpose: CloudPurpose) {
+/** What the user has put in a folder, folders first. */
+export async function itemsIn(store: CloudStore, folder: string) {
   return (await store.list(folder))
     .filter(({ name }) => !name.startsWith('.') && name !== SYNC_FOLDER)
-    .filter((item) => suits(purpose, item))
     .sort((a, b) => Number(b.isFolder) - Number(a.isFolder) || naturalOrder(a.name, b.name));
 }
 
@@ -44,10 +43,10 @@ export async function filesAmong(
   const found = new Map<string, FoundFile>();
   const refusals: Refusal[] = [];
   async function walk(items: CloudItem[], folder: string) {
-    for (const item of items) {
+    for (const item of items.filter((each) => suits(purpose, each))) {
       throwIfAborted(signal);
       if (item.isFolder) {
-        const contents = await contentsOf(store, item.path, purpose).catch(refuseItem(item));
+        const contents = await itemsIn(store, item.path).catch(refuseItem(item));
         if (Array.isArray(contents)) await walk(contents, joinPath(folder, item.name));
         else refusals.push(contents);
       } else if (found.set(item.path, { ...item, folder }).size > limit) {

@@ -12,7 +12,7 @@ import type { Refusal } from '../../types/library';
 import { UserError } from '../../utils/errors';
 import { newId } from '../../utils/ids';
 import { sumOf } from '../../utils/numbers';
-import { counted } from '../../utils/text';
+import { counted, listText } from '../../utils/text';
 import { DiskFullError, throwIfAborted } from '../../utils/transfer';
 import type { CommonNeeds } from '../needs';
 import type { Diagnostics } from '../diagnostics';
@@ -146,8 +146,8 @@ export function createImports({ files, library, releases, notify, diagnostics, j
     });
     // The user may have left the screen that lists them, and the review knows nothing of them.
     if (refusals.length > 0) {
-      const names = refusals.slice(0, MOST_NAMED).map(({ fileName }) => fileName);
-      const detail = names.join(', ') + (refusals.length > MOST_NAMED ? ' and more' : '');
+      const names = refusals.map(({ fileName }) => fileName);
+      const detail = listText(names, MOST_NAMED);
       notify({ tone: 'info', title: `${counted(refusals.length, 'file')} not downloaded`, detail });
     }
     return refusals;

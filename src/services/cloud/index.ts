@@ -1,6 +1,6 @@
-import { CLOUD_IDS, type CloudChoice, type CloudId, type CloudPurpose } from '../../types/cloud';
+import { CLOUD_IDS, type CloudChoice, type CloudId } from '../../types/cloud';
 import { UserError } from '../../utils/errors';
-import { contentsOf } from './contents';
+import { itemsIn } from './contents';
 import { createImports, type ImportNeeds } from './imports';
 import { createSync, type SyncNeeds } from './sync';
 
@@ -54,8 +54,7 @@ export function createCloudService(needs: SyncNeeds & ImportNeeds) {
       sync.syncNow(id);
     },
 
-    list: (id: CloudId, folder: string, purpose: CloudPurpose) =>
-      contentsOf(accountOf(id).store, folder, purpose),
+    list: (id: CloudId, folder: string) => itemsIn(accountOf(id).store, folder),
     importOutcomes: imports.outcomes,
     importMusic: (choice: CloudChoice) => imports.importMusic(accountOf(choice.source).store, choice),
     fetchRelease: (choice: CloudChoice, releaseId?: string) =>

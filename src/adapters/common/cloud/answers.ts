@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { CloudError, type CloudFailure } from '../../../core/cloud/errors';
+import { CloudError } from '../../../core/cloud/errors';
+import { jsonIn } from '../../../utils/json';
 import type { Answer } from './http';
 
 export async function textOf(answer: Answer): Promise<string> {
@@ -13,20 +14,17 @@ export async function textOf(answer: Answer): Promise<string> {
   return text + decoder.decode();
 }
 
-export function parseJson(text: string, otherwise: CloudFailure = 'damaged'): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new CloudError(otherwise);
-  }
+export function readJsonFile(text: string): unknown {
+  const data = jsonIn(text);
+  if (data === undefined) throw new CloudError('damaged');
+  return data;
 }
 
-/** The content of a JSON file. */
-export const jsonOf = async (answer: Answer): Promise<unknown> => parseJson(await textOf(answer));
+export const jsonOf = (answer: Answer): Promise<unknown> => textOf(answer).then(readJsonFile);
 
 /** A service's own reply. */
 export async function replyOf<T>(answer: Answer, schema: z.ZodType<T>): Promise<T> {
-  const reply = schema.safeParse(parseJson(await textOf(answer), 'unexpected'));
+  const reply = schema.safeParse(jsonIn(await textOf(answer)));
   if (!reply.success) throw new CloudError('unexpected');
   return reply.data;
 }

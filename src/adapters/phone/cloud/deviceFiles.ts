@@ -2,7 +2,7 @@ import { CloudError, onFailure } from '../../../core/cloud/errors';
 import { lastNameOf } from '../../../core/cloud/paths';
 import type { CloudStore } from '../../../ports/cloud';
 import type { FileStore, Transfer } from '../../../ports/library';
-import { parseJson } from '../../common/cloud/answers';
+import { readJsonFile } from '../../common/cloud/answers';
 
 export interface DeviceFiles {
   files: Pick<FileStore, 'copyIn'>;
@@ -27,6 +27,9 @@ export function readThrough(
       await files.copyIn(file, destination, transfer);
     },
     getJson: (path) =>
-      uriOf(path).then(async (uri) => parseJson(await fileAt(uri).text()), onFailure('not-found', undefined)),
+      uriOf(path).then(
+        async (uri) => readJsonFile(await fileAt(uri).text()),
+        onFailure('not-found', undefined),
+      ),
   };
 }

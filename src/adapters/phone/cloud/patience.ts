@@ -1,6 +1,6 @@
 import { CloudError } from '../../../core/cloud/errors';
 import type { Transfer } from '../../../ports/library';
-import { throwIfAborted } from '../../../utils/transfer';
+import { pause } from '../../../utils/transfer';
 
 const CHECKS = 60;
 
@@ -13,10 +13,8 @@ interface Watch extends Transfer {
 export async function waitFor<T>(work: Promise<T>, patienceMs: number, watch: Watch = {}): Promise<T> {
   const finished = work.then((value) => ({ value }));
   for (let stillChecks = 0, bytes = 0; stillChecks < CHECKS; stillChecks++) {
-    const pause = new Promise<null>((resolve) => setTimeout(() => resolve(null), patienceMs / CHECKS));
-    const result = await Promise.race([finished, pause]);
+    const result = await Promise.race([finished, pause(patienceMs / CHECKS, watch.signal)]);
     if (result) return result.value;
-    throwIfAborted(watch.signal);
 
     const bytesNow = (await watch.bytesDone?.()) ?? 0;
     if (bytesNow > bytes) {

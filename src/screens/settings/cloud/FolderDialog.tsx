@@ -16,7 +16,8 @@ export function FolderDialog({ connection, onClose }: { connection: CloudConnect
   const { cloud } = useServices();
   const attempt = useAttempt();
   const [folder, setFolder] = useState(folderPath ?? '');
-  const listing = useCloudFolder(id, folder, 'folder');
+  const listing = useCloudFolder(id, folder);
+  const folders = listing.data?.filter(({ isFolder }) => isFolder);
 
   function choose() {
     onClose();
@@ -39,11 +40,11 @@ export function FolderDialog({ connection, onClose }: { connection: CloudConnect
         folder of your own.
       </Txt>
       <PathBar id={id} folder={folder} onOpen={setFolder} />
-      {!listing.data && <ListingState id={id} listing={listing} />}
-      {listing.data?.length === 0 && <Txt look="detail">There are no folders inside this one.</Txt>}
-      {!!listing.data?.length && (
+      {!folders && <ListingState id={id} listing={listing} />}
+      {folders?.length === 0 && <Txt look="detail">There are no folders inside this one.</Txt>}
+      {!!folders?.length && (
         <Panel>
-          {listing.data.map(({ name, path }) => (
+          {folders.map(({ name, path }) => (
             <Row key={path} icon="folder" title={name} onPress={() => setFolder(path)} />
           ))}
         </Panel>

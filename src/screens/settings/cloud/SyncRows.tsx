@@ -8,15 +8,10 @@ import { useCloudConnection } from '../../../hooks/cloud/useCloudConnection';
 import { useClassRunning } from '../../../hooks/useClass';
 import { useServices } from '../../../hooks/useServices';
 import type { CloudId } from '../../../types/cloud';
+import { dayText, timeOfDayText } from '../../../utils/time';
 import { FolderDialog } from './FolderDialog';
 
-const dateText = (time: string) =>
-  new Date(time).toLocaleString(undefined, {
-    day: 'numeric',
-    month: 'short',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+const dateText = (epochMs: number) => `${dayText(epochMs)}, ${timeOfDayText(epochMs)}`;
 
 export function SyncRows({ id }: { id: CloudId }) {
   const { cloud } = useServices();
@@ -42,7 +37,7 @@ export function SyncRows({ id }: { id: CloudId }) {
   }
 
   const refused = activity === 'refused';
-  const last = lastSync ? dateText(lastSync) : 'Not yet';
+  const last = lastSync ? dateText(Date.parse(lastSync)) : 'Not yet';
   return (
     <>
       <Row title="Folder" hint={pathNames(folderPath).join(' / ') || 'Top folder'}>

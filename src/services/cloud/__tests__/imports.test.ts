@@ -13,10 +13,10 @@ let drive, device;
 const titles = () => device.all('tracks').map(({ title }) => title);
 const strayFiles = () => [...device.files.contents.keys()].filter((path) => !path.startsWith('tracks/'));
 
-const allOf = async (folder, purpose) => ({
+const allOf = async (folder) => ({
   source: 'dropbox',
   folder,
-  items: await device.cloud.list('dropbox', folder, purpose),
+  items: await device.cloud.list('dropbox', folder),
 });
 
 const withhold = (pattern) =>
@@ -34,7 +34,7 @@ describe('music', () => {
   test('comes in from every folder below, as the same tracks that a picked file gives', async () => {
     const shown = [];
     device.jobs.store.subscribe((jobs) => shown.push(...jobs));
-    expect(await device.cloud.importMusic(await allOf('Gym', 'music'))).toEqual({ state: 'done', value: [] });
+    expect(await device.cloud.importMusic(await allOf('Gym'))).toEqual({ state: 'done', value: [] });
     expect([titles(), strayFiles()]).toEqual([['One', 'Two', 'Zed'], []]);
     expect(shown.at(-1)).toMatchObject({
       step: 'File 3 of 3',
@@ -51,7 +51,7 @@ describe('music', () => {
     drive.put('Gym/huge.wav', '').claimedSize = LIMITS.audioBytes + 1;
     drive.put('Gym/text.mp3', 'not music');
     const gone = drive.put('Gym/gone.mp3', 'x');
-    const choice = await allOf('Gym', 'music');
+    const choice = await allOf('Gym');
     drive.remove(gone);
 
     expect((await device.cloud.importMusic(choice)).value).toMatchObject([
@@ -67,7 +67,7 @@ describe('music', () => {
     drive.put('Gym/Old/tone.wma', readFileSync('test/fixtures/audio/tone.wma'));
     withhold(/Closed|locked/);
 
-    expect((await device.cloud.importMusic(await allOf('Gym', 'music'))).value).toMatchObject([
+    expect((await device.cloud.importMusic(await allOf('Gym'))).value).toMatchObject([
       { fileName: 'Closed' },
       { fileName: 'tone.wma', reason: 'unplayable' },
       { fileName: 'locked.mp3', message: expect.stringContaining('does not let this be downloaded') },
@@ -81,7 +81,7 @@ describe('music', () => {
     ['a full disk', () => (device.files.full = true), 'not enough free space'],
   ])('keeps the finished tracks and no temporary copy after %s', async (_, strike, message) => {
     device.store.before = (_call, path) => path.endsWith('Two.wav') && strike();
-    const outcome = await device.cloud.importMusic(await allOf('Gym', 'music'));
+    const outcome = await device.cloud.importMusic(await allOf('Gym'));
     expect(outcome.message ?? outcome.state).toContain(message);
     expect([titles(), strayFiles()]).toEqual([['One'], []]);
   });
@@ -98,7 +98,7 @@ describe('a release', () => {
   test.each(['Gym', 'Gym/PUMP 8'])(
     'chosen in %s is handed over with its names and folders',
     async (folder) => {
-      await device.cloud.fetchRelease(await allOf(folder, 'release'), 'known');
+      await device.cloud.fetchRelease(await allOf(folder), 'known');
       const [staged, target] = device.releases.read.mock.calls[0];
       expect(staged.map((file) => `${file.folder}/${file.name}`)).toEqual([
         ...TONES.map(({ name }) => `PUMP 8/Music/${name}`),
@@ -111,19 +111,19 @@ describe('a release', () => {
 
   test('goes on without a file that is withheld, and stops only if all are', async () => {
     withhold(/\.pdf/);
-    const { value } = await device.cloud.fetchRelease(await allOf('Gym', 'release'));
+    const { value } = await device.cloud.fetchRelease(await allOf('Gym'));
     expect(value).toMatchObject([{ fileName: 'notes.pdf' }]);
     expect(device.notify).toHaveBeenCalledWith(expect.objectContaining({ detail: 'notes.pdf' }));
 
     withhold(/\.(pdf|wav)/);
-    expect((await device.cloud.fetchRelease(await allOf('Gym', 'release'))).message).toMatch(/^One.wav: /);
+    expect((await device.cloud.fetchRelease(await allOf('Gym'))).message).toMatch(/^One.wav: /);
     expect(device.releases.read.mock.calls.map(([staged]) => staged.length)).toEqual([3]);
   });
 
   test('leaves nothing behind when it is cancelled', async () => {
     device.store.before = (_call, path) =>
       path.endsWith('notes.pdf') && void device.jobs.cancel('releaseDownload');
-    expect(await device.cloud.fetchRelease(await allOf('Gym', 'release'))).toEqual({ state: 'cancelled' });
+    expect(await device.cloud.fetchRelease(await allOf('Gym'))).toEqual({ state: 'cancelled' });
     expect([strayFiles(), device.releases.read.mock.calls]).toEqual([[], []]);
   });
 });
@@ -132,9 +132,9 @@ test.each([
   ['importMusic', 'music', LIMITS.filesPerImport, 0, '2,000 files'],
   ['fetchRelease', 'release', LIMITS.releaseFiles, 0, '500 files'],
   ['fetchRelease', 'release', 1, LIMITS.releaseBytes, '20 GB'],
-])('%s refuses too much %s before it downloads any', async (method, purpose, count, size, limit) => {
+])('%s refuses too much %s before it downloads any', async (method, _, count, size, limit) => {
   for (let index = 0; index < count; index++)
     drive.add(drive.at('Gym'), `${index}.mp3`, '').claimedSize = size;
-  expect((await device.cloud[method](await allOf('Gym', purpose))).message).toContain(limit);
+  expect((await device.cloud[method](await allOf('Gym'))).message).toContain(limit);
   expect(device.store.calls).not.toContain('download');
 });
