@@ -5,7 +5,6 @@ import { EmptyState } from '../components/EmptyState';
 import { Page } from '../components/Page';
 import { Section } from '../components/Section';
 import { Txt } from '../components/Txt';
-import { releaseTitle } from '../core/release/identity';
 import { byProgram } from '../core/release/programs';
 import { useTable } from '../hooks/useServices';
 import type { ScreenProps } from '../navigation/routes';

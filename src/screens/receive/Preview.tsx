@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -15,6 +15,8 @@ import { useServices } from '../../hooks/useServices';
 import type { Track } from '../../types/track';
 import { Summary } from '../share/Summary';
 import { PreviewRow } from './PreviewRow';
+
+const FIRST_SCREENFUL = 16;
 
 interface PreviewProps {
   bundle: ShareBundle;
@@ -34,6 +36,7 @@ export function Preview({ bundle, onAccepted, onDecline }: PreviewProps) {
   const matches = useMemo(() => entries.map((entry) => matchesOf(entry, library)), [entries, library]);
   const trackIds = matches.map((best, index) => (best.length > 1 ? chosen[index] : best.at(0))?.id ?? null);
   const playlist = toPlaylist(bundle, trackIds);
+  const shown = resolveEntries(playlist, library).slice(0, useDeferredValue(Infinity, FIRST_SCREENFUL));
   const found = matches.filter((best) => best.some((track) => !track.missing)).length;
   const openTie = matches.findIndex((best, index) => best.length > 1 && !chosen[index]);
 
@@ -68,7 +71,7 @@ export function Preview({ bundle, onAccepted, onDecline }: PreviewProps) {
       )}
       <Section label={`${found} of ${entries.length} in your library`}>
         <Panel>
-          {resolveEntries(playlist, library).map((entry, index) => (
+          {shown.map((entry, index) => (
             <PreviewRow
               key={index}
               number={index + 1}
