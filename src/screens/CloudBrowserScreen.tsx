@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Chips } from '../components/Chips';
 import { EmptyState } from '../components/EmptyState';
@@ -57,12 +57,14 @@ export function CloudBrowserScreen({ navigation, route }: ScreenProps<'CloudBrow
         // Hidden and not removed, so that the ticks are still there after a cancel or a failure.
         <View className="flex-1 gap-3" style={running && { display: 'none' }}>
           {connected.length > 1 && (
-            <Chips
-              label="Service"
-              options={connected.map((each) => ({ value: each.id, label: CLOUD_LOOKS[each.id].name }))}
-              value={id}
-              onChange={(chosen) => setPlace({ id: chosen })}
-            />
+            <ScrollView horizontal className="shrink-0 grow-0">
+              <Chips
+                label="Service"
+                options={connected.map((each) => ({ value: each.id, label: CLOUD_LOOKS[each.id].name }))}
+                value={id}
+                onChange={(chosen) => setPlace({ id: chosen })}
+              />
+            </ScrollView>
           )}
           <FolderContents
             key={`${id}/${folder}`}

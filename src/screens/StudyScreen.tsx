@@ -19,6 +19,8 @@ import { TrackIndex, trackLabel } from './study/TrackIndex';
 /** The header, timeline and tools around the video, in points. */
 const AROUND_VIDEO = 190;
 const INDEX_ROOM = 130;
+/** The least width at which a line has room for its repeats beside its move. */
+const ROOMY_NOTES = 300;
 
 function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
   const study = useStudy(release);
@@ -27,9 +29,10 @@ function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
   const track = useStore(study.store, (state) => state.track);
   const open = ({ id }: WorkedTrack) => study.send({ type: 'choose', trackId: id });
 
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const beside = useWideLayout() || width > height;
   const videoHeight = Math.min(((width - 32) * (beside ? 0.58 : 1) * 9) / 16, height - AROUND_VIDEO);
+  const isCramped = (width - 32) * (beside ? 0.42 : 1) < ROOMY_NOTES * fontScale;
 
   const chooseTrack = () =>
     prompts.menu(
@@ -51,7 +54,7 @@ function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
       actions={<IconButton label="Tracks" icon="format-list-numbered" onPress={chooseTrack} />}
     >
       <View className={`flex-1 ${beside ? 'flex-row gap-4' : 'gap-2'}`}>
-        <View className={beside ? 'w-[58%]' : ''}>
+        <View className={beside ? 'w-[58%] pb-2' : ''}>
           <Stage study={study} height={videoHeight} />
           <Timeline study={study} />
           <StudyTools study={study} release={release} />
@@ -60,7 +63,7 @@ function Desk({ release, onBack }: { release: Release; onBack: () => void }) {
           )}
         </View>
         <View className="flex-1">
-          <StudyNotes study={study} track={track} />
+          <StudyNotes study={study} track={track} isCramped={isCramped} />
         </View>
       </View>
     </Page>

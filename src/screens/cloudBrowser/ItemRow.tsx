@@ -3,6 +3,7 @@ import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import { sizeText } from '../../core/cloud/sizeText';
 import type { CloudItem } from '../../types/cloud';
+import { withBothEnds } from '../../utils/text';
 
 interface ItemRowProps {
   item: CloudItem;
@@ -19,9 +20,7 @@ export function ItemRow({ item: { name, isFolder, size }, ticked, onTick, onOpen
     <>
       <Icon name={isFolder ? 'folder' : 'file-outline'} color="muted" />
       <View className="flex-1">
-        <Txt look="row" numberOfLines={2}>
-          {name}
-        </Txt>
+        <Txt look="row">{withBothEnds(name)}</Txt>
         {!isFolder && <Txt look="detail">{sizeText(size)}</Txt>}
       </View>
     </>

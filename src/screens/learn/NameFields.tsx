@@ -6,7 +6,7 @@ export function NameFields({ name, onChange }: { name: ReleaseName; onChange: (n
   const { program, number } = name;
   return (
     <View className="flex-row gap-2">
-      <View className="flex-[2]">
+      <View className="flex-[3]">
         <Field
           label="Program"
           value={program}
@@ -14,7 +14,7 @@ export function NameFields({ name, onChange }: { name: ReleaseName; onChange: (n
           onChangeText={(text) => onChange({ program: text, number })}
         />
       </View>
-      <View className="flex-1">
+      <View className="flex-[2]">
         <Field
           label="Number"
           value={number}

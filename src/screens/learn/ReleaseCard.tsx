@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { Txt } from '../../components/Txt';
@@ -14,15 +14,25 @@ import type { Release } from '../../types/release';
 import { counted } from '../../utils/text';
 import { ReleaseTile } from './ReleaseTile';
 
+/** On a narrower screen, a heading would break a program's name in the middle. */
+const ROOMY_WIDTH = 350;
+
 interface ReleaseCardProps {
   release: Release;
   /** With a menu, the card also says what preparation could not do. */
   onMenu?: () => void;
 }
 
-const Card = memo(function Card({ release, onMenu, learned, total }: ReleaseCardProps & ReturnType<typeof learnedCount>) {
+const Card = memo(function Card({
+  release,
+  onMenu,
+  learned,
+  total,
+}: ReleaseCardProps & ReturnType<typeof learnedCount>) {
   const navigation = useNavigation<Navigation>();
   const { id, prepared, tracks } = release;
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = width < ROOMY_WIDTH * fontScale;
   const job = useJob('preparation', id);
 
   const size = tracks.length > 0 ? counted(tracks.length, 'track') : 'No tracks yet';
@@ -42,9 +52,9 @@ const Card = memo(function Card({ release, onMenu, learned, total }: ReleaseCard
           onPress={() => navigation.navigate(prepared ? 'Study' : 'Preparation', { releaseId: id })}
           className={`flex-1 flex-row items-center gap-3.5 self-stretch p-3.5 active:opacity-60 ${onMenu ? 'pr-0' : ''}`}
         >
-          <ReleaseTile release={release} size={64} />
+          <ReleaseTile release={release} size={isCramped ? 48 : 64} />
           <View className="flex-1 gap-1.5">
-            <Txt look="heading" numberOfLines={3}>
+            <Txt look={isCramped ? 'row' : 'heading'} maxFontSizeMultiplier={1.3}>
               {releaseTitle(release)}
             </Txt>
             <Txt look="detail">{detail}</Txt>
@@ -63,7 +73,14 @@ const Card = memo(function Card({ release, onMenu, learned, total }: ReleaseCard
             )}
           </View>
         </Pressable>
-        {onMenu && <IconButton label={`More for ${releaseTitle(release)}`} icon="dots-vertical" color="muted" onPress={onMenu} />}
+        {onMenu && (
+          <IconButton
+            label={`More for ${releaseTitle(release)}`}
+            icon="dots-vertical"
+            color="muted"
+            onPress={onMenu}
+          />
+        )}
       </View>
       {!!problem && (
         <Txt look="detail" className="border-t border-hairline p-3.5">

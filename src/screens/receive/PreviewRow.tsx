@@ -7,6 +7,7 @@ import { playedPart } from '../../core/class/songTime';
 import { intervalsText } from '../../core/cues/intervals';
 import { shapeText } from '../../core/playlist/shapeWording';
 import type { Playlist, ResolvedEntry } from '../../types/playlist';
+import { withBothEnds } from '../../utils/text';
 import { lengthText } from '../../utils/time';
 
 interface PreviewRowProps {
@@ -50,9 +51,7 @@ export function PreviewRow(props: PreviewRowProps) {
         {number}
       </Txt>
       <View className="flex-1 gap-0.5">
-        <Txt look="row" numberOfLines={2}>
-          {entry.title}
-        </Txt>
+        <Txt look="row">{withBothEnds(entry.title)}</Txt>
         <Txt look="detail" numberOfLines={2}>
           {details.filter(Boolean).join(' · ')}
         </Txt>

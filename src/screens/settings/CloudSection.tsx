@@ -1,5 +1,6 @@
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { Row, SwitchRow } from '../../components/Row';
 import { Panel, Section } from '../../components/Section';
 import { Txt } from '../../components/Txt';
@@ -53,15 +54,29 @@ function ServiceCard({ id }: { id: CloudId }) {
     if (agreed) await attempt(`${name} could not be disconnected`, () => cloud.disconnect(id));
   }
 
+  if (!available) {
+    return (
+      <Panel>
+        <Row icon={icon} title={name} hint="Not set up in this build." />
+      </Panel>
+    );
+  }
+  const action = connection ? 'Disconnect' : 'Connect';
   return (
     <Panel>
-      <Row icon={icon} title={name} hint={available ? undefined : 'Not set up in this build.'}>
-        {available && connection && (
-          <Button label="Disconnect" name={`Disconnect ${name}`} onPress={disconnect} />
-        )}
-        {available && !connection && <Button label="Connect" name={`Connect ${name}`} onPress={connect} />}
-      </Row>
-      {available && connection && <SyncRows id={id} />}
+      <View className="flex-row flex-wrap items-center justify-end gap-3 px-4 py-2.5">
+        <Icon name={icon} color="muted" />
+        <Txt look="row" className="grow">
+          {name}
+        </Txt>
+        <Button
+          key={action}
+          label={action}
+          name={`${action} ${name}`}
+          onPress={connection ? disconnect : connect}
+        />
+      </View>
+      {connection && <SyncRows id={id} />}
     </Panel>
   );
 }

@@ -40,7 +40,7 @@ export function CodeOverlay({ name, code, onClose }: { name: string; code: strin
       >
         <View className={`flex-1 items-center gap-4 p-4 ${landscape ? 'flex-row' : ''}`}>
           <Code code={code} />
-          <View className={`max-w-[460px] gap-2 ${landscape ? 'w-2/5 pr-4' : 'w-full'}`}>
+          <View className={`max-w-[460px] gap-2 ${landscape ? 'w-2/5' : 'w-full'}`}>
             <Txt look="heading" role="heading" numberOfLines={2} className="text-center">
               {name}
             </Txt>

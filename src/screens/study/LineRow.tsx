@@ -15,14 +15,23 @@ interface LineRowProps {
   line: WorkedLine;
   when: LineTense;
   hidden: boolean;
+  isCramped: boolean;
   onEdit: (line: WorkedLine) => void;
 }
+
+const inOneColumn = (line: WorkedLine): WorkedLine => ({
+  ...line,
+  part: [line.counts, line.part].filter(Boolean).join(' · '),
+  text: `${line.reps} ${line.text}`.trim(),
+  counts: '',
+  reps: '',
+});
 
 /** Any edit makes every line anew, though it changes one. */
 const isSameRow = ({ line, ...rest }: LineRowProps, { line: nextLine, ...nextRest }: LineRowProps) =>
   shallow(line, nextLine) && shallow(rest, nextRest);
 
-export const LineRow = memo(function LineRow({ study, line, when, hidden, onEdit }: LineRowProps) {
+export const LineRow = memo(function LineRow({ study, line, when, hidden, isCramped, onEdit }: LineRowProps) {
   const attempt = useAttempt();
   const time = elapsedText(line.startMs);
   const goThere = () => study.send({ type: 'seek', positionMs: line.startMs });
@@ -45,7 +54,7 @@ export const LineRow = memo(function LineRow({ study, line, when, hidden, onEdit
   return (
     <View className={`flex-row items-center rounded-[10px] ${when === 'now' ? 'bg-raised' : ''}`}>
       <Pressable role="button" onPress={goThere} className="flex-1 self-stretch active:opacity-60">
-        <ChoreoRow line={line} when={when} />
+        <ChoreoRow line={isCramped ? inOneColumn(line) : line} when={when} />
       </Pressable>
       <View>
         <Pressable

@@ -1,6 +1,6 @@
 import { VideoView } from 'expo-video';
 import { useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { TransportRow } from '../../components/TransportRow';
@@ -39,8 +39,8 @@ export function Stage({ study, height }: { study: Study; height: number }) {
 
   return (
     <View
-      className={`justify-between overflow-hidden rounded-xl border border-hairline ${shown && video ? 'bg-black' : 'bg-panel'}`}
-      style={{ minHeight: shown && !classRunning ? height : undefined }}
+      className={`shrink justify-between overflow-hidden rounded-xl border border-hairline ${shown && video ? 'bg-black' : 'bg-panel'}`}
+      style={{ height: shown && !classRunning ? height : undefined }}
     >
       {video && (
         <View aria-hidden className={`absolute inset-0 ${shown ? '' : 'opacity-0'}`}>
@@ -63,13 +63,13 @@ export function Stage({ study, height }: { study: Study; height: number }) {
       {Platform.OS === 'web' && music && (
         <VideoView player={music.player} playsInline style={{ display: 'none' }} />
       )}
-      <View>
+      <ScrollView>
         {!!message && (
           <Txt role="status" className={`px-4 py-2.5 text-center ${shown && video ? 'bg-scrim' : ''}`}>
             {message}
           </Txt>
         )}
-      </View>
+      </ScrollView>
       {/* The controls fade while the video plays, so that the coach's feet show. */}
       <View className={`pb-1 ${!shown ? '' : playing ? 'opacity-40' : 'bg-scrim'}`}>
         <TransportRow

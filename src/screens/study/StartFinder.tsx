@@ -42,7 +42,7 @@ export function StartFinder({ study, track }: { study: Study; track: StudyTrack 
         ))}
       </View>
       <View className="flex-row flex-wrap gap-1.5">
-        {!track.skipped && <Button label="Skip it" onPress={saving(study.skip)} />}
+        {!track.skipped && <Button label="Skip it" className="grow" onPress={saving(study.skip)} />}
         <Button
           label={`Set start at ${time}`}
           kind="filled"

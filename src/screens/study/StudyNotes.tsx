@@ -17,7 +17,13 @@ import { learnedText } from './TrackIndex';
 
 const SCREENFUL = 16;
 
-export function StudyNotes({ study, track }: { study: Study; track: StudyTrack }) {
+interface StudyNotesProps {
+  study: Study;
+  track: StudyTrack;
+  isCramped: boolean;
+}
+
+export function StudyNotes({ study, track, isCramped }: StudyNotesProps) {
   const current = useStore(study.store, (state) =>
     state.source === 'search' ? -1 : lineIndexAt(track.lines, state.positionMs),
   );
@@ -82,6 +88,7 @@ export function StudyNotes({ study, track }: { study: Study; track: StudyTrack }
               line={line}
               when={tenseOf(index, current)}
               hidden={index > current && (index > current + SCREENFUL ? hidingFarLines : hiding)}
+              isCramped={isCramped}
               onEdit={edit}
             />
           )}

@@ -20,7 +20,7 @@ interface TrackIndexProps {
 
 export function TrackIndex({ tracks, current, onChoose }: TrackIndexProps) {
   return (
-    <ScrollView className="mt-3" contentContainerClassName="pb-4">
+    <ScrollView className="mt-3 flex-1" contentContainerClassName="pb-4">
       <Panel>
         {tracks.map((track) => (
           <Row
