@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { isRunning } from '../core/class/snapshot';
 import type { ClassSnapshot } from '../types/class';
 import { useServices } from './useServices';
 
@@ -8,7 +7,9 @@ const TICK_MS = 100;
 
 export const useClass = (): ClassSnapshot | null => useStore(useServices().liveClass.store);
 
-export const useClassRunning = (): boolean => useStore(useServices().liveClass.store, isRunning);
+/** Here or in another browser tab. */
+export const useClassRunning = (): boolean =>
+  useStore(useServices().liveClass.running, (plan) => plan !== null);
 
 const tickListeners = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;

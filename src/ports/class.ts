@@ -37,8 +37,8 @@ export interface AudioSession {
   show(card: NowPlaying): void;
   /** Clears the lock screen and gives the sound back. */
   end(): void;
-  /** Waits while another browser tab has a class on. */
-  whenFree(): Promise<void>;
+  /** Tells whether another browser tab has a class on: now, when one starts, and often until it is over. */
+  watchOtherTabs(listener: (hasClass: boolean) => void): void;
   listen(listener: SessionListener): void;
 }
 

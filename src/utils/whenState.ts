@@ -1,20 +1,22 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { throwIfAborted } from './transfer';
 
 /** Resolves once the store's state passes `test`, and rejects if `signal` aborts first. */
-export const whenState = <State>(
+export async function whenState<State>(
   store: Pick<StoreApi<State>, 'getState' | 'subscribe'>,
   test: (state: State) => boolean,
   signal?: AbortSignal,
-) =>
-  new Promise<void>((resolve, reject) => {
+): Promise<void> {
+  await new Promise<void>((resolve) => {
     function check() {
       if (!test(store.getState()) && !signal?.aborted) return;
       unsubscribe();
       signal?.removeEventListener('abort', check);
-      if (signal?.aborted) reject(signal.reason ?? new Error('Cancelled'));
-      else resolve();
+      resolve();
     }
     const unsubscribe = store.subscribe(check);
     signal?.addEventListener('abort', check);
     check();
   });
+  throwIfAborted(signal);
+}

@@ -1,5 +1,5 @@
 import { DEV_URL } from './support/addresses';
-import { button, expect, test, text } from './support/app';
+import { button, expect, goTo, test, text } from './support/app';
 import {
   classStatus,
   countdown,
@@ -12,6 +12,7 @@ import {
   timeLeft,
   watchAudio,
 } from './support/class';
+import { askToDelete } from './support/library';
 
 const LENGTHS = { One: 100, Two: 101, Three: 102 };
 
@@ -119,4 +120,26 @@ test('only one tab plays, and another offers Resume once that tab is gone', asyn
   await button(second, 'End class').click();
   await button(second.getByRole('dialog'), 'End class').click();
   await expect(button(second, 'Resume')).toBeHidden();
+});
+
+test('a class silences a preview in another tab, which cannot delete its songs', async ({
+  page,
+  context,
+}) => {
+  await cueClass(page, LENGTHS);
+  const second = await context.newPage();
+  await watchAudio(second);
+  await second.goto('/');
+  await goTo(second, 'Library');
+  await button(second, 'Preview Two').click();
+  await expectToHear(second, 101);
+
+  await button(page, 'Play').click();
+  await expectSilence(second, 0);
+  await button(second, 'Preview Two').click();
+  await expect(text(second, 'A class is running')).toBeVisible();
+  await expectSilence(second);
+  await askToDelete(second, 'Two');
+  await expect(text(second, '“Two” is in the class that is running')).toBeVisible();
+  await expectToHear(page, 100);
 });

@@ -4,7 +4,13 @@ import { aPlaylist } from '../support/records';
 import { toneFile, toneFiles } from '../support/tones';
 import { APP_URL } from './support/addresses';
 import { button, chooseFiles, expect, goTo, readRecords, seedRecords, test, text } from './support/app';
-import { importMusic, overwriteStoredFile, playerLengthMs, storedFiles } from './support/library';
+import {
+  askToDelete,
+  importMusic,
+  overwriteStoredFile,
+  playerLengthMs,
+  storedFiles,
+} from './support/library';
 import { expectAccessible } from './support/quality';
 
 const file = (name, buffer = fixtureBytes(name)) => ({ name, mimeType: 'audio/mpeg', buffer });
@@ -25,11 +31,6 @@ async function expectOnlyTracksFiles(page) {
     coverUri ?? fileUri,
   ]);
   await expect.poll(() => storedFiles(page)).toEqual([...new Set(used)].sort());
-}
-
-async function askToDelete(page, title) {
-  await button(page, `Options for ${title}`).click();
-  await button(page, 'Delete track').click();
 }
 
 /** Lets two files be written, and holds every later one until `window.letGo()`. */

@@ -13,7 +13,12 @@ function playbackOn({ platform, audio, session, clock, canSetVolume = true }) {
   if (platform !== 'web') return createPhonePlayback(audio, session, platform, () => clock.now);
   return {
     player: createBrowserPlayer(audio.createAudioPlaylist, { now: () => clock.now, canSetVolume }),
-    audioSession: { ...session, claim: async () => null, whenFree: async () => {}, listen() {} },
+    audioSession: {
+      ...session,
+      claim: async () => null,
+      watchOtherTabs: (listener) => listener(false),
+      listen() {},
+    },
   };
 }
 

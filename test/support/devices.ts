@@ -46,7 +46,7 @@ export async function startApp({ drive = createDrive(), name = 'phone', now = Da
       ...disk,
       handOverFile: async (fileName, json) => void handedOver.push(incomingFile(fileName, Buffer.from(json))),
       player: { listen() {} },
-      audioSession: { listen() {}, whenFree: async () => {} },
+      audioSession: { listen() {}, watchOtherTabs: (listener) => listener(false) },
       cloudAccounts: {},
       onChanceToSync() {},
     },

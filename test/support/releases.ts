@@ -48,7 +48,7 @@ export async function releaseDevice({
     records,
     preferences,
     canPlayVideo,
-    liveClass: { isRunning: () => false, usesTrack: () => false },
+    liveClass: { running: { getState: () => null }, isRunning: () => false, usesTrack: () => false },
     db: await openDatabase(records, Date.now),
     now: Date.now,
     notify() {},

@@ -1,6 +1,6 @@
 import type { ClassPlace, ClassPlan, ClassSnapshot, ClassTrack, Gap } from '../../types/class';
 import { clamp } from '../../utils/numbers';
-import { lengthOf, STOP, withGaps, type TimelineItem } from './timeline';
+import { timelineMs, STOP, withGaps, type TimelineItem } from './timeline';
 
 type Located = Pick<ClassPlan, 'order'> & Pick<ClassPlace, 'index' | 'part'>;
 
@@ -81,7 +81,7 @@ export const timeLeftAt = (snapshot: ClassSnapshot, now: number): number =>
   snapshot.durationMs - positionAt(snapshot, now);
 
 /** Of all that follows the current part. */
-export const lengthAhead = (located: Located): number => lengthOf(timelineFrom(located).slice(1));
+export const lengthAhead = (located: Located): number => timelineMs(timelineFrom(located).slice(1));
 
 /** A stop counts as nothing, so the end slides while the music waits. */
 export const classEndAt = (snapshot: ClassSnapshot, now: number): number =>

@@ -53,7 +53,7 @@ export function buildTimeline(entries: readonly ResolvedEntry[], rules: TimeRule
   return withGaps(played, (entry) => gapAfter(entry, rules));
 }
 
-export const lengthOf = (items: readonly TimelineItem<unknown>[]): number =>
+export const timelineMs = (items: readonly TimelineItem<unknown>[]): number =>
   sumOf(items, (item) => item.durationMs);
 
 export function planClass(

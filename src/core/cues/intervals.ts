@@ -43,12 +43,13 @@ export function intervalBoundaries(track: IntervalTrack): IntervalBoundary[] {
   return boundaries.filter(({ atMs }) => atMs <= track.durationMs);
 }
 
-const lengthOf = ({ workSec, restSec, rounds }: Intervals) => (rounds * (workSec + restSec) - restSec) * 1000;
+const intervalsMs = ({ workSec, restSec, rounds }: Intervals) =>
+  (rounds * (workSec + restSec) - restSec) * 1000;
 
 /** Such as "8 × 20 s, rest 10 s · 3:50". */
 export function intervalsText(intervals: Intervals): string {
   const { workSec, restSec, rounds } = intervals;
-  return `${rounds} × ${workSec} s${restSec ? `, rest ${restSec} s` : ''} · ${lengthText(lengthOf(intervals))}`;
+  return `${rounds} × ${workSec} s${restSec ? `, rest ${restSec} s` : ''} · ${lengthText(intervalsMs(intervals))}`;
 }
 
 /** Null if the rounds end before the track does. */
@@ -56,9 +57,9 @@ export function misfitText(track: IntervalTrack, intervals: Intervals | null = n
   if (!intervals) return null;
   const { workSec, restSec } = intervals;
   const leftMs = Math.max(0, track.durationMs - startOf(track, intervals));
-  if (lengthOf(intervals) <= leftMs) return null;
+  if (intervalsMs(intervals) <= leftMs) return null;
   const fitting = Math.floor((leftMs / 1000 + restSec) / (workSec + restSec));
-  const needed = lengthText(lengthOf(intervals));
+  const needed = lengthText(intervalsMs(intervals));
   return `The rounds do not fit the song. They need ${needed} and have ${elapsedText(leftMs)}, enough for ${fitting || 'none'}.`;
 }
 

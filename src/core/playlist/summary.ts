@@ -4,7 +4,7 @@ import { lengthText, timeLeftText } from '../../utils/time';
 import {
   buildTimeline,
   gapAfter,
-  lengthOf,
+  timelineMs,
   type Gap,
   type GapRules,
   type TimeRules,
@@ -23,7 +23,7 @@ export function summarise(
   playlist: TimeRules & Pick<Playlist, 'formatMinutes'>,
   entries: readonly ResolvedEntry[],
 ): PlaylistSummary {
-  const lengthMs = lengthOf(buildTimeline(entries, playlist));
+  const lengthMs = timelineMs(buildTimeline(entries, playlist));
   const overMs = playlist.formatMinutes === null ? 0 : lengthMs - playlist.formatMinutes * 60_000;
   return {
     size: counted(entries.length, 'track') + (lengthMs > 0 ? ` · ${lengthText(lengthMs)}` : ''),

@@ -1,12 +1,11 @@
 import { useStore } from 'zustand';
 import { Callout } from '../../components/Callout';
-import { isRunning } from '../../core/class/snapshot';
 import { useServices, useTable } from '../../hooks/useServices';
 
 /** Shows while this playlist, or a format of it, is being taught or can be resumed. */
 export function RunningClassNote({ playlistId }: { playlistId: string }) {
-  const { store, resumeOffer } = useServices().liveClass;
-  const runningId = useStore(store, (snapshot) => (isRunning(snapshot) ? snapshot?.playlistId : undefined));
+  const { running, resumeOffer } = useServices().liveClass;
+  const runningId = useStore(running, (plan) => plan?.playlistId);
   const offer = useStore(resumeOffer);
   const taught = useTable('playlists').get(runningId ?? offer?.plan.playlistId ?? '');
   if (taught?.id !== playlistId && taught?.parentId !== playlistId) return null;

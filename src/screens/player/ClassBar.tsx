@@ -2,9 +2,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Txt } from '../../components/Txt';
-import { featuredTrack } from '../../core/class/snapshot';
+import { featuredTrack, isRunning } from '../../core/class/snapshot';
 import { countdownText, INTERRUPTION_TITLES, nextText, titleText } from '../../core/class/wording';
-import { useClass, useClassRunning, useTicking } from '../../hooks/useClass';
+import { useClass, useTicking } from '../../hooks/useClass';
 import type { Navigation } from '../../navigation/routes';
 import type { ClassSnapshot } from '../../types/class';
 import { ClassCover } from './ClassCover';
@@ -55,7 +55,6 @@ function Bar({ snapshot }: { snapshot: ClassSnapshot }) {
 
 export function ClassBar() {
   const snapshot = useClass();
-  const isRunning = useClassRunning();
   const isFocused = useIsFocused();
-  return snapshot && isRunning && isFocused ? <Bar snapshot={snapshot} /> : null;
+  return snapshot && isRunning(snapshot) && isFocused ? <Bar snapshot={snapshot} /> : null;
 }

@@ -17,15 +17,14 @@ const MOST_FAILED_ANALYSES = 3;
 const WRITE_EVERY = { leastMs: 1000, msPerTrack: 3 };
 
 type Needs = Pick<CommonNeeds, 'db' | 'files' | 'decoder' | 'now'> & {
-  audioSession: Pick<CommonNeeds['audioSession'], 'whenFree'>;
-  liveClass: Pick<ClassService, 'store' | 'isRunning' | 'whenIdle'>;
+  liveClass: Pick<ClassService, 'running' | 'isRunning' | 'whenIdle'>;
   diagnostics: Pick<Diagnostics, 'report'>;
   jobs: Pick<Jobs, 'store' | 'run' | 'cancel'>;
 };
 
 /** Analyses the library in the background, whenever there is no class and no other job. */
 export function createAnalysisService(needs: Needs) {
-  const { db, files, jobs, liveClass, audioSession, diagnostics, now } = needs;
+  const { db, files, jobs, liveClass, diagnostics, now } = needs;
   /** The files that have failed since the app started. */
   const failed = new Set<string>();
   let running: Promise<unknown> | null = null;
@@ -71,7 +70,6 @@ export function createAnalysisService(needs: Needs) {
     const found: [Track, Findings][] = [];
     let storedAt = now();
     for (let track = nextTrack(); track; track = nextTrack(found)) {
-      await audioSession.whenFree();
       found.push([track, await attempt(track, signal)]);
       const everyMs = WRITE_EVERY.leastMs + WRITE_EVERY.msPerTrack * db.tables.getState().tracks.size;
       if (now() - storedAt < everyMs && !failed.has(track.fileUri)) continue;
@@ -101,7 +99,7 @@ export function createAnalysisService(needs: Needs) {
     start() {
       db.tables.subscribe(({ tracks }, before) => tracks !== before.tracks && startOrStop());
       jobs.store.subscribe(startOrStop);
-      liveClass.store.subscribe(startOrStop);
+      liveClass.running.subscribe(startOrStop);
       startOrStop();
     },
 

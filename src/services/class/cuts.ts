@@ -5,7 +5,7 @@ import { UserError } from '../../utils/errors';
 import type { CutFile, FileCutter } from '../cutter';
 import { pathsIn } from '../library/trackFiles';
 import type { CommonNeeds } from '../needs';
-import { readWhole, writeJson } from '../wholeFiles';
+import { readJson, writeJson } from '../wholeFiles';
 
 type Trimmed = Pick<ClassTrack, 'fileUri'> & { cut: Cut };
 
@@ -28,10 +28,8 @@ export function createCuts({ db, files, cutFile }: CutsNeeds) {
   const recordOf = ({ cut }: Trimmed) => `${cut.path}/cut.json`;
 
   async function find(trimmed: Trimmed): Promise<CutFile | null> {
-    if (!(await files.sizeOf(recordOf(trimmed)))) return null;
-    const bytes = await readWhole(files, recordOf(trimmed));
-    const file = JSON.parse(new TextDecoder().decode(bytes)) as CutFile;
-    return (await files.sizeOf(file.path)) ? file : null;
+    const file = (await readJson(files, recordOf(trimmed))) as CutFile | undefined;
+    return file && (await files.sizeOf(file.path)) ? file : null;
   }
 
   async function make(trimmed: Trimmed): Promise<CutFile> {

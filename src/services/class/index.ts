@@ -1,9 +1,9 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SILENCE_LIMIT_MS } from '../../core/class/machine';
 import { isRunning, isSounding } from '../../core/class/snapshot';
 import { differOnlyInFindings } from '../../core/library/songs';
 import type { SoundRefusal } from '../../ports/class';
-import type { ClassCommand, ClassSnapshot } from '../../types/class';
+import type { ClassCommand, ClassPlan, ClassSnapshot } from '../../types/class';
 import { messageOf, UserError } from '../../utils/errors';
 import { createSerialQueue } from '../../utils/serial';
 import { whenState } from '../../utils/whenState';
@@ -43,7 +43,8 @@ export function createClassService(needs: ClassNeeds) {
   const inTurn = createSerialQueue();
   const startTasks = new Set<() => Promise<void>>();
   const snapshot = runner.store.getState;
-  const running = () => isRunning(snapshot());
+  const runsHere = () => isRunning(snapshot());
+  const running = createStore<ClassPlan | null>(() => null);
   /** Whether a command has come since the class was opened. */
   let isTouched = false;
 
@@ -68,11 +69,11 @@ export function createClassService(needs: ClassNeeds) {
       return;
     }
 
-    if (!running()) await makeWay();
+    if (!runsHere()) await makeWay();
     const refusal = await audioSession.claim();
     if (refusal) throw new UserError(WHY_REFUSED[refusal]);
     runner.dispatchNow({ command: isPlay ? { type: 'play' } : command });
-    if (!running()) audioSession.end();
+    if (!runsHere()) audioSession.end();
   }
 
   const send = (command: ClassCommand): Promise<void> =>
@@ -96,8 +97,8 @@ export function createClassService(needs: ClassNeeds) {
         findingsTimer ??= setTimeout(followFindings, GATHER_FINDINGS_MS);
       else followEdits();
     });
-    // In a browser the offer can come at any time, when the tab that had the class closes.
     resumePoint.offer.subscribe((point, before) => point && !before && cueAgain());
+    resumePoint.inOtherTab.subscribe((plan) => plan || cueAgain());
     // A saved place and a set-up lapse after an hour, also in a class that is left cued.
     let lapseTimer: ReturnType<typeof setTimeout> | undefined;
     runner.store.subscribe((cued) => {
@@ -106,6 +107,13 @@ export function createClassService(needs: ClassNeeds) {
     });
   }
 
+  const noteRunning = () =>
+    running.setState(runsHere() ? snapshot() : resumePoint.inOtherTab.getState(), true);
+  runner.store.subscribe(noteRunning);
+  resumePoint.inOtherTab.subscribe((plan, before) => {
+    noteRunning();
+    if (plan && !before) void makeWay();
+  });
   keepCuedClassFresh();
   keepCuts({ ...needs, cuts, runner, resumePoint, inTurn });
   lookAhead(needs, runner);
@@ -153,7 +161,7 @@ export function createClassService(needs: ClassNeeds) {
     declineResume: () => inTurn(cueing.declineResume),
     async resume() {
       await inTurn(async () => {
-        if (running()) return;
+        if (runsHere()) return;
         const point = await resumePoint.current();
         if (!point) throw new UserError('That class is over.');
         await cueing.cueResumePoint(point);
@@ -166,11 +174,13 @@ export function createClassService(needs: ClassNeeds) {
       startTasks.add(task);
       return () => void startTasks.delete(task);
     },
-    isRunning: running,
+    /** The class that is running, here or in another browser tab. */
+    running: running as Omit<typeof running, 'setState'>,
+    isRunning: () => running.getState() !== null,
     usesTrack: (trackId: string): boolean =>
-      running() && !!snapshot()?.order.some((track) => track.trackId === trackId),
+      !!running.getState()?.order.some((track) => track.trackId === trackId),
     /** Resolves once no class is running, and rejects if `signal` aborts first. */
-    whenIdle: (signal?: AbortSignal) => whenState(runner.store, () => !running(), signal),
+    whenIdle: (signal?: AbortSignal) => whenState(running, (plan) => !plan, signal),
   };
 }
 

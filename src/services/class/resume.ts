@@ -19,7 +19,7 @@ const UNSHAPED = { fromMs: 0, rate: 1, plannedRate: 1, isAtClassTempo: false, ga
 
 /** Of the class that is running in any tab, or that a killed app left. */
 export async function savedPlan(preferences: Preferences): Promise<ClassPlan | undefined> {
-  const plan = jsonIn((await preferences.getItem(PLAN_KEY)) ?? '') as ClassPlan | undefined;
+  const plan = jsonIn(await preferences.getItem(PLAN_KEY)) as ClassPlan | undefined;
   return plan && { ...plan, order: plan.order.map((track) => ({ ...UNSHAPED, ...track })) };
 }
 
@@ -29,19 +29,17 @@ export type ResumeNeeds = Pick<CommonNeeds, 'preferences'> & RunnerNeeds;
 export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
   const { preferences, audioSession, now, diagnostics } = needs;
   const offer = createStore<ResumePoint | null>(() => null);
+  const inOtherTab = createStore<ClassPlan | null>(() => null);
   const inTurn = createSerialQueue();
   const write = (task: () => Promise<void>) => inTurn(task).catch(diagnostics.report);
   let savedAt = 0;
 
   async function read(): Promise<ResumePoint | null> {
     const [plan, place] = await Promise.all([savedPlan(preferences), preferences.getItem(PLACE_KEY)]);
-    if (!plan || !place || isRunning(store.getState())) return null;
-    const saved = JSON.parse(place) as { place: ClassPlace; savedAt: number };
-    if (now() - saved.savedAt >= SILENCE_LIMIT_MS) return null;
-    return { plan, place: saved.place };
+    const saved = jsonIn(place) as { place: ClassPlace; savedAt: number } | undefined;
+    if (!plan || !saved || isRunning(store.getState())) return null;
+    return now() - saved.savedAt < SILENCE_LIMIT_MS ? { plan, place: saved.place } : null;
   }
-
-  const renewOffer = async () => offer.setState(await read(), true);
 
   function savePlace(snapshot: ClassSnapshot) {
     savedAt = now();
@@ -68,18 +66,23 @@ export function keepResumePoint(needs: ResumeNeeds, { store }: Runner) {
     if (snapshot.volume === before?.volume) savePlace(snapshot);
   });
 
-  audioSession
-    .whenFree()
-    .then(() => inTurn(renewOffer))
-    .catch(diagnostics.report);
+  audioSession.watchOtherTabs((hasClass) =>
+    inTurn(async () => {
+      const point = await read();
+      offer.setState(hasClass ? null : point, true);
+      inOtherTab.setState(hasClass && point ? point.plan : null, true);
+    }).catch(diagnostics.report),
+  );
 
   return {
     offer,
+    /** The class that another browser tab is running. */
+    inOtherTab,
     read: () => inTurn(read),
     /** The offer, unless it has lapsed since it was made. */
     current: (): Promise<ResumePoint | null> =>
       inTurn(async () => {
-        if (offer.getState()) await renewOffer();
+        if (offer.getState()) offer.setState(await read(), true);
         return offer.getState();
       }),
     forget,

@@ -1,6 +1,7 @@
 import { SILENCE_LIMIT_MS } from '../../core/class/machine';
 import { setUpOf } from '../../core/class/setUp';
 import type { ClassSetUp, ClassSnapshot } from '../../types/class';
+import { jsonIn } from '../../utils/json';
 import { createSerialQueue } from '../../utils/serial';
 import type { ResumeNeeds } from './resume';
 import type { Runner } from './runner';
@@ -23,9 +24,9 @@ export function keepSetUps({ preferences, now, diagnostics }: ResumeNeeds, { sto
     /** One that is an hour old is dropped, unless its class has begun. */
     read: (playlistId: string, hasBegun: boolean): Promise<ClassSetUp | void> =>
       inTurn(async () => {
-        const json = await preferences.getItem(keyOf(playlistId));
-        if (!json) return;
-        const { savedAt, ...setUp } = JSON.parse(json) as ClassSetUp & { savedAt: number };
+        const saved = jsonIn(await preferences.getItem(keyOf(playlistId)));
+        if (!saved) return;
+        const { savedAt, ...setUp } = saved as ClassSetUp & { savedAt: number };
         if (hasBegun || now() - savedAt < SILENCE_LIMIT_MS) return setUp;
         await preferences.removeItem(keyOf(playlistId));
       }).catch(diagnostics.report),

@@ -38,7 +38,7 @@ export function recordTeaching(
     tally = { id: newId(), playlistId, startedAt: new Date(now()).toISOString(), heard: {} };
     recordedCount = null;
     if (!resumed) return;
-    const saved = jsonIn((await preferences.getItem(KEY)) ?? '') as Tally | undefined;
+    const saved = jsonIn(await preferences.getItem(KEY)) as Tally | undefined;
     if (saved?.playlistId !== playlistId) return;
     tally = saved;
     const { index, part, positionMs } = resumed.place;

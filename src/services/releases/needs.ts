@@ -21,7 +21,7 @@ export interface Needs extends Pick<
     LibraryService,
     'inspect' | 'addFile' | 'removeTracks' | 'refuseIfInClass' | 'removeUnused' | 'removeLeftovers'
   >;
-  liveClass: Pick<ClassService, 'store' | 'isRunning' | 'usesTrack' | 'whenIdle'>;
+  liveClass: Pick<ClassService, 'running' | 'isRunning' | 'usesTrack' | 'whenIdle'>;
   diagnostics: Pick<Diagnostics, 'report'>;
   jobs: Pick<Jobs, 'run' | 'cancel'>;
 }

@@ -18,7 +18,7 @@ const extentSchema = z.object({
 type Extent = z.infer<typeof extentSchema>;
 
 export function refuseIfItsClassRuns({ db, liveClass }: Needs, release: Release): void {
-  const playingId = liveClass.isRunning() && liveClass.store.getState()?.playlistId;
+  const playingId = liveClass.running.getState()?.playlistId;
   if (playlistsOf(release, db.tables.getState().playlists).some(({ id }) => id === playingId))
     throw new UserError('Its class is running. End it first.');
 }

@@ -11,6 +11,11 @@ export async function importMusic(page, files) {
   await expect(button(page, 'Cancel import')).toBeHidden({ timeout: 60_000 });
 }
 
+export async function askToDelete(page, title) {
+  await button(page, `Options for ${title}`).click();
+  await button(page, 'Delete track').click();
+}
+
 /** The paths of everything in the browser's file store. */
 export const storedFiles = (page) =>
   page.evaluate(async () => {

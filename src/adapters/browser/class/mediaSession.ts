@@ -3,6 +3,7 @@ import type { ClassCommand } from '../../../types/class';
 
 /** The tab whose class is running holds this lock. The browser frees it if the tab dies. */
 const LOCK = 'eightahead.class';
+const LOOK_EVERY_MS = 1000;
 
 const COMMANDS: Partial<Record<MediaSessionAction, (details: MediaSessionActionDetails) => ClassCommand>> = {
   play: () => ({ type: 'play' }),
@@ -17,6 +18,7 @@ const askBeforeClosing = (event: Event) => event.preventDefault();
 
 export function createMediaSession(): AudioSession {
   const { mediaSession, locks } = navigator;
+  const starts = new BroadcastChannel(LOCK);
   let unlock: (() => void) | undefined;
   let listener: SessionListener | undefined;
 
@@ -35,15 +37,25 @@ export function createMediaSession(): AudioSession {
         locks
           .request(LOCK, { ifAvailable: true }, async (lock) => {
             resolve(lock ? null : 'other-tab');
-            if (lock) await new Promise<void>((release) => (unlock = release));
+            if (!lock) return;
+            starts.postMessage(null);
+            await new Promise<void>((release) => (unlock = release));
           })
           .catch(reject);
       }),
-    async whenFree() {
-      // A page without HTTPS has no locks, and must still open to say what it needs.
-      const { held = [] } = (await locks?.query()) ?? {};
-      // Taking a free lock, even for a moment, would refuse a Play that came just then.
-      if (held.some(({ name }) => name === LOCK)) await locks.request(LOCK, () => {});
+    watchOtherTabs(tell) {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      // Waiting for the lock would take it for a moment, and refuse a Play that came just then.
+      async function look() {
+        // A page without HTTPS has no locks, and must still open to say what it needs.
+        const { held = [] } = (await locks?.query()) ?? {};
+        const hasClass = !unlock && held.some(({ name }) => name === LOCK);
+        tell(hasClass);
+        clearTimeout(timer);
+        if (hasClass) timer = setTimeout(look, LOOK_EVERY_MS);
+      }
+      starts.onmessage = look;
+      void look();
     },
     show({ title, subtitle, detail, coverUri, durationMs, positionMs, playing }) {
       takeKeys(true);

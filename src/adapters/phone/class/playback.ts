@@ -76,7 +76,7 @@ export function createPhonePlayback(
       shown = 'nothing';
       queue.whenQuiet(() => session.end());
     },
-    whenFree: async () => {},
+    watchOtherTabs: (listener) => listener(false),
     listen({ onCommand, onInterruption, onWaiting }) {
       session.addListener('onSoundBack', () => {
         if (shown === 'held') soundBackAt = now();

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { gapSoundsOf, renderGap } from '../gapAudio';
 import { cueSession } from '../session';
 import { classEndAt } from '../snapshot';
-import { buildTimeline, lengthOf } from '../timeline';
+import { buildTimeline, timelineMs } from '../timeline';
 import { aClass, classes, SEEDED } from './plans';
 
 const THREE = { A: 60, B: 60, C: 60 };
@@ -44,7 +44,7 @@ forAnyClass(
 );
 
 forAnyClass('a cued class ends after the length that its card shows', ({ playlist, entries, plan }) => {
-  expect(classEndAt(cueSession(plan), 5000)).toBe(5000 + lengthOf(buildTimeline(entries, playlist)));
+  expect(classEndAt(cueSession(plan), 5000)).toBe(5000 + timelineMs(buildTimeline(entries, playlist)));
 });
 
 forAnyClass('the queue is the timeline as far as the first stop, and all its sounds get made', (cued) => {

@@ -86,12 +86,7 @@ test('another job stops it, frees the decoder and does not wait for it', async (
 test('it stops when a class starts, and goes on after it', async () => {
   const app = await phone();
   await app.importSong('A', 15);
-  const liveClass = jest.spyOn(app.liveClass, 'isRunning');
-  const setRunning = (isRunning) => {
-    liveClass.mockReturnValue(isRunning);
-    subscribe.mock.calls[0][0]();
-  };
-  const subscribe = jest.spyOn(app.liveClass.store, 'subscribe');
+  const setRunning = (isRunning) => app.liveClass.running.setState(isRunning ? { order: [] } : null, true);
   app.onDecode = () => app.decoded.length === 1 && setRunning(true);
   await app.analyse();
   await app.importSong('B', 15);

@@ -70,3 +70,25 @@ test(
     expect(rig.device.sounds.at(-1)).toMatchObject({ path: 'One', fromMs: 15_000 });
   }),
 );
+
+test(
+  'a cut whose record is damaged is made again',
+  withCuts(async (rig, { cuts }) => {
+    const { id } = await rig.addPlaylist({ One: 60 }, TRIMMED);
+    await rig.files.write(`cuts/${await cuts()}/cut.json`, Buffer.from('{"path":'));
+    await rig.liveClass.cue(id);
+    expect([rig.snapshot().durationMs, rig.notices]).toEqual([25_000, []]);
+  }),
+);
+
+test(
+  'a damaged saved place neither is offered nor keeps cuts from being made',
+  withCuts(async (rig, { cuts, trim }) => {
+    const playlist = await rig.startClass({ One: 60 });
+    await rig.wait(100);
+    await rig.preferences.setItem('eightahead.class.place', '{"place":');
+    await rig.kill();
+    await trim(playlist, { startMs: 6000, endMs: null });
+    expect([rig.liveClass.resumeOffer.getState(), (await cuts()).length]).toEqual([null, 1]);
+  }),
+);

@@ -151,7 +151,7 @@ describe('while a class runs', () => {
     const { all, liveClass, releases, release } = await withRelease();
     Object.assign(liveClass, {
       isRunning: () => true,
-      store: { getState: () => ({ playlistId: all('playlists')[0].id }) },
+      running: { getState: () => ({ playlistId: all('playlists')[0].id }) },
     });
     await expect(releases.remove(release.id, { withMusic: true })).rejects.toThrow('Its class is running');
     await releases.remove(release.id, { withMusic: false });
