@@ -2,7 +2,7 @@ import { headsUpIndex } from '../../core/class/snapshot';
 import { watchPlaylists } from '../../core/companions/playlists';
 import { watchClassAt } from '../../core/companions/watch';
 import type { Watch, WatchListener } from '../../ports/companions';
-import type { WatchCommand, WatchRefusal, WatchState } from '../../types/companions';
+import type { ListedPlaylist, WatchCommand, WatchRefusal, WatchState } from '../../types/companions';
 import { messageOf } from '../../utils/errors';
 import { onMusicChange, type CompanionNeeds } from './needs';
 import { createFeed } from './feed';
@@ -12,6 +12,8 @@ export function serveWatch(needs: CompanionNeeds, watch: Watch, onStatus: WatchL
   const { liveClass, db, settings, now, diagnostics } = needs;
   const obey = createWatchCommands(needs);
   let refusal: WatchRefusal | null = null;
+  /** Kept, since a volume slider changes a cued class many times a second. */
+  let listed: ListedPlaylist[] | undefined;
   // The watch also remembers the ids that it had before the app restarted.
   const launchedAt = now();
   const headsUpCounts: number[] = [];
@@ -24,10 +26,15 @@ export function serveWatch(needs: CompanionNeeds, watch: Watch, onStatus: WatchL
       headsUpMs: headsUpSec * 1000,
       headsUpIdOf,
     });
-    const playlists = current?.running ? [] : watchPlaylists(db.tables.getState());
+    const playlists = current?.running ? [] : (listed ??= watchPlaylists(db.tables.getState()));
     return { playlists, current, refusal };
   }
   const update = createFeed(read, watch.show, diagnostics.report);
+
+  function listAgain() {
+    listed = undefined;
+    void update();
+  }
 
   function onCommand(command: WatchCommand) {
     obey(command).catch((error) => {
@@ -44,8 +51,8 @@ export function serveWatch(needs: CompanionNeeds, watch: Watch, onStatus: WatchL
     void update();
   });
   settings.store.subscribe(update);
-  onMusicChange(needs, update);
-  db.tables.subscribe((tables, before) => tables.taughtClasses !== before.taughtClasses && void update());
+  onMusicChange(needs, listAgain);
+  db.tables.subscribe((tables, before) => tables.taughtClasses !== before.taughtClasses && listAgain());
   // In this order, so that there is an answer ready for the watch's first question.
   update()
     .then(() => watch.listen({ onCommand, onStatus }))
