@@ -1,7 +1,8 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { FormScroll } from './FormScroll';
 import { Txt } from './Txt';
 
 interface OverlayProps {
@@ -48,12 +49,12 @@ export function Dialog({ actions, children, ...overlay }: OverlayProps & { actio
           style={{ paddingTop: top + 12, paddingBottom: bottom + 12 }}
         >
           <View className="z-10 max-h-full w-full max-w-[460px] rounded-[20px] border border-hairline bg-panel">
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">
+            <FormScroll contentContainerClassName="gap-4 p-5">
               <Txt look="heading" role="heading" aria-level={2}>
                 {overlay.title}
               </Txt>
               {children}
-            </ScrollView>
+            </FormScroll>
             {!!actions && (
               <View className="flex-row flex-wrap justify-end gap-2 px-5 pb-5 pt-1">{actions}</View>
             )}

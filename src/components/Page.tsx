@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Txt } from './Txt';
 
 interface PageProps {
@@ -48,9 +49,9 @@ export function Page({ title, label, onBack, actions, footer, fixed, wide, child
       {fixed ? (
         <View className={`${column} flex-1 gap-3`}>{children}</View>
       ) : (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+        <FormScroll tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
           <View className={`${column} grow gap-6 pb-6 pt-1`}>{children}</View>
-        </ScrollView>
+        </FormScroll>
       )}
       {!!footer && (
         <View className="border-t border-hairline">

@@ -10,7 +10,6 @@ import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useServices, useTable } from '../hooks/useServices';
 import { dropSelectionQuestion, useSelection } from '../hooks/useSelection';
 import { useTrackSearch } from '../hooks/useTrackSearch';
-import { useWideLayout } from '../hooks/useWideLayout';
 import type { ScreenProps } from '../navigation/routes';
 import { counted } from '../utils/text';
 import { GuideLink } from './guide/GuideLink';
@@ -28,7 +27,6 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { library } = useServices();
   const tracks = useTable('tracks');
   const importing = useJobRunning('musicImport');
-  const wide = useWideLayout();
   const hasRefusals = useHasRefusals();
   const unlisted = useUnlistedFiles();
   const selection = useSelection();
@@ -96,7 +94,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
       }
       fixed
     >
-      <View className={wide ? 'flex-row items-center gap-3' : 'gap-3'}>
+      <View className="flex-row flex-wrap items-center gap-3">
         {shown !== 'to-import' && (
           <TrackSearchBar
             label="Search library"
@@ -104,11 +102,13 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
             onQuery={setQuery}
             order={order}
             onOrder={setOrder}
-            className="grow"
+            className="grow-[3] basis-72"
           />
         )}
         {shown && views.some(({ value }) => value !== 'all') && (
-          <Chips label="Show" options={views} value={shown} onChange={choose} />
+          <View className="grow basis-72">
+            <Chips label="Show" options={views} value={shown} onChange={choose} />
+          </View>
         )}
       </View>
       {shown === 'to-import' ? (

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
+import { TextInput } from 'react-native';
 import { Icon } from '../../src/components/Icon';
 import { playLink } from '../../src/core/companions/playlists';
 import { colors } from '../../src/theme';
@@ -31,7 +32,9 @@ async function launchWithPlaylist() {
 
 test('the library, the editor, sharing and settings', async () => {
   await launchWithPlaylist();
-  await press('More for Tue Pump', 'Edit', 'Add format', 'Back');
+  await press('More for Tue Pump', 'Edit', 'Add format', 'Back', 'Edit 01 First Light');
+  await fireEventAsync(await find('Intervals'), 'valueChange', true);
+  await press('Move down', 'Done');
   await fireEventAsync(await find('Favourite'), 'valueChange', true);
   await press('Save', 'More for Tue Pump', 'Share', 'Send nearby');
   await screen.findByText('Tablet #202');
@@ -53,7 +56,8 @@ test('a class, from its first track to its end', async () => {
   await press('Tue Pump', 'Play');
   await wait(6000);
   await screen.findByText('Heavy bar');
-  await press('Running order', 'Close', 'Touch lock');
+  await press('Talk', 'Tempo', 'Faster', 'Reset', 'Done', 'Finish by', 'Later', 'Done');
+  await press('Running order', 'Finish by', 'Clear', 'Close', 'Touch lock');
   await fireEventAsync(await find('Hold to unlock'), 'longPress');
   await wait(20_000);
   await find(/Seconds until the next track/);
@@ -69,6 +73,16 @@ test('a class, from its first track to its end', async () => {
   await press('Back', 'Return to class', 'End class', 'End class');
   await screen.findByText('Playlists');
   expect(device.card).toBeNull();
+});
+
+test('"Cue here" puts the cursor after the new time', async () => {
+  await launchWithPlaylist();
+  await press('More for Tue Pump', 'Edit', 'Edit 02 Heavy Weather', 'Listen');
+  const setSelection = (TextInput.prototype.setSelection = jest.fn());
+  await press('Cue here');
+  const { value } = (await find('Cues')).props;
+  expect(value).toMatch(/Squat\n0:00 $/);
+  expect(setSelection.mock.calls).toEqual([[value.length, value.length]]);
 });
 
 test('a question waits for an open overlay, since iOS shows one modal at a time', async () => {

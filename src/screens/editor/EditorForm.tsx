@@ -1,7 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
+import { FormScroll } from '../../components/FormScroll';
 import { Page } from '../../components/Page';
 import { Row, SwitchRow } from '../../components/Row';
 import { Panel, Section } from '../../components/Section';
@@ -60,11 +61,10 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
         </TotalBar>
       }
     >
-      <ScrollView
+      <FormScroll
         ref={scroller}
         onScroll={onScroll}
         scrollEventThrottle={50}
-        keyboardShouldPersistTaps="handled"
         style={{ marginHorizontal: -16 }}
       >
         <View className="gap-6 px-4 pb-6 pt-1">
@@ -124,7 +124,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
           )}
           <GuideLink guide="playlist" />
         </View>
-      </ScrollView>
+      </FormScroll>
       {openIndex >= 0 && (
         <EntryDialog
           editing={editing}

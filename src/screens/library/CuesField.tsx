@@ -1,5 +1,5 @@
-import { useMemo, useRef, useState } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -54,7 +54,15 @@ export function CuesField({ track, typed }: { track: Track; typed: TypedCues }) 
   const hasPlayhead = useStore(preview.store, ({ trackId }) => trackId === track.id);
   const { text, problems, remarks, releaseLines } = typed;
 
+  // A phone leaves the cursor in the line that was last edited, where the new cue's words would go.
+  const isCueNew = useRef(false);
+  useEffect(() => {
+    if (isCueNew.current && Platform.OS !== 'web') input.current?.setSelection(text.length, text.length);
+    isCueNew.current = false;
+  }, [text]);
+
   function cueHere() {
+    isCueNew.current = true;
     typed.add([{ startMs: snapToBar(preview.positionMs(track.id) ?? 0, grid), words: '' }]);
     input.current?.focus();
   }
