@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import './global.css';
 import { Button } from './src/components/Button';
+import { useHasOverlay } from './src/components/Dialog';
 import { EmptyState } from './src/components/EmptyState';
 import { showToast, Toasts } from './src/components/Toasts';
 import { TouchGuard } from './src/components/touchGuard';
@@ -26,6 +27,8 @@ interface Launch {
   services?: Services;
   failure?: string;
 }
+
+const ScreenToasts = () => !useHasOverlay() && <Toasts takesOver />;
 
 /** `Extra` is drawn over the screens, with the services at hand. */
 export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
@@ -73,7 +76,7 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
             )}
             {ports.PdfHost && <ports.PdfHost />}
             <PromptHost />
-            <Toasts />
+            <ScreenToasts />
           </TouchGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { FormScroll } from './FormScroll';
+import { Toasts } from './Toasts';
 import { Txt } from './Txt';
 
 interface OverlayProps {
@@ -17,7 +18,9 @@ interface OverlayProps {
 // iOS refuses a second modal, and React Native never tries again. So each waits for those before it.
 const useQueue = create<string[]>(() => []);
 
-export function Overlay({ title, onClose, visible = true, ...rest }: OverlayProps) {
+export const useHasOverlay = (): boolean => useQueue((ids) => ids.length > 0);
+
+export function Overlay({ title, onClose, visible = true, onDismiss, children }: OverlayProps) {
   const id = useId();
   const isFirst = useQueue((ids) => (ids[0] ?? id) === id);
   useEffect(() => {
@@ -34,8 +37,11 @@ export function Overlay({ title, onClose, visible = true, ...rest }: OverlayProp
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
-      {...rest}
-    />
+      onDismiss={onDismiss}
+    >
+      {children}
+      {visible && <Toasts />}
+    </Modal>
   );
 }
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -8,17 +9,23 @@ import { Txt } from './Txt';
 
 const ICONS = { info: 'information', success: 'check-circle', error: 'alert-circle' } as const;
 
-let newest: Notice | undefined;
+let showing: { notice: Notice; endsAt: number } | undefined;
 
-export const showToast: Notifier = (notice) => {
-  newest = notice;
-  void notice.until?.then(() => notice === newest && Toast.hide());
-  AccessibilityInfo.announceForAccessibility([notice.title, notice.detail].filter(Boolean).join('. '));
+function showForTimeLeft() {
+  if (!showing || showing.endsAt <= Date.now()) return;
   Toast.show({
     type: 'notice',
-    props: notice,
-    visibilityTime: notice.action || notice.tone === 'error' ? 6000 : 3000,
+    props: showing.notice,
+    visibilityTime: showing.endsAt - Date.now(),
+    onHide: () => (showing = undefined),
   });
+}
+
+export const showToast: Notifier = (notice) => {
+  showing = { notice, endsAt: Date.now() + (notice.action || notice.tone === 'error' ? 6000 : 3000) };
+  void notice.until?.then(() => notice === showing?.notice && Toast.hide());
+  AccessibilityInfo.announceForAccessibility([notice.title, notice.detail].filter(Boolean).join('. '));
+  showForTimeLeft();
 };
 
 function NoticeCard({ props: { tone, title, detail, action }, isVisible, hide }: ToastConfigParams<Notice>) {
@@ -49,6 +56,10 @@ function NoticeCard({ props: { tone, title, detail, action }, isVisible, hide }:
 
 const CONFIG = { notice: NoticeCard };
 
-export function Toasts() {
+/** An overlay covers the screen's toasts, so it has its own. `takesOver` goes on with the one that it was showing. */
+export function Toasts({ takesOver = false }: { takesOver?: boolean }) {
+  useEffect(() => {
+    if (takesOver) showForTimeLeft();
+  }, [takesOver]);
   return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 64} />;
 }

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { TextInput } from 'react-native';
 import { Icon } from '../../src/components/Icon';
@@ -96,6 +96,20 @@ test('a question waits for an open overlay, since iOS shows one modal at a time'
   await press('Close');
   await screen.findByText('End “Tue Pump”?');
   await press('Keep teaching');
+});
+
+test('a toast shows over an open dialog, and outlasts it', async () => {
+  const { wait } = await launchWithPlaylist();
+  await press('Tue Pump', 'Play');
+  await wait(500);
+  await press('Back', 'More for Tue Pump', 'Edit', 'Edit 01 First Light');
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  await fireEventAsync.press(await find('Listen'));
+  within(screen.getByLabelText('1. 01 First Light')).getByText('A class is running');
+  await fireEventAsync.press(screen.getByLabelText('Done'));
+  now.mockRestore();
+  expect(screen.queryByLabelText('Done')).toBeNull();
+  expect(screen.getByText('A class is running')).toBeOnTheScreen();
 });
 
 test('the hairline colour leaves the width of a border alone', async () => {
