@@ -5,19 +5,18 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { autolinking, localModules, nativeFiles, prebuild, read } from './project';
 
-// docs/phones.md says what each is for.
-const PERMISSIONS = [
-  'ACCESS_NETWORK_STATE',
-  'ACCESS_WIFI_STATE',
-  'CAMERA',
-  'CHANGE_WIFI_MULTICAST_STATE',
-  'FOREGROUND_SERVICE',
-  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
-  'INTERNET',
-  'MODIFY_AUDIO_SETTINGS',
-  'VIBRATE',
-  'WAKE_LOCK',
-];
+const PERMISSIONS_FOR = {
+  'playing while locked': [
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    'MODIFY_AUDIO_SETTINGS',
+    'WAKE_LOCK',
+  ],
+  'the heads-up': ['VIBRATE'],
+  'scanning a QR code': ['CAMERA'],
+  'sending to a nearby device': ['ACCESS_WIFI_STATE', 'CHANGE_WIFI_MULTICAST_STATE'],
+  'links and cloud services': ['ACCESS_NETWORK_STATE', 'INTERNET'],
+};
 
 const nameOf = (element) => element.$['android:name'];
 
@@ -40,7 +39,10 @@ test('the Android project', async (t) => {
     const all = manifests.flatMap((manifest) => manifest['uses-permission'] ?? []);
     const blocked = all.filter((each) => each.$['tools:node'] === 'remove').map(nameOf);
     const asked = new Set(all.map(nameOf).filter((name) => !blocked.includes(name)));
-    assert.deepEqual([...asked].map((name) => name.replace('android.permission.', '')).sort(), PERMISSIONS);
+    assert.deepEqual(
+      [...asked].map((name) => name.replace('android.permission.', '')).sort(),
+      Object.values(PERMISSIONS_FOR).flat().sort(),
+    );
     assert.ok(blocked.includes('android.permission.RECORD_AUDIO'));
   });
 
