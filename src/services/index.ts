@@ -19,30 +19,25 @@ import { createPreparationService } from './preparation';
 import { createPreviewService } from './preview';
 import { createRecoveryService } from './recovery';
 import { createReleaseService } from './releases';
-import { openSettings } from './settings';
+import { createSettings } from './settings';
 import { createShareService } from './share';
-import { openTaught } from './taught';
+import { createTaughtService } from './taught';
+import { upgradeSettings } from './version1Settings';
 
 export async function startServices(ports: Ports, notify: Notifier, now = Date.now) {
-  const [db, settings] = await Promise.all([
-    openDatabase(ports.records, now),
-    openSettings(ports.preferences),
-  ]);
-  const damaged = [
-    db.setAsideCount > 0 && counted(db.setAsideCount, 'damaged record'),
-    settings.wereSetAside && 'your damaged settings',
-  ].filter(Boolean);
-  if (damaged.length > 0) {
+  const db = await openDatabase(ports.records, now);
+  if (db.setAsideCount > 0) {
     notify({
       tone: 'error',
-      title: `Set aside ${damaged.join(' and ')}`,
+      title: `Set aside ${counted(db.setAsideCount, 'damaged record')}`,
       detail: 'Everything else is as you left it.',
     });
   }
 
+  const settings = createSettings(db);
   const needs = { ...ports, db, settings, notify, now };
   const diagnostics = createDiagnostics(needs);
-  const taught = await openTaught({ ...needs, diagnostics });
+  await upgradeSettings(needs).catch(diagnostics.report);
   const jobs = createJobs({ ...needs, diagnostics });
   const playlists = createPlaylistService({ ...needs, diagnostics });
   const liveClass = createClassService({
@@ -64,7 +59,7 @@ export async function startServices(ports: Ports, notify: Notifier, now = Date.n
     diagnostics,
     jobs,
     playlists,
-    taught,
+    taught: createTaughtService(needs),
     library,
     liveClass,
     releases,

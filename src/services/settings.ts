@@ -1,37 +1,28 @@
 import { createStore } from 'zustand/vanilla';
-import type { Preferences } from '../ports/records';
-import { settingsSchema, type Settings } from '../types/settings';
-import { jsonIn } from '../utils/json';
-import { createSerialQueue } from '../utils/serial';
+import type { Database } from '../database';
+import type { Batch } from '../database/batch';
+import type { Tables } from '../types/records';
+import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '../types/settings';
 
-const KEY = 'eightahead.settings';
+const settingsIn = ({ settings }: Tables): Settings => ({ ...DEFAULT_SETTINGS, ...settings.get(SETTINGS_ID) });
 
-const settingsIn = (text: string | null) => settingsSchema.safeParse(jsonIn(text ?? '{}')).data;
+/** Takes those of `offered` that the user has not chosen on this device. */
+export const adoptSettings = (batch: Batch, { settings }: Tables, offered: Partial<Settings>): void =>
+  batch.keep('settings', { id: SETTINGS_ID, ...offered, ...settings.get(SETTINGS_ID) });
 
-export async function openSettings(preferences: Preferences) {
-  const text = await preferences.getItem(KEY);
-  const stored = settingsIn(text);
-  if (!stored) {
-    // On a full disk they stay where they are, and the next start tries again.
-    await preferences
-      .setItem(`${KEY}.setAside`, text ?? '')
-      .then(() => preferences.removeItem(KEY))
-      .catch(() => undefined);
-  }
-  const store = createStore<Settings>(() => stored ?? settingsSchema.parse({}));
-  const inTurn = createSerialQueue();
+export function createSettings(db: Database) {
+  const store = createStore(() => settingsIn(db.tables.getState()));
+  db.tables.subscribe((tables, before) => {
+    if (tables.settings !== before.settings) store.setState(settingsIn(tables));
+  });
 
   return {
     store,
-    wereSetAside: !stored,
     change: (changes: Partial<Settings>) =>
-      inTurn(async () => {
-        // Read again, since another browser tab may have changed a different setting.
-        const next = { ...(settingsIn(await preferences.getItem(KEY)) ?? store.getState()), ...changes };
-        await preferences.setItem(KEY, JSON.stringify(next));
-        store.setState(next);
-      }),
+      db.write((batch, { settings }) =>
+        batch.keep('settings', { id: SETTINGS_ID, ...settings.get(SETTINGS_ID), ...changes }),
+      ),
   };
 }
 
-export type SettingsService = Awaited<ReturnType<typeof openSettings>>;
+export type SettingsService = ReturnType<typeof createSettings>;

@@ -19,6 +19,7 @@ import {
   type Playlist,
 } from './playlist';
 import { namedReleaseSchema, releaseSchema, renamingSchema, unfinishedImportSchema } from './release';
+import { chosenSettingsSchema } from './settings';
 import { taughtClassSchema, taughtSongSchema } from './taught';
 import { songBpmSchema, songNameSchema, trackSchema } from './track';
 
@@ -42,7 +43,7 @@ const SYNCED = {
   taughtSongs: taughtSongSchema,
 };
 
-/** These never leave the device. */
+/** These do not sync. */
 const LOCAL = {
   tracks: trackSchema,
   songChoices: songChoiceSchema,
@@ -53,6 +54,7 @@ const LOCAL = {
   unfinishedImports: unfinishedImportSchema,
   leftovers: leftoverSchema,
   connections: connectionSchema,
+  settings: chosenSettingsSchema,
 };
 
 const ALL = { ...SYNCED, ...LOCAL };

@@ -2,14 +2,26 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 
 export const settingsSchema = z.object({
-  headsUpSec: z.number().min(LIMITS.headsUpSec.min).max(LIMITS.headsUpSec.max).default(20),
-  syncPlatformDrive: z.boolean().default(false),
-  diagnosticsOptIn: z.boolean().default(false),
-  learningMode: z.boolean().default(false),
-  voiceOff: z.boolean().default(false),
-  installAdviceClosed: z.boolean().default(false),
-  /** Only as version 1 left them, until `services/taught` has taken them over. */
-  recentPlaylistIds: z.array(z.string()).optional(),
+  headsUpSec: z.number().min(LIMITS.headsUpSec.min).max(LIMITS.headsUpSec.max),
+  syncPlatformDrive: z.boolean(),
+  diagnosticsOptIn: z.boolean(),
+  learningMode: z.boolean(),
+  voiceOff: z.boolean(),
+  installAdviceClosed: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  headsUpSec: 20,
+  syncPlatformDrive: false,
+  diagnosticsOptIn: false,
+  learningMode: false,
+  voiceOff: false,
+  installAdviceClosed: false,
+};
+
+export const SETTINGS_ID = 'chosen';
+
+/** The one record that holds the settings which the user has chosen. */
+export const chosenSettingsSchema = settingsSchema.partial().extend({ id: z.literal(SETTINGS_ID) });

@@ -6,7 +6,7 @@ import { openDatabase } from '../../src/database';
 import { createCloudService } from '../../src/services/cloud';
 import { createJobs } from '../../src/services/jobs';
 import { createLibraryService } from '../../src/services/library';
-import { openSettings } from '../../src/services/settings';
+import { createSettings } from '../../src/services/settings';
 import { throwIfAborted } from '../../src/utils/transfer';
 import { createMemoryFiles, createMemoryLibraryPorts, incomingFile } from '../fakes/memoryFiles';
 import { createMemoryPreferences, createMemoryRecords } from '../fakes/memoryRecords';
@@ -59,7 +59,6 @@ export async function startDevice(
     ...disk,
     ...createMemoryLibraryPorts(disk.files),
     db: await openDatabase(disk.records, Date.now),
-    settings: await openSettings(disk.preferences),
     now: Date.now,
     notify: jest.fn(),
     diagnostics: { report: jest.fn() },
@@ -75,6 +74,7 @@ export async function startDevice(
       },
     },
   };
+  device.settings = createSettings(device.db);
   device.jobs = createJobs(device);
   const cloud = createCloudService({ ...device, library: createLibraryService(device) });
   const all = (collection) => [...device.db.tables.getState()[collection].values()];

@@ -2,7 +2,7 @@ import { createBrowserPlayer } from '../../src/adapters/browser/class/player';
 import { createPhonePlayback } from '../../src/adapters/phone/class/playback';
 import { openDatabase } from '../../src/database';
 import { createClassService } from '../../src/services/class';
-import { openSettings } from '../../src/services/settings';
+import { createSettings } from '../../src/services/settings';
 import { createAudioDevice } from '../fakes/audioDevice';
 import { createClock } from '../fakes/clock';
 import { createMemoryFiles } from '../fakes/memoryFiles';
@@ -58,7 +58,7 @@ export async function withClassRig(options, job) {
     snapshot: () => rig.liveClass.store.getState(),
 
     async launch() {
-      rig.settings = await openSettings(preferences);
+      rig.settings = createSettings(db);
       rig.liveClass = createClassService({
         ...playbackOn(device),
         ...{ db, files, preferences, now, settings: rig.settings },

@@ -2,8 +2,8 @@ import { createDeck } from '../../src/adapters/common/deck';
 import { newLines, newReleaseTrack } from '../../src/core/release/create';
 import { openDatabase } from '../../src/database';
 import { createLearningService } from '../../src/services/learning';
-import { openSettings } from '../../src/services/settings';
-import { createMemoryPreferences, createMemoryRecords } from '../fakes/memoryRecords';
+import { createSettings } from '../../src/services/settings';
+import { createMemoryRecords } from '../fakes/memoryRecords';
 import { createFakeVideoPlayer } from '../fakes/videoPlayer';
 import { aTrack } from './records';
 
@@ -44,7 +44,6 @@ export const aRelease = (tracks, fields = {}) => ({
 /** The learning service over fake players, whose video is 1000 s long. It needs fake timers. */
 export async function learningDevice({ streams = [] } = {}) {
   const db = await openDatabase(createMemoryRecords(), Date.now);
-  const preferences = createMemoryPreferences();
   let close = () => {};
 
   /** Starts the app afresh and opens a release, whose players load within `wait(10)`. */
@@ -60,7 +59,7 @@ export async function learningDevice({ streams = [] } = {}) {
     const liveClass = { isRunning: () => false, beforeStart: (job) => (liveClass.start = job) };
     const study = createLearningService({
       db,
-      settings: await openSettings(preferences),
+      settings: createSettings(db),
       now: Date.now,
       notify: ({ title }) => notices.push(title),
       liveClass,

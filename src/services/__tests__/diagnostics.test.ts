@@ -1,16 +1,17 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { createMemoryPreferences } from '../../../test/fakes/memoryRecords';
+import { createMemoryRecords } from '../../../test/fakes/memoryRecords';
 import { quietSharePorts } from '../../../test/fakes/share';
 import { startFakeShareServer } from '../../../test/fakes/shareServer';
 import { reportSchema, toReport } from '../../core/share/report';
+import { openDatabase } from '../../database';
 import { createDiagnostics } from '../diagnostics';
-import { openSettings } from '../settings';
+import { createSettings } from '../settings';
 
 const { build } = quietSharePorts;
 
 test('errors are sent only after opting in, and each only once', async () => {
   const server = await startFakeShareServer();
-  const settings = await openSettings(createMemoryPreferences());
+  const settings = createSettings(await openDatabase(createMemoryRecords(), Date.now));
   let uncaught;
   const onUncaughtError = (listener) => (uncaught = listener);
   const { report } = createDiagnostics({ build, settings, shareUrl: server.url, onUncaughtError });
