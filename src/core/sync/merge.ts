@@ -12,28 +12,29 @@ export interface Version {
   record: SyncedRecord;
 }
 
-// Every round compares each unchanged record with its copy in the device's own file.
-const texts = new WeakMap<object, string>();
-
-/** Alike on every device, since a record's schema puts its fields in one order. */
-function textOf(record: SyncedRecord): string {
-  let text = texts.get(record);
-  if (text === undefined) texts.set(record, (text = JSON.stringify(record)));
-  return text;
-}
-
-/** One order on every device, so the result does not depend on who merges what first. */
+/**
+ * One order on every device, so the result does not depend on who merges what first. A record's text is alike
+ * everywhere, since its schema puts the fields in one order.
+ */
 const winsOver = (one: SyncedRecord, other: SyncedRecord): boolean =>
-  one.updatedAt === other.updatedAt ? textOf(one) > textOf(other) : one.updatedAt > other.updatedAt;
+  one.updatedAt === other.updatedAt
+    ? JSON.stringify(one) > JSON.stringify(other)
+    : one.updatedAt > other.updatedAt;
+
+// For each table, one that was found to lack nothing of it. Every round of sync compares the device's tables with
+// those of its own file, and mostly neither has been replaced since. The set is weak so that old tables can go.
+const heldBy = new WeakMap<object, WeakSet<object>>();
 
 /** What `source` holds that `target` lacks or has an older version of. Merging is storing these. */
-export function newerIn(source: SyncedTables, target: SyncedTables): Version[] {
-  const newer: Version[] = [];
-  for (const collection of SYNCED_COLLECTIONS) {
-    for (const record of source[collection].values()) {
-      const held = target[collection].get(record.id);
+export const newerIn = (source: SyncedTables, target: SyncedTables): Version[] =>
+  SYNCED_COLLECTIONS.flatMap((collection) => {
+    const [from, to] = [source[collection], target[collection]];
+    if (heldBy.get(from)?.has(to)) return [];
+    const newer: Version[] = [];
+    for (const record of from.values()) {
+      const held = to.get(record.id);
       if (!held || (held !== record && winsOver(record, held))) newer.push({ collection, record });
     }
-  }
-  return newer;
-}
+    if (newer.length === 0) heldBy.set(from, new WeakSet([to]));
+    return newer;
+  });
