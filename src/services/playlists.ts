@@ -1,5 +1,6 @@
 import { songKey, unsettledSongs } from '../core/library/match';
 import { baseOf, deletedPlaylists } from '../core/playlist/assemble';
+import { deletedOnlyElsewhere } from '../core/playlist/deletedReleases';
 import { entryEditsBetween, playlistEdit, playlistEditsBetween } from '../core/playlist/edits';
 import { freeName, withSuffix } from '../core/playlist/names';
 import { playlistProblem } from '../core/playlist/validate';
@@ -22,7 +23,9 @@ function existing(id: string, { playlists }: Tables): Playlist {
 
 export function createPlaylistService({ db, now, diagnostics }: Needs) {
   const set = (id: string, change: PlaylistEdit['set']) =>
-    db.write((batch, tables) => batch.author('playlistEdits', playlistEdit(existing(id, tables).id, change)));
+    db.write((batch, tables) =>
+      batch.author('playlistEdits', playlistEdit(id, change), existing(id, tables)),
+    );
 
   function store(batch: Batch, tables: Tables, typed: Playlist, opened: Playlist) {
     const draft = { ...typed, name: typed.name.trim() };
@@ -39,7 +42,8 @@ export function createPlaylistService({ db, now, diagnostics }: Needs) {
       (last, { add }) => Math.max(last, add?.turn ?? 0),
       now(),
     );
-    for (const edit of playlistEditsBetween(opened, draft, parent)) batch.author('playlistEdits', edit);
+    for (const edit of playlistEditsBetween(opened, draft, parent))
+      batch.author('playlistEdits', edit, opened);
     for (const edit of entryEditsBetween(opened, draft, lastTurn + 1))
       batch.author('entryEdits', edit, opened);
   }
@@ -53,8 +57,20 @@ export function createPlaylistService({ db, now, diagnostics }: Needs) {
         }
       })
       .catch(diagnostics.report);
+
+  const listWhatPlaysHere = () =>
+    db
+      .writeEvenIfFull((batch, tables) => {
+        for (const id of deletedOnlyElsewhere(tables))
+          batch.derive('playlistEdits', playlistEdit(id, { releaseDeleted: false }));
+      })
+      .catch(diagnostics.report);
+
+  void listWhatPlaysHere();
   db.tables.subscribe((tables, before) => {
-    if (tables.tracks !== before.tracks || tables.playlists !== before.playlists) void settleClearMatches();
+    if (tables.tracks === before.tracks && tables.playlists === before.playlists) return;
+    void listWhatPlaysHere();
+    void settleClearMatches();
   });
 
   return {

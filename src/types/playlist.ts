@@ -87,6 +87,8 @@ export const playlistEditSchema = stamped({
       deleted: z.boolean(),
       /** Unlike `deleted`, this gives way to a newer base, as a deletion did in version 1. */
       deletedInVersion1: z.literal(true),
+      /** Hides a release's playlist on devices that never had the release. Any device that can play it undoes this. */
+      releaseDeleted: z.boolean(),
     })
     .partial(),
   /** The format was given its parent's value, and so follows it again. */

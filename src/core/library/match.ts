@@ -1,5 +1,6 @@
 import type { Tables } from '../../types/records';
 import type { NamedSong, Names, Song, Track } from '../../types/track';
+import { createCache } from '../../utils/cache';
 import { searchKey } from '../../utils/text';
 import { isPlaceholderTitle, readTrackName } from '../release/files/trackName';
 
@@ -114,10 +115,7 @@ export function recordsByTrack<R extends NamedSong>(
 export const newestOf = <R extends { updatedAt: string }>(records: readonly R[] | undefined): R | undefined =>
   records?.reduce((newest, record) => (record.updatedAt > newest.updatedAt ? record : newest));
 
-/** The songs in playlists that only their name can find, and for which no track has been chosen yet. */
-export function unsettledSongs(
-  tables: Library & Pick<Tables, 'playlists'>,
-): { song: Song; matches: Track[] }[] {
+function findUnsettledSongs(tables: Library & Pick<Tables, 'playlists'>) {
   const songs = new Map<string, Song>();
   for (const { entries } of tables.playlists.values()) {
     for (const entry of entries) if (!settledTrack(entry, tables)) songs.set(songKey(entry), entry);
@@ -125,4 +123,12 @@ export function unsettledSongs(
   return [...songs.values()]
     .map((song) => ({ song, matches: matchesOf(song, tables) }))
     .filter(({ matches }) => matches.some((track) => !track.missing));
+}
+
+const cachedUnsettled = createCache<{ song: Song; matches: Track[] }[]>();
+
+/** The songs in playlists that only their name can find, and for which no track has been chosen yet. */
+export function unsettledSongs(tables: Library & Pick<Tables, 'playlists'>) {
+  const { playlists, tracks, songChoices, songNames } = tables;
+  return cachedUnsettled(playlists, [tracks, songChoices, songNames], () => findUnsettledSongs(tables));
 }

@@ -1,5 +1,6 @@
 import { INHERITED_OPTIONS, type EntryEdit, type Playlist, type PlaylistEdit } from '../../types/playlist';
 import type { Records, StoredTables } from '../../types/records';
+import { createCache } from '../../utils/cache';
 import { byId } from '../../utils/ids';
 import { isAuthored, oldestFirst } from '../sync/stamps';
 import { assembleEntries, type AssembledEntries } from './assembleEntries';
@@ -17,7 +18,7 @@ export const PLAYLIST_SOURCES = [
 
 type Sources = Pick<StoredTables, (typeof PLAYLIST_SOURCES)[number]>;
 
-/** All that is stored about one playlist, with its edits oldest first. */
+/** All that is stored about one playlist. */
 interface History {
   base: Records['releasePlaylists'];
   edits: PlaylistEdit[];
@@ -37,7 +38,7 @@ export function baseOf(id: string, sources: Sources): History['base'] | undefine
   return own && synced && synced.updatedAt > own.updatedAt ? { ...own, ...synced } : (own ?? synced);
 }
 
-function optionsAfter({ base, edits }: History) {
+function optionsAfter(base: History['base'], edits: PlaylistEdit[]) {
   const follows = new Set<string>(base.follows);
   const options: History['base'] & PlaylistEdit['set'] = { ...base };
   let namedAt = base.updatedAt;
@@ -51,16 +52,20 @@ function optionsAfter({ base, edits }: History) {
 }
 
 function assembleOne(history: History, parent: Assembled | undefined, forwards: Forwards): Assembled {
-  const { base, edits, entryEdits } = history;
+  const { base } = history;
+  const edits = history.edits.sort(oldestFirst);
+  const entryEdits = history.entryEdits.sort(oldestFirst);
   const {
     deletedInVersion1,
     deleted = deletedInVersion1,
-    hidden,
+    releaseDeleted,
+    // The mark can lie under any of the ids that the playlist has had.
+    hidden = edits.some(({ set }) => set.releaseDeleted),
     order,
     places,
     namedAt,
     ...own
-  } = optionsAfter(history);
+  } = optionsAfter(base, edits);
   const standsAlone = !parent || parent.state === 'deleted';
   const followsOrder = own.follows.includes('order');
   const assembled = assembleEntries(base.entries, entryEdits, {
@@ -84,6 +89,9 @@ function assembleOne(history: History, parent: Assembled | undefined, forwards: 
   return { ...assembled, playlist, state, namedAt };
 }
 
+// A playlist that a write has not touched stays the same object, so that screens need not work on it again.
+const cached = createCache<Assembled>();
+
 /** Works out every playlist from its base, its edits and its parent. The order of the records does not matter. */
 function assemblePlaylists(sources: Sources): Assembled[] {
   const { playlistBases, releasePlaylists, forwards } = sources;
@@ -93,9 +101,9 @@ function assemblePlaylists(sources: Sources): Assembled[] {
   for (const id of [...playlistBases.keys(), ...releasePlaylists.keys()]) {
     if (idToday(id) === id) histories.set(id, { base: baseOf(id, sources)!, edits: [], entryEdits: [] });
   }
-  for (const edit of [...sources.playlistEdits.values()].sort(oldestFirst))
+  for (const edit of sources.playlistEdits.values())
     histories.get(idToday(edit.playlistId))?.edits.push(edit);
-  for (const edit of [...sources.entryEdits.values()].sort(oldestFirst))
+  for (const edit of sources.entryEdits.values())
     histories.get(idToday(edit.playlistId))?.entryEdits.push(edit);
 
   const assembled = new Map<string, Assembled | undefined>();
@@ -104,7 +112,12 @@ function assemblePlaylists(sources: Sources): Assembled[] {
     if (history && !assembled.has(id)) {
       // Marked first, so that two playlists which name each other as parent cannot loop.
       assembled.set(id, undefined);
-      assembled.set(id, assembleOne(history, assemble(idToday(history.base.parentId ?? '')), forwards));
+      const parent = assemble(idToday(history.base.parentId ?? ''));
+      const inputs = [parent, forwards, ...history.edits, ...history.entryEdits];
+      assembled.set(
+        id,
+        cached(history.base, inputs, () => assembleOne(history, parent, forwards)),
+      );
     }
     return assembled.get(id);
   }
@@ -113,6 +126,10 @@ function assemblePlaylists(sources: Sources): Assembled[] {
 
 export const deletedPlaylists = (sources: Sources): Playlist[] =>
   assemblePlaylists(sources).flatMap(({ playlist, state }) => (state === 'deleted' ? playlist : []));
+
+/** With those that are hidden while their release is deleted. */
+export const undeletedPlaylists = (sources: Sources): Playlist[] =>
+  assemblePlaylists(sources).flatMap(({ playlist, state }) => (state === 'deleted' ? [] : playlist));
 
 /** Of playlists with one name, the first to be given it by a user keeps it. The others get a number. */
 export function visiblePlaylists(sources: Sources): Map<string, Playlist> {

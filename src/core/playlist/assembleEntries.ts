@@ -5,12 +5,15 @@ import { inOrderOf } from './formats';
 import { idAmong, type Forwards } from './forwards';
 import { followParent } from './resolve';
 
+type Replacements = Map<string, string | null>;
+
 export interface AssembledEntries {
   entries: PlaylistEntry[];
   /** As they last were, since a format may still name them. */
   removed: PlaylistEntry[];
   /** Pairs of a removed entry's id and that of the entry which put its song back, oldest first. */
   putBack: [string, string][];
+  replacements: Replacements;
 }
 
 interface Surroundings {
@@ -24,10 +27,19 @@ interface Surroundings {
 type Addition = NonNullable<EntryEdit['add']> & { addedAt: string };
 type Change = Partial<PlaylistEntry>;
 
+/** By entry id, the track that last replaced its song. A format's entry may have that from its parent's. */
+function replacementsIn(edits: EntryEdit[], entries: Iterable<PlaylistEntry>, parent?: AssembledEntries) {
+  const trackIds: Replacements = new Map();
+  for (const { id, parentEntryId } of entries) {
+    const trackId = parent?.replacements.get(parentEntryId ?? '');
+    if (trackId !== undefined) trackIds.set(id, trackId);
+  }
+  for (const { entryId, set } of edits) if (set?.trackId !== undefined) trackIds.set(entryId, set.trackId);
+  return trackIds;
+}
+
 /** By entry id, all that has been set. A trim made for a song that another device has replaced does not count. */
-function changesIn(edits: EntryEdit[]): Map<string, Change> {
-  const replacements = edits.filter(({ set }) => set?.trackId !== undefined);
-  const trackIds = new Map(replacements.map(({ entryId, set }) => [entryId, set?.trackId]));
+function changesIn(edits: EntryEdit[], trackIds: Replacements): Map<string, Change> {
   const changes = new Map<string, Change>();
   for (const { entryId, set, forTrackId } of edits) {
     if (forTrackId !== undefined && trackIds.has(entryId) && forTrackId !== trackIds.get(entryId)) continue;
@@ -77,7 +89,8 @@ export function assembleEntries(
   storedEdits: EntryEdit[],
   { order, followsOrder, parent, forwards }: Surroundings,
 ): AssembledEntries {
-  if (storedEdits.length === 0 && !order && !parent) return { entries: base, removed: [], putBack: [] };
+  if (storedEdits.length === 0 && !order && !parent)
+    return { entries: base, removed: [], putBack: [], replacements: new Map() };
 
   const unedited = byId([...base, ...storedEdits.flatMap(({ add }) => add?.entry ?? [])]);
   const idHere = (id: string) => idAmong(unedited, id, forwards);
@@ -87,7 +100,8 @@ export function assembleEntries(
       add ? { ...add, after: add.after && idHere(add.after), addedAt: updatedAt } : [],
     )
     .sort((a, b) => a.turn - b.turn);
-  const changes = changesIn(edits);
+  const replacements = replacementsIn(edits, unedited.values(), parent);
+  const changes = changesIn(edits, replacements);
   const removedAt = new Map(
     edits.filter((edit) => edit.removed).map((edit) => [edit.entryId, edit.updatedAt]),
   );
@@ -103,7 +117,7 @@ export function assembleEntries(
       .filter((each) => removedAt.get(each.id)! <= addedAt && isSameSong(each, entry))
       .map(({ id }): [string, string] => [id, entry.id]),
   );
-  if (!parent) return { entries: own, removed, putBack };
+  if (!parent) return { entries: own, removed, putBack, replacements };
 
   const parentEntries = parentEntriesOf([...own, ...removed], parent, forwards);
   const linked = own.map((entry, index) => {
@@ -113,9 +127,8 @@ export function assembleEntries(
   const followed = byId(parent.entries);
   const entries = (followsOrder ? inOrderOf(parent.entries, linked) : linked).map((entry) => {
     const [parentEntry, change] = [followed.get(entry.parentEntryId ?? ''), changes.get(entry.id)];
-    return parentEntry && (parent.isDeleted || wasEditedAlone(change))
-      ? { ...followParent(entry, parentEntry), ...change, parentEntryId: null }
-      : entry;
+    if (!wasEditedAlone(change) && !(parentEntry && parent.isDeleted)) return entry;
+    return { ...followParent(entry, parentEntry ?? entry), ...change, parentEntryId: null };
   });
-  return { entries, removed, putBack };
+  return { entries, removed, putBack, replacements };
 }

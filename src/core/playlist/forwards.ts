@@ -1,4 +1,3 @@
-import type { PlaylistEntry } from '../../types/playlist';
 import type { StoredTables } from '../../types/records';
 
 export type Forwards = StoredTables['forwards'];
@@ -14,9 +13,9 @@ export function forwarded(id: string, forwards: Forwards, known?: ReadonlyMap<st
   return id;
 }
 
-/** The id that an entry has among `entries`: a later one, or an earlier one if this device has older notes. */
-export function idAmong(entries: ReadonlyMap<string, PlaylistEntry>, id: string, forwards: Forwards): string {
-  const later = forwarded(id, forwards, entries);
-  if (entries.has(later)) return later;
-  return [...entries.keys()].find((earlier) => forwarded(earlier, forwards) === later) ?? later;
+/** The id that an entry or playlist has among `known`: a later one, or an earlier one if this device has older notes. */
+export function idAmong(known: ReadonlyMap<string, unknown>, id: string, forwards: Forwards): string {
+  const later = forwarded(id, forwards, known);
+  if (known.has(later)) return later;
+  return [...known.keys()].find((earlier) => forwarded(earlier, forwards) === later) ?? later;
 }

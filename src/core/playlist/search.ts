@@ -1,4 +1,5 @@
 import type { Playlist } from '../../types/playlist';
+import { createCache } from '../../utils/cache';
 import { searchableText, searchWords } from '../../utils/text';
 import { resolveEntries, type Music } from './resolve';
 import type { Shelf } from './shelves';
@@ -20,14 +21,18 @@ export interface PlaylistMatch {
   isUnderClass: boolean;
 }
 
+const cached = createCache<Pick<Indexed, 'key' | 'songs'>>();
+
+// A format is a new object whenever its parent changes, so the other playlists are not among the inputs.
+const wordsOf = (playlist: Playlist, music: Music) =>
+  cached(playlist, [music.tracks, music.songChoices, music.songNames], () => ({
+    key: searchableText(playlist.name),
+    songs: resolveEntries(playlist, music).map(({ title }) => ({ title, key: searchableText(title) })),
+  }));
+
 export const indexPlaylists = (shelves: readonly Shelf[], tables: Music): Indexed[] =>
   shelves.flatMap(({ program, playlists }) =>
-    playlists.map((playlist) => ({
-      playlist,
-      program,
-      key: searchableText(playlist.name),
-      songs: resolveEntries(playlist, tables).map(({ title }) => ({ title, key: searchableText(title) })),
-    })),
+    playlists.map((playlist) => ({ playlist, program, ...wordsOf(playlist, tables) })),
   );
 
 export function findPlaylists(index: readonly Indexed[], query: string, archived: boolean): PlaylistMatch[] {

@@ -1,6 +1,7 @@
 import type { Playlist } from '../../types/playlist';
 import type { Tables } from '../../types/records';
 import type { ReleaseName } from '../../types/release';
+import { createCache } from '../../utils/cache';
 import { naturalOrder } from '../../utils/text';
 import { groupsOf } from '../../utils/collections';
 import { classPlaylistId, releaseIdOf } from '../release/identity';
@@ -15,22 +16,27 @@ export interface Shelf {
   playlists: Playlist[];
 }
 
-// Deriving an id is slow, and records never change in place.
-const classIds = new WeakMap<object, string>();
+// Deriving an id is slow.
+const cachedId = createCache<string>();
+const cachedReleases = createCache<Map<string, ReleaseName>>();
 
-function classIdOf(record: object, releaseId: () => string): string {
-  if (!classIds.has(record)) classIds.set(record, classPlaylistId(releaseId()));
-  return classIds.get(record)!;
-}
+const classIdOf = (record: object, releaseId: () => string) =>
+  cachedId(record, [], () => classPlaylistId(releaseId()));
+
+const releasesByClass = (releases: Tables['releases']) =>
+  cachedReleases(
+    releases,
+    [],
+    () => new Map([...releases.values()].map((each) => [classIdOf(each, () => each.id), each])),
+  );
 
 /** The release whose full class this is. One that only another device has is known by the class's first name. */
 export function releaseOfClass(
   playlistId: string,
   { releases, playlistBases }: Omit<Shelving, 'playlists'>,
 ): ReleaseName | null {
-  for (const release of releases.values()) {
-    if (classIdOf(release, () => release.id) === playlistId) return release;
-  }
+  const release = releasesByClass(releases).get(playlistId);
+  if (release) return release;
   const base = playlistBases.get(playlistId);
   if (!base || isAuthored(base)) return null;
   const [, program = base.name, number = ''] = /^(.+) (\d+)$/.exec(base.name) ?? [];

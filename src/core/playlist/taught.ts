@@ -1,5 +1,6 @@
 import type { Tables } from '../../types/records';
 import type { TaughtClass } from '../../types/taught';
+import { createCache } from '../../utils/cache';
 import { counted } from '../../utils/text';
 import { dayOf } from '../../utils/time';
 import { recordsByTrack, type Library } from '../library/match';
@@ -16,13 +17,7 @@ interface LastClasses {
   byTrack: Map<string, TaughtClass>;
 }
 
-// A table is replaced when it changes, so its index never goes stale.
-const indexes = new WeakMap<Tables['taughtClasses'], LastClasses & Pick<Tables, 'forwards'>>();
-
-export function lastClasses({ taughtClasses, forwards }: PastClasses): LastClasses {
-  const known = indexes.get(taughtClasses);
-  if (known?.forwards === forwards) return known;
-
+function findLastClasses({ taughtClasses, forwards }: PastClasses): LastClasses {
   // Renaming a release gives its playlists new ids.
   const playlistIdOf = ({ playlistId }: TaughtClass) => forwarded(playlistId, forwards);
   const classes = [...taughtClasses.values()]
@@ -37,9 +32,13 @@ export function lastClasses({ taughtClasses, forwards }: PastClasses): LastClass
     if (taught.trackIds.length > 0) index.byPlaylist.set(playlistIdOf(taught), taught);
     for (const trackId of taught.trackIds) index.byTrack.set(trackId, taught);
   }
-  indexes.set(taughtClasses, { ...index, forwards });
   return index;
 }
+
+const cached = createCache<LastClasses>();
+
+export const lastClasses = (tables: PastClasses): LastClasses =>
+  cached(tables.taughtClasses, [tables.forwards], () => findLastClasses(tables));
 
 /** When this track's song was last taught, from whichever file and device. Zero if it never was. */
 export function lastTaughtAt(trackId: string, tables: Taught): number {

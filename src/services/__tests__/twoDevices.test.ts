@@ -180,6 +180,24 @@ describe('a format', () => {
     },
   );
 
+  test('whose deleted parent was changed elsewhere keeps its own song, and trims no other', async () => {
+    const { a, b, sync } = await withFormat();
+    await sync();
+    const { id } = a.named('Tue');
+    await a.playlists.remove(id);
+    await replace(a, FORMAT, 0, await a.importSong('Five', 5));
+    await a.editEntry(a.named(FORMAT), 2, { trim: { startMs: 500, endMs: null } });
+    await replace(b, 'Tue', 2, await b.importSong('Four', 4));
+    await b.edit(b.named('Tue'), { entries: b.named('Tue').entries.slice(1) });
+    await sync();
+    const songs = a.entriesOf(FORMAT).map(({ title, trim }) => [title, trim?.startMs]);
+    expect(songs).toEqual([
+      ['Five', undefined],
+      ['Two', undefined],
+      ['Four', undefined],
+    ]);
+  });
+
   test('of a release plays in the order that the notes print', async () => {
     const device = await startApp();
     await device.importRelease(pump9());
@@ -214,6 +232,27 @@ describe('a release on two devices, in different files', () => {
     expect(a.names()).toEqual(ALL);
     for (const device of [a, b])
       expect(device.entriesOf(ALL[2])).toMatchObject([{ note: 'Go low', missing: null }]);
+  });
+
+  test('a new device lists its playlists only while some device can play them', async () => {
+    const { a, b, sync, drive, release } = await withRelease();
+    async function namesOnNewDevice() {
+      await sync();
+      await sync();
+      const fresh = await startApp({ drive, name: 'new' });
+      await fresh.sync();
+      return fresh.names();
+    }
+    await a.releases.remove(release.id, { withMusic: true });
+    expect(await namesOnNewDevice()).toEqual(ALL);
+    await b.releases.remove(release.id, { withMusic: true });
+    expect(await namesOnNewDevice()).toEqual([]);
+
+    const withOnlyTheSongs = await startApp({ drive, name: 'tablet' });
+    for (const song of Object.entries({ Alpha: 1, Beta: 2, Gamma: 3 }))
+      await withOnlyTheSongs.importSong(...song);
+    await withOnlyTheSongs.sync();
+    expect(withOnlyTheSongs.names()).toEqual(ALL);
   });
 
   test('its playlists play after "Keep only the music"', async () => {
@@ -313,5 +352,9 @@ test('settings reach a new phone, whose own backup holds the database and no pre
   const old = await startApp();
   await old.settings.change({ headsUpSec: 45, syncPlatformDrive: true });
   const { settings } = await startApp({ records: old.disk.records });
-  expect(settings.store.getState()).toMatchObject({ headsUpSec: 45, syncPlatformDrive: true, voiceOff: false });
+  expect(settings.store.getState()).toMatchObject({
+    headsUpSec: 45,
+    syncPlatformDrive: true,
+    voiceOff: false,
+  });
 });

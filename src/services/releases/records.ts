@@ -119,6 +119,7 @@ export function forgetRelease(batch: Batch, tables: Tables, release: Release, hi
   for (const id of hidePlaylists ? playlistIdsOf(release) : []) {
     const base = baseOf(id, tables);
     if (base) batch.keep('releasePlaylists', { ...base, hidden: true });
+    batch.derive('playlistEdits', playlistEdit(id, { releaseDeleted: true }));
   }
   for (const { trackId } of release.tracks) {
     const track = tables.tracks.get(trackId ?? '');
