@@ -4,20 +4,19 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import './global.css';
-import { Button } from './src/components/Button';
 import { useHasOverlay } from './src/components/Dialog';
-import { EmptyState } from './src/components/EmptyState';
 import { showToast, Toasts } from './src/components/Toasts';
 import { TouchGuard } from './src/components/touchGuard';
 import { PromptHost } from './src/hooks/usePrompts';
 import { ServicesContext } from './src/hooks/useServices';
 import { RootStack } from './src/navigation/RootStack';
 import type { Ports } from './src/ports';
+import { DamagedDatabaseError } from './src/ports/records';
 import { ScreenOnForJobs } from './src/screens/jobs/ScreenOnForJobs';
 import { PreviewSound } from './src/screens/library/PreviewSound';
+import { LaunchFailure } from './src/screens/recovery/LaunchFailure';
 import { startServices, type Services } from './src/services';
 import { colors } from './src/theme';
-import { messageOf } from './src/utils/errors';
 
 /** Listing a large library's files would slow the first screen. */
 const CHECK_FILES_AFTER_MS = 1500;
@@ -25,7 +24,7 @@ const CHECK_FILES_AFTER_MS = 1500;
 interface Launch {
   started?: boolean;
   services?: Services;
-  failure?: string;
+  failure?: unknown;
 }
 
 const ScreenToasts = () => !useHasOverlay() && <Toasts takesOver />;
@@ -35,23 +34,25 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
   // Outside React, because Android can destroy and rebuild the screen while a class plays.
   const useLaunch = create<Launch>(() => ({}));
 
-  function launch() {
+  async function launch(first?: () => Promise<void>) {
     if (useLaunch.getState().started) return;
     useLaunch.setState({ started: true }, true);
-    startServices(ports, showToast).then(
-      (services) => {
-        useLaunch.setState({ services });
-        const { db, library, recovery, analysis } = services;
-        const wait = db.tables.getState().tracks.size > 0 ? CHECK_FILES_AFTER_MS : 0;
-        setTimeout(() => library.checkAllFiles().then(analysis.start).then(recovery.check), wait);
-      },
-      (error) => useLaunch.setState({ failure: messageOf(error) }, true),
-    );
+    try {
+      await first?.();
+      const services = await startServices(ports, showToast);
+      useLaunch.setState({ services });
+      const { db, library, recovery, analysis } = services;
+      const wait = db.tables.getState().tracks.size > 0 ? CHECK_FILES_AFTER_MS : 0;
+      setTimeout(() => library.checkAllFiles().then(analysis.start).then(recovery.check), wait);
+      recovery.keepSpareBackup();
+    } catch (failure) {
+      useLaunch.setState({ failure }, true);
+    }
   }
 
   return function App() {
     const { services, failure } = useLaunch();
-    useEffect(launch, []);
+    useEffect(() => void launch(), []);
     return (
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
         <SafeAreaProvider>
@@ -66,13 +67,13 @@ export function createApp(ports: Ports, Extra?: ComponentType): ComponentType {
               </ServicesContext>
             )}
             {failure !== undefined && (
-              <EmptyState
-                icon="database-alert-outline"
-                title="Your library could not be opened"
-                text={`Nothing has been changed. ${failure}`}
-              >
-                <Button label="Try again" kind="filled" onPress={launch} />
-              </EmptyState>
+              <LaunchFailure
+                error={failure}
+                onRetry={() => launch()}
+                onRebuild={
+                  failure instanceof DamagedDatabaseError ? () => launch(failure.setAside) : undefined
+                }
+              />
             )}
             {ports.PdfHost && <ports.PdfHost />}
             <PromptHost />

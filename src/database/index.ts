@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { PLAYLIST_SOURCES, visiblePlaylists } from '../core/playlist/assemble';
-import type { RecordChange, RecordStore } from '../ports/records';
+import { DamagedDatabaseError, type RecordChange, type RecordStore } from '../ports/records';
 import type { Collection, StoredTables, Tables } from '../types/records';
 import { createSerialQueue } from '../utils/serial';
 import { DiskFullError } from '../utils/transfer';
 import { createBatch, type Batch } from './batch';
-import { upgradeOf, versionOf } from './migrations';
+import { upgradeOf, versionOf, wholeDatabase } from './migrations';
 import { createReader } from './reader';
 
 export interface Database {
@@ -37,20 +37,33 @@ function withChanges(tables: StoredTables & Partial<Tables>, changes: RecordChan
   return { ...next, playlists: (unchanged && tables.playlists) || visiblePlaylists(next) };
 }
 
-export async function openDatabase(store: RecordStore, now: () => number): Promise<Database> {
+/** `recover` adds what it can to a database that is new or has lost records, in the write that mends it. */
+export async function openDatabase(
+  store: RecordStore,
+  now: () => number,
+  recover?: (batch: Batch, tables: Tables) => Promise<void>,
+): Promise<Database> {
   const inTurn = createSerialQueue();
   const reader = createReader(store);
   /** An upgrade, repair or deletion that found the disk full. It goes with the next write. */
   let owed: RecordChange[] = [];
 
-  async function save(changes: RecordChange[]) {
-    await store.write([...owed, ...changes]);
+  async function save(changes: RecordChange[], tables: StoredTables) {
+    try {
+      await store.write([...owed, ...changes]);
+    } catch (error) {
+      if (!(error instanceof DamagedDatabaseError)) throw error;
+      // Every record is in memory, so damage that only a write runs into costs nothing.
+      await error.setAside();
+      owed = wholeDatabase(tables);
+      await store.write([...owed, ...changes]);
+    }
     owed = [];
   }
 
-  async function saveOrOwe(changes: RecordChange[]) {
+  async function saveOrOwe(changes: RecordChange[], tables: StoredTables) {
     try {
-      if (owed.length + changes.length > 0) await save(changes);
+      await save(changes, tables);
     } catch (error) {
       if (!(error instanceof DiskFullError)) throw error;
       owed = [...owed, ...changes];
@@ -60,34 +73,34 @@ export async function openDatabase(store: RecordStore, now: () => number): Promi
   const opening = inTurn(async () => {
     const [version, stored] = await Promise.all([versionOf(store), reader.readTables()]);
     const upgrade = await upgradeOf(version, stored, reader);
-    await saveOrOwe([...reader.repairs(), ...upgrade]);
-    return createStore(() => withChanges(stored, upgrade));
+    const upgraded = withChanges(stored, upgrade);
+    const mending = [...reader.repairs(), ...upgrade];
+    const { batch, changes } = createBatch(upgraded, now());
+    if (mending.length > 0) {
+      await recover?.(batch, upgraded);
+      await saveOrOwe([...mending, ...changes], stored);
+    }
+    return createStore(() => withChanges(upgraded, changes));
   });
   const apply = async (changes: RecordChange[]) =>
     (await opening).setState((tables) => withChanges(tables, changes));
   store.onForeignWrite?.((changes) => void inTurn(() => apply(changes)));
 
   const tables = await opening;
+  async function commit<T>(build: (batch: Batch, tables: Tables) => T, saveWith: typeof save): Promise<T> {
+    const { batch, changes } = createBatch(tables.getState(), now());
+    const result = build(batch, tables.getState());
+    if (changes.length > 0) {
+      await saveWith(changes, tables.getState());
+      await apply(changes);
+    }
+    return result;
+  }
+
   return {
     tables,
     setAsideCount: reader.damaged.size,
-    write: (build) =>
-      inTurn(async () => {
-        const { batch, changes } = createBatch(tables.getState(), now());
-        const result = build(batch, tables.getState());
-        if (changes.length > 0) {
-          await save(changes);
-          await apply(changes);
-        }
-        return result;
-      }),
-    writeEvenIfFull: (build) =>
-      inTurn(async () => {
-        const { batch, changes } = createBatch(tables.getState(), now());
-        build(batch, tables.getState());
-        await saveOrOwe(changes);
-        if (changes.length > 0) await apply(changes);
-        return owed.length === 0;
-      }),
+    write: (build) => inTurn(() => commit(build, save)),
+    writeEvenIfFull: (build) => inTurn(() => commit(build, saveOrOwe).then(() => owed.length === 0)),
   };
 }

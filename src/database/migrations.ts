@@ -3,7 +3,7 @@ import { newerIn } from '../core/sync/merge';
 import { tablesOf } from '../core/sync/tables';
 import { fromVersion1, VERSION_1 } from '../core/sync/version1';
 import type { RecordChange, RecordStore } from '../ports/records';
-import type { StoredTables } from '../types/records';
+import { COLLECTIONS, type StoredTables } from '../types/records';
 import { UserError } from '../utils/errors';
 import type { Reader } from './reader';
 
@@ -15,6 +15,13 @@ const stored = <T extends { id: string }>(collection: string, value: T) => ({
   value,
 });
 const removed = (collection: string, id: string) => ({ collection, id, value: null });
+const versionRecord = stored('meta', { id: 'schema', version: VERSION });
+
+/** The changes that give an empty store these tables. */
+export const wholeDatabase = (tables: StoredTables): RecordChange[] => [
+  ...COLLECTIONS.flatMap((name) => [...tables[name].values()].map((record) => stored(name, record))),
+  versionRecord,
+];
 
 /** Without a version, the database is new or has lost that record, and upgrading it harms neither. */
 export async function versionOf(store: RecordStore): Promise<number> {
@@ -50,6 +57,6 @@ export async function upgradeOf(
     ...[...playlists.keys()].map((id) => removed('playlists', id)),
     ...[...tombstones.keys()].map((id) => removed('tombstones', id)),
     ...releases.map((release) => stored('releases', { videoAtUpgrade: release.videoUri, ...release })),
-    stored('meta', { id: 'schema', version: VERSION }),
+    versionRecord,
   ];
 }

@@ -1,3 +1,12 @@
+import { UserError } from '../utils/errors';
+
+/** The database's file itself is broken. `setAside` moves it out of the way, which leaves the store empty. */
+export class DamagedDatabaseError extends UserError {
+  constructor(readonly setAside: () => Promise<void>) {
+    super('Its database is damaged.');
+  }
+}
+
 export interface RecordChange {
   collection: string;
   id: string;

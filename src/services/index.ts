@@ -18,6 +18,7 @@ import { createPlaylistService } from './playlists';
 import { createPreparationService } from './preparation';
 import { createPreviewService } from './preview';
 import { createRecoveryService } from './recovery';
+import { restoreSpareBackup } from './recovery/spareBackup';
 import { createReleaseService } from './releases';
 import { createSettings } from './settings';
 import { createShareService } from './share';
@@ -25,7 +26,9 @@ import { createTaughtService } from './taught';
 import { upgradeSettings } from './version1Settings';
 
 export async function startServices(ports: Ports, notify: Notifier, now = Date.now) {
-  const db = await openDatabase(ports.records, now);
+  const db = await openDatabase(ports.records, now, (batch, tables) =>
+    restoreSpareBackup(ports.files, batch, tables),
+  );
   if (db.setAsideCount > 0) {
     notify({
       tone: 'error',

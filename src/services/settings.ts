@@ -4,7 +4,10 @@ import type { Batch } from '../database/batch';
 import type { Tables } from '../types/records';
 import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '../types/settings';
 
-const settingsIn = ({ settings }: Tables): Settings => ({ ...DEFAULT_SETTINGS, ...settings.get(SETTINGS_ID) });
+const settingsIn = ({ settings }: Tables): Settings => ({
+  ...DEFAULT_SETTINGS,
+  ...settings.get(SETTINGS_ID),
+});
 
 /** Takes those of `offered` that the user has not chosen on this device. */
 export const adoptSettings = (batch: Batch, { settings }: Tables, offered: Partial<Settings>): void =>

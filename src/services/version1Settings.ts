@@ -20,7 +20,12 @@ export async function upgradeSettings({ db, preferences }: Pick<CommonNeeds, 'db
     // It knew only the order in which playlists were last started. Dates in 1970 keep that order.
     for (const [index, playlistId] of recentPlaylistIds.entries()) {
       const startedAt = new Date(recentPlaylistIds.length - index).toISOString();
-      batch.derive('taughtClasses', { id: derivedId(playlistId, 'taught'), playlistId, startedAt, trackIds: [] });
+      batch.derive('taughtClasses', {
+        id: derivedId(playlistId, 'taught'),
+        playlistId,
+        startedAt,
+        trackIds: [],
+      });
     }
   });
   if (isStored) await preferences.removeItem(KEY);

@@ -5,6 +5,7 @@ export async function openSqlite(bytes?) {
   const sqlite = new (await initSqlJs()).Database(bytes);
   return {
     sqlite,
+    closeAsync: async () => sqlite.close(),
     execAsync: async (sql) => void sqlite.exec(sql),
     runAsync: async (sql, ...values) => void sqlite.run(sql, values),
     async getFirstAsync(sql, ...values) {

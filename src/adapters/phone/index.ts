@@ -14,7 +14,7 @@ import { createSharePorts } from './share';
 export function createPorts(): Ports {
   const library = createLibraryPorts();
   return {
-    records: createPhoneRecords(openDatabaseAsync),
+    records: createPhoneRecords(openDatabaseAsync, library.files),
     preferences: AsyncStorage,
     ...library,
     ...createClassPorts(),

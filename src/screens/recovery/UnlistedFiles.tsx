@@ -43,9 +43,7 @@ export function UnlistedFiles() {
       icon="backup-restore"
       text={`EightAhead lost its record of ${found}. The files are still here.`}
     >
-      <Txt look="detail">
-        If your own playlists or notes are gone too, restore a backup or sync in Settings.
-      </Txt>
+      <Txt look="detail">If you sync, check in Settings that your cloud service is still connected.</Txt>
       <View className="flex-row flex-wrap justify-end gap-2">
         <Button label="Delete" name="Delete these files" onPress={remove} />
         <Button label="Take back in" kind="filled" onPress={recovery.takeBack} />

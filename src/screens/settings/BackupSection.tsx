@@ -81,7 +81,7 @@ export function BackupSection() {
         <Row
           icon="backup-restore"
           title="Restore a backup"
-          hint="Adds to what is here, and deletes nothing."
+          hint="Keeps the newer of each thing, and deletes nothing you made."
           onPress={restore}
         />
       </Panel>

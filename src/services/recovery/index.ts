@@ -7,11 +7,13 @@ import type { LibraryService } from '../library';
 import { COVERS, pathsIn } from '../library/trackFiles';
 import type { CommonNeeds } from '../needs';
 import { countOf, findUnlisted, NOTHING_UNLISTED, stillUnlisted } from './search';
+import { keepSpareBackup, type SpareBackupNeeds } from './spareBackup';
 import { keepSpares, removeSpare, type SpareNeeds } from './spares';
 import { takeBack, type TakeBackNeeds } from './takeBack';
 
 type Needs = TakeBackNeeds &
   SpareNeeds &
+  SpareBackupNeeds &
   Pick<CommonNeeds, 'notify'> & {
     library: Pick<LibraryService, 'removeUnused'>;
     jobs: Pick<Jobs, 'run'>;
@@ -33,6 +35,7 @@ export function createRecoveryService(needs: Needs) {
 
   return {
     unlisted,
+    keepSpareBackup: () => keepSpareBackup(needs),
 
     /** Looks for files without a record, and for records without a spare copy. */
     check: (): Promise<void> => search().then(completeSpares).catch(diagnostics.report),
