@@ -2,7 +2,9 @@ import { songKey, unsettledSongs } from '../core/library/match';
 import { baseOf, deletedPlaylists } from '../core/playlist/assemble';
 import { deletedOnlyElsewhere } from '../core/playlist/deletedReleases';
 import { entryEditsBetween, playlistEdit, playlistEditsBetween } from '../core/playlist/edits';
+import { formatsOf } from '../core/playlist/formats';
 import { freeName, withSuffix } from '../core/playlist/names';
+import { withSwappedParts } from '../core/playlist/swappedParts';
 import { playlistProblem } from '../core/playlist/validate';
 import type { Batch } from '../database/batch';
 import type { Playlist, PlaylistEdit } from '../types/playlist';
@@ -38,14 +40,20 @@ export function createPlaylistService({ db, now, diagnostics }: Needs) {
     if (isNew) return batch.author('playlistBases', draft);
 
     const parent = tables.playlists.get(draft.parentId ?? '');
+    for (const edit of playlistEditsBetween(opened, draft, parent))
+      batch.author('playlistEdits', edit, opened);
+
     const lastTurn = [...tables.entryEdits.values()].reduce(
       (last, { add }) => Math.max(last, add?.turn ?? 0),
       now(),
     );
-    for (const edit of playlistEditsBetween(opened, draft, parent))
-      batch.author('playlistEdits', edit, opened);
-    for (const edit of entryEditsBetween(opened, draft, lastTurn + 1))
-      batch.author('entryEdits', edit, opened);
+    function storeEntries(before: Playlist, after: Playlist) {
+      for (const edit of entryEditsBetween(before, after, lastTurn + 1))
+        batch.author('entryEdits', edit, before);
+    }
+    storeEntries(opened, draft);
+    for (const format of formatsOf(draft.id, tables.playlists.values()))
+      storeEntries(format, withSwappedParts(format, opened, draft, tables));
   }
 
   // Once a song has been found by name it keeps that track, so that importing a namesake cannot silence it.

@@ -90,12 +90,14 @@ export function entryEditsBetween(
     }
     // An entry that stops following its parent's must hold all that it showed.
     const leftParent = was.parentEntryId !== entry.parentEntryId;
+    const differIn = (fields: (keyof PlaylistEntry)[]) =>
+      leftParent || fields.some((field) => !isSameValue(entry[field], was[field]));
     return Object.entries(ENTRY_THINGS).flatMap(([thing, fields]) => {
-      const differs = leftParent || fields.some((field) => !isSameValue(entry[field], was[field]));
+      const differs = differIn(fields);
       const set = Object.fromEntries(fields.map((field) => [field, entry[field] ?? null]));
       if (!THINGS_OF_THE_SONG.includes(thing)) return differs ? edit(entry.id, thing, { set }) : [];
       const { trackId } = entry;
-      return differs || trackId !== was.trackId
+      return differs || differIn(ENTRY_THINGS.song)
         ? edit(entry.id, `${thing}/${trackId}`, { set, forTrackId: trackId })
         : [];
     });

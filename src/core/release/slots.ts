@@ -33,7 +33,7 @@ const PART_ENDING = /[\s(–-]+(part \w|[a-d])\)?$/i;
 const slotNameOf = (parts: ReleaseTrack[]) =>
   parts.length > 1 ? parts[0].slot.replace(PART_ENDING, '') : parts[0].slot;
 
-function isNextPart(track: ReleaseTrack, before: ReleaseTrack): boolean {
+export function isNextPart(track: ReleaseTrack, before: ReleaseTrack): boolean {
   const number = codeParts(track.code)?.number;
   if (number === undefined || number !== codeParts(before.code)?.number) return false;
   // Two extras of one number are two choices, unless the first is lettered A.

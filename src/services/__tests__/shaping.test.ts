@@ -1,7 +1,10 @@
-import { startApp, twoDevices } from '../../../test/support/devices';
+import { pump9, startApp, twoDevices } from '../../../test/support/devices';
+import { releaseRecords } from '../../../test/support/programs';
 import { aPlaylist } from '../../../test/support/records';
 import { planClass } from '../../core/class/timeline';
 import { newFormat } from '../../core/playlist/formats';
+import { mixBySlot, swapFor, swapped } from '../../core/playlist/mixBySlot';
+import { sourceOf } from '../../core/release/lookup';
 
 const intervals = { workSec: 5, restSec: 5, rounds: 2, startMs: 12_000 };
 const AS_SHAPED = [
@@ -69,6 +72,16 @@ describe('trims, tempo, intervals and a song’s corrections', () => {
     ]);
   });
 
+  test('hold when a device with another file of the song trims it by its own length', async () => {
+    const { a, b, sync } = await twoDevices();
+    await Promise.all([a.importRelease(pump9('PUMP 9')), b.importRelease(pump9())]);
+    await a.editEntry(a.named('PUMP 9'), 2, { tempoPercent: 4 });
+    await sync();
+    await b.editEntry(b.named('PUMP 9'), 2, { trim: { startMs: 0, endMs: 4000 }, durationMs: 4500 });
+    await sync();
+    expect(a.entriesOf('PUMP 9')[2]).toMatchObject({ tempoPercent: 4, trim: { endMs: 4000 } });
+  });
+
   test('are heard alike by the receiver of a format, who has their own corrections', async () => {
     const [app, colleague] = [await shapeRide(await startApp()), await startApp()];
     const parent = app.named('Ride');
@@ -82,4 +95,39 @@ describe('trims, tempo, intervals and a song’s corrections', () => {
       { ...AS_SHAPED[1], title: 'Sprint' },
     ]);
   });
+});
+
+test('a format of a mix gains and loses the B part of a track that its parent swaps', async () => {
+  const { a, b, sync } = await twoDevices();
+  const [single, inParts] = [
+    releaseRecords('PUMP', 1, '1 Warm-up, 2 Back, 3 Core'),
+    releaseRecords('PUMP', 2, '1 Warm-up, 2A Back, 2B Back, 3 Core'),
+  ];
+  await a.db.write((batch) => {
+    for (const name of ['tracks', 'releases'])
+      for (const record of [...single[name], ...inParts[name]]) batch.keep(name, record);
+  });
+  const mix = aPlaylist('Mix', [], { entries: mixBySlot(single.releases, a.tables()).entries });
+  const [warmUp, back, core] = mix.entries.map(({ id }) => id);
+  await a.playlists.addFormat(newFormat(mix, 45, new Set([back, core])), mix);
+  await a.playlists.addFormat(newFormat(mix, 30, new Set([warmUp, core])), mix);
+
+  async function formatsAfterSwap() {
+    const { entries } = a.named('Mix');
+    const swap = swapFor(
+      entries.map((entry) => sourceOf(entry, mix, a.tables().releases)),
+      1,
+      a.tables(),
+    );
+    await a.edit(a.named('Mix'), { entries: swapped(entries, swap, swap.choices[0]) });
+    await sync();
+    return [45, 30].map((minutes) =>
+      b
+        .entriesOf(`Mix · ${minutes} min`)
+        .map(({ title }) => title)
+        .join(),
+    );
+  }
+  expect(await formatsAfterSwap()).toEqual(['Song 2.2A,Song 2.2B,Song 1.3', 'Song 1.1,Song 1.3']);
+  expect(await formatsAfterSwap()).toEqual(['Song 1.2,Song 1.3', 'Song 1.1,Song 1.3']);
 });

@@ -3,7 +3,7 @@ import { createDrive } from '../../../test/cloud/servers/drive';
 import { pump9, startApp } from '../../../test/support/devices';
 import { CloudError } from '../../core/cloud/errors';
 import { deletedPlaylists } from '../../core/playlist/assemble';
-import { withTracks } from '../../core/playlist/entries';
+import { entryFor, replaceTrack, withTracks } from '../../core/playlist/entries';
 import { newFormat } from '../../core/playlist/formats';
 import { nameProblem } from '../../core/playlist/names';
 import { SYNCED_COLLECTIONS } from '../../types/records';
@@ -11,6 +11,8 @@ import { createWork } from '../learning/work';
 
 const HOUR = 3_600_000;
 const SONGS = ['One', 'Two', 'Alpha'];
+/** Each song is given a tempo of its own, so that one on the wrong song shows. */
+const tempoFor = (title) => title.charCodeAt(0) % 15;
 const among = (items, pick) => items[pick % items.length];
 
 /** Each authored thing that a device shows now, with its value. What a format inherits is not its own. */
@@ -50,7 +52,16 @@ const ON_A_DEVICE = {
     createWork(device.db, 'release').edit(`line ${pick % 2}`, { note: did(`line ${pick % 2}`, mark) }),
   saveBackup: async ({ device, backups }) => backups.push(await device.saveBackup()),
   async restoreBackup({ device, pick, backups, did }) {
+    const before = device.all('playlists');
     const offered = backups.length > 0 ? await device.backup.restore(among(backups, pick)) : [];
+    for (const { id, entries } of before) {
+      const noted = entries.flatMap((entry) => (entry.note && !entry.parentEntryId ? entry.id : []));
+      const after = device
+        .tables()
+        .playlists.get(id)
+        .entries.map((entry) => entry.id);
+      expect(after).toEqual(expect.arrayContaining(noted));
+    }
     const ids = offered.slice(pick % 2).map(({ id }) => id);
     ids.forEach((id) => did(`${id} deleted`, false));
     await device.playlists.undelete(ids);
@@ -79,6 +90,21 @@ const IN_THE_EDITOR = {
     did(`${playlist.id} ${entry.id} removed`, true);
     return device.edit(playlist, { entries: playlist.entries.filter((each) => each !== entry) });
   },
+  shapeOrReplace({ device, pick }, playlist) {
+    const index = pick % playlist.entries.length;
+    const [entry, track] = [playlist.entries[index], among(device.all('tracks'), pick)];
+    if (entry.parentEntryId) return;
+    const own =
+      track && pick % 5 < 2
+        ? replaceTrack(
+            entry,
+            entryFor(track, () => ''),
+            '',
+          )
+        : null;
+    const changed = own ?? { ...entry, tempoPercent: tempoFor(entry.title) };
+    return device.edit(playlist, { entries: playlist.entries.with(index, changed) });
+  },
   addAndReorder: ({ device }, playlist) =>
     device.edit(playlist, {
       entries: withTracks(playlist.entries, device.all('tracks').slice(0, 1), () => '').reverse(),
@@ -94,7 +120,8 @@ function expectDerivedFacts(device, acts) {
   for (const { id, name, parentId, breakSec } of device.all('playlists')) {
     const parent = device.tables().playlists.get(parentId);
     if (parent && !wasSet(`${id} breakSec`)) expect(breakSec).toBe(parent.breakSec);
-    for (const { title, parentEntryId, missing } of device.entriesOf(name)) {
+    for (const { title, parentEntryId, missing, tempoPercent } of device.entriesOf(name)) {
+      expect(tempoPercent ?? tempoFor(title)).toBe(tempoFor(title));
       const files = device.all('tracks').filter((track) => track.title === title);
       if (files.length === 1 && !wasSet(`${parentEntryId} removed`)) expect(missing).toBeNull();
     }
