@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { aPlaylist } from '../support/records';
 import { toneFile } from '../support/tones';
 import { APP_URL } from './support/addresses';
-import { button, expect, goTo, readRecords, test, text } from './support/app';
+import { button, expect, goTo, readRecords, seedRecords, test, text } from './support/app';
 import { importMusic, storedFiles } from './support/library';
 import { expectAccessible } from './support/quality';
 import { DEMO_FILES, importRelease } from './support/releases';
@@ -21,16 +22,24 @@ test.beforeEach(async ({ page }) => {
   ]);
 });
 
-test('a database that comes up empty costs no file, and Start offers them back', async ({
+test('a database that comes up empty costs no playlist or file, and Start offers the files back', async ({
   page,
   context,
 }) => {
   const stored = async () => [await readRecords(page, 'tracks'), await readRecords(page, 'releases')];
   const [records, media] = [await stored(), await filesLike(page, /^(tracks|releases)/)];
+  await seedRecords(page, { playlistBases: [aPlaylist('Tue Pump', records[0])] });
+  const spare = () =>
+    page.evaluate(async () => {
+      const spares = await (await navigator.storage.getDirectory()).getDirectoryHandle('spares');
+      return (await (await spares.getFileHandle('backup.json')).getFile()).text();
+    });
+  await expect.poll(() => spare().catch(() => ''), { timeout: 30_000 }).toContain('Tue Pump');
   const browser = await context.newCDPSession(page);
   await browser.send('Storage.clearDataForOrigin', { origin: APP_URL, storageTypes: 'indexeddb' });
   await page.goto('/');
   await expect(text(page, 'lost its record of 2 tracks and 1 release')).toBeVisible();
+  await expect(button(page, 'Tue Pump')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, 'Take back in').click();

@@ -1,7 +1,8 @@
 import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { useScreenOn } from '../../src/hooks/useScreenOn';
-import { find, launch, openLink } from './support/app';
+import { DamagedDatabaseError } from '../../src/ports/records';
+import { find, launch, openLink, press } from './support/app';
 import { links, window } from './support/system';
 
 const CODE = readFileSync('test/fixtures/v1/code.txt', 'utf8').trim();
@@ -14,6 +15,19 @@ test('the app opens at the newest link, and not again when its screen is rebuilt
   render(<App />);
   await find('Import music');
   expect(screen.queryByText('Accept')).toBeNull();
+});
+
+test('a damaged database is set aside only when the user asks to rebuild it', async () => {
+  const setAside = jest.fn();
+  await launch('Your library could not be opened', ({ records }) => {
+    const read = jest.spyOn(records, 'read').mockRejectedValue(new DamagedDatabaseError(setAside));
+    setAside.mockImplementation(() => read.mockRestore());
+  });
+  await press('Try again');
+  await find('Rebuild');
+  expect(setAside).not.toHaveBeenCalled();
+  await press('Rebuild');
+  await find('Import music');
 });
 
 describe('the screen', () => {

@@ -74,9 +74,10 @@ export const openLink = (url) =>
   });
 
 /** Text outside a `Text` and anything on the console fail the test. */
-export async function launch(firstWords = 'EightAhead') {
+export async function launch(firstWords = 'EightAhead', preparePorts = (_ports) => {}) {
   Dimensions.set({ window: WINDOW, screen: WINDOW });
   const phone = createPhone();
+  preparePorts(phone.ports);
   phone.App = createApp(phone.ports);
   render(<phone.App />);
   await screen.findByText(firstWords);
