@@ -12,6 +12,16 @@ export interface Version {
   record: SyncedRecord;
 }
 
+type Json = Record<string, unknown>;
+
+/** Nearly every record of another device's file is one that is held here, and this sees that without making text. */
+function isCopy(one: unknown, other: unknown): boolean {
+  if (one === other) return true;
+  if (!one || !other || typeof one !== 'object' || typeof other !== 'object') return false;
+  for (const key in one) if (!isCopy((one as Json)[key], (other as Json)[key])) return false;
+  return Object.keys(one).length === Object.keys(other).length;
+}
+
 /**
  * One order on every device, so the result does not depend on who merges what first. A record's text is alike
  * everywhere, since its schema puts the fields in one order.
@@ -33,7 +43,7 @@ export const newerIn = (source: SyncedTables, target: SyncedTables): Version[] =
     const newer: Version[] = [];
     for (const record of from.values()) {
       const held = to.get(record.id);
-      if (!held || (held !== record && winsOver(record, held))) newer.push({ collection, record });
+      if (!held || (!isCopy(record, held) && winsOver(record, held))) newer.push({ collection, record });
     }
     if (newer.length === 0) heldBy.set(from, new WeakSet([to]));
     return newer;
