@@ -1,4 +1,4 @@
-import { openDB, type IDBPDatabase } from 'idb';
+import { openDB, unwrap, type IDBPDatabase } from 'idb';
 import type { RecordChange, RecordStore } from '../../ports/records';
 import { DiskFullError } from '../../utils/transfer';
 
@@ -28,10 +28,13 @@ export function createBrowserRecords(): RecordStore {
 
     async write(changes) {
       const { store, done } = (await open()).transaction(STORE, 'readwrite', { durability: 'strict' });
-      const requests = changes.map(({ collection, id, value }) =>
-        value ? store.put(value, [collection, id]) : store.delete([collection, id]),
-      );
-      await Promise.all([done, ...requests]).catch((error) => {
+      // A promise for each record would slow the restoring of a backup.
+      const plain = unwrap(store);
+      for (const { collection, id, value } of changes) {
+        if (value) plain.put(value, [collection, id]);
+        else plain.delete([collection, id]);
+      }
+      await done.catch((error) => {
         throw store.transaction.error?.name === 'QuotaExceededError' ? new DiskFullError() : error;
       });
       otherTabs.postMessage(changes);

@@ -48,6 +48,7 @@ export function BackupSection() {
   const navigation = useNavigation<Navigation>();
   const attempt = useAttempt();
   const [deleted, setDeleted] = useState<Playlist[]>([]);
+  const [isRestoring, setRestoring] = useState(false);
 
   function finish() {
     setDeleted([]);
@@ -64,7 +65,8 @@ export function BackupSection() {
     attempt('Nothing was restored', async () => {
       const file = await backup.pick();
       if (!file) return;
-      const offered = await backup.restore(file);
+      setRestoring(true);
+      const offered = await backup.restore(file).finally(() => setRestoring(false));
       if (offered.length > 0) setDeleted(offered);
       else finish();
     });
@@ -81,7 +83,7 @@ export function BackupSection() {
         <Row
           icon="backup-restore"
           title="Restore a backup"
-          hint="Keeps the newer of each thing, and deletes nothing you made."
+          hint={isRestoring ? 'Restoring…' : 'Keeps the newer of each thing, and deletes nothing you made.'}
           onPress={restore}
         />
       </Panel>
