@@ -25,7 +25,7 @@ export function createSharePorts(): SharePorts {
     openShareSheet: 'share' in navigator ? openShareSheet : undefined,
     onUncaughtError(listener) {
       addEventListener('error', ({ error }) => listener(error));
-      addEventListener('unhandledrejection', ({ reason }) => listener(reason));
+      addEventListener('unhandledrejection', (event) => event.defaultPrevented || listener(event.reason));
     },
   };
 }
