@@ -70,6 +70,8 @@ const releaseTrackSchema = z.object({
   cutFrom: z.enum(['mix', 'video']).nullable(),
   mixPart: mixPartSchema.optional(),
   hasCoachVoice: z.boolean(),
+  /** Where a cut track begins had to be reckoned from printed lengths, and can be seconds out. */
+  hasRoughStart: z.boolean().optional(),
   /** How much of its opening a cut track lacks; negative if it begins early. Its 0:00 is where its audio begins. */
   missedMs: z.number(),
   /** Where the track's 0:00 falls in the video; null when it was not found. */

@@ -1,3 +1,5 @@
+import { alignInOrder } from '../../utils/collections';
+import { sumOf } from '../../utils/numbers';
 import { lengthOf, overlapOf, type Stretch } from './sound';
 import type { Steps } from './steps';
 
@@ -7,6 +9,8 @@ export const COUNTER_SLACK_MS = 1600;
 export const MOST_TALK_MS = 60_000;
 const EXACT = 3;
 const LOOSE = 1;
+/** A song and its talk can be as long as the next song by chance, so that must not outweigh two loose fits. */
+const BEST_WITH_TALK = 1.5;
 
 /** A stretch of a long recording in which one track plays. */
 export interface Passage extends Stretch {
@@ -37,21 +41,21 @@ function fitOf(passage: Passage, { lengthMs, within }: Expected): number {
   return lengthMs === null || (trackMs >= lengthMs / 2 && trackMs <= lengthMs + spareMs) ? LOOSE : 0;
 }
 
-/** `totals[t][s]` is the most that the first t tracks can score with the first s passages, keeping their order. */
-function* bestTotals(fits: number[][], sectionCount: number, barred?: [number, number]): Steps<number[][]> {
-  const totals = [new Array<number>(sectionCount + 1).fill(0)];
-  for (const [track, row] of fits.entries()) {
-    const next = [0];
-    for (const [passage, fit] of row.entries()) {
-      const isBarred = barred?.[0] === track && barred[1] === passage;
-      next.push(
-        Math.max(next[passage], totals[track][passage + 1], totals[track][passage] + (isBarred ? 0 : fit)),
-      );
-    }
-    totals.push(next);
+/** The pairs of a track and a passage that score most while both keep their order, and that no rival can replace. */
+function* pairsInOrder(scores: number[][], passageCount: number): Steps<[number, number][]> {
+  function bestWithout([barredTrack, barredPassage]: number[]) {
+    const scoreOf = (track: number, passage: number) =>
+      track === barredTrack && passage === barredPassage ? 0 : scores[track][passage];
+    const pairs = alignInOrder(scores.length, passageCount, scoreOf);
+    return { pairs, total: sumOf(pairs, (pair) => scoreOf(...pair)) };
+  }
+  const best = bestWithout([]);
+  const needed = [];
+  for (const pair of best.pairs) {
+    if (bestWithout(pair).total < best.total) needed.push(pair);
     yield;
   }
-  return totals;
+  return needed;
 }
 
 /** Each track's passage, by length and order. A track gets none unless no other reading fits as well. */
@@ -60,20 +64,11 @@ export function* matchPassages<S extends Passage>(
   tracks: readonly Expected[],
 ): Steps<({ passage: S; exact: boolean } | null)[]> {
   const fits = tracks.map((track) => passages.map((passage) => fitOf(passage, track)));
-  const totals = yield* bestTotals(fits, passages.length);
-  const chosen = new Map<number, number>();
-  for (let track = tracks.length - 1, passage = passages.length - 1; track >= 0 && passage >= 0;) {
-    const total = totals[track + 1][passage + 1];
-    if (total === totals[track][passage + 1]) track--;
-    else if (total === totals[track + 1][passage]) passage--;
-    else {
-      const without = yield* bestTotals(fits, passages.length, [track, passage]);
-      if (without[tracks.length][passages.length] < totals[tracks.length][passages.length])
-        chosen.set(passage, track);
-      track--;
-      passage--;
-    }
-  }
+  const scores = fits.map((row) =>
+    row.map((fit, passage) => (passages[passage].spareMs ? Math.min(fit, BEST_WITH_TALK) : fit)),
+  );
+  const inOrder = yield* pairsInOrder(scores, passages.length);
+  const chosen = new Map(inOrder.map(([track, passage]) => [passage, track]));
 
   // Express and bonus tracks can be played out of order, and then only a length that is theirs alone tells.
   for (const [track, row] of fits.entries()) {

@@ -1,6 +1,7 @@
 import type { WorkedLine } from '../../types/release';
 import { countsIn } from '../analysis/beat/counts';
 import { FURTHEST_MOVE_MS } from '../analysis/beat/lines';
+import { startsRoughly } from '../release/parts';
 import type { StudyTrack } from './starts';
 
 /** A line that Re-sync lists. */
@@ -14,7 +15,8 @@ export interface ListedLine {
 }
 
 /** Why a track's lines could not be compared with its music; null if they were. */
-function whyUnchecked({ onBeat, musicUri, lines }: StudyTrack): string | null {
+function whyUnchecked({ onBeat, musicUri, lines, found }: StudyTrack): string | null {
+  if (startsRoughly(found)) return 'where the music begins is a guess';
   if (!onBeat) return musicUri === null ? 'there is no music' : 'no steady beat was found';
   if (lines.some((line) => line.untimed)) return 'the notes give no times';
   return lines.some(({ counts }) => countsIn(counts)) ? null : 'the notes give no counts';

@@ -38,3 +38,13 @@ export function splittingProblem(
     : 'They do not give every track’s length.';
   return `${name} could not be split: it has ${lacks} that fit the notes. ${lengths} ${advice}`;
 }
+
+export const startsRoughly = ({ cutFrom, hasRoughStart }: ReleaseTrack): boolean =>
+  cutFrom !== null && !!hasRoughStart;
+
+export function roughStartsProblem(tracks: readonly ReleaseTrack[]): string | null {
+  const rough = tracks.filter(startsRoughly);
+  if (rough.length === 0) return null;
+  const which = rough.length === 1 ? `“${rough[0].title}” begins` : `${rough.length} of the tracks begin`;
+  return `Nothing marks where ${which}, so the cuts and lines may be several seconds out. Listen before you teach, or add the songs as separate files.`;
+}

@@ -25,7 +25,7 @@ export function createPreparationService(needs: Needs) {
     if (releaseWith(preparation.releaseId)?.prepared) return;
     await prepare(preparation);
     const detail = releaseWith(preparation.releaseId)?.problem;
-    if (detail) notify({ tone: 'error', title: 'Part of the release could not be prepared', detail });
+    if (detail) notify({ tone: 'error', title: 'Part of the release needs checking', detail });
   }
 
   /** Mends prepared releases without a word, one job at a time, so that one which the user asks for waits little. */

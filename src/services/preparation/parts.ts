@@ -31,23 +31,24 @@ async function chaptersOf({ files }: Preparation, uri: string): Promise<Chapter[
   }
 }
 
-/** What the last file lacks is in no other, and only then is it worth listening for where songs change. */
 async function partsIn(preparation: Preparation, file: LongFile, listed: Listed[], isLast: boolean) {
   const { attempt, progress, run } = preparation;
   const { uri, durationMs, role } = file;
   const whole = { fromMs: 0, toMs: durationMs };
   const clues = {
     durationMs,
+    mayHoldTalk: role === 'video',
     silences: await silencesOf(preparation, file, file.musicOnlyStream ?? 0),
     runs: role === 'video' ? await readCounter(preparation, file, whole, progress.of('counter')) : [],
     chapters: (await attempt(uri, `the chapters of ${file.name}`, () => chaptersOf(preparation, uri))) ?? [],
   };
   let parts = await run(findParts(clues, listed));
-  if (role === 'video') return singleSongs(parts, listed);
-  if ((isLast || !parts.some(({ id }) => id)) && unfoundIn(parts, listed).length > 0) {
+  // A track may be in a later file, or absent from a video, so neither is listened to for that alone.
+  const shouldHoldAll = (role === 'mix' && isLast) || !parts.some(({ id }) => id);
+  if ((shouldHoldAll && unfoundIn(parts, listed).length > 0) || parts.some(({ isRough }) => isRough)) {
     parts = await run(findParts({ ...clues, repeats: await repeatsOf(preparation, file) }, listed));
   }
-  return singleSongs(withNothingLost(parts, durationMs), listed);
+  return singleSongs(role === 'mix' ? withNothingLost(parts, durationMs) : parts, listed);
 }
 
 /** Leaves out each nameless part in which the video plays a song that the release has as a file. */

@@ -1,5 +1,5 @@
 import { moveNotesToBeats } from '../../core/analysis/beat/lines';
-import { splittingProblem } from '../../core/release/parts';
+import { roughStartsProblem, splittingProblem } from '../../core/release/parts';
 import type { ChoreoLine, Release, ReleaseTrack } from '../../types/release';
 import { sumOf } from '../../utils/numbers';
 import type { Preparation } from './preparation';
@@ -64,10 +64,11 @@ async function splitIfSafe(preparation: Preparation, release: Release, sources: 
   return isReadable || !release.tracks.some(({ cutFrom }) => cutFrom) ? split : null;
 }
 
-function problemOf({ unreadable }: Preparation, tracks: ReleaseTrack[], sources: LongFile[]): string | null {
+function problemOf({ unreadable }: Preparation, tracks: ReleaseTrack[], sources: LongFile[]) {
   if (unreadable.size > 0) return `This device could not decode ${[...unreadable.keys()].join(', ')}.`;
-  const durationMs = sumOf(sources, (file) => file.durationMs);
-  return sources.length > 0 ? splittingProblem(tracks, { role: sources[0].role, durationMs }) : null;
+  if (sources.length === 0) return undefined;
+  const file = { role: sources[0].role, durationMs: sumOf(sources, ({ durationMs }) => durationMs) };
+  return [splittingProblem(tracks, file), roughStartsProblem(tracks)].filter(Boolean).join(' ') || undefined;
 }
 
 /** False if it has to go round again: new parts have gone into the library, or the release has been changed. */
@@ -88,7 +89,7 @@ async function goThrough(preparation: Preparation, release: Release): Promise<bo
     tracks: await analyse(preparation, tracks, video),
     musicOnlyStream: (video ?? release).musicOnlyStream,
     prepared: true,
-    problem: problemOf(preparation, tracks, sources) ?? undefined,
+    problem: problemOf(preparation, tracks, sources),
     failedTries: unreadable.size > 0 ? (release.failedTries ?? 0) + 1 : 0,
   };
   await files.remove(scratchFolder);

@@ -38,6 +38,7 @@ function withCut(track: ReleaseTrack, file: LongFile, part: Part, cut: PartFile)
     durationMs: cut.durationMs,
     cutFrom: file.role,
     hasCoachVoice: file.role === 'video' && file.musicOnlyStream === null,
+    hasRoughStart: part.isRough || undefined,
     missedMs: (part.missedMs ?? 0) + zeroMs - part.fromMs,
   };
 }

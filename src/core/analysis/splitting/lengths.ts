@@ -1,4 +1,5 @@
 import { sumOf } from '../../../utils/numbers';
+import { indexOfLargest } from '../beat/series';
 import { median } from '../median';
 import { COUNTER_SLACK_MS } from '../passages';
 import { lengthOf, overlapOf, type Stretch } from '../sound';
@@ -13,12 +14,19 @@ const CROSSFADE_MS = { least: 1000, most: 16_000 };
 const REPEATS_AT_JOINS = { mean: 0.4, each: 0.8 };
 /** How many fewer repeats over its joins make one layout surely better than another. */
 const CLEAR_LEAD = 3;
+/** How far the sum of the printed lengths can be out: at all, and for each track whose fraction was dropped. */
+const ROUNDING_MS = { either: 2000, short: 500 };
+/** Where songs change is heard only this well, so a start that is reckoned to within it is the better one. */
+const HEARD_WITHIN_MS = 3000;
+/** In repeats: what a change of song must gain for each second that it lies from where it was reckoned. */
+const MOVE_COST = 0.7;
 /** Beyond this, there are too many ways to leave songs out. */
 const MOST_TRACKS = 40;
 
 /** One way in which tracks could lie in a file. */
 interface Layout {
   parts: Part[];
+  lengthsMs: number[];
   /** Where each song gives way to the next. */
   joinsMs: number[];
   /** The lengths add up with no long crossfade. */
@@ -52,7 +60,7 @@ function startsBetweenPauses(
 }
 
 /** The file as just these tracks in order, if they add up to it. */
-function layOut(tracks: readonly Listed[], { silences, durationMs }: Clues): Layout[] {
+function layOut(tracks: readonly Listed[], { silences, durationMs, mayHoldTalk }: Clues): Layout[] {
   const lengthsMs = tracks.map(({ lengthMs }) => lengthMs ?? NaN);
   const spareMs = durationMs - sumOf(lengthsMs, Number);
   const joinMs = spareMs / tracks.length;
@@ -65,16 +73,21 @@ function layOut(tracks: readonly Listed[], { silences, durationMs }: Clues): Lay
     Math.round(sumOf(lengthsMs.slice(0, index), (lengthMs) => lengthMs - overlapMs)),
   );
   const startsMs = isPlain ? startsBetweenPauses(lengthsMs, silences, durationMs) : fadeInsMs;
-  const isFaded = mayBeFaded && !silences.some(({ toMs }) => startsMs.includes(toMs));
+  const pauses = silences.filter(({ toMs }) => startsMs.includes(toMs));
+  const isFaded = mayBeFaded && pauses.length === 0;
+  const overlaps = spareMs < -ROUNDING_MS.either && pauses.length < tracks.length - 1;
+  const silentMs = sumOf([...pauses, ...silences.filter(({ toMs }) => toMs > durationMs - 1000)], lengthOf);
+  const holdsMore = spareMs - silentMs > ROUNDING_MS.either + ROUNDING_MS.short * tracks.length;
   const parts = startsMs.map((fromMs, index) => ({
     id: tracks[index].id,
     fromMs,
     toMs: startsMs[index + 1] ?? durationMs,
     missedMs: isFaded ? fromMs - fadeInsMs[index] : 0,
+    isRough: overlaps || holdsMore || mayHoldTalk,
   }));
   const joinsMs = isFaded ? fadeInsMs.map((fromMs) => fromMs + overlapMs / 2) : startsMs;
   const isExact = Math.abs(spareMs) <= COUNTER_SLACK_MS;
-  return parts.length > 0 ? [{ parts, joinsMs: joinsMs.slice(1), isPlain, isExact }] : [];
+  return parts.length > 0 ? [{ parts, lengthsMs, joinsMs: joinsMs.slice(1), isPlain, isExact }] : [];
 }
 
 /** A class can go on in another file. */
@@ -87,15 +100,52 @@ const withSomeAbsent = (tracks: readonly Listed[]): Listed[][] =>
     tracks.slice(index).map((other) => tracks.filter((track) => track !== one && track !== other)),
   );
 
+function changeOfSongNear(ms: number, repeats: readonly number[]): number {
+  const reach = CROSSFADE_MS.most / 1000;
+  const first = Math.round(ms / 1000) - reach;
+  const merits = Array.from(
+    { length: 2 * reach + 1 },
+    (_, step) => -(repeats[first + step] ?? Infinity) - MOVE_COST * Math.abs(step - reach),
+  );
+  return (first + indexOfLargest(merits)) * 1000;
+}
+
+/** A layout takes all joins to be alike. Where they are heard not to be, each song is centred between its two. */
+function withUnevenJoins({ parts, lengthsMs, joinsMs }: Layout, repeats: readonly number[]): Part[] {
+  const endMs = parts[parts.length - 1].toMs;
+  const changesMs = joinsMs.map((ms) => changeOfSongNear(ms, repeats));
+  const startsMs = lengthsMs.map((lengthMs, index) => {
+    const [beforeMs, afterMs] = [changesMs[index - 1], changesMs[index]];
+    if (index === 0) return Math.max(0, afterMs - lengthMs);
+    if (index === parts.length - 1) return Math.min(beforeMs, endMs - lengthMs);
+    return Math.round((beforeMs + afterMs - lengthMs) / 2);
+  });
+  const isEven = parts.every(
+    ({ fromMs, missedMs = 0 }, index) => Math.abs(fromMs - missedMs - startsMs[index]) <= HEARD_WITHIN_MS,
+  );
+  const moved = parts.map((part, index) => ({
+    ...part,
+    fromMs: startsMs[index],
+    toMs: startsMs[index + 1] ?? endMs,
+    missedMs: 0,
+  }));
+  return isEven || moved.some((part) => lengthOf(part) <= 0) ? parts : moved;
+}
+
 /**
  * With crossfades or songs left out, lengths alone would fit almost any file. So the songs must be heard to change
  * at the joins, and a part gets no name that a layout which sounds as likely would give to another.
  */
 function heardParts(layouts: readonly Layout[], repeats: readonly number[]): Part[] {
   const [best, ...others] = layouts
-    .map(({ parts, joinsMs, isExact }) => {
+    .map((layout) => {
+      const { joinsMs, isExact } = layout;
       const counts = joinsMs.map((ms) => Math.min(...repeats.slice(ms / 1000 - 0.5, ms / 1000 + 2.5)));
-      return { parts, counts, mean: (sumOf(counts, Number) - (isExact ? CLEAR_LEAD : 0)) / counts.length };
+      return {
+        ...layout,
+        counts,
+        mean: (sumOf(counts, Number) - (isExact ? CLEAR_LEAD : 0)) / counts.length,
+      };
     })
     .filter(({ counts }) => counts.length > 0)
     .sort((a, b) => a.mean - b.mean);
@@ -104,7 +154,7 @@ function heardParts(layouts: readonly Layout[], repeats: readonly number[]): Par
   if (Math.max(...best.counts) >= usual * REPEATS_AT_JOINS.each) return [];
 
   const rivals = others.filter(({ mean }) => (mean - best.mean) * best.counts.length < CLEAR_LEAD);
-  return best.parts.map((part, index) =>
+  return (best.parts[0].isRough ? withUnevenJoins(best, repeats) : best.parts).map((part, index) =>
     rivals.every(({ parts }) => parts[index]?.id === part.id) ? part : { ...part, id: null },
   );
 }
@@ -114,7 +164,7 @@ export function* byLengths(clues: Clues, listed: readonly Listed[]): Steps<Part[
   const lacking = listed.filter((track) => !track.hasOwnAudio);
   const orders = [listed, lacking].flatMap((tracks) => [tracks, tracks.filter((track) => !track.extra)]);
   const layouts = orders.flatMap((tracks) => layOutFirstFew(tracks, clues));
-  const plain = layouts.find(({ isPlain }) => isPlain)?.parts ?? [];
+  const plain = layouts.find(({ isPlain }) => isPlain && !clues.mayHoldTalk)?.parts ?? [];
   if (!clues.repeats || listed.length > MOST_TRACKS) return plain;
 
   for (const tracks of orders.flatMap(withSomeAbsent)) {
@@ -122,5 +172,5 @@ export function* byLengths(clues: Clues, listed: readonly Listed[]): Steps<Part[
     yield;
   }
   const isContested = layouts.some(({ parts }) => parts.some(({ id }, index) => id !== plain[index]?.id));
-  return isContested ? heardParts(layouts, clues.repeats) : plain;
+  return isContested || plain[0]?.isRough ? heardParts(layouts, clues.repeats) : plain;
 }

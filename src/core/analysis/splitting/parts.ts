@@ -1,12 +1,16 @@
+import { sumOf } from '../../../utils/numbers';
 import { placeByCounter } from '../counter/places';
 import type { CounterRun } from '../counter/runs';
 import { collide, extentOf } from '../placing/arrange';
-import { matchPassages, MOST_TALK_MS, type Passage } from '../passages';
+import { COUNTER_SLACK_MS, matchPassages, MOST_TALK_MS, type Passage } from '../passages';
 import { lengthOf, type Stretch } from '../sound';
 import type { Steps } from '../steps';
 import type { Chapter } from './chapters';
 import { byLengths } from './lengths';
 import { passagesBetween, SHORTEST_TRACK_MS, silentShare } from './silences';
+
+/** A coach's pauses fall anywhere, and up to this share of the pieces between them can fit some track's length. */
+const MORE_THAN_CHANCE = 0.6;
 
 /** What shows where the tracks of a long file lie. */
 export interface Clues {
@@ -14,6 +18,8 @@ export interface Clues {
   chapters: Chapter[];
   runs: CounterRun[];
   silences: Stretch[];
+  /** As in a video. Lengths can then fit by chance. */
+  mayHoldTalk?: boolean;
   /** From `countRepeatsAcross`. Without it, no crossfade or absent song is looked for. */
   repeats?: number[];
 }
@@ -31,6 +37,8 @@ export interface Part extends Stretch {
   title?: string;
   /** How much of the track's opening the file leaves out. */
   missedMs?: number;
+  /** Nothing in the file marks where the track begins, so its start can be seconds out. */
+  isRough?: boolean;
 }
 
 function* partsOf(passages: Passage[], listed: readonly Listed[]): Steps<Part[]> {
@@ -38,9 +46,10 @@ function* partsOf(passages: Passage[], listed: readonly Listed[]): Steps<Part[]>
   return passages.map((passage) => {
     const { fromMs, toMs, title, trackMs } = passage;
     const index = matches.findIndex((match) => match?.passage === passage);
-    // Only a counter can tell which end of a shortened track is missing.
-    const isWhole = matches[index]?.exact || (index >= 0 && trackMs >= (listed[index].lengthMs ?? 0));
-    return { fromMs, toMs, title, id: isWhole ? listed[index].id : null };
+    const { id = null, lengthMs = null } = listed[index] ?? {};
+    const spareMs = lengthMs === null || matches[index]?.exact ? 0 : trackMs - lengthMs;
+    // Only a counter can tell which end of a track is missing, or at which end the coach talks.
+    return { fromMs, toMs, title, id: spareMs < 0 ? null : id, isRough: spareMs > 0 };
   });
 }
 
@@ -70,15 +79,14 @@ function byChapters(
   );
 }
 
-function bySilences({ silences, durationMs }: Clues, listed: readonly Listed[]): Steps<Part[]> {
-  return partsOf(
-    passagesBetween(
-      silences,
-      durationMs,
-      listed.flatMap(({ lengthMs }) => lengthMs ?? []),
-    ),
-    listed,
-  );
+function* bySilences({ silences, durationMs, mayHoldTalk }: Clues, listed: readonly Listed[]): Steps<Part[]> {
+  const lengthsMs = listed.flatMap(({ lengthMs }) => lengthMs ?? []);
+  const parts = yield* partsOf(passagesBetween(silences, durationMs, lengthsMs), listed);
+  const namedMs = sumOf(parts, (part) => (part.id ? lengthOf(part) : 0));
+  const mostMs = Math.min(sumOf(parts, lengthOf), sumOf(lengthsMs, Number));
+  return mayHoldTalk && namedMs < mostMs * MORE_THAN_CHANCE
+    ? parts.map((part) => ({ ...part, id: null }))
+    : parts;
 }
 
 /** The tracks of a long file, by whichever clue accounts for most of those listed. The surest wins a tie. */
@@ -100,7 +108,9 @@ export function* findParts(clues: Clues, listed: readonly Listed[]): Steps<Part[
 export const withNothingLost = (parts: readonly Part[], durationMs: number): Part[] =>
   parts.map((part, index) => ({
     ...part,
-    fromMs: index === 0 ? 0 : part.fromMs,
+    ...(index === 0 && { fromMs: 0 }),
+    // A short silence is the first song's own. Its lines do not count from anything longer.
+    ...(index === 0 && part.fromMs > COUNTER_SLACK_MS && { missedMs: -part.fromMs }),
     toMs: parts[index + 1]?.fromMs ?? durationMs,
   }));
 

@@ -104,10 +104,11 @@ describe('a nonstop mix', () => {
       .release()
       .tracks.map((track) => track.trackId && Math.round(device.audioOf(track).durationMs / 1000));
 
-  it('is split where each song fades in', async () => {
+  it('is split where each song fades in, and says that those starts are rough', async () => {
     const device = await withNotesAnd('mix', crossfaded(6, ...SONGS), NOTES);
-    await device.prepare();
-    expect([secondsOf(device), device.notices]).toEqual([[44, 56, 39, 58], []]);
+    const { problem } = await device.prepare();
+    expect(secondsOf(device)).toEqual([44, 56, 39, 58]);
+    expect(problem).toMatch(/Nothing marks where 4 of the tracks begin/);
   });
 
   it('is split when it lacks a song, which is named', async () => {

@@ -100,6 +100,34 @@ it('gives the pauses of a long file to the tracks before them', () => {
   expect(withNothingLost(stretches([1, 100], [103, 236]), 240_000)).toEqual(stretches([0, 103], [103, 240]));
 });
 
+it('does not count a first track’s lines from the titles before it', () => {
+  expect(withNothingLost(stretches([8, 108]), 108_000)).toMatchObject([{ fromMs: 0, missedMs: -8000 }]);
+});
+
+describe('in a video with talk', () => {
+  const mayHoldTalk = true;
+  const idsOf = (parts) => parts.map(({ id }) => id);
+
+  it('names no piece that happens to be as long as a track', () => {
+    const silences = stretches([130, 131], [290, 291]);
+    const parts = split(400, { silences, mayHoldTalk }, { a: 100, b: 130, c: 80 });
+    expect(idsOf(parts)).toEqual([null, null, null]);
+  });
+
+  it('does not go by lengths alone, since the talk can make up for an absent track', () => {
+    expect(idsOf(split(310, { mayHoldTalk }, { a: 100, b: 130, c: 80 }))).toEqual([null]);
+  });
+
+  it('keeps chapters in order when one is as long as the next track, and marks those with talk as rough', () => {
+    const chapters = [0, 130, 280].map((at) => ({ startMs: at * 1000, title: '' }));
+    expect(split(360, { chapters, mayHoldTalk }, { a: 100, b: 130, c: 80 })).toMatchObject([
+      { id: 'a', isRough: true },
+      { id: 'b', isRough: true },
+      { id: 'c', isRough: false },
+    ]);
+  });
+});
+
 describe('with the sound’s repeats to go by', () => {
   const LENGTHS = { a: 50, b: 62, c: 45, d: 58 };
   const [A, B, C, D] = Object.values(LENGTHS).map((seconds, index) => song(index + 1, seconds, 16));
@@ -116,6 +144,16 @@ describe('with the sound’s repeats to go by', () => {
       `c ${112 - 2 * fade}`,
       `d ${157 - 3 * fade}`,
     ]);
+  });
+
+  it('follows crossfades of 12, 12, 6 and 0 s, where even ones would put a start 9 s out', () => {
+    const changes = [194, 402, 573, 786];
+    const repeats = Array.from({ length: 976 }, (_, second) =>
+      Math.min(30, ...changes.map((change) => Math.abs(second - change))),
+    );
+    expect(split(976, { repeats }, { a: 200, b: 220, c: 180, d: 216, e: 190 })).toMatchObject(
+      [0, 188, 396, 570, 786].map((start) => ({ fromMs: expect.closeTo(start * 1000, -3.6), isRough: true })),
+    );
   });
 
   it('tells which song is absent, though the first three would add up too', () => {
