@@ -1,7 +1,7 @@
 import { createSoundMaker } from '../../src/core/analysis/sound';
 import { SAMPLE_RATE } from '../../src/types/media';
 
-function randomFrom(seed) {
+export function randomFrom(seed) {
   let state = seed * 7919 + 1;
   return () => (state = (state * 48271) % 2147483647) / 2147483647;
 }

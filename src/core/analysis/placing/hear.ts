@@ -60,9 +60,10 @@ function* describe(runs: Probe[][], track: Sound, video: Sound): Steps<Hearing> 
   }));
   const [first, last] = [spans[0], spans[spans.length - 1]];
   const reachOf = createUnheardFinder(track, video, rate);
-  first.fromMs = yield* reachOf(first, first.fromMs, Math.max(0, -first.videoStartMs));
-  last.toMs = yield* reachOf(last, last.toMs, Math.floor(durationOf(track)));
   const probes = runs.flat();
+  const matchedMs = probes.filter(isMatch).map(({ trackMs }) => Math.round(trackMs));
+  first.fromMs = yield* reachOf(first, matchedMs[0], Math.max(0, -first.videoStartMs));
+  last.toMs = yield* reachOf(last, matchedMs[matchedMs.length - 1], Math.floor(durationOf(track)));
   const heard = { fromMs: probes[0].videoMs, toMs: probes[probes.length - 1].videoMs };
   return { rate, spans, heard, strength: median(probes.map((probe) => probe.strength)) };
 }

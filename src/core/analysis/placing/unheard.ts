@@ -1,68 +1,95 @@
 import type { VideoSpan } from '../../../types/release';
-import { createPowerSpectrum } from '../fft';
-import { median, quantile } from '../median';
-import { durationOf, SAMPLES_PER_MS, type Sound, type Stretch } from '../sound';
+import { createFft } from '../fft';
+import { SAMPLES_PER_MS, type Sound } from '../sound';
 import type { Steps } from '../steps';
 import { spread } from './confirm';
 
 const SIZE = 512;
+const BINS = SIZE / 2;
+const BINS_PER_BAND = 8;
 const FRAME_MS = SIZE / SAMPLES_PER_MS;
-const TOO_SHORT_MS = 8000;
-const TOO_THIN = 0.15;
-/** 20 dB down, which is more than music is lowered for a coach. */
-const ABSENT = 0.01;
-/** A tone of this power is lost in rounding, so its absence shows nothing. */
-const FAINTEST = 1;
+const FRAMES_TO_LEARN_FROM = 32;
+/** Less than a second is not worth looking into. */
+const FEWEST_FRAMES = 4;
+/** A band with less power than this is lost in rounding. */
+const FAINTEST = SIZE * BINS_PER_BAND;
+/** The track is looked for at this share of its usual level, since music is often lowered for the coach. */
+const LOWERED = 0.3;
+/** The log odds against the track at which it is taken to have stopped. */
+const SURELY_ABSENT = 20;
+
+interface Spectrum {
+  re: Float32Array;
+  im: Float32Array;
+}
+
+function bandPowersOf({ re, im }: Spectrum): Float32Array {
+  const powers = new Float32Array(BINS / BINS_PER_BAND).fill(FAINTEST);
+  for (let bin = 0; bin < BINS; bin++) powers[(bin / BINS_PER_BAND) | 0] += re[bin] ** 2 + im[bin] ** 2;
+  return powers;
+}
+
+/** The log odds that the video holds the track: taking it away then makes the video quieter, and otherwise louder. */
+function oddsOfPlaying(track: Spectrum, video: Spectrum, response: Spectrum): number {
+  const before = bandPowersOf(video);
+  for (let bin = 0; bin < BINS; bin++) {
+    video.re[bin] -= response.re[bin] * track.re[bin] - response.im[bin] * track.im[bin];
+    video.im[bin] -= response.re[bin] * track.im[bin] + response.im[bin] * track.re[bin];
+  }
+  return (
+    BINS_PER_BAND * bandPowersOf(video).reduce((sum, after, band) => sum + Math.log(before[band] / after), 0)
+  );
+}
 
 /**
- * An opening or ending that is short or thin can play under a voice without the waveforms being seen to match.
- * The function that this gives says how far such a part reaches from the edge of what was heard.
+ * A faint or thin opening or ending can play under a voice without the waveforms being seen to match.
+ * The function that this gives says how far the track goes on from the edge of what was heard.
  */
-export function createUnheardFinder(track: Sound, video: Sound, rate: number) {
-  const powerOf = createPowerSpectrum(SIZE);
-  const samples = new Float32Array(SIZE);
+export function createUnheardFinder(trackSound: Sound, videoSound: Sound, rate: number) {
+  const fft = createFft(SIZE);
+  const taper = Float32Array.from({ length: SIZE }, (_, index) => Math.sin((Math.PI * index) / SIZE));
 
-  function spectrumAt(sound: Sound, atMs: number) {
-    const start = Math.max(0, Math.floor(atMs * SAMPLES_PER_MS));
-    samples.fill(0).set(sound.subarray(start, start + SIZE));
-    return powerOf(samples, 0);
+  function spectrumAt(sound: Sound, atMs: number): Spectrum {
+    const start = Math.round(atMs * SAMPLES_PER_MS) - SIZE / 2;
+    const re = taper.map((weight, index) => weight * (sound[start + index] ?? 0));
+    const im = new Float32Array(SIZE);
+    fft(re, im);
+    return { re, im };
   }
 
-  function* measure(stretch: Stretch, valueAt: (trackMs: number) => number): Steps<number[]> {
-    const values: number[] = [];
-    for (const trackMs of spread(stretch, 15)) {
-      values.push(valueAt(trackMs));
+  const spectraAt = ({ videoStartMs }: VideoSpan, trackMs: number) => ({
+    track: spectrumAt(trackSound, trackMs),
+    video: spectrumAt(videoSound, videoStartMs + trackMs * rate),
+  });
+
+  /** What the mix and the room do to each pitch of the track. Moments when the coach is quiet count most. */
+  function* responseIn(span: VideoSpan): Steps<Spectrum> {
+    const [re, im, power] = [0, 0, 1].map((start) => new Float32Array(BINS).fill(start));
+    for (const trackMs of spread(span, FRAMES_TO_LEARN_FROM).map(Math.round)) {
+      const { track, video } = spectraAt(span, trackMs);
+      const loudness = bandPowersOf(video);
+      for (let bin = 0; bin < BINS; bin++) {
+        const weight = BINS_PER_BAND / loudness[(bin / BINS_PER_BAND) | 0];
+        re[bin] += weight * (video.re[bin] * track.re[bin] + video.im[bin] * track.im[bin]);
+        im[bin] += weight * (video.im[bin] * track.re[bin] - video.re[bin] * track.im[bin]);
+        power[bin] += weight * (track.re[bin] ** 2 + track.im[bin] ** 2);
+      }
       yield;
     }
-    return values;
-  }
-
-  /** The power at a typical frequency, which is low in a fade and also in one loud held chord. */
-  function* fullnessOf(stretch: Stretch): Steps<number> {
-    return median(yield* measure(stretch, (trackMs) => median(spectrumAt(track, trackMs))));
-  }
-
-  function* canGoUnheard(fromMs: number, toMs: number): Steps<boolean> {
-    if (Math.abs(toMs - fromMs) < TOO_SHORT_MS) return true;
-    const usual = yield* fullnessOf({ fromMs: 0, toMs: durationOf(track) });
-    return (yield* fullnessOf({ fromMs, toMs })) < usual * TOO_THIN;
-  }
-
-  /** How loud the track's loudest tone is in the video. A voice can add to it, but hardly take from it. */
-  function gainAt({ videoStartMs }: VideoSpan, trackMs: number): number {
-    const spectrum = spectrumAt(track, trackMs);
-    const loudest = Math.max(...spectrum);
-    const tone = spectrum.indexOf(loudest);
-    return (spectrumAt(video, videoStartMs + trackMs * rate)[tone] + FAINTEST) / loudest;
+    const scaled = (sums: Float32Array) => sums.map((sum, bin) => (LOWERED * sum) / power[bin]);
+    return { re: scaled(re), im: scaled(im) };
   }
 
   return function* reachOf(span: VideoSpan, edgeMs: number, limitMs: number): Steps<number> {
-    if (!(yield* canGoUnheard(edgeMs, limitMs))) return edgeMs;
-    const usualGain = quantile(yield* measure(span, (trackMs) => gainAt(span, trackMs)), 0.25);
-    const isAbsent = (trackMs: number) => gainAt(span, trackMs) < usualGain * ABSENT;
-    const stepMs = limitMs < edgeMs ? -FRAME_MS : FRAME_MS;
-    for (let trackMs = edgeMs; Math.abs(limitMs - trackMs) > 2 * FRAME_MS; trackMs += stepMs) {
-      if (isAbsent(trackMs) && isAbsent(trackMs + stepMs)) return trackMs;
+    const frames = Math.floor(Math.abs(limitMs - edgeMs) / FRAME_MS);
+    if (frames < FEWEST_FRAMES) return limitMs;
+    const response = yield* responseIn(span);
+    let [reachedMs, odds] = [edgeMs, 0];
+    for (const trackMs of spread({ fromMs: edgeMs, toMs: limitMs }, frames).map(Math.round)) {
+      const { track, video } = spectraAt(span, trackMs);
+      odds += oddsOfPlaying(track, video, response);
+      if (odds > 0) [reachedMs, odds] = [trackMs, 0];
+      if (odds < -SURELY_ABSENT) return reachedMs;
       yield;
     }
     return limitMs;

@@ -3,6 +3,7 @@ import {
   excerpt,
   joined,
   quiet,
+  randomFrom,
   song,
   stretched,
   withVoice,
@@ -22,6 +23,11 @@ const span = (fromSec, toSec, videoStartMs) => ({
   toMs: expect.closeTo(toSec * 1000, -3.5),
   videoStartMs: expect.closeTo(videoStartMs, -1),
 });
+
+function inRoom(samples) {
+  const random = randomFrom(1);
+  return samples.map((sample, at) => (sample + 0.6 * (samples[at - 184] ?? 0) + 2 * (random() - 0.5)) / 2);
+}
 
 const [first, second] = [song(1, 40), song(2, 70)];
 
@@ -70,6 +76,7 @@ describe('hearing a track in a video', () => {
     ['silent', (samples) => samples],
     ['silent and its music is quiet', (samples) => samples.map((sample) => sample / 8)],
     ['given to the coach', withVoice],
+    ['made in a noisy, echoing room', (samples) => inRoom(withVoice(samples))],
   ])('where the video is %s', (_, mixed) => {
     it('does not claim a thin opening or ending', () => {
       const chord = quiet(20).map((_, at) => 0.1 * (Math.sin(at / 21) + Math.sin(at / 14) / 2));
