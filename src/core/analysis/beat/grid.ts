@@ -18,7 +18,7 @@ const SAME_BPM = 0.5;
 /** How much of the sound must be clear for a grid to be sure. */
 const SURE_SHARE = 0.75;
 /** A drifting grid can bend to fit anything, so it needs more. A rigid one holds under a coach's voice. */
-const SURE_CLARITY = { rigid: 0.12, drifting: 0.2 };
+const SURE = { rigid: { clarity: 0.12, lead: 0 }, drifting: { clarity: 0.2, lead: 0.6 } };
 
 interface Span {
   frames: number;
@@ -69,14 +69,14 @@ export function* findGrid(onsets: Onsets): Steps<BeatGrid> {
     const from = Math.max(soundFrom, segment.from - OVERLAP_FRAMES);
     const to = Math.min(soundTo, segment.to + OVERLAP_FRAMES);
     const { runs, drifts } = yield* trackBeats(pulse.all, segment, from, to);
-    const isSure = segment.usualClarity >= (drifts ? SURE_CLARITY.drifting : SURE_CLARITY.rigid);
+    const needed = drifts ? SURE.drifting : SURE.rigid;
     for (const run of runs) {
-      for (const beats of yield* leaveOffBeat(run, pulse, onsets)) {
+      for (const { beats, lead } of yield* leaveOffBeat(run, pulse, onsets)) {
         if (beats.length < 2) continue;
         whole = splice(whole, { beats, downbeats: yield* findDownbeats(beats, onsets) }, pulse.all);
         const frames = beats[beats.length - 1] - beats[0];
         spans.push({ frames, beats: beats.length - 1 });
-        if (isSure) sureFrames += frames;
+        if (segment.usualClarity >= needed.clarity && lead >= needed.lead) sureFrames += frames;
         yield;
       }
     }

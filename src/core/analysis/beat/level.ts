@@ -25,7 +25,7 @@ function expectedBpm({ period, likeness, pace }: Segment, regularity: number): n
   return isSparse ? 110 : 136;
 }
 
-/** How likely each length is to be the beat, in log odds. The weights were fitted together: see docs/beat.md. */
+/** How likely each length is to be the beat, in log odds. The weights were fitted together: see docs/preparation.md. */
 function oddsOf(segment: Segment): Float32Array {
   const { period, likeness } = segment;
   const regularity = Math.max(...likeness.all.subarray(SHORTEST_LAG)) + 0.1;

@@ -1,4 +1,4 @@
-import { clamp } from '../../../utils/numbers';
+import { clamp, sumOf } from '../../../utils/numbers';
 import type { Steps } from '../steps';
 import { PITCH_CLASSES } from './chroma';
 import { BAND_COUNT, type Onsets } from './onsets';
@@ -26,9 +26,16 @@ function* cuesAt(frames: number[], pulse: Pulse, { spectra, chroma }: Onsets) {
   ];
 }
 
-/** The beats, or the points halfway between them wherever that is where drums, notes and chords begin. */
-export function* leaveOffBeat(beats: number[], pulse: Pulse, onsets: Onsets): Steps<number[][]> {
-  if (beats.length < 3) return [beats];
+/**
+ * The beats, or the points halfway between them wherever that is where drums, notes and chords begin.
+ * `lead` is how clearly they won, from 0 for a toss-up to 1.
+ */
+export function* leaveOffBeat(
+  beats: number[],
+  pulse: Pulse,
+  onsets: Onsets,
+): Steps<{ beats: number[]; lead: number }[]> {
+  if (beats.length < 3) return [{ beats, lead: 0 }];
   const halfway = beats.slice(1).map((frame, index) => (beats[index] + frame) / 2);
   const both = halfway.flatMap((frame, index) => [beats[index], frame]);
 
@@ -46,6 +53,9 @@ export function* leaveOffBeat(beats: number[], pulse: Pulse, onsets: Onsets): St
   // Each run reaches a vote into its neighbours, for the splice to choose the exact beat.
   return stretchesOf(isOff).map(({ start, end }) => {
     const frames = isOff[start] ? halfway : beats;
-    return frames.slice(Math.max(0, start - 1) * BEATS_PER_VOTE, (end + 1) * BEATS_PER_VOTE);
+    return {
+      beats: frames.slice(Math.max(0, start - 1) * BEATS_PER_VOTE, (end + 1) * BEATS_PER_VOTE),
+      lead: Math.abs(sumOf(evidence.slice(start, end), ([, vote]) => vote)) / (end - start),
+    };
   });
 }

@@ -73,6 +73,11 @@ test.each([0.015, 0.04])('follows a band that speeds up and slows down by %d', (
   expectToFollow(play({ bpm: 140, bars: 32, style: STYLES.rock, sway }));
 });
 
+test('is not sure of a drifting band whose off-beats could pass for its beats', () => {
+  const style = { kick: 'xxxx', snare: '.x.x.x.x' };
+  expect(find(play({ bpm: 130, bars: 32, style, sway: 0.04 }).samples).sure).toBe(false);
+});
+
 test('guesses the tempo of loose playing, and is not sure of it', () => {
   const { bpm, sure } = find(play({ bpm: 90, bars: 16, style: { keys: 'xxxx' }, looseness: 0.2 }).samples);
   expect(bpm).toBeCloseTo(90, -1);
