@@ -19,21 +19,16 @@ function joinPairs(values: Parts, size: number) {
   }
 }
 
-/** Radix 4, for input in bit-reversed order. */
-function createButterflies(size: number) {
+/** Radix 4, for input in bit-reversed order in which groups of `firstSpan` are transformed already. */
+function createButterflies(size: number, firstSpan: number) {
   const cosines = new Float64Array(size);
   const sines = new Float64Array(size);
   for (let index = 0; index < size * 0.75; index++) {
     cosines[index] = Math.cos((2 * Math.PI * index) / size);
     sines[index] = -Math.sin((2 * Math.PI * index) / size);
   }
-  const firstSpan = Math.round(Math.log2(size)) % 2 === 1 ? 2 : 1;
 
   return (re: Parts, im: Parts) => {
-    if (firstSpan === 2) {
-      joinPairs(re, size);
-      joinPairs(im, size);
-    }
     for (let span = firstSpan; span < size; span *= 4) {
       const group = span * 4;
       for (let offset = 0; offset < span; offset++) {
@@ -92,7 +87,8 @@ function createButterflies(size: number) {
 /** In place, for a power of two. Swapping the arguments gives the inverse, times `size`. */
 export function createFft(size: number) {
   const order = bitReversals(size);
-  const butterflies = createButterflies(size);
+  const firstSpan = Math.round(Math.log2(size)) % 2 === 1 ? 2 : 1;
+  const butterflies = createButterflies(size, firstSpan);
   return (re: Parts, im: Parts) => {
     for (let index = 1; index < size; index++) {
       const other = order[index];
@@ -104,19 +100,62 @@ export function createFft(size: number) {
       re[other] = heldRe;
       im[other] = heldIm;
     }
+    if (firstSpan === 2) {
+      joinPairs(re, size);
+      joinPairs(im, size);
+    }
     butterflies(re, im);
   };
 }
 
+/** Windows a frame, puts it in bit-reversed order and joins its pairs, all in one pass. */
+function loadInPairs(frame: Float32Array, window: Parts, order: Uint32Array, re: Parts, im: Parts) {
+  for (let index = 0, half = re.length; index < half; index += 2) {
+    let early = order[index] * 2;
+    let late = early + half;
+    const earlyRe = frame[early] * window[early];
+    const lateRe = frame[late] * window[late];
+    const earlyIm = frame[++early] * window[early];
+    const lateIm = frame[++late] * window[late];
+    re[index] = earlyRe + lateRe;
+    im[index] = earlyIm + lateIm;
+    re[index + 1] = earlyRe - lateRe;
+    im[index + 1] = earlyIm - lateIm;
+  }
+}
+
+/** The powers of a real series, from the transform that has its even and odd samples as its two parts. */
+function separatePowers(re: Parts, im: Parts, cosines: Parts, sines: Parts, power: Parts) {
+  for (let bin = 1, mirror = re.length - 1; bin <= mirror; bin++, mirror--) {
+    const binRe = re[bin];
+    const binIm = im[bin];
+    const mirrorRe = re[mirror];
+    const mirrorIm = im[mirror];
+    const cos = cosines[bin];
+    const sin = sines[bin];
+    const evenRe = binRe + mirrorRe;
+    const evenIm = binIm - mirrorIm;
+    const oddRe = binIm + mirrorIm;
+    const oddIm = mirrorRe - binRe;
+    const turnedRe = oddRe * cos - oddIm * sin;
+    const turnedIm = oddRe * sin + oddIm * cos;
+    const sumRe = evenRe + turnedRe;
+    const sumIm = evenIm + turnedIm;
+    const gapRe = evenRe - turnedRe;
+    const gapIm = evenIm - turnedIm;
+    power[bin] = sumRe * sumRe + sumIm * sumIm;
+    power[mirror] = gapRe * gapRe + gapIm * gapIm;
+  }
+}
+
 /**
  * The power in each of `size / 2` bins of the Hann window that begins at `start`; a full-scale tone gives 1.
- * Bin 0 stays empty, and each call overwrites the last result.
+ * `size` is a power of four. Bin 0 stays empty, and each call overwrites the last result.
  */
 export function createPowerSpectrum(size: number) {
-  // Even and odd samples ride as the two parts of one transform of half the size.
   const half = size / 2;
   const order = bitReversals(half);
-  const butterflies = createButterflies(half);
+  const butterflies = createButterflies(half, 2);
   const angleAt = (index: number) => (2 * Math.PI * index) / size;
   const window = Float64Array.from({ length: size }, (_, index) => (1 - Math.cos(angleAt(index))) / size);
   const cosines = Float64Array.from({ length: half }, (_, index) => Math.cos(angleAt(index)));
@@ -126,32 +165,9 @@ export function createPowerSpectrum(size: number) {
   const power = new Float64Array(half);
 
   return (samples: Float32Array, start: number): Float64Array => {
-    for (let index = 0; index < half; index++) {
-      const even = order[index] * 2;
-      re[index] = samples[start + even] * window[even];
-      im[index] = samples[start + even + 1] * window[even + 1];
-    }
+    loadInPairs(samples.subarray(start), window, order, re, im);
     butterflies(re, im);
-    for (let bin = 1, mirror = half - 1; bin <= mirror; bin++, mirror--) {
-      const binRe = re[bin];
-      const binIm = im[bin];
-      const mirrorRe = re[mirror];
-      const mirrorIm = im[mirror];
-      const cos = cosines[bin];
-      const sin = sines[bin];
-      const evenRe = binRe + mirrorRe;
-      const evenIm = binIm - mirrorIm;
-      const oddRe = binIm + mirrorIm;
-      const oddIm = mirrorRe - binRe;
-      const turnedRe = oddRe * cos - oddIm * sin;
-      const turnedIm = oddRe * sin + oddIm * cos;
-      const sumRe = evenRe + turnedRe;
-      const sumIm = evenIm + turnedIm;
-      const gapRe = evenRe - turnedRe;
-      const gapIm = evenIm - turnedIm;
-      power[bin] = sumRe * sumRe + sumIm * sumIm;
-      power[mirror] = gapRe * gapRe + gapIm * gapIm;
-    }
+    separatePowers(re, im, cosines, sines, power);
     return power;
   };
 }

@@ -57,15 +57,23 @@ async function lengthOfMix({ library, files }: Preparation, uri: string): Promis
   return inspected.durationMs;
 }
 
-/** Computing it would index every frame. */
-const lengthOfVideo = async (input: Input) =>
-  Math.ceil(1000 * ((await input.getDurationFromMetadata()) || (await input.computeDuration())));
+/** A track's index is read in one go, so the screen gets a turn between tracks. */
+async function lengthOfVideo({ pause }: Preparation, input: Input): Promise<number> {
+  let seconds = 0;
+  for (const track of await input.getTracks()) {
+    await pause();
+    seconds = Math.max(seconds, (await track.getDurationFromMetadata()) || (await track.computeDuration()));
+  }
+  return Math.ceil(seconds * 1000);
+}
 
 async function measure(preparation: Preparation, uri: string, role: LongFile['role']) {
   const input = await openMedia(await preparation.files.open(uri));
   try {
     const streams = [...(await input.getAudioTracks()).keys()].slice(0, MOST_STREAMS);
-    const lengthMs = await (role === 'mix' ? lengthOfMix(preparation, uri) : lengthOfVideo(input));
+    const lengthMs = await (role === 'mix'
+      ? lengthOfMix(preparation, uri)
+      : lengthOfVideo(preparation, input));
     return { streams, durationMs: Math.min(lengthMs, LIMITS.audioMs) };
   } finally {
     input.dispose();
