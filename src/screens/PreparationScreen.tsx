@@ -68,7 +68,7 @@ export function PreparationScreen({ navigation, route }: ScreenProps<'Preparatio
         <JobView kind="preparation" releaseId={releaseId} />
       )}
       <Txt look="detail" className="text-center">
-        This happens once, on this device. If it is stopped, it goes on from the last finished step.
+        This happens once, while EightAhead is open. If it is stopped, it goes on from the last finished step.
       </Txt>
     </Page>
   );

@@ -1,11 +1,12 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import { useServices } from '../../hooks/useServices';
 import type { Routes } from '../../navigation/routes';
+import { layout } from '../../theme';
 import type { JobKind } from '../../types/job';
 import { JobView } from './JobView';
 
@@ -23,6 +24,7 @@ export function JobBar({ screen }: { screen: keyof Routes }) {
   const navigation = useNavigation();
   const { left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasRoom = useWindowDimensions().height >= layout.tall;
   const job = useStore(useServices().jobs.store, (all) =>
     all.find(({ kind, background }) => isFocused && !background && SCREENS[kind].name !== screen),
   );
@@ -39,11 +41,13 @@ export function JobBar({ screen }: { screen: keyof Routes }) {
         }
         className="w-full max-w-column flex-row items-center gap-3 self-center px-4 py-2.5 active:opacity-60"
       >
-        <View className="flex-1" aria-hidden>
-          <Txt look="label" numberOfLines={1}>
+        <View className={`flex-1 ${hasRoom ? '' : 'flex-row items-center gap-4'}`} aria-hidden>
+          <Txt look="label" numberOfLines={1} className={hasRoom ? '' : 'max-w-[40%]'}>
             {title}
           </Txt>
-          <JobView kind={kind} releaseId={releaseId} compact />
+          <View className={hasRoom ? '' : 'flex-1'}>
+            <JobView kind={kind} releaseId={releaseId} compact />
+          </View>
         </View>
         <Icon name="chevron-right" color="muted" />
       </Pressable>

@@ -1,7 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ProgressLine } from '../../components/ProgressLine';
 import { Txt } from '../../components/Txt';
 import { useJob } from '../../hooks/useJob';
+import { layout } from '../../theme';
 import type { JobKind, JobProgress } from '../../types/job';
 
 const BAR_NAMES: Record<JobKind, string> = {
@@ -24,6 +25,7 @@ interface JobViewProps {
 /** How far a long job has come. */
 export function JobView({ kind, releaseId, compact }: JobViewProps) {
   const { step, fraction, detail } = useJob(kind, releaseId) ?? STARTING;
+  const hasRoom = useWindowDimensions().height >= layout.tall;
   const bar = <ProgressLine label={BAR_NAMES[kind]} fraction={fraction} />;
   if (compact) {
     return (
@@ -37,9 +39,16 @@ export function JobView({ kind, releaseId, compact }: JobViewProps) {
   }
   return (
     <View className="w-full max-w-[460px] grow justify-center gap-4 self-center">
-      <Txt look="custom" figures aria-hidden className="text-[64px] font-black leading-[68px] tracking-tight">
-        {`${Math.floor(fraction * 100)}%`}
-      </Txt>
+      {hasRoom && (
+        <Txt
+          look="custom"
+          figures
+          aria-hidden
+          className="text-[64px] font-black leading-[68px] tracking-tight"
+        >
+          {`${Math.floor(fraction * 100)}%`}
+        </Txt>
+      )}
       {bar}
       <View className="min-h-[84px] gap-1">
         <Txt look="heading" numberOfLines={2} accessibilityLiveRegion="polite">

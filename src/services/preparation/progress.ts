@@ -46,8 +46,8 @@ export function createProgress(job: Job, now: () => number) {
   let shown = { stage: 'opening' as Stage, fraction: 0, at: 0 };
   let paceFrom = { at: 0, fraction: 0 };
 
-  const show = (detail: string) =>
-    job.report({ step: STAGE_LABELS[shown.stage], fraction: shown.fraction, detail });
+  const show = (detail: string, step = STAGE_LABELS[shown.stage]) =>
+    job.report({ step, fraction: shown.fraction, detail });
   show(timeLeftText());
 
   function advance(stage: Stage) {
@@ -79,7 +79,8 @@ export function createProgress(job: Job, now: () => number) {
       },
     showWaiting(isWaiting: boolean) {
       paceFrom = { at: now(), fraction: shown.fraction };
-      show(isWaiting ? 'Waiting while the class plays' : timeLeftText());
+      if (isWaiting) show('It goes on when the class ends.', 'Waiting while the class plays');
+      else show(timeLeftText());
     },
   };
 }

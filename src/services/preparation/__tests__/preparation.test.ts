@@ -99,7 +99,7 @@ it.each(['ends', 'is cancelled'])('does nothing while a class plays, until the w
   const device = await imported();
   device.onDecode = (what) => what === 'Bravo' && device.startClass();
   const preparing = device.prepare();
-  while (device.progress().detail !== 'Waiting while the class plays') await settle();
+  while (device.progress().step !== 'Waiting while the class plays') await settle();
   await settle();
   expect(device.decoded).toEqual(['Alpha', 'Bravo']);
 
