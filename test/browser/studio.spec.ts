@@ -12,6 +12,7 @@ import {
   seedPlaylist,
   timeLeft,
 } from './support/class';
+import { comingMove } from './support/cues';
 import { fromMenu } from './support/playlists';
 import { expectAccessible } from './support/quality';
 
@@ -104,11 +105,14 @@ test('a class outlasts an empty playlist, an edit and its own deletion, and its 
   await expect(dialog(page).or(button(page, 'Start again'))).toHaveCount(0);
 });
 
-test('long equipment and time left can both be read under a banner on a small phone', async ({ page }) => {
+test('long equipment, time left and the next cue can all be read under a banner on a small phone', async ({
+  page,
+}) => {
   const equipment =
     'Heavy bar with double warm-up weight, two medium plates, a bench on three risers and a mat';
   await page.setViewportSize({ width: 320, height: 548 });
-  await cueClass(page, { One: 19, Two: 101 }, { entries: { Two: { equipment } } });
+  const intervals = { workSec: 4, restSec: 0, rounds: 1, startMs: 15_000 };
+  await cueClass(page, { One: 19, Two: 101 }, { entries: { One: { intervals }, Two: { equipment } } });
   await button(page, 'Play').click();
   await expectToHear(page, 19);
   await page.evaluate(() => sounded[0].element.pause());
@@ -117,6 +121,7 @@ test('long equipment and time left can both be read under a banner on a small ph
   await expect(words).toBeInViewport({ ratio: 1 });
   expect(await words.evaluate(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight)).toBe(0);
   await expect.poll(async () => (await timeLeft(page).boundingBox()).height).toBeGreaterThan(64);
+  await expect(comingMove(page)).toBeInViewport({ ratio: 1 });
 });
 
 test('Notes follow the music with the user’s own work, hold on a scroll, and come back', async ({ page }) => {

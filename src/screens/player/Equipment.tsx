@@ -9,9 +9,10 @@ interface EquipmentProps {
   color: Color;
   /** Zero for as many as it takes. */
   lines?: number;
+  allowFontScaling?: boolean;
 }
 
-export function Equipment({ text, fontSize, color, lines = 1 }: EquipmentProps) {
+export function Equipment({ text, fontSize, color, lines = 1, allowFontScaling = true }: EquipmentProps) {
   if (!text) return null;
   return (
     <View className="flex-row gap-2">
@@ -20,6 +21,7 @@ export function Equipment({ text, fontSize, color, lines = 1 }: EquipmentProps) 
         look="custom"
         color={color}
         numberOfLines={lines}
+        allowFontScaling={allowFontScaling}
         className="shrink font-bold"
         style={{ fontSize }}
       >

@@ -14,7 +14,7 @@ import { ClassCover } from './ClassCover';
 
 const PLACE_IS_LOST = 'You can then no longer resume from where it stopped.';
 
-function placeText({ part, positionMs, durationMs }: ClassPlace): string {
+function whereText({ part, positionMs, durationMs }: ClassPlace): string {
   if (part === 'break') return `in ${timeLeftText(durationMs - positionMs)}`;
   return `at ${elapsedText(positionMs)}`;
 }
@@ -48,13 +48,13 @@ export function ResumeCard() {
             {track.title}
           </Txt>
           <Txt color="muted" figures>
-            Track {number} of {count}, {placeText(offer.place)}
+            Track {number} of {count}, {whereText(offer.place)}
           </Txt>
         </View>
       </View>
-      <View className="flex-row gap-2">
-        <Button label="End class" onPress={end} />
-        <Button label="Resume" icon="play" kind="filled" className="flex-1" onPress={resume} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button label="End class" className="grow" onPress={end} />
+        <Button label="Resume" icon="play" kind="filled" className="grow-[99]" onPress={resume} />
       </View>
     </View>
   );

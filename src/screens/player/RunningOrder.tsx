@@ -86,7 +86,7 @@ const OrderRow = memo(function OrderRow({ track, index, when, mayLeaveOut, onJum
 });
 
 /** As high with no gap as with one, so that rows stay put under a finger that leaves several out. */
-function GapLine({ gap }: { gap: Gap | null }) {
+const GapLine = memo(function GapLine({ gap }: { gap: Gap | null }) {
   const color = gap?.kind === 'stop' ? 'ink' : 'muted';
   return (
     <View className="h-5 flex-row items-center gap-1.5 pl-12">
@@ -104,7 +104,7 @@ function GapLine({ gap }: { gap: Gap | null }) {
       )}
     </View>
   );
-}
+});
 
 /** The gap that the class is in can differ from the planned one, as a lengthened break does. */
 function gapShownAfter(snapshot: ClassSnapshot, index: number): Gap | null {

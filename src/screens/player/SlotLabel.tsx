@@ -10,6 +10,7 @@ export function SlotLabel({ text, fontSize, color }: { text: string; fontSize: n
       look="custom"
       color={color}
       numberOfLines={1}
+      ellipsizeMode="middle"
       className="shrink-0 font-extrabold"
       style={{ fontSize: Math.max(SMALLEST, fontSize) }}
     >

@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Txt } from '../../components/Txt';
 import { placeOf } from '../../core/class/snapshot';
+import { useScreenOn } from '../../hooks/useScreenOn';
 import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot } from '../../types/class';
 import { BreakStage, StopStage } from './GapStage';
-import { TroubleBanner } from './TroubleBanner';
 import { ResumeBanner } from './ResumeOffer';
 import { ClassTimeLeft, RunningOrder } from './RunningOrder';
 import { SoundRow, TalkFrame } from './SoundRow';
@@ -16,15 +16,15 @@ import { Tools } from './Tools';
 import { TouchLock } from './TouchLock';
 import { TrackStage } from './TrackStage';
 import { Transport } from './Transport';
+import { TroubleBanner } from './TroubleBanner';
 import { UpNext } from './UpNext';
-import { useScreenOn } from '../../hooks/useScreenOn';
 import { useStudioLayout } from './useStudioLayout';
 import { useTransportKeys } from './useTransportKeys';
 import { useUntouchable } from './useUntouchable';
 
 const STAGES = { track: TrackStage, break: BreakStage, stop: StopStage };
 /** Points that no banner or long heads-up can take from the stage, whose clock comes first. */
-const LEAST_STAGE = { tight: 104, phone: 210, tablet: 260 };
+const LEAST_STAGE = { tight: 134, phone: 210, tablet: 260 };
 const SIDE_WIDTH = 'w-[42%] min-w-[320px] max-w-[400px]';
 
 /** The controls keep their places in every state, so a hand on its way to Pause never meets another button. */

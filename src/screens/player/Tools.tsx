@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
@@ -44,6 +44,7 @@ export function Tools({ snapshot, withOrder, onLock }: ToolsProps) {
   const { liveClass } = useServices();
   const askToEnd = useEndQuestion();
   const [showsOrder, setShowsOrder] = useState(false);
+  const closeOrder = useCallback(() => setShowsOrder(false), []);
 
   async function endClass() {
     if (!(await askToEnd('End this class?', 'The music stops and the lock screen is cleared.'))) return;
@@ -73,7 +74,7 @@ export function Tools({ snapshot, withOrder, onLock }: ToolsProps) {
           onPress={() => navigation.navigate('Editor', { playlistId: snapshot.playlistId })}
         />
       )}
-      {showsOrder && <OrderSheet snapshot={snapshot} onClose={() => setShowsOrder(false)} />}
+      {showsOrder && <OrderSheet snapshot={snapshot} onClose={closeOrder} />}
     </View>
   );
 }

@@ -8,6 +8,8 @@ import { Tempo } from './Tempo';
 import type { StudioProps } from './useStudioLayout';
 
 const LONG_TITLE = 22;
+/** The heights of stage that have room for each. */
+const SHOWN_FROM = { slot: 190, equipment: 295 };
 /** In a stage lower than `coverFrom`, the title is one line and has no cover, so that the clock keeps its size. */
 const SIZES = {
   tight: { cover: 52, title: 22, longTitle: 18, coverFrom: 200 },
@@ -24,12 +26,12 @@ export function TrackHeading({
 }: StudioProps & { stageHeight: number; hasCues: boolean }) {
   const track = featuredTrack(snapshot);
   const { cover, title, longTitle, coverFrom } = SIZES[size];
-  const isLow = stageHeight < coverFrom;
-  const brief = isLow || hasCues;
+  const brief = hasCues || stageHeight < coverFrom;
+  const equipment = stageHeight < SHOWN_FROM.equipment ? '' : track.equipment;
   const fontSize = brief || track.title.length > LONG_TITLE ? longTitle : title;
   const heading = (
     <View>
-      <SlotLabel text={track.slot} fontSize={title / 2} color="accent" />
+      {stageHeight >= SHOWN_FROM.slot && <SlotLabel text={track.slot} fontSize={title / 2} color="accent" />}
       <Txt
         look="custom"
         role="heading"
@@ -42,18 +44,17 @@ export function TrackHeading({
       </Txt>
     </View>
   );
-  if (hasCues) {
+  if (brief) {
     return (
       <View className="z-10 flex-row items-center gap-3">
         <View className="flex-1">
           {heading}
-          {size !== 'tight' && !isLow && <Equipment text={track.equipment} fontSize={16} color="muted" />}
+          <Equipment text={equipment} fontSize={16} color="muted" />
         </View>
         <Tempo snapshot={snapshot} />
       </View>
     );
   }
-  if (brief) return heading;
   return (
     <View className={`flex-row items-center ${size === 'tight' ? 'gap-3' : 'gap-4 pt-2'}`}>
       <ClassCover track={track} size={cover} />
@@ -67,7 +68,7 @@ export function TrackHeading({
             </Txt>
           )}
         </View>
-        {size !== 'tight' && <Equipment text={track.equipment} fontSize={16} color="ink" />}
+        <Equipment text={equipment} fontSize={16} color="ink" />
       </View>
     </View>
   );

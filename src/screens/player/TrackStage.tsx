@@ -1,59 +1,27 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Slider } from '../../components/Slider';
-import { Txt } from '../../components/Txt';
-import { featuredTrack, positionAt } from '../../core/class/snapshot';
+import { featuredTrack } from '../../core/class/snapshot';
 import { countdownText } from '../../core/class/wording';
 import { useTicking } from '../../hooks/useClass';
 import { useCues } from '../../hooks/useCues';
-import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot } from '../../types/class';
 import type { Cue } from '../../types/cues';
-import { elapsedText, lengthText } from '../../utils/time';
 import { BigFigures } from './BigFigures';
 import { cuesHeightIn, CueStage } from './cues/CueStage';
 import { Measured, type Room } from './Measured';
+import { SeekBar } from './SeekBar';
 import { TrackHeading } from './TrackHeading';
 import type { StudioProps } from './useStudioLayout';
 
 /** What is left clear around the clock, as a share of the cues' height. */
 const AIR = 0.06;
-const SEEK_BAR_FROM = { plain: 150, withCues: 220 };
+const SEEK_BAR_FROM = { plain: 150, withCues: 230 };
 
 function TimeLeft({ snapshot, room }: { snapshot: ClassSnapshot; room: Room }) {
   const text = useTicking((now) => countdownText(snapshot, now));
   const isHeld = snapshot.state === 'paused' || snapshot.state === 'interrupted';
   const color = isHeld ? 'muted' : snapshot.headsUp ? 'accent' : 'ink';
   return <BigFigures label="Time left" text={text} room={room} color={color} />;
-}
-
-function SeekBar({ snapshot }: { snapshot: ClassSnapshot }) {
-  const { liveClass } = useServices();
-  const seconds = useTicking((now) => Math.floor(positionAt(snapshot, now) / 1000));
-  const [slidTo, setSlidTo] = useState<number | null>(null);
-  const textOf = (value: number) => elapsedText(value * 1000);
-  return (
-    <View className="flex-row items-center gap-2">
-      <Txt look="detail" figures color={slidTo === null ? 'muted' : 'accent'} className="font-bold">
-        {textOf(slidTo ?? seconds)}
-      </Txt>
-      <Slider
-        label="Seek"
-        value={seconds}
-        max={snapshot.durationMs / 1000}
-        step={5}
-        textOf={textOf}
-        onSlide={setSlidTo}
-        onChange={(value) => {
-          setSlidTo(null);
-          void liveClass.send({ type: 'seek', positionMs: value * 1000 });
-        }}
-      />
-      <Txt look="detail" figures className="font-bold">
-        {lengthText(snapshot.durationMs)}
-      </Txt>
-    </View>
-  );
 }
 
 function ClockAndCues({ snapshot, size, cues, room }: StudioProps & { cues: readonly Cue[]; room: Room }) {

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
+import { troublesAhead } from '../../core/class/troubles';
 import { INTERRUPTION_TITLES } from '../../core/class/wording';
 import { useTable } from '../../hooks/useServices';
-import type { ClassSnapshot, ClassTrack, InterruptionReason } from '../../types/class';
+import type { ClassSnapshot, InterruptionReason } from '../../types/class';
 import type { Tables } from '../../types/records';
-import { counted } from '../../utils/text';
 import type { StudioProps } from './useStudioLayout';
 
 const ADVICE: Record<InterruptionReason, { icon: IconName; text: string }> = {
@@ -16,26 +16,10 @@ const ADVICE: Record<InterruptionReason, { icon: IconName; text: string }> = {
   'needs-tap': { icon: 'gesture-tap', text: 'Press Play to go on from here.' },
 };
 
-const namesOf = ([{ title }, ...others]: ClassTrack[]) =>
-  `“${title}”${others.length > 0 ? ` and ${others.length} more` : ''}`;
-
 function troubleIn({ interruption, state, order }: ClassSnapshot, tracks: Tables['tracks']) {
   if (interruption) return { ...ADVICE[interruption], title: INTERRUPTION_TITLES[interruption] };
-  if (state !== 'idle') return null;
-  const missing = order.filter((track) => track.skipped === 'missing').length;
-  const damaged = order.filter(({ trackId, skipped }) => !skipped && tracks.get(trackId ?? '')?.damaged);
-  const uncut = order.filter(({ isUncut, skipped }) => !skipped && isUncut);
-  const troubles = [
-    missing > 0 && [
-      `${counted(missing, 'track')} missing`,
-      `The class will skip ${missing === 1 ? 'it' : 'them'}.`,
-    ],
-    damaged.length > 0 && [`${counted(damaged.length, 'track')} damaged`, `${namesOf(damaged)} may cut out.`],
-    uncut.length > 0 && [`${counted(uncut.length, 'trim')} not made`, `${namesOf(uncut)} will play whole.`],
-  ].filter((trouble) => trouble !== false);
-  if (troubles.length === 0) return null;
-  const text = troubles.map(([, sentence]) => sentence).join(' ');
-  return { icon: 'music-note-off-outline' as const, title: troubles[0][0], text };
+  const ahead = state === 'idle' ? troublesAhead(order, tracks) : null;
+  return ahead && { ...ahead, icon: 'music-note-off-outline' as const };
 }
 
 export function TroubleBanner({ snapshot, size }: StudioProps) {
@@ -51,7 +35,7 @@ export function TroubleBanner({ snapshot, size }: StudioProps) {
     >
       {size !== 'tight' && <Icon name={icon} size={26} color="trouble" />}
       <View className="flex-1">
-        <Txt look="row" maxFontSizeMultiplier={1.2}>
+        <Txt look="row" maxFontSizeMultiplier={size === 'tight' ? 1 : 1.2}>
           {title}
         </Txt>
         <Txt look="detail" numberOfLines={2} maxFontSizeMultiplier={1.2}>

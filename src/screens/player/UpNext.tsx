@@ -56,6 +56,7 @@ export function UpNext({ snapshot, size }: StudioProps) {
         look="custom"
         color={color}
         numberOfLines={isLoud && size !== 'tight' ? 2 : 1}
+        allowFontScaling={!isLoud}
         className="shrink-0 font-black"
         style={{ fontSize }}
       >
@@ -68,6 +69,7 @@ export function UpNext({ snapshot, size }: StudioProps) {
             fontSize={Math.max(14, fontSize * 0.75 * equipmentScale)}
             color={color ?? 'muted'}
             lines={isLoud ? 0 : 1}
+            allowFontScaling={!isLoud}
           />
         </ScrollView>
       )}

@@ -39,11 +39,11 @@ export async function readyPlan({ files, cuts, notify }: Needs, plan: ClassPlan)
   }
 
   const order = await Promise.all(
-    plan.order.map(async (track) => {
-      const [found] = await Promise.all([locate(track.fileUri), locate(track.coverUri)]);
-      return found ? withCut(track) : { ...track, skipped: 'missing' as const };
-    }),
+    plan.order.map(async (track) =>
+      (await locate(track.fileUri)) ? withCut(track) : { ...track, skipped: 'missing' as const },
+    ),
   );
+  await Promise.all([...new Set(order.map(({ coverUri }) => coverUri))].map(locate));
   const gapFailures: unknown[] = [];
   for (const [path, sound] of gapSoundsOf(order)) {
     if (await locate(path)) continue;

@@ -12,6 +12,8 @@ import { CurrentMove } from './CurrentMove';
 import { Figures, FittedText, widthOf } from './FittedText';
 
 const BORDER = 1;
+/** A card this low holds only the coming move. */
+export const ONE_LINE_HEIGHT = 40;
 
 /** A coming cue in one run of words, so that no figure of its own stands beside the count. */
 export const wordsOf = (cue: Cue | undefined) => ({
@@ -86,15 +88,17 @@ export function CueCard({ cues, moment, ...card }: Room & { cues: readonly Cue[]
   const paddingVertical = Math.round(clamp((card.height - 70) / 18, 1, 14));
   const width = card.width - 2 * (paddingHorizontal + BORDER);
   const dashHeight = Math.round(clamp(card.height / 36, 4, 8));
-  const forMoves = card.height - 2 * BORDER - 3 * paddingVertical - dashHeight;
+  const inside = card.height - 2 * (paddingVertical + BORDER);
+  const forMoves = inside - paddingVertical - dashHeight;
+  const isOneLine = card.height <= ONE_LINE_HEIGHT;
   return (
     <View
       className={`justify-between rounded-xl border ${moment.isCounting ? 'border-accent bg-accent-wash' : 'border-hairline bg-panel'}`}
       style={{ ...card, paddingHorizontal, paddingVertical }}
     >
-      <CurrentMove cue={cues[moment.index]} width={width} height={forMoves * 0.6} />
-      <Dashes {...{ next, moment }} height={dashHeight} />
-      <NextMove {...{ next, moment, width }} height={forMoves * 0.4} />
+      {!isOneLine && <CurrentMove cue={cues[moment.index]} width={width} height={forMoves * 0.6} />}
+      {!isOneLine && <Dashes {...{ next, moment }} height={dashHeight} />}
+      <NextMove {...{ next, moment, width }} height={isOneLine ? inside : forMoves * 0.4} />
     </View>
   );
 }

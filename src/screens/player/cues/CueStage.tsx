@@ -6,20 +6,21 @@ import type { Cue } from '../../../types/cues';
 import { elapsedText } from '../../../utils/time';
 import type { Room } from '../Measured';
 import type { StudioProps, StudioSize } from '../useStudioLayout';
-import { CueCard, wordsOf } from './CueCard';
+import { CueCard, ONE_LINE_HEIGHT, wordsOf } from './CueCard';
 import { Figures, FittedText, widthOf } from './FittedText';
 
-const LEAST_ROOM = 135;
+const LEAST_HEIGHT = { clock: 70, card: 72 };
 const TALLEST = { tight: 190, phone: 240, tablet: 340 };
 /** Time left is as large as it gets in this share of the width. */
 const CLOCK_SHAPE = 0.44;
 
 const LIST = { from: 540, share: 0.36, gap: 20, heading: 24, row: 60, timeSize: 17, wordsSize: 26 };
 
-/** How much of the room that they share with time left goes to the cues. In too little, time left comes first. */
+/** How much of the room that they share with time left goes to the cues. In too little, they get one line. */
 export function cuesHeightIn({ width, height }: Room, size: StudioSize): number {
-  if (height < LEAST_ROOM) return 0;
-  return Math.round(Math.min(Math.max(height * 0.54, height - width * CLOCK_SHAPE), TALLEST[size]));
+  const spare = height - LEAST_HEIGHT.clock;
+  if (spare < LEAST_HEIGHT.card) return ONE_LINE_HEIGHT;
+  return Math.round(Math.min(Math.max(height * 0.54, height - width * CLOCK_SHAPE), spare, TALLEST[size]));
 }
 
 interface LaterMovesProps extends Room {
