@@ -4,7 +4,7 @@ import { Txt } from './Txt';
 interface ChipsProps<T> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: T; label: string }[];
+  options: readonly { value: T; label: string; fillsLine?: boolean }[];
   value: T;
   onChange: (value: T) => void;
 }
@@ -21,9 +21,9 @@ export function Chips<T>({ label, options, value, onChange }: ChipsProps<T>) {
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 grow items-center justify-center rounded-lg border px-2 active:opacity-60 ${chosen ? 'border-ink bg-ink' : 'border-hairline bg-control'}`}
+            className={`min-h-11 max-w-full grow justify-center rounded-lg border px-2 py-1 active:opacity-60 ${option.fillsLine ? 'w-full' : ''} ${chosen ? 'border-ink bg-ink' : 'border-hairline bg-control'}`}
           >
-            <Txt className="font-bold" color={chosen ? 'page' : 'ink'}>
+            <Txt className="text-center font-bold" color={chosen ? 'page' : 'ink'}>
               {option.label}
             </Txt>
           </Pressable>

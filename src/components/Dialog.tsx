@@ -51,18 +51,20 @@ export function Dialog({ actions, children, ...overlay }: OverlayProps & { actio
     <Overlay {...overlay}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
-          className="flex-1 items-center justify-center px-4"
+          className="flex-1 items-center justify-center px-3"
           style={{ paddingTop: top + 12, paddingBottom: bottom + 12 }}
         >
           <View className="z-10 max-h-full w-full max-w-[460px] rounded-[20px] border border-hairline bg-panel">
-            <FormScroll contentContainerClassName="gap-4 p-5">
+            <FormScroll contentContainerClassName="gap-4 px-4 py-5">
               <Txt look="heading" role="heading" aria-level={2}>
                 {overlay.title}
               </Txt>
               {children}
             </FormScroll>
             {!!actions && (
-              <View className="flex-row flex-wrap justify-end gap-2 px-5 pb-5 pt-1">{actions}</View>
+              <View className="flex-row flex-wrap justify-end gap-2 border-t border-hairline px-4 py-3">
+                {actions}
+              </View>
             )}
           </View>
           <Pressable

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { layout } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
+
+/** In a lower window, the icon would push the button out of view. */
+const ICON_FROM = 640;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -13,7 +15,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, text, children }: EmptyStateProps) {
-  const hasRoom = useWindowDimensions().height >= layout.tall;
+  const hasRoom = useWindowDimensions().height >= ICON_FROM;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

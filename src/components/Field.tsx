@@ -63,7 +63,7 @@ export function SearchField({ label, placeholder, value, onChange }: SearchField
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={{ paddingLeft: 44, paddingRight: 44 }}
+        style={{ paddingLeft: 44, paddingRight: value === '' ? 0 : 44 }}
       />
       <View className="pointer-events-none absolute left-3.5">
         <Icon name="magnify" size={22} color="muted" />

@@ -13,6 +13,9 @@ const LOOKS = {
   custom: '',
 };
 
+/** How far the system's text size enlarges type that is large already. */
+const MOST_GROWTH: Partial<Record<keyof typeof LOOKS, number>> = { page: 1.2, heading: 1.3, custom: 1.2 };
+
 export interface TxtProps extends TextProps {
   look?: keyof typeof LOOKS;
   color?: Color;
@@ -37,7 +40,7 @@ export const Txt = memo(function Txt({
         figures && { fontVariant: ['tabular-nums'] },
         style,
       ]}
-      maxFontSizeMultiplier={look === 'page' || look === 'custom' ? 1.2 : 1.6}
+      maxFontSizeMultiplier={MOST_GROWTH[look] ?? 1.6}
       {...rest}
     />
   );

@@ -96,10 +96,8 @@ export function Waveform(props: WaveformProps) {
         <Svg width={width + 2 * MARGIN} height={HEIGHT}>
           <Path d={bars.join('')} stroke={colors.edge} strokeWidth={2.5} strokeLinecap="round" />
           <Path d={played.join('')} stroke={colors.accent} strokeWidth={2.5} strokeLinecap="round" />
+          <Path d={marksMs.map((ms) => `M${xAt(ms)} 0v8`).join('')} stroke={colors.ink} strokeWidth={2} />
         </Svg>
-        {marksMs.map((ms, index) => (
-          <View key={index} className="absolute top-0 h-2 w-0.5 bg-ink" style={{ left: xAt(ms) - 1 }} />
-        ))}
         {onDrag &&
           EDGES.map((edge) => (
             <View

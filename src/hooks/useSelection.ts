@@ -10,7 +10,7 @@ export function useSelection() {
   const [ticked, setTicked] = useState(NONE);
   return {
     ticked,
-    /** ListSelection those of `ids` that are not ticked yet, or clears them all if there are none. */
+    /** Ticks those of `ids` that are not ticked yet, or clears them all if there are none. */
     toggle: useCallback((ids: readonly string[]) => {
       setTicked((before) => {
         const after = new Set([...before.keys(), ...ids]);

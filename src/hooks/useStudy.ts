@@ -5,7 +5,7 @@ import type { UserWork } from '../core/release/userWork';
 import type { Study } from '../services/learning/study';
 import type { Release } from '../types/release';
 import { useClassRunning } from './useClass';
-import { useServices, useTable } from './useServices';
+import { useServices, useTables } from './useServices';
 
 export type { Study };
 
@@ -27,13 +27,7 @@ export function useStudy({ id, videoUri, musicOnlyStream }: Release): Study {
   return study;
 }
 
-export function useUserWork(): UserWork {
-  const notes = useTable('notes');
-  const learned = useTable('learned');
-  const wordings = useTable('wordings');
-  const corrections = useTable('corrections');
-  return useMemo(() => ({ notes, learned, wordings, corrections }), [notes, learned, wordings, corrections]);
-}
+export const useUserWork = (): UserWork => useTables('notes', 'learned', 'wordings', 'corrections');
 
 /** Plays a bundled video. Null while a class runs, or if it cannot play. */
 export function useBundledVideo(asset: string | number): VideoPlayer | null {

@@ -6,9 +6,15 @@ import { useTable } from './useServices';
 
 const search = createTrackSearch();
 
-/** The tracks that hold every word of the query, where a number or a range may also be their BPM. */
-export function useTrackSearch(query: string, order?: TrackOrder): Track[] {
+/**
+ * The tracks that hold every word of the query, where a number or a range may also be their BPM.
+ * A null query finds nothing, and spares a large library its indexing.
+ */
+export function useTrackSearch(query: string | null, order?: TrackOrder): Track[] {
   const music = useMusic();
   const releases = useTable('releases');
-  return useMemo(() => search({ ...music, releases }, query, order), [music, releases, query, order]);
+  return useMemo(
+    () => (query === null ? [] : search({ ...music, releases }, query, order)),
+    [music, releases, query, order],
+  );
 }

@@ -18,4 +18,4 @@ export const colors = {
 export type Color = keyof typeof colors;
 
 /** Points. */
-export const layout = { column: 720, wide: 700, tall: 480 } as const;
+export const layout = { narrow: 350, column: 720, wide: 700, tall: 480 } as const;

@@ -70,6 +70,9 @@ test('an own song takes cues that are typed, tapped and found in its note', asyn
   await button(dialog, 'Done').click();
   await expect(dialog).toContainText('“0:75 Sprint” does not start with a time');
   await field(dialog, 'Cues').fill('0:00 Seated flat');
+  expect(await page.evaluate(() => dispatchEvent(new Event('beforeunload', { cancelable: true })))).toBe(
+    false,
+  );
   await button(dialog, 'Use as cues').click();
   await dialog.getByRole('slider', { name: 'Place in the song' }).press('ArrowRight');
   await button(dialog, 'Cue here').click();

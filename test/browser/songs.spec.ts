@@ -160,6 +160,11 @@ test('the class tempo names the songs that it leaves alone, until they are given
   await button(page, 'Done').click();
   await expect(text(page, /is left alone$/)).toHaveText(['“Slow” is left alone']);
   await expect(text(page, '+3.2 %')).toBeVisible();
+  // Rows that grew would push the tempo's own buttons from under the finger.
+  const heightOf = async (title) => (await button(page, `Edit ${title}`).boundingBox()).height;
+  expect(await heightOf('Climb')).toBe(await heightOf('Slow'));
+  await button(page, 'Add format').click();
+  await expect(page.getByRole('checkbox', { name: 'Climb' })).toContainText('128 BPM');
 });
 
 test('a broken download is named before the class', async ({ page }) => {

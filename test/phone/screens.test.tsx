@@ -51,6 +51,17 @@ test('the library, the editor, sharing and settings', async () => {
   await screen.findByText('Run.mp3');
 });
 
+test.each(['Replace', 'Remove'])(
+  '%s keeps a BPM that was typed, though its field has the focus',
+  async (way) => {
+    const { ports } = await launchWithPlaylist();
+    await press('More for Tue Pump', 'Edit', 'Edit 03 Last Mile');
+    await type('Song’s BPM', '126');
+    await press(way);
+    expect(await ports.records.read('songBpms')).toMatchObject([{ bpm: 126 }]);
+  },
+);
+
 test('a class, from its first track to its end', async () => {
   const { wait, device } = await launchWithPlaylist();
   await press('Tue Pump', 'Play');

@@ -1,11 +1,12 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { FormScroll } from '../../components/FormScroll';
 import { Page } from '../../components/Page';
-import { Row, SwitchRow } from '../../components/Row';
+import { SwitchRow } from '../../components/Row';
 import { Panel, Section } from '../../components/Section';
+import { Txt } from '../../components/Txt';
 import { nameProblem } from '../../core/playlist/names';
 import { summarise } from '../../core/playlist/summary';
 import { useTable } from '../../hooks/useServices';
@@ -31,7 +32,9 @@ interface EditorFormProps {
 
 export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps) {
   const { draft, entries, parent, change } = editing;
-  const { betweenMode, breakSec, beeps, singlePlay, singlePlayContinue, classBpm } = draft;
+  const { betweenMode, breakSec, beeps, singlePlay, singlePlayContinue } = draft;
+  // It changes every row, so its own field is drawn first.
+  const classBpm = useDeferredValue(draft.classBpm);
   const playlists = useTable('playlists');
   const scroller = useRef<ScrollView>(null);
   const { reachedCount, onScroll } = useReachedCount();
@@ -88,14 +91,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
           </View>
           {!isEmpty && transitions}
           <Section label="Tracks">
-            {isEmpty ? (
-              <Panel>
-                <Row
-                  title="No tracks yet"
-                  hint="A playlist needs at least one track before it can be played."
-                />
-              </Panel>
-            ) : (
+            {!isEmpty && (
               <EntryList
                 entries={entries}
                 sources={editing.sources}
@@ -116,6 +112,7 @@ export function EditorForm({ editing, onStep, onSave, onBack }: EditorFormProps)
               />
               {isEmpty && !parent && <MixButton editing={editing} />}
             </View>
+            {isEmpty && <Txt look="detail">A playlist needs at least one track before it can be played.</Txt>}
           </Section>
           {isEmpty && transitions}
           <SoundSection editing={editing} onOpen={setOpenId} />

@@ -37,13 +37,16 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
   const change = (changes: Partial<PlaylistEntry>) => editing.changeEntry({ ...own, ...changes });
   const bpm = useTypedBpm(track);
   const cues = useTypedCues(track, draft.parentId ?? draft.id);
-  const problem = entryProblem(own) ?? bpm.problem ?? cues.problem;
+  const songProblem = bpm.problem ?? cues.problem;
+  const problem = songProblem ?? entryProblem(own);
   const [heldBy, setHeldBy] = useState<string | null>(null);
 
-  async function finish() {
-    setHeldBy(problem);
-    if (!problem && (await bpm.save()) && (await cues.save())) onClose();
+  /** The BPM and cues are the song's and not the draft's, so every way out saves them. */
+  async function leave(go: () => void, obstacle = songProblem) {
+    setHeldBy(obstacle);
+    if (!obstacle && (await bpm.save()) && (await cues.save())) go();
   }
+  const finish = () => leave(onClose, problem);
 
   function changeTrim({ trim }: Pick<PlaylistEntry, 'trim'>) {
     // Save checks a trim against the entry's length, and the file that plays it here may have another.
@@ -120,17 +123,12 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
       {track && <BpmField track={track} typed={bpm} />}
       <EntryTransition editing={editing} entry={own} onChange={change} />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Replace"
-          icon="swap-horizontal"
-          className="grow"
-          onPress={async () => (await cues.save()) && onReplace()}
-        />
+        <Button label="Replace" icon="swap-horizontal" className="grow" onPress={() => leave(onReplace)} />
         <Button
           label="Remove"
           icon="playlist-remove"
           className="grow"
-          onPress={async () => (await cues.save()) && editing.removeEntry(own.id)}
+          onPress={() => leave(() => editing.removeEntry(own.id))}
         />
       </View>
     </Dialog>

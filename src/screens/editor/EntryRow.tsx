@@ -21,21 +21,20 @@ interface EntryRowProps {
   intervals: string;
   equipment: string;
   note: string;
-  /** Its trim and tempo. */
-  shape: string;
   /** What follows, where it is the entry's own choice. */
   transition: string;
   missing: boolean;
   problem: string | null;
   /** Until the page is scrolled near it, a row has only its words, which are the quick part to draw. */
   isReached: boolean;
+  /** Swap then stands under the cover, to leave the words their width. */
+  isNarrow: boolean;
   onOpen: (id: string) => void;
   /** For a track of a release. */
   onSwap?: (index: number) => void;
 }
 
 const FACT_ICONS = [
-  ['shape', 'tune-variant'],
   ['intervals', 'timer-outline'],
   ['equipment', 'dumbbell'],
   ['note', 'note-text-outline'],
@@ -75,13 +74,21 @@ function Details(row: EntryRowProps) {
 }
 
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
-  const { title, number, track, isReached, onSwap } = props;
-  const roomForControls = `pl-[54px] ${onSwap ? 'pr-[88px]' : 'pr-[44px]'}`;
+  const { title, number, track, isReached, isNarrow, onSwap } = props;
+  const roomForControls = `pl-[54px] ${onSwap && !isNarrow ? 'pr-[88px]' : 'pr-[44px]'}`;
+  const swap = isReached && onSwap && (
+    <IconButton label={`Swap ${title}`} icon="swap-horizontal" size={44} onPress={() => onSwap(number - 1)} />
+  );
   return (
     <View
       className={`flex-row items-center rounded-[10px] border border-hairline bg-panel ${isReached ? 'pl-[8px]' : roomForControls}`}
     >
-      {isReached && <PreviewCover track={track} title={title} />}
+      {isReached && (
+        <View className="items-center py-2">
+          <PreviewCover track={track} title={title} />
+          {isNarrow && swap}
+        </View>
+      )}
       <Pressable
         role="button"
         aria-label={`Edit ${title}`}
@@ -98,14 +105,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
         )}
         {props.problem !== null && <FieldError error={props.problem} />}
       </Pressable>
-      {isReached && onSwap && (
-        <IconButton
-          label={`Swap ${title}`}
-          icon="swap-horizontal"
-          size={44}
-          onPress={() => onSwap(number - 1)}
-        />
-      )}
+      {!isNarrow && swap}
       {isReached && DRAG_HANDLE}
     </View>
   );

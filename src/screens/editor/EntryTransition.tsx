@@ -31,7 +31,7 @@ export function EntryTransition({ editing: { draft, parent }, entry, onChange }:
         <Txt look="label">After this track</Txt>
         <Chips
           label="After this track"
-          options={[{ value: null, label: inherited }, ...MODES]}
+          options={[{ value: null, label: inherited, fillsLine: true }, ...MODES]}
           value={entry.transition}
           onChange={(transition) => onChange({ transition, breakOverrideSec: null })}
         />
@@ -39,7 +39,6 @@ export function EntryTransition({ editing: { draft, parent }, entry, onChange }:
       {(entry.transition === 'break' || entry.breakOverrideSec !== null) && (
         <SecondsField
           label="This break"
-          hint="Seconds"
           range={LIMITS.breakSec}
           value={entry.breakOverrideSec ?? draft.breakSec}
           onChange={(breakOverrideSec) => onChange({ breakOverrideSec })}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
 import { RowList } from '../../components/RowList';
+import { playedPart } from '../../core/class/songTime';
 import { isPlayable } from '../../core/class/timeline';
 import { newFormat } from '../../core/playlist/formats';
 import { summarise } from '../../core/playlist/summary';
@@ -66,6 +67,7 @@ export function FormatPicker({ editing, selection: { ticked, toggle }, onBack, o
         renderItem={({ item }) => (
           <PickRow
             track={item.track}
+            played={playedPart(item, draft)}
             fact={slotLine(item.track.id, sources[entries.indexOf(item)])}
             // A format keeps its parent's order.
             tick={chosen.indexOf(item) + 1 || undefined}

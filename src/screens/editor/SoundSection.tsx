@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { Row, SwitchRow } from '../../components/Row';
 import { Panel, Section } from '../../components/Section';
+import { Stepper } from '../../components/Stepper';
 import { median } from '../../core/analysis/median';
 import { whyLeftAlone } from '../../core/playlist/shapeWording';
 import { bpmProblem } from '../../core/playlist/validate';
 import { useServices } from '../../hooks/useServices';
 import { LIMITS } from '../../types/limits';
 import { BPM } from '../library/BpmField';
-import { TempoField } from './TempoField';
 import type { PlaylistDraft } from './usePlaylistDraft';
 
 const COMMON_BPM = 128;
@@ -29,10 +29,12 @@ export function SoundSection({ editing, onOpen }: { editing: PlaylistDraft; onOp
           />
         )}
         <View className="px-4 py-3">
-          <TempoField
+          <Stepper
             label="Class tempo"
             hint={`Brings every song within ${LIMITS.tempoPercent}\u00a0% to this BPM, or to half or double it`}
             placeholder="Off"
+            buttonNames={['Slower', 'Faster']}
+            whenEmpty={null}
             format={BPM}
             range={LIMITS.bpm}
             value={classBpm}

@@ -33,12 +33,12 @@ export function TrackChoice({ ticked, onPress, footer, shortlist, ...page }: Tra
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<TrackOrder>('album');
   const [wantsAll, setWantsAll] = useState(false);
-  const shown = useTrackSearch(query, order);
   const importMusic = useImportMusic();
   const slotLine = useSlotLine();
   const showsAll = !shortlist || wantsAll || query !== '';
+  const shown = useTrackSearch(showsAll ? query : null, order);
 
-  if (shown.length === 0 && query === '') {
+  if (showsAll && shown.length === 0 && query === '') {
     return (
       <Page fixed {...page}>
         <EmptyState

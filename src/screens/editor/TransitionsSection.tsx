@@ -50,7 +50,6 @@ export function TransitionsSection({ draft, entries, onChange }: TransitionsSect
           <View className="px-4 py-3">
             <SecondsField
               label="Break length"
-              hint="Seconds"
               range={LIMITS.breakSec}
               value={draft.breakSec}
               onChange={(breakSec) => onChange({ breakSec })}

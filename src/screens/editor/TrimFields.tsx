@@ -53,6 +53,7 @@ export function TrimFields({ entry, playlist, marksMs, onChange }: TrimFieldsPro
   const part = playedPart(entry, playlist);
   const { startMs = 0, endMs = null } = trim ?? {};
   const problems = trimProblems(entry);
+  const error = problems.start ?? problems.end;
 
   const move = (edge: Edge, ms: number) =>
     onChange?.({ trim: trimmedAt(edge, ms, part, durationMs, analysis?.grid) });
@@ -83,7 +84,11 @@ export function TrimFields({ entry, playlist, marksMs, onChange }: TrimFieldsPro
               onHere={toPlayhead('toMs')}
             />
           </View>
-          <FieldError error={problems.start ?? problems.end} />
+          {error ? (
+            <FieldError error={error} />
+          ) : (
+            <Txt look="detail">Drag a handle, or listen and mark the place.</Txt>
+          )}
         </View>
       )}
     </>

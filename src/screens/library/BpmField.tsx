@@ -51,12 +51,12 @@ export function BpmField({ track, typed }: { track: Track; typed: ReturnType<typ
       <Txt look="label" aria-hidden>
         Song’s BPM
       </Txt>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <NumberInput
           label="Song’s BPM"
           format={BPM}
           keyboardType="decimal-pad"
-          className="min-w-0 flex-1"
+          className="w-20 grow"
           value={shown}
           invalid={!!typed.problem}
           onChange={typed.type}

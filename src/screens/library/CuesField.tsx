@@ -10,6 +10,7 @@ import { atOtherTimes, cuesText, readCues, withCuesAdded } from '../../core/cues
 import { useAnalysis } from '../../hooks/useAnalysis';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useChoreography, useOwnCues } from '../../hooks/useCues';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import type { OwnCue } from '../../types/cues';
 import type { Track } from '../../types/track';
@@ -29,6 +30,7 @@ export function useTypedCues(track: Track | null, playlistId = '') {
   const [edit, setEdit] = useState<{ opened: string; text: string }>();
   const text = edit?.text ?? stored;
   const { cues, problems, remarks } = useMemo(() => readCues(text, durationMs), [text, durationMs]);
+  useLeaveGuard(text !== stored);
   const type = (typed: string) => setEdit({ opened: edit?.opened ?? stored, text: typed });
   return {
     ...{ text, cues, problems, releaseLines, noteFromLearn, type },

@@ -1,24 +1,17 @@
 import { View } from 'react-native';
 import { Txt } from '../../components/Txt';
-import type { Track } from '../../types/track';
-import { TrackRow } from './TrackRow';
+import { TrackRow, type TrackRowProps } from './TrackRow';
 
-interface PickRowProps {
-  track: Track;
-  fact: string;
+interface PickRowProps extends Pick<TrackRowProps, 'track' | 'fact' | 'played'> {
   /** Its place among the ticked, from 1. Undefined while it is not ticked. */
   tick: number | undefined;
   onPress: () => void;
 }
 
-export function PickRow({ track, fact, tick, onPress }: PickRowProps) {
-  const accessibilityHint = [tick && `Number ${tick}`, fact].filter(Boolean).join(', ');
+export function PickRow({ tick, onPress, ...row }: PickRowProps) {
+  const accessibilityHint = [tick && `Number ${tick}`, row.fact].filter(Boolean).join(', ');
   return (
-    <TrackRow
-      track={track}
-      fact={fact}
-      target={{ role: 'checkbox', 'aria-checked': !!tick, accessibilityHint, onPress }}
-    >
+    <TrackRow {...row} target={{ role: 'checkbox', 'aria-checked': !!tick, accessibilityHint, onPress }}>
       <View
         className={`h-8 w-8 items-center justify-center rounded-full border-2 ${tick ? 'border-accent bg-accent' : 'border-edge'}`}
       >

@@ -35,7 +35,7 @@ export function PlaylistRow({ playlist, song, canPress = () => true }: PlaylistR
         <PlaylistTile playlist={playlist} entries={entries} size={48} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1.5">
-            <Txt look="row" numberOfLines={2} className="shrink">
+            <Txt look="row" className="shrink">
               {playlist.name}
             </Txt>
             {playlist.favourite && <Icon name="star" size={16} color="accent" />}

@@ -26,7 +26,7 @@ export function HeadsUpSection() {
         <View className="p-4">
           <SecondsField
             label="Heads-up lead time"
-            hint="Seconds before a track ends"
+            unit="Seconds before the end"
             range={LIMITS.headsUpSec}
             value={seconds}
             onChange={change}

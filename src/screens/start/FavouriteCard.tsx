@@ -32,9 +32,7 @@ export function FavouriteCard({ playlist }: { playlist: Playlist }) {
       />
       <PlaylistTile playlist={playlist} entries={entries} size={64} />
       <View className="flex-1 gap-1">
-        <Txt look="heading" numberOfLines={3}>
-          {playlist.name}
-        </Txt>
+        <Txt look="heading">{playlist.name}</Txt>
         <Txt look="detail">{gap ? `${summary.size} · ${gapText(gap).toLowerCase()}s` : summary.size}</Txt>
         <Warnings summary={summary} />
       </View>
