@@ -60,10 +60,11 @@ export function addTracks(
 
 /** Keeps the entry's id, so that formats follow, and whatever the user typed. `weight` came with its old track. */
 export function replaceTrack(entry: PlaylistEntry, incoming: PlaylistEntry, weight: string): PlaylistEntry {
-  const { id, note, transition, breakOverrideSec } = entry;
+  const { id, note, transition, breakOverrideSec, intervals } = entry;
   const typed = entry.equipment === weight ? '' : entry.equipment;
   return {
     ...incoming,
+    ...(intervals && { intervals: { ...intervals, startMs: 0 } }),
     ...receivedShape(entry, incoming),
     id,
     equipment: typed || incoming.equipment,

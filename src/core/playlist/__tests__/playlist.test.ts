@@ -56,6 +56,17 @@ test('a track brings its weight, but never overwrites typed equipment', () => {
   expect(replaceTrack({ ...entry, equipment: 'Mat' }, lunges, 'Heavy bar').equipment).toBe('Mat');
 });
 
+test('another song keeps the rounds, and nothing that was a place in the old one', () => {
+  const intervals = { workSec: 40, restSec: 20, rounds: 3, startMs: 15_000 };
+  const [entry, incoming] = withTracks([], [aTrack('Sprint'), aTrack('Climb')], () => '');
+  const shaped = { ...entry, intervals, trim: { startMs: 5000, endMs: null }, tempoPercent: 4 };
+  expect(replaceTrack(shaped, incoming, '')).toEqual({
+    ...incoming,
+    id: entry.id,
+    intervals: { ...intervals, startMs: 0 },
+  });
+});
+
 test('a format takes its parent’s tracks by reference, and others as its own', () => {
   const parent = aPlaylist('Full', [aTrack('A')]);
   const entries = withTracks([], [aTrack('A'), aTrack('B')], () => '', parent.entries);
