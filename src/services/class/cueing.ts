@@ -83,14 +83,18 @@ export function createCueing(
 
   /** `beforeLoading` runs only once the playlist is known to play. */
   async function cueFromStart(playlistId: string, beforeLoading: () => unknown) {
-    await library.checkFiles(planOf(playlistId)?.order.flatMap((track) => track.trackId ?? []) ?? []);
+    const listed = planOf(playlistId)?.order ?? [];
+    const gone = await library.checkFiles(listed.flatMap((track) => track.trackId ?? []));
+    const present = listed
+      .filter(({ trackId }) => !gone.includes(trackId ?? ''))
+      .map(({ fileUri }) => fileUri);
     const plan = planOf(playlistId);
     if (!plan) throw new CueError('gone');
     if (plan.order.length === 0) throw new CueError('empty');
     if (indexAfter(plan.order, -1) < 0) throw new CueError('all-missing');
     // First, so that a running class's commands never wait for another's cuts.
     await beforeLoading();
-    const ready = await readyPlan(needs, plan);
+    const ready = await readyPlan(needs, plan, present);
     if (indexAfter(ready.plan.order, -1) < 0) throw new CueError('all-missing');
     cuedJson = JSON.stringify(plan);
     await load(ready);

@@ -14,12 +14,16 @@ export interface ReadyPlan {
 
 /**
  * On a full disk the class still plays, and the user is told how: a track that cannot be cut plays whole, and at a
- * gap whose sound cannot be written the class waits for Play.
+ * gap whose sound cannot be written the class waits for Play. `present` holds the files that were checked just now.
  */
-export async function readyPlan({ files, cuts, notify }: Needs, plan: ClassPlan): Promise<ReadyPlan> {
+export async function readyPlan(
+  { files, cuts, notify }: Needs,
+  plan: ClassPlan,
+  present: readonly string[] = [],
+): Promise<ReadyPlan> {
   const uris = new Map<string, string>();
   async function locate(path: string | null): Promise<boolean> {
-    if (!path || !(await files.sizeOf(path))) return false;
+    if (!path || !(present.includes(path) || (await files.sizeOf(path)))) return false;
     uris.set(path, await files.uriOf(path));
     return true;
   }
