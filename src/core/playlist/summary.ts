@@ -33,6 +33,13 @@ export function summarise(
   };
 }
 
+export const warningsOf = ({ missingCount, damagedCount, overrun }: PlaylistSummary): string[] =>
+  [
+    missingCount > 0 ? `${missingCount} missing` : null,
+    damagedCount > 0 ? `${damagedCount} damaged` : null,
+    overrun,
+  ].filter((warning) => warning !== null);
+
 export const usualGap = (rules: GapRules): Gap | null =>
   gapAfter({ transition: null, breakOverrideSec: null }, rules);
 

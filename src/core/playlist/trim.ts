@@ -1,9 +1,10 @@
 import type { PlaylistEntry } from '../../types/playlist';
+import { isSameValue } from '../../utils/json';
 import { clamp } from '../../utils/numbers';
 import { lengthText } from '../../utils/time';
 import type { BeatGrid } from '../analysis/beat';
 
-type Trim = NonNullable<PlaylistEntry['trim']>;
+export type Trim = NonNullable<PlaylistEntry['trim']>;
 type Part = { fromMs: number; toMs: number };
 
 export const SHORTEST_TRIM_MS = 1000;
@@ -43,4 +44,14 @@ export function trimProblems({ trim, durationMs }: Pick<PlaylistEntry, 'trim' | 
   // The length that is shown may have been rounded up.
   const end = problemOf(trim.endMs, durationMs + 500);
   return { start, end: isTooShort ? 'The end must be at least a second after the start.' : end };
+}
+
+/**
+ * Gives an entry a trim that was set on a file of `heardMs`. A trim is checked against the entry's own length, so
+ * the entry takes the file's where that changes the verdict.
+ */
+export function withTrim(entry: PlaylistEntry, trim: Trim | null, heardMs: number): PlaylistEntry {
+  const trimmed = { ...entry, trim };
+  const asHeard = { ...trimmed, durationMs: heardMs };
+  return isSameValue(trimProblems(trimmed), trimProblems(asHeard)) ? trimmed : asHeard;
 }

@@ -5,6 +5,7 @@ import { Callout } from '../../components/Callout';
 import { Dialog } from '../../components/Dialog';
 import { Field, FieldError } from '../../components/Field';
 import { DAMAGE_TEXT } from '../../core/library/songs';
+import { withTrim } from '../../core/playlist/trim';
 import { entryProblem, noteProblem } from '../../core/playlist/validate';
 import type { PlaylistEntry, ResolvedEntry } from '../../types/playlist';
 import { BpmField, useTypedBpm } from '../library/BpmField';
@@ -48,12 +49,6 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
   }
   const finish = () => leave(onClose, problem);
 
-  function changeTrim({ trim }: Pick<PlaylistEntry, 'trim'>) {
-    // Save checks a trim against the entry's length, and the file that plays it here may have another.
-    const asHeard = { trim, durationMs: entry.durationMs };
-    change(entryProblem({ ...own, ...asHeard }) === entryProblem({ ...own, trim }) ? { trim } : asHeard);
-  }
-
   return (
     <Dialog
       title={`${index + 1}. ${title}`}
@@ -92,7 +87,7 @@ export function EntryDialog({ editing, index, onReplace, onClose }: EntryDialogP
           entry={entry}
           playlist={draft}
           marksMs={cues.marksMs}
-          onChange={isOwn ? changeTrim : undefined}
+          onChange={isOwn ? (trim) => editing.changeEntry(withTrim(own, trim, entry.durationMs)) : undefined}
         />
       )}
       {track && <CuesField track={track} typed={cues} />}

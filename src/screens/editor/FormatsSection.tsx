@@ -3,12 +3,11 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Panel, Section } from '../../components/Section';
 import { formatsOf } from '../../core/playlist/formats';
-import { summarise } from '../../core/playlist/summary';
+import { summarise, warningsOf } from '../../core/playlist/summary';
 import { useEntries } from '../../hooks/useEntries';
 import { useTable } from '../../hooks/useServices';
 import type { Navigation } from '../../navigation/routes';
 import type { Playlist } from '../../types/playlist';
-import { warningsOf } from '../playlists/Warnings';
 
 function FormatRow({ format }: { format: Playlist }) {
   const navigation = useNavigation<Navigation>();

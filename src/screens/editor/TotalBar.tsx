@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldError } from '../../components/Field';
 import { Txt } from '../../components/Txt';
-import type { PlaylistSummary } from '../../core/playlist/summary';
-import { warningsOf } from '../playlists/Warnings';
+import { warningsOf, type PlaylistSummary } from '../../core/playlist/summary';
 
 export function TotalBar({ summary, children }: { summary: PlaylistSummary; children: ReactNode }) {
   return (

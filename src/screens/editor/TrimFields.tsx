@@ -6,10 +6,10 @@ import { NumberInput } from '../../components/NumberInput';
 import { Txt } from '../../components/Txt';
 import type { Edge } from '../../components/Waveform';
 import { playedPart } from '../../core/class/songTime';
-import { trimmedAt, trimOf, trimProblems } from '../../core/playlist/trim';
+import { trimmedAt, trimOf, trimProblems, type Trim } from '../../core/playlist/trim';
 import { useAnalysis } from '../../hooks/useAnalysis';
 import { useServices } from '../../hooks/useServices';
-import type { Playlist, PlaylistEntry, ResolvedEntry } from '../../types/playlist';
+import type { Playlist, ResolvedEntry } from '../../types/playlist';
 import { lengthText, msIn, placeText } from '../../utils/time';
 import { SongPlayer } from '../library/SongPlayer';
 
@@ -41,7 +41,7 @@ interface TrimFieldsProps {
   playlist: Playlist;
   marksMs?: readonly number[];
   /** Absent for a format's entry, which follows its parent's trim and can only be listened to. */
-  onChange?: (changes: Pick<PlaylistEntry, 'trim'>) => void;
+  onChange?: (trim: Trim | null) => void;
 }
 
 /** The entry's waveform, with "Start at" and "End at". */
@@ -55,8 +55,7 @@ export function TrimFields({ entry, playlist, marksMs, onChange }: TrimFieldsPro
   const problems = trimProblems(entry);
   const error = problems.start ?? problems.end;
 
-  const move = (edge: Edge, ms: number) =>
-    onChange?.({ trim: trimmedAt(edge, ms, part, durationMs, analysis?.grid) });
+  const move = (edge: Edge, ms: number) => onChange?.(trimmedAt(edge, ms, part, durationMs, analysis?.grid));
   const toPlayhead = (edge: Edge) =>
     track && hasPlayhead ? () => move(edge, preview.positionMs(track.id) ?? part[edge]) : undefined;
 
@@ -72,7 +71,7 @@ export function TrimFields({ entry, playlist, marksMs, onChange }: TrimFieldsPro
               value={startMs}
               whenEmpty={0}
               invalid={!!problems.start}
-              onChange={(ms) => onChange({ trim: trimOf(ms ?? 0, endMs) })}
+              onChange={(ms) => onChange(trimOf(ms ?? 0, endMs))}
               onHere={toPlayhead('fromMs')}
             />
             <EndField
@@ -80,7 +79,7 @@ export function TrimFields({ entry, playlist, marksMs, onChange }: TrimFieldsPro
               placeholder={lengthText(durationMs)}
               value={endMs}
               invalid={!!problems.end}
-              onChange={(ms) => onChange({ trim: trimOf(startMs, ms) })}
+              onChange={(ms) => onChange(trimOf(startMs, ms))}
               onHere={toPlayhead('toMs')}
             />
           </View>

@@ -2,13 +2,13 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
-import { summarise } from '../../core/playlist/summary';
+import { summarise, warningsOf } from '../../core/playlist/summary';
 import { useEntries } from '../../hooks/useEntries';
 import { usePlaylistActions } from '../../hooks/usePlaylistActions';
 import { usePlaylistTaught } from '../../hooks/useTaught';
 import type { Playlist } from '../../types/playlist';
 import { PlaylistTile } from './PlaylistTile';
-import { Warnings, warningsOf } from './Warnings';
+import { Warnings } from './Warnings';
 
 interface PlaylistRowProps {
   playlist: Playlist;

@@ -1,13 +1,6 @@
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import type { PlaylistSummary } from '../../core/playlist/summary';
-
-export const warningsOf = ({ missingCount, damagedCount, overrun }: PlaylistSummary): string[] =>
-  [
-    missingCount > 0 ? `${missingCount} missing` : null,
-    damagedCount > 0 ? `${damagedCount} damaged` : null,
-    overrun,
-  ].filter((warning) => warning !== null);
+import { warningsOf, type PlaylistSummary } from '../../core/playlist/summary';
 
 export function Warnings({ summary }: { summary: PlaylistSummary }) {
   const warnings = warningsOf(summary);

@@ -2,13 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
-import { gapText, summarise, usualGap } from '../../core/playlist/summary';
+import { gapText, summarise, usualGap, warningsOf } from '../../core/playlist/summary';
 import { useEntries } from '../../hooks/useEntries';
 import { usePlaylistActions } from '../../hooks/usePlaylistActions';
 import { colors } from '../../theme';
 import type { Playlist } from '../../types/playlist';
 import { PlaylistTile } from '../playlists/PlaylistTile';
-import { Warnings, warningsOf } from '../playlists/Warnings';
+import { Warnings } from '../playlists/Warnings';
 
 export function FavouriteCard({ playlist }: { playlist: Playlist }) {
   const { open, showMenu } = usePlaylistActions();
