@@ -5,7 +5,7 @@ import { entryEditsBetween, playlistEdit, playlistEditsBetween } from '../core/p
 import { formatsOf } from '../core/playlist/formats';
 import { freeName, withSuffix } from '../core/playlist/names';
 import { withSwappedParts } from '../core/playlist/swappedParts';
-import { playlistProblem } from '../core/playlist/validate';
+import { entryCountProblem, playlistProblem } from '../core/playlist/validate';
 import type { Batch } from '../database/batch';
 import type { Playlist, PlaylistEdit } from '../types/playlist';
 import type { Tables } from '../types/records';
@@ -106,6 +106,9 @@ export function createPlaylistService({ db, now, diagnostics }: Needs) {
     duplicate: (id: string) =>
       db.write((batch, tables) => {
         const original = existing(id, tables);
+        // What two devices have added can together be too much.
+        const problem = entryCountProblem(original.entries.length);
+        if (problem) throw new UserError(problem);
         const copy = { ...original, id: newId(), name: withSuffix(original.name, ' copy') };
         const name = freeName(copy, tables.playlists.values());
         const follows = original.follows.filter((thing) => thing !== 'name');

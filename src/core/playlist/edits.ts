@@ -84,6 +84,7 @@ export function entryEditsBetween(
 
   const changed = draft.entries.flatMap((entry, index) => {
     const was = before.get(entry.id);
+    if (was === entry) return [];
     if (!was) {
       const place = index < lastKept && { after: draft.entries[index - 1]?.id ?? null };
       return edit(entry.id, 'added', { add: { entry, ...place, turn: firstTurn + index } });

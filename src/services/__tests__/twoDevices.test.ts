@@ -68,6 +68,17 @@ test('edits to different things in one playlist all hold', async () => {
   });
 });
 
+test('tracks added on two devices all hold past the limit, which a copy then names', async () => {
+  const { a, b, sync, tracks } = await withTuesday();
+  for (const { edit, named } of [a, b])
+    await edit(named('Tue'), {
+      entries: withTracks(named('Tue').entries, Array(100).fill(tracks[0]), () => ''),
+    });
+  await sync();
+  expect(b.named('Tue').entries).toHaveLength(203);
+  await expect(b.playlists.duplicate(b.named('Tue').id)).rejects.toThrow('That is 3 too many.');
+});
+
 test('an editor that was left open saves only what was changed in it', async () => {
   const { a, b, sync } = await withTuesday();
   const opened = a.named('Tue');
