@@ -1,6 +1,7 @@
 import type { Playlist, PlaylistEntry } from '../../types/playlist';
 import type { Tables } from '../../types/records';
 import type { Release, ReleaseTrack } from '../../types/release';
+import { createCache } from '../../utils/cache';
 import { classPlaylistId } from './identity';
 
 export interface TrackInRelease {
@@ -8,8 +9,7 @@ export interface TrackInRelease {
   track: ReleaseTrack;
 }
 
-// A table is replaced when it changes, so its index never goes stale.
-const indexes = new WeakMap<Tables['releases'], Map<string, TrackInRelease[]>>();
+const cached = createCache<Map<string, TrackInRelease[]>>();
 
 function buildIndex(releases: Tables['releases']): Map<string, TrackInRelease[]> {
   const index = new Map<string, TrackInRelease[]>();
@@ -19,13 +19,12 @@ function buildIndex(releases: Tables['releases']): Map<string, TrackInRelease[]>
       if (track.trackId) index.set(track.trackId, [...(index.get(track.trackId) ?? []), { release, track }]);
     }
   }
-  indexes.set(releases, index);
   return index;
 }
 
 /** Every release that holds a library track, newest first. */
 export const releasesHolding = (releases: Tables['releases'], trackId: string): TrackInRelease[] =>
-  (indexes.get(releases) ?? buildIndex(releases)).get(trackId) ?? [];
+  cached(releases, [], () => buildIndex(releases)).get(trackId) ?? [];
 
 /**
  * The release track of a library track. A song can recur across releases, so pass the playlist that it
