@@ -4,6 +4,8 @@ export const CODE = String.raw`[A-Z]?\d{1,2}[A-Za-z]?`;
 /** Also 03/04, which notes print for one track that takes the place of two. */
 export const PRINTED_CODE = String.raw`${CODE}(?:(?:[/–-]| ?[+&] ?)${CODE})?`;
 
+export const NUMBER_IN_BRACKETS = /^[([【](\d{1,2})[)\]】] ?/;
+
 export const HIGHEST_TRACK_NUMBER = 40;
 
 interface CodeParts {
@@ -17,9 +19,11 @@ export function codeParts(code: string): CodeParts | null {
   return digits ? { prefix, number: Number(digits), suffix } : null;
 }
 
+/** Without leading zeros, or a T for "track". */
 export const tidyCode = (code: string): string =>
   code
     .toUpperCase()
+    .replace(/^T(?=\d)/, '')
     .replace(/ ?[/+&–-] ?/, '/')
     .replace(/(?<!\d)0+(?=\d)/g, '');
 

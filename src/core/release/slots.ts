@@ -1,5 +1,5 @@
 import type { Release, ReleaseTrack } from '../../types/release';
-import { groupsOf } from '../../utils/collections';
+import { groupsOf, runsOf } from '../../utils/collections';
 import { codeParts } from './codes';
 import { compactKey } from './identity';
 
@@ -41,13 +41,7 @@ export function isNextPart(track: ReleaseTrack, before: ReleaseTrack): boolean {
 }
 
 function optionsIn(release: Release): MarkedOption[] {
-  const groups: ReleaseTrack[][] = [];
-  for (const track of release.tracks) {
-    const last = groups.at(-1);
-    if (last && isNextPart(track, last[0])) last.push(track);
-    else groups.push([track]);
-  }
-  return groups.map((parts, index) => ({
+  return runsOf(release.tracks, (track, [first]) => isNextPart(track, first)).map((parts, index) => ({
     release,
     parts,
     key: compactKey(slotNameOf(parts).replace(EXTRA_WORDS, '')).replace(/s$/, ''),

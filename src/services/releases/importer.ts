@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { draftNameProblem } from '../../core/release/draft/corrections';
+import { draftOf } from '../../core/release/draft/draftOf';
+import { storedSongsToCut } from '../../core/release/draft/music/songs';
 import type {
   DraftBasis,
   DraftEdit,
@@ -55,9 +57,33 @@ export function createImporter(needs: Needs, storage: ReleaseStorage) {
     if (outcome.state === 'failed') store.setState({ failure: outcome.message });
   }
 
-  function take(found: Found[], problems: FileProblem[], targetId: string | undefined) {
+  async function asFound({
+    id,
+    fileUri,
+    fileName,
+    title,
+    artist,
+    trackNumber,
+    durationMs,
+  }: Track): Promise<Found> {
+    const file = { ...(await needs.files.asIncoming(fileUri)), name: fileName, folder: '', sample: id };
+    return { kind: 'audio', file, trackId: id, title, artist, album: '', trackNumber, durationMs };
+  }
+  const fromLibrary = (songs: readonly Track[]) =>
+    Promise.all(songs.filter(({ missing }) => !missing).map(asFound));
+
+  /** A stored song has to be among a draft's files to be cut into the parts that new notes give it. */
+  async function withSongsToCut(draft: ReleaseDraft): Promise<ReleaseDraft> {
+    const tables = needs.db.tables.getState();
+    const ids = storedSongsToCut(draft.tracks, tables.releases.get(draft.addsTo ?? '')?.tracks ?? []);
+    const songs = await fromLibrary(ids.flatMap((id) => tables.tracks.get(id) ?? []));
+    return songs.length > 0 ? draftOf({ ...draft, found: [...draft.found, ...songs] }, tables) : draft;
+  }
+
+  async function take(found: Found[], problems: FileProblem[], targetId: string | undefined) {
     const before = store.getState();
-    const drafts = understand(found, before.drafts, needs.db.tables.getState(), targetId);
+    const understood = understand(found, before.drafts, needs.db.tables.getState(), targetId);
+    const drafts = await Promise.all(understood.map(withSongsToCut));
     store.setState({
       targetId,
       drafts: drafts.filter((draft) => problemsOfEmpty(draft).length === 0),
@@ -87,7 +113,7 @@ export function createImporter(needs: Needs, storage: ReleaseStorage) {
         session ??= { ...storage.claimStaging(), source };
         for (const { path } of incoming) if (path) session.hold(path);
         const { found, problems } = await gather(needs, incoming, session.folder, job);
-        take(found, problems, releaseId);
+        await take(found, problems, releaseId);
         if (found.length + problems.length === 0)
           throw new UserError('No music, video or notes were found there.');
       }),
@@ -95,24 +121,13 @@ export function createImporter(needs: Needs, storage: ReleaseStorage) {
     /** Like `read`, for songs that are in the library. They are not copied again. */
     takeSongs: (songs: readonly Track[], releaseId?: string) =>
       run({ releaseId }, async () => {
-        const found = songs
-          .filter(({ missing }) => !missing)
-          .map(async ({ id, fileUri, fileName, title, artist, trackNumber, durationMs }): Promise<Found> => {
-            const file = {
-              ...(await needs.files.asIncoming(fileUri)),
-              name: fileName,
-              folder: '',
-              sample: id,
-            };
-            return { kind: 'audio', file, trackId: id, title, artist, album: '', trackNumber, durationMs };
-          });
         const problems = songs
           .filter(({ missing }) => missing)
           .map(({ title }) => ({
             fileName: title,
             message: 'Its file is missing. Relink it in the Library.',
           }));
-        take(await Promise.all(found), problems, releaseId);
+        await take(await fromLibrary(songs), problems, releaseId);
       }),
 
     correct,

@@ -2,6 +2,7 @@ import { playlistEdit } from '../../core/playlist/edits';
 import { codeParts } from '../../core/release/codes';
 import { filesToSplit, finishDraft, titleOf } from '../../core/release/draft/finish';
 import type { DraftAudio, ReleaseDraft, SampledFile } from '../../core/release/draft/types';
+import { extensionOf } from '../../core/release/files/fileNames';
 import { classPlaylistId, releaseFolder, releaseTitle } from '../../core/release/identity';
 import { contentKeyOf, largeFilesOf } from '../../core/release/largeFiles';
 import { idForName } from '../../core/release/changes/renamings';
@@ -44,7 +45,7 @@ export async function saveDraft(
     // A renamed release's files stay in the folder that it had.
     const path =
       (release && largeFilesOf(release).find((held) => contentKeyOf(held) === key)) ??
-      `${releaseFolder(id)}/${key}.${file.name.split('.').pop()?.toLowerCase()}`;
+      `${releaseFolder(id)}/${key}.${extensionOf(file.name)}`;
     await db.write((batch) => batch.forget('leftovers', path));
     if (!(await files.sizeOf(path))) {
       unfinished.paths.push(path);

@@ -373,3 +373,45 @@ test.each([
   );
   expect(runSteps(readPdfNotes({ pages: [{ width: 600, runs }] })).tracks[0].lines).toMatchObject([{ text }]);
 });
+
+test.each([
+  ['on its first row', (y, title) => [y, { 40: title }]],
+  ['centred beside its rows', (y, title) => [y + 8, { 40: title }]],
+  ['on a row of its own', (y, title) => [y - 16, { 200: title }]],
+])('a table with a row for each cue, and each song %s', (_, song) => {
+  const rows = (y, title) => [
+    song(y, title),
+    [y, { 200: '0:00', 260: 'Sit', 360: '80', 420: 'Easy' }],
+    [y + 16, { 200: '0:30', 260: 'Stand', 360: '60' }],
+  ];
+  const { tracks } = typeset(
+    [
+      [60, { 40: 'Song', 200: 'Time', 260: 'Move', 360: 'RPM', 420: 'Notes' }],
+      ...rows(100, 'Tin Roof'),
+      ...rows(148, 'Far Out'),
+    ],
+    rows(100, 'Low Sun'),
+  );
+  const lines = [
+    { text: 'Sit', reps: '', detail: 'RPM 80\nEasy' },
+    { text: 'Stand', detail: 'RPM 60' },
+  ];
+  expect(tracks).toMatchObject(['Tin Roof', 'Far Out', 'Low Sun'].map((slot) => ({ slot, lines })));
+});
+
+test('a label that is centred beside its paragraph takes all of it', () => {
+  const paragraph = (y, label, lines) => [
+    [y + 12, { 40: label }],
+    ...lines.map((line, index) => [y + 12 * index, { 160: line }]),
+  ];
+  const { tracks } = typeset([
+    ...HEADER,
+    ...paragraph(80, 'WEIGHT SELECTION', ['a bar,', 'two plates', 'and a step']),
+    ...paragraph(120, 'TRACK FOCUS', ['Keep the', 'room on', 'the beat.']),
+    [200, { 40: '0:00 / V1' }],
+    [212, { 40: '4x8 / A / Squat' }],
+  ]);
+  expect(tracks).toMatchObject([
+    { weight: 'a bar, two plates and a step', focus: 'Keep the room on the beat.' },
+  ]);
+});

@@ -81,6 +81,11 @@ test.each([
   '1:05 - ',
   '1:05: ',
   '1:05,',
+  '1:05....',
+  '1:05 >> ',
+  'Min 1:05 - ',
+  '1:05 to end: ',
+  '・1:05〜1:20　',
   '• 1:05 ',
   '1:05–1:20 ',
   '１：０５　',
@@ -95,6 +100,9 @@ test.each([
   ['Bridge', { text: 'Bridge' }],
   ['Bridge pulse 4x8', { text: 'Bridge pulse' }],
   ['V step 2x8', { text: 'V step' }],
+  ['V step 2x8 arms up', { text: 'V step', detail: 'arms up' }],
+  ['Verse 2 - Squat 4x8', { part: 'Verse 2', text: 'Squat', counts: '4x8' }],
+  ['| Squat | 8 reps', { text: 'Squat', reps: '8x' }],
   ['Squat / lunge', { text: 'Squat / lunge' }],
   ['3', { text: '3' }],
   ['スクワット <b>', { text: 'スクワット <b>' }],
@@ -165,6 +173,16 @@ test.each([
     'capitals over the artist and a sentence',
     (title, artist) => `${title.toUpperCase()}\n${artist}\n\nKeep it light today.`,
   ],
+  ['a link', (title, artist) => `## [${title}](https://example.com/a1) — ${artist}`],
+  ['a chat’s sender', (title, _, n) => `[08/01/2027, 19:42:10] Jo: *${n}. ${title}*`],
+  ['the slot on a line above', (title, artist, n) => `PART ${'ABC'[n - 1]}\n${title} - ${artist}`],
+  ['artist and length in brackets', (title, artist, n) => `${n}. Hills: “${title}” (${artist}, 2:30)`],
+  ['a label under it', (title, artist, n) => `Track ${n}\nMusic: "${title}" by ${artist}`],
+  ['French spacing', (title, _, n) => `Piste ${n} : ${title} (2'30)`],
+  [
+    'artist and length apart',
+    (title, artist, n) => `${title}\n\n${artist} · ${['1:40', '2:10', '1:30'][n - 1]}`,
+  ],
   ['Markdown', (title, _, n) => `## **Track ${n}:** *${title}*\n`],
 ])('a heading with %s', (_, heading) =>
   expect(timeline(typed(SONGS.map(([title, , artist], index) => heading(title, artist, index + 1))))).toEqual(
@@ -227,6 +245,11 @@ test.each([
   ['0:10 Sprint for 0:30', '10 Sprint for 0:30'],
   ['0:10 Tabata 20:10 Burpees', '10 Tabata 20:10 Burpees'],
   ['[offset:-2000]\n[00:08.50][00:48.00]<00:08.50>Knees', '10.5 Knees, 50 Knees'],
+  ['[00:04.00]One\n[00:09.00]\nSmile', '4 One'],
+  ['Start - Sit\n0:20 Stand\nStart: feet wide\n0:40 Jog', '0 Sit, 20 Stand, 40 Jog'],
+  ['0s Sit\n45s Stand\n1m10s Jog', '0 Sit, 45 Stand, 70 Jog'],
+  ['Easy: Sit (0:10), Stand (0:50).', '10 Sit, 50 Stand'],
+  ['0:00 Sit\nDrop 0:45 - Sprint\n1:10 Rest', '0 Sit, 45 Sprint, 70 Rest'],
   ['[00:04:70]One', '4.7 One'],
 ])('the cues in %j', (text, cues) => expect(timeline(`Tin Roof\n${text}`)).toEqual([`Tin Roof: ${cues}`]));
 
@@ -277,12 +300,34 @@ test('formats and long lines are cut, and said to be', () => {
   expect(remarks).toEqual(['Only its first 8 formats were read.', 'Line 1 was cut to 2,000 characters.']);
 });
 
-test.each(['2) repeat', 'Rest 0:30', 'Listen for the drop at 1:45', 'Track 3 is next', 'Keep Your Chest Up'])(
-  '“%s” under a line is its detail',
-  (detail) =>
-    expect(read(`1. Warm-up\n0:00 4x8 Walk\n${detail}\n0:40 Jog`).tracks).toMatchObject([
-      { lines: [{ detail }, { text: 'Jog' }] },
-    ]),
+test.each([
+  '2) repeat',
+  'Rest 0:30',
+  'Listen for the drop at 1:45',
+  'Track 3 is next',
+  'Keep Your Chest Up',
+  'Start slow, move on',
+  'Weight - in the heels',
+])('“%s” under a line is its detail', (detail) =>
+  expect(read(`1. Warm-up\n0:00 4x8 Walk\n${detail}\n0:40 Jog`).tracks).toMatchObject([
+    { lines: [{ detail }, { text: 'Jog' }] },
+  ]),
+);
+
+test('a list of contents with lengths names the tracks, and is no cue', () => {
+  const contents = '1. Tin Roof 1:40\n2. Step by Step 2:10\n3. 9 Rivers 1:30';
+  expect(timeline(`${contents}\n\n${typed(['Track 1', 'Track 2', 'Track 3'])}`, [])).toEqual(THE_CLASS);
+});
+
+test.each(['Weights - ', 'Kit: ', 'Equipment needed: '])('the label “%s”', (label) =>
+  expect(read(`T1 Warm-up\n${label}Step\n0:00 Walk`).tracks).toMatchObject([{ code: '1', weight: 'Step' }]),
+);
+
+test.each([
+  ['30 min version: 1, 3.', [{ code: '1' }, { code: '3' }]],
+  ['30-minute format\n- Tin Roof\n- Step by Step', [{ name: 'Tin Roof' }, { name: 'Step by Step' }]],
+])('the format %j', (text, items) =>
+  expect(read(`${typed(NUMBERED)}\n\n${text}`).formats).toMatchObject([{ minutes: 30, items }]),
 );
 
 test.each(['Song,Move,Time', 'Move;Start;Song', 'Duration\tStart time\t#\tTitle\tCue'])(
@@ -306,3 +351,44 @@ test.each(['Song,Move,Time', 'Move;Start;Song', 'Duration\tStart time\t#\tTitle\
     ]);
   },
 );
+
+test.each([
+  [
+    'a title above it',
+    'My plan,,,\n,,,\nTrack,Song,Time,Move\n1,Tin Roof,0:00,Walk\n,Tin Roof,0:40,Jog\n2,Step by Step,0:20,Climb',
+  ],
+  [
+    'line breaks in a cell',
+    'Song,Length,Cues\nTin Roof,1:40,"0:00 Walk\n0:40 Jog"\nStep by Step,2:10,0:20 Climb',
+  ],
+  [
+    'minutes saved as hours',
+    'Lied;Zeit;Übung\nTin Roof;00:00:00;Walk\n;00:40:00;Jog\nStep by Step;00:20:00;Climb',
+  ],
+  ['seconds', 'Song,Start (s),Move\nTin Roof,0,Walk\nTin Roof,40,Jog\nStep by Step,20,Climb'],
+  [
+    'the class’s time too',
+    'Elapsed\tSong\tSong time\tMove\n0:00\tTin Roof\t0:00\tWalk\n0:40\t\t0:40\tJog\n2:00\tStep by Step\t0:20\tClimb',
+  ],
+  [
+    'songs between the rows',
+    'Time,Move\nTin Roof (1:40),\n0:00,Walk\n0:40,Jog\nStep by Step (2:10),\n0:20,Climb',
+  ],
+])('a spreadsheet with %s', (_, text) =>
+  expect(timeline(text)).toEqual(['Tin Roof: 0 Walk, 40 Jog', 'Step by Step: 20 Climb']),
+);
+
+test('in a table with a row for each song, the time is its length', () =>
+  expect(timeline('Song,Time,Drill\nTin Roof,1:40,Flat\nStep by Step,2:10,Climb')).toEqual([
+    'Tin Roof: 0 Flat',
+    'Step by Step: 0 Climb',
+  ]));
+
+test.each([',', ' | ', '   '])('each cell goes by its column’s name, with %j between them', (delimiter) => {
+  const text =
+    'Song,Weight,Time,Section,Move,Counts,RPM,Reps,Cue\nTin Roof,Bar,0:10,Drop,Sprint,32,110,4,All out';
+  const line = { part: 'Drop', text: 'Sprint', counts: '4x8', reps: '4x', detail: 'RPM 110\nAll out' };
+  expect(read(text.replaceAll(',', delimiter), SONGS).tracks).toMatchObject([
+    { weight: 'Bar', lines: [line] },
+  ]);
+});

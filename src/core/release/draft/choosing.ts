@@ -5,7 +5,7 @@ import { sumOf } from '../../../utils/numbers';
 import { naturalOrder } from '../../../utils/text';
 import { kindOf } from '../files/fileNames';
 import { isPlaceholderTitle } from '../files/trackName';
-import { looksLikeChoreography, neverStartsAgain, startsAgainEarly } from '../notes/signs';
+import { hasTimes, looksLikeChoreography, neverStartsAgain, startsAgainEarly } from '../notes/signs';
 import { pairUp } from '../pairing';
 import { fitNotes } from './notes/fitNotes';
 import type { DraftEdit, FittedTrack, Found, FoundNotes, KnownSong } from './types';
@@ -45,11 +45,14 @@ export function chooseVideo(
   return { video, remarks };
 }
 
+const LATER_ISSUE = /correct|revis|updat|amend|final|v[2-9]|\(\d\)/i;
+const EARLIER_ISSUE = /(?<![a-z])(?:old|draft|backup)(?![a-z])/i;
+
 /** Corrected notes come last, so that they win. */
 function inOrderOfIssue(notes: FoundNotes[]): FoundNotes[] {
-  const isCorrection = ({ file }: FoundNotes) =>
-    Number(/correct|revis|updat|amend|v[2-9]|\(\d\)/i.test(file.name));
-  return notes.sort((a, b) => isCorrection(a) - isCorrection(b) || naturalOrder(a.file.name, b.file.name));
+  const rankOf = ({ file: { name } }: FoundNotes) =>
+    EARLIER_ISSUE.test(name) ? -1 : Number(LATER_ISSUE.test(name));
+  return notes.sort((a, b) => rankOf(a) - rankOf(b) || naturalOrder(a.file.name, b.file.name));
 }
 
 const areUntitled = (songs: readonly KnownSong[]) => songs.every(({ title }) => isPlaceholderTitle(title));
@@ -64,6 +67,23 @@ function fitsMusic(tracks: readonly FittedTrack[], songs: readonly KnownSong[]):
   );
 }
 
+/** A notes file fitted to the songs, with how sure it is that it belongs to them. */
+function weigh(found: FoundNotes, songs: readonly KnownSong[], storedTexts: ReadonlySet<string>) {
+  const { tracks, remarks, namesASong } = fitNotes(found, songs);
+  const [fits, isTimed] = [fitsMusic(tracks, songs), tracks.some(hasTimes)];
+  const isNumbered = tracks.every(({ code }) => code !== '');
+  const isLikely =
+    kindOf(found.file.name) === 'text' && startsAgainEarly(found.notes) && (fits || isNumbered);
+  const isKnown = tracks.some(
+    ({ lines }) => lines.length > 1 && lines.every(({ text }) => storedTexts.has(text)),
+  );
+  // A glossary has counts too, but no times.
+  const speaksForItself = looksLikeChoreography(found.notes) && (isTimed || isNumbered || songs.length === 0);
+  const isSure =
+    tracks.length > 0 && (namesASong || isKnown || speaksForItself || (isLikely && areUntitled(songs)));
+  return { found, tracks, remarks, fits, isTimed, isSure, isLikely: isSure || isLikely };
+}
+
 /**
  * A file that has no sign of choreography and names none of the songs may be an agenda or a licence. It is
  * questioned, and used only if it has times, there are no better notes and it fits whatever music there is.
@@ -75,25 +95,8 @@ export function chooseNotes(
   stored: Release | undefined,
 ) {
   const storedTexts = new Set(stored?.tracks.flatMap(({ lines }) => lines.map(({ text }) => text)));
-  const fitted = inOrderOfIssue(files.filter((file) => file.kind === 'notes')).map((found) => {
-    const { tracks, remarks, namesASong } = fitNotes(found, songs);
-    const fits = fitsMusic(tracks, songs);
-    const isLikely =
-      kindOf(found.file.name) === 'text' &&
-      startsAgainEarly(found.notes) &&
-      (fits || tracks.every(({ code }) => code !== ''));
-    const isKnown = tracks.some(
-      ({ lines }) => lines.length > 1 && lines.every(({ text }) => storedTexts.has(text)),
-    );
-    const isTimed = tracks.some(({ lines: [first] }) => first && !first.untimed);
-    // A glossary has counts too, but no times.
-    const speaksForItself =
-      looksLikeChoreography(found.notes) &&
-      (isTimed || tracks.every(({ code }) => code !== '') || songs.length === 0);
-    const isSure =
-      tracks.length > 0 && (namesASong || isKnown || speaksForItself || (isLikely && areUntitled(songs)));
-    return { found, tracks, remarks, fits, isTimed, isSure, isLikely: isSure || isLikely };
-  });
+  const notes = inOrderOfIssue(files.filter((file) => file.kind === 'notes'));
+  const fitted = notes.map((found) => weigh(found, songs, storedTexts));
   const hasBetter = fitted.some(({ isLikely }) => isLikely) || storedTexts.size > 0;
 
   return fitted.map(({ found, tracks, remarks, fits, isTimed, isSure, isLikely }) => {

@@ -6,7 +6,7 @@ import { audioKey, trackOfFile } from './music/withMusic';
 import type { DraftAudio, DraftEdit, DraftTrack, ReleaseDraft } from './types';
 
 /** A track that only a file made has nothing left once the file is taken from it. */
-const isOnlyMusic = ({ lines, durationMs, slot }: DraftTrack) =>
+const isOnlyAFile = ({ lines, durationMs, slot }: DraftTrack) =>
   lines.length === 0 && durationMs === null && slot === '';
 
 export const libraryAudio = ({ id, title, artist, fileName, durationMs }: Track): DraftAudio => ({
@@ -29,7 +29,7 @@ const withAudio = (
   tracks: draft.tracks.flatMap((track) => {
     const audio = music.get(track);
     if (audio === undefined) return track;
-    if (!isOnlyMusic(track)) return { ...track, audio, doubt: null };
+    if (!isOnlyAFile(track)) return { ...track, audio, doubt: null };
     return audio ? { ...track, title: audio.title, artist: audio.artist, audio, doubt: null } : [];
   }),
 });

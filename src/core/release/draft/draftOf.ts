@@ -3,20 +3,17 @@ import type { Release, ReleaseTrack } from '../../../types/release';
 import { groupsOf } from '../../../utils/collections';
 import { counted } from '../../../utils/text';
 import { releaseNamed } from '../changes/renamings';
-import { codeParts, sameCode } from '../codes';
-import { pathParts } from '../files/fileNames';
 import { isNumbered, sameRelease } from '../files/releaseName';
 import { releaseTitle } from '../identity';
 import { NOTES_LIMITS } from '../notes/limits';
 import { pairUp } from '../pairing';
 import { chooseNotes, chooseVideo } from './choosing';
 import { withEdit } from './corrections';
+import { withExtrasMarked } from './extras';
 import { copyKey } from './grouping';
-import { isExtraName } from './music/playingOrder';
 import { songsIn } from './music/songs';
 import { withMusic } from './music/withMusic';
 import { nameOf } from './naming';
-import { LONGEST_TRACK_MS } from './notes/classTime';
 import { withNotes } from './notes/withNotes';
 import { withoutSuperseded } from './superseded';
 import type { DraftAudio, DraftBasis, DraftTrack, KnownSong, ReleaseDraft } from './types';
@@ -29,27 +26,6 @@ function storedTrack(track: ReleaseTrack, library: Tables['tracks']): DraftTrack
   return { ...track, sources: [track.id], durationMs: track.printedLengthMs, doubt: null, audio };
 }
 
-/** A track that stands in for another, one that only a short format plays, or a mix of them all. */
-function isExtra(track: DraftTrack, index: number, { tracks, formats }: ReleaseDraft): boolean {
-  const file = track.audio?.file;
-  const folder =
-    pathParts(file?.folder ?? '')
-      .slice(1)
-      .at(-1) ?? '';
-  if (track.bonus || isExtraName(track.slot) || isExtraName(folder) || /\bbonus\b/i.test(file?.name ?? ''))
-    return true;
-  if (track.code === '' && (track.audio?.durationMs ?? 0) > LONGEST_TRACK_MS) return true;
-  if (track.code.includes('/'))
-    return track.code.split('/').some((code) => tracks.some((other) => sameCode(other.code, code)));
-  const parts = codeParts(track.code);
-  if (!parts || parts.prefix > 'E') return false;
-  const before = tracks.slice(0, index);
-  const twin = before.find((other) => sameCode(other.code, track.code) || other.code === `${parts.number}`);
-  const isLate = before.some((other) => (codeParts(other.code)?.number ?? 0) > parts.number);
-  if (twin) return isLate || parts.prefix !== '' || (twin.slot !== '' && twin.slot === track.slot);
-  return parts.prefix === 'E' && formats.some((format) => format.tracks.includes(track.id));
-}
-
 /** The new songs, and those of the stored tracks that are not among them. */
 function knownSongs(songs: readonly DraftAudio[], stored: readonly DraftTrack[]): KnownSong[] {
   const pairs = pairUp(stored, songs);
@@ -58,7 +34,11 @@ function knownSongs(songs: readonly DraftAudio[], stored: readonly DraftTrack[])
   );
   const titles = new Map([...pairs].map(([track, { partner }]) => [partner, track.title]));
   return [
-    ...songs.map((song) => ({ ...song, title: song.title || (titles.get(song) ?? '') })),
+    ...songs.map((song) => ({
+      ...song,
+      folder: song.file?.folder,
+      title: song.title || (titles.get(song) ?? ''),
+    })),
     ...others.map((track) => ({
       ...track,
       fileName: track.audio?.fileName ?? '',
@@ -104,21 +84,8 @@ export function draftOf(basis: DraftBasis, tables: Tables): ReleaseDraft {
       .filter((each) => (each.tracks.length === 1) === forOneTrack)
       .reduce((result, each) => withNotes(result, each.found, each.tracks), draft);
   // Notes for the whole class give the order. Those for one track follow the music's.
-  const draft = withoutSuperseded(
-    noted(withMusic(noted(start, false), music.songs), true),
-    tracks,
-    tables.notes,
-  );
-
-  const marked = draft.tracks.map((track, index) => {
-    const was = tracks.find(({ id }) => id === track.id);
-    // The user has had their say on a stored track, unless only now do notes tell what it is.
-    const isOpen = !was || (was.lines.length === 0 && track.lines.length > 0 && !was.extra);
-    return isOpen ? { ...track, extra: isExtra(track, index, draft) } : track;
-  });
-  return edits.reduce(withEdit, {
-    ...draft,
-    tracks: marked.every((track) => track.extra) ? draft.tracks : marked,
-    remarks: capped([...draft.remarks, ...used.flatMap((each) => each.remarks)]),
-  });
+  const paired = noted(withMusic(noted(start, false), music.songs), true);
+  const draft = withExtrasMarked(withoutSuperseded(paired, tracks, tables.notes), tracks);
+  const allRemarks = [...draft.remarks, ...used.flatMap((each) => each.remarks)];
+  return edits.reduce(withEdit, { ...draft, remarks: capped(allRemarks) });
 }

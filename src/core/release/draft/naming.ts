@@ -3,15 +3,14 @@ import { bestOf, groupsOf } from '../../../utils/collections';
 import { kindOf, pathParts, stemOf } from '../files/fileNames';
 import { isNumbered, readReleaseName, sameRelease } from '../files/releaseName';
 import { releaseIdOf } from '../identity';
-import { looksLikeChoreography, startsAgainEarly } from '../notes/signs';
+import { hasTimes, looksLikeChoreography, startsAgainEarly } from '../notes/signs';
 import type { Found } from './types';
 
 /** "Agenda 3.pdf", "Licence 2.txt" and "Playlist 2.m3u" name a release only where nothing else does. */
 function isOfRelease(found: Found): boolean {
   if (found.kind !== 'notes') return found.kind !== 'list';
   const { file, notes } = found;
-  const isTimedText =
-    kindOf(file.name) === 'text' && notes.tracks.some(({ lines: [first] }) => first && !first.untimed);
+  const isTimedText = kindOf(file.name) === 'text' && notes.tracks.some(hasTimes);
   return isTimedText || looksLikeChoreography(notes) || startsAgainEarly(notes);
 }
 

@@ -43,7 +43,10 @@ export interface DraftAudio extends Pick<
 }
 
 /** A song among the files, or a track of the stored release. */
-export type KnownSong = Pick<ReleaseTrack, 'code' | 'title' | 'artist' | 'durationMs'> & { fileName: string };
+export type KnownSong = Pick<ReleaseTrack, 'code' | 'title' | 'artist' | 'durationMs'> & {
+  fileName: string;
+  folder?: string;
+};
 
 export interface FittedTrack extends NotesTrack {
   /** Its place in its notes file. */

@@ -62,6 +62,18 @@ function importedBefore(files: Found[], { releases, tracks: library }: Tables) {
     : null;
 }
 
+/** The name that the files give, or that of the stored release which they turn out to be. */
+function givenName(files: Found[], stored: Tables): ReleaseName | null {
+  const own = nameOf(files);
+  if (!own) return null;
+  return (
+    releaseNamed(own, stored.releases) ??
+    importedBefore(files, stored) ??
+    renamedSince(own, files, stored) ??
+    own
+  );
+}
+
 /**
  * One draft for each release among the files, or a single one if they are all to go into `releaseId`. An earlier
  * draft hands its corrections, and a name that was typed, to the release that most of its own files are now in.
@@ -100,16 +112,9 @@ export function understand(
     const files = found.filter((_, index) => homes[index] === group);
     if (files.length === 0) return [];
     const earlier = drafts.filter((draft) => heirs.get(draft) === group);
-    const [typed, own] = [earlier.find((draft) => draft.renamed), nameOf(group)];
+    const typed = earlier.find((draft) => draft.renamed);
     const { program, number } =
-      target ??
-      typed ??
-      (own
-        ? (releaseNamed(own, stored.releases) ??
-          importedBefore(group, stored) ??
-          renamedSince(own, group, stored) ??
-          own)
-        : unusedName(group, taken, stored));
+      target ?? typed ?? givenName(group, stored) ?? unusedName(group, taken, stored);
     const edits = earlier.flatMap((draft) => draft.edits);
     return draftOf({ program, number, renamed: typed?.renamed, found: files, edits }, stored);
   });

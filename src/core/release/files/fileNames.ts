@@ -16,14 +16,18 @@ const KINDS = EXTENSIONS.map(([kind, list]) => ({ kind, ending: new RegExp(`\\.(
 const ENDINGS = new RegExp(`(\\.(${EXTENSIONS.map(([, list]) => list).join('|')})){1,3}$`, 'i');
 
 /** What computers and network drives keep among the user's files. */
-const HIDDEN =
-  /^(\.(?!\.\.)|~\$)|^(__MACOSX|Icon\r|read[ _-]?me\.(txt|md)|@eaDir|@__thumb|@Recently-Snapshot|[@#$]recycle(\.bin)?|#snapshot|System Volume Information|lost\+found|Network Trash Folder|Temporary Items)$|@Syno\w+$/i;
+const HIDDEN = [
+  /^\.(?!\.\.)|^~\$/,
+  /^read[ _-]?me\.(txt|md)$/i,
+  /^(__MACOSX|Icon\r|Network Trash Folder|Temporary Items|System Volume Information|lost\+found)$/i,
+  /^(@eaDir|@__thumb|@Recently-Snapshot|#snapshot|[@#$]recycle(\.bin)?)$|@Syno\w+$/i,
+];
 
 export const pathParts = (path: string): string[] =>
   path.split(/[\\/]/).filter((part) => part !== '' && part !== '.');
 
 export function kindOf(path: string): FileKind {
-  const hidden = pathParts(path).some((part) => HIDDEN.test(part));
+  const hidden = pathParts(path).some((part) => HIDDEN.some((name) => name.test(part)));
   return hidden ? 'litter' : (KINDS.find(({ ending }) => ending.test(path))?.kind ?? 'other');
 }
 

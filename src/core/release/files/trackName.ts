@@ -1,4 +1,4 @@
-import { CODE, codeParts, HIGHEST_TRACK_NUMBER, tidyCode } from '../codes';
+import { CODE, codeParts, HIGHEST_TRACK_NUMBER, NUMBER_IN_BRACKETS, tidyCode } from '../codes';
 import { compactKey } from '../identity';
 
 interface TrackName {
@@ -11,9 +11,11 @@ interface TrackName {
 
 const AFTER_CODE = String.raw`(?:[ _.):–-]+|$)`;
 const RELEASE_FIRST = new RegExp(
-  String.raw`^(?!track)\p{L}[\p{L}™_ ]+\d{1,3}[ _-]+(?=(track[ _]?)?\d\d\D)`,
+  String.raw`^(?!track)\p{L}[\p{L}™_ ]+\d{1,3}[ _-]+(?=track[ _]?\d|\d\d\D)`,
   'iu',
 );
+/** "Artist - Album - 01 Title" or "Artist - 01 - Title". */
+const ARTIST_FIRST = /^\D{2}.* - .+ - (?=[0-3]\d )|^\D{2}.* - (?=[0-3]\d - )/;
 const DISC_FIRST = /^\d-(?=\d\d\D)/;
 const LEADING_CODE = new RegExp(
   String.raw`^(?:(?:[Aa]udio )?(?:[Tt]rack|TRACK)[ _-]?)?0?(${CODE})${AFTER_CODE}`,
@@ -22,13 +24,18 @@ const LETTERED_CODE = new RegExp(String.raw`^([A-Z]\d{1,2}[A-Z]|[A-H]\d{1,2}|\d{
 
 /** True for what a disc ripper calls a track that it does not know. */
 export const isPlaceholderTitle = (title: string): boolean =>
-  /^((audio ?)?track|titel|piste|pista|unknown|untitled)?[ _-]?(\d{1,2})?$|^Track [A-Z]?\d\d?[A-Z]?$/i.test(
+  /^(audio|(audio ?)?track|titel|piste|pista|unknown|untitled)?[ _-]?(\d{1,2})?$|^Track [A-Z]?\d\d?[A-Z]?$/i.test(
     title,
   ) && !/^\d+$/.test(title);
 
 /** Reads "03A Title" or "02 H2A Title". The tag's title tells a code from a title that begins with a digit. */
 export function readTrackName(stem: string, taggedTitle = ''): TrackName {
-  const name = stem.trim().replace(RELEASE_FIRST, '').replace(DISC_FIRST, '');
+  const name = stem
+    .trim()
+    .replace(RELEASE_FIRST, '')
+    .replace(ARTIST_FIRST, '')
+    .replace(DISC_FIRST, '')
+    .replace(NUMBER_IN_BRACKETS, '$1. ');
   const spaced = (title: string) => (name.includes(' ') ? title : title.replace(/_/g, ' ')).trim();
   const isTagged = (text: string) => taggedTitle !== '' && compactKey(text) === compactKey(taggedTitle);
 

@@ -1,5 +1,6 @@
 import type { TextRun } from '../../../types/documents';
 import { LIMITS } from '../../../types/limits';
+import { runsOf } from '../../../utils/collections';
 import type { Cell, PrintedRow } from './types';
 
 // In multiples of the type size.
@@ -31,15 +32,11 @@ export const rowOf = (cells: Cell[]): PrintedRow => ({
 });
 
 /** Top to bottom, each from left to right. */
-export function rowsOf(cells: readonly Cell[]): PrintedRow[] {
-  const groups: Cell[][] = [];
-  for (const cell of [...cells].sort((a, b) => a.y - b.y)) {
-    const group = groups.at(-1);
-    if (group && cell.y - group[0].y <= SAME_BASELINE * Math.max(cell.size, group[0].size)) group.push(cell);
-    else groups.push([cell]);
-  }
-  return groups.map((group) => rowOf(group.sort((a, b) => a.x - b.x)));
-}
+export const rowsOf = (cells: readonly Cell[]): PrintedRow[] =>
+  runsOf(
+    [...cells].sort((a, b) => a.y - b.y),
+    (cell, [first]) => cell.y - first.y <= SAME_BASELINE * Math.max(cell.size, first.size),
+  ).map((row) => rowOf(row.sort((a, b) => a.x - b.x)));
 
 /** A heading in widely spaced capitals arrives as "S Q U AT S". */
 function closedUp(text: string): string {

@@ -1,5 +1,6 @@
+// The signs that tell notes for a class from any other document.
 import { compactKey } from '../identity';
-import { isPart } from './lines/readLine';
+import { isPart } from './lines/parts';
 import type { Notes, NotesTrack } from './types';
 
 const SLOTS =
@@ -9,8 +10,9 @@ const LATEST_FIRST_LINE_MS = 60_000;
 /** True for the usual names of a place in a class, which are seldom a song's title. */
 export const isSlotName = (text: string): boolean => SLOTS.test(compactKey(text));
 
-const startsEarly = ({ lines: [first] }: NotesTrack) =>
-  first?.printedMs < LATEST_FIRST_LINE_MS && !first.untimed;
+export const hasTimes = ({ lines }: NotesTrack): boolean => lines.length > 0 && !lines[0].untimed;
+
+const startsEarly = (track: NotesTrack) => hasTimes(track) && track.lines[0].printedMs < LATEST_FIRST_LINE_MS;
 
 /** Whether the notes show by themselves that they are for a class, and are no agenda or price list. */
 export function looksLikeChoreography({ tracks }: Pick<Notes, 'tracks'>): boolean {

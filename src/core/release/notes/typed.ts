@@ -14,6 +14,8 @@ import { splitTyped } from './tracks/splitTyped';
 import type { FlowRow, Notes } from './types';
 
 const ROWS_ABOVE_THE_TRACKS = 30;
+/** A label, a tempo or a greeting, whose number is not a release's. */
+const NO_NAME = /:|[br]pm\b|[!?]$/i;
 
 /** Each format's heading, with its list as far as the next blank line. A list with timed lines right under it is a track's heading instead. */
 function* formatBlocks(rows: readonly FlowRow[]): Steps<FlowRow[][]> {
@@ -37,7 +39,7 @@ function nameAbove(flow: readonly FlowRow[]): ReleaseName | null {
   );
   const [name = null] = rows
     .slice(0, Math.max(0, body - 1))
-    .map((row) => (/:|[br]pm\b/i.test(row.text) || row.bulleted ? null : readReleaseName(row.text)))
+    .map((row) => (NO_NAME.test(row.text) || row.bulleted ? null : readReleaseName(row.text)))
     .filter(isNumbered);
   return name;
 }

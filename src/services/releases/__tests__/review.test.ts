@@ -237,15 +237,18 @@ test('marks follow lines that were stored in one track and are now read as sever
   ]);
 });
 
-test('a stored file that the notes show to hold two tracks gives way to its parts', async () => {
-  const device = await releaseDevice();
-  const shared = { 'PUMP 9/01 Gamma_Delta.wav': tone(38) };
-  await device.add(shared);
-  const [{ tracks }] = await device.add({ ...shared, 'PUMP 9/n.txt': NOTES });
-  expect(tracks.map(({ title, mixPart }) => `${title} ${mixPart?.fromMs}`)).toEqual([
-    'Alpha undefined',
-    'Beta undefined',
-    'Gamma 0',
-    'Delta 16000',
-  ]);
-});
+test.each([true, false])(
+  'a stored file that later notes show to hold two tracks is cut; handed in again: %s',
+  async (again) => {
+    const device = await releaseDevice();
+    const shared = { 'PUMP 9/01 Gamma_Delta.wav': tone(38) };
+    await device.add(shared);
+    const [{ tracks }] = await device.add({ ...(again && shared), 'PUMP 9/n.txt': NOTES });
+    expect(tracks.map(({ title, mixPart }) => `${title} ${mixPart?.fromMs}`)).toEqual([
+      'Alpha undefined',
+      'Beta undefined',
+      'Gamma 0',
+      'Delta 16000',
+    ]);
+  },
+);

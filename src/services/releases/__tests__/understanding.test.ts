@@ -135,6 +135,8 @@ test('a release with no name is not saved until it has one', async () => {
 
 test.each([
   [['01 a', '05 b', '06 c', '10 d', 'Bonus/05 e', 'Bonus/06 f'], '1 5 6 10 (5) (6)'],
+  [['Plain/01 a', 'Plain/02 b', 'Voice/01 c', 'Voice/02 d'], '1 2 (1) (2)'],
+  [['60 min/01 a', '60 min/02 b', '30 min/02 c'], '1 2 (2)'],
   [['01 H1 a', '02 H2A b', '03 H2B c', '04 E1 d'], 'H1 H2A H2B E1'],
   [['01 a', 'A03 b', 'B03 c', '04 Express Yourself', 'B4 e'], '1 A3 B3 4 (B4)'],
 ])('the order of %j', async (names, codes) =>
@@ -268,6 +270,7 @@ const titlesOf = ({ tracks }) => tracks.map(({ title, extra }) => (extra ? `(${t
 test.each([
   [['1-01 d', '1-02 c', '2-01 b', '2-02 a']],
   [['101 - d', '102 - c', '201 - b', '202 - a']],
+  [['Part 1/01 d', 'Part 1/02 c', 'Part 2/01 b', 'Part 2/02 a']],
   [['CD 1/01 d', 'CD 1/02 c', 'CD 2/01 b', 'CD 2/02 a']],
   [['PUMP 9 (Disc 1)/01 d', 'PUMP 9 (Disc 1)/02 c', 'PUMP 9 (Disc 2)/01 b', 'PUMP 9 (Disc 2)/02 a']],
 ])('the discs %j make one class', async (names) =>
@@ -311,4 +314,24 @@ test('a track that combines two plays in its format, and not in the full class',
     'Alpha,Beta,Gamma',
     'Alpha,Delta',
   ]);
+});
+
+const movesOf = ({ tracks }) => tracks.map(({ audio, lines }) => `${audio.fileName} ${lines[0].text}`);
+
+test('a folder for each track gives its number, and pairs its notes with its song', async () => {
+  const [draft] = await draftsOf({
+    ...music('STEP 5/', ['1 Warm-up/Zest', '2 Cardio/Arc']),
+    'STEP 5/1 Warm-up/notes.txt': '0:00 March',
+    'STEP 5/2 Cardio/notes.txt': '0:00 Jog',
+  });
+  expect([codesOf(draft), ...movesOf(draft)]).toEqual(['1 2', 'Zest.wav March', 'Arc.wav Jog']);
+});
+
+test('titles that the notes shorten still find their songs, and final notes win over old ones', async () => {
+  const [draft] = await draftsOf({
+    ...music('STEP 5/', ['Golden Hour', 'Run the Night', 'Arc']),
+    'STEP 5/notes final.txt': 'run the nite\n0:00 Jog\n\ngolden hr\n0:00 March\n\nArc\n0:00 Reach',
+    'STEP 5/notes old.txt': 'run the nite\n0:00 Walk\n\nArc\n0:00 Sit',
+  });
+  expect(movesOf(draft)).toEqual(['Run the Night.wav Jog', 'Golden Hour.wav March', 'Arc.wav Reach']);
 });

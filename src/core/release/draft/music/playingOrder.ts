@@ -5,19 +5,16 @@ import { NOT_CUT } from '../../create';
 import { pathParts, stemKey, stemOf } from '../../files/fileNames';
 import type { ListedTrack } from '../../files/trackLists';
 import { isPlaceholderTitle, readTrackName } from '../../files/trackName';
+import { isExtraName } from '../extras';
 import type { DraftAudio, FoundAudio } from '../types';
 
 /** "2-01 Title" and "CD2 01 Title", or "201 Title" where all the files are named so. */
 const DISC_AND_DASH = /^(?:(?:cd|dis[ck])[ _]?|0?(?=\d[-.]\d))(\d)[ ._-]+(?=\d\d(?:\D|$))/i;
 const DISC_AS_HUNDREDS = /^(\d)(?=[0-3]\d(?:[ ._-]|$))/;
-export const DISC_LAST = /\W{0,3}\b(?:cd|dis[ck])[ _]?(\d)\W?$/i;
+export const DISC_LAST = /\W{0,3}\b(?:cd|dis[ck]|part)[ _]?(\d)\W?$/i;
 
-export const isExtraName = (text: string): boolean =>
-  /(^|[/([_\d-] ?)(bonus|alternatives?|alt|express|\d\d[ -]?min(ute)?s?)\b|\b(bonus|alternative)$/i.test(
-    text,
-  );
-
-function describe(found: FoundAudio, discInName: RegExp, amongNumbered: boolean) {
+/** `folderCode` is the number of a folder that holds only this song. */
+function describe(found: FoundAudio, discInName: RegExp, amongNumbered: boolean, folderCode: string) {
   const { file, title, artist, album, trackNumber, discNumber, durationMs } = found;
   const stem = stemOf(file.name);
   // An untagged file is titled after its name.
@@ -30,7 +27,7 @@ function describe(found: FoundAudio, discInName: RegExp, amongNumbered: boolean)
   const audio: DraftAudio = {
     file,
     fileName: file.name,
-    code: name.code,
+    code: folderCode || name.code,
     title: titles.find((text) => !isPlaceholderTitle(text)) ?? '',
     artist,
     durationMs,
@@ -69,7 +66,16 @@ function inOwnOrder(found: readonly FoundAudio[]): DraftAudio[] {
   const discInName = inHundreds ? DISC_AS_HUNDREDS : DISC_AND_DASH;
   // Among files with no numbers, "7 Rings" is a title.
   const numbered = stems.filter((stem) => readTrackName(stem.replace(discInName, '')).code !== '');
-  const files = found.map((audio) => describe(audio, discInName, numbered.length * 2 >= found.length));
+  const folderCodes = found.map(({ file }) => readTrackName(pathParts(file.folder).at(-1) ?? '').code);
+  const haveOwnFolders = found.length > 1 && new Set([...folderCodes, '']).size > found.length;
+  const files = found.map((audio, index) =>
+    describe(
+      audio,
+      discInName,
+      numbered.length * 2 >= found.length,
+      haveOwnFolders ? folderCodes[index] : '',
+    ),
+  );
   // Songs gathered from many albums keep those albums' discs and numbers, which say nothing of the class.
   const isGathered = groupsOf(files, ({ album }) => album.replace(DISC_LAST, '')).every(
     (album) => album[0].album !== '' && album.length * 2 <= files.length,

@@ -1,4 +1,5 @@
 // A file is not always one song: a song may have come in two formats, and a file may hold several.
+import type { ReleaseTrack } from '../../../../types/release';
 import { bestOf } from '../../../../utils/collections';
 import { sumOf } from '../../../../utils/numbers';
 import { counted, naturalOrder } from '../../../../utils/text';
@@ -6,8 +7,9 @@ import { codeParts } from '../../codes';
 import { extensionOf, stemKey } from '../../files/fileNames';
 import { compactKey } from '../../identity';
 import { pairUp, PRINTED_SLACK_MS } from '../../pairing';
+import { isExtraName } from '../extras';
 import type { DraftAudio, DraftTrack, Found, FoundAudio, FoundList } from '../types';
-import { inPlayingOrder, isExtraName } from './playingOrder';
+import { inPlayingOrder } from './playingOrder';
 
 const TRACKS_SHARING = [2, 3, 4];
 const LONGEST_PAUSE_MS = 6000;
@@ -124,8 +126,9 @@ const haveNumberOf = ({ code }: { code: string }, run: readonly DraftTrack[]) =>
 /** Cuts each file that holds parts A and B, or any other tracks in a row, at their printed lengths. */
 export function withSharedFilesCut(
   songs: readonly DraftAudio[],
-  tracks: readonly DraftTrack[],
+  allTracks: readonly DraftTrack[],
 ): DraftAudio[] {
+  const tracks = allTracks.filter(({ durationMs }) => durationMs !== null);
   const fitting = [...pairUp(tracks, songs)].filter(([, { evidence }]) => evidence.length);
   const settled = new Set(
     fitting.flatMap(([track, { partner, evidence }]) =>
@@ -152,4 +155,16 @@ export function withSharedFilesCut(
       false,
     );
   });
+}
+
+/** The ids of the library songs that came in whole, and that these tracks now show to hold several of them. */
+export function storedSongsToCut(tracks: readonly DraftTrack[], stored: readonly ReleaseTrack[]): string[] {
+  const songs = tracks.flatMap(({ audio }) => (audio && !audio.cutFrom ? audio : []));
+  const wholes = withSharedFilesCut(songs, tracks).flatMap(({ whole }) =>
+    whole && !whole.file ? whole.trackId : [],
+  );
+  // Where earlier notes gave its length, the user has chosen to keep it whole.
+  return stored.flatMap(({ trackId, printedLengthMs }) =>
+    trackId && printedLengthMs === null && wholes.includes(trackId) ? trackId : [],
+  );
 }

@@ -67,10 +67,7 @@ function given(track: DraftTrack, audio: DraftAudio, doubt: string | null): Draf
 
 /** Gives each file to its track, or makes it a track of its own. */
 export function withMusic(draft: ReleaseDraft, songs: readonly DraftAudio[]): ReleaseDraft {
-  const all = withSharedFilesCut(
-    songs,
-    draft.tracks.filter(({ durationMs }) => durationMs !== null),
-  );
+  const all = withSharedFilesCut(songs, draft.tracks);
   // A file that the release has already stays where it is, which may be where the user put it.
   const unplaced = new Set(all);
   const kept = new Map(

@@ -13,7 +13,7 @@ const REMARK = 'Its times run on through the class. Each track’s were counted 
 const firstMs = ({ lines }: FittedTrack) => lines[0]?.printedMs ?? NaN;
 const lastMs = ({ lines }: FittedTrack) => lines.at(-1)?.printedMs ?? NaN;
 
-const from = (startMs: number, track: FittedTrack, toMs = Infinity): FittedTrack => ({
+const countedFrom = (startMs: number, track: FittedTrack, toMs = Infinity): FittedTrack => ({
   ...track,
   lines: track.lines.flatMap((line) =>
     line.printedMs < toMs ? { ...line, printedMs: Math.max(0, line.printedMs - startMs) } : [],
@@ -27,6 +27,23 @@ export function outlastsAnySong(tracks: readonly FittedTrack[], songs: readonly 
   return neverStartsAgain(tracks) && tracks.some((track) => lastMs(track) > longestMs);
 }
 
+/** A spreadsheet takes 1:04 for an hour and four minutes, and saves it as 01:04:00. */
+export function withoutFalseHours(tracks: FittedTrack[]): FittedTrack[] {
+  const inWholeMinutes = tracks.every(({ lines }) =>
+    lines.every(({ printedMs }) => printedMs % 60_000 === 0),
+  );
+  if (
+    !inWholeMinutes ||
+    neverStartsAgain(tracks) ||
+    !tracks.some((track) => lastMs(track) > LONGEST_TRACK_MS)
+  )
+    return tracks;
+  return tracks.map((track) => ({
+    ...track,
+    lines: track.lines.map((line) => ({ ...line, printedMs: line.printedMs / 60 })),
+  }));
+}
+
 const wholeSeconds = (ms: number) => Math.round(ms / 1000) * 1000;
 
 /** Notes with no headings at all are dealt out by the songs' lengths. */
@@ -36,9 +53,18 @@ function dealtOut(track: FittedTrack, songs: readonly KnownSong[]): FittedTrack[
     const startOf = (count: number) =>
       wholeSeconds(sumOf(songs.slice(0, count), (song) => song.durationMs ?? 0));
     const toMs = index + 1 < songs.length ? startOf(index + 1) - PRINTED_SLACK_MS : Infinity;
-    const own = from(startOf(index), { ...track, lines: left }, toMs);
+    const own = countedFrom(startOf(index), { ...track, lines: left }, toMs);
     left = left.filter(({ printedMs }) => printedMs >= toMs);
-    return { ...own, code, title, slot: '', source: `${track.source}/${index}` };
+    const [first, second] = own.lines;
+    const isHeading = second?.printedMs === first?.printedMs && title !== '' && first?.text.includes(title);
+    return {
+      ...own,
+      lines: own.lines.slice(isHeading ? 1 : 0),
+      code,
+      title,
+      slot: '',
+      source: `${track.source}/${index}`,
+    };
   });
 }
 
@@ -77,7 +103,7 @@ export function inSongTime(tracks: FittedTrack[], songs: readonly KnownSong[]) {
       const fits = !hasPauses && endMs <= firstMs(track) && !(lastMs(track) - endMs >= lengthOf(track));
       const startMs = fits || track.lines.length === 0 ? endMs : firstMs(track);
       endMs = startMs + lengthOf(track);
-      return from(wholeSeconds(startMs), track);
+      return countedFrom(wholeSeconds(startMs), track);
     }),
     remarks: [REMARK],
   };

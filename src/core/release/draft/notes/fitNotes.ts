@@ -5,12 +5,14 @@ import { stemKey, stemOf } from '../../files/fileNames';
 import { readTrackName } from '../../files/trackName';
 import { compactKey, releaseTitle } from '../../identity';
 import { NOTES_LIMITS } from '../../notes/limits';
-import { isPart, untimedLine } from '../../notes/lines/readLine';
+import { isPart } from '../../notes/lines/parts';
+import { untimedLine } from '../../notes/lines/readLine';
 import { joinedLines } from '../../notes/rows';
-import { trackName } from '../../notes/tracks/readTracks';
+import { nameInRemarks } from '../../notes/tracks/readTracks';
 import type { NotesTrack } from '../../notes/types';
+import { PRINTED_SLACK_MS } from '../../pairing';
 import type { FittedTrack, FoundNotes, KnownSong } from '../types';
-import { inSongTime, outlastsAnySong } from './classTime';
+import { inSongTime, outlastsAnySong, withoutFalseHours } from './classTime';
 import { headingReader } from './headingParts';
 
 /** A passage whose heading is no song's title belongs to the track above, heading and all. */
@@ -27,6 +29,28 @@ function absorb(track: FittedTrack, { heading, lines, focus, weight }: NotesTrac
   track.lines.push(...added);
   track.weight ||= weight;
 }
+
+/** A bare "Track 2" takes its name from a list of contents, which has the number too but no lines. */
+function withNamesFromContents(passages: readonly FittedTrack[]): FittedTrack[] {
+  const contents = passages.slice(
+    0,
+    passages.findIndex(({ lines }) => lines.length > 0),
+  );
+  return passages.map((passage) => {
+    const { code, slot, title, heading } = passage;
+    const listed = code !== '' && slot + title === '' && contents.find((each) => each.code === code);
+    if (!listed || !heading) return passage;
+    const names = {
+      slot: listed.slot,
+      title: listed.title,
+      durationMs: passage.durationMs ?? listed.durationMs,
+    };
+    return { ...passage, ...names, heading: { ...heading, text: listed.heading?.text ?? '' } };
+  });
+}
+
+const lasts = (song: KnownSong | undefined, ms: number | null) =>
+  Math.abs((song?.durationMs ?? NaN) - (ms ?? NaN)) <= PRINTED_SLACK_MS;
 
 /** Decides which passages are tracks. `above` are those that stand before the first. */
 function settle(passages: readonly FittedTrack[], songs: readonly KnownSong[]) {
@@ -47,9 +71,14 @@ function settle(passages: readonly FittedTrack[], songs: readonly KnownSong[]) {
     const last = tracks.at(-1);
     const isTitle = song && !named.has(song) && (lines.length > 0 || !headed.has(song));
     const startsAgain = heading?.opens === 'likely' && last?.lines.length !== 0;
-    const standsOut = heading?.apart && (durationMs !== null || needsTitles) && !isPart(track.slot);
+    // "Artist, 3:34" under a title.
+    const isSubtitle = last?.lines.length === 0 && lasts(readings[index - 1].song, durationMs);
+    const standsOut =
+      heading?.apart && (durationMs !== null || needsTitles) && !isPart(track.slot) && !isSubtitle;
     if (!heading || heading.opens === 'surely' || isTitle || startsAgain || (standsOut && lines.length > 0)) {
-      tracks.push({ ...track, lines: [...lines] });
+      // In a table with a row for each song, "Time" is the song's length.
+      const isLength = lines.length === 1 && lasts(song, lines[0].printedMs);
+      tracks.push({ ...track, lines: isLength ? [{ ...lines[0], printedMs: 0 }] : [...lines] });
       if (song) named.add(song);
     } else if (last || lines.length > 0 || (isUntimed && !hasTitles)) {
       if (!last) tracks.push({ ...track, code: '', slot: '', title: '', focus: '', lines: [] });
@@ -61,13 +90,16 @@ function settle(passages: readonly FittedTrack[], songs: readonly KnownSong[]) {
   return { tracks, above, namesASong: named.size > 0 };
 }
 
-/** Notes for a single track may say which only in their file's name. */
-function namedByFile(track: FittedTrack, fileName: string, songs: readonly KnownSong[]) {
-  const own = readTrackName(stemOf(fileName));
-  const namesake = songs.find((each) => stemKey(each.fileName) === stemKey(fileName));
+/** Notes for a single track may say which only by their file's name, or by sharing a folder with one song. */
+function namedByFile(track: FittedTrack, file: FoundNotes['file'], songs: readonly KnownSong[]) {
+  const own = readTrackName(stemOf(file.name));
+  const namesake = songs.find((each) => stemKey(each.fileName) === stemKey(file.name));
   if (track.code !== '' && (!namesake || track.heading?.opens === 'surely' || !track.heading)) return null;
+  const beside = songs.filter((each) => each.folder === file.folder);
   const song =
-    namesake ?? songs.find((each) => own.title !== '' && compactKey(each.title) === compactKey(own.title));
+    namesake ??
+    songs.find((each) => own.title !== '' && compactKey(each.title) === compactKey(own.title)) ??
+    (own.code === '' && songs.length > 1 && beside.length === 1 ? beside[0] : undefined);
   const { code, title } = song ?? own;
   return {
     track: {
@@ -88,9 +120,9 @@ export function fitNotes({ notes, file }: FoundNotes, songs: readonly KnownSong[
     ...track,
     source: `${file.sample}/${file.name}/${index}`,
   }));
-  const settled = settle(passages, songs);
-  const { tracks: timed, remarks } = inSongTime(settled.tracks, songs);
-  const byFile = timed.length === 1 ? namedByFile(timed[0], file.name, songs) : null;
+  const settled = settle(withNamesFromContents(passages), songs);
+  const { tracks: timed, remarks } = inSongTime(withoutFalseHours(settled.tracks), songs);
+  const byFile = timed.length === 1 ? namedByFile(timed[0], file, songs) : null;
 
   const nameKey = compactKey(notes.name ? releaseTitle(notes.name) : '');
   const unused = settled.above
@@ -105,10 +137,10 @@ export function fitNotes({ notes, file }: FoundNotes, songs: readonly KnownSong[
     const early = lines.find((line, index) => line.printedMs < lines[index - 1]?.printedMs);
     if (early)
       remarks.push(
-        `In “${trackName(track)}”, ${elapsedText(early.printedMs)} is printed after a later time. The lines were put in order of time.`,
+        `In “${nameInRemarks(track)}”, ${elapsedText(early.printedMs)} is printed after a later time. The lines were put in order of time.`,
       );
     if (lines.length > NOTES_LIMITS.linesInATrack)
-      remarks.push(`“${trackName(track)}” was cut to its first ${NOTES_LIMITS.linesInATrack} lines.`);
+      remarks.push(`“${nameInRemarks(track)}” was cut to its first ${NOTES_LIMITS.linesInATrack} lines.`);
     return { ...track, lines: lines.slice(0, NOTES_LIMITS.linesInATrack).sort(byTime) };
   });
   return { tracks, remarks, namesASong: settled.namesASong || Boolean(byFile?.namesASong) };

@@ -22,9 +22,14 @@ export function headingReader(songs: readonly KnownSong[]) {
   );
   byKey.delete('');
 
-  return function read(track: FittedTrack): { track: FittedTrack; song?: KnownSong } {
-    const isInHeading = track.heading && compactKey(track.heading.text).includes(compactKey(track.title));
-    if (!isInHeading) return { track, song: byKey.get(plainKey(track.title)) };
+  function read(track: FittedTrack): { track: FittedTrack; song?: KnownSong } {
+    if (!track.heading) return { track, song: byKey.get(plainKey(track.title)) };
+    const isInHeading = compactKey(track.heading.text).includes(compactKey(track.title));
+    if (!isInHeading) {
+      // A typed "Music: Title by Artist" has parts of its own.
+      const own = read({ ...track, code: '', slot: '', heading: { ...track.heading, text: track.title } });
+      return { ...own, track: { ...own.track, code: track.code, slot: track.slot, heading: track.heading } };
+    }
     const pieces = [track.slot, track.title].filter(Boolean).join(' - ').split(BETWEEN_PARTS);
     // "7 Rings" is read as track 7 where nothing says that it is a title.
     if (track.code && byKey.has(plainKey(track.code + pieces[0])))
@@ -36,8 +41,7 @@ export function headingReader(songs: readonly KnownSong[]) {
     for (let length = count; length > 0; length -= 2) {
       for (let from = count - length; from >= 0; from -= 2) {
         const [text, to] = [between(from, from + length), from + length];
-        const exact = byKey.get(compactKey(text));
-        const song = exact ?? byKey.get(plainKey(text));
+        const song = byKey.get(compactKey(text)) ?? byKey.get(plainKey(text));
         if (!song || (from === 0 && count > 1 && !song.artist && isSlotName(pieces[0]))) continue;
 
         const isArtist = (part: string) => part !== '' && compactKey(part) === compactKey(song.artist);
@@ -45,11 +49,22 @@ export function headingReader(songs: readonly KnownSong[]) {
         const slot = before && !isArtist(before) ? before : isSlotName(after) ? after : '';
         const artist = after !== slot && (!song.artist || isArtist(after)) ? after : '';
         // A tag spells the title best. An untagged file's name has often lost its accents and punctuation.
-        const title = exact && (song.artist || !track.title) ? song.title : text;
+        const isExact = [song.title, song.title + song.artist].map(compactKey).includes(compactKey(text));
+        const title = isExact && (song.artist || !track.title) ? song.title : text;
         const focus = joinedLines(after === slot || after === artist ? '' : after, track.focus);
         return { song, track: { ...track, slot, title, artist, focus } };
       }
     }
     return { track };
+  }
+
+  // The song may stand on a line of its own, under its slot.
+  return (track: FittedTrack) => {
+    const asHeaded = read(track);
+    const [below, ...focus] = track.focus.split('\n');
+    if (asHeaded.song || track.title || !track.heading || !below) return asHeaded;
+    const heading = { ...track.heading, text: `${track.heading.text} - ${below}` };
+    const withBelow = read({ ...track, heading, title: below, focus: joinedLines(...focus) });
+    return withBelow.song && track.lines.length > 0 ? withBelow : asHeaded;
   };
 }

@@ -3,7 +3,7 @@ import { AMOUNT, BREATH, LEADING_COUNTS, SENTENCE } from '../patterns';
 import type { ActionRow } from '../types';
 
 /** A slash inside "2/2 Squat" or "L/R" is no separator. */
-const SEPARATOR = /\t|(?:^| )\/|\/(?= |\t|$)/;
+const SEPARATOR = /\t| \| |(?:^| )\/|\/(?= |\t|$)/;
 const SEQUENCE_LETTER = /^[A-Z][\d¹²³]?$/;
 const LETTER_FIRST = /^[A-H][\d¹²³]? (?=\S)/;
 const REPS_FIRST = new RegExp(`^(${AMOUNT}) ?[x×] `);

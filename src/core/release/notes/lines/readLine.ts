@@ -4,13 +4,10 @@ import { EIGHTS_ANYWHERE, isCounts } from '../patterns';
 import { fontOfWords, joinedLines } from '../rows';
 import type { ActionRow, Entry, FlowRow, Timed } from '../types';
 import { fieldsOf, readAction, readMoves } from './moves';
+import { LEADING_PART, MARKED_AS_MUSIC, PART_AS_LABEL, startsWithPart } from './parts';
 
-const PARTS = String.raw`intro|outro|instr(?:umental)?|v(?:erse)?|pc|qc|c(?:horus)?|pre-?chorus|br(?:idge)?|b[ -]?up|ref(?:rain)?|rep|strophe|couplet|estrofa|estribillo|coro`;
-const LEADING_PART = new RegExp(String.raw`^(?:${PARTS})(?: ?\d)?(?=$|[\s/])`, 'i');
-const MARKED_AS_MUSIC = new RegExp(String.raw`^(?:(?:${PARTS})(?: ?\d)?(?:\s?/|\t)|/)`, 'i');
-
-/** True for "Chorus" or "V2". */
-export const isPart = (text: string): boolean => text !== '' && text.replace(LEADING_PART, '') === '';
+/** What a booklet prints between the counts and the move, such as "/ B /". */
+const SEQUENCE_LETTER = /^[\s/]+[A-H]\d?[\s/]/;
 
 function readMusic(music: string): { part: string; cues: string[] } {
   const text = music.replace(/^[\s/]+/, '');
@@ -44,6 +41,11 @@ export function readEntry(printedMs: number, { music, actions, asides = [] }: En
 
 /** An entry that is not in a table: what follows the time, and the rows that run on under it. */
 export function runOnEntry(head: string, following: ActionRow[]): Entry {
+  const [label, part] = PART_AS_LABEL.exec(head) ?? [];
+  if (label) {
+    const unlabelled = runOnEntry(head.slice(label.length), following);
+    return { ...unlabelled, music: `${part}\t${unlabelled.music}` };
+  }
   const entry = (music: string, ...texts: string[]) => ({
     music,
     actions: [...texts.map((text) => ({ text })), ...following],
@@ -52,8 +54,8 @@ export function runOnEntry(head: string, following: ActionRow[]): Entry {
   if (counts && counts.index > 0) {
     const before = head.slice(0, counts.index).replace(/(?::| [–—-]) $/, ' ');
     const after = head.slice(counts.index + counts[0].length);
-    const partFirst = LEADING_PART.test(before) && /\p{L}{3}/u.test(readAction({ text: after }).words);
-    if (partFirst || MARKED_AS_MUSIC.test(before) || /^[\s/]+[A-H]\d?[\s/]/.test(after)) {
+    const partFirst = startsWithPart(before) && /\p{L}{3}/u.test(readAction({ text: after }).words);
+    if (partFirst || MARKED_AS_MUSIC.test(before) || SEQUENCE_LETTER.test(after)) {
       return entry(before.replace(/\($/, ''), counts[0] + after.replace(/^\)?(?::| [–—-](?= ))?/, ''));
     }
     const move = before.replace(/[\s(,–-]{1,5}$/, '');

@@ -3,7 +3,7 @@ import { BREATH, isCounts, isTime, leadingTime, SENTENCE } from '../patterns';
 import { rightEdge, rowsOf } from '../rows';
 import { readHeading, readSong } from '../tracks/headings';
 import type { Cell, FlowRow, PrintedRow } from '../types';
-import { carriesOn, hadRoom } from './headers';
+import { carriesOn, hadRoom } from './wrapping';
 
 /** As a share of the page's width. */
 const NARROWEST_COLUMN = 0.2;
@@ -99,6 +99,9 @@ function flowRow(row: PrintedRow, above: PrintedRow | undefined, page: number): 
 
 export const asFlow = (rows: readonly PrintedRow[], page: number): FlowRow[] =>
   rows.map((row, index) => flowRow(row, rows[index - 1], page));
+
+export const withoutTimes = (flow: readonly FlowRow[]): FlowRow[] =>
+  flow.map((row) => ({ ...row, timed: undefined }));
 
 /** Reads a page of running text column by column. */
 export function readColumns(rows: readonly PrintedRow[], pageWidth: number, page: number): FlowRow[] {

@@ -1,4 +1,4 @@
-import { groupsOf, mostCommon } from '../../../../utils/collections';
+import { groupsOf, mostCommon, runsOf } from '../../../../utils/collections';
 import { CLOCK, EIGHTS_ANYWHERE, isCounts, isTime, leadingTime } from '../patterns';
 import { rightEdge, rowOf } from '../rows';
 import { isTableHead, readSong } from '../tracks/headings';
@@ -7,15 +7,20 @@ import { cutAtColumn, cutAtMatch, spans } from './touchingCells';
 
 const CLOCK_AFTER_BLOCK = new RegExp(String.raw`(?<=^[\p{L}\d ]{1,10} )${CLOCK}`, 'u');
 
-export interface Table {
-  rows: PrintedRow[];
-  /** The rows that have a time, by index. */
-  times: { index: number; cell: Cell }[];
+/** A row that has a time, with where the columns of its table stand. A page may hold several tables. */
+export interface TimedRow {
+  index: number;
+  cell: Cell;
   /** Where the column of counts begins; infinite if there is none. */
   countsX: number;
   exerciseHeading: Cell | undefined;
   /** Where the heading after it begins; infinite if there is none. */
   exerciseEndX: number;
+}
+
+export interface Table {
+  rows: PrintedRow[];
+  times: TimedRow[];
 }
 
 const inLine = (a: Cell, b: Cell) => Math.abs(a.x - b.x) < 4 * a.size;
@@ -61,6 +66,25 @@ function withoutBlockNames(rows: readonly PrintedRow[], times: readonly Cell[]):
   });
 }
 
+function timedRows(
+  times: readonly Cell[],
+  head: PrintedRow | undefined,
+  rows: readonly PrintedRow[],
+): TimedRow[] {
+  const placed = times.map((cell) => ({ cell, index: rows.findIndex((row) => row.cells.includes(cell)) }));
+  const counts = placed.flatMap(
+    ({ cell, index }) => rows[index].cells.find((other) => other.x > cell.x && isCounts(other)) ?? [],
+  );
+  const headings = head?.cells ?? [];
+  const exercise = headings.findIndex((cell) => /exercise|move/i.test(cell.text));
+  const columns = {
+    countsX: mostCommon(counts, (cell) => `${Math.round(cell.x)}`)?.x ?? Infinity,
+    exerciseHeading: headings[exercise],
+    exerciseEndX: (exercise >= 0 && headings[exercise + 1]?.x) || Infinity,
+  };
+  return placed.map((row) => ({ ...row, ...columns }));
+}
+
 /** Tells a table, where counts stand beside their time, from running text, where they stand under it. */
 export function findTable(pageRows: readonly PrintedRow[]): Table | null {
   const rows = withCellsParted(pageRows);
@@ -78,21 +102,13 @@ export function findTable(pageRows: readonly PrintedRow[]): Table | null {
     const next = under.find((other) => isTime(other) || isCounts(other));
     return /^\S+ ?\//.test(cell.text) || (next && isCounts(next));
   });
-  const counts = times.flatMap(
-    ({ cell, index }) => rows[index].cells.find((c) => c.x > cell.x && isCounts(c)) ?? [],
-  );
   const wide = times.filter(({ index }) => pageRows[index].cells.length >= 3);
   if (stacked.length * 2 > allTimes.length || wide.length * 2 <= allTimes.length) return null;
 
   const timeCells = times.map(({ cell }) => cell);
   const body = withoutBlockNames(rows, timeCells);
-  const headings = rows.find(isTableHead)?.cells ?? [];
-  const exercise = headings.findIndex((cell) => /exercise|move/i.test(cell.text));
-  return {
-    rows: body,
-    times: timeCells.map((cell) => ({ cell, index: body.findIndex((row) => row.cells.includes(cell)) })),
-    countsX: mostCommon(counts, (cell) => `${Math.round(cell.x)}`)?.x ?? Infinity,
-    exerciseHeading: headings[exercise],
-    exerciseEndX: (exercise >= 0 && headings[exercise + 1]?.x) || Infinity,
-  };
+  const heads = body.filter(isTableHead);
+  const headOf = (cell: Cell) => heads.findLast(({ y }) => y < cell.y) ?? heads.at(0);
+  const tables = runsOf(timeCells, (cell, [first]) => headOf(cell) === headOf(first));
+  return { rows: body, times: tables.flatMap((cells) => timedRows(cells, headOf(cells[0]), body)) };
 }

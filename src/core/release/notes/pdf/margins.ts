@@ -57,7 +57,7 @@ export function nameInNotes(cover: readonly Cell[], margins: readonly string[]):
 
   const rows = rowsOf(cover);
   const largest = rows.reduce((size, row) => Math.max(size, row.size), 0);
-  const titleRows = rows.filter((row) => row.size === largest).slice(0, 2);
+  const titleRows = rows.filter((row) => row.size === largest && !LEADING_CLOCK.test(row.text)).slice(0, 2);
   const title = readReleaseName(titleRows.map((row) => row.text).join(' '));
   const key = title && compactKey(releaseTitle(title));
   if (title?.number && pieces.some((piece) => compactKey(piece) === key)) return title;

@@ -7,16 +7,18 @@ import type { Steps } from '../../../analysis/steps';
 import { NOTES_LIMITS } from '../limits';
 import { EIGHTS_ANYWHERE, isCounts, isTime, leadingTime } from '../patterns';
 import { cellsOf } from '../rows';
-import { looksLikeChoreography, startsAgainEarly } from '../signs';
+import { hasTimes, looksLikeChoreography, startsAgainEarly } from '../signs';
 import { isFormatsPage, readFormats } from '../tracks/formats';
 import { isPrintedSong, readSong } from '../tracks/headings';
 import { readTracks } from '../tracks/readTracks';
 import { splitBooklet } from '../tracks/splitBooklet';
 import { readTyped } from '../typed';
 import type { Cell, FlowRow, Notes, NotesTrack, PrintedRow } from '../types';
-import { asFlow, readColumns } from './columns';
+import { asFlow, readColumns, withoutTimes } from './columns';
+import { cueTableReader, headOf } from './cueTable';
 import { findTable } from './findTable';
-import { unwrappedRows } from './headers';
+import { unwrappedRows } from './wrapping';
+import { withLabelsRaised } from './labels';
 import { nameInNotes, withoutMargins } from './margins';
 import { readMusicList, withListedSongs } from './musicPage';
 import { readTable } from './readTable';
@@ -47,7 +49,6 @@ interface Page {
 }
 
 const isNamed = (track: NotesTrack) => track.code !== '' || track.title !== '';
-const withoutTimes = (flow: FlowRow[]) => flow.map((row) => ({ ...row, timed: undefined }));
 const startsWithCue = (row: PrintedRow) => isTime(row) && /[\p{L}/]/u.test(leadingTime(row.text).rest);
 const headsSongColumn = ({ cells }: PrintedRow) =>
   cells.length > 2 && cells.slice(0, 2).some(({ text }) => SONG_COLUMN.test(text));
@@ -69,8 +70,13 @@ function flowOf(rows: PrintedRow[], width: number, page: number): FlowRow[] {
   return holdsMoves(rows) ? flow : withoutTimes(flow);
 }
 
-const isFromBooklet = (row: FlowRow) =>
-  isPrintedSong(row) || row.timed?.rest.startsWith('/') || row.timed?.entry?.actions.some(isCounts);
+function isBooklet(pages: readonly Page[]): boolean {
+  const flow = pages.flatMap((page) => page.flow);
+  const hasSongColumn = pages.some(({ rows }) => rows.some((row) => headsSongColumn(row) && headOf(row)));
+  const isPrintedLine = ({ timed }: FlowRow) =>
+    timed?.rest.startsWith('/') || timed?.entry?.actions.some(isCounts);
+  return flow.some(isPrintedSong) || (flow.some(isPrintedLine) && !hasSongColumn);
+}
 
 function* readBooklet(pages: readonly Page[]): Steps<Omit<Notes, 'name'>> {
   const flow = pages.flatMap((page) => (isFormatsPage(page.rows) ? [] : page.flow));
@@ -93,10 +99,8 @@ function* readBooklet(pages: readonly Page[]): Steps<Omit<Notes, 'name'>> {
   };
 }
 
-/** A page of an instructor's own notes. Only a table keeps its times: in other rows they are looked for anew. */
+/** A page that names no columns. Only a table keeps its times: in other rows they are looked for anew. */
 function typedRows({ rows, flow }: Page, page: number): FlowRow[] {
-  const songTable = readSongTable(rows, page);
-  if (songTable) return songTable;
   if (rows.some(headsSongColumn)) return withoutTimes(asFlow(rows, page));
   const entries = flow.filter((row) => row.timed?.entry);
   // A bullet, a time and a move make no table.
@@ -105,10 +109,14 @@ function typedRows({ rows, flow }: Page, page: number): FlowRow[] {
   return withoutTimes(mayHaveColumns ? flow : asFlow(rows, page));
 }
 
+/** An instructor's own notes, as they would be typed. */
 function* typedFlow(pages: readonly Page[]): Steps<FlowRow[]> {
   const typed: FlowRow[][] = [];
+  const readCueTables = cueTableReader();
   for (const [number, page] of pages.entries()) {
-    typed.push(typedRows(page, number).map((row, index) => (index === 0 ? { ...row, apart: true } : row)));
+    const rows =
+      readSongTable(page.rows, number) ?? readCueTables(page.rows, number) ?? typedRows(page, number);
+    typed.push(rows.map((row, index) => (index === 0 ? { ...row, apart: true } : row)));
     yield;
   }
   return typed.flat();
@@ -127,17 +135,17 @@ export function* readPdfNotes(pdf: PdfText): Steps<Notes> {
   const { bodies, margins } = yield* withoutMargins(printed);
   const pages: Page[] = [];
   for (const [page, cells] of bodies.entries()) {
-    const [rows, { width }] = [unwrappedRows(cells), pdf.pages[page]];
+    const [rows, { width }] = [withLabelsRaised(unwrappedRows(cells)), pdf.pages[page]];
     yield;
     pages.push({ rows, width, flow: flowOf(rows, width, page) });
     yield;
   }
 
-  const notes = pages.some(({ flow }) => flow.some(isFromBooklet))
+  const notes = isBooklet(pages)
     ? { name: null, ...(yield* readBooklet(pages)) }
     : yield* readTyped(yield* typedFlow(pages));
-  const startsEarly = ({ lines: [first] }: NotesTrack) =>
-    first && !first.untimed && first.printedMs < LATEST_FIRST_CUE_MS;
+  const startsEarly = (track: NotesTrack) =>
+    hasTimes(track) && track.lines[0].printedMs < LATEST_FIRST_CUE_MS;
   const isSure = looksLikeChoreography(notes);
   if (!isSure && !notes.tracks.some(startsEarly)) {
     const isScan = printed.every((cells) => sumOf(cells, (cell) => cell.text.length) < LETTERS_ON_A_SCAN);

@@ -4,8 +4,8 @@ import { isTime } from '../patterns';
 import { rightEdge, rowOf, rowsOf } from '../rows';
 import { readTypedLine } from '../times/typedLine';
 import type { Cell, FlowRow, PrintedRow } from '../types';
-import { asFlow } from './columns';
-import { carriesOn, joinedText } from './headers';
+import { asFlow, withoutTimes } from './columns';
+import { carriesOn, joinedText } from './wrapping';
 import { columnsOf } from './tableEntry';
 
 const isNumber = ({ text }: Cell) => /^\d{1,2}[A-Za-z]?\.?$/.test(text);
@@ -19,7 +19,7 @@ function timesIn({ text }: Cell): number[] {
 }
 
 /** The lines of the cues' column, parted where the times start again. */
-function runsOf(lines: readonly Cell[]): Cell[][] {
+function cuesBySong(lines: readonly Cell[]): Cell[][] {
   const columnEnd = Math.max(...lines.map(rightEdge));
   const runs: Cell[][] = [[]];
   let lastMs = -1;
@@ -64,7 +64,7 @@ export function readSongTable(rows: readonly PrintedRow[], page: number): FlowRo
       cells.includes(cues[0]) || cells.some((cell) => isLeft(cell) && (isNumber(cell) || isTime(cell))),
   );
   const cells = rows.slice(first).flatMap((row) => row.cells);
-  const runs = runsOf(cells.filter(isInColumn));
+  const runs = cuesBySong(cells.filter(isInColumn));
   const beside = cells.filter((cell) => !isInColumn(cell));
 
   // A song has one number and one length, however many lines its title takes.
@@ -98,7 +98,7 @@ export function readSongTable(rows: readonly PrintedRow[], page: number): FlowRo
   // The row above the table names its columns.
   const above = rowsOf(rows.slice(0, first).flatMap((row) => (row.cells.some(isInColumn) ? [] : row.cells)));
   return [
-    ...asFlow(above, page).map((row) => ({ ...row, timed: undefined })),
+    ...withoutTimes(asFlow(above, page)),
     ...table.map((cell) => ({ ...rowOf([cell]), page, apart: headings.includes(cell) })),
   ];
 }

@@ -2,8 +2,8 @@ import { bestOf } from '../../../../utils/collections';
 import { isCounts, isTime, LEADING_COUNTS, leadingTime, SENTENCE } from '../patterns';
 import { fontOfWords, rightEdge, rowsOf } from '../rows';
 import type { Cell, Entry } from '../types';
-import type { Table } from './findTable';
-import { carriesOn, joinedText, overlap } from './headers';
+import type { TimedRow } from './findTable';
+import { carriesOn, joinedText, overlap } from './wrapping';
 
 const isWords = ({ text }: Cell) =>
   /\p{L}{2}/u.test(text.replace(LEADING_COUNTS, '').replace(/\d ?(cts?|reps?)$/i, ''));
@@ -39,7 +39,7 @@ function unwrapped(column: Cell[], columnEnd: number, counts: Cell[], figures: C
   return paragraphs.map((lines) => ({ ...lines[0], text: joinedText(lines) }));
 }
 
-function actionCells(columns: Cell[][], move: Cell[] | undefined, { exerciseEndX }: Table) {
+function actionCells(columns: Cell[][], move: Cell[] | undefined, { exerciseEndX }: TimedRow) {
   if (!move) return { actions: columns.flat(), others: [] };
   const [before, after] = [columns.slice(0, columns.indexOf(move)), columns.slice(columns.indexOf(move) + 1)];
   // An interval's work comes before its rest, and may be printed as a time.
@@ -67,7 +67,7 @@ function actionCells(columns: Cell[][], move: Cell[] | undefined, { exerciseEndX
 const reaches = ([top]: Cell[], x: number) => rightEdge(top) > x + top.size / 2;
 
 /** Under its heading, or to the left of one that is centred. With none, it follows the counts. */
-function moveAmong(columns: Cell[][], { countsX, exerciseHeading: heading }: Table): Cell[] | undefined {
+function moveAmong(columns: Cell[][], { countsX, exerciseHeading: heading }: TimedRow): Cell[] | undefined {
   const worded = columns.filter((column) => column.some(isWords) && !isLetter(column[0]));
   const afterCounts = worded.filter((column) => reaches(column, countsX));
   if (!heading) return afterCounts[0];
@@ -80,16 +80,17 @@ function moveAmong(columns: Cell[][], { countsX, exerciseHeading: heading }: Tab
 }
 
 /** Sorts the cells of one timed row into what they say of the song and what they say to do. */
-export function tableEntry(cells: readonly Cell[], time: Cell, table: Table): Entry {
+export function tableEntry(cells: readonly Cell[], row: TimedRow): Entry {
+  const time = row.cell;
   const columns = columnsOf(cells.filter((cell) => cell.x >= rightEdge(time)));
-  const move = moveAmong(columns, table);
+  const move = moveAmong(columns, row);
   const music = columns.filter(
-    (column) => !reaches(column, table.countsX) && column[0].x < (move?.[0].x ?? Infinity),
+    (column) => !reaches(column, row.countsX) && column[0].x < (move?.[0].x ?? Infinity),
   );
   const { actions, others } = actionCells(
     columns.filter((column) => !music.includes(column)),
     move,
-    table,
+    row,
   );
   const coaching = cells.filter(
     (cell) => cell.y > time.y && overlap(cell, time) && /\p{Ll}/u.test(cell.text),

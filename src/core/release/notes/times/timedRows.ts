@@ -1,5 +1,6 @@
 // Not every time in typed notes is a cue. The rows around it tell a cue from a song's length or a passing mention.
 import type { Steps } from '../../../analysis/steps';
+import { isPart } from '../lines/parts';
 import { rowOf } from '../rows';
 import { readHeading, readSong } from '../tracks/headings';
 import { startsWithLabel } from '../tracks/paragraphs';
@@ -8,10 +9,17 @@ import { isMoveOf } from './loneTimes';
 import { readTypedLine, type TypedLine } from './typedLine';
 
 /** Word writes its bullets as letters of a symbol font, and its second level as an "o". */
-const BULLET = /^(?:(?:[-*+=–—>·§\p{So}\p{Co}•◦‣⁃▪→↳⇒\ufe0f]|\[[ xX]?\]) ?){1,4}(?![½¼¾])|^[oØü]$/u;
+const BULLET = /^(?:(?:[-*+=–—>·§\p{So}\p{Co}•・◦‣⁃▪→↳⇒\ufe0f]|\[[ xX]?\]) ?){1,4}(?![½¼¾])|^[oØü]$/u;
+
+const SHORTEST_SONG_MS = 90_000;
 
 const NEARLY_TIMED = /^[[(]?\d{1,3}[:;]\d/;
 const A_LENGTH = /^(?:total|length|duration|dauer|länge|durée|duración)\b/i;
+/** "Start - March" and "0 - 1:10 March". */
+const SONG_START = /^(?:start|beginning)(?= [-–—]|:)/i;
+const BARE_ZERO = /^0(?= ?[-–—] ?\d?\d?:\d\d)/;
+const SECONDS_ALONE = /^([0-5]?\d)s\b/;
+const MINUTES_AND_SECONDS = /^\d+m\d\ds\b/;
 
 interface Line {
   row: FlowRow;
@@ -25,8 +33,15 @@ function withoutBullet(row: FlowRow): FlowRow {
   return text === first.text || cells.length === 0 ? row : { ...row, ...rowOf(cells), bulleted: true };
 }
 
-const mayHoldCues = (row: FlowRow) =>
-  !row.timed && !startsWithLabel(row) && !readSong(row) && !A_LENGTH.test(row.text);
+const mayHoldCues = (row: FlowRow) => !startsWithLabel(row) && !readSong(row) && !A_LENGTH.test(row.text);
+
+/** "30s" is how long a move lasts, unless the notes give their other times as "1m30s". */
+function withClock(text: string, countsInSeconds: boolean): string {
+  const timed = text.replace(BARE_ZERO, '0:00');
+  return countsInSeconds
+    ? timed.replace(SECONDS_ALONE, (_, seconds) => `0:${seconds.padStart(2, '0')}`)
+    : timed;
+}
 
 const startOf = (line?: Line) => line?.typed?.cues[0].ms ?? NaN;
 
@@ -44,17 +59,18 @@ function givesSongLength(
   [before, after]: Line[],
   below?: FlowRow,
 ) {
-  const [{ ms, endMs }] = cues;
+  const [{ ms, endMs, rest }] = cues;
   const nextMs = startOf(after);
   // A song's span in the class takes in the times under it.
   if (endMs) return nextMs >= ms && nextMs < endMs && (row.apart || readHeading(row).marked);
   // A table's row has words on both sides of its time.
   if (opening) return nextMs <= ms && !after.typed?.opening;
+  if (ms === 0 || (rest.includes('\t') && isPart(rest.split('\t')[0]) && !row.apart)) return false;
   const forms = [before, after].flatMap((line) => line?.typed?.form ?? []);
   if (forms.includes('timeFirst') || forms[0] === 'song') return true;
   const isRightAboveCue = below?.apart === false && below === after?.row;
   const isPlacedLikeHeading = isRightAboveCue || (row.apart && !row.bulleted);
-  return isPlacedLikeHeading && ms > 0 && !(nextMs > ms);
+  return isPlacedLikeHeading && !(nextMs > ms);
 }
 
 function isCue(line: Line, around: Line[], below?: FlowRow): boolean {
@@ -63,14 +79,47 @@ function isCue(line: Line, around: Line[], below?: FlowRow): boolean {
   return !(isLoneMention && onlyMentionsTime(line, ...around));
 }
 
-/** Gives each cue a row of its own. */
-export function* withCues(rows: readonly FlowRow[]): Steps<FlowRow[]> {
+/** The lines that list the songs before any cue: each is numbered, and has a length after its title. */
+function contentsAmong(withTimes: readonly Line[]): Line[] {
+  const isListed = (line: Line) =>
+    line.typed?.form === 'unsure' && startOf(line) >= SHORTEST_SONG_MS && readHeading(line.row).marked;
+  return withTimes.slice(
+    0,
+    Math.max(
+      0,
+      withTimes.findIndex((line) => !isListed(line)),
+    ),
+  );
+}
+
+function* linesOf(rows: readonly FlowRow[]): Steps<Line[]> {
+  const countsInSeconds = rows.some(({ text }) => MINUTES_AND_SECONDS.test(text));
   const lines: Line[] = [];
+  let lastMs = Infinity;
   for (const printed of rows) {
     const row = withoutBullet(printed);
-    lines.push({ row, typed: mayHoldCues(row) ? readTypedLine(row.text) : null });
+    const line: Line = {
+      row,
+      typed: row.timed ? { opening: '', cues: [row.timed], form: 'timeFirst' } : null,
+    };
+    if (mayHoldCues(row)) line.typed ??= readTypedLine(withClock(row.text, countsInSeconds));
+    if (line.typed) {
+      const [above, ms] = [lines.at(-1), startOf(line)];
+      // Within a song, "Start: feet wide" is detail.
+      if (above && ms > 0 && ms <= lastMs && SONG_START.test(above.row.text))
+        above.typed ??= readTypedLine(above.row.text.replace(SONG_START, '0:00'));
+      lastMs = ms;
+    }
+    lines.push(line);
     yield;
   }
+  for (const listed of contentsAmong(lines.filter(({ typed }) => typed))) listed.typed = null;
+  return lines;
+}
+
+/** Gives each cue a row of its own. */
+export function* withCues(rows: readonly FlowRow[]): Steps<FlowRow[]> {
+  const lines = yield* linesOf(rows);
   const withTimes = lines.filter(({ typed }) => typed);
   const flow: FlowRow[] = [];
   let [order, lastOpening] = [0, ''];

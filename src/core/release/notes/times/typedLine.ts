@@ -1,41 +1,13 @@
 // Instructors put a time before its words, after them or inside a sentence, and several on one line.
-import { clockMs } from '../patterns';
 import type { Timed } from '../types';
+import { AND, FURTHEST_CUE_MS, hasWords, spansIn, type Span } from './spans';
 
-const AT = String.raw`@|~|[Aa]t|[Ff]rom|[Aa]round|[Bb]ei|[Aa]b|[Vv]on|[Àà]|[Dd]e|[Ee]n|[Aa] los|[Aa]os|[Vv]id|[Oo]p`;
-const UNTIL = String.raw`to|until|till?|bis|tot|hasta|à|a`;
-const AND = String.raw`and|then|und|dann|et|puis|y|luego|e|och|og|en`;
-const ARROWS = '←-⇿➔-➿⟶';
-const TIME = String.raw`(?:(?:\d{1,2}:)?\d{1,2}[:.'’m]|:)[0-5]\d(?:[.,]\d{1,3}(?![\dxX×/:]))?(?:s\b|''|’’|”)?`;
-
-/** "1:05", "at :40", "[0:20 – 1:00]" or "0:20 → 1:00 (40s)", and a table's columns of end and length. */
-const SPAN = new RegExp(
-  String.raw`(?<![\p{L}\d]|\d[:.'’])((?:${AT}) ?)?([[(])?"?(${TIME})"?(?:\s?(?:[-–—=>~${ARROWS}]{1,3}|${UNTIL})\s?(${TIME}|end(?=[\])]| \p{Lu})))?` +
-    String.raw`(?!\d| ?(?:kg|lbs?|[ap]m|[AP]M|Uhr)\b)( ?(?:mins?\b\.?|Min\.))?(?:\t${TIME}(?=\t)){0,2}(?:\s[[(](?:\d+ ?[sm][\w ]{0,8}|${TIME})[\])])?[\])]?`,
-  'gu',
-);
-/** Words after which a time is a length or an end, as in "sprint for 0:30". */
-const NO_START = new RegExp(
-  String.raw`(?:^|\s)(?:for|every|of|x|für|pendant|durante|until|till?|bis|hasta) $`,
-  'i',
-);
-const BETWEEN_TIMES = new RegExp(String.raw`^[ ,;&+/]*(?:(?:${AND}) )?(?:again )?$`);
 const CLAUSE_END = new RegExp(String.raw`[,;>|→•\t]|[.!](?= )| (?:[/–—-]|${AND})(?= )`, 'g');
 const SEPARATOR = /[\s.,;:>|→•/=–—-]/;
 const AND_AT_AN_END = new RegExp(`^(?:(?:${AND}) ){1,2}|(?: (?:${AND})){1,2}$`, 'gi');
-
-/** A time this long after the line's last is no cue, as in "0:10 Tabata 20:10". */
-const FURTHEST_CUE_MS = 8 * 60_000;
-
-interface Span {
-  from: number;
-  to: number;
-  /** Several, when one cue is listed with every time at which it comes. */
-  times: Pick<Timed, 'ms' | 'endMs'>[];
-  /** It follows a word such as "at". */
-  announced: boolean;
-  bracketed: boolean;
-}
+/** What stands between a time and its words: a dash, a colon, an arrow or a row of dots. */
+const AFTER_TIME = /^\s?(?:\.{4,}|>+(?= )|[-–—→:;,|.=](?!\.)>?)?\s?/;
+const LIST_NUMBER = /^(?:\d{1,3}|[a-z])[.)]\s/;
 
 export interface TypedLine {
   /** Words before the cues that belong to no cue, such as a song's title and length. */
@@ -43,36 +15,6 @@ export interface TypedLine {
   cues: Timed[];
   /** `song` has a title and length, then cues. In `unsure`, one time follows words and may be a song's length. */
   form: 'song' | 'timeFirst' | 'wordsFirst' | 'unsure';
-}
-
-const hasWords = (text: string) => /\p{L}/u.test(text);
-
-function timeMs(time: string): number {
-  const [, clock, fraction = '0'] = /^(.*?[:.'’m]\d\d(?::\d\d)?)(?:[.,](\d+))?\D*$/.exec(time) ?? [];
-  return clockMs(clock) + Math.round(Number(`0.${fraction}`) * 1000);
-}
-
-function spansIn(text: string): Span[] {
-  const spans: Span[] = [];
-  for (const match of text.matchAll(SPAN)) {
-    const [whole, at, bracket, start, end, minutes] = match;
-    const from = match.index;
-    const last = spans.at(-1);
-    const before = text.slice(last?.to ?? 0, from);
-    // "1.05" is a time only where nothing else is likely.
-    const isDecimal = !start.includes(':') && !at && !bracket && !end && (last || hasWords(before));
-    const isLength = minutes && !at && !end;
-    if (isDecimal || isLength || NO_START.test(before.slice(-10))) continue;
-    const time = { ms: timeMs(start), ...(/\d/.test(end ?? '') && { endMs: timeMs(end) }) };
-    const to = from + whole.length;
-    if (last && BETWEEN_TIMES.test(before) && time.ms - last.times[0].ms < FURTHEST_CUE_MS) {
-      last.times.push(time);
-      last.to = to;
-    } else {
-      spans.push({ from, to, times: [time], announced: Boolean(at), bracketed: Boolean(bracket) });
-    }
-  }
-  return spans;
 }
 
 /** Without the punctuation and the "and then" that joined it to its neighbours. */
@@ -87,7 +29,8 @@ function trimmed(words: string): string {
 
 /** Where the cues begin, on a line that names its song first or opens with a clause that has no time. */
 function openingEnd(line: string): number {
-  const [first, second] = spansIn(line);
+  const spans = spansIn(line);
+  const [first, second] = spans;
   if (!first) return 0;
   const [before, after] = [line.slice(0, first.from), line.slice(first.to, second?.from)];
   if (!hasWords(before)) return 0;
@@ -95,6 +38,10 @@ function openingEnd(line: string): number {
   // "Tailwind (3:30) 0:20 Sit"
   const isLength = second && !first.announced && !endMs && second.times[0].ms < ms;
   if (isLength) return first.to + Math.max(0, after.lastIndexOf('\t'));
+  // "Tailwind: Sit (0:20), Stand (0:50)"
+  const [label] = /^[^:\t]+: (?=[\p{L} ]+$)/u.exec(before) ?? [];
+  const endsInTime = !hasWords(line.slice(spans[spans.length - 1].to));
+  if (label && second && endsInTime) return label.length;
   if (!hasWords(after) || !/^\s/.test(after)) return 0;
 
   const isTableRow = before.endsWith('\t');
@@ -136,7 +83,7 @@ function cuesIn(line: string, spans: Span[]): Timed[] {
   const cues = [{ span: spans[0], start: 0 }];
   const wordsBefore = ({ span, start }: (typeof cues)[number]) => {
     const words = line.slice(start, span.from);
-    return hasWords(words) ? trimmed(words.replace(/^(?:\d{1,3}|[a-z])[.)]\s/, '')) : '';
+    return hasWords(words) ? trimmed(words.replace(LIST_NUMBER, '')) : '';
   };
   for (const span of spans.slice(1)) {
     const last = cues[cues.length - 1];
@@ -146,7 +93,7 @@ function cuesIn(line: string, spans: Span[]): Timed[] {
   const shared = cues.length > 1 || spans[0].times.length > 1;
   return cues.flatMap((cue, index) => {
     const [before, after] = [wordsBefore(cue), line.slice(cue.span.to, cues[index + 1]?.start)];
-    const asTyped = after.replace(/^\s?(?:[-–—→:;,|.=](?!\.)>?)?\s?/, '').replace(/^"(.*)"$/, '$1');
+    const asTyped = after.replace(AFTER_TIME, '').replace(/^"(.*)"$/, '$1');
     const rest = cues.length === 1 && before === '' ? asTyped : wordsAround(before, after);
     return cue.span.times.map((time) => ({ ...time, rest, shared }));
   });

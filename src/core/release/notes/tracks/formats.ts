@@ -4,18 +4,23 @@ import { CODE, PRINTED_CODE, tidyCode } from '../../codes';
 import { NOTES_LIMITS } from '../limits';
 import { CLOCK, EIGHTS_ANYWHERE } from '../patterns';
 import { rightEdge } from '../rows';
-import type { Cell, NotesFormat, PrintedRow } from '../types';
+import type { Cell, FlowRow, NotesFormat, PrintedRow } from '../types';
 
-const HEADING = /^[^\d.]{0,30}\b(\d\d)[ ‑–-]?min(?:ute)?s?(?=\b|format)([^.]{0,200})$/i;
+/** Anything about so many minutes, short of a sentence. */
+const HEADING = /^[^\d.]{0,30}\b(\d\d)[ ‑–-]?min(?:ute)?s?(?=\b|format)[^.]{0,200}(?:\d\.)?$/i;
+/** "Track 3 Chest", "Bonus track 5" or "3. Chest". */
 const ITEM = new RegExp(
   String.raw`^((?:\p{L}+ )?(?:TRACKS?|[Tt]racks?) ?)?(${PRINTED_CODE})(?:[.:)](?!\d) ?| |$)(.*)$`,
   'u',
 );
+/** "1, 2, 4-6" at the end of a line. */
 const CODE_LIST = new RegExp(
-  String.raw`(?:^|: ?|[Tt]racks |TRACKS )(${CODE}(?:(?:, ?| ?[&+/–-] ?|,? and )${CODE})+)$`,
+  String.raw`(?:^|: ?|[Tt]racks |TRACKS )(${CODE}(?:(?:, ?| ?[&+/–-] ?|,? and )${CODE})+)\.?$`,
 );
 const LENGTH = new RegExp(String.raw`\(?${CLOCK}\)?( ?mins?)?`, 'i');
 const TOTAL = /^total\b/i;
+
+type ListRow = PrintedRow & Pick<FlowRow, 'bulleted'>;
 
 interface OpenFormat extends NotesFormat {
   heading: Cell;
@@ -25,7 +30,8 @@ interface OpenFormat extends NotesFormat {
 }
 
 export const isFormatHeading = (text: string): boolean =>
-  HEADING.test(text) && (/format|express|class|option/i.test(text) || /^\W*\d\d\W?min\w*(:|$)/i.test(text));
+  HEADING.test(text) &&
+  (/format|express|class|option|version:/i.test(text) || /^\W*\d\d\W?min\w*(:|$)/i.test(text));
 
 export function isFormatsPage(rows: readonly PrintedRow[]): boolean {
   const cells = rows.flatMap((row) => row.cells);
@@ -49,7 +55,7 @@ function listedCodes(text: string): string[] {
 }
 
 /** Lists stand under their headings, side by side or one after another. */
-function* formatsOnPage(rows: readonly PrintedRow[]): Steps<OpenFormat[]> {
+function* formatsOnPage(rows: readonly ListRow[]): Steps<OpenFormat[]> {
   const formats: OpenFormat[] = [];
   let open: OpenFormat[] = [];
   for (const row of rows) {
@@ -86,6 +92,8 @@ function* formatsOnPage(rows: readonly PrintedRow[]): Steps<OpenFormat[]> {
         served.add(format);
       } else if (item && format.heading !== cell) {
         item.name = `${item.name} ${cell.text.replace(LENGTH, '')}`.trim();
+      } else if (row.bulleted && /format/i.test(format.heading.text)) {
+        format.items.push({ code: '', name: cell.text });
       }
     }
   }
@@ -94,7 +102,7 @@ function* formatsOnPage(rows: readonly PrintedRow[]): Steps<OpenFormat[]> {
 
 /** Says in `remarks` what it leaves out. */
 export function* readFormats(
-  pages: readonly (readonly PrintedRow[])[],
+  pages: readonly (readonly ListRow[])[],
   remarks: string[],
 ): Steps<NotesFormat[]> {
   const [sure, unsure]: OpenFormat[][] = [[], []];

@@ -1,23 +1,30 @@
-import { PRINTED_CODE, tidyCode } from '../../codes';
+import { NUMBER_IN_BRACKETS, PRINTED_CODE, tidyCode } from '../../codes';
 import { CLOCK, clockMs, LEADING_COUNTS } from '../patterns';
 import type { NotesTrack, PrintedRow } from '../types';
 
-const SONG_WORDS = String.raw`(?:SONG|Song|Lied|Titel|Piste|Pista|Canción|Nummer|Låt)(?= ?#?\d+(?:[.:)]| [-–—]))`;
+const EXTRA_WORD = 'BONUS|Bonus|EXPRESS|Express|ALTERNATIVE|Alternative';
+/** "Song 2" alone may be a title, so these need a mark after the number. */
+const SONG_WORD = String.raw`(?:SONG|Song|Lied|Titel|Piste|Pista|Canción|Nummer|Låt)(?= ?#?\d+(?:[.:)]| [-–—:]))`;
+const AFTER_NUMBER = String.raw`[.:)](?!\d)| [-–—/:]`;
 const NUMBERED = new RegExp(
-  String.raw`^((?:BONUS|Bonus|EXPRESS|Express|ALTERNATIVE|Alternative) )?((?:TRACK|[Tt]rack|${SONG_WORDS}) ?#?)?(${PRINTED_CODE})(?:([.:)](?!\d)| [-–—/]) ?| |$)(.*)$`,
+  String.raw`^((?:${EXTRA_WORD}) )?((?:TRACK|[Tt]rack|${SONG_WORD}) ?#?)?(${PRINTED_CODE})(?:(${AFTER_NUMBER}) ?| |$)(.*)$`,
 );
+const TYPED_CLOCK = String.raw`\d{1,2}[:'’][0-5]\d`;
 /** With the bracket or dash before it. A span of time is the track's place in the class, and gives its length too. */
 const LENGTH = new RegExp(
-  String.raw`(?:,| [-–—|])? [([]?(${CLOCK})(?: ?[-–—] ?(${CLOCK}))?(?!\d)[)\]]?(?: ?min(?:ute)?s?\b)?[)\]]?`,
+  String.raw`(?:,| [-–—|·])? [([]?(${TYPED_CLOCK})(?: ?[-–—] ?(${TYPED_CLOCK}))?(?!\d)[)\]]?(?: ?min(?:ute)?s?\b)?[)\]]?`,
   'gi',
 );
+const LABEL_BESIDE = /\t(?:MUSIC|TRACK FOCUS|WEIGHT)\b.*/;
+const ORNAMENT = /^[#*= ]+|[*=: ]+$/g;
+const CONTINUED = / ?[(–-] ?cont(?:inued|’d|'d|\.)?\)?$| continued$/i;
 const LONGEST_HEADING = 300;
 const SONG_WITH_LENGTH = new RegExp(
   String.raw`(?:^|\t)(?:music|song(?! #?\d+[.:)]))\b:?\s(.{1,200}?)\s[-–|(\s]{0,5}(${CLOCK})(?:\s?min|\)?$)`,
   'i',
 );
 const SONG_ALONE = /^(?:music|song):\s?(.+)$/i;
-const COLUMN_NAMES =
+const BOOKLET_COLUMNS =
   /\b(block|time|music|part|lyrics?|counts?|seq|sequence|exercise|move|cts|reps|sets|work|rest|pace|coaching)\b/gi;
 
 export type PrintedSong = Pick<NotesTrack, 'title' | 'durationMs'>;
@@ -38,16 +45,19 @@ const sentenceCase = (text: string) =>
 export function readHeading(row: PrintedRow): Heading {
   const whole = row.text
     .slice(0, LONGEST_HEADING)
-    .replace(/\t(?:MUSIC|TRACK FOCUS|WEIGHT)\b.*/, '')
+    .replace(LABEL_BESIDE, '')
     .replace(/\t/g, ' ')
-    .replace(/^[#*= ]+|[*=: ]+$| ?[(–-] ?cont(?:inued|’d|'d|\.)?\)?$| continued$/gi, '');
+    .replace(ORNAMENT, '')
+    .replace(NUMBER_IN_BRACKETS, '$1. ')
+    .replace(CONTINUED, '');
   const lengths = [...whole.matchAll(LENGTH)];
   const length = lengths.find(([text]) => text.includes('(')) ?? lengths.at(0) ?? null;
   const [before, after] = length
     ? [whole.slice(0, length.index), whole.slice(length.index + length[0].length)]
     : [whole, ''];
   const titleFollows = /^ [-–—] /.test(after) && !/ [-–—] |: /.test(before);
-  const text = titleFollows ? before + after : before;
+  // In "Title (Artist, 3:12)", the bracket has gone with the length.
+  const text = titleFollows ? before + after : before.replace(/\([^()]+$/, '$&)');
   const remark = titleFollows ? '' : after.replace(/^[\s,.:;|–—-]+/, '');
   const durationMs = length && (Math.abs(clockMs(length[2] ?? '0') - clockMs(length[1])) || null);
   const numbered = LEADING_COUNTS.test(text) || /^\d+x /.test(text) ? null : NUMBERED.exec(text);
@@ -66,7 +76,7 @@ export function readHeading(row: PrintedRow): Heading {
 }
 
 export function isTableHead({ text }: PrintedRow): boolean {
-  const names = text.match(COLUMN_NAMES) ?? [];
+  const names = text.match(BOOKLET_COLUMNS) ?? [];
   return names.length >= 2 && !/\d/.test(text) && names.length * 2 >= text.split(/[\s/]+/).length;
 }
 

@@ -2,8 +2,14 @@ import { fontOfWords, joinedLines, rightEdge } from '../rows';
 import type { Cell, FlowRow, PrintedRow } from '../types';
 import { isTableHead, readSong } from './headings';
 
+const WEIGHT_LABELS = [
+  String.raw`weight ?selection\b:?`,
+  '(?:weights?|equipment(?: needed)?)(?: ?[:=]|$)',
+  '(?:weights|equipment) [-–—] ',
+  '(?:kit|props?|gewichte?|material|matériel|poids|pesos?) ?:',
+];
 const LABELS = {
-  weight: /^(?:weight ?selection\b:?|(?:weights?|equipment)(?: ?[:=]|$)) ?/i,
+  weight: new RegExp(`^(?:${WEIGHT_LABELS.join('|')}) ?`, 'i'),
   focus: /^(?:track ?focus\b:?|focus(?: ?:|$)) ?/i,
 };
 const OTHER_LABEL = /^(?:COACHING|TECHNIQUE|TIPS|NOTES|(?:BLOCK|SET|LAYER) \d)[^a-z]*$/;

@@ -94,7 +94,7 @@ const wasCut = ({ weight, focus, lines }: NotesTrack) =>
   Math.max(weight.length, focus.length) >= LIMITS.noteLength ||
   lines.some(({ text, detail }) => Math.max(text.length, detail.length) >= LIMITS.noteLength);
 
-export const trackName = ({ code, slot, title }: Pick<NotesTrack, 'code' | 'slot' | 'title'>): string =>
+export const nameInRemarks = ({ code, slot, title }: Pick<NotesTrack, 'code' | 'slot' | 'title'>): string =>
   title || slot || `Track ${code}`.trim();
 
 export function* readTracks(groups: readonly TrackRows[]): Steps<Pick<Notes, 'tracks' | 'remarks'>> {
@@ -122,7 +122,8 @@ export function* readTracks(groups: readonly TrackRows[]): Steps<Pick<Notes, 'tr
   const remarks = tracks
     .filter(wasCut)
     .map(
-      (track) => `In “${trackName(track)}”, a text was cut to ${counted(LIMITS.noteLength, 'character')}.`,
+      (track) =>
+        `In “${nameInRemarks(track)}”, a text was cut to ${counted(LIMITS.noteLength, 'character')}.`,
     );
   const left = unread.flat();
   if (left.length > 0) {

@@ -2,7 +2,7 @@ import type { Steps } from '../../../analysis/steps';
 import { codeParts } from '../../codes';
 import { NOTES_LIMITS } from '../limits';
 import { readAction } from '../lines/moves';
-import { isPart } from '../lines/readLine';
+import { isPart } from '../lines/parts';
 import { LEADING_COUNTS } from '../patterns';
 import { isMoveOf } from '../times/loneTimes';
 import type { FlowRow, TrackRows } from '../types';
