@@ -365,6 +365,7 @@ test.each([
     'minutes saved as hours',
     'Lied;Zeit;Übung\nTin Roof;00:00:00;Walk\n;00:40:00;Jog\nStep by Step;00:20:00;Climb',
   ],
+  ['numbered cues', '#,Song,Time,Move\n1,Tin Roof,0:00,Walk\n2,,0:40,Jog\n3,Step by Step,0:20,Climb'],
   ['seconds', 'Song,Start (s),Move\nTin Roof,0,Walk\nTin Roof,40,Jog\nStep by Step,20,Climb'],
   [
     'the class’s time too',

@@ -12,7 +12,8 @@ const TRACK_NUMBER = new RegExp(String.raw`^${CODE}(?=\.?0?$)`);
 const named = (words: string) =>
   new RegExp(String.raw`^(?:${words})(?: ?[(/&].*| (?:name|title|time|type|description))?:?$`, 'i');
 const NAMES = {
-  number: /^(?:#|n[or]\.?|number|track ?(?:#|no\.?)?)$/i,
+  number: /^(?:#|n[or]\.?|number)$/i,
+  track: /^track ?(?:#|no\.?|number)?$/i,
   song: named('song(?! time)|title|track (?:name|title)|lied|titel|titre|chanson|canción'),
   artist: named('artist[ae]?|interpret'),
   weight: named('weights?|equipment|gewicht'),
@@ -37,9 +38,11 @@ function columnsAmong(names: readonly string[]) {
   const time = find('start', 'time');
   // Before the time, "Music" is the song. After it, it is the part of the song.
   const isMusicTheSong = time < 0 || find('music') < time;
+  const song = isMusicTheSong ? find('song', 'music') : find('song');
   return {
-    number: find('number'),
-    song: isMusicTheSong ? find('song', 'music') : find('song'),
+    // With no songs beside it, "#" counts the cues.
+    number: song < 0 ? find('track') : find('number', 'track'),
+    song,
     artist: find('artist'),
     weight: find('weight'),
     length: find('length') < time || time < 0 ? find('length') : -1,
@@ -81,8 +84,8 @@ function songIn(fields: readonly string[], columns: Columns) {
     cell('length') && `(${cell('length')})`,
   ];
   return {
-    number,
-    name: cell('song') || cell('number'),
+    // 1A and 1B may be parts of one song.
+    name: columns.song < 0 ? cell('number') : cell('song') && cell('song') + number.replace(/\d/g, ''),
     heading: parts.filter(Boolean).join(' '),
     weight: cell('weight'),
   };
@@ -90,7 +93,11 @@ function songIn(fields: readonly string[], columns: Columns) {
 
 function cuesIn(fields: readonly string[], columns: Columns, names: readonly string[]): TableLine[] {
   const cell = (kind: keyof Columns) => fields[columns[kind]] ?? '';
-  const times = readTypedLine([cell('time'), cell('end')].filter(Boolean).map(asClock).join('-'))?.cues;
+  const span = [cell('time'), cell('end')].filter(Boolean);
+  // Under "Time", a bare number is how long the move lasts.
+  const times = readTypedLine(
+    (NAMES.start.test(names[columns.time]) ? span.map(asClock) : span).join('-'),
+  )?.cues;
   const counts = isCounts({ text: inEights(cell('counts')) }) ? inEights(cell('counts')) : '';
   const reps = /^\d+(?:x|\.0)?$/.test(cell('reps')) ? `${parseInt(cell('reps'), 10)}x` : '';
   const unread = [!times && columns.time, !counts && columns.counts, !reps && columns.reps];
@@ -109,16 +116,21 @@ function cuesIn(fields: readonly string[], columns: Columns, names: readonly str
     return [first, ...below].map((text) => ({ text }));
   }
   const typed = runOnEntry(rest, []);
-  const entry = { ...typed, music: cell('part') || typed.music, asides: [...below, ...asides] };
+  const entry = {
+    ...typed,
+    music: cell('part') || typed.music,
+    asides: [...below, ...asides, times[0].rest],
+  };
   return times.map((time) => ({ text: `${cell('time')} ${move}`, timed: { ...time, rest, entry } }));
 }
 
 /** Null unless there is a column of moves, and one of times or songs. */
 export function tableNamed(names: readonly string[]): NamedTable | null {
+  if (!names.some((name) => NAMES.move.test(name) || NAMES.cue.test(name))) return null;
   const columns = columnsAmong(names);
   // A booklet's moves run on over several rows, and are read by what they say.
   const isFromBooklet = names.some((name) => /^cts$/i.test(name));
-  if (columns.move < 0 || Math.max(columns.time, columns.song) < 0 || isFromBooklet) return null;
+  if (Math.max(columns.time, columns.song) < 0 || isFromBooklet) return null;
 
   let last = songIn([], columns);
   function read(fields: readonly string[]): TableLine[] {
@@ -127,8 +139,7 @@ export function tableNamed(names: readonly string[]): NamedTable | null {
     if (isBanner) return [{ text: first, isHeading: true }];
 
     const song = songIn(fields, columns);
-    const isNext =
-      song.number && last.number ? song.number !== last.number : ![last.name, ''].includes(song.name);
+    const isNext = song.name !== '' && song.name !== last.name;
     if (isNext) last = song;
     const opening = isNext
       ? [{ text: song.heading, isHeading: true }, { text: song.weight && `Weight: ${song.weight}` }]

@@ -56,7 +56,7 @@ export interface FlowRow extends PrintedRow, Pick<ActionRow, 'afresh'> {
 }
 
 /** In typed notes a song's title looks like any other line, so the release's music has the last word. */
-export interface TypedHeading {
+interface TypedHeading {
   text: string;
   apart: boolean;
   /** Whether it opens a track: `surely` by its number or label, `likely` since the times start again. */

@@ -43,14 +43,10 @@ function* flowOf(lines: readonly string[]): Steps<FlowRow[]> {
   for (let first = 0; first < lines.length; first++) {
     yield;
     const line = lines[first].trim().slice(0, LIMITS.noteLength);
+    const plain = withoutMarkup(line);
     const last: number = readRow ? rowEnd(lines, first) : first;
-    // Not trimmed, since a row may begin with empty cells.
-    const whole = withoutMarkup(
-      lines
-        .slice(first, last + 1)
-        .join('\n')
-        .slice(0, LIMITS.noteLength),
-    );
+    const [emptyCells = ''] = /^\t{1,50}/.exec(lines[first]) ?? [];
+    const whole = [emptyCells + plain, ...lines.slice(first + 1, last + 1)].join('\n');
     const nextTable = tableHeadedBy(whole);
     const tableRow = nextTable || isMarkedAsHeading(line) ? null : readRow?.(whole);
     if (nextTable) {
@@ -62,7 +58,7 @@ function* flowOf(lines: readonly string[]): Steps<FlowRow[]> {
       }
       first = last;
     } else {
-      addRow(withoutMarkup(line), isMarkedAsHeading(line) ? HEADING_SIZE : TYPE_SIZE);
+      addRow(plain, isMarkedAsHeading(line) ? HEADING_SIZE : TYPE_SIZE);
     }
   }
 

@@ -11,7 +11,7 @@ const FRACTION = String.raw`[.,]\d{1,3}(?![\dxX×/:])`;
 /** "1:05", ":40", "0:01:05", "1.05", "1m05s" or "1:05.5". */
 const TIME = String.raw`${BEFORE_SECONDS}[0-5]\d(?:${FRACTION})?(?:s\b|''|’’|”)?`;
 /** The song's end, unlike the first word of "End with a jump". */
-const SONG_END = String.raw`(?:end|END)(?= \p{Lu}\p{Ll})|(?:[Ee]nd|END)(?=[\]):\t]| [-–—] )`;
+const SONG_END = String.raw`(?:end|END)(?= \p{Lu}\p{Ll})|(?:[Ee]nd|END)(?=[\]):\t]| [-–—] )|(?<=\d-)(?:[Ee]nd|END)$`;
 
 const NOT_INSIDE_A_WORD = String.raw`(?<![\p{L}\d]|\d[:.'’])`;
 const NO_WEIGHT_OR_HOUR = String.raw`(?!\d| ?(?:kg|lbs?|[ap]m|[AP]M|Uhr)\b)`;

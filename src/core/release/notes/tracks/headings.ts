@@ -27,7 +27,7 @@ const SONG_ALONE = /^(?:music|song):\s?(.+)$/i;
 const BOOKLET_COLUMNS =
   /\b(block|time|music|part|lyrics?|counts?|seq|sequence|exercise|move|cts|reps|sets|work|rest|pace|coaching)\b/gi;
 
-export type PrintedSong = Pick<NotesTrack, 'title' | 'durationMs'>;
+type PrintedSong = Pick<NotesTrack, 'title' | 'durationMs'>;
 
 interface Heading extends PrintedSong, Pick<NotesTrack, 'code' | 'slot'> {
   /** "3." or "Track 3", where a bare "3" might begin any sentence. */
