@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Panel } from '../../components/Section';
@@ -8,7 +9,9 @@ import { counted } from '../../utils/text';
 import { describedAudio, describedVideo, type useDraftMenus } from './useDraftMenus';
 
 const MenuButton = ({ subject, onPress }: { subject: string; onPress: () => void }) => (
-  <IconButton label={`Correct ${subject}`} icon="dots-vertical" color="muted" onPress={onPress} />
+  <View className="-mr-4">
+    <IconButton label={`Correct ${subject}`} icon="dots-vertical" color="muted" onPress={onPress} />
+  </View>
 );
 
 /** All that was understood beside the tracks. */

@@ -30,11 +30,11 @@ export function DraftTrackRow({ track, cutFrom, onMenu }: DraftTrackRowProps) {
           {title}
         </Txt>
         {facts.some(Boolean) && (
-          <Txt look="detail" numberOfLines={2}>
+          <Txt look="detail" numberOfLines={6}>
             {facts.filter(Boolean).join(' · ')}
           </Txt>
         )}
-        <Txt look="detail" numberOfLines={2} color={audio || cutFrom ? 'muted' : 'trouble'}>
+        <Txt look="detail" color={audio || cutFrom ? 'muted' : 'trouble'}>
           {audio ? describedAudio(audio) : cutFrom ? `To be cut from ${cutFrom}` : 'No music file'}
         </Txt>
         {notices.length > 0 && (
