@@ -35,6 +35,8 @@ export const trackSchema = songSchema.extend({
   missing: z.boolean(),
   /** Its file ended before the length that it stated. `durationMs` is what there is. */
   cutShort: z.boolean().optional(),
+  /** It was relinked because the file that gave it its id is broken. */
+  originalIsBroken: z.boolean().optional(),
 
   /** As it was found. `bpmOf` adds the user's correction. */
   bpm: z.number().nullable(),
@@ -52,6 +54,8 @@ export const trackSchema = songSchema.extend({
 export const songNameSchema = stamped({
   ...namedSongSchema.shape,
   names: z.object({ title: text.min(1), artist: text }).nullable(),
+  /** Another file of this song, which the user has relinked it to. Its tags or its length may differ. */
+  relinkedTo: namedSongSchema.optional(),
 });
 
 /** A song's BPM as the user gave it. Null goes back to what was found. */
@@ -72,6 +76,7 @@ export type TrackSource = z.infer<typeof trackSource>;
 export type Song = z.infer<typeof songSchema>;
 export type Names = Pick<Song, 'title' | 'artist'>;
 export type NamedSong = z.infer<typeof namedSongSchema>;
+export type SongName = z.infer<typeof songNameSchema>;
 export type Track = z.infer<typeof trackSchema>;
 /** What analysis records on a track. */
 export type Findings = Pick<Track, 'bpm' | 'beatIsSure' | 'loudness' | 'damaged' | 'failedAnalyses'>;

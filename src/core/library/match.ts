@@ -1,5 +1,5 @@
 import type { Tables } from '../../types/records';
-import type { NamedSong, Names, Song, Track } from '../../types/track';
+import type { NamedSong, Names, Song, SongName, Track } from '../../types/track';
 import { createCache } from '../../utils/cache';
 import { searchKey } from '../../utils/text';
 import { isPlaceholderTitle, readTrackName } from '../release/files/trackName';
@@ -14,6 +14,7 @@ const names = new WeakMap<Names, string>();
 const indexes = new WeakMap<object, Map<string, Track[]>>();
 const groupings = new WeakMap<object, Library & { byTrack: Map<string, NamedSong[]> }>();
 const NO_NAMES: Library['songNames'] = new Map();
+const byTagsAlone = (library: Library): Library => ({ ...library, songNames: NO_NAMES });
 
 function nameOf(song: Names): string {
   let name = names.get(song);
@@ -74,13 +75,26 @@ function settledTrack(entry: NamedSong, { tracks, songChoices }: Library): Track
   return chosen?.missing ? undefined : chosen;
 }
 
-/** The track that plays an entry on this device. Its file is gone only if no other would do. */
-export function trackFor(entry: NamedSong, library: Library): Track | undefined {
+/** Its file is gone only if no other would do. */
+function trackAsNamed(entry: NamedSong, library: Library): Track | undefined {
   const settled = settledTrack(entry, library);
   if (settled) return settled;
   const matches = matchesOf(entry, library);
   const match = matches.length === 1 ? matches[0] : undefined;
   return match?.missing === false ? match : (library.tracks.get(entry.trackId ?? '') ?? match);
+}
+
+/** The file that the user has relinked a song to, or else one whose tags are the names that the user gave it. */
+function trackAsCorrected({ relinkedTo, names, durationMs }: SongName, library: Library): Track | undefined {
+  const relinked = relinkedTo && trackAsNamed(relinkedTo, byTagsAlone(library));
+  if (relinked || !names?.artist) return relinked;
+  return trackAsNamed({ ...names, durationMs, trackId: null }, byTagsAlone(library));
+}
+
+/** The track that plays an entry, or any other record's song, on this device. */
+export function trackFor(entry: NamedSong, library: Library): Track | undefined {
+  const correction = library.songNames.get(entry.trackId ?? '');
+  return trackAsNamed(entry, library) ?? (correction && trackAsCorrected(correction, library));
 }
 
 /** What a new record holds to name this track's song. */
@@ -94,17 +108,21 @@ export const songOf = ({ id, title, artist, durationMs }: Track): NamedSong => (
 /** A table of records about songs, by the id of the track that plays each song here. Cheap to call again. */
 export function recordsByTrack<R extends NamedSong>(
   table: ReadonlyMap<string, R>,
-  { tracks, songChoices, songNames }: Library,
+  library: Library,
 ): ReadonlyMap<string, R[]> {
+  const { tracks, songChoices, songNames } = library;
   const known = groupings.get(table);
   if (known?.tracks === tracks && known.songChoices === songChoices && known.songNames === songNames)
     return known.byTrack as Map<string, R[]>;
 
   // A corrected name cannot help to find its own track.
-  const library = { tracks, songChoices, songNames: Object.is(table, songNames) ? NO_NAMES : songNames };
+  const trackOf = Object.is(table, songNames)
+    ? (record: NamedSong) =>
+        trackAsNamed(record, byTagsAlone(library)) ?? trackAsCorrected(record as SongName, library)
+    : (record: NamedSong) => trackFor(record, library);
   const byTrack = new Map<string, R[]>();
   for (const record of table.values()) {
-    const id = trackFor(record, library)?.id;
+    const id = trackOf(record)?.id;
     if (id && !byTrack.get(id)?.push(record)) byTrack.set(id, [record]);
   }
   groupings.set(table, { tracks, songChoices, songNames, byTrack });

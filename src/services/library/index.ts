@@ -5,10 +5,10 @@ import { createCorrections } from './corrections';
 import { createImportQueue } from './importQueue';
 import { createIntake } from './intake';
 import { createFileChecks } from './missingFiles';
-import { createRemoval, type RemovalNeeds } from './removal';
+import { createTrackRemoval, type TrackRemovalNeeds } from './removal';
 import { createTrackFiles, pathsOf } from './trackFiles';
 
-type Needs = RemovalNeeds &
+type Needs = TrackRemovalNeeds &
   Pick<CommonNeeds, 'records' | 'picker' | 'sha256' | 'canPlay' | 'notify'> & {
     jobs: Pick<Jobs, 'run'>;
   };
@@ -26,7 +26,7 @@ export function createLibraryService(needs: Needs) {
     ...createImportQueue(needs, intake.addFile),
     ...createCorrections(needs),
     ...createFileChecks(needs),
-    ...createRemoval(needs, trackFiles),
+    ...createTrackRemoval(needs, trackFiles),
     removeUnused: trackFiles.removeUnused,
     removeLeftovers: trackFiles.removeLeftovers,
     takeFiles: trackFiles.takeFiles,

@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { namesOf } from '../../core/library/songs';
 import type { Track } from '../../types/track';
 import { UserError } from '../../utils/errors';
 import { createDeletion, type DeletionNeeds } from '../deletions';
 import type { CommonNeeds } from '../needs';
 import { pathsOf, type TrackFiles } from './trackFiles';
 
-export type RemovalNeeds = DeletionNeeds &
+export type TrackRemovalNeeds = DeletionNeeds &
   Pick<CommonNeeds, 'db'> & { liveClass: { usesTrack(trackId: string): boolean } };
 
-export function createRemoval(needs: RemovalNeeds, trackFiles: TrackFiles) {
+export function createTrackRemoval(needs: TrackRemovalNeeds, trackFiles: TrackFiles) {
   const { db, files, liveClass } = needs;
   const tracksOf = (ids: readonly string[]): Track[] =>
     ids.flatMap((id) => db.tables.getState().tracks.get(id) ?? []);
@@ -32,8 +33,9 @@ export function createRemoval(needs: RemovalNeeds, trackFiles: TrackFiles) {
 
   function refuseIfInClass(trackIds: readonly string[]): void {
     const playing = tracksOf(trackIds).find(({ id }) => liveClass.usesTrack(id));
-    if (playing)
-      throw new UserError(`“${playing.title}” is in the class that is running. End the class first.`);
+    if (!playing) return;
+    const { title } = namesOf(playing, db.tables.getState());
+    throw new UserError(`“${title}” is in the class that is running. End the class first.`);
   }
 
   return {
