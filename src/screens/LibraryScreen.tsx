@@ -14,7 +14,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { counted } from '../utils/text';
 import { GuideLink } from './guide/GuideLink';
 import { ImportBar } from './library/ImportBar';
-import { useHasRefusals } from './library/Refusals';
+import { useHasImportTroubles } from './library/ImportTroubles';
 import { SelectionBar } from './library/SelectionBar';
 import { TrackSearchBar } from './library/TrackSearchBar';
 import { ToImportList, useToImport } from './library/ToImportList';
@@ -27,7 +27,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { library } = useServices();
   const tracks = useTable('tracks');
   const importing = useJobRunning('musicImport');
-  const hasRefusals = useHasRefusals();
+  const hasTroubles = useHasImportTroubles();
   const unlisted = useUnlistedFiles();
   const selection = useSelection();
   const [isSelecting, setSelecting] = useState(false);
@@ -42,7 +42,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const missingCount = useMemo(() => [...tracks.values()].filter(({ missing }) => missing).length, [tracks]);
   const toImport = useToImport();
   const views = [
-    { value: 'all' as const, label: 'All', count: tracks.size + Number(hasRefusals || !!unlisted) },
+    { value: 'all' as const, label: 'All', count: tracks.size + Number(hasTroubles || !!unlisted) },
     { value: 'missing' as const, label: `Missing (${missingCount})`, count: missingCount },
     { value: 'to-import' as const, label: `To import (${toImport.length})`, count: toImport.length },
   ].filter(({ count }) => count > 0);

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { usePrompts } from '../../hooks/usePrompts';
 import { useNames } from '../../hooks/useSong';
-import { useSlotLine } from '../../hooks/useTaught';
 import type { Track } from '../../types/track';
 import { PickRow } from './PickRow';
 import { TrackRow } from './TrackRow';
@@ -11,6 +10,7 @@ import { useTrackActions } from './useTrackActions';
 
 interface LibraryRowProps {
   track: Track;
+  fact: string;
   isSelecting: boolean;
   tick: number | undefined;
   onToggle: (trackIds: string[]) => void;
@@ -19,6 +19,7 @@ interface LibraryRowProps {
 
 export const LibraryRow = memo(function LibraryRow({
   track,
+  fact,
   isSelecting,
   tick,
   onToggle,
@@ -30,7 +31,6 @@ export const LibraryRow = memo(function LibraryRow({
   const [relinking, setRelinking] = useState<string | null>(null);
   const { id, missing, damaged, cutShort } = track;
   const { title } = useNames(track);
-  const fact = useSlotLine()(id);
 
   async function startRelink() {
     setRelinking(id);

@@ -1,13 +1,14 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { RowList } from '../../components/RowList';
 import { Txt } from '../../components/Txt';
 import { useTable } from '../../hooks/useServices';
 import type { Ticked } from '../../hooks/useSelection';
+import { useSlotLine } from '../../hooks/useTaught';
 import type { Track } from '../../types/track';
 import { UnlistedFiles, useUnlistedFiles } from '../recovery/UnlistedFiles';
 import { LibraryRow } from './LibraryRow';
-import { Refusals, useHasRefusals } from './Refusals';
+import { ImportTroubles, useHasImportTroubles } from './ImportTroubles';
 import { SongDialog } from './SongDialog';
 
 interface TrackListProps {
@@ -24,27 +25,16 @@ const placeOf = (_track: Track, index: number) => String(index);
 const Notices = () => (
   <>
     <UnlistedFiles />
-    <Refusals />
+    <ImportTroubles />
   </>
 );
 
 export function TrackList({ tracks, query, ticked, onToggle }: TrackListProps) {
-  const hasRefusals = useHasRefusals();
+  const hasTroubles = useHasImportTroubles();
   const unlisted = useUnlistedFiles();
   const [editedId, edit] = useState('');
   const edited = useTable('tracks').get(editedId);
-  const renderItem = useCallback(
-    ({ item }: { item: Track }) => (
-      <LibraryRow
-        track={item}
-        isSelecting={!!ticked}
-        tick={ticked?.get(item.id)}
-        onToggle={onToggle}
-        onEdit={edit}
-      />
-    ),
-    [ticked, onToggle],
-  );
+  const slotLineOf = useSlotLine();
   return (
     <View className="flex-1">
       {tracks.length === 0 && query.trim() !== '' && (
@@ -53,10 +43,19 @@ export function TrackList({ tracks, query, ticked, onToggle }: TrackListProps) {
         </Txt>
       )}
       <RowList
-        query={`${hasRefusals} ${!unlisted} ${query}`}
+        query={`${hasTroubles} ${!unlisted} ${query}`}
         data={tracks}
         keyExtractor={placeOf}
-        renderItem={renderItem}
+        renderItem={({ item }) => (
+          <LibraryRow
+            track={item}
+            fact={slotLineOf(item.id)}
+            isSelecting={!!ticked}
+            tick={ticked?.get(item.id)}
+            onToggle={onToggle}
+            onEdit={edit}
+          />
+        )}
         ListHeaderComponent={Notices}
       />
       {edited && <SongDialog track={edited} onClose={() => edit('')} />}

@@ -31,7 +31,7 @@ function consequences({ playlists, releases }: ReturnType<typeof usersOf>): stri
 }
 
 export function useTrackActions() {
-  const { library, db, notify } = useServices();
+  const { library, db, notify, preview } = useServices();
   const { confirm } = usePrompts();
   const attempt = useAttempt();
 
@@ -47,6 +47,7 @@ export function useTrackActions() {
         action: { label: 'Delete', danger: true },
       });
       if (!agreed) return;
+      preview.stop();
       await library.removeTracks(ids);
       onDeleted?.();
     }
@@ -71,6 +72,7 @@ export function useTrackActions() {
           action: { label: 'Use this file' },
         }));
       if (!agreed) return;
+      preview.stop();
       const result = await library.relink(track.id, file);
       if (result.kind === 'refused') throw new UserError(`${file.name}: ${result.message}`);
       notify({ tone: 'success', title: 'Track relinked' });
@@ -90,5 +92,5 @@ export function useTrackActions() {
         attempt('Nothing was deleted', () => remove(tracks, onDeleted)),
       relink: (track: Track) => attempt('The track could not be relinked', () => relink(track)),
     };
-  }, [attempt, confirm, db, library, notify]);
+  }, [attempt, confirm, db, library, notify, preview]);
 }

@@ -6,42 +6,38 @@ import { Callout } from '../../components/Callout';
 import { Txt } from '../../components/Txt';
 import { useJobRunning } from '../../hooks/useJob';
 import { useServices } from '../../hooks/useServices';
-import type { Refusal } from '../../types/library';
+import { groupsOf } from '../../utils/collections';
 import { counted } from '../../utils/text';
 import { lengthText } from '../../utils/time';
 
 const SHOWN_AT_FIRST = 4;
-const CUT_SHORT = 'The file was cut short, and what there is of it was imported. Download or copy it again.';
+const CUT_SHORT =
+  'The file was cut short, and what there is of it was imported. Download it again, then choose Relink in the track’s menu.';
 
-function namesByMessage(refusals: Pick<Refusal, 'fileName' | 'message'>[]): [string, string[]][] {
-  const groups = new Map<string, string[]>();
-  for (const { message, fileName } of refusals) {
-    if (!groups.has(message)) groups.set(message, []);
-    groups.get(message)?.push(fileName);
-  }
-  return [...groups];
-}
-
-export const useHasRefusals = (): boolean =>
+export const useHasImportTroubles = (): boolean =>
   useStore(
     useServices().library.importReport,
     (report) => report.refusals.length + report.cutShort.length > 0,
   );
 
-export function Refusals() {
+export function ImportTroubles() {
   const { library } = useServices();
   const refusals = useStore(library.importReport, (report) => report.refusals);
   const cutShort = useStore(library.importReport, (report) => report.cutShort);
   const importing = useJobRunning('musicImport');
   const [most, setMost] = useState(SHOWN_AT_FIRST);
-  const groups = namesByMessage([
+  const troubles = [
     ...refusals,
     ...cutShort.map(({ fileName, durationMs }) => ({
       fileName: `${fileName} ends at ${lengthText(durationMs)}`,
       message: CUT_SHORT,
     })),
-  ]);
-  if (groups.length === 0) return null;
+  ];
+  if (troubles.length === 0) return null;
+  const groups = groupsOf(troubles, ({ message }) => message).map((group) => ({
+    message: group[0].message,
+    names: group.map(({ fileName }) => fileName),
+  }));
   const heading =
     refusals.length > 0
       ? `${counted(refusals.length, 'file')} could not be imported`
@@ -49,7 +45,7 @@ export function Refusals() {
   return (
     <View className="pb-2">
       <Callout tone="trouble" text={heading}>
-        {groups.map(([message, names]) => (
+        {groups.map(({ message, names }) => (
           <View key={message} className="gap-0.5">
             <Txt className="font-bold">{names.slice(0, most).join('\n')}</Txt>
             {names.length > most && <Txt>{`and ${names.length - most} more`}</Txt>}
@@ -57,7 +53,7 @@ export function Refusals() {
           </View>
         ))}
         <View className="flex-row justify-end gap-2">
-          {groups.some(([, names]) => names.length > most) && (
+          {groups.some(({ names }) => names.length > most) && (
             <Button label="Show all" onPress={() => setMost(Infinity)} />
           )}
           {!importing && <Button label="Dismiss" onPress={library.dismissReport} />}
