@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 const FROM_THE_TOP = { disabled: true };
@@ -15,11 +15,16 @@ interface RowListProps<Item> extends FlashListProps<Item> {
   onRevealed?: () => void;
 }
 
-export function RowList<Item>({ query, reveal = -1, onRevealed, ...props }: RowListProps<Item>) {
+export function RowList<Item>({ data, query, reveal = -1, onRevealed, ...props }: RowListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   const offset = useRef(0);
-  // Each letter of a search redraws every row of a long list, so none is drawn out of sight until it is scrolled.
-  const [drawsAhead, setDrawsAhead] = useState((props.data?.length ?? 0) < LONG_LIST);
+  // Each letter of a search lays a long list out anew, so until it is scrolled it has only its first rows.
+  const [isScrolled, setScrolled] = useState(false);
+  if (reveal >= 0 && !isScrolled) setScrolled(true);
+  const firstRows = useMemo(
+    () => (data && data.length > LONG_LIST ? data.slice(0, LONG_LIST) : null),
+    [data],
+  );
   useEffect(() => {
     if (offset.current > 0) list.current?.scrollToTop();
   }, [query]);
@@ -39,12 +44,13 @@ export function RowList<Item>({ query, reveal = -1, onRevealed, ...props }: RowL
   return (
     <FlashList
       ref={list}
-      drawDistance={drawsAhead ? TWO_ROWS : 0}
+      data={isScrolled ? data : (firstRows ?? data)}
+      drawDistance={isScrolled || !firstRows ? TWO_ROWS : 0}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
       onScroll={({ nativeEvent }) => {
         offset.current = nativeEvent.contentOffset.y;
-        setDrawsAhead(true);
+        setScrolled(offset.current > 0);
       }}
       onLoad={() => {
         list.current?.scrollToOffset({ offset: offset.current, animated: false });

@@ -93,8 +93,9 @@ function trackAsCorrected({ relinkedTo, names, durationMs }: SongName, library: 
 
 /** The track that plays an entry, or any other record's song, on this device. */
 export function trackFor(entry: NamedSong, library: Library): Track | undefined {
-  const correction = library.songNames.get(entry.trackId ?? '');
-  return trackAsNamed(entry, library) ?? (correction && trackAsCorrected(correction, library));
+  const track = trackAsNamed(entry, library);
+  const correction = !track && library.songNames.get(entry.trackId ?? '');
+  return correction ? trackAsCorrected(correction, library) : track;
 }
 
 /** What a new record holds to name this track's song. */

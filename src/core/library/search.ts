@@ -1,73 +1,14 @@
 import type { Tables } from '../../types/records';
 import type { Track } from '../../types/track';
 import { searchableText, searchKey, searchWords } from '../../utils/text';
-import { recordsByTrack } from './match';
-import { bpmOf, namesOf, type Songs } from './songs';
+import { ORDERS, renewed, type Listing } from './listings';
+import type { Songs } from './songs';
 
-export type TrackOrder = 'album' | 'title' | 'bpm';
-export type Searched = Songs & Pick<Tables, 'releases'>;
+export type TrackOrder = keyof typeof ORDERS;
+type Searched = Songs & Pick<Tables, 'releases'>;
 
-interface Listing {
-  track: Track;
-  words: string;
-  /** As it is shown, and Infinity without one. */
-  bpm: number;
-  isCorrected: boolean;
-  /** These compare as plain text, since a phone's `Intl.Collator` crosses into native code for every pair. */
-  rank: string;
-  titleRank: string;
-}
-
-const LAST = '\uffff';
 /** "128", "128 bpm" or "120-130", also while the unit is still being typed. */
 const BPM_QUERY = /(?:^| )(\d{2,3})(?: ?[-–] ?(\d{2,3}))?(?: ?bpm| ?bp?$)?(?= |$)/g;
-
-const padNumbers = (text: string) => text.replace(/\d+/g, (digits) => digits.padStart(8, '0'));
-const by = (key: 'rank' | 'titleRank' | 'bpm') => (a: Listing, b: Listing) =>
-  a[key] < b[key] ? -1 : Number(a[key] > b[key]);
-
-function listingOf(track: Track, songs: Songs, isCorrected: boolean): Listing {
-  const { title, artist } = isCorrected ? namesOf(track, songs) : track;
-  const album = searchKey(track.album);
-  const place = album ? `${album}\n${track.discNumber ?? 1}\n${track.trackNumber ?? LAST}` : LAST;
-  const titleRank = padNumbers(searchKey(title));
-  const tags = isCorrected ? `${track.title} ${track.artist}` : '';
-  return {
-    track,
-    words: searchableText(`${title} ${artist} ${track.album} ${tags}`),
-    bpm: Math.round((isCorrected ? bpmOf(track, songs)?.value : track.bpm) ?? Infinity),
-    isCorrected,
-    rank: `${padNumbers(place)}\n${titleRank}\n${track.id}`,
-    titleRank,
-  };
-}
-
-function merge(sorted: Listing[], added: Listing[]): Listing[] {
-  const merged: Listing[] = [];
-  let next = 0;
-  for (const listing of added.sort(by('rank'))) {
-    while (next < sorted.length && sorted[next].rank < listing.rank) merged.push(sorted[next++]);
-    merged.push(listing);
-  }
-  return merged.concat(sorted.slice(next));
-}
-
-/** Lists again only the tracks that have changed since `before`, and the few that the user has corrected. */
-function renewed(listings: Listing[], songs: Songs, before?: Songs): Listing[] {
-  const [named, timed] = [recordsByTrack(songs.songNames, songs), recordsByTrack(songs.songBpms, songs)];
-  const kept = listings.filter(
-    ({ track, isCorrected }) =>
-      songs.tracks.get(track.id) === track && !isCorrected && !named.has(track.id) && !timed.has(track.id),
-  );
-  const wasCorrected = new Set(listings.filter(({ isCorrected }) => isCorrected).map(({ track }) => track));
-  const added: Listing[] = [];
-  for (const track of songs.tracks.values()) {
-    const isCorrected = named.has(track.id) || timed.has(track.id);
-    if (isCorrected || wasCorrected.has(track) || before?.tracks.get(track.id) !== track)
-      added.push(listingOf(track, songs, isCorrected));
-  }
-  return merge(kept, added);
-}
 
 function wordsOfReleases(releases: Tables['releases']): Map<string | null, string> {
   const words = new Map<string | null, string>();
@@ -112,7 +53,7 @@ export function createTrackSearch() {
     if (hasChanged('releases')) [releaseWords, last] = [wordsOfReleases(tables.releases), undefined];
     seen = { ...tables };
 
-    const all = (sorted[order] ??= [...sorted.album].sort(by(order === 'bpm' ? 'bpm' : 'titleRank')));
+    const all = (sorted[order] ??= [...sorted.album].sort(ORDERS[order]));
     const words = searchWords(query);
     // Another letter can only narrow the search by words.
     const narrowed =

@@ -1,9 +1,9 @@
 import type { Tables } from '../../types/records';
 import type { Song } from '../../types/track';
 import { naturalOrder } from '../../utils/text';
-import { resolveEntries, type Music } from '../playlist/resolve';
+import type { Music } from '../playlist/resolve';
 import { classPlaylistId, releaseTitle } from '../release/identity';
-import { songKey } from './match';
+import { songKey, trackFor } from './match';
 
 /** The releases that a backup named, and the other songs that playlists name, which this device lacks. */
 export function stillToImport(music: Music, awaited: Tables['awaitedReleases']) {
@@ -12,8 +12,8 @@ export function stillToImport(music: Music, awaited: Tables['awaitedReleases']) 
   const songs = new Map<string, Song>();
   for (const playlist of music.playlists.values()) {
     if (comeWithThem.has(playlist.parentId ?? playlist.id)) continue;
-    for (const entry of resolveEntries(playlist, music)) {
-      if (entry.missing === 'not-imported') songs.set(songKey(entry), entry);
+    for (const entry of playlist.entries) {
+      if (entry.parentEntryId === null && !trackFor(entry, music)) songs.set(songKey(entry), entry);
     }
   }
   return { releases, songs: [...songs.values()].sort((a, b) => naturalOrder(a.title, b.title)) };
