@@ -22,7 +22,7 @@ export async function openMedia(source: ByteSource): Promise<Input> {
   });
 }
 
-export interface AudioStream {
+interface AudioStream {
   codec: AudioCodec;
   decoderConfig: AudioDecoderConfig;
   packets: AsyncIterable<EncodedPacket>;

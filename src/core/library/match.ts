@@ -12,7 +12,7 @@ export type Library = Pick<Tables, 'tracks' | 'songChoices' | 'songNames'>;
 // Records and tables never change in place, and an import asks again after every file.
 const names = new WeakMap<Names, string>();
 const indexes = new WeakMap<object, Map<string, Track[]>>();
-const groupings = new WeakMap<object, Library & { byTrack: Map<string, NamedSong[]> }>();
+const cachedGroups = createCache<ReadonlyMap<string, NamedSong[]>>();
 const NO_NAMES: Library['songNames'] = new Map();
 const byTagsAlone = (library: Library): Library => ({ ...library, songNames: NO_NAMES });
 
@@ -106,28 +106,25 @@ export const songOf = ({ id, title, artist, durationMs }: Track): NamedSong => (
   durationMs,
 });
 
-/** A table of records about songs, by the id of the track that plays each song here. Cheap to call again. */
-export function recordsByTrack<R extends NamedSong>(
-  table: ReadonlyMap<string, R>,
-  library: Library,
-): ReadonlyMap<string, R[]> {
-  const { tracks, songChoices, songNames } = library;
-  const known = groupings.get(table);
-  if (known?.tracks === tracks && known.songChoices === songChoices && known.songNames === songNames)
-    return known.byTrack as Map<string, R[]>;
-
+function groupByTrack(table: ReadonlyMap<string, NamedSong>, library: Library) {
   // A corrected name cannot help to find its own track.
-  const trackOf = Object.is(table, songNames)
-    ? (record: NamedSong) =>
-        trackAsNamed(record, byTagsAlone(library)) ?? trackAsCorrected(record as SongName, library)
-    : (record: NamedSong) => trackFor(record, library);
-  const byTrack = new Map<string, R[]>();
+  const trackOf = (record: NamedSong) =>
+    table === library.songNames
+      ? (trackAsNamed(record, byTagsAlone(library)) ?? trackAsCorrected(record as SongName, library))
+      : trackFor(record, library);
+  const byTrack = new Map<string, NamedSong[]>();
   for (const record of table.values()) {
     const id = trackOf(record)?.id;
     if (id && !byTrack.get(id)?.push(record)) byTrack.set(id, [record]);
   }
-  groupings.set(table, { tracks, songChoices, songNames, byTrack });
   return byTrack;
+}
+
+/** A table of records about songs, by the id of the track that plays each song here. Cheap to call again. */
+export function recordsByTrack<R extends NamedSong>(table: ReadonlyMap<string, R>, library: Library) {
+  const { tracks, songChoices, songNames } = library;
+  const byTrack = cachedGroups(table, [tracks, songChoices, songNames], () => groupByTrack(table, library));
+  return byTrack as ReadonlyMap<string, R[]>;
 }
 
 /** Two devices with different files of a song each make a record of their own. */

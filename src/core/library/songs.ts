@@ -23,13 +23,16 @@ export function namesOf(track: Track, library: Library): Names {
   return { title, artist };
 }
 
-const tidy = (text: string) =>
+const tidyName = (text: string) =>
   text
     .replace(/[\s\u200b\u2060]+/g, ' ')
     .trim()
     .normalize();
 
-export const tidyNames = ({ title, artist }: Names): Names => ({ title: tidy(title), artist: tidy(artist) });
+export const tidyNames = ({ title, artist }: Names): Names => ({
+  title: tidyName(title),
+  artist: tidyName(artist),
+});
 
 const lengthProblem = (text: string) =>
   [...text].length > LIMITS.tagLength ? `Use at most ${LIMITS.tagLength} characters.` : null;

@@ -11,7 +11,7 @@ import { examine } from './examine';
 import { fingerprint } from './fingerprint';
 import { idOfFile, recordTrack, TRACKS, type TrackFiles, type Stored } from './trackFiles';
 
-export interface AddOptions {
+interface AddOptions {
   source: TrackSource;
   signal?: AbortSignal;
   /** Given for a release's music. A new track takes these in place of the file's own. */

@@ -14,7 +14,7 @@ export interface Cover {
   extension: string;
 }
 
-const tidy = (text: string) =>
+const tidyTag = (text: string) =>
   [...text.replace(/[\s\0-\x1f]+/g, ' ')].slice(0, LIMITS.tagLength).join('').trim().normalize();
 
 /** The tags of MP4, FLAC and Ogg are always Unicode. ID3 and WAV tags that claim Latin-1 may hold any encoding. */
@@ -23,7 +23,7 @@ async function namesIn(
   container: Container,
 ) {
   const texts = [title, artist, albumartist, album].map((text = '') => text.slice(0, 4 * LIMITS.tagLength));
-  return (['m4a', 'flac', 'ogg'].includes(container) ? texts : await decodeTags(texts)).map(tidy);
+  return (['m4a', 'flac', 'ogg'].includes(container) ? texts : await decodeTags(texts)).map(tidyTag);
 }
 
 function coverAmong(pictures: ICommonTagsResult['picture'] = []): Cover | null {
@@ -60,7 +60,7 @@ export async function readTags(source: ByteSource, container: Container, fileNam
   const discNumber = found.disk?.no ?? 1;
   const [title, artist, albumArtist, album] = await namesIn(found, container);
   const tags: TrackTags = {
-    title: title || tidy(fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, '')) || 'Untitled',
+    title: title || tidyTag(fileName.replace(/\.[a-z][a-z\d]{1,3}$/i, '')) || 'Untitled',
     artist: artist || albumArtist,
     album,
     ...(discNumber > 1 && { discNumber }),

@@ -2,7 +2,7 @@ import type { Release } from '../../types/release';
 import { createImporter } from './importer';
 import type { Needs } from './needs';
 import { putRelease, refreshReleases } from './records';
-import { createRemoval } from './removal';
+import { createReleaseRemoval } from './removal';
 import { createRenaming } from './renaming';
 import { createStorage } from './storage';
 import { undoKilledImports } from './unfinished';
@@ -39,7 +39,7 @@ export function createReleaseService(needs: Needs) {
 
   return {
     ...createImporter(needs, storage),
-    ...createRemoval(needs),
+    ...createReleaseRemoval(needs),
     ...createRenaming(needs),
     pick: (what: 'files' | 'folder') => (what === 'files' ? picker.pickFiles('any') : picker.pickFolder()),
 

@@ -24,7 +24,7 @@ export function refuseIfItsClassRuns({ db, liveClass }: Needs, release: Release)
 }
 
 /** Deletes videos and releases from this device alone. */
-export function createRemoval(needs: Needs) {
+export function createReleaseRemoval(needs: Needs) {
   const { db, files, library } = needs;
   const releaseOf = (id: string) => db.tables.getState().releases.get(id);
 
