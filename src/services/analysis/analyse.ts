@@ -66,8 +66,9 @@ export function analyse(needs: AnalyseNeeds, track: Track, onChunk: OnChunk): Pr
     const saved = await savedAnalysis(needs, track);
     if (saved) return saved;
     const analysis = await decodeAndMeasure(needs, track, onChunk);
+    await writeJson(needs.files, path, analysis);
     // The track may have been deleted meanwhile.
-    if (await needs.files.sizeOf(track.fileUri)) await writeJson(needs.files, path, analysis);
+    if (!(await needs.files.sizeOf(track.fileUri))) await needs.files.remove(path);
     return analysis;
   });
 }

@@ -169,3 +169,16 @@ test('an analysis goes with its track', async () => {
   await app.library.removeTracks([id]);
   expect(await app.disk.files.list('analyses')).toEqual([]);
 });
+
+test('a track that is deleted just as its analysis is written leaves none behind', async () => {
+  const app = await phone();
+  const { id } = await app.importSong('A', 15);
+  const { files } = app.disk;
+  const { write } = files;
+  files.write = async (path, bytes) => {
+    if (path.startsWith('analyses/')) await app.library.removeTracks([id]);
+    await write(path, bytes);
+  };
+  await app.analyse();
+  expect([app.all('tracks'), await files.list('analyses')]).toEqual([[], []]);
+});
