@@ -35,6 +35,7 @@ test('a line that is printed late can be accepted, and that can be undone', asyn
 test.each([
   ['there is no music', { trackId: null, onBeat: false }],
   ['no steady beat was found', { onBeat: false }],
+  ['where the music begins is a guess', { cutFrom: 'mix', hasRoughStart: true }],
   ['the notes give no counts', { lines: squats.lines.map((line) => ({ ...line, counts: '' })) }],
 ])('there is no all-clear where %s, and a changed time is still listed', async (reason, fields) => {
   const study = await openRelease(aRelease([{ ...squats, ...fields }]));
