@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Page } from '../../components/Page';
-import { layout } from '../../theme';
+import { useIsTall } from '../../hooks/useIsTall';
 
 const NARROWEST_ON_ITS_SIDE = 560;
 
@@ -18,8 +18,8 @@ interface PickerPageProps {
 
 /** On a phone on its side, the controls and the footer stand beside the list, which keeps the whole height. */
 export function PickerPage({ controls, footer, children, ...page }: PickerPageProps) {
-  const { width, height } = useWindowDimensions();
-  if (height >= layout.tall || width < NARROWEST_ON_ITS_SIDE) {
+  const { width } = useWindowDimensions();
+  if (useIsTall() || width < NARROWEST_ON_ITS_SIDE) {
     return (
       <Page fixed footer={footer} {...page}>
         {controls}

@@ -1,12 +1,12 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
+import { useIsTall } from '../../hooks/useIsTall';
 import { useServices } from '../../hooks/useServices';
 import type { Routes } from '../../navigation/routes';
-import { layout } from '../../theme';
 import type { JobKind } from '../../types/job';
 import { JobView } from './JobView';
 
@@ -24,7 +24,7 @@ export function JobBar({ screen }: { screen: keyof Routes }) {
   const navigation = useNavigation();
   const { left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const hasRoom = useWindowDimensions().height >= layout.tall;
+  const hasRoom = useIsTall();
   const job = useStore(useServices().jobs.store, (all) =>
     all.find(({ kind, background }) => isFocused && !background && SCREENS[kind].name !== screen),
   );

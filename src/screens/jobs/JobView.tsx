@@ -1,8 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ProgressLine } from '../../components/ProgressLine';
 import { Txt } from '../../components/Txt';
+import { useIsTall } from '../../hooks/useIsTall';
 import { useJob } from '../../hooks/useJob';
-import { layout } from '../../theme';
 import type { JobKind, JobProgress } from '../../types/job';
 
 const BAR_NAMES: Record<JobKind, string> = {
@@ -25,7 +25,7 @@ interface JobViewProps {
 /** How far a long job has come. */
 export function JobView({ kind, releaseId, compact }: JobViewProps) {
   const { step, fraction, detail } = useJob(kind, releaseId) ?? STARTING;
-  const hasRoom = useWindowDimensions().height >= layout.tall;
+  const hasRoom = useIsTall();
   const bar = <ProgressLine label={BAR_NAMES[kind]} fraction={fraction} />;
   if (compact) {
     return (
