@@ -23,21 +23,6 @@ const HEAD_STARTS: Record<string, number> = { cp1252: 1.25, 'mac-roman': 1.2 };
 /** Three unlike bytes above ASCII, closer than accents stand. Offered Cyrillic, the detector reads "Déjà" as "Dйjа". */
 const OTHER_ALPHABET = /(?:([\x80-\xff])(?!\1).?){3}/;
 
-/** Where the detector's name for an encoding is not the decoder's. */
-const LABELS: Record<string, string> = {
-  cp932: 'shift_jis',
-  cp949: 'euc-kr',
-  big5hkscs: 'big5',
-  'mac-roman': 'macintosh',
-  'utf-16-le': 'utf-16le',
-  'utf-16-be': 'utf-16be',
-};
-
-/** Bytes 128 to 255 in the names that Western Windows writes into a ZIP archive. The decoder lacks this encoding. */
-const CP850 =
-  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜø£Ø×ƒáíóúñÑªº¿®¬½¼¡«»░▒▓│┤ÁÂÀ©╣║╗╝¢¥┐' +
-  '└┴┬├─┼ãÃ╚╔╩╦╠═╬¤ðÐÊËÈıÍÎÏ┘┌█▄¦Ì▀ÓßÔÒõÕµþÞÚÛÙýÝ¯´\xad±‗¾¶§÷¸°¨·¹³²■\xa0';
-
 /** Null for bytes that are not text. The detector is slow to load, so it is asked only where there is a choice. */
 async function guessEncoding(bytes: Uint8Array, { latin, others }: Encodings): Promise<string | null> {
   const includeEncodings = OTHER_ALPHABET.test(latin1toString(bytes)) ? [...latin, ...others] : latin;
@@ -48,17 +33,13 @@ async function guessEncoding(bytes: Uint8Array, { latin, others }: Encodings): P
   return best?.encoding ?? null;
 }
 
-function decodeAs(encoding: string, bytes: Uint8Array): string {
-  if (encoding !== 'cp850') return legacyHookDecode(bytes, LABELS[encoding] ?? encoding);
-  return Array.from(bytes, (byte) => CP850[byte - 128] ?? String.fromCharCode(byte)).join('');
-}
-
 /** `text` is null for bytes that are not text. */
 export async function decodeText(bytes: Uint8Array, encodings: Encodings = IN_TEXT_FILES) {
-  const unicode = decodeAs('utf-8', bytes);
+  const unicode = legacyHookDecode(bytes);
   if (!/[\0\ufffd]/.test(unicode)) return { text: unicode, isGuessed: false };
   const encoding = await guessEncoding(bytes, encodings);
-  return { text: encoding && decodeAs(encoding, bytes), isGuessed: true };
+  const { decode } = await import('iconv-lite/web');
+  return { text: encoding && decode(bytes, encoding), isGuessed: true };
 }
 
 /** Decodes anew the texts that were read as Latin-1. Together they give the detector more to go on. */
