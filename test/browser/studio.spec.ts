@@ -124,6 +124,18 @@ test('long equipment, time left and the next cue can all be read under a banner 
   await expect(comingMove(page)).toBeInViewport({ ratio: 1 });
 });
 
+test('the Player’s dialogs stay open when its layout changes under them', async ({ page }) => {
+  await cueClass(page, { One: 60 });
+  for (const name of ['Tempo', 'Finish by', 'Running order']) {
+    await page.setViewportSize({ width: 390, height: 844 });
+    await page.getByRole('button', { name }).click();
+    await page.setViewportSize({ width: 320, height: 420 });
+    await page.waitForTimeout(500);
+    await expect(page.getByRole('dialog'), name).toBeVisible({ timeout: 1000 });
+    await button(page, /^(Done|Close)$/).click();
+  }
+});
+
 test('Notes follow the music with the user’s own work, hold on a scroll, and come back', async ({ page }) => {
   await importTones(page, { One: 100 });
   const [{ id: trackId }] = await seedPlaylist(page, 'Tue Pump', ['One'], {

@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Txt } from '../../components/Txt';
-import { featuredTrack } from '../../core/class/snapshot';
 import { steppedRate, tracksInStep } from '../../core/class/tempo';
 import { useServices } from '../../hooks/useServices';
 import type { ClassSnapshot, ClassTrack } from '../../types/class';
@@ -18,7 +16,7 @@ function changeText(rate: number): string {
 
 const bpmText = ({ bpm, rate }: ClassTrack) => (bpm === null ? null : `${Math.round(bpm * rate)} BPM`);
 
-function TempoDialog({ snapshot, onClose }: { snapshot: ClassSnapshot; onClose: () => void }) {
+export function TempoDialog({ snapshot, onClose }: { snapshot: ClassSnapshot; onClose: () => void }) {
   const { send } = useServices().liveClass;
   const [track, ...later] = tracksInStep(snapshot);
   const [slower, faster] = [steppedRate(track, -1), steppedRate(track, 1)];
@@ -72,24 +70,17 @@ function TempoDialog({ snapshot, onClose }: { snapshot: ClassSnapshot; onClose: 
   );
 }
 
-/** The track's BPM as it is played, which opens − and +. */
-export function Tempo({ snapshot }: { snapshot: ClassSnapshot }) {
-  const track = featuredTrack(snapshot);
-  const [openFor, setOpenFor] = useState<string | null>(null);
-  // A press that was meant for one track must not change the next.
-  if (openFor && openFor !== track.entryId) setOpenFor(null);
+/** The track's BPM as it is played. */
+export function TempoButton({ track, onPress }: { track: ClassTrack; onPress: () => void }) {
   const text = bpmText(track) ?? (track.rate === 1 ? 'Tempo' : changeText(track.rate));
   return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={text === 'Tempo' ? text : `Tempo, ${text}`}
-        onPress={() => setOpenFor(track.entryId)}
-        className="-my-2.5 min-h-11 justify-center active:opacity-60"
-      >
-        <Badge text={text} tone={track.rate === 1 ? 'quiet' : 'accent'} />
-      </Pressable>
-      {openFor === track.entryId && <TempoDialog snapshot={snapshot} onClose={() => setOpenFor(null)} />}
-    </>
+    <Pressable
+      role="button"
+      aria-label={text === 'Tempo' ? text : `Tempo, ${text}`}
+      onPress={onPress}
+      className="-my-2.5 min-h-11 justify-center active:opacity-60"
+    >
+      <Badge text={text} tone={track.rate === 1 ? 'quiet' : 'accent'} />
+    </Pressable>
   );
 }

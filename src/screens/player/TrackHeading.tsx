@@ -4,7 +4,7 @@ import { featuredTrack } from '../../core/class/snapshot';
 import { ClassCover } from './ClassCover';
 import { Equipment } from './Equipment';
 import { SlotLabel } from './SlotLabel';
-import { Tempo } from './Tempo';
+import { TempoButton } from './Tempo';
 import type { StudioProps } from './useStudioLayout';
 
 const LONG_TITLE = 22;
@@ -17,13 +17,14 @@ const SIZES = {
   tablet: { cover: 132, title: 46, longTitle: 34, coverFrom: 360 },
 };
 
+interface TrackHeadingProps extends StudioProps {
+  stageHeight: number;
+  hasCues: boolean;
+  onTempo: () => void;
+}
+
 /** Cues take the cover's room. */
-export function TrackHeading({
-  snapshot,
-  size,
-  stageHeight,
-  hasCues,
-}: StudioProps & { stageHeight: number; hasCues: boolean }) {
+export function TrackHeading({ snapshot, size, stageHeight, hasCues, onTempo }: TrackHeadingProps) {
   const track = featuredTrack(snapshot);
   const { cover, title, longTitle, coverFrom } = SIZES[size];
   const brief = hasCues || stageHeight < coverFrom;
@@ -51,7 +52,7 @@ export function TrackHeading({
           {heading}
           <Equipment text={equipment} fontSize={16} color="muted" />
         </View>
-        <Tempo snapshot={snapshot} />
+        <TempoButton track={track} onPress={onTempo} />
       </View>
     );
   }
@@ -61,7 +62,7 @@ export function TrackHeading({
       <View className="flex-1 gap-1">
         {heading}
         <View className="flex-row items-center gap-2">
-          <Tempo snapshot={snapshot} />
+          <TempoButton track={track} onPress={onTempo} />
           {!!track.artist && (
             <Txt color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink font-bold">
               {track.artist}

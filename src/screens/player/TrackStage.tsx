@@ -10,6 +10,7 @@ import { BigFigures } from './BigFigures';
 import { cuesHeightIn, CueStage } from './cues/CueStage';
 import { Measured, type Room } from './Measured';
 import { SeekBar } from './SeekBar';
+import { TempoDialog } from './Tempo';
 import { TrackHeading } from './TrackHeading';
 import type { StudioProps } from './useStudioLayout';
 
@@ -39,19 +40,28 @@ function ClockAndCues({ snapshot, size, cues, room }: StudioProps & { cues: read
 
 export function TrackStage({ snapshot, size }: StudioProps) {
   const [height, setHeight] = useState(Infinity);
-  const cues = useCues(featuredTrack(snapshot), snapshot.playlistId);
+  const track = featuredTrack(snapshot);
+  const cues = useCues(track, snapshot.playlistId);
   const hasCues = cues.length > 0;
+  const [tempoOpenFor, setTempoOpenFor] = useState<string | null>(null);
+  // A press that was meant for one track must not change the next.
+  if (tempoOpenFor && tempoOpenFor !== track.entryId) setTempoOpenFor(null);
   return (
     <View
       className="flex-1"
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
-      <TrackHeading {...{ snapshot, size, hasCues }} stageHeight={height} />
+      <TrackHeading
+        {...{ snapshot, size, hasCues }}
+        stageHeight={height}
+        onTempo={() => setTempoOpenFor(track.entryId)}
+      />
       <Measured>{(room) => <ClockAndCues {...{ snapshot, size, cues, room }} />}</Measured>
       {/* A drag that outlasts its track must not seek in the next one. */}
       {height >= SEEK_BAR_FROM[hasCues ? 'withCues' : 'plain'] && (
         <SeekBar key={snapshot.index} snapshot={snapshot} />
       )}
+      {tempoOpenFor && <TempoDialog snapshot={snapshot} onClose={() => setTempoOpenFor(null)} />}
     </View>
   );
 }
