@@ -18,7 +18,10 @@ import { clamp } from '../../utils/numbers';
 import { counted } from '../../utils/text';
 
 const LINE_HEIGHT = 22;
+const MOST_LINES = 8;
 const MOST_MESSAGES = 3;
+
+const heightFor = (lines: number) => LINE_HEIGHT * (lines + 1.5);
 
 /** A song's cues while they are being typed. `playlistId` says which release's lines stand beside them. */
 export function useTypedCues(track: Track | null, playlistId = '') {
@@ -87,9 +90,11 @@ export function CuesField({ track, typed }: { track: Track; typed: TypedCues }) 
         invalid={problems.length > 0}
         value={text}
         onChangeText={typed.type}
+        className="web:[field-sizing:content]"
         style={{
           lineHeight: LINE_HEIGHT,
-          height: LINE_HEIGHT * (clamp(text.split('\n').length, 2, 8) + 1.5),
+          minHeight: heightFor(clamp(text.split('\n').length, 2, MOST_LINES)),
+          maxHeight: heightFor(MOST_LINES),
         }}
       />
       <FieldError error={firstOf(problems)} />
