@@ -63,8 +63,8 @@ export function StartScreen({ navigation }: ScreenProps<'Start'>) {
       <UnlistedFiles />
       <KilledImports />
       <Destinations />
-      <StorageAdvice closable />
       {favourites.length + recents.length + newestReleases.length === 0 && <FirstStep />}
+      <StorageAdvice closable />
       <PlaylistGroup label="Favourites" playlists={favourites} card={FavouriteCard} />
       <PlaylistGroup label="Recent" playlists={recents} card={PlaylistRow} />
       <PlaylistGroup label="Newest releases" playlists={newestReleases} card={PlaylistRow} />
