@@ -1,6 +1,6 @@
 export const SAMPLE_RATE = 22_050;
 
-export interface Tune {
+interface Tune {
   bpm: number;
   /** Of four beats each. The first beat falls on the first sample. */
   bars: number;

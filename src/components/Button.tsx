@@ -10,7 +10,7 @@ const KINDS = {
   danger: { box: 'border-trouble bg-trouble-wash', ink: 'trouble' },
 } satisfies Record<string, { box: string; ink: Color }>;
 
-export type ButtonKind = keyof typeof KINDS;
+type ButtonKind = keyof typeof KINDS;
 
 interface ButtonProps {
   label: string;

@@ -16,7 +16,7 @@ const LOOKS = {
 /** How far the system's text size enlarges type that is large already. */
 const MOST_GROWTH: Partial<Record<keyof typeof LOOKS, number>> = { page: 1.2, heading: 1.3, custom: 1.2 };
 
-export interface TxtProps extends TextProps {
+interface TxtProps extends TextProps {
   look?: keyof typeof LOOKS;
   color?: Color;
   /** Digits of equal width, so that a running clock stands still. */

@@ -12,7 +12,7 @@ export interface Glance {
   stillClock: string;
 }
 
-export interface Countdown {
+interface Countdown {
   startsAt: number;
   endsAt: number;
 }

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 const LOAD_MS = 30;
 /** Unless it has indexed a FLAC or MP3 file, iOS seeks as if every second took as many bytes. */
 const SEEK_MISS_SHARE = 0.05;
-export const BROWSER_TRANSITION_MS = 100;
+const BROWSER_TRANSITION_MS = 100;
 const BEEP_START_MS = { web: 100, ios: 30, android: 60 };
 
 /** expo-audio's playlist, with the quirks that its Swift, Kotlin and browser sources show. */

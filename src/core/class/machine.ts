@@ -9,7 +9,7 @@ export const SILENCE_LIMIT_MS = 3_600_000;
 
 export type ClassEvent = { command: ClassCommand } | { seen: Observation };
 
-export interface Moment {
+interface Moment {
   now: number;
   headsUpMs: number;
 }

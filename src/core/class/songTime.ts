@@ -14,7 +14,7 @@ export const roomMsAt = ({ fromMs, rate }: Timed, songMs: number): number => (so
 
 export const CUTS_FOLDER = 'cuts';
 
-export interface PlayedPart extends Timed {
+interface PlayedPart extends Timed {
   /** Like `fromMs`, in the song's time. */
   toMs: number;
   /** In the room's time. */

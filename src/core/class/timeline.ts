@@ -8,7 +8,7 @@ import { evenGains } from './gains';
 import { cutOf, playedPart } from './songTime';
 
 export type { Gap };
-export type PlayableEntry = ResolvedEntry & { track: Track };
+type PlayableEntry = ResolvedEntry & { track: Track };
 export type TimelineItem<Entry = PlayableEntry> = { kind: 'track'; durationMs: number; entry: Entry } | Gap;
 
 export type GapRules = Pick<

@@ -6,7 +6,7 @@ import { scheduleAt } from './schedule';
 
 const VOLUME_STEPS = 20;
 
-export interface WatchMoment {
+interface WatchMoment {
   now: number;
   headsUpMs: number;
   /** For each track, changes once it has had its heads-up and could be due another. */

@@ -6,7 +6,7 @@ import { joinedLines } from '../release/notes/rows';
 import { timedLine } from '../release/notes/lines/readLine';
 import { WORDLESS_CUE } from './typed';
 
-export type CueTables = Library & Pick<Tables, 'songCues'>;
+type CueTables = Library & Pick<Tables, 'songCues'>;
 
 /** Notes print whole seconds, so an own cue this near a release's line is meant for that line. */
 const SAME_LINE_MS = 1000;

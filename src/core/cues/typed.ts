@@ -9,7 +9,7 @@ import { mistypedRemark } from '../release/notes/times/timedRows';
 /** What the Player calls a cue that has only a time. */
 export const WORDLESS_CUE = 'Change';
 
-export interface ReadCues {
+interface ReadCues {
   /** In order, one for each time. */
   cues: OwnCue[];
   /** What must be put right before the cues can be saved. */

@@ -7,7 +7,7 @@ import { isPlaced, toVideoTime } from './videoTime';
 const LEFT_OUT_MS = 1000;
 
 /** What a track is learned from. In `search`, the user looks through the video for its start. */
-export type StudySource = 'video' | 'search' | 'music' | 'notes';
+type StudySource = 'video' | 'search' | 'music' | 'notes';
 
 export type DeckName = 'video' | 'music';
 

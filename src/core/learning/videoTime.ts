@@ -3,7 +3,7 @@ import { clamp } from '../../utils/numbers';
 import { extentOf } from '../analysis/placing/arrange';
 import type { Stretch } from '../analysis/sound';
 
-export type Placed = Pick<ReleaseTrack, 'videoSpans' | 'videoRate'>;
+type Placed = Pick<ReleaseTrack, 'videoSpans' | 'videoRate'>;
 
 interface Mapped {
   ms: number;

@@ -2,7 +2,7 @@ export const APP_PREFIX = 'eightahead://';
 export const LINK_DAYS = 90;
 export const LINK_GONE = 'Link no longer valid';
 
-export type ShareLink = { kind: 'server'; id: string } | { kind: 'code'; payload: string };
+type ShareLink = { kind: 'server'; id: string } | { kind: 'code'; payload: string };
 
 export const appLinkFor = (id: string): string => `${APP_PREFIX}share/${id}`;
 export const codeLinkFor = (payload: string): string => `${APP_PREFIX}qr/${payload}`;

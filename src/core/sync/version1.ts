@@ -17,7 +17,7 @@ export const VERSION_1 = {
   }),
 };
 
-export type Version1 = { [C in keyof typeof VERSION_1]: z.infer<(typeof VERSION_1)[C]>[] } & Pick<
+type Version1 = { [C in keyof typeof VERSION_1]: z.infer<(typeof VERSION_1)[C]>[] } & Pick<
   SyncedLists,
   'notes' | 'learned' | 'progress'
 >;

@@ -11,7 +11,7 @@ const TICK_MS = 30;
 /** What lasts for a sitting. The release's tracks can change during it. */
 export type StudiedRelease = Pick<Release, 'id' | 'videoUri' | 'musicOnlyStream'>;
 
-export interface StudyState extends StudySession, Record<DeckName, Deck | null> {
+interface StudyState extends StudySession, Record<DeckName, Deck | null> {
   /** The video is silenced, because its own music-only stream cannot be had. */
   muted: boolean;
 }

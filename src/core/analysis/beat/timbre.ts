@@ -8,7 +8,7 @@ const BASS_BANDS = 4;
 const FAR_ROWS = [5, 6, 7, 8, 9, 10, 11];
 
 /** Measures something at one beat, given the timbre from each beat to the next. */
-export type Clue = (timbres: Float32Array[], beat: number) => number;
+type Clue = (timbres: Float32Array[], beat: number) => number;
 /** How many beats a clue may look either way. */
 const REACH = 4;
 
