@@ -1,4 +1,5 @@
 import type { Batch } from '../../database/batch';
+import type { Transfer } from '../../ports/library';
 import type { IncomingFile } from '../../types/files';
 import type { Admission, Inspection, Refusal, TrackTags } from '../../types/library';
 import type { Tables } from '../../types/records';
@@ -125,6 +126,10 @@ export function createIntake(
         ...tags,
         durationMs,
       })),
+
+    /** Stores a file at `path` in the wrapping that a track of it would have. It makes no track. */
+    rewrap: (file: IncomingFile, path: string, transfer: Transfer): Promise<Refusal | void> =>
+      examine(needs, file, transfer.signal, (examined) => trackFiles.storeAudio(examined, path, transfer)),
 
     /** Shows nothing to the user, and rejects only when cancelled. */
     addFile: (file: IncomingFile, options: AddOptions): Promise<Admission | Refusal> =>

@@ -80,6 +80,7 @@ export function createTrackFiles({
   return {
     removeUnused,
     removeLeftovers,
+    storeAudio,
 
     /** Moves in files that the app made, then runs `record`. They count as half made until that says otherwise. */
     takeFiles: <T>(moves: readonly { from: string; to: string }[], record: () => Promise<T>): Promise<T> =>

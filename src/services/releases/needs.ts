@@ -19,7 +19,7 @@ export interface Needs extends Pick<
 > {
   library: Pick<
     LibraryService,
-    'inspect' | 'addFile' | 'removeTracks' | 'refuseIfInClass' | 'removeUnused' | 'removeLeftovers'
+    'inspect' | 'rewrap' | 'addFile' | 'removeTracks' | 'refuseIfInClass' | 'removeUnused' | 'removeLeftovers'
   >;
   liveClass: Pick<ClassService, 'running' | 'isRunning' | 'usesTrack' | 'whenIdle'>;
   diagnostics: Pick<Diagnostics, 'report'>;

@@ -42,19 +42,25 @@ export async function saveDraft(
     show(file, 0);
     const key = `${role}-${file.sample}`;
     const release = db.tables.getState().releases.get(id);
+    // Preparation can neither decode nor cut AIFF.
+    const isAiff = extensionOf(file.name).startsWith('aif');
+    const transfer = { signal, onProgress: (bytes: number) => show(file, bytes) };
     // A renamed release's files stay in the folder that it had.
     const path =
       (release && largeFilesOf(release).find((held) => contentKeyOf(held) === key)) ??
-      `${releaseFolder(id)}/${key}.${extensionOf(file.name)}`;
+      `${releaseFolder(id)}/${key}.${isAiff ? 'wav' : extensionOf(file.name)}`;
     await db.write((batch) => batch.forget('leftovers', path));
     if (!(await files.sizeOf(path))) {
       unfinished.paths.push(path);
       await db.write(putOnRecord);
-      if (file.path) {
+      if (isAiff) {
+        const refusal = await library.rewrap(file, path, transfer);
+        if (refusal) throw new UserError(`${file.name}: ${refusal.message}`);
+      } else if (file.path) {
         await files.move(file.path, path);
         moves.push({ from: file.path, to: path });
       } else {
-        await files.copyIn(file, path, { signal, onProgress: (bytes) => show(file, bytes) });
+        await files.copyIn(file, path, transfer);
       }
     }
     done += file.size;

@@ -1,6 +1,8 @@
+import { fixtureBytes } from '../../../../test/support/audioFixtures';
 import { taggedWav } from '../../../../dev/library/taggedWav';
 import { demoRelease, releaseDevice, tone, zipOf } from '../../../../test/support/releases';
 import { releaseTitle } from '../../../core/release/identity';
+import { openMedia } from '../../../utils/media';
 
 const draftsOf = async (contents) => (await (await releaseDevice()).review(contents)).drafts;
 const codesOf = ({ tracks }) => tracks.map(({ code, extra }) => (extra ? `(${code})` : code)).join(' ');
@@ -186,6 +188,13 @@ test('one long file is kept for splitting', async () => {
   const [release] = await device.add({ 'PUMP 9/n.txt': NOTES, 'PUMP 9/Class.wav': tone(30) });
   expect(release).toMatchObject({ mixUris: [expect.stringMatching(/\.wav$/)], missingItems: ['Video'] });
   expect(release.tracks.map(({ trackId }) => trackId)).toEqual([null, null, null]);
+});
+
+test('a long AIFF file is kept as a WAV, which can be cut', async () => {
+  const device = await releaseDevice();
+  const [{ mixUris }] = await device.add({ 'PUMP 9/PUMP9.aiff': fixtureBytes('tone.aiff') });
+  const input = await openMedia(await device.files.open(mixUris[0]));
+  expect([mixUris[0].slice(-4), await input.computeDuration()]).toEqual(['.wav', 2]);
 });
 
 test('with no notes, a lone file is split only if it is named after the release', async () => {
