@@ -1,6 +1,7 @@
 import { act, configure, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { format } from 'node:util';
 import { Dimensions, Linking, Modal, Platform, StyleSheet } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { createApp } from '../../../App';
 import { createPhone } from './ports';
 import { links } from './system';
@@ -10,6 +11,10 @@ const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const ONLY_IN_TESTS = /animatedRef is not initialized in useScrollOffset|not wrapped in act/;
 
 configure({ asyncUtilTimeout: 30_000 });
+
+// A toast would otherwise go by the real clock, while a busy machine has yet to look for it.
+const { show } = Toast;
+Toast.show = (options) => show({ ...options, autoHide: false });
 
 let complaints;
 beforeEach(() => {
